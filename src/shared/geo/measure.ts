@@ -1,0 +1,48 @@
+import CheapRuler from 'cheap-ruler';
+import type {Bbox, LatLng, Vertex} from './types';
+
+/** Flat-earth measures in metres, within 0.1% across one ski area. */
+export function rulerAt(lat: number): CheapRuler {
+  return new CheapRuler(lat, 'meters');
+}
+
+export function distanceM(a: LatLng, b: LatLng): number {
+  return rulerAt((a.lat + b.lat) / 2).distance([a.lng, a.lat], [b.lng, b.lat]);
+}
+
+/** Clockwise from north, from 0 to 360. */
+export function bearingDeg(from: LatLng, to: LatLng): number {
+  const bearing = rulerAt(from.lat).bearing(
+    [from.lng, from.lat],
+    [to.lng, to.lat],
+  );
+  return (bearing + 360) % 360;
+}
+
+export function bboxContains(
+  [west, south, east, north]: Bbox,
+  {lat, lng}: LatLng,
+): boolean {
+  return lng >= west && lng <= east && lat >= south && lat <= north;
+}
+
+/** Zero inside the box. */
+export function distanceToBboxM(
+  [west, south, east, north]: Bbox,
+  from: LatLng,
+): number {
+  return distanceM(from, {
+    lat: Math.min(north, Math.max(south, from.lat)),
+    lng: Math.min(east, Math.max(west, from.lng)),
+  });
+}
+
+export function bboxCentre([west, south, east, north]: Bbox): LatLng {
+  return {lat: (south + north) / 2, lng: (west + east) / 2};
+}
+
+export function vertexSpot([lng, lat, altitudeM]: Vertex): LatLng & {
+  altitudeM: number;
+} {
+  return {lat, lng, altitudeM};
+}

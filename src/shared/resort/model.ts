@@ -1,0 +1,114 @@
+import type {Bbox, LatLng, Line} from '../geo/types';
+import type {Difficulty, LiftType, PoiCategory, Status} from './vocabulary';
+
+export interface ResortInfo {
+  id: string;
+  name: string;
+  /** ISO 3166 code. Areas outside the fixed list may lie in any country. */
+  country: string;
+  secondCountry: string | null;
+  bbox: Bbox;
+  centre: LatLng;
+  timezone: string;
+  /** True for the invented practice area, which the app labels as such. */
+  isPractice: boolean;
+}
+
+export interface Slope {
+  id: string;
+  resortId: string;
+  /** Empty when the piste has no name. */
+  name: string;
+  /** The number on the piste's signs. */
+  ref: string | null;
+  difficulty: Difficulty;
+  /** The source gave no grade, so it was worked out from the steepness. */
+  isEstimated: boolean;
+  /** Off-piste runs are drawn but never routed. */
+  kind: 'piste' | 'ski_route' | 'off_piste';
+  shape: 'line' | 'area';
+  /** A line runs downhill; an area's outline is a closed ring. */
+  geometry: Line;
+  isTwoWay: boolean;
+  status: Status;
+}
+
+export interface Lift {
+  id: string;
+  resortId: string;
+  name: string;
+  ref: string | null;
+  type: LiftType;
+  /** A funicular or mountain railway, whose type is `cable`. */
+  isFunicular: boolean;
+  /** Runs uphill. */
+  geometry: Line;
+  /** Indexes into the geometry. */
+  midStations: number[];
+  status: Status;
+  /** `HH:MM` in the resort's time zone, or null when unknown. */
+  opensAt: string | null;
+  closesAt: string | null;
+}
+
+/**
+ * One directed step of the network. A lift has an edge for each whole ride
+ * (from an entry to an exit), so staying on at a mid-station costs one wait.
+ */
+export interface GraphEdge {
+  id: string;
+  resortId: string;
+  fromNode: string;
+  toNode: string;
+  kind: 'slope' | 'lift' | 'link';
+  /** The slope or lift. For a link, the slope whose ground it covers, else empty. */
+  refId: string;
+  lengthM: number;
+  /** Negative uphill. */
+  dropM: number;
+  /** A link has one only where it covers a piste's ground, so it is no way round that piste. */
+  difficulty: Difficulty | null;
+  geometry: Line;
+}
+
+export interface Poi extends LatLng {
+  id: string;
+  resortId: string;
+  category: PoiCategory;
+  /** Empty when the place has no name. */
+  name: string;
+  altitudeM: number;
+  /** Toilets that belong to another place, such as a restaurant, whose name they bear. */
+  isInsideVenue: boolean;
+  /** In OpenStreetMap's `opening_hours` syntax. */
+  openingHours: string | null;
+  phone: string | null;
+  /** Always http or https. */
+  website: string | null;
+}
+
+/** Heights in metres on a grid whose outer samples lie on the box, row by row from the north-west. */
+export interface Terrain {
+  bbox: Bbox;
+  columns: number;
+  rows: number;
+  heights: Int16Array;
+}
+
+export interface ResortPackage {
+  resort: ResortInfo;
+  slopes: Slope[];
+  lifts: Lift[];
+  pois: Poi[];
+  edges: GraphEdge[];
+  terrain: Terrain;
+  /** Short lines for the map's corner, such as "© OpenStreetMap contributors". */
+  credits: string[];
+  /** The licence notice that travels with the data. */
+  notice: string;
+  /** `YYYY-MM-DD`, or null when the sources do not say. */
+  dataDate: string | null;
+}
+
+/** Official status by slope or lift id. An id that is absent keeps its status from the package. */
+export type StatusById = Readonly<Record<string, Status>>;

@@ -1,0 +1,37 @@
+export const COUNTRIES = ['FR', 'CH', 'IT', 'ES', 'AT'] as const;
+export type Country = (typeof COUNTRIES)[number];
+
+/** From the easiest to the hardest. */
+export const DIFFICULTIES = ['green', 'blue', 'red', 'black'] as const;
+export type Difficulty = (typeof DIFFICULTIES)[number];
+
+export const LEVELS = [
+  'beginner',
+  'intermediate',
+  'advanced',
+  'expert',
+] as const;
+export type Level = (typeof LEVELS)[number];
+
+export const LIFT_TYPES = [
+  'chair',
+  'gondola',
+  'drag',
+  'cable',
+  'carpet',
+] as const;
+export type LiftType = (typeof LIFT_TYPES)[number];
+
+export const STATUSES = ['open', 'closed', 'unknown'] as const;
+export type Status = (typeof STATUSES)[number];
+
+export const POI_CATEGORIES = [
+  'toilet',
+  'restaurant',
+  'first_aid',
+  'viewpoint',
+  'lift_pass',
+  'hotel',
+  'parking',
+] as const;
+export type PoiCategory = (typeof POI_CATEGORIES)[number];

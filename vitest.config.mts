@@ -1,0 +1,15 @@
+import {defineConfig} from 'vitest/config';
+
+// Everything that runs on Node. Phone code runs under jest-expo: see jest.config.js.
+export default defineConfig({
+  test: {
+    include: [
+      'src/{shared,importer,backend,cli}/**/*.test.ts',
+      'scripts/**/*.test.ts',
+    ],
+    setupFiles: ['testing/seedProperties.ts'],
+    globals: true,
+    testTimeout: 60_000,
+    hookTimeout: 120_000,
+  },
+});
