@@ -1,0 +1,37 @@
+import {Command, CommanderError} from 'commander';
+import {description, version} from '../../package.json';
+import {CommandError, EXIT_CODE} from './support/errors';
+import {note} from './support/output';
+import {dataOption} from './support/paths';
+
+function createProgram(): Command {
+  const program = new Command('ski-guide')
+    .description(description)
+    .version(version)
+    .addOption(dataOption())
+    .configureHelp({showGlobalOptions: true})
+    .showHelpAfterError('Add --help to see how the command is used.')
+    .exitOverride();
+  return program;
+}
+
+/** Runs one command line and gives its exit code. */
+export async function runCommand(args: readonly string[]): Promise<number> {
+  try {
+    await createProgram().parseAsync(args, {from: 'user'});
+    return 0;
+  } catch (error) {
+    // Commander has already printed its help, version or complaint.
+    if (error instanceof CommanderError) {
+      return error.exitCode === 0 ? 0 : EXIT_CODE.usage;
+    }
+    note(describeFailure(error));
+    return error instanceof CommandError ? error.exitCode : EXIT_CODE.failure;
+  }
+}
+
+function describeFailure(error: unknown): string {
+  if (!(error instanceof Error)) return `error: ${String(error)}`;
+  if (process.env.SKI_GUIDE_DEBUG && error.stack) return error.stack;
+  return `error: ${error.message}`;
+}

@@ -1,0 +1,46 @@
+/** Names come from public map data and from users, so none may steer the terminal. */
+function printable(text: string): string {
+  return text.replace(/[^\P{Cc}\n\t]/gu, ' ');
+}
+
+/** A line of a command's result, on stdout. */
+export function print(text: string): void {
+  process.stdout.write(`${printable(text)}\n`);
+}
+
+export function printJson(value: unknown): void {
+  process.stdout.write(`${JSON.stringify(value)}\n`);
+}
+
+/** A line of progress, a warning or an error, on stderr, so that results can be piped. */
+export function note(text: string): void {
+  process.stderr.write(`${printable(text)}\n`);
+}
+
+/** Aligns rows under their headings. Columns that hold only figures go to the right. */
+export function formatTable(
+  headings: readonly string[],
+  rows: readonly (readonly (string | number)[])[],
+): string {
+  const body = rows.map(row =>
+    row.map(cell => String(cell).replace(/\s+/g, ' ')),
+  );
+  const lines = [headings, ...body];
+  const padders = headings.map((_, column) => {
+    const width = lines.reduce(
+      (widest, line) => Math.max(widest, line[column]?.length ?? 0),
+      0,
+    );
+    const isFigures = body.every(row => /^([\d–-]|$)/.test(row[column] ?? ''));
+    return (cell = '') =>
+      isFigures ? cell.padStart(width) : cell.padEnd(width);
+  });
+  return lines
+    .map(line =>
+      padders
+        .map((pad, column) => pad(line[column]))
+        .join('  ')
+        .trimEnd(),
+    )
+    .join('\n');
+}
