@@ -1,0 +1,69 @@
+import Flatbush from 'flatbush';
+import type {Terrain} from '../../shared/resort/model';
+import {smoothHeightM, toBbox, type Point} from './ground';
+
+const [WEST, SOUTH, EAST, NORTH] = [-3200, -1400, 3600, 4800];
+const CELL_M = 40;
+const CRAG_HEIGHT_M = 190;
+/** Crags begin this far from groomed ground, and reach their full height at the second distance. */
+const [GROOMED_M, WILD_M] = [30, 750];
+
+const ease = (t: number) => t * t * (3 - 2 * t);
+const mix = (a: number, b: number, t: number) => a + (b - a) * t;
+
+/** A fixed pseudo-random value from -1 to 1 for each corner of a grid. */
+function cornerValue(column: number, row: number): number {
+  let hash = Math.imul(column, 0x27d4eb2d) ^ Math.imul(row, 0x165667b1);
+  hash = Math.imul(hash ^ (hash >>> 15), 0x85ebca6b);
+  return Math.imul(hash ^ (hash >>> 13), 0xc2b2ae35) / 2 ** 31;
+}
+
+function valueNoise(x: number, y: number): number {
+  const [column, row] = [Math.floor(x), Math.floor(y)];
+  const across = (line: number) =>
+    mix(
+      cornerValue(column, line),
+      cornerValue(column + 1, line),
+      ease(x - column),
+    );
+  return mix(across(row), across(row + 1), ease(y - row));
+}
+
+/** Ridges and gullies at four scales. Folding the noise makes the crests sharp. */
+function cragHeightM([east, north]: Point): number {
+  let [x, y, weight, sum] = [east / 900, north / 1300, 1, 0];
+  for (let octave = 0; octave < 4; octave++) {
+    [x, y] = [0.92 * x - 0.39 * y, 0.39 * x + 0.92 * y];
+    sum += weight * (0.45 - Math.abs(valueNoise(x, y)));
+    [x, y, weight] = [x * 2.1, y * 2.1, weight * 0.45];
+  }
+  return sum * CRAG_HEIGHT_M;
+}
+
+/** The smooth mountain where people go, roughened everywhere else. */
+export function practiceRelief(groomed: readonly Point[]): Terrain {
+  const index = new Flatbush(groomed.length);
+  for (const [east, north] of groomed) index.add(east, north);
+  index.finish();
+
+  const wildness = ([east, north]: Point) => {
+    const nearest = groomed[index.neighbors(east, north, 1, WILD_M)[0] ?? -1];
+    if (!nearest) return 1;
+    const distance = Math.hypot(nearest[0] - east, nearest[1] - north);
+    const share = Math.max(0, distance - GROOMED_M) / (WILD_M - GROOMED_M);
+    return share * (2 - share);
+  };
+
+  const columns = (EAST - WEST) / CELL_M + 1;
+  const rows = (NORTH - SOUTH) / CELL_M + 1;
+  const heights = Int16Array.from({length: columns * rows}, (_, cell) => {
+    const point: Point = [
+      WEST + (cell % columns) * CELL_M,
+      NORTH - Math.floor(cell / columns) * CELL_M,
+    ];
+    return Math.round(
+      smoothHeightM(point) + wildness(point) * cragHeightM(point),
+    );
+  });
+  return {bbox: toBbox([WEST, SOUTH], [EAST, NORTH]), columns, rows, heights};
+}
