@@ -1,0 +1,202 @@
+import * as v from 'valibot';
+import {
+  Credentials,
+  FirstSignIn,
+  ProfileChange,
+  Recovery,
+  Registration,
+  RenewedSignIn,
+  SignIn,
+  User,
+} from './accounts';
+import type {Endpoint} from './endpoint';
+import {NewFeedback} from './feedback';
+import {
+  Friend,
+  FriendList,
+  Invitation,
+  Person,
+  PositionUpdate,
+  SentRequest,
+} from './friends';
+import {ById, ByResort, ByUser} from './primitives';
+import {About, DataCounts, Erasure, ErasureReceipt, MyData} from './privacy';
+import {FeedReport, NewReport} from './reports';
+import {PackageQuery, Resort, ResortStatus} from './resorts';
+import {
+  DeparturePoint,
+  DeparturePointFields,
+  DeparturePointList,
+  Itinerary,
+  ItineraryFields,
+  ItineraryList,
+} from './saved';
+import {NewSos, SosAlert, SosReceipt} from './sos';
+
+/** The API. The server's routes, `/openapi.json` and the app's client all come from this table. */
+// prettier-ignore
+export const ENDPOINTS = {
+  health: {
+    method: 'GET', path: '/health', auth: 'none', status: 200, answer: v.object({status: v.literal('ok')}),
+    summary: 'Whether the server and its database are ready',
+  },
+  about: {
+    method: 'GET', path: '/about', auth: 'none', status: 200, answer: About,
+    summary: 'Where the data is hosted, and how long backups live',
+  },
+
+  register: {
+    method: 'POST', path: '/auth/register', auth: 'none', body: Registration, status: 201, answer: FirstSignIn,
+    summary: 'Create an account',
+  },
+  login: {
+    method: 'POST', path: '/auth/login', auth: 'none', body: Credentials, status: 200, answer: SignIn,
+    summary: 'Sign in',
+  },
+  refresh: {
+    method: 'POST', path: '/auth/refresh', auth: 'user', status: 200, answer: RenewedSignIn,
+    summary: 'Renew the sign-in. The old token works until the new one is first used',
+  },
+  logout: {
+    method: 'POST', path: '/auth/logout', auth: 'user', status: 204,
+    summary: 'Revoke this token and close its sockets',
+  },
+  recover: {
+    method: 'POST', path: '/auth/recover', auth: 'none', body: Recovery, status: 200, answer: FirstSignIn,
+    summary: 'Set a new password with the recovery code, signing out every device',
+  },
+  getMe: {
+    method: 'GET', path: '/me', auth: 'user', status: 200, answer: User,
+    summary: 'The profile',
+  },
+  updateMe: {
+    method: 'PATCH', path: '/me', auth: 'user', body: ProfileChange, status: 200, answer: User,
+    summary: 'Change the profile, pause sharing or accept the posting rules',
+  },
+
+  getMyData: {
+    method: 'GET', path: '/me/data', auth: 'user', status: 200, answer: MyData,
+    summary: 'Everything stored about the user',
+  },
+  countMyData: {
+    method: 'GET', path: '/me/data/counts', auth: 'user', status: 200, answer: DataCounts,
+    summary: 'What a deletion would erase',
+  },
+  deleteMe: {
+    method: 'DELETE', path: '/me', auth: 'user', status: 200, answer: ErasureReceipt,
+    summary: 'Erase the account and all its data at once',
+  },
+  erase: {
+    method: 'POST', path: '/erasures', auth: 'none', body: Erasure, status: 200, answer: ErasureReceipt,
+    summary: 'The same deletion, by erasure key. An unknown key answers "gone"',
+  },
+
+  listResorts: {
+    method: 'GET', path: '/resorts', auth: 'none', status: 200, answer: v.array(Resort),
+    summary: 'The ski areas and their packages',
+  },
+  getPackage: {
+    method: 'GET', path: '/resorts/:id/package', auth: 'none', params: ByResort, query: PackageQuery, status: 200,
+    summary: 'The package file, immutable when a version is named',
+  },
+  getStatus: {
+    method: 'GET', path: '/resorts/:id/status', auth: 'none', params: ByResort, status: 200, answer: ResortStatus,
+    summary: 'The official status of slopes and lifts',
+  },
+
+  listFriends: {
+    method: 'GET', path: '/friends', auth: 'user', status: 200, answer: FriendList,
+    summary: 'Friends with their latest positions, and open requests',
+  },
+  requestFriend: {
+    method: 'POST', path: '/friends/requests', auth: 'user', body: Invitation, status: 201, answer: SentRequest,
+    summary: 'Ask the holder of an invite code to be friends',
+  },
+  acceptFriend: {
+    method: 'POST', path: '/friends/requests/:id/accept', auth: 'user', params: ById, status: 200, answer: Friend,
+    summary: 'Accept a request',
+  },
+  declineFriend: {
+    method: 'POST', path: '/friends/requests/:id/decline', auth: 'user', params: ById, status: 204,
+    summary: 'Decline a request',
+  },
+  removeFriend: {
+    method: 'DELETE', path: '/friends/:userId', auth: 'user', params: ByUser, status: 204,
+    summary: 'End a friendship, or withdraw a request',
+  },
+  sharePosition: {
+    method: 'PUT', path: '/me/position', auth: 'user', body: PositionUpdate, status: 204,
+    summary: 'The same as the position:update event, for a background task with no socket',
+  },
+
+  listBlocks: {
+    method: 'GET', path: '/blocks', auth: 'user', status: 200, answer: v.array(Person),
+    summary: 'The people whom the user has blocked',
+  },
+  block: {
+    method: 'PUT', path: '/blocks/:userId', auth: 'user', params: ByUser, status: 204,
+    summary: 'Hide someone’s reports, end any friendship and refuse their requests',
+  },
+  unblock: {
+    method: 'DELETE', path: '/blocks/:userId', auth: 'user', params: ByUser, status: 204,
+    summary: 'Lift a block',
+  },
+
+  listReports: {
+    method: 'GET', path: '/resorts/:id/reports', auth: 'user', params: ByResort, status: 200, answer: v.array(FeedReport),
+    summary: 'Live reports, newest first',
+  },
+  postReport: {
+    method: 'POST', path: '/resorts/:id/reports', auth: 'user', params: ByResort, body: NewReport, status: 201, answer: FeedReport,
+    summary: 'Report the condition of a slope or lift',
+  },
+  confirmReport: {
+    method: 'POST', path: '/reports/:id/confirm', auth: 'user', params: ById, status: 200, answer: FeedReport,
+    summary: 'Say that a report is still true. Counts once per user',
+  },
+  flagReport: {
+    method: 'POST', path: '/reports/:id/flag', auth: 'user', params: ById, status: 200, answer: FeedReport,
+    summary: 'Flag a report as false or abusive. Counts once per user',
+  },
+
+  listDeparturePoints: {
+    method: 'GET', path: '/departure-points', auth: 'user', status: 200, answer: DeparturePointList,
+    summary: 'The ski room',
+  },
+  saveDeparturePoint: {
+    method: 'PUT', path: '/departure-points/:id', auth: 'user', params: ById, body: DeparturePointFields, status: 200, answer: DeparturePoint,
+    summary: 'Add or change a point, under an id that the phone chose',
+  },
+  deleteDeparturePoint: {
+    method: 'DELETE', path: '/departure-points/:id', auth: 'user', params: ById, status: 204,
+    summary: 'Delete a point for good',
+  },
+  listItineraries: {
+    method: 'GET', path: '/itineraries', auth: 'user', status: 200, answer: ItineraryList,
+    summary: 'Saved itineraries',
+  },
+  saveItinerary: {
+    method: 'PUT', path: '/itineraries/:id', auth: 'user', params: ById, body: ItineraryFields, status: 200, answer: Itinerary,
+    summary: 'Add or change an itinerary, under an id that the phone chose',
+  },
+  deleteItinerary: {
+    method: 'DELETE', path: '/itineraries/:id', auth: 'user', params: ById, status: 204,
+    summary: 'Delete an itinerary for good',
+  },
+
+  postSos: {
+    method: 'POST', path: '/sos', auth: 'optional', body: NewSos, status: 201, answer: SosReceipt,
+    summary: 'Record an SOS and alert friends, even while sharing is paused',
+  },
+  listSosAlerts: {
+    method: 'GET', path: '/sos/alerts', auth: 'user', status: 200, answer: v.array(SosAlert),
+    summary: 'Friends’ SOS alerts of the last 24 hours, newest first',
+  },
+  postFeedback: {
+    method: 'POST', path: '/feedback', auth: 'optional', body: NewFeedback, status: 201, answer: ById,
+    summary: 'Send feedback to the team',
+  },
+} as const satisfies Record<string, Endpoint>;
+
+export type Endpoints = typeof ENDPOINTS;
+export type EndpointName = keyof Endpoints;

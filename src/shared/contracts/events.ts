@@ -1,0 +1,51 @@
+import * as v from 'valibot';
+import type {ApiError} from './errors';
+import {Friend, FriendRequest, Position, PositionUpdate} from './friends';
+import {ByUser, Instant, Key, Uuid} from './primitives';
+import {NewReport, Report} from './reports';
+import {ResortStatus} from './resorts';
+import {SosAlert} from './sos';
+
+/** Open to guests. It takes `resort:watch` and carries only `status:changed`. */
+export const STATUS_NAMESPACE = '/status';
+
+export const CLIENT_EVENTS = {
+  'position:update': PositionUpdate,
+  'report:new': v.object({resortId: Key, ...NewReport.entries}),
+  'report:confirm': v.object({id: Uuid}),
+  /** Narrows reports, or status, to one resort. Until then a socket hears of all. */
+  'resort:watch': v.object({resortId: Key}),
+};
+
+export const SERVER_EVENTS = {
+  /** Sent on each connection, before open requests, positions and SOS alerts are replayed. */
+  'session:ready': v.object({serverTime: Instant}),
+  /** The server closes the socket after this. */
+  'session:ended': v.object({reason: v.picklist(['signed_out', 'deleted'])}),
+  'friend:position': Position,
+  'friend:request': FriendRequest,
+  /** A new friend, or one who changed their name, paused or resumed. */
+  'friend:changed': Friend,
+  /** Forget this person: their request, entry, position and SOS alerts. */
+  'friend:gone': ByUser,
+  /** Posted, confirmed, flagged, hidden or restored. */
+  'report:changed': Report,
+  /** Erased along with their author's account. */
+  'report:gone': v.object({resortId: v.string(), ids: v.array(Uuid)}),
+  'sos:alert': SosAlert,
+  'status:changed': ResortStatus,
+};
+
+export type ClientEvent = keyof typeof CLIENT_EVENTS;
+export type ClientPayload<E extends ClientEvent> = v.InferInput<
+  (typeof CLIENT_EVENTS)[E]
+>;
+
+export type ServerEvent = keyof typeof SERVER_EVENTS;
+export type ServerPayload<E extends ServerEvent> = v.InferOutput<
+  (typeof SERVER_EVENTS)[E]
+>;
+
+/** The reply to a client event that asks for one. The two report events give the report as `data`. */
+export type Acknowledgement =
+  {ok: true; data?: unknown} | {ok: false; error: ApiError};

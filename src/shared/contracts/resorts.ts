@@ -1,0 +1,49 @@
+import * as v from 'valibot';
+import {STATUSES} from '../resort/vocabulary';
+import {TARGET_TYPES} from '../rules/reports';
+import {Instant} from './primitives';
+
+/** A `ResortInfo`, with the package that the server offers for it. */
+export const Resort = v.object({
+  id: v.string(),
+  name: v.string(),
+  country: v.string(),
+  secondCountry: v.nullable(v.string()),
+  bbox: v.tuple([v.number(), v.number(), v.number(), v.number()]),
+  centre: v.object({lat: v.number(), lng: v.number()}),
+  timezone: v.string(),
+  isPractice: v.boolean(),
+  /** Zero until the area is imported. */
+  packageVersion: v.number(),
+  package: v.nullable(
+    v.object({
+      formatVersion: v.number(),
+      sha256: v.string(),
+      sizeBytes: v.number(),
+      dataDate: v.nullable(v.string()),
+    }),
+  ),
+});
+export type Resort = v.InferOutput<typeof Resort>;
+
+export const PackageQuery = v.object({
+  v: v.optional(v.pipe(v.string(), v.digits())),
+});
+
+export const StatusEntry = v.object({
+  targetType: v.picklist(TARGET_TYPES),
+  targetId: v.string(),
+  status: v.picklist(STATUSES),
+  updatedAt: Instant,
+  /** When an `open` turns into `unknown`; see `statusesNow`. */
+  lapsesAt: v.nullable(Instant),
+});
+export type StatusEntry = v.InferOutput<typeof StatusEntry>;
+
+export const ResortStatus = v.object({
+  resortId: v.string(),
+  /** The operator's latest change, or null when there has been none. */
+  updatedAt: v.nullable(Instant),
+  entries: v.array(StatusEntry),
+});
+export type ResortStatus = v.InferOutput<typeof ResortStatus>;

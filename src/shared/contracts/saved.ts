@@ -1,0 +1,60 @@
+import * as v from 'valibot';
+import {DIFFICULTIES} from '../resort/vocabulary';
+import {ItineraryName, PointName} from './inputs';
+import {
+  AgeMs,
+  Altitude,
+  Amount,
+  Instant,
+  Key,
+  Latitude,
+  Longitude,
+  Uuid,
+} from './primitives';
+
+const MAX_EDGES = 2000;
+
+const place = {lat: Latitude, lng: Longitude};
+
+export const DeparturePointFields = v.object({
+  name: PointName,
+  ...place,
+  altitudeM: Altitude,
+  resortId: Key,
+  isDefault: v.optional(v.boolean(), false),
+});
+
+export const DeparturePoint = v.object({
+  id: Uuid,
+  ...DeparturePointFields.entries,
+});
+export type DeparturePoint = v.InferOutput<typeof DeparturePoint>;
+
+const RouteEnd = v.object({...place, altitudeM: Altitude});
+
+const route = {
+  resortId: Key,
+  startLatLng: RouteEnd,
+  endLatLng: RouteEnd,
+  maxDifficulty: v.picklist(DIFFICULTIES),
+  edgeIds: v.pipe(v.array(Key), v.maxLength(MAX_EDGES)),
+  distanceM: Amount,
+  etaMin: v.pipe(Amount, v.integer()),
+  savedName: v.nullish(ItineraryName, null),
+};
+
+export const ItineraryFields = v.object({...route, ageMs: AgeMs});
+
+export const Itinerary = v.object({id: Uuid, ...route, createdAt: Instant});
+export type Itinerary = v.InferOutput<typeof Itinerary>;
+
+/** Oldest first, with the ids that were deleted on any phone; see `mergeSaved`. */
+export const DeparturePointList = v.object({
+  items: v.array(DeparturePoint),
+  deletedIds: v.array(Uuid),
+});
+
+export const ItineraryList = v.object({
+  items: v.array(Itinerary),
+  deletedIds: v.array(Uuid),
+});

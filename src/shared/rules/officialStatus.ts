@@ -1,0 +1,24 @@
+import type {StatusById} from '../resort/model';
+import type {Status} from '../resort/vocabulary';
+
+interface Entry {
+  targetId: string;
+  status: Status;
+  lapsesAt: string | null;
+}
+
+/** An operator's `open` lapses at the resort's midnight, also in a phone's cached copy. */
+export function statusNow(entry: Entry, now: number): Status {
+  const hasLapsed =
+    entry.lapsesAt !== null && Date.parse(entry.lapsesAt) <= now;
+  return hasLapsed ? 'unknown' : entry.status;
+}
+
+export function statusesNow(
+  entries: readonly Entry[],
+  now: number,
+): StatusById {
+  return Object.fromEntries(
+    entries.map(entry => [entry.targetId, statusNow(entry, now)]),
+  );
+}
