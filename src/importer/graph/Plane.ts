@@ -1,0 +1,63 @@
+import {rulerAt} from '../../shared/geo/measure';
+import type {Bbox, Line, Vertex} from '../../shared/geo/types';
+import {between, pairs} from './lines';
+
+/** Map distances in metres across one ski area. Heights play no part in them. */
+export class Plane {
+  private readonly metresPerLng: number;
+  private readonly metresPerLat: number;
+
+  constructor(lat: number) {
+    const ruler = rulerAt(lat);
+    this.metresPerLng = ruler.distance([0, lat], [1, lat]);
+    this.metresPerLat = ruler.distance([0, lat], [0, lat + 1]);
+  }
+
+  /** Metres east and north. */
+  offset(from: Vertex, to: Vertex): [east: number, north: number] {
+    return [
+      (to[0] - from[0]) * this.metresPerLng,
+      (to[1] - from[1]) * this.metresPerLat,
+    ];
+  }
+
+  distance(a: Vertex, b: Vertex): number {
+    const [east, north] = this.offset(a, b);
+    return Math.sqrt(east * east + north * north);
+  }
+
+  length(line: Line): number {
+    return pairs(line).reduce((sum, [a, b]) => sum + this.distance(a, b), 0);
+  }
+
+  /** The point between `a` and `b` that is nearest to `point`. */
+  nearestBetween(point: Vertex, a: Vertex, b: Vertex): Vertex {
+    const [x, y] = this.offset(a, point);
+    const [dx, dy] = this.offset(a, b);
+    const share = (x * dx + y * dy) / (dx * dx + dy * dy || 1);
+    return between(a, b, Math.max(0, Math.min(1, share)));
+  }
+
+  distanceToSegment(point: Vertex, a: Vertex, b: Vertex): number {
+    return this.distance(point, this.nearestBetween(point, a, b));
+  }
+
+  /** Evenly spaced points between `a` and `b`, without either. */
+  pointsBetween(a: Vertex, b: Vertex, spacingM: number): Vertex[] {
+    const parts = Math.ceil(this.distance(a, b) / spacingM);
+    const points: Vertex[] = [];
+    for (let i = 1; i < parts; i++) points.push(between(a, b, i / parts));
+    return points;
+  }
+
+  boxAround(line: Line, marginM = 0): Bbox {
+    const box: Bbox = [Infinity, Infinity, -Infinity, -Infinity];
+    for (const [lng, lat] of line) {
+      box[0] = Math.min(box[0], lng - marginM / this.metresPerLng);
+      box[1] = Math.min(box[1], lat - marginM / this.metresPerLat);
+      box[2] = Math.max(box[2], lng + marginM / this.metresPerLng);
+      box[3] = Math.max(box[3], lat + marginM / this.metresPerLat);
+    }
+    return box;
+  }
+}

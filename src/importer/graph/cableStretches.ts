@@ -1,0 +1,84 @@
+import type {Line, Vertex} from '../../shared/geo/types';
+import type {SourceLift, SourceRun} from '../sourceModel';
+import {itemAt, pairs} from './lines';
+import {noteOn, type NetworkNote} from './notes';
+import type {Plane} from './Plane';
+import {SpatialIndex} from './SpatialIndex';
+
+/** A piste under a lift strays from it by more than this; a copy of its line does not. */
+const ON_CABLE_M = 1.5;
+/** A stretch on a cable is the lift itself from this length, or from most of a short lift's. */
+const CABLE_STRETCH_M = 100;
+const MOST_OF_LIFT = 0.7;
+
+interface Span {
+  ends: [Vertex, Vertex];
+  liftLengthM: number;
+}
+
+/** Circuits are mapped as pistes that include the lifts' own lines. Cuts those stretches out. */
+export function cutCableStretches(
+  runs: SourceRun[],
+  lifts: SourceLift[],
+  plane: Plane,
+): {runs: SourceRun[]; notes: NetworkNote[]} {
+  const spans = lifts.flatMap(({geometry}): Span[] => {
+    const liftLengthM = plane.length(geometry);
+    return pairs(geometry).map(ends => ({ends, liftLengthM}));
+  });
+  const index = new SpatialIndex(plane, spans, span => span.ends);
+  const spanOver = (point: Vertex): Span | undefined =>
+    index
+      .near([point], ON_CABLE_M)
+      .find(({ends}) => plane.distanceToSegment(point, ...ends) <= ON_CABLE_M);
+
+  const notes: NetworkNote[] = [];
+  const kept = runs.flatMap(run => {
+    if (run.shape === 'area') return [run];
+    const parts: Line[] = [];
+    let start = 0;
+    for (const [first, last] of cableRanges(run.geometry, spanOver, plane)) {
+      notes.push(
+        noteOn(run, itemAt(run.geometry, first), 'follows a lift’s line'),
+      );
+      parts.push(run.geometry.slice(start, first + 1));
+      start = last;
+    }
+    parts.push(run.geometry.slice(start));
+    return parts
+      .filter(part => part.length > 1)
+      .map((geometry, i) => ({
+        ...run,
+        id: i === 0 ? run.id : `${run.id}.${i + 1}`,
+        geometry,
+      }));
+  });
+  return {runs: kept, notes};
+}
+
+/** The first and last vertex of each stretch of the line that is a lift's. */
+function cableRanges(
+  line: Line,
+  spanOver: (point: Vertex) => Span | undefined,
+  plane: Plane,
+): [first: number, last: number][] {
+  const over = line.map(spanOver);
+  const followsCable = (i: number): boolean =>
+    over[i] !== undefined &&
+    over[i + 1] !== undefined &&
+    plane
+      .pointsBetween(itemAt(line, i), itemAt(line, i + 1), 25)
+      .every(spanOver);
+
+  const ranges: [number, number][] = [];
+  for (let first = 0, last = 0; first < line.length; first = ++last) {
+    while (followsCable(last)) last++;
+    if (last === first) continue;
+    const liftLengthM = over[(first + last) >> 1]?.liftLengthM ?? Infinity;
+    const enoughM = Math.min(CABLE_STRETCH_M, MOST_OF_LIFT * liftLengthM);
+    if (plane.length(line.slice(first, last + 1)) >= enoughM) {
+      ranges.push([first, last]);
+    }
+  }
+  return ranges;
+}

@@ -1,0 +1,44 @@
+import type {GraphEdge} from '../../shared/resort/model';
+import {dropOf} from './lines';
+import type {Mesh, MeshNode, Step} from './Mesh';
+
+const toDecimetre = (metres: number): number =>
+  Math.round(metres * 10) / 10 || 0;
+
+/** Joins the mesh's steps into edges from one junction to the next. */
+export function toEdges(mesh: Mesh, resortId: string): GraphEdge[] {
+  const nodeIds = new Map<MeshNode, string>();
+  const idOf = (node: MeshNode): string => {
+    const id = nodeIds.get(node) ?? String(nodeIds.size);
+    nodeIds.set(node, id);
+    return id;
+  };
+
+  return mesh.steps
+    .filter(step => step.from.isJunction)
+    .map((first, index) => {
+      const geometry = [first.from.at, ...first.through];
+      let last = first;
+      for (let next = onward(last); next; next = onward(last)) {
+        if (last.to.isDrawn) geometry.push(last.to.at);
+        last = next;
+      }
+      geometry.push(last.to.at);
+      return {
+        id: `e${index}`,
+        resortId,
+        fromNode: idOf(first.from),
+        toNode: idOf(last.to),
+        kind: first.kind,
+        refId: first.refId,
+        lengthM: toDecimetre(mesh.plane.length(geometry)),
+        dropM: toDecimetre(dropOf(geometry)),
+        difficulty: first.difficulty,
+        geometry,
+      };
+    });
+}
+
+function onward({from, to}: Step): Step | undefined {
+  return to.isJunction ? undefined : to.leaving.find(step => step.to !== from);
+}

@@ -1,0 +1,42 @@
+import type {Line} from '../../shared/geo/types';
+import type {Difficulty} from '../../shared/resort/vocabulary';
+import type {SourceRun} from '../sourceModel';
+import {itemAt, pairs} from './lines';
+import type {Plane} from './Plane';
+
+/** Steepness is measured over this length, since heights are too coarse for less. */
+const STRETCH_M = 50;
+
+/** The usual limits of Alpine piste standards. An estimate is never green. */
+export function gradeOfGradient(gradient: number): Difficulty {
+  if (gradient <= 0.25) return 'blue';
+  return gradient <= 0.4 ? 'red' : 'black';
+}
+
+/** Grades a run by its steepest stretch. An area's outline stands for its surface. */
+export function estimateGrade({geometry}: SourceRun, plane: Plane): Difficulty {
+  return gradeOfGradient(steepestGradient(geometry, plane));
+}
+
+export function steepestGradient(line: Line, plane: Plane): number {
+  let alongM = 0;
+  const profile = [
+    {alongM, heightM: itemAt(line, 0)[2]},
+    ...pairs(line).map(([a, b]) => ({
+      alongM: (alongM += plane.distance(a, b)),
+      heightM: b[2],
+    })),
+  ];
+
+  let steepest = 0;
+  let ahead = 0;
+  for (const from of profile) {
+    const isTooNear = (): boolean =>
+      itemAt(profile, ahead).alongM - from.alongM < STRETCH_M;
+    while (ahead < profile.length - 1 && isTooNear()) ahead++;
+    const to = itemAt(profile, ahead);
+    const runM = Math.max(STRETCH_M, to.alongM - from.alongM);
+    steepest = Math.max(steepest, Math.abs(from.heightM - to.heightM) / runM);
+  }
+  return steepest;
+}

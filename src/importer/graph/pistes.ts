@@ -1,0 +1,133 @@
+import type {Line} from '../../shared/geo/types';
+import type {Slope} from '../../shared/resort/model';
+import type {SourceRun} from '../sourceModel';
+import {estimateGrade} from './grades';
+import {dropOf, ends, itemAt, pairs, reversed} from './lines';
+import {makesLongClimb, type Mesh, type MeshNode, type Track} from './Mesh';
+import type {Plane} from './Plane';
+
+const NODE_SPACING_M = 20;
+/** A smaller rise within a piste is taken for noise in the heights, or a tunnel. */
+const COUNTER_SLOPE_M = 40;
+/** Heights cannot tell which end is the top when they differ by less. */
+const HEIGHT_NOISE_M = 3;
+const NEARLY_LEVEL = {gradient: 0.03, reliefM: 15};
+const GENTLE = {gradient: 0.1, reliefM: 30};
+
+export function toSlope(run: SourceRun, resortId: string, plane: Plane): Slope {
+  const {id, name, ref, kind, shape, geometry, grade} = run;
+  return {
+    id,
+    resortId,
+    name,
+    ref,
+    difficulty: grade ?? estimateGrade(run, plane),
+    isEstimated: grade === null,
+    kind,
+    shape,
+    geometry: dropOf(geometry) < 0 ? reversed(geometry) : geometry,
+    isTwoWay: false,
+    status: 'unknown',
+  };
+}
+
+/** Lays piste lines into the mesh: downhill, and back up where that is easy. */
+export function layPistes(
+  mesh: Mesh,
+  pistes: {run: SourceRun; slope: Slope}[],
+): Track[] {
+  const laid = pistes.map(({run, slope}) => {
+    const track = trackOf(mesh, slope, run.level);
+    const legs = descents(track);
+    legs.forEach(leg => addLeg(mesh, leg, slope));
+    return {run, track, legs};
+  });
+
+  // Ways back come last, so that each is judged against the whole network.
+  for (const {run, track, legs} of laid) {
+    const waysBack = legs.filter(leg => {
+      const [top, bottom] = ends(leg);
+      const line = leg.map(node => node.at);
+      return (
+        isEasyUphill(line, run, mesh.plane) && !makesLongClimb(bottom, top)
+      );
+    });
+    waysBack.forEach(leg => addLeg(mesh, reversed(leg), track.slope));
+    track.slope.isTwoWay = waysBack.length === legs.length;
+  }
+  return laid.map(({track}) => track);
+}
+
+function trackOf(mesh: Mesh, slope: Slope, level: Track['level']): Track {
+  const drawn = slope.geometry.map(vertex => mesh.drawnNode(vertex));
+  const nodes = [itemAt(drawn, 0)];
+  for (const [a, b] of pairs(drawn)) {
+    if (a === b) continue;
+    for (const at of mesh.plane.pointsBetween(a.at, b.at, NODE_SPACING_M)) {
+      nodes.push(mesh.newNode(at));
+    }
+    nodes.push(b);
+  }
+  const track = {slope, level, nodes};
+  for (const node of nodes) {
+    node.tracks.push(track);
+    node.isJunction ||= node.tracks.length > 1;
+  }
+  return track;
+}
+
+function addLeg(mesh: Mesh, leg: MeshNode[], {id, difficulty}: Slope): void {
+  for (const end of ends(leg)) end.isJunction = true;
+  const piste = {kind: 'slope', refId: id, difficulty} as const;
+  for (const [from, to] of pairs(leg)) mesh.addStep(from, to, piste);
+}
+
+/** One way may be drawn over a summit or through a valley floor. Each side of it runs downhill. */
+function descents({nodes, level}: Track): MeshNode[][] {
+  const heights = nodes.map(node => node.at[2]);
+  // The heights of a tunnel or bridge are those of the ground above or below it.
+  const turns =
+    level === 'tunnel' || level === 'bridge' ? [] : turningPoints(heights);
+  return pairs([0, ...turns, nodes.length - 1]).map(([first, last]) => {
+    const leg = nodes.slice(first, last + 1);
+    return itemAt(heights, first) < itemAt(heights, last) ? leg.reverse() : leg;
+  });
+}
+
+/** Where the profile turns between a real descent and a real climb. */
+function turningPoints(heights: number[]): number[] {
+  const turns: number[] = [];
+  let [highest, lowest] = [0, 0];
+  let trend: 'down' | 'up' | null = null;
+  heights.forEach((height, i) => {
+    if (height > itemAt(heights, highest)) highest = i;
+    if (height < itemAt(heights, lowest)) lowest = i;
+    if (
+      trend !== 'down' &&
+      itemAt(heights, highest) - height > COUNTER_SLOPE_M
+    ) {
+      if (trend) turns.push(highest);
+      [trend, lowest] = ['down', i];
+    } else if (
+      trend !== 'up' &&
+      height - itemAt(heights, lowest) > COUNTER_SLOPE_M
+    ) {
+      if (trend) turns.push(lowest);
+      [trend, highest] = ['up', i];
+    }
+  });
+  return turns;
+}
+
+function isEasyUphill(line: Line, run: SourceRun, plane: Plane): boolean {
+  const limit = run.isTaggedTwoWay ? GENTLE : NEARLY_LEVEL;
+  const heights = line.map(vertex => vertex[2]);
+  const reliefM =
+    heights.reduce((a, b) => Math.max(a, b)) -
+    heights.reduce((a, b) => Math.min(a, b));
+  const allowedM = Math.max(
+    HEIGHT_NOISE_M,
+    limit.gradient * plane.length(line),
+  );
+  return reliefM <= limit.reliefM && dropOf(line) <= allowedM;
+}
