@@ -8,6 +8,9 @@ import {reachable} from './search';
 /** No sequence of pistes and walks may gain more height than this. */
 const MOST_CLIMB_ON_SNOW_M = 45;
 
+export const HEADINGS = ['leaving', 'arriving'] as const;
+export type Heading = (typeof HEADINGS)[number];
+
 export interface MeshNode {
   at: Vertex;
   leaving: Step[];
@@ -108,6 +111,18 @@ export class Mesh {
     );
     return [from, to];
   }
+}
+
+export function isStation(node: MeshNode): boolean {
+  return hasRide(node, 'leaving') || hasRide(node, 'arriving');
+}
+
+export function hasRide(node: MeshNode, heading: Heading): boolean {
+  return node[heading].some(step => step.kind === 'lift');
+}
+
+export function opposite(heading: Heading): Heading {
+  return heading === 'leaving' ? 'arriving' : 'leaving';
 }
 
 /** Whether a step between these nodes would let small climbs add up to a hike. */

@@ -1,71 +1,98 @@
-import type {Mesh, MeshNode} from './Mesh';
-import {strongParts} from './search';
+import {isStation, type Mesh, type MeshNode} from './Mesh';
+import {reachable, strongParts} from './search';
 
+/** Nodes that all lead to one another. */
 interface Part {
   next: Set<Part>;
   previous: Set<Part>;
+  /** Holds a station, or the start or end of a piste that joins nothing. */
+  isLandmark: boolean;
 }
 
-/** Says quickly whether any route leads from one node to another, while links are added. */
+type Way = 'next' | 'previous';
+
+/** Says quickly whether a link would join what is otherwise separate, while links are added. */
 export class Parts {
-  private readonly partOf = new Map<MeshNode, Part>();
+  private readonly parts = new Map<MeshNode, Part>();
 
   constructor(mesh: Mesh) {
-    const numbers = strongParts(
+    const groups = strongParts(
       mesh.nodes,
       node => node.leaving.map(step => step.to),
       node => node.arriving.map(step => step.from),
     );
-    const parts = new Map<number, Part>();
-    for (const [node, number] of numbers) {
-      const part = parts.get(number) ?? {next: new Set(), previous: new Set()};
-      parts.set(number, part);
-      this.partOf.set(node, part);
+    for (const nodes of groups) {
+      const part: Part = {
+        next: new Set(),
+        previous: new Set(),
+        isLandmark: nodes.some(isStation),
+      };
+      for (const node of nodes) this.parts.set(node, part);
     }
     for (const {from, to} of mesh.steps) this.connect(from, to);
+    for (const part of this.parts.values()) {
+      part.isLandmark ||= part.next.size === 0 || part.previous.size === 0;
+    }
   }
 
-  /** Whether each led to the other before any link was added. */
   areTogether(a: MeshNode, b: MeshNode): boolean {
-    return this.partOf.get(a) === this.partOf.get(b);
+    return this.partOf(a) === this.partOf(b);
+  }
+
+  /** Whether nothing leads on from the node's part (or, for `previous`, to it). */
+  isDeadEnd(node: MeshNode, way: Way): boolean {
+    return this.partOf(node)[way].size === 0;
   }
 
   connect(from: MeshNode, to: MeshNode): void {
-    const [a, b] = [this.partOf.get(from), this.partOf.get(to)];
-    if (!a || !b || a === b) return;
+    const [a, b] = [this.partOf(from), this.partOf(to)];
+    if (a === b) return;
     a.next.add(b);
     b.previous.add(a);
   }
 
-  /** Searches from both ends, always on the cheaper side, so the main part is seldom entered. */
-  leads(from: MeshNode, to: MeshNode): boolean {
-    const [start, end] = [this.partOf.get(from), this.partOf.get(to)];
-    if (!start || !end || start === end) return start === end;
-    const forward = {
-      seen: new Set([start]),
-      open: [start],
-      way: 'next' as const,
-    };
-    const backward = {
-      seen: new Set([end]),
-      open: [end],
-      way: 'previous' as const,
-    };
-    for (;;) {
-      const [ahead, behind] = [forward.open.at(-1), backward.open.at(-1)];
-      if (!ahead || !behind) return false;
-      const isForward =
-        forward.seen.size + ahead.next.size <=
-        backward.seen.size + behind.previous.size;
-      const [side, other, part] = isForward
-        ? [forward, backward, ahead]
-        : [backward, forward, behind];
-      side.open.pop();
-      for (const neighbour of part[side.way]) {
-        if (other.seen.has(neighbour)) return true;
-        if (!side.seen.has(neighbour)) side.open.push(neighbour);
-        side.seen.add(neighbour);
-      }
+  /** Reaching a few more metres of a piste does not count: a landmark must come within reach. */
+  wouldJoin(from: MeshNode, to: MeshNode): boolean {
+    const [start, end] = [this.partOf(from), this.partOf(to)];
+    if (leads(start, end)) return false;
+    const ahead = nearestLandmarks(end, 'next');
+    return nearestLandmarks(start, 'previous').some(a =>
+      ahead.some(b => !leads(a, b)),
+    );
+  }
+
+  private partOf(node: MeshNode): Part {
+    const part = this.parts.get(node);
+    if (!part) throw new RangeError('The node is not in the mesh.');
+    return part;
+  }
+}
+
+function nearestLandmarks(start: Part, way: Way): Part[] {
+  return [
+    ...reachable(start, part => (part.isLandmark ? [] : part[way])),
+  ].filter(part => part.isLandmark);
+}
+
+/** Searches from both ends, always on the cheaper side, so the main part is seldom entered. */
+function leads(start: Part, end: Part): boolean {
+  if (start === end) return true;
+  const forward = {seen: new Set([start]), open: [start], way: 'next' as Way};
+  const backward = {seen: new Set([end]), open: [end], way: 'previous' as Way};
+  for (;;) {
+    const [ahead, behind] = [forward.open.at(-1), backward.open.at(-1)];
+    if (!ahead || !behind) return false;
+    const isForward =
+      forward.seen.size + ahead.next.size <=
+      backward.seen.size + behind.previous.size;
+    const [side, other, part] = isForward
+      ? [forward, backward, ahead]
+      : [backward, forward, behind];
+    side.open.pop();
+    for (const neighbour of part[side.way]) {
+      if (other.seen.has(neighbour)) return true;
+      if (!side.seen.has(neighbour)) side.open.push(neighbour);
+      side.seen.add(neighbour);
     }
   }
 }

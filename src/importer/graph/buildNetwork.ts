@@ -1,5 +1,6 @@
 import type {ResortPackage} from '../../shared/resort/model';
 import type {SourceModel} from '../sourceModel';
+import {addAreaJoins} from './areaJoins';
 import {cutCableStretches} from './cableStretches';
 import {addCheckedWalks} from './checkedWalks';
 import {shareCrossings} from './crossings';
@@ -52,6 +53,7 @@ export function buildNetwork(model: SourceModel): Network {
   const ground = new Ground(mesh, areas);
   const walkNotes = addCheckedWalks(mesh, ground, model.links);
   addShortLinks(mesh, ground, tracks);
+  addAreaJoins(mesh, ground, tracks);
   addLongLinks(mesh, ground);
 
   // Slopes take on the junctions, so that their edges are slices of them.

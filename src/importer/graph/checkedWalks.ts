@@ -3,9 +3,8 @@ import type {SourceLink} from '../sourceModel';
 import type {Ground} from './Ground';
 import {ends, itemAt, least, reversed} from './lines';
 import {isWithinLimits, tryLink} from './linkRules';
-import type {Mesh, MeshNode} from './Mesh';
+import {isStation, type Mesh, type MeshNode} from './Mesh';
 import {noteOn, type NetworkNote} from './notes';
-import {isStation} from './shortLinks';
 
 const SNAP_M = 50;
 /** A walk that ends this much nearer to a piste than to a station still means the station. */

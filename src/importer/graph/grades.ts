@@ -7,18 +7,22 @@ import type {Plane} from './Plane';
 /** Steepness is measured over this length, since heights are too coarse for less. */
 const STRETCH_M = 50;
 
-/** The usual limits of Alpine piste standards. An estimate is never green. */
-export function gradeOfGradient(gradient: number): Difficulty {
-  if (gradient <= 0.25) return 'blue';
-  return gradient <= 0.4 ? 'red' : 'black';
-}
+/** The usual limits of Alpine piste standards. */
+export const STEEPEST_GRADIENT: Record<Difficulty, number> = {
+  green: 0.15,
+  blue: 0.25,
+  red: 0.4,
+  black: 0.7,
+};
 
-/** Grades a run by its steepest stretch. An area's outline stands for its surface. */
+/** Grades a run by its steepest stretch, and never as green. An area's outline stands for its surface. */
 export function estimateGrade({geometry}: SourceRun, plane: Plane): Difficulty {
-  return gradeOfGradient(steepestGradient(geometry, plane));
+  const gradient = steepestGradient(geometry, plane);
+  if (gradient <= STEEPEST_GRADIENT.blue) return 'blue';
+  return gradient <= STEEPEST_GRADIENT.red ? 'red' : 'black';
 }
 
-export function steepestGradient(line: Line, plane: Plane): number {
+function steepestGradient(line: Line, plane: Plane): number {
   let alongM = 0;
   const profile = [
     {alongM, heightM: itemAt(line, 0)[2]},

@@ -1,58 +1,63 @@
 import type {Line} from '../../shared/geo/types';
+import type {Slope} from '../../shared/resort/model';
+import {dropAcross, type Gap} from './gaps';
 import type {Ground} from './Ground';
-import {dropOf} from './lines';
 import {makesLongClimb, type Mesh, type MeshNode} from './Mesh';
 import {cheapestWays, reachable} from './search';
 
+/** The length stays a metre short, so that it is within 300 m by any map projection. */
 export const LINK_LIMIT = {lengthM: 299, climbM: 15, dropM: 30};
 
-/** Links may save this much of a piste's descent: the apron of a station, not a pitch. */
+/** Links may save this much of a piste: the apron of a station, not a pitch. */
 const APRON = {dropM: 10, lengthM: 80};
 /** How far a piste is followed to see whether links would go round it. */
 const PISTE_DETOUR_M = 1000;
 /** Ground that nobody has checked is walked only where it is no steeper than this. */
 const WALKABLE = {gradient: 0.3, noiseM: 4};
 
-/** A link that might be added. */
-export interface Walk {
-  from: MeshNode;
-  to: MeshNode;
-  lengthM: number;
-}
-
-export function isWithinLimits({from, to, lengthM}: Walk): boolean {
-  const dropM = from.at[2] - to.at[2];
+export function isWithinLimits(gap: Gap): boolean {
+  const dropM = dropAcross(gap);
   return (
-    lengthM <= LINK_LIMIT.lengthM &&
+    gap.lengthM <= LINK_LIMIT.lengthM &&
     dropM <= LINK_LIMIT.dropM &&
     -dropM <= LINK_LIMIT.climbM
   );
 }
 
-export function isWalkable(walk: Walk): boolean {
-  const {from, to, lengthM} = walk;
-  const steepestM = WALKABLE.noiseM + WALKABLE.gradient * lengthM;
+export function isWalkable(gap: Gap): boolean {
+  const steepestM = WALKABLE.noiseM + WALKABLE.gradient * gap.lengthM;
   return (
-    from !== to &&
-    isWithinLimits(walk) &&
-    Math.abs(from.at[2] - to.at[2]) <= steepestM
+    gap.from !== gap.to &&
+    isWithinLimits(gap) &&
+    Math.abs(dropAcross(gap)) <= steepestM
   );
+}
+
+/** The piste that a link would stand in for, by going down its ground or far along its line. */
+export function coveredPiste(
+  ground: Ground,
+  gap: Gap,
+  through: Line = [],
+): Slope | undefined {
+  const descends = dropAcross(gap) > APRON.dropM;
+  if (!descends && gap.lengthM <= APRON.lengthM) return undefined;
+  const piste = ground.pisteUnder([gap.from.at, ...through, gap.to.at]);
+  return descends || piste?.shape === 'line' ? piste : undefined;
 }
 
 /**
  * Adds the link unless it would be unsafe together with those already there.
- * One that follows a piste takes its id and colour, and is shut along with it.
+ * One that covers a piste takes its id and colour, and so is shut along with it.
  */
 export function tryLink(
   mesh: Mesh,
   ground: Ground,
-  {from, to, lengthM}: Walk,
+  gap: Gap,
   through: Line = [],
 ): boolean {
+  const {from, to} = gap;
   if (makesLongClimb(from, to) || makesWayRound(from, to)) return false;
-  const line = [from.at, ...through, to.at];
-  const isBeyondApron = dropOf(line) > APRON.dropM || lengthM > APRON.lengthM;
-  const piste = isBeyondApron ? ground.pisteUnder(line) : undefined;
+  const piste = coveredPiste(ground, gap, through);
   mesh.addEdge(
     from,
     to,
@@ -67,8 +72,8 @@ export function tryLink(
 }
 
 /**
- * Routers cannot tell a chain of links from a single one, so no chain may drop
- * further than one link can, nor make a descent that a piste makes.
+ * The router cannot tell a chain of links from a single one, so no chain may
+ * drop further than one link can, nor make a descent that pistes make.
  */
 function makesWayRound(from: MeshNode, to: MeshNode): boolean {
   const starts = reachable(from, node =>

@@ -1,29 +1,29 @@
+import {gapAt, shortestFirst, type Gap} from './gaps';
 import type {Ground} from './Ground';
-import {isWalkable, LINK_LIMIT, tryLink, type Walk} from './linkRules';
-import type {Mesh} from './Mesh';
+import {isWalkable, LINK_LIMIT, tryLink} from './linkRules';
+import {HEADINGS, isStation, type Mesh, type MeshNode} from './Mesh';
 import {Parts} from './Parts';
-import {isStation, walkBetween} from './shortLinks';
 
-/** Adds a longer link only where no route leads from its start to its end, shortest first. */
+/** Adds a longer link only where it joins parts that are otherwise separate, shortest first. */
 export function addLongLinks(mesh: Mesh, ground: Ground): void {
   const parts = new Parts(mesh);
-  const candidates: Walk[] = [];
-  for (const node of mesh.nodes) {
-    if (!node.isJunction) continue;
-    const canLeave = isStation(node) || node.leaving.length === 0;
-    const canArrive = isStation(node) || node.arriving.length === 0;
-    if (!canLeave && !canArrive) continue;
-    for (const other of ground.nodesNear(node.at, LINK_LIMIT.lengthM)) {
-      if (parts.areTogether(node, other)) continue;
-      if (canLeave) candidates.push(walkBetween(mesh, node, other));
-      if (canArrive) candidates.push(walkBetween(mesh, other, node));
-    }
-  }
-  for (const walk of candidates
-    .filter(isWalkable)
-    .sort((a, b) => a.lengthM - b.lengthM)) {
-    if (!parts.leads(walk.from, walk.to) && tryLink(mesh, ground, walk)) {
-      parts.connect(walk.from, walk.to);
+  const gapsAt = (node: MeshNode): Gap[] =>
+    HEADINGS.filter(
+      heading =>
+        isStation(node) ||
+        parts.isDeadEnd(node, heading === 'leaving' ? 'next' : 'previous'),
+    ).flatMap(heading =>
+      ground
+        .nodesNear(node.at, LINK_LIMIT.lengthM)
+        .filter(other => !parts.areTogether(node, other))
+        .map(other => gapAt(mesh, node, heading, other))
+        .filter(isWalkable),
+    );
+
+  const gaps = mesh.nodes.filter(node => node.isJunction).flatMap(gapsAt);
+  for (const gap of shortestFirst(gaps)) {
+    if (parts.wouldJoin(gap.from, gap.to) && tryLink(mesh, ground, gap)) {
+      parts.connect(gap.from, gap.to);
     }
   }
 }

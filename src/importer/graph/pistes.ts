@@ -10,7 +10,7 @@ const NODE_SPACING_M = 20;
 /** A smaller rise within a piste is taken for noise in the heights, or a tunnel. */
 const COUNTER_SLOPE_M = 40;
 /** Heights cannot tell which end is the top when they differ by less. */
-const HEIGHT_NOISE_M = 3;
+const HEIGHT_NOISE_M = 5;
 const NEARLY_LEVEL = {gradient: 0.03, reliefM: 15};
 const GENTLE = {gradient: 0.1, reliefM: 30};
 

@@ -47,12 +47,12 @@ export function wayTo<T>(end: T, arrivals: Map<T, Arrival<T>>): T[] {
   return way.reverse();
 }
 
-/** Numbers the parts within which every item leads to every other (Kosaraju's method). */
+/** The parts within which every item leads to every other (Kosaraju's method). */
 export function strongParts<T>(
   items: readonly T[],
   next: (item: T) => T[],
   previous: (item: T) => T[],
-): Map<T, number> {
+): T[][] {
   const finished: T[] = [];
   const seen = new Set<T>();
   const stack = items.map(item => ({item, isFinished: false}));
@@ -64,12 +64,12 @@ export function strongParts<T>(
     for (const item of next(top.item)) stack.push({item, isFinished: false});
   }
 
-  const parts = new Map<T, number>();
-  finished.reverse().forEach((root, part) => {
-    if (parts.has(root)) return;
-    const unplaced = (item: T): T[] =>
-      previous(item).filter(p => !parts.has(p));
-    for (const item of reachable(root, unplaced)) parts.set(item, part);
+  const placed = new Set<T>();
+  const unplaced = (item: T): T[] => previous(item).filter(p => !placed.has(p));
+  return finished.reverse().flatMap(root => {
+    if (placed.has(root)) return [];
+    const part = [...reachable(root, unplaced)];
+    for (const item of part) placed.add(item);
+    return [part];
   });
-  return parts;
 }
