@@ -1,0 +1,65 @@
+import type {ResortPackage} from '../resort/model';
+import {junctionsOf} from './junctions';
+import {legsOf, stepsOf} from './legs';
+import {networkOf} from './network';
+import {originOf} from './origin';
+import {etaMinutes} from './pace';
+import {placeOf} from './place';
+import {type Rules, rulesFor} from './rules';
+import {type Stretch, totalMs} from './stretch';
+import {tallyOf} from './tally';
+import {hardestIn} from './traits';
+import {Trips} from './Trips';
+import type {Route, RouteRequest, RouteResult} from './types';
+import {warningsFor} from './warnings';
+
+/** The quickest route that the conditions allow, or the reason why there is none. */
+export function planRoute(
+  pkg: ResortPackage,
+  request: RouteRequest,
+): RouteResult {
+  const network = networkOf(pkg);
+  const rules = rulesFor(network, request);
+  const {lat, lng, altitudeM} = request.to;
+  const destination = placeOf(network, {lat, lng, altitudeM});
+  const trips = new Trips(rules, originOf(network, request.from), destination);
+  const arrival = trips.reach.arrivalAt(destination);
+  return arrival
+    ? {route: routeOf(rules, request, trips.reach.stretchesOf(arrival))}
+    : {refusal: trips.refusalFor(destination)};
+}
+
+function routeOf(
+  rules: Rules,
+  {from, to, departAt}: RouteRequest,
+  all: Stretch[],
+): Route {
+  const {network, maxDifficulty} = rules;
+  const moving = all.filter(({ms}) => ms > 0);
+  const stretches = moving.length > 0 ? moving : all.slice(0, 1);
+  const legs = legsOf(network, stretches);
+  const steps = stepsOf(legs);
+  const ms = totalMs(stretches);
+  const {liftCount, traits} = tallyOf(rules, stretches);
+  return {
+    start: {lat: from.lat, lng: from.lng},
+    end: {lat: to.lat, lng: to.lng},
+    maxDifficulty,
+    edgeIds: stretches
+      .filter(({edge}) => edge >= 0)
+      .map(({edge}) => network.edges[edge]!.id),
+    distanceM: legs.reduce((sum, leg) => sum + leg.lengthM, 0),
+    descentM: legs
+      .filter(leg => leg.kind === 'slope')
+      .reduce((sum, leg) => sum + Math.max(0, leg.dropM), 0),
+    seconds: ms / 1000,
+    etaMin: etaMinutes(ms),
+    arriveAt: departAt + ms,
+    liftCount,
+    hardest: hardestIn(traits),
+    legs,
+    steps,
+    junctions: junctionsOf(network, stretches, steps),
+    warnings: warningsFor(rules, stretches, legs, departAt),
+  };
+}

@@ -1,0 +1,72 @@
+import {gapM} from './lines';
+import type {Network} from './network';
+import {type Access, ON_PISTE_M, type Place} from './place';
+import {allows, type Rules} from './rules';
+import {partStretch, type Stretch, totalMs, walkStretch} from './stretch';
+import {
+  isEvenGround,
+  isWalkable,
+  pisteReplacedBy,
+  type Walk,
+  walkBetween,
+} from './walks';
+
+const NEXT_DOOR_M = 150;
+
+/** The quickest way between two places that passes no node: on foot, or down the edge that both are on. */
+export function shortcutBetween(
+  rules: Rules,
+  from: Place,
+  to: Place,
+): Stretch[] | null {
+  const walk = directWalk(rules.network, from, to);
+  let best =
+    walk && pisteReplacedBy(rules, walk) < 0 ? [walkStretch(walk)] : null;
+
+  for (const start of from.accesses) {
+    if (start.edge < 0) continue;
+    for (const end of to.accesses) {
+      if (end.edge !== start.edge || !isOpenBetween(rules, start, end))
+        continue;
+      const stretches = [
+        walkStretch(start.outward),
+        partStretch(rules, start.edge, start.position, end.position),
+        walkStretch(end.inward),
+      ];
+      if (!best || totalMs(stretches) < totalMs(best)) best = stretches;
+    }
+  }
+  return best;
+}
+
+function isOpenBetween(rules: Rules, start: Access, end: Access): boolean {
+  return (
+    start.position <= end.position &&
+    allows(rules, start.edge) &&
+    pisteReplacedBy(rules, start.outward) < 0 &&
+    pisteReplacedBy(rules, end.inward) < 0
+  );
+}
+
+/** A long walk suits a village. From the middle of a piste it would be a traverse over open mountain. */
+export function directWalk(
+  network: Network,
+  from: Place,
+  to: Place,
+): Walk | null {
+  const lengthM = gapM(network.scale, from.point, to.point);
+  if (!isWalkable(lengthM, to.point[2] - from.point[2])) return null;
+  const isSensible =
+    lengthM <= NEXT_DOOR_M + 3 * (from.offNetworkM + to.offNetworkM) ||
+    !(isMidPiste(network, from) || isMidPiste(network, to));
+  return isSensible && isEvenGround(network, from.point, to.point)
+    ? walkBetween(network, from.point, to.point, 0)
+    : null;
+}
+
+function isMidPiste({isStation}: Network, place: Place): boolean {
+  return (
+    place.offNetworkM <= ON_PISTE_M &&
+    !place.accesses.some(({edge, head}) => edge < 0 && isStation[head])
+  );
+}
