@@ -1,5 +1,6 @@
 import {Command, CommanderError} from 'commander';
 import {description, version} from '../../package.json';
+import {addImportCommand} from './commands/import';
 import {CommandError, EXIT_CODE} from './support/errors';
 import {note} from './support/output';
 import {dataOption} from './support/paths';
@@ -12,6 +13,7 @@ function createProgram(): Command {
     .configureHelp({showGlobalOptions: true})
     .showHelpAfterError('Add --help to see how the command is used.')
     .exitOverride();
+  addImportCommand(program);
   return program;
 }
 

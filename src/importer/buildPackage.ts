@@ -1,0 +1,74 @@
+import type {ResortPackage} from '../shared/resort/model';
+import {creditsFor} from './credits';
+import {buildNetwork, type NetworkNote} from './graph/buildNetwork';
+import {addHeights} from './heights/addHeights';
+import {normalise} from './normalise/normalise';
+import type {ResortFacts} from './operator/resortJson';
+import {practiceArea} from './practice/practiceArea';
+import {readSources} from './read/readSources';
+import {fileInMemory, type SourceFile} from './read/sourceFiles';
+import type {LeftOut} from './sourceModel';
+
+/** What did not get into a package. It is kept beside it, for `check`. */
+export interface ImportReport {
+  /** Because of its tags. */
+  leftOut: LeftOut[];
+  /** Because of its geometry. */
+  notes: NetworkNote[];
+  /** Rows and files of the operator's that were not used, a sentence each. */
+  warnings: string[];
+}
+
+export interface Built {
+  pkg: ResortPackage;
+  report: ImportReport;
+}
+
+/** Runs the stages: read, normalise, heights, graph. The same files always give the same package. */
+export function buildPackage(
+  facts: ResortFacts,
+  files: readonly SourceFile[],
+): Built {
+  const sources = readSources(files);
+  const normalised = normalise(facts, sources);
+  const {model, pois, terrain, leftOut} = addHeights(normalised, sources.tiles);
+  const {slopes, lifts, edges, notes} = buildNetwork(model);
+  const {resort, skippedRows} = normalised;
+  return {
+    pkg: {
+      resort,
+      slopes,
+      lifts,
+      pois,
+      edges,
+      terrain,
+      ...creditsFor(facts, sources),
+    },
+    report: {
+      leftOut: [...normalised.leftOut, ...leftOut],
+      notes,
+      warnings: [
+        ...sources.unreadFiles.map(
+          name =>
+            `${name} was not read: it is not a map file, a .hgt tile, places.csv, hours.csv or links.csv.`,
+        ),
+        ...skippedRows.map(
+          ({origin, cause}) => `${origin} was skipped: ${cause}.`,
+        ),
+      ],
+    },
+  };
+}
+
+/** The invented area goes through the same stages as a real one, but brings its own mountain. */
+export function buildPracticePackage(): Built {
+  const {resort, files, statusById, ...own} = practiceArea();
+  const {pkg, report} = buildPackage(
+    resort,
+    files.map(({name, text}) => fileInMemory(name, text)),
+  );
+  for (const line of [...pkg.slopes, ...pkg.lifts]) {
+    line.status = statusById[line.id] ?? line.status;
+  }
+  return {pkg: {...pkg, ...own, resort}, report};
+}

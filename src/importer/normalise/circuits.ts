@@ -1,0 +1,46 @@
+import {lengthM} from '../rawGeometry';
+import type {MapFeature} from '../read/mapData';
+import {segmentKeys} from '../read/vertices';
+import {isLift} from './lifts';
+
+/** A piste may take in the track of one drag lift, but not two. */
+const LIFTS_IN_A_CIRCUIT = 2;
+
+/** For a circuit whose lifts are not listed: the longest real pistes stay below this. */
+const LONGEST_PISTE_M = 20_000;
+
+export interface Route {
+  members: MapFeature[];
+  /** A tour over many pistes and lifts, such as the Sellaronda. */
+  isCircuit: boolean;
+}
+
+export function findRoutes(
+  features: readonly MapFeature[],
+): Map<string, Route> {
+  const liftBySegment = new Map<string, MapFeature>();
+  const routes = new Map<string, Route>();
+  for (const feature of features) {
+    if (feature.shape !== 'line') continue;
+    if (isLift(feature)) {
+      for (const key of feature.parts.flatMap(segmentKeys)) {
+        liftBySegment.set(key, feature);
+      }
+    }
+    for (const id of feature.relationIds) {
+      if (!routes.has(id)) routes.set(id, {members: [], isCircuit: false});
+      routes.get(id)?.members.push(feature);
+    }
+  }
+
+  for (const route of routes.values()) {
+    const lines = route.members.flatMap(member => member.parts);
+    const lifts = new Set(
+      lines.flatMap(segmentKeys).flatMap(key => liftBySegment.get(key) ?? []),
+    );
+    route.isCircuit =
+      lifts.size >= LIFTS_IN_A_CIRCUIT ||
+      lines.reduce((sum, line) => sum + lengthM(line), 0) > LONGEST_PISTE_M;
+  }
+  return routes;
+}

@@ -1,0 +1,84 @@
+import type {MapData, MapFeature, Tags} from '../read/mapData';
+import {spotKey} from '../read/vertices';
+
+const SHAPE_DETAIL = {point: 0, line: 1, area: 2};
+
+/** The tags that OpenSkiMap drops or may have outlived, and that its ways in another file can supply. */
+const NOT_BORROWED = /^(piste:)?(name|ref|oneway)$|^area$|^highway$/;
+
+export interface MergedMap {
+  features: MapFeature[];
+  routes: Map<string, Tags>;
+}
+
+/**
+ * Makes one map of several files. An OSM object that comes twice is kept once,
+ * with its fullest geometry. OpenSkiMap's version of a way wins, because it
+ * has heights, and takes on the way's other tags.
+ */
+export function mergeMaps(maps: readonly MapData[]): MergedMap {
+  const objects = new Map<string, MapFeature>();
+  const digests = new Map<string, MapFeature>();
+  // The newest file comes last, so its tags win.
+  const byDate = [...maps].sort((a, b) =>
+    (a.date ?? '').localeCompare(b.date ?? ''),
+  );
+  for (const feature of byDate.flatMap(map => map.features)) {
+    if (feature.digest) {
+      digests.set(digestKey(feature), feature);
+    } else {
+      const earlier = objects.get(feature.id);
+      objects.set(feature.id, earlier ? combined(earlier, feature) : feature);
+    }
+  }
+
+  const absorbed = new Set<MapFeature>();
+  const features = [...digests.values()].map(feature => {
+    const ways = (feature.digest?.wayIds ?? [])
+      .concat(feature.shape === 'area' ? feature.relationIds : [])
+      .flatMap(id => objects.get(id) ?? []);
+    ways.forEach(way => absorbed.add(way));
+    return withTagsOf(feature, ways);
+  });
+  return {
+    features: features.concat(
+      [...objects.values()].filter(object => !absorbed.has(object)),
+    ),
+    routes: new Map(byDate.flatMap(map => [...map.routes])),
+  };
+}
+
+/** Several OpenSkiMap features may be cut from one way, so the id alone does not name one. */
+function digestKey({id, tags, parts: [line = []]}: MapFeature): string {
+  const marks = [line[0]!, line[line.length >> 1]!, line.at(-1)!].map(spotKey);
+  return [id, tags['piste:type'], line.length, ...marks].join(' ');
+}
+
+function combined(earlier: MapFeature, later: MapFeature): MapFeature {
+  const detail = ({shape, parts}: MapFeature) =>
+    2 * SHAPE_DETAIL[shape] + Number(parts[0]?.[0]?.[2] !== undefined);
+  return {
+    ...(detail(earlier) > detail(later) ? earlier : later),
+    tags: {...earlier.tags, ...later.tags},
+    relationIds: [...new Set([...earlier.relationIds, ...later.relationIds])],
+  };
+}
+
+function withTagsOf(feature: MapFeature, ways: MapFeature[]): MapFeature {
+  if (ways.length === 0) return feature;
+  const borrowed = ways
+    .flatMap(way => Object.entries(way.tags))
+    .filter(([key]) => !NOT_BORROWED.test(key));
+  const grades = [feature, ...ways].flatMap(
+    ({tags}) => tags['piste:difficulty'] ?? [],
+  );
+  return {
+    ...feature,
+    tags: {
+      ...Object.fromEntries(borrowed),
+      ...feature.tags,
+      // Where the sources disagree, the hardest of the list will count.
+      'piste:difficulty': grades.join(';') || undefined,
+    },
+  };
+}

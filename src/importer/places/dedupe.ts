@@ -1,0 +1,52 @@
+import {foldText} from '../../shared/text/fold';
+import {PointIndex} from '../PointIndex';
+import type {SourcePlace} from '../sourceModel';
+
+/** A point and its building's outline, or the same name typed by the operator. */
+const SAME_NAME_M = 80;
+/** Without two names to compare, only the same spot counts. */
+const SAME_SPOT_M = 20;
+
+/** Folds each place into an earlier one that is the same, which takes on the details that it lacked. */
+export function withoutRepeats(places: readonly SourcePlace[]): SourcePlace[] {
+  const index = new PointIndex(places, ({lng, lat}) => [lng, lat]);
+  const kept = new Map<SourcePlace, SourcePlace>();
+  for (const place of places) {
+    const twin = index
+      .near([place.lng, place.lat], SAME_NAME_M)
+      .find(({item, distanceM}) => {
+        const other = kept.get(item);
+        return other && isSame(place, other, distanceM);
+      })?.item;
+    kept.set(twin ?? place, twin ? completed(kept.get(twin)!, place) : place);
+  }
+  return [...kept.values()];
+}
+
+function isSame(a: SourcePlace, b: SourcePlace, distanceM: number): boolean {
+  if (a.category !== b.category) return false;
+  if (!a.name || !b.name) return distanceM <= SAME_SPOT_M;
+  return bareName(a.name) === bareName(b.name);
+}
+
+/** "Hotel Alpina" and "Alpina" are one place. */
+function bareName(name: string): string {
+  const folded = foldText(name);
+  const bare = folded.replace(/\b(hotel|restaurant|ristorante)\b| /g, '');
+  return bare || folded;
+}
+
+function completed(place: SourcePlace, twin: SourcePlace): SourcePlace {
+  const isTyped = place.id.startsWith('o');
+  return {
+    ...place,
+    // An OSM id outlives the operator's correction of a name or position.
+    id: isTyped && !twin.id.startsWith('o') ? twin.id : place.id,
+    name: place.name || twin.name,
+    isInsideVenue: place.name ? place.isInsideVenue : twin.isInsideVenue,
+    altitudeM: place.altitudeM ?? twin.altitudeM,
+    openingHours: place.openingHours ?? twin.openingHours,
+    phone: place.phone ?? twin.phone,
+    website: place.website ?? twin.website,
+  };
+}

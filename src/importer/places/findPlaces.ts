@@ -1,0 +1,110 @@
+import {bboxCentre} from '../../shared/geo/measure';
+import type {PoiCategory} from '../../shared/resort/vocabulary';
+import {isPrivate, whyOutOfUse} from '../normalise/availability';
+import {byId, type LeaveOut} from '../normalise/draft';
+import {PointIndex} from '../PointIndex';
+import {boundsOf} from '../rawGeometry';
+import type {MapFeature, Tags} from '../read/mapData';
+import {roundDegrees} from '../read/vertices';
+import type {
+  RawVertex,
+  SourceLift,
+  SourcePlace,
+  SourceRun,
+} from '../sourceModel';
+import {categoriesOf, whyUnsuitable} from './categories';
+import {readPhone, readWebsite} from './contact';
+import {withoutRepeats} from './dedupe';
+
+/** The longest walk that a route may end with. */
+const NEAR_THE_SLOPES_M = 1000;
+const NEAR_A_LIFT_M = 250;
+
+interface PlaceSources {
+  features: readonly MapFeature[];
+  /** From the operator's file. These are trusted, and win over the map's. */
+  typed: readonly SourcePlace[];
+  runs: readonly SourceRun<RawVertex>[];
+  lifts: readonly SourceLift<RawVertex>[];
+  leaveOut: LeaveOut;
+}
+
+/** The points of interest, each once, sorted by id. */
+export function findPlaces(sources: PlaceSources): SourcePlace[] {
+  const {features, typed, leaveOut} = sources;
+  const whyTooFar = distanceTest(sources);
+  const mapped = features.flatMap(feature => {
+    const {id, tags} = feature;
+    return categoriesOf(tags).flatMap((category, rank) => {
+      const at = positionOf(feature);
+      const reason =
+        whyClosed(category, tags) ??
+        whyUnsuitable(category, tags) ??
+        whyTooFar(category, at);
+      if (reason) return leaveOut('place', feature, reason);
+      return toPlace(rank === 0 ? id : `${id}-${category}`, category, at, tags);
+    });
+  });
+  return withoutRepeats([...typed, ...mapped.sort(byId)]).sort(byId);
+}
+
+/** An outline stands at the middle of its box, as Overpass has it. */
+function positionOf({shape, parts}: MapFeature): RawVertex {
+  if (shape === 'point') return parts[0]![0]!;
+  const {lng, lat} = bboxCentre(boundsOf(parts.flat()));
+  return [roundDegrees(lng), roundDegrees(lat)];
+}
+
+function whyClosed(category: PoiCategory, tags: Tags): string | null {
+  const own = category === 'toilet' ? tags['toilets:access'] : undefined;
+  return isPrivate(own ?? tags.access) ? 'private' : whyOutOfUse(tags);
+}
+
+function distanceTest({
+  runs,
+  lifts,
+}: PlaceSources): (category: PoiCategory, at: RawVertex) => string | null {
+  const slopes = new PointIndex(
+    [...runs, ...lifts].flatMap(line => line.geometry),
+    at => at,
+  );
+  const stations = new PointIndex(
+    lifts.flatMap(({geometry, stations}) => [
+      geometry[0]!,
+      geometry.at(-1)!,
+      ...stations.map(station => station.at),
+    ]),
+    at => at,
+  );
+  return (category, at) => {
+    // The valley's hospital is worth knowing of, however far the walk.
+    if (category === 'first_aid') return null;
+    if (category === 'lift_pass' && !stations.hasNear(at, NEAR_A_LIFT_M)) {
+      return 'ticket office far from a lift';
+    }
+    return slopes.hasNear(at, NEAR_THE_SLOPES_M) ? null : 'far from the slopes';
+  };
+}
+
+function toPlace(
+  id: string,
+  category: PoiCategory,
+  [lng, lat, height]: RawVertex,
+  tags: Tags,
+): SourcePlace {
+  const tagged = /^\d{1,4}(\.\d+)?(?= ?m?$)/.exec(tags.ele ?? '')?.[0];
+  return {
+    id,
+    category,
+    name: tags.name ?? '',
+    lat,
+    lng,
+    altitudeM: height ?? (tagged ? Number(tagged) : null),
+    isInsideVenue: category === 'toilet' && tags.amenity !== 'toilets',
+    openingHours: tags.opening_hours ?? null,
+    phone: readPhone(
+      tags.phone ?? tags['contact:phone'] ?? tags['contact:mobile'],
+    ),
+    website: readWebsite(tags.website ?? tags['contact:website'] ?? tags.url),
+  };
+}

@@ -1,0 +1,97 @@
+import {createHash} from 'node:crypto';
+import type {LeftOut, RawVertex, SourceStation} from '../sourceModel';
+import {SourceError} from './sourceError';
+
+export type Tags = Readonly<Partial<Record<string, string>>>;
+
+/** A node, way or multipolygon, from whichever format. */
+export interface MapFeature {
+  /** Such as `w123`. */
+  id: string;
+  tags: Tags;
+  shape: 'point' | 'line' | 'area';
+  /** One point, one or more lines, or outer rings. */
+  parts: RawVertex[][];
+  /** The route relations that it belongs to. */
+  relationIds: string[];
+  /** What only OpenSkiMap knows, whose features are OSM ways after cutting and merging. */
+  digest?: {wayIds: string[]; stations: SourceStation<RawVertex>[]};
+}
+
+/** What one map file holds. */
+export interface MapData {
+  features: MapFeature[];
+  /** The tags of route relations, by id. */
+  routes: Map<string, Tags>;
+  unreadable: LeftOut[];
+  /** `YYYY-MM-DD`. */
+  date: string | null;
+}
+
+export function emptyMapData(): MapData {
+  return {features: [], routes: new Map(), unreadable: [], date: null};
+}
+
+/** One feature is unusable. It is counted, and the rest of its file is read. */
+export class OddFeature extends SourceError {}
+
+export function skipIfOdd(
+  data: MapData,
+  {id, tags}: {id: string; tags: Tags},
+  read: () => void,
+): void {
+  try {
+    read();
+  } catch (error) {
+    if (!(error instanceof OddFeature)) throw error;
+    const name = tags.name ?? '';
+    data.unreadable.push({what: 'feature', id, name, reason: error.message});
+  }
+}
+
+export function isRecord(value: unknown): value is Record<string, unknown> {
+  return typeof value === 'object' && value !== null && !Array.isArray(value);
+}
+
+export function listOf(value: unknown): unknown[] {
+  return Array.isArray(value) ? value : [];
+}
+
+const MAX_TAG_LENGTH = 255;
+
+/** Keeps the plain values, as tidy text of at most OSM's own length. */
+export function readTags(properties: unknown): Tags {
+  const tags: Record<string, string> = Object.create(null);
+  if (!isRecord(properties)) return tags;
+  for (const [key, value] of Object.entries(properties)) {
+    if (typeof value === 'boolean') tags[key] = value ? 'yes' : 'no';
+    else if (typeof value === 'string' || typeof value === 'number') {
+      const text = tidyText(String(value));
+      if (text) tags[key] = text;
+    }
+  }
+  return tags;
+}
+
+export function tidyText(text: string): string {
+  return text
+    .slice(0, MAX_TAG_LENGTH)
+    .replace(/[\s\p{Cc}\p{Cs}]+/gu, ' ')
+    .trim()
+    .normalize();
+}
+
+/** The values of a tag that may be a semicolon list. */
+export function valuesOf(tag: string | undefined): string[] {
+  return tag?.split(';').map(value => value.trim()) ?? [];
+}
+
+/** A few characters that stay the same for as long as the value does. */
+export function shortHash(value: unknown): string {
+  const hash = createHash('sha256').update(JSON.stringify(value));
+  return hash.digest('hex').slice(0, 8);
+}
+
+export function isRoute(tags: Tags): boolean {
+  return tags.route === 'piste' || tags.route === 'ski';
+}
