@@ -1,0 +1,12 @@
+import {defineMessages} from 'react-intl';
+
+export const common = defineMessages({
+  cancel: {id: 'common.cancel', defaultMessage: 'Cancel'},
+  save: {id: 'common.save', defaultMessage: 'Save'},
+  delete: {id: 'common.delete', defaultMessage: 'Delete'},
+  rename: {id: 'common.rename', defaultMessage: 'Rename'},
+  retry: {id: 'common.retry', defaultMessage: 'Try again'},
+  continue: {id: 'common.continue', defaultMessage: 'Continue'},
+  route: {id: 'common.route', defaultMessage: 'Route'},
+  openSettings: {id: 'common.openSettings', defaultMessage: 'Open Settings'},
+});
