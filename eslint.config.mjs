@@ -37,21 +37,19 @@ const zone = (target, ...from) => ({
 
 export default typescript.config(
   {
-    ignores: [
-      'dist',
-      'android',
-      'ios',
-      '.expo',
-      '.data',
-      'test-results',
-      'src/frontend/generated',
-    ],
+    ignores: ['dist', 'android', 'ios', '.expo', '.data', 'test-results'],
   },
   js.configs.recommended,
   typescript.configs.recommended,
   {
     languageOptions: {globals: globals.node},
-    rules: {eqeqeq: ['error', 'always', {null: 'ignore'}]},
+    rules: {
+      eqeqeq: ['error', 'always', {null: 'ignore'}],
+      '@typescript-eslint/no-empty-object-type': [
+        'error',
+        {allowInterfaces: 'with-single-extends'},
+      ],
+    },
   },
   {
     files: ['**/*.{js,cjs}', ...TESTS],

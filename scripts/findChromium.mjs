@@ -1,0 +1,15 @@
+import {existsSync} from 'node:fs';
+import {delimiter, join} from 'node:path';
+
+const NAMES = ['chromium', 'chromium-browser', 'google-chrome'];
+
+/** The browser named by CHROMIUM_PATH or found on PATH. Without one, Playwright uses its own. */
+export function findChromium() {
+  const folders = (process.env.PATH ?? '').split(delimiter);
+  return (
+    process.env.CHROMIUM_PATH ??
+    NAMES.flatMap(name => folders.map(folder => join(folder, name))).find(
+      path => existsSync(path),
+    )
+  );
+}

@@ -1,0 +1,18 @@
+import type {ReactElement} from 'react';
+import {useStore} from 'zustand';
+import {useRuntime} from '../contexts/RuntimeContext';
+import {OnboardingScreen} from '../screens/Onboarding/OnboardingScreen';
+import {ResortPickerScreen} from '../screens/ResortPicker/ResortPickerScreen';
+import {Tabs} from './Tabs';
+
+/** The bottom of the stack, which stays in place so that the SOS screen can lie over any stage. */
+export function Home(): ReactElement | null {
+  const {onboarding, resorts} = useRuntime();
+  const isOnboarded = useStore(onboarding.store, state => state.isDone);
+  const isRestoring = useStore(resorts.store, state => state.isRestoring);
+  const resortId = useStore(resorts.store, state => state.pkg?.resort.id);
+
+  if (!isOnboarded) return <OnboardingScreen />;
+  if (isRestoring) return null;
+  return resortId ? <Tabs /> : <ResortPickerScreen />;
+}

@@ -1,0 +1,59 @@
+import {DefaultTheme, NavigationContainer} from '@react-navigation/native';
+import type {ReactElement} from 'react';
+import {useStore} from 'zustand';
+import {useRuntime} from '../contexts/RuntimeContext';
+import {colours} from '../lib/theme';
+import {ResortPickerScreen} from '../screens/ResortPicker/ResortPickerScreen';
+import {SosButton} from '../screens/Sos/SosButton';
+import {SosScreen} from '../screens/Sos/SosScreen';
+import {ErrorBoundary} from '../sharedComponents/ErrorBoundary';
+import {NoticeBar} from '../sharedComponents/NoticeBar';
+import {accountScreens} from './accountScreens';
+import {guidanceScreens} from './guidanceScreens';
+import {Home} from './Home';
+import {mapScreens} from './mapScreens';
+import {planningScreens} from './planningScreens';
+import {socialScreens} from './socialScreens';
+import {Stack} from './stack';
+
+const THEME = {
+  ...DefaultTheme,
+  colors: {
+    ...DefaultTheme.colors,
+    primary: colours.action,
+    background: colours.ground,
+    border: colours.divider,
+  },
+};
+
+export function Navigation(): ReactElement {
+  const {resorts} = useRuntime();
+  const resortId = useStore(resorts.store, state => state.pkg?.resort.id);
+
+  return (
+    <NavigationContainer theme={THEME} documentTitle={{enabled: false}}>
+      <Stack.Navigator
+        screenOptions={{headerShown: false}}
+        // A boundary for each screen leaves SOS working whichever one fails.
+        screenLayout={({children}) => (
+          <ErrorBoundary>{children}</ErrorBoundary>
+        )}>
+        <Stack.Screen name="Home" component={Home} />
+        <Stack.Screen name="Sos" component={SosScreen} />
+        {accountScreens}
+        {resortId !== undefined && (
+          // The key closes these screens when another resort opens.
+          <Stack.Group navigationKey={resortId}>
+            <Stack.Screen name="ResortPicker" component={ResortPickerScreen} />
+            {mapScreens}
+            {planningScreens}
+            {guidanceScreens}
+            {socialScreens}
+          </Stack.Group>
+        )}
+      </Stack.Navigator>
+      <NoticeBar />
+      <SosButton />
+    </NavigationContainer>
+  );
+}

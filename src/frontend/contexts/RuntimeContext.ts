@@ -1,0 +1,15 @@
+import {createContext, useContext} from 'react';
+import type {Services} from '../services/createServices';
+import type {Runtime} from './createRuntime';
+
+export const RuntimeContext = createContext<Runtime | null>(null);
+
+export function useRuntime(): Runtime {
+  const runtime = useContext(RuntimeContext);
+  if (!runtime) throw new Error('The runtime has no provider here.');
+  return runtime;
+}
+
+export function useServices(): Services {
+  return useRuntime().services;
+}

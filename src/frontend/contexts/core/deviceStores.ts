@@ -1,0 +1,80 @@
+import * as v from 'valibot';
+import {createStore, type StoreApi} from 'zustand';
+import type {KeyValueStorage} from '../../services/types';
+
+interface StoreDeclaration<State> {
+  key: string;
+  /** Raise it when the state's shape changes, and add the step to `migrate`. */
+  version: number;
+  schema: v.GenericSchema<unknown, State>;
+  initial: State;
+  migrate?: (state: unknown, fromVersion: number) => unknown;
+}
+
+export interface DeviceStores {
+  /** A store that is saved on every change and checked when it is read back. */
+  open<State extends object>(
+    declaration: StoreDeclaration<State>,
+  ): StoreApi<State>;
+  /** The present state of every store, by key. */
+  contents(): Record<string, object>;
+  /** Returns these stores to their initial state and leaves nothing of them on the device. */
+  erase(keys: readonly string[]): void;
+}
+
+const Envelope = v.pipe(
+  v.string(),
+  v.parseJson(),
+  v.object({version: v.number(), state: v.unknown()}),
+);
+
+const setAsideKey = (key: string): string => `${key}.unreadable`;
+
+function parseSaved<State>(
+  saved: string,
+  {version, schema, migrate}: StoreDeclaration<State>,
+): State | null {
+  const envelope = v.safeParse(Envelope, saved);
+  if (!envelope.success || envelope.output.version > version) return null;
+  const {state, version: savedVersion} = envelope.output;
+  const current =
+    savedVersion < version ? migrate?.(state, savedVersion) : state;
+  const result = v.safeParse(schema, current);
+  return result.success ? result.output : null;
+}
+
+export function createDeviceStores(storage: KeyValueStorage): DeviceStores {
+  const opened = new Map<string, {read: () => object; reset: () => void}>();
+
+  return {
+    open(declaration) {
+      const {key, version, initial} = declaration;
+      const saved = storage.get(key);
+      const restored =
+        saved === undefined ? initial : parseSaved(saved, declaration);
+      // The next change would overwrite what a later release may still be able to read.
+      if (saved !== undefined && !restored)
+        storage.set(setAsideKey(key), saved);
+
+      const store = createStore(() => restored ?? initial);
+      store.subscribe(state =>
+        storage.set(key, JSON.stringify({version, state})),
+      );
+      opened.set(key, {
+        read: store.getState,
+        reset: () => store.setState(initial, true),
+      });
+      return store;
+    },
+    contents: () =>
+      Object.fromEntries([...opened].map(([key, {read}]) => [key, read()])),
+    erase(keys) {
+      for (const key of keys) opened.get(key)?.reset();
+      for (const key of keys) {
+        storage.remove(key);
+        storage.remove(setAsideKey(key));
+      }
+      storage.compact();
+    },
+  };
+}

@@ -1,0 +1,175 @@
+import * as v from 'valibot';
+import {createStore, type StoreApi} from 'zustand';
+import {Resort} from '../../../shared/contracts/resorts';
+import {decodePackage} from '../../../shared/package/codec';
+import {corrupt, PackageError} from '../../../shared/package/PackageError';
+import type {ResortPackage} from '../../../shared/resort/model';
+import {ApiFailure} from '../../services/api/ApiFailure';
+import type {Services} from '../../services/createServices';
+import type {DeviceStores} from '../core/deviceStores';
+
+const LibrarySchema = v.object({
+  currentId: v.nullable(v.string()),
+  /** Each as the server described it when it was downloaded. */
+  downloaded: v.record(v.string(), Resort),
+});
+type Library = v.InferOutput<typeof LibrarySchema>;
+
+export type PackageProblem =
+  'offline' | 'damaged' | 'needsNewerApp' | 'storage';
+
+interface ResortsState {
+  /** The open resort. */
+  pkg: ResortPackage | null;
+  /** True from launch until the last resort has opened, or failed to. */
+  isRestoring: boolean;
+  /** From 0 to 1, for each download under way. */
+  progress: Record<string, number | undefined>;
+  problems: Record<string, PackageProblem | undefined>;
+}
+
+export interface Resorts {
+  library: StoreApi<Library>;
+  store: StoreApi<ResortsState>;
+  /** Settles once `isRestoring` is false. */
+  restored: Promise<void>;
+  /** Opens a resort, downloading it first if need be. A failure shows in `problems`. */
+  open(resort: Resort): Promise<boolean>;
+  /** Downloads the server's package, and replaces the old one only once it is verified. */
+  update(resort: Resort): Promise<void>;
+  remove(resortId: string): Promise<void>;
+}
+
+const fileOf = ({id, package: file}: Resort): string =>
+  `${id}-${file?.sha256}.skp`;
+
+function problemOf(error: unknown): PackageProblem {
+  if (error instanceof ApiFailure) return 'offline';
+  if (!(error instanceof PackageError)) return 'storage';
+  return error.problem === 'newer_format' ? 'needsNewerApp' : 'damaged';
+}
+
+export function createResorts(
+  {api, packageFiles, cryptography}: Services,
+  stores: DeviceStores,
+): Resorts {
+  const library = stores.open<Library>({
+    key: 'resorts',
+    version: 1,
+    schema: LibrarySchema,
+    initial: {currentId: null, downloaded: {}},
+  });
+  const store = createStore<ResortsState>(() => ({
+    pkg: null,
+    isRestoring: true,
+    progress: {},
+    problems: {},
+  }));
+  let wantedId: string | null = null;
+
+  const setProgress = (id: string, share?: number): void =>
+    store.setState(({progress}) => ({progress: {...progress, [id]: share}}));
+  const setProblem = (id: string, problem?: PackageProblem): void =>
+    store.setState(({problems}) => ({problems: {...problems, [id]: problem}}));
+
+  async function verify(
+    bytes: Uint8Array<ArrayBuffer>,
+    resort: Resort,
+  ): Promise<ResortPackage> {
+    if ((await cryptography.sha256(bytes)) !== resort.package?.sha256) {
+      throw corrupt('its hash is wrong');
+    }
+    return decodePackage(bytes);
+  }
+
+  async function remove(id: string): Promise<void> {
+    const {currentId, downloaded} = library.getState();
+    const {[id]: removed, ...kept} = downloaded;
+    library.setState({downloaded: kept});
+    if (currentId === id) {
+      library.setState({currentId: null});
+      store.setState({pkg: null});
+    }
+    if (removed) await packageFiles.remove(fileOf(removed));
+  }
+
+  async function readStored(resort: Resort): Promise<ResortPackage> {
+    try {
+      const bytes = await packageFiles.read(fileOf(resort));
+      if (!bytes) throw corrupt('its file is missing');
+      return await verify(bytes, resort);
+    } catch (error) {
+      // Forgetting a damaged file makes the next try download it again.
+      if (problemOf(error) === 'damaged') await remove(resort.id);
+      throw error;
+    }
+  }
+
+  async function download(resort: Resort): Promise<ResortPackage> {
+    const {id, packageVersion} = resort;
+    setProgress(id, 0);
+    try {
+      const bytes = await api.downloadPackage(id, packageVersion, received =>
+        setProgress(id, received / (resort.package?.sizeBytes ?? received)),
+      );
+      const pkg = await verify(bytes, resort);
+      await packageFiles.write(fileOf(resort), bytes);
+      const {downloaded} = library.getState();
+      library.setState({downloaded: {...downloaded, [id]: resort}});
+      const old = downloaded[id];
+      if (old && fileOf(old) !== fileOf(resort))
+        await packageFiles.remove(fileOf(old));
+      return pkg;
+    } finally {
+      setProgress(id, undefined);
+    }
+  }
+
+  async function attempt(
+    id: string,
+    load: () => Promise<ResortPackage>,
+  ): Promise<ResortPackage | null> {
+    setProblem(id, undefined);
+    try {
+      return await load();
+    } catch (error) {
+      setProblem(id, problemOf(error));
+      return null;
+    }
+  }
+
+  async function open(resort: Resort): Promise<boolean> {
+    const {id} = resort;
+    wantedId = id;
+    if (store.getState().pkg?.resort.id === id) return true;
+    const stored = library.getState().downloaded[id];
+    const pkg = await attempt(id, () =>
+      stored ? readStored(stored) : download(resort),
+    );
+    // A slow download must not take the map from a resort that was chosen after it.
+    if (!pkg || wantedId !== id) return false;
+    library.setState({currentId: id});
+    store.setState({pkg});
+    return true;
+  }
+
+  async function restore(): Promise<void> {
+    const {currentId, downloaded} = library.getState();
+    const last = currentId === null ? undefined : downloaded[currentId];
+    if (last) await open(last);
+    store.setState({isRestoring: false});
+  }
+
+  return {
+    library,
+    store,
+    restored: restore(),
+    open,
+    remove,
+    async update(resort) {
+      const pkg = await attempt(resort.id, () => download(resort));
+      if (pkg && library.getState().currentId === resort.id)
+        store.setState({pkg});
+    },
+  };
+}

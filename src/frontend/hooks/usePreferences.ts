@@ -1,0 +1,7 @@
+import {useStore} from 'zustand';
+import type {PreferencesState} from '../contexts/core/preferences';
+import {useRuntime} from '../contexts/RuntimeContext';
+
+export function usePreferences(): PreferencesState {
+  return useStore(useRuntime().preferences.store);
+}

@@ -1,0 +1,10 @@
+import {useStore} from 'zustand';
+import type {ResortPackage} from '../../shared/resort/model';
+import {useRuntime} from '../contexts/RuntimeContext';
+
+/** The open resort, for the screens that exist only while there is one. */
+export function useResort(): ResortPackage {
+  const pkg = useStore(useRuntime().resorts.store, state => state.pkg);
+  if (!pkg) throw new Error('No resort is open.');
+  return pkg;
+}

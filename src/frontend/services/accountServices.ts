@@ -1,0 +1,7 @@
+import type {AppConfig} from './types';
+
+export type AccountServices = object;
+
+export function createAccountServices(config: AppConfig): AccountServices {
+  return {url: config.serverUrl};
+}

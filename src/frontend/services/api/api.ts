@@ -1,0 +1,94 @@
+import axios, {type AxiosRequestConfig, type AxiosResponse} from 'axios';
+import * as v from 'valibot';
+import {
+  fillPath,
+  SERVER_TIME_HEADER,
+  type Answer,
+  type CallInput,
+  type Endpoint,
+} from '../../../shared/contracts/endpoint';
+import {
+  ENDPOINTS,
+  type EndpointName,
+  type Endpoints,
+} from '../../../shared/contracts/endpoints';
+import {ApiError} from '../../../shared/contracts/errors';
+import {MAX_PACKAGE_BYTES} from '../../../shared/package/container';
+import {clockOffsetMs} from '../../../shared/rules/clocks';
+import {ApiFailure} from './ApiFailure';
+
+const CALL_TIMEOUT_MS = 10_000;
+const DOWNLOAD_TIMEOUT_MS = 120_000;
+
+export interface Api {
+  /** Rejects with an `ApiFailure`. */
+  call<Name extends EndpointName>(
+    name: Name,
+    input: CallInput<Endpoints[Name]>,
+    token?: string | null,
+  ): Promise<Answer<Endpoints[Name]>>;
+  downloadPackage(
+    resortId: string,
+    version: number,
+    onBytes: (received: number) => void,
+  ): Promise<Uint8Array<ArrayBuffer>>;
+  /** The phone's clock, corrected by the server's latest answer. */
+  serverNow(): number;
+}
+
+interface CallParts {
+  params?: Record<string, string>;
+  query?: unknown;
+  body?: unknown;
+}
+
+export function createApi(serverUrl: string): Api {
+  const http = axios.create({baseURL: serverUrl, validateStatus: null});
+  let offsetMs = 0;
+
+  async function send(request: AxiosRequestConfig): Promise<AxiosResponse> {
+    const response = await http.request(request).catch(() => {
+      throw new ApiFailure();
+    });
+    if (response.status < 300) return response;
+    // A proxy's or a hotel network's error page is no refusal from our server.
+    const refusal = v.safeParse(ApiError, response.data);
+    throw new ApiFailure(refusal.success ? refusal.output : undefined);
+  }
+
+  return {
+    async call(name, input, token) {
+      const endpoint: Endpoint = ENDPOINTS[name];
+      const {params, query, body} = input as CallParts;
+      const response = await send({
+        method: endpoint.method,
+        url: fillPath(endpoint.path, params),
+        params: query,
+        data: body,
+        headers: {
+          Authorization: token ? `Bearer ${token}` : false,
+          'Content-Type': body === undefined ? false : 'application/json',
+        },
+        timeout: CALL_TIMEOUT_MS,
+      });
+      const answer = v.safeParse(endpoint.answer ?? v.unknown(), response.data);
+      const serverTime: unknown = response.headers[SERVER_TIME_HEADER];
+      if (!answer.success || typeof serverTime !== 'string')
+        throw new ApiFailure();
+      offsetMs = clockOffsetMs(serverTime, Date.now());
+      return answer.output as Answer<Endpoints[typeof name]>;
+    },
+    async downloadPackage(id, version, onBytes) {
+      const response = await send({
+        url: fillPath(ENDPOINTS.getPackage.path, {id}),
+        params: {v: version},
+        responseType: 'arraybuffer',
+        maxContentLength: MAX_PACKAGE_BYTES,
+        timeout: DOWNLOAD_TIMEOUT_MS,
+        onDownloadProgress: ({loaded}) => onBytes(loaded),
+      });
+      return new Uint8Array(response.data as ArrayBuffer);
+    },
+    serverNow: () => Date.now() + offsetMs,
+  };
+}

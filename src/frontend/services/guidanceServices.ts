@@ -1,0 +1,5 @@
+export type GuidanceServices = object;
+
+export function createGuidanceServices(): GuidanceServices {
+  return {};
+}

@@ -1,0 +1,53 @@
+import * as Location from 'expo-location';
+import {Platform} from 'react-native';
+import {toFix} from './toFix';
+import type {LocationPermission, LocationService} from './types';
+
+function permissionOf({
+  status,
+  granted,
+  canAskAgain,
+  ios,
+  android,
+}: Location.LocationPermissionResponse): LocationPermission {
+  if (granted) {
+    const isCoarse =
+      ios?.accuracy === 'reduced' || android?.accuracy === 'coarse';
+    return isCoarse ? 'approximate' : 'precise';
+  }
+  if (status === Location.PermissionStatus.UNDETERMINED) return 'unasked';
+  return canAskAgain ? 'denied' : 'blocked';
+}
+
+export function createLocationService(): LocationService {
+  const datum = Platform.OS === 'ios' ? 'seaLevel' : 'ellipsoid';
+  return {
+    async access() {
+      const [response, servicesOn] = await Promise.all([
+        Location.getForegroundPermissionsAsync(),
+        Location.hasServicesEnabledAsync(),
+      ]);
+      return {permission: permissionOf(response), servicesOn};
+    },
+    async request() {
+      await Location.requestForegroundPermissionsAsync();
+    },
+    async lastKnown() {
+      const reading = await Location.getLastKnownPositionAsync();
+      return reading && toFix(reading, datum);
+    },
+    async watch(onFix, onTrouble) {
+      const subscription = await Location.watchPositionAsync(
+        {
+          accuracy: Location.Accuracy.Highest,
+          timeInterval: 1000,
+          distanceInterval: 0,
+          mayShowUserSettingsDialog: false,
+        },
+        reading => onFix(toFix(reading, datum)),
+        onTrouble,
+      );
+      return () => subscription.remove();
+    },
+  };
+}

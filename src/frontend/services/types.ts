@@ -1,0 +1,50 @@
+export type Unsubscribe = () => void;
+
+export interface AppConfig {
+  serverUrl: string;
+  appVersion: string;
+  /** True in the browser and in development builds only. */
+  allowsPretendPosition: boolean;
+  /** The user's languages, the preferred one first. */
+  locales: () => string[];
+}
+
+export interface KeyValueStorage {
+  get(key: string): string | undefined;
+  set(key: string, value: string): void;
+  remove(key: string): void;
+  keys(): string[];
+  /** Rewrites the file, so that removed values do not linger in it. */
+  compact(): void;
+}
+
+export type SecretName = 'storageKey' | 'token' | 'erasureKey';
+
+export interface Secrets {
+  get(name: SecretName): string | null;
+  set(name: SecretName, value: string): void;
+  remove(name: SecretName): Promise<void>;
+}
+
+export interface PackageFiles {
+  /** Null when there is no such file. */
+  read(name: string): Promise<Uint8Array<ArrayBuffer> | null>;
+  write(name: string, bytes: Uint8Array<ArrayBuffer>): Promise<void>;
+  remove(name: string): Promise<void>;
+}
+
+export interface Lifecycle {
+  isForeground(): boolean;
+  onForegroundChange(listener: (isForeground: boolean) => void): Unsubscribe;
+  /** Called when the device regains a network, which may or may not reach the server. */
+  onReconnect(listener: () => void): Unsubscribe;
+  /** Gives Android's back button to the handler until unsubscribed. */
+  takeBackButton(handler: () => void): Unsubscribe;
+}
+
+export interface Links {
+  /** Resolves to false when nothing opened it or the user declined. */
+  open(url: string): Promise<boolean>;
+  /** Null where the app has no settings page to open. */
+  openSettings: (() => void) | null;
+}
