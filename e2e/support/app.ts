@@ -1,0 +1,75 @@
+import {resolve} from 'node:path';
+import {test as base, expect, type Page} from '@playwright/test';
+import {startStandIn} from '../../testing/server/standIn.cjs';
+
+export const WEB_ROOT = resolve(process.env.SKI_GUIDE_TEST_WEB ?? 'dist/web');
+
+/** Each worker has the real server on an in-memory database, emptied before each test. */
+export const test = base.extend({
+  /** A data folder with packages to offer besides the practice area. */
+  packagesFrom: [
+    process.env.SKI_GUIDE_TEST_PACKAGES,
+    {scope: 'worker', option: true},
+  ],
+  server: [
+    async ({packagesFrom}, use) => {
+      const server = await startStandIn({webRoot: WEB_ROOT, packagesFrom});
+      await use(server);
+      await server.close();
+    },
+    {scope: 'worker'},
+  ],
+  baseURL: async ({server}, use) => {
+    await server.reset();
+    await use(server.url);
+  },
+  page: async ({page}, use) => {
+    const errors = [];
+    page.on('pageerror', error => errors.push(error.stack));
+    await use(page);
+    expect(errors).toEqual([]);
+  },
+});
+
+export {expect};
+
+export async function moveTo(page: Page, {lat, lng, accuracyM = 5}) {
+  await page
+    .context()
+    .setGeolocation({latitude: lat, longitude: lng, accuracy: accuracyM});
+}
+
+export async function press(
+  page: Page,
+  name: string | RegExp,
+  role = 'button',
+) {
+  await page.getByRole(role, {name, exact: true}).click();
+}
+
+/** Goes through onboarding to the resort picker. Without `at`, location is left off. */
+export async function onboard(
+  page: Page,
+  {at = null, level = 'Intermediate'} = {},
+) {
+  if (at) {
+    await page.context().grantPermissions(['geolocation']);
+    await moveTo(page, at);
+  }
+  await page.goto('/');
+  await press(page, 'Start');
+  await press(page, 'Continue');
+  await press(page, new RegExp(`^${level}`), 'radio');
+  await press(page, 'Continue');
+  await press(page, at ? 'Use my location' : 'Not now');
+}
+
+/** Goes through onboarding to a resort's map. */
+export async function openResort(
+  page: Page,
+  {resort = /invented/, ...options} = {},
+) {
+  await onboard(page, options);
+  await press(page, resort);
+  await expect(page.getByRole('tab', {name: 'Map'})).toBeVisible();
+}

@@ -1,0 +1,84 @@
+import {fireEvent, render, screen} from '@testing-library/react-native';
+import {App} from '../../src/frontend/App';
+import {createRuntime} from '../../src/frontend/contexts/createRuntime';
+import {createServices} from '../../src/frontend/services/createServices';
+import {startStandIn} from '../server/standIn.cjs';
+import {device, moveTo} from './device';
+import {adoptTimers, onQuit, quitApp} from './process';
+
+/** The real server on an in-memory database, for the tests of one file. It is emptied before each. */
+export function serverForTests(options = {}) {
+  const server = {};
+  beforeAll(async () => {
+    Object.assign(server, await startStandIn(options));
+  });
+  beforeEach(async () => {
+    await server.reset();
+    device.serverUrl = server.url;
+  });
+  afterAll(() => server.close());
+  return server;
+}
+
+/** A process that has ended hears no answer. */
+function mortal(api) {
+  let isAlive = true;
+  onQuit(() => (isAlive = false));
+  const never = new Promise(() => {});
+  const guard =
+    call =>
+    (...parameters) =>
+      isAlive
+        ? call(...parameters).finally(() => (isAlive ? null : never))
+        : never;
+  return {
+    ...api,
+    call: guard(api.call),
+    downloadPackage: guard(api.downloadPackage),
+  };
+}
+
+/** Starts the app with no screen, as for a background task, ending any earlier run. `services` replace the real ones. */
+export async function startRuntime(services = {}) {
+  await quitApp();
+  adoptTimers();
+  const real = createServices();
+  const runtime = createRuntime({...real, api: mortal(real.api), ...services});
+  await runtime.resorts.restored;
+  return runtime;
+}
+
+/** Starts the app on the device as it is: a fresh install the first time, a restart after that. */
+export async function launchApp(services = {}) {
+  const runtime = await startRuntime(services);
+  await render(<App runtime={runtime} />);
+  return runtime;
+}
+
+/** The app past onboarding with a resort open. Without `at`, location is refused. */
+export async function openResort({
+  at = null,
+  level = 'intermediate',
+  resortId = 'practice',
+  services = {},
+  mounted = true,
+} = {}) {
+  device.location.permission = at ? 'precise' : 'blocked';
+  if (at) moveTo(at);
+  const runtime = await startRuntime(services);
+  runtime.preferences.change({level});
+  runtime.onboarding.finish();
+  const resorts = await runtime.services.api.call('listResorts', {});
+  await runtime.resorts.open(resorts.find(({id}) => id === resortId));
+  if (mounted) await render(<App runtime={runtime} />);
+  return runtime;
+}
+
+/** Waits for a control and presses it. */
+export async function press(name: string | RegExp, role = 'button') {
+  await fireEvent.press(await screen.findByRole(role, {name}));
+}
+
+export async function type(label: string | RegExp, text: string) {
+  await fireEvent.changeText(await screen.findByLabelText(label), text);
+}

@@ -1,0 +1,14 @@
+require('react-native-gesture-handler/jestSetup');
+
+jest.mock('@gorhom/bottom-sheet', () => ({
+  __esModule: true,
+  ...require('@gorhom/bottom-sheet/mock'),
+}));
+
+jest.mock(
+  'react-native-safe-area-context',
+  () => require('react-native-safe-area-context/jest/mock').default,
+);
+
+// The real icon loads its font after the first render.
+jest.mock('@expo/vector-icons/MaterialCommunityIcons', () => 'Icon');
