@@ -67,12 +67,15 @@ export function momentOnLocalDay(
   at: number,
   clock: string,
 ): number {
-  const offset = zoneOffsetMs(timezone, at);
-  const wall =
-    Math.floor((at + offset) / DAY_MS) * DAY_MS +
-    clockMinutes(clock) * MINUTE_MS;
-  // The offset may differ by then, on the two days when the clocks change.
-  return (
-    wall - zoneOffsetMs(timezone, wall - zoneOffsetMs(timezone, wall - offset))
+  const day = Math.floor((at + zoneOffsetMs(timezone, at)) / DAY_MS);
+  return momentOfWallTime(
+    timezone,
+    day * DAY_MS + clockMinutes(clock) * MINUTE_MS,
   );
+}
+
+/** The moment when the resort's clocks show what UTC's show at `wall`. */
+export function momentOfWallTime(timezone: string, wall: number): number {
+  // The second reading matters on the two days when the clocks change.
+  return wall - zoneOffsetMs(timezone, wall - zoneOffsetMs(timezone, wall));
 }
