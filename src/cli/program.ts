@@ -1,6 +1,8 @@
 import {Command, CommanderError} from 'commander';
 import {description, version} from '../../package.json';
 import {addImportCommand} from './commands/import';
+import {addNearbyCommand} from './commands/nearby';
+import {addRouteCommand} from './commands/route';
 import {CommandError, EXIT_CODE} from './support/errors';
 import {note} from './support/output';
 import {dataOption} from './support/paths';
@@ -14,6 +16,8 @@ function createProgram(): Command {
     .showHelpAfterError('Add --help to see how the command is used.')
     .exitOverride();
   addImportCommand(program);
+  addRouteCommand(program);
+  addNearbyCommand(program);
   return program;
 }
 

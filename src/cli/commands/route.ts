@@ -1,0 +1,83 @@
+import type {Command} from 'commander';
+import type {LatLng} from '../../shared/geo/types';
+import type {Leg, Route} from '../../shared/routing/types';
+import {
+  conditionsFrom,
+  type SkierOptions,
+  withSkierOptions,
+} from '../routing/options';
+import {
+  describeRefusal,
+  describeStep,
+  describeWarning,
+  formatDistance,
+  signName,
+} from '../routing/wording';
+import {CommandError, EXIT_CODE} from '../support/errors';
+import {formatTable, note, print, printJson} from '../support/output';
+import {parseLatLng} from '../support/parsers';
+import {dataFolderOf} from '../support/paths';
+
+export function addRouteCommand(program: Command): void {
+  withSkierOptions(program.command('route'))
+    .description('find the quickest route between two points, as the app does')
+    .requiredOption('--to <lat,lng>', 'where to go', parseLatLng)
+    .action(
+      async (
+        id: string,
+        options: SkierOptions & {to: LatLng},
+        command: Command,
+      ) => {
+        const {loadPackage} = await import('../support/packages');
+        const {planRoute} = await import('../../shared/routing/planRoute');
+        const pkg = loadPackage(dataFolderOf(command), id);
+        const {from, to} = options;
+        const request = {from, to, ...conditionsFrom(pkg, options)};
+        const {route, refusal} = planRoute(pkg, request);
+        if (refusal) {
+          throw new CommandError(describeRefusal(refusal), EXIT_CODE.noRoute);
+        }
+
+        const warnings = route.warnings.map(describeWarning);
+        if (options.json) printJson({...routeJson(route), warnings});
+        else print(routeText(route));
+        warnings.forEach(warning => note(`warning: ${warning}`));
+      },
+    );
+}
+
+const toTenths = (value: number) => Math.round(value * 10) / 10;
+
+function routeJson({distanceM, etaMin, legs}: Route) {
+  return {distanceM: toTenths(distanceM), etaMin, legs: legs.map(legJson)};
+}
+
+function legJson(leg: Leg) {
+  return {
+    kind: leg.kind,
+    name:
+      leg.kind === 'walk'
+        ? ''
+        : signName(leg.kind === 'lift' ? leg.lift : leg.slope),
+    difficulty: leg.kind === 'slope' ? leg.slope.difficulty : null,
+    lengthM: toTenths(leg.lengthM),
+    seconds: toTenths(leg.seconds),
+  };
+}
+
+function routeText(route: Route): string {
+  const {etaMin, distanceM, descentM, liftCount, hardest, steps} = route;
+  const summary = [
+    `${etaMin} min`,
+    formatDistance(distanceM),
+    `${Math.round(descentM)} m of descent`,
+    `${liftCount} ${liftCount === 1 ? 'lift' : 'lifts'}`,
+    ...(hardest ? [`hardest piste ${hardest}`] : []),
+  ];
+  const rows = steps.map(step => [
+    describeStep(step),
+    formatDistance(step.lengthM),
+    `${Math.max(1, Math.round(step.seconds / 60))} min`,
+  ]);
+  return `${summary.join(', ')}\n\n${formatTable(['Step', 'Length', 'Time'], rows)}`;
+}

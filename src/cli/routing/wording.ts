@@ -1,0 +1,130 @@
+import type {Landmark} from '../../shared/nearby/landmark';
+import type {Lift, Slope} from '../../shared/resort/model';
+import type {LiftType} from '../../shared/resort/vocabulary';
+import type {
+  Leg,
+  LiftLeg,
+  Refusal,
+  RouteWarning,
+  SlopeOrLift,
+} from '../../shared/routing/types';
+
+const LIFT_WORDS: Record<LiftType, string> = {
+  chair: 'chairlift',
+  gondola: 'gondola',
+  drag: 'drag lift',
+  cable: 'cable car',
+  carpet: 'carpet',
+};
+
+const EXIT_WORDS: Record<LiftLeg['getOffAt'], string> = {
+  top: '',
+  bottom: ' down',
+  mid_station: ' to the mid-station',
+};
+
+export function formatDistance(metres: number): string {
+  return metres < 995
+    ? `${Math.round(metres)} m`
+    : `${(metres / 1000).toFixed(1)} km`;
+}
+
+export function signName({name, ref}: Slope | Lift): string {
+  return name || (ref ?? '');
+}
+
+function slopeName(slope: Slope): string {
+  return `${signName(slope) || 'an unnamed piste'} (${slope.difficulty})`;
+}
+
+function liftName(lift: Lift): string {
+  const type = lift.isFunicular ? 'railway' : LIFT_WORDS[lift.type];
+  return `the ${signName(lift) || 'unnamed'} ${type}`;
+}
+
+function targetName(target: SlopeOrLift): string {
+  return target.kind === 'lift'
+    ? liftName(target.lift)
+    : slopeName(target.slope);
+}
+
+function hoursOf({opensAt, closesAt}: Lift): string {
+  return [opensAt && `from ${opensAt}`, closesAt && `until ${closesAt}`]
+    .filter(Boolean)
+    .join(' ');
+}
+
+export function describeStep(step: Leg): string {
+  switch (step.kind) {
+    case 'slope':
+      return `Ski ${slopeName(step.slope)}`;
+    case 'lift':
+      return `${step.isUnderWay ? 'Stay on' : 'Take'} ${liftName(step.lift)}${EXIT_WORDS[step.getOffAt]}`;
+    case 'walk':
+      return step.isOffNetwork ? 'Walk (there may be no path)' : 'Walk';
+  }
+}
+
+export function describeWarning(warning: RouteWarning): string {
+  switch (warning.type) {
+    case 'starts_too_hard':
+      return `You start on ${slopeName(warning.slope)}, above your maximum, for ${formatDistance(warning.lengthM)}.`;
+    case 'starts_closed':
+      return `You start on ${slopeName(warning.slope)}, which is closed.`;
+    case 'reported_closed':
+      return `Skiers report ${targetName(warning.target)} as closed.`;
+    case 'outside_hours':
+      return `Mind that ${liftName(warning.lift)} runs only ${hoursOf(warning.lift)}.`;
+    case 'late_lift':
+      return `You reach ${liftName(warning.lift)} late, and its hours are unknown.`;
+    case 'ski_route':
+      return `The route takes ${slopeName(warning.slope)}, a ski route that may not be groomed or patrolled.`;
+    case 'estimated_grade':
+      return `The colour of ${slopeName(warning.slope)} is an estimate.`;
+  }
+}
+
+export function describeRefusal(refusal: Refusal): string {
+  switch (refusal.reason) {
+    case 'too_hard':
+      return `No route at your level: ${slopeName(refusal.slope)} is in the way. With --max ${refusal.needed} it takes ${refusal.etaMin} min.`;
+    case 'closed':
+      return `No route: ${targetName(refusal.target)} is closed.`;
+    case 'lift_hours':
+      return `No route at that time: ${liftName(refusal.lift)} runs only ${hoursOf(refusal.lift)}. Add --planning-only to see the route anyway.`;
+    case 'drag_lift':
+      return `No route without ${liftName(refusal.lift)}. With drag lifts it takes ${refusal.etaMin} min.`;
+    case 'not_connected':
+      return 'No route: these places are not connected by mapped pistes and lifts.';
+    case 'outside_area':
+      return `No route: the ${refusal.end} is outside this ski area.`;
+    case 'too_far':
+      return `No route: the ${refusal.end} is ${briefRefusal(refusal)}.`;
+  }
+}
+
+/** For a row of a table. */
+export function briefRefusal(refusal: Refusal): string {
+  switch (refusal.reason) {
+    case 'too_hard':
+      return `${refusal.etaMin} min, but needs a ${refusal.needed}`;
+    case 'closed':
+      return `${refusal.target.kind} closed`;
+    case 'lift_hours':
+      return 'outside lift hours';
+    case 'drag_lift':
+      return `${refusal.etaMin} min, but needs a drag lift`;
+    case 'not_connected':
+      return 'not connected';
+    case 'outside_area':
+      return 'outside the ski area';
+    case 'too_far':
+      return `${formatDistance(refusal.distanceM)} from the pistes${refusal.isTooSteep ? ', over steep ground' : ''}`;
+  }
+}
+
+export function describeLandmark(landmark: Landmark): string {
+  const relation = landmark.relation.replace('mid_', 'mid-').replace('_', ' ');
+  if (landmark.relation === 'near') return `${relation} ${landmark.poi.name}`;
+  return `${relation} ${signName('lift' in landmark ? landmark.lift : landmark.slope)}`;
+}
