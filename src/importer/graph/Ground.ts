@@ -5,23 +5,33 @@ import {groupBy, least, pairs, ringContains} from './lines';
 import type {Mesh, MeshNode, Track} from './Mesh';
 import {SpatialIndex} from './SpatialIndex';
 
-/** A piste's line stands for the ground this far to either side. */
-const PISTE_HALF_WIDTH_M = 15;
+/** A run's line stands for the ground this far to either side. */
+const HALF_WIDTH_M = 15;
 const SAMPLE_SPACING_M = 10;
 
-/** Says which pistes lie near a point or under a line. */
+/** Areas and off-piste runs are drawn, but no route follows them. */
+export function isRouted({
+  shape,
+  kind,
+}: Pick<Slope, 'shape' | 'kind'>): boolean {
+  return shape === 'line' && kind !== 'off_piste';
+}
+
+/** Says what lies near a point or under a line. */
 export class Ground {
   private readonly nodes: SpatialIndex<MeshNode>;
-  private readonly areas: SpatialIndex<Slope>;
+  private readonly unrouted: SpatialIndex<Slope>;
 
   constructor(
     private readonly mesh: Mesh,
-    areas: Slope[],
+    slopes: Slope[],
   ) {
-    this.nodes = new SpatialIndex(mesh.plane, [...mesh.nodes], node => [
-      node.at,
-    ]);
-    this.areas = new SpatialIndex(mesh.plane, areas, area => area.geometry);
+    this.nodes = new SpatialIndex(mesh.plane, mesh.nodes, node => [node.at]);
+    this.unrouted = new SpatialIndex(
+      mesh.plane,
+      slopes.filter(slope => !isRouted(slope)),
+      slope => slope.geometry,
+    );
   }
 
   /** The nodes within reach at which one can step on or off, so none inside a tunnel or on a bridge. */
@@ -35,16 +45,28 @@ export class Ground {
       );
   }
 
-  areasNear(at: Vertex, marginM: number): Slope[] {
-    return this.areas.near([at], marginM);
+  /** The areas that hold the point, or whose outline passes within reach of it. */
+  areasAt(at: Vertex, reachM: number): Slope[] {
+    return this.unrouted
+      .near([at], reachM)
+      .filter(
+        slope => slope.shape === 'area' && this.touches(slope, at, reachM),
+      );
   }
 
-  /** The piste whose ground makes up most of the line, if pistes make up over half of it. */
-  pisteUnder(line: Line): Slope | undefined {
+  touches({shape, geometry}: Slope, at: Vertex, reachM: number): boolean {
+    return (
+      (shape === 'area' && ringContains(geometry, at)) ||
+      (reachM > 0 && this.mesh.plane.passesWithin(geometry, at, reachM))
+    );
+  }
+
+  /** The run whose ground makes up most of the line, if runs make up over half of it. */
+  runUnder(line: Line): Slope | undefined {
     const samples = pairs(line).flatMap(([a, b]) =>
       this.mesh.plane.pointsBetween(a, b, SAMPLE_SPACING_M),
     );
-    const under = samples.flatMap(sample => this.easiestAt(sample) ?? []);
+    const under = samples.flatMap(sample => this.runAt(sample) ?? []);
     if (under.length * 2 <= samples.length) return undefined;
     return least(
       groupBy(under, slope => slope),
@@ -52,17 +74,27 @@ export class Ground {
     )?.[0];
   }
 
-  /** Lines beat areas: they are what signs and closures name. */
-  private easiestAt(at: Vertex): Slope | undefined {
-    const lines = this.nodesNear(at, PISTE_HALF_WIDTH_M).flatMap(node =>
-      node.tracks.map(track => track.slope),
+  /** Lines say more about the ground than areas, which often take in several runs. */
+  private runAt(at: Vertex): Slope | undefined {
+    return (
+      easiest(
+        this.nodesNear(at, HALF_WIDTH_M).flatMap(node =>
+          node.tracks.map(track => track.slope),
+        ),
+      ) ??
+      this.unrouted
+        .near([at], HALF_WIDTH_M)
+        .find(
+          slope =>
+            slope.shape === 'line' && this.touches(slope, at, HALF_WIDTH_M),
+        ) ??
+      easiest(this.areasAt(at, 0))
     );
-    const pistes =
-      lines.length > 0
-        ? lines
-        : this.areasNear(at, 0).filter(area => ringContains(area.geometry, at));
-    return least(pistes, slope => difficultyRank(slope.difficulty));
   }
+}
+
+function easiest(slopes: Slope[]): Slope | undefined {
+  return least(slopes, slope => difficultyRank(slope.difficulty));
 }
 
 function isInTheOpen({level}: Track): boolean {

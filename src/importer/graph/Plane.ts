@@ -1,6 +1,6 @@
 import {rulerAt} from '../../shared/geo/measure';
 import type {Bbox, Line, Vertex} from '../../shared/geo/types';
-import {between, pairs} from './lines';
+import {between, itemAt, pairs} from './lines';
 
 /** Map distances in metres across one ski area. Heights play no part in them. */
 export class Plane {
@@ -14,7 +14,7 @@ export class Plane {
   }
 
   /** Metres east and north. */
-  offset(from: Vertex, to: Vertex): [east: number, north: number] {
+  private offset(from: Vertex, to: Vertex): [east: number, north: number] {
     return [
       (to[0] - from[0]) * this.metresPerLng,
       (to[1] - from[1]) * this.metresPerLat,
@@ -30,16 +30,27 @@ export class Plane {
     return pairs(line).reduce((sum, [a, b]) => sum + this.distance(a, b), 0);
   }
 
-  /** The point between `a` and `b` that is nearest to `point`. */
-  nearestBetween(point: Vertex, a: Vertex, b: Vertex): Vertex {
+  /** How far from `a` to `b`, from 0 to 1, the segment comes nearest to the point. */
+  shareNearest(point: Vertex, a: Vertex, b: Vertex): number {
     const [x, y] = this.offset(a, point);
     const [dx, dy] = this.offset(a, b);
     const share = (x * dx + y * dy) / (dx * dx + dy * dy || 1);
-    return between(a, b, Math.max(0, Math.min(1, share)));
+    return Math.max(0, Math.min(1, share));
   }
 
   distanceToSegment(point: Vertex, a: Vertex, b: Vertex): number {
-    return this.distance(point, this.nearestBetween(point, a, b));
+    const share = this.shareNearest(point, a, b);
+    const [x, y] = this.offset(a, point);
+    const [dx, dy] = this.offset(a, b);
+    return Math.sqrt((x - share * dx) ** 2 + (y - share * dy) ** 2);
+  }
+
+  passesWithin(line: Line, point: Vertex, reachM: number): boolean {
+    return line.some(
+      (b, i) =>
+        i > 0 &&
+        this.distanceToSegment(point, itemAt(line, i - 1), b) <= reachM,
+    );
   }
 
   /** Evenly spaced points between `a` and `b`, without either. */

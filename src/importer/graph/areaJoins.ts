@@ -1,4 +1,3 @@
-import type {Vertex} from '../../shared/geo/types';
 import {isHarder} from '../../shared/resort/levels';
 import type {Slope} from '../../shared/resort/model';
 import type {Difficulty} from '../../shared/resort/vocabulary';
@@ -12,7 +11,7 @@ import {
 } from './gaps';
 import {STEEPEST_GRADIENT} from './grades';
 import type {Ground} from './Ground';
-import {between, groupBy, least, pairs, ringContains} from './lines';
+import {between, groupBy, least, ringContains} from './lines';
 import {
   HEADINGS,
   isStation,
@@ -53,8 +52,8 @@ export function addAreaJoins(
   ];
   const joins = ports.flatMap(({node, heading}) =>
     ground
-      .areasNear(node.at, TOUCH_M)
-      .filter(area => touches(mesh, area, node.at))
+      .areasAt(node.at, TOUCH_M)
+      .filter(area => area.kind !== 'off_piste')
       .flatMap(area => joinsAt(mesh, ground, area, node, heading)),
   );
   for (const join of shortestFirst(joins)) {
@@ -74,7 +73,10 @@ function joinsAt(
 ): Join[] {
   const options = ground.nodesNear(node.at, LONGEST_JOIN_M).flatMap(other => {
     const gap = gapAt(mesh, node, heading, other);
-    if (!isSkiable(gap, area.difficulty) || !touches(mesh, area, other.at))
+    if (
+      !isSkiable(gap, area.difficulty) ||
+      !ground.touches(area, other.at, TOUCH_M)
+    )
       return [];
     const targets = isStation(other)
       ? [other]
@@ -92,15 +94,6 @@ function joinsAt(
 function isSkiable(gap: Gap, difficulty: Difficulty): boolean {
   const dropM = dropAcross(gap);
   return dropM > 0 && dropM <= STEEPEST_GRADIENT[difficulty] * gap.lengthM;
-}
-
-function touches({plane}: Mesh, {geometry}: Slope, at: Vertex): boolean {
-  return (
-    ringContains(geometry, at) ||
-    pairs(geometry).some(
-      ([a, b]) => plane.distanceToSegment(at, a, b) <= TOUCH_M,
-    )
-  );
 }
 
 function hasOtherWay({from, to}: Join): boolean {
@@ -128,8 +121,12 @@ function staysOnArea(
         TOUCH_M,
     )
     .every(at => ringContains(area.geometry, at));
-  const under = isInside ? ground.pisteUnder([from.at, to.at]) : undefined;
-  return under !== undefined && !isHarder(under.difficulty, area.difficulty);
+  const under = isInside ? ground.runUnder([from.at, to.at]) : undefined;
+  return (
+    under !== undefined &&
+    under.kind !== 'off_piste' &&
+    !isHarder(under.difficulty, area.difficulty)
+  );
 }
 
 /** Names and closures are given to lines, so a join belongs to the area's line where it has one. */

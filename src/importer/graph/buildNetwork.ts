@@ -5,15 +5,17 @@ import {cutCableStretches} from './cableStretches';
 import {addCheckedWalks} from './checkedWalks';
 import {shareCrossings} from './crossings';
 import {toEdges} from './edges';
-import {Ground} from './Ground';
+import {Ground, isRouted} from './Ground';
+import {joinLiftPieces} from './liftPieces';
 import {planLift} from './lifts';
 import {addLongLinks} from './longLinks';
 import {Mesh} from './Mesh';
 import type {NetworkNote} from './notes';
-import {layPistes, toSlope} from './pistes';
+import {layPistes, ringAsArea, toSlope} from './pistes';
 import {Plane} from './Plane';
-import {joinRailways} from './railways';
+
 import {addShortLinks} from './shortLinks';
+import {addTowWalks} from './towWalks';
 
 export type {NetworkNote};
 
@@ -30,29 +32,28 @@ export function buildNetwork(model: SourceModel): Network {
   const plane = new Plane(middleLatitude(model));
   const mesh = new Mesh(plane);
 
-  const plans = joinRailways(model.lifts, plane).map(lift =>
+  const plans = joinLiftPieces(model.lifts, plane).map(lift =>
     planLift(lift, resortId, plane),
   );
+  const lifts = plans.map(({lift}) => lift);
   const cut = cutCableStretches(model.runs, model.lifts, plane);
-  const runs = shareCrossings(cut.runs, plane).map(run => ({
+  const runs = shareCrossings(cut.runs.map(ringAsArea), plane).map(run => ({
     run,
     slope: toSlope(run, resortId, plane),
   }));
-  const pistes = runs.filter(({run}) => run.kind !== 'off_piste');
-  const areas = pistes
-    .filter(({run}) => run.shape === 'area')
-    .map(({slope}) => slope);
+  const slopes = runs.map(({slope}) => slope);
 
   const tracks = layPistes(
     mesh,
-    pistes.filter(({run}) => run.shape === 'line'),
+    runs.filter(({run}) => isRouted(run)),
   );
   for (const {lift, rides} of plans)
     rides.forEach(ride => mesh.addRide(lift.id, ride));
 
-  const ground = new Ground(mesh, areas);
+  const ground = new Ground(mesh, slopes);
   const walkNotes = addCheckedWalks(mesh, ground, model.links);
   addShortLinks(mesh, ground, tracks);
+  addTowWalks(mesh, ground, lifts);
   addAreaJoins(mesh, ground, tracks);
   addLongLinks(mesh, ground);
 
@@ -63,8 +64,8 @@ export function buildNetwork(model: SourceModel): Network {
       .map(node => node.at);
   }
   return {
-    slopes: runs.map(({slope}) => slope),
-    lifts: plans.map(({lift}) => lift),
+    slopes,
+    lifts,
     edges: toEdges(mesh, resortId),
     notes: [...cut.notes, ...walkNotes],
   };

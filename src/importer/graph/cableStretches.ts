@@ -7,9 +7,10 @@ import {SpatialIndex} from './SpatialIndex';
 
 /** A piste under a lift strays from it by more than this; a copy of its line does not. */
 const ON_CABLE_M = 1.5;
-/** A stretch on a cable is the lift itself from this length, or from most of a short lift's. */
-const CABLE_STRETCH_M = 100;
+/** A piste may pass under a lift for a while, but not for this share of it. */
 const MOST_OF_LIFT = 0.7;
+/** Nor for this far, from one of the lift's own points to another. */
+const PYLON_TO_PYLON_M = 100;
 
 interface Span {
   ends: [Vertex, Vertex];
@@ -70,12 +71,20 @@ function cableRanges(
       .pointsBetween(itemAt(line, i), itemAt(line, i + 1), 25)
       .every(spanOver);
 
+  const isPylon = (i: number): boolean =>
+    over[i]?.ends.some(
+      end => plane.distance(end, itemAt(line, i)) <= ON_CABLE_M,
+    ) ?? false;
+
   const ranges: [number, number][] = [];
   for (let first = 0, last = 0; first < line.length; first = ++last) {
     while (followsCable(last)) last++;
     if (last === first) continue;
     const liftLengthM = over[(first + last) >> 1]?.liftLengthM ?? Infinity;
-    const enoughM = Math.min(CABLE_STRETCH_M, MOST_OF_LIFT * liftLengthM);
+    const enoughM = Math.min(
+      isPylon(first) && isPylon(last) ? PYLON_TO_PYLON_M : Infinity,
+      MOST_OF_LIFT * liftLengthM,
+    );
     if (plane.length(line.slice(first, last + 1)) >= enoughM) {
       ranges.push([first, last]);
     }

@@ -1,5 +1,6 @@
 import type {Vertex} from '../../shared/geo/types';
 import type {SourceRun} from '../sourceModel';
+import {isRouted} from './Ground';
 import {between, crossingShare, itemAt, pairs} from './lines';
 import type {Plane} from './Plane';
 import {SpatialIndex} from './SpatialIndex';
@@ -14,10 +15,7 @@ interface Segment {
 export function shareCrossings(runs: SourceRun[], plane: Plane): SourceRun[] {
   const segmentsByRun = new Map(
     runs
-      .filter(
-        ({level, shape, kind}) =>
-          level === 'ground' && shape === 'line' && kind !== 'off_piste',
-      )
+      .filter(run => run.level === 'ground' && isRouted(run))
       .map(run => [
         run,
         pairs(run.geometry).map((ends): Segment => ({

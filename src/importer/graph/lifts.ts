@@ -1,11 +1,11 @@
 import type {Line, Vertex} from '../../shared/geo/types';
 import type {Lift} from '../../shared/resort/model';
 import type {SourceLift, SourceStation} from '../sourceModel';
-import {dropOf, ends, itemAt, least, pairs, reversed} from './lines';
+import {between, dropOf, ends, itemAt, least, pairs, reversed} from './lines';
 import type {Plane} from './Plane';
 
-/** Heights cannot tell which end of so level a lift is the top. */
-const LEVEL_LIFT_M = 2;
+/** Heights cannot tell which way so level a lift runs, so it runs as drawn. */
+const LEVEL = {gradient: 0.02, noiseM: 2, mostM: 15};
 /** A station this close to an end, or to another station, is the same one. */
 const SAME_STATION_M = 30;
 /** A station with no tags counts as the end's own building or ramp up to here. */
@@ -31,10 +31,9 @@ export function planLift(
   resortId: string,
   plane: Plane,
 ): LiftPlan {
-  const geometry =
-    dropOf(source.geometry) > LEVEL_LIFT_M
-      ? reversed(source.geometry)
-      : [...source.geometry];
+  const geometry = isDrawnDownhill(source, plane)
+    ? reversed(source.geometry)
+    : [...source.geometry];
   const stops = placeStops(geometry, source.stations, plane)
     .map(stop => ({...stop, index: geometry.indexOf(stop.at)}))
     .sort((a, b) => a.index - b.index);
@@ -67,6 +66,16 @@ export function planLift(
     },
     rides,
   };
+}
+
+function isDrawnDownhill(source: SourceLift, plane: Plane): boolean {
+  const {geometry} = source;
+  if (carriesDown(source)) return dropOf(geometry) > 0;
+  const levelM = Math.max(
+    LEVEL.noiseM,
+    LEVEL.gradient * plane.length(geometry),
+  );
+  return dropOf(geometry) > Math.min(levelM, LEVEL.mostM);
 }
 
 function carriesDown({type, taggedDirection}: SourceLift): boolean {
@@ -117,7 +126,7 @@ function vertexBeside(line: Line, point: Vertex, plane: Plane): Vertex | null {
     plane.distanceToSegment(point, a, b),
   );
   if (!span) return null;
-  const foot = plane.nearestBetween(point, ...span);
+  const foot = between(...span, plane.shareNearest(point, ...span));
   if (plane.distance(point, foot) > STATION_OFF_LINE_M) return null;
   const existing = span.find(end => plane.distance(end, foot) <= SAME_VERTEX_M);
   if (existing) return existing;

@@ -1,7 +1,7 @@
 import type {Line} from '../../shared/geo/types';
 import type {Slope} from '../../shared/resort/model';
 import {dropAcross, type Gap} from './gaps';
-import type {Ground} from './Ground';
+import {isRouted, type Ground} from './Ground';
 import {makesLongClimb, type Mesh, type MeshNode} from './Mesh';
 import {cheapestWays, reachable} from './search';
 
@@ -41,8 +41,8 @@ export function coveredPiste(
 ): Slope | undefined {
   const descends = dropAcross(gap) > APRON.dropM;
   if (!descends && gap.lengthM <= APRON.lengthM) return undefined;
-  const piste = ground.pisteUnder([gap.from.at, ...through, gap.to.at]);
-  return descends || piste?.shape === 'line' ? piste : undefined;
+  const piste = ground.runUnder([gap.from.at, ...through, gap.to.at]);
+  return descends || (piste && isRouted(piste)) ? piste : undefined;
 }
 
 /**
@@ -58,6 +58,7 @@ export function tryLink(
   const {from, to} = gap;
   if (makesLongClimb(from, to) || makesWayRound(from, to)) return false;
   const piste = coveredPiste(ground, gap, through);
+  if (piste?.kind === 'off_piste') return false;
   mesh.addEdge(
     from,
     to,

@@ -2,7 +2,7 @@ import type {Line} from '../../shared/geo/types';
 import type {Slope} from '../../shared/resort/model';
 import type {SourceRun} from '../sourceModel';
 import {estimateGrade} from './grades';
-import {dropOf, ends, itemAt, pairs, reversed} from './lines';
+import {dropOf, ends, itemAt, pairs, placeKey, reversed} from './lines';
 import {makesLongClimb, type Mesh, type MeshNode, type Track} from './Mesh';
 import type {Plane} from './Plane';
 
@@ -12,7 +12,15 @@ const COUNTER_SLOPE_M = 40;
 /** Heights cannot tell which end is the top when they differ by less. */
 const HEIGHT_NOISE_M = 5;
 const NEARLY_LEVEL = {gradient: 0.03, reliefM: 15};
+/** People ski the run-out that a mapper drew uphill, with the speed that they bring. */
+const NEARLY_LEVEL_AS_DRAWN = {gradient: 0.06, reliefM: 10};
 const GENTLE = {gradient: 0.1, reliefM: 30};
+
+/** A line that ends where it starts is the outline of an area, whether or not a tag says so. */
+export function ringAsArea(run: SourceRun): SourceRun {
+  const [first, last] = ends(run.geometry);
+  return placeKey(first) === placeKey(last) ? {...run, shape: 'area'} : run;
+}
 
 export function toSlope(run: SourceRun, resortId: string, plane: Plane): Slope {
   const {id, name, ref, kind, shape, geometry, grade} = run;
@@ -120,14 +128,17 @@ function turningPoints(heights: number[]): number[] {
 }
 
 function isEasyUphill(line: Line, run: SourceRun, plane: Plane): boolean {
-  const limit = run.isTaggedTwoWay ? GENTLE : NEARLY_LEVEL;
-  const heights = line.map(vertex => vertex[2]);
-  const reliefM =
-    heights.reduce((a, b) => Math.max(a, b)) -
-    heights.reduce((a, b) => Math.min(a, b));
-  const allowedM = Math.max(
-    HEIGHT_NOISE_M,
-    limit.gradient * plane.length(line),
+  const heights = line.map(vertex => vertex[2]).sort((a, b) => a - b);
+  const reliefM = itemAt(heights, -1) - itemAt(heights, 0);
+  const limits = [
+    NEARLY_LEVEL,
+    ...(dropOf(run.geometry) < 0 ? [NEARLY_LEVEL_AS_DRAWN] : []),
+    ...(run.isTaggedTwoWay ? [GENTLE] : []),
+  ];
+  return limits.some(
+    limit =>
+      reliefM <= limit.reliefM &&
+      dropOf(line) <=
+        Math.max(HEIGHT_NOISE_M, limit.gradient * plane.length(line)),
   );
-  return reliefM <= limit.reliefM && dropOf(line) <= allowedM;
 }

@@ -1,7 +1,7 @@
 import type {Slope} from '../../shared/resort/model';
 import {gapAt, isSkied, looseEnds, shortestFirst, type Gap} from './gaps';
 import type {Ground} from './Ground';
-import {groupBy, least} from './lines';
+import {ends, groupBy, least} from './lines';
 import {coveredPiste, isWalkable, tryLink} from './linkRules';
 import {
   hasRide,
@@ -17,7 +17,7 @@ import {cheapestWays} from './search';
 
 const LOOSE_END_REACH_M = 35;
 const STATION_REACH_M = 80;
-const NEXT_STATION_REACH_M = 150;
+export const NEXT_STATION_REACH_M = 150;
 /** A link goes this much further to land on a junction, rather than make a new one. */
 const JUNCTION_PULL_M = 12;
 /** A link is needless if the walk is hardly longer without it. */
@@ -36,29 +36,28 @@ export function addShortLinks(
   ground: Ground,
   tracks: Track[],
 ): void {
-  const loose = tracks.flatMap(looseEnds);
-  const looseByNode = groupBy(loose, end => end.node);
+  const pisteEnds = new Set(tracks.flatMap(track => ends(track.nodes)));
 
-  const fromLooseEnds = loose.flatMap(({node, heading, slope}) =>
-    pisteLinks(
-      mesh,
-      node,
-      heading,
-      ground.nodesNear(node.at, LOOSE_END_REACH_M),
-    ).map(link => ({
-      ...link,
-      serves: [...link.serves, slope],
-    })),
-  );
+  const fromLooseEnds = tracks
+    .flatMap(looseEnds)
+    .flatMap(({node, heading, slope}) =>
+      pisteLinks(
+        mesh,
+        node,
+        heading,
+        ground.nodesNear(node.at, LOOSE_END_REACH_M),
+      ).map(link => ({
+        ...link,
+        serves: [...link.serves, slope],
+      })),
+    );
   const fromStations = mesh.nodes.filter(isStation).flatMap(station =>
     HEADINGS.flatMap(heading => {
       const near = ground.nodesNear(station.at, STATION_REACH_M);
-      // Those who only pass a station need it just to get between loose ends.
+      // Those who do not ride pass a station only between the ends of pistes.
       const landings = hasRide(station, opposite(heading))
         ? near
-        : near.filter(node =>
-            looseByNode.get(node)?.some(end => end.heading !== heading),
-          );
+        : near.filter(node => pisteEnds.has(node));
       return pisteLinks(mesh, station, heading, landings);
     }).concat(neighbourLinks(mesh, ground, station)),
   );
