@@ -6,7 +6,7 @@ const [WEST, SOUTH, EAST, NORTH] = [-3200, -1400, 3600, 4800];
 const CELL_M = 40;
 const CRAG_HEIGHT_M = 190;
 /** Crags begin this far from groomed ground, and reach their full height at the second distance. */
-const [GROOMED_M, WILD_M] = [30, 750];
+const [GROOMED_M, WILD_M] = [60, 750];
 
 const ease = (t: number) => t * t * (3 - 2 * t);
 const mix = (a: number, b: number, t: number) => a + (b - a) * t;
