@@ -14,7 +14,16 @@ export function printJson(value: unknown): void {
 
 /** A line of progress, a warning or an error, on stderr, so that results can be piped. */
 export function note(text: string): void {
+  showPassing('');
   process.stderr.write(`${printable(text)}\n`);
+}
+
+/** Progress that the next line replaces. Only a terminal shows it. */
+export function showPassing(text: string): void {
+  if (!process.stderr.isTTY) return;
+  process.stderr.cursorTo(0);
+  process.stderr.clearLine(1);
+  process.stderr.write(printable(text));
 }
 
 /** Aligns rows under their headings. Columns that hold only figures go to the right. */
