@@ -1,6 +1,6 @@
 import {availableParallelism} from 'node:os';
 import {defineConfig} from '@playwright/test';
-import {findChromium} from './scripts/findChromium.mjs';
+import {findChromium} from './scripts/launch/findChromium.mjs';
 
 export default defineConfig({
   testDir: 'e2e',
