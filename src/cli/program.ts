@@ -1,5 +1,8 @@
 import {Command, CommanderError} from 'commander';
 import {description, version} from '../../package.json';
+import {addCheckCommand} from './commands/check';
+import {addExportCommand} from './commands/export';
+import {addDownloadCommand} from './commands/download';
 import {addImportCommand} from './commands/import';
 import {addNearbyCommand} from './commands/nearby';
 import {addRouteCommand} from './commands/route';
@@ -15,7 +18,10 @@ function createProgram(): Command {
     .configureHelp({showGlobalOptions: true})
     .showHelpAfterError('Add --help to see how the command is used.')
     .exitOverride();
+  addDownloadCommand(program);
   addImportCommand(program);
+  addCheckCommand(program);
+  addExportCommand(program);
   addRouteCommand(program);
   addNearbyCommand(program);
   return program;
