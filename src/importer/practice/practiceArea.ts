@@ -89,7 +89,7 @@ export function practiceArea(): PracticeArea {
       },
     ],
     terrain: practiceRelief([
-      ...PISTES.flatMap(({through}) => curveThrough(through)),
+      ...[...PISTES, PISTE_AREA].flatMap(({through}) => curveThrough(through)),
       ...PLACES.map(({at}) => at),
     ]),
     statusById: Object.fromEntries(
