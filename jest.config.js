@@ -8,6 +8,7 @@ const SHIPPED_AS_MODULES = [
   '@react-navigation',
   'standard-navigation',
   '@gorhom',
+  '@notifee',
   'react-intl',
   '@formatjs',
   'intl-messageformat',

@@ -1,0 +1,48 @@
+import {createIntl} from 'react-intl';
+import {formatAge, formatClock, formatDistance, formatMinutes} from './format';
+import {slopeTitle} from './skiWords';
+
+const intl = createIntl({locale: 'en'});
+
+test.each([
+  [-0.2, '0 m'],
+  [84.4, '84 m'],
+  [347, '350 m'],
+  [996, '1 km'],
+  [1249, '1.2 km'],
+  [1_234_567, '1,235 km'],
+])('%d m reads %s', (metres, text) => {
+  expect(formatDistance(intl, metres)).toBe(text);
+});
+
+test.each([
+  [0.2, '1 min'],
+  [59.6, '1 h 0 min'],
+  [85, '1 h 25 min'],
+])('%d minutes read %s', (minutes, text) => {
+  expect(formatMinutes(intl, minutes)).toBe(text);
+});
+
+test.each([
+  [-5000, 'just now'],
+  [600_000, '10 min ago'],
+  [7_200_000, '2 h ago'],
+  [86_400_000, '1 day ago'],
+])('an age of %d ms reads %s', (ageMs, text) => {
+  expect(formatAge(intl, ageMs)).toBe(text);
+});
+
+test('the clock reads in the resort’s zone', () => {
+  expect(
+    formatClock(intl, Date.parse('2027-01-06T23:05Z'), 'Europe/Vienna'),
+  ).toBe('00:05');
+});
+
+test.each([
+  ['Kandahar', '52', '52 Kandahar'],
+  ['Kandahar (52)', '52', 'Kandahar (52)'],
+  ['52', '52', 'Piste 52'],
+  ['', null, 'Unnamed piste'],
+])('the piste %j numbered %j is called %s', (name, ref, title) => {
+  expect(slopeTitle(intl, {name, ref})).toBe(title);
+});
