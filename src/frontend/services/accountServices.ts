@@ -1,7 +1,11 @@
+import {createSockets} from './realtime/sockets';
+import type {Sockets} from './realtime/types';
 import type {AppConfig} from './types';
 
-export type AccountServices = object;
+export interface AccountServices {
+  sockets: Sockets;
+}
 
 export function createAccountServices(config: AppConfig): AccountServices {
-  return {url: config.serverUrl};
+  return {sockets: createSockets(config.serverUrl)};
 }

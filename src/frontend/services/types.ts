@@ -18,7 +18,7 @@ export interface KeyValueStorage {
   compact(): void;
 }
 
-export type SecretName = 'storageKey' | 'token' | 'erasureKey';
+export type SecretName = 'storageKey' | 'token' | 'erasureKey' | 'owedErasures';
 
 export interface Secrets {
   get(name: SecretName): string | null;

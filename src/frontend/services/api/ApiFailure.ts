@@ -16,3 +16,7 @@ export class ApiFailure extends Error {
     this.retryAfterS = refusal?.retryAfterS;
   }
 }
+
+export function failureCode(error: unknown): FailureCode {
+  return error instanceof ApiFailure ? error.code : 'internal';
+}

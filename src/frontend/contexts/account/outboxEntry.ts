@@ -1,0 +1,83 @@
+import * as v from 'valibot';
+import type {CallInput} from '../../../shared/contracts/endpoint';
+import type {Endpoints} from '../../../shared/contracts/endpoints';
+import {ApiError, type ErrorCode} from '../../../shared/contracts/errors';
+import {ageOfWrite} from '../../../shared/rules/clocks';
+
+/** The writes that can wait for a connection. Each is safe to send twice. */
+const WRITES = [
+  'postSos',
+  'postReport',
+  'confirmReport',
+  'flagReport',
+  'block',
+  'unblock',
+  'removeFriend',
+  'saveDeparturePoint',
+  'deleteDeparturePoint',
+  'saveItinerary',
+  'deleteItinerary',
+  'updateMe',
+  'postFeedback',
+] as const;
+export type WriteName = (typeof WRITES)[number];
+export type WriteInput<Name extends WriteName> = CallInput<Endpoints[Name]>;
+
+const TELLS_ITS_AGE: WriteName[] = ['postSos', 'postReport', 'saveItinerary'];
+
+export interface OutboxEntry<Name extends WriteName = WriteName> {
+  id: string;
+  name: Name;
+  input: WriteInput<Name>;
+  /** A later write with the same key replaces this one. */
+  key: string | null;
+  /** Null for a guest's write, which is sent with no token whoever signs in. */
+  ownerId: string | null;
+  /** By the phone's clock. */
+  writtenAt: number;
+  /** Once refused it is never sent again, and stays until it is dismissed. */
+  refusal: ErrorCode | null;
+}
+
+export interface OutboxState {
+  entries: OutboxEntry[];
+}
+
+export const OutboxSchema = v.object({
+  entries: v.array(
+    v.object({
+      id: v.string(),
+      name: v.picklist(WRITES),
+      // The server checks it, and a refusal is shown rather than lost.
+      input: v.custom<WriteInput<WriteName>>(input =>
+        v.is(v.object({}), input),
+      ),
+      key: v.nullable(v.string()),
+      ownerId: v.nullable(v.string()),
+      writtenAt: v.number(),
+      refusal: v.nullable(ApiError.entries.code),
+    }),
+  ),
+});
+
+/** The entries for one endpoint that this person may see, oldest first. */
+export function entriesOf<Name extends WriteName>(
+  entries: OutboxEntry[],
+  name: Name,
+  userId: string | null,
+): OutboxEntry<Name>[] {
+  return entries.filter(
+    entry =>
+      entry.name === name &&
+      (entry.ownerId === null || entry.ownerId === userId),
+  ) as OutboxEntry<Name>[];
+}
+
+export function inputToSend(
+  {name, input, writtenAt}: OutboxEntry,
+  now: number,
+): WriteInput<WriteName> {
+  if (!TELLS_ITS_AGE.includes(name) || !('body' in input)) return input;
+  const body = {...input.body, ageMs: ageOfWrite(writtenAt, now)};
+  return {...input, body} as WriteInput<WriteName>;
+}

@@ -1,0 +1,27 @@
+import {useMemo} from 'react';
+import {useStore} from 'zustand';
+import type {User} from '../../shared/contracts/accounts';
+import {
+  entriesOf,
+  type OutboxEntry,
+  type WriteName,
+} from '../contexts/account/outboxEntry';
+import {useRuntime} from '../contexts/RuntimeContext';
+
+/** Null for a guest. */
+export function useUser(): User | null {
+  return useStore(useRuntime().account.session, state => state.user);
+}
+
+/** The present person's waiting and refused writes to one endpoint, oldest first. */
+export function useOutbox<Name extends WriteName>(
+  name: Name,
+): OutboxEntry<Name>[] {
+  const {outbox} = useRuntime().account;
+  const entries = useStore(outbox.store, state => state.entries);
+  const userId = useUser()?.id ?? null;
+  return useMemo(
+    () => entriesOf(entries, name, userId),
+    [entries, name, userId],
+  );
+}
