@@ -2,7 +2,13 @@ import {distanceM} from '../geo/measure';
 import type {LatLng} from '../geo/types';
 import type {Lift, Poi, ResortPackage, Slope} from '../resort/model';
 import {gapM} from '../routing/lines';
-import {liftOf, type Network, networkOf, slopeOf} from '../routing/network';
+import {
+  liftOf,
+  type Network,
+  networkOf,
+  pistesNear,
+  slopeOf,
+} from '../routing/network';
 
 /** What to call a place that has no name, as in "Toilets, top of Sunnegga". */
 export type Landmark =
@@ -87,9 +93,7 @@ function pisteNear(
   spot: LatLng,
   radiusM: number,
 ): Landmark | null {
-  const slope = network.ground
-    .within(spot, radiusM)
-    .filter(({edge}) => network.edges[edge]!.kind === 'slope')
+  const slope = pistesNear(network, spot, radiusM)
     .map(({edge}) => slopeOf(network, edge))
     .find(({name, ref}) => name || ref);
   return slope ? {relation: 'beside', slope} : null;

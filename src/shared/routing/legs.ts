@@ -7,7 +7,7 @@ import type {Stretch} from './stretch';
 import type {Leg, LiftLeg} from './types';
 
 /** Below these lengths, nobody would mention it. */
-const SCRAP_M = {walk: 25, slope: 50};
+const SCRAP_M = {walk: 25, piste: 50, unnamedPiste: 300};
 const AT_STATION_M = 5;
 
 export function legsOf(network: Network, stretches: Stretch[]): Leg[] {
@@ -46,11 +46,13 @@ export function isSamePiste(a: Slope, b: Slope): boolean {
 }
 
 function canAbsorb(host: Leg, leg: Leg): boolean {
-  if (leg.kind === 'lift' || leg.lengthM >= SCRAP_M[leg.kind]) return false;
-  if (leg.kind === 'walk') return true;
+  if (leg.kind === 'walk') return leg.lengthM < SCRAP_M.walk;
+  if (leg.kind !== 'slope' || host.kind !== 'slope') return false;
+  const {name, ref, difficulty} = leg.slope;
   return (
-    host.kind === 'slope' &&
-    !isHarder(leg.slope.difficulty, host.slope.difficulty)
+    leg.lengthM < (name || ref ? SCRAP_M.piste : SCRAP_M.unnamedPiste) &&
+    leg.lengthM < host.lengthM &&
+    !isHarder(difficulty, host.slope.difficulty)
   );
 }
 
@@ -64,7 +66,7 @@ function merged(legs: Leg[]): Leg[] {
   const result: Leg[] = [];
   for (const leg of legs) {
     const last = result.at(-1);
-    if (last && isSameWay(last, leg)) {
+    if (last && isSameWay(last, leg) && ![last, leg].some(isOffNetwork)) {
       result[result.length - 1] = joined(last, leg, last);
     } else result.push(leg);
   }
@@ -81,12 +83,12 @@ function joined(a: Leg, b: Leg, host: Leg): Leg {
     dropM: a.dropM + b.dropM,
     seconds: a.seconds + b.seconds,
   };
-  if (leg.kind === 'walk') {
-    leg.isOffNetwork = [a, b].some(
-      part => part.kind === 'walk' && part.isOffNetwork,
-    );
-  }
+  if (leg.kind === 'walk') leg.isOffNetwork = [a, b].some(isOffNetwork);
   return leg;
+}
+
+function isOffNetwork(leg: Leg): boolean {
+  return leg.kind === 'walk' && leg.isOffNetwork;
 }
 
 function legOf(network: Network, stretch: Stretch, startM: number): Leg {

@@ -1,7 +1,8 @@
 import {rulerAt} from '../geo/measure';
-import type {GraphEdge, Lift, ResortPackage, Slope} from '../resort/model';
+import type {LatLng} from '../geo/types';
+import type {GraphEdge, Lift, Poi, ResortPackage, Slope} from '../resort/model';
 import type {Level} from '../resort/vocabulary';
-import {EdgeIndex} from './edgeIndex';
+import {EdgeIndex, type Projection} from './edgeIndex';
 import {buildGraph, findHeart, type Graph, type Heart} from './graph';
 import type {Scale} from './lines';
 import {edgeMs} from './pace';
@@ -95,6 +96,23 @@ export function costsFor(network: Network, level: Level): Int32Array {
   return (network.costsByLevel[level] ??= new Int32Array(
     network.edges.map(edge => edgeMs(edge, level)),
   ));
+}
+
+export function pistesNear(
+  {ground, edges}: Network,
+  spot: LatLng,
+  radiusM: number,
+): Projection[] {
+  return ground.within(spot, radiusM, {
+    accepts: edge => edges[edge]!.kind === 'slope',
+  });
+}
+
+/** The place at these very coordinates, if there is one. */
+export function poiAt({pkg}: Network, {lat, lng}: LatLng): Poi | undefined {
+  return pkg.pois.find(
+    poi => Math.abs(poi.lat - lat) < 1e-6 && Math.abs(poi.lng - lng) < 1e-6,
+  );
 }
 
 export function liftOf(network: Network, edge: number): Lift {

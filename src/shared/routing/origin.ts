@@ -17,9 +17,6 @@ import type {Position} from './types';
 import {pisteReplacedBy} from './walks';
 import {ridesUnderWay} from './whereAmI';
 
-/** A permitted piste or a station this little further away is where the skier may really be. */
-const AS_NEAR_M = 15;
-
 /** Where a trip starts. */
 export interface Origin {
   /** For someone on a lift, its next exit. */
@@ -74,26 +71,17 @@ function leaveBy(rules: Rules, access: Access): Departure {
   ]);
 }
 
-/** Someone who stands on a barred piste can only ski on, so lead them to its first way off. */
+/** Someone on a barred piste, with nothing else in reach, can only ski on to its first way off. */
 function escapes(rules: Rules, origin: Origin, open: Access[]): Departure[] {
   const {network, traits} = rules;
-  const {accesses} = origin.place;
-  const reachM = (accesses[0]?.outward.lengthM ?? 0) + AS_NEAR_M;
-  const isHere = ({outward}: Access) => outward.lengthM <= reachM;
-  const hasChoice = open.some(
-    access =>
-      isHere(access) &&
-      (access.edge < 0
-        ? isSafeGround(rules, access.head)
-        : network.edges[access.edge]!.kind === 'slope' ||
-          isSafeGround(rules, access.head)),
-  );
-  if (hasChoice) return [];
-
-  const underfoot = accesses.find(
-    ({outward}) => outward.lengthM <= Math.min(reachM, ON_PISTE_M),
-  );
-  if (!underfoot) return [];
+  const [underfoot] = origin.place.accesses;
+  if (
+    !underfoot ||
+    underfoot.outward.lengthM > ON_PISTE_M ||
+    open.some(access => isSafeGround(rules, access))
+  ) {
+    return [];
+  }
   const pistes =
     underfoot.edge < 0
       ? edgesAt(network.incoming, underfoot.head)
@@ -121,12 +109,13 @@ function escapes(rules: Rules, origin: Origin, open: Access[]): Departure[] {
   return found;
 }
 
-function isSafeGround(rules: Rules, node: number): boolean {
+function isSafeGround(rules: Rules, {edge, head}: Access): boolean {
   const {network} = rules;
+  const arrivals = edge < 0 ? edgesAt(network.incoming, head) : [edge];
   return (
-    hasWayOn(rules, node) ||
-    edgesAt(network.incoming, node).some(
-      edge => network.edges[edge]!.kind === 'slope' && allows(rules, edge),
+    hasWayOn(rules, head) ||
+    arrivals.some(
+      way => network.edges[way]!.kind === 'slope' && allows(rules, way),
     )
   );
 }

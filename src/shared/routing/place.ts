@@ -3,7 +3,7 @@ import type {Vertex} from '../geo/types';
 import {terrainHeightAt} from '../package/terrain';
 import type {Projection} from './edgeIndex';
 import {gapM, shareAt} from './lines';
-import type {Network} from './network';
+import {type Network, pistesNear, poiAt} from './network';
 import type {Position, Refusal, RouteEnd} from './types';
 import {
   isEvenGround,
@@ -15,6 +15,7 @@ import {
 
 /** Half a wide piste, and GPS's usual error. */
 export const ON_PISTE_M = 30;
+const VILLAGE_M = 150;
 const GPS_HEIGHT_ERROR_M = 15;
 const SEARCH_RADII_M = [50, 150, 400, MAX_WALK_M];
 
@@ -40,7 +41,7 @@ export interface Place {
   point: Vertex;
   /** Nearest first, and empty when the network is out of reach. */
   accesses: Access[];
-  /** The distance to the network, whatever its height. */
+  /** The distance to the network, whatever its height. Infinite outside the ski area. */
   offNetworkM: number;
 }
 
@@ -122,11 +123,12 @@ function distanceBeyondWalk(network: Network, spot: Position): number {
 
 /** The network's heights beat GPS and the coarse terrain, so the closer it is, the more they count. */
 function heightOf(
-  {pkg: {terrain}}: Network,
+  network: Network,
   spot: Position,
   closest: Projection[],
 ): number {
-  const given = spot.altitudeM ?? null;
+  const {terrain} = network.pkg;
+  const given = spot.altitudeM ?? poiAt(network, spot)?.altitudeM ?? null;
   const [nearest] = closest;
   if (!nearest) return given ?? terrainHeightAt(terrain, spot);
 
@@ -169,11 +171,15 @@ function sensiblePoints(
     return first ? [first] : [];
   });
   if (!nearest) return [];
-  const {distanceM} = nearest;
-  return [
-    ...network.ground.within(spot, distanceM * 1.5 + 25, filter),
-    ...network.stations.within(spot, distanceM * 3 + 100, filter),
-  ].filter(isEven);
+  const ground = network.ground
+    .within(spot, nearest.distanceM * 1.5 + 25, filter)
+    .filter(isEven);
+  // With no piste close by, this is a village, where any station within a walk will do.
+  const isVillage = pistesNear(network, spot, VILLAGE_M).length === 0;
+  const stations = network.stations
+    .within(spot, isVillage ? MAX_WALK_M : nearest.distanceM * 3 + 100, filter)
+    .filter(isEven);
+  return [...ground, ...stations];
 }
 
 function accessAt(

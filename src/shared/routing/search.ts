@@ -1,4 +1,4 @@
-import FlatQueue from 'flatqueue';
+import {CalendarQueue} from './CalendarQueue';
 import {msUntilClosing, runsAt} from './liftHours';
 import {liftOf} from './network';
 import type {Rules} from './rules';
@@ -6,6 +6,15 @@ import {HAS_HOURS} from './traits';
 
 /** Twelve days, yet still a small integer to every engine. */
 export const UNREACHED = 2 ** 30 - 1;
+
+/** How far ahead a backward search looks: longer than any day on skis. */
+export const HORIZON_MS = 16 * 3_600_000;
+
+const GOAL = 1;
+const SETTLED = 2;
+
+/** A search runs to its end before the next begins, so all share one. */
+const queue = new CalendarQueue();
 
 export interface Seed {
   node: number;
@@ -21,8 +30,8 @@ export interface Tree {
 
 interface Scope {
   /**
-   * Follows edges against their direction. A node's label is then the latest
-   * moment to leave it, negated, which is how closing times fit in.
+   * Follows edges against their direction. A node's time is then how long before
+   * `HORIZON_MS` the skier must leave it, which is how closing times fit in.
    */
   isBackward?: boolean;
   /** With the time left from each. The search stops once the best of them is certain. */
@@ -40,42 +49,42 @@ export function search(
   const ms = new Int32Array(network.nodeCount).fill(UNREACHED);
   const via = new Int32Array(network.nodeCount);
   const state = new Uint8Array(network.nodeCount);
-  const queue = new FlatQueue<number>();
+  queue.reset(seeds.length + far.length);
   seeds.forEach((seed, i) => {
     if (seed.ms >= ms[seed.node]!) return;
     ms[seed.node] = seed.ms;
     via[seed.node] = ~i;
     queue.push(seed.node, seed.ms);
   });
-  for (const goal of goals) state[goal.node] = 1;
+  for (const goal of goals) state[goal.node] = GOAL;
 
   let bound = UNREACHED;
-  while (queue.length > 0) {
-    const node = queue.pop()!;
-    if (state[node] === 2) continue;
+  for (let node = queue.pop(); node >= 0; node = queue.pop()) {
     const now = ms[node]!;
-    if (now > bound) break;
-    if (state[node] === 1) {
+    if (state[node] !== 0) {
+      if (state[node] === SETTLED) continue;
       for (const goal of goals) {
         if (goal.node === node) bound = Math.min(bound, now + goal.ms);
       }
     }
-    state[node] = 2;
+    if (now > bound) break;
+    state[node] = SETTLED;
     for (let edge = first[node]!; edge >= 0; edge = next[edge]!) {
+      const other = far[edge]!;
       let then = now + costs[edge]!;
+      if (then >= ms[other]!) continue;
       const bars = traits[edge]! & barred;
       if (bars !== 0) {
         if (bars !== HAS_HOURS) continue;
         const lift = liftOf(network, edge);
-        if (isBackward) then = Math.max(then, -msUntilClosing(lift, clockMs));
-        else if (!runsAt(lift, clockMs + now)) continue;
+        if (isBackward) {
+          then = Math.max(then, HORIZON_MS - msUntilClosing(lift, clockMs));
+          if (then > HORIZON_MS || then >= ms[other]!) continue;
+        } else if (!runsAt(lift, clockMs + now)) continue;
       }
-      const other = far[edge]!;
-      if (then < ms[other]!) {
-        ms[other] = then;
-        via[other] = edge;
-        queue.push(other, then);
-      }
+      ms[other] = then;
+      via[other] = edge;
+      queue.push(other, then);
     }
   }
   return {ms, via};

@@ -54,6 +54,7 @@ export function directWalk(
   from: Place,
   to: Place,
 ): Walk | null {
+  if (from.offNetworkM + to.offNetworkM === Infinity) return null;
   const lengthM = gapM(network.scale, from.point, to.point);
   if (!isWalkable(lengthM, to.point[2] - from.point[2])) return null;
   const isSensible =

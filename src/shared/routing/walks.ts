@@ -2,7 +2,7 @@ import {vertexSpot} from '../geo/measure';
 import type {Vertex} from '../geo/types';
 import {terrainHeightAt} from '../package/terrain';
 import {courseAt, courseDeg, gapM, pointAt, turnDeg} from './lines';
-import type {Network} from './network';
+import {type Network, pistesNear} from './network';
 import {walkMs} from './pace';
 import {allows, type Rules} from './rules';
 
@@ -79,17 +79,17 @@ function pistesAlong(network: Network, {from, to, lengthM}: Walk): number[][] {
   const radiusM = descends ? Math.max(ALONGSIDE_M, lengthM / 4) : ALONGSIDE_M;
 
   return [0.25, 0.5, 0.75].flatMap(share => {
-    const near = network.ground
-      .within(vertexSpot(pointAt([from, to], share)), radiusM, {
-        accepts: edge => edges[edge]!.kind === 'slope',
-      })
-      .filter(({edge, position}) => {
-        const {geometry} = edges[edge]!;
-        // Beyond a piste's end, the ground is no longer the piste's.
-        if (position === 0 || position === geometry.length - 1) return false;
-        const angle = turnDeg(course, courseAt(scale, geometry, position));
-        return descends || Math.abs(angle) < ALONGSIDE_DEG;
-      });
+    const near = pistesNear(
+      network,
+      vertexSpot(pointAt([from, to], share)),
+      radiusM,
+    ).filter(({edge, position}) => {
+      const {geometry} = edges[edge]!;
+      // Beyond a piste's end, the ground is no longer the piste's.
+      if (position === 0 || position === geometry.length - 1) return false;
+      const angle = turnDeg(course, courseAt(scale, geometry, position));
+      return descends || Math.abs(angle) < ALONGSIDE_DEG;
+    });
     const limitM = (near[0]?.distanceM ?? 0) + SAME_GROUND_M;
     const group = near.filter(({distanceM}) => distanceM <= limitM);
     return group.length > 0 ? [group.map(({edge}) => edge)] : [];

@@ -3,7 +3,7 @@ import {terrainHeightAt} from '../package/terrain';
 import type {ResortPackage} from '../resort/model';
 import type {Projection} from './edgeIndex';
 import {courseAt, turnDeg} from './lines';
-import {type Network, networkOf, ownerOf} from './network';
+import {type Network, networkOf, ownerOf, pistesNear, poiAt} from './network';
 import {ON_PISTE_M} from './place';
 import type {Position, SlopeOrLift} from './types';
 
@@ -28,16 +28,6 @@ export function whereAmI(
   const found =
     ridesUnderWay(network, position)[0] ?? pisteUnder(network, position);
   return found ? ownerOf(network, found.edge) : null;
-}
-
-function pistesNear(
-  {ground, edges}: Network,
-  position: Position,
-  radiusM: number,
-): Projection[] {
-  return ground.within(position, radiusM, {
-    accepts: edge => edges[edge]!.kind === 'slope',
-  });
 }
 
 /** How far the skier's course is from an edge's, in degrees, or null when they have none. */
@@ -135,8 +125,6 @@ function isRiding(
     isAloft ||
     (ride.distanceM <= EXACTLY_ON_CABLE_M &&
       pistes.length === 0 &&
-      !pkg.pois.some(
-        ({lat, lng}) => lat === position.lat && lng === position.lng,
-      ))
+      !poiAt(network, position))
   );
 }
