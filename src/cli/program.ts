@@ -6,6 +6,7 @@ import {addDownloadCommand} from './commands/download';
 import {addImportCommand} from './commands/import';
 import {addNearbyCommand} from './commands/nearby';
 import {addRouteCommand} from './commands/route';
+import {addServeCommand} from './commands/serve';
 import {CommandError, EXIT_CODE} from './support/errors';
 import {note} from './support/output';
 import {dataOption} from './support/paths';
@@ -18,6 +19,7 @@ function createProgram(): Command {
     .configureHelp({showGlobalOptions: true})
     .showHelpAfterError('Add --help to see how the command is used.')
     .exitOverride();
+  addServeCommand(program);
   addDownloadCommand(program);
   addImportCommand(program);
   addCheckCommand(program);

@@ -10,6 +10,8 @@ export interface Endpoint {
   params?: v.GenericSchema;
   query?: v.GenericSchema;
   body?: v.GenericSchema;
+  /** For the few bodies that outgrow the usual limit. */
+  maxBodyBytes?: number;
   status: 200 | 201 | 204;
   /** Absent with status 204, and where the answer is a file. */
   answer?: v.GenericSchema;

@@ -176,7 +176,7 @@ export const ENDPOINTS = {
     summary: 'Saved itineraries',
   },
   saveItinerary: {
-    method: 'PUT', path: '/itineraries/:id', auth: 'user', params: ById, body: ItineraryFields, status: 200, answer: Itinerary,
+    method: 'PUT', path: '/itineraries/:id', auth: 'user', params: ById, body: ItineraryFields, maxBodyBytes: 65_536, status: 200, answer: Itinerary,
     summary: 'Add or change an itinerary, under an id that the phone chose',
   },
   deleteItinerary: {

@@ -16,6 +16,7 @@ export const ERRORS = {
   unknown_invite_code: [404, 'Nobody has that invite code.'],
   username_taken: [409, 'That user name is taken.'],
   already_friends: [409, 'You are already friends.'],
+  person_blocked: [409, 'You have blocked this person. Unblock them first.'],
   friend_limit: [409, 'You already have 50 friends.'],
   their_friend_limit: [409, 'They already have 50 friends.'],
   ski_room_full: [409, 'You already have 10 points in this ski area.'],

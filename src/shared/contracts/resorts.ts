@@ -28,6 +28,8 @@ export type Resort = v.InferOutput<typeof Resort>;
 
 export const PackageQuery = v.object({
   v: v.optional(v.pipe(v.string(), v.digits())),
+  /** Not read: it keeps a browser's cache right when a rebuilt server counts versions anew. */
+  sha256: v.optional(v.string()),
 });
 
 export const StatusEntry = v.object({

@@ -47,7 +47,7 @@ export const SERVER_INVENTORY = {
       userId,
       tokenHash: secret('Sign-in token', 'sign_in'),
       nextTokenHash: secret('Renewed sign-in token', 'sign_in'),
-      expiresAt: time('Expires', 'expiry'),
+      renewedAt: time('Last renewed', 'expiry'),
     },
   },
   erasureKeys: {
@@ -160,6 +160,7 @@ export const SERVER_INVENTORY = {
       channel: plain('Call, text or share', 'emergency'),
       at: time('Time', 'emergency'),
       fixAt: time('Time of the position', 'emergency'),
+      receivedAt: time('Reached the server', 'emergency'),
     },
   },
   feedback: {

@@ -28,7 +28,7 @@ export const FLAGS_TO_HIDE = 3;
 
 const FIRST_LIFE_MS = 6 * HOUR_MS;
 const EXTENSION_MS = 2 * HOUR_MS;
-const LONGEST_LIFE_MS = 12 * HOUR_MS;
+export const LONGEST_LIFE_MS = 12 * HOUR_MS;
 
 export interface ReportLife {
   expiresAt: number;

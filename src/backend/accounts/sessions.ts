@@ -1,0 +1,117 @@
+import {randomUUID} from 'node:crypto';
+import {and, eq, gt, or, sql} from 'drizzle-orm';
+import {RETENTIONS} from '../../shared/privacy/terms';
+import {DAY_MS} from '../../shared/rules/durations';
+import {before, type Caller, type Context} from '../context';
+import {preparedOnce} from '../database/prepared';
+import {SQL_STATE, sqlStateOf} from '../database/sqlState';
+import type {Database} from '../database/types';
+import {spend} from '../limits';
+import {Refusal} from '../Refusal';
+import {hashSecret, newToken} from '../secrets';
+import {erasureKeys, sessions} from './tables';
+
+/** A session last renewed at this moment or earlier has expired. */
+export function sessionCutoff(now: Date): Date {
+  return before(now, RETENTIONS.sign_in.days * DAY_MS);
+}
+
+export async function openSession(
+  tx: Database,
+  userId: string,
+  now: Date,
+): Promise<{token: string; erasureKey: string}> {
+  const [token, erasureKey] = [newToken(), newToken()];
+  await tx.insert(sessions).values({
+    id: randomUUID(),
+    userId,
+    tokenHash: hashSecret(token),
+    renewedAt: now,
+  });
+  await tx
+    .insert(erasureKeys)
+    .values({userId, keyHash: hashSecret(erasureKey)});
+  return {token, erasureKey};
+}
+
+const sessionByToken = preparedOnce(db =>
+  db
+    .select()
+    .from(sessions)
+    .where(
+      or(
+        eq(sessions.tokenHash, sql.placeholder('hash')),
+        eq(sessions.nextTokenHash, sql.placeholder('hash')),
+      ),
+    )
+    .prepare('session_by_token'),
+);
+
+/** Finds who holds a token, and counts the call against them. */
+export async function authenticate(
+  {db, now, limits}: Context,
+  token: unknown,
+): Promise<Caller> {
+  if (typeof token !== 'string') throw new Refusal('unauthorized');
+  const hash = hashSecret(token);
+  const [session] = await sessionByToken(db).execute({hash});
+  if (!session || session.renewedAt <= sessionCutoff(now())) {
+    throw new Refusal('unauthorized');
+  }
+  if (session.nextTokenHash === hash) {
+    await db
+      .update(sessions)
+      .set({tokenHash: hash, nextTokenHash: null})
+      .where(eq(sessions.nextTokenHash, hash));
+  }
+  await spend(limits.callsByUser, session.userId);
+  return {userId: session.userId, sessionId: session.id};
+}
+
+/** The old token lasts until the new one is used, so a reply lost on the mountain signs nobody out. */
+export async function renewSession(
+  {db, now}: Context,
+  {sessionId}: Caller,
+): Promise<string> {
+  const token = newToken();
+  await db
+    .update(sessions)
+    .set({nextTokenHash: hashSecret(token), renewedAt: now()})
+    .where(eq(sessions.id, sessionId));
+  return token;
+}
+
+export async function closeSession(
+  {db, hub}: Context,
+  {sessionId}: Caller,
+): Promise<void> {
+  await db.delete(sessions).where(eq(sessions.id, sessionId));
+  hub.endSession(sessionId, 'signed_out');
+}
+
+export async function liveSessionIds(
+  {db, now}: Context,
+  ids: string[],
+): Promise<Set<string>> {
+  const rows = await db
+    .select({id: sessions.id})
+    .from(sessions)
+    .where(
+      and(
+        sql`${sessions.id} = any(${sql.param(ids)}::uuid[])`,
+        gt(sessions.renewedAt, sessionCutoff(now())),
+      ),
+    );
+  return new Set(rows.map(({id}) => id));
+}
+
+/** A write that loses a race with a deletion breaks a foreign key: that is a refusal, not a fault. */
+export async function explainLostRace(
+  context: Context,
+  caller: Caller | null,
+  error: unknown,
+): Promise<unknown> {
+  if (sqlStateOf(error) !== SQL_STATE.foreignKeyViolation) return error;
+  const live = caller && (await liveSessionIds(context, [caller.sessionId]));
+  return new Refusal(live?.size ? 'not_found' : 'unauthorized');
+}

@@ -1,0 +1,144 @@
+import {randomUUID} from 'node:crypto';
+import {hash as hashPassword, verify} from '@node-rs/argon2';
+import {and, eq} from 'drizzle-orm';
+import type {
+  Credentials,
+  FirstSignIn,
+  Recovery,
+  Registration,
+  SignIn,
+} from '../../shared/contracts/accounts';
+import {
+  INVITE_CODE_LENGTH,
+  RECOVERY_CODE_LENGTH,
+} from '../../shared/contracts/inputs';
+import type {Context} from '../context';
+import {inTransaction} from '../database/transaction';
+import type {Database} from '../database/types';
+import {spend} from '../limits';
+import {Refusal} from '../Refusal';
+import {hashSecret, newReadableCode} from '../secrets';
+import {limitGuesses} from './guessing';
+import {openSession} from './sessions';
+import {sessions, users} from './tables';
+import {lockUsers, toUser, type UserRow} from './users';
+
+/** The library's defaults are Argon2id with 19 MiB and two passes, as OWASP advises. */
+async function newSecrets(password: string) {
+  const code = newReadableCode(RECOVERY_CODE_LENGTH);
+  return {
+    recoveryCode: code.replace(/(.{4})(?=.)/g, '$1-'),
+    hashes: {
+      passwordHash: await hashPassword(password),
+      recoveryCodeHash: hashSecret(code),
+    },
+  };
+}
+
+async function userNamed(db: Database, username: string) {
+  const [row] = await db
+    .select()
+    .from(users)
+    .where(eq(users.username, username));
+  return row;
+}
+
+export async function register(
+  {db, now, limits}: Context,
+  {password, ...profile}: Registration,
+  address: string,
+): Promise<FirstSignIn> {
+  await spend(limits.registrationsByAddress, address);
+  const {recoveryCode, hashes} = await newSecrets(password);
+  return inTransaction(db, async tx => {
+    // Goes round again only if the invite code was taken.
+    for (;;) {
+      const [row] = await tx
+        .insert(users)
+        .values({
+          id: randomUUID(),
+          ...profile,
+          ...hashes,
+          inviteCode: newReadableCode(INVITE_CODE_LENGTH),
+          createdAt: now(),
+        })
+        .onConflictDoNothing()
+        .returning();
+      if (row) {
+        const session = await openSession(tx, row.id, now());
+        return {...session, user: toUser(row), recoveryCode};
+      }
+      if (await userNamed(tx, profile.username)) {
+        throw new Refusal('username_taken', {field: 'username'});
+      }
+    }
+  });
+}
+
+export async function checkPassword(
+  {db, limits}: Context,
+  {username, password}: Credentials,
+  address: string,
+): Promise<UserRow> {
+  const guess = {secret: 'password', username, address} as const;
+  const user = await limitGuesses(limits, guess, async () => {
+    const row = await userNamed(db, username);
+    if (row) return (await verify(row.passwordHash, password)) ? row : null;
+    // An unknown name takes as long as a wrong password.
+    await hashPassword(password);
+    return null;
+  });
+  if (!user) throw new Refusal('wrong_credentials');
+  return user;
+}
+
+export async function signIn(
+  context: Context,
+  credentials: Credentials,
+  address: string,
+): Promise<SignIn> {
+  const {db, now, limits} = context;
+  const {id, passwordHash} = await checkPassword(context, credentials, address);
+  await spend(limits.signInsByUser, id);
+  return inTransaction(db, async tx => {
+    const {me} = await lockUsers(tx, id);
+    // A recovery may have changed the password since it was checked.
+    if (me.passwordHash !== passwordHash) {
+      throw new Refusal('wrong_credentials');
+    }
+    return {...(await openSession(tx, id, now())), user: toUser(me)};
+  });
+}
+
+export async function recover(
+  {db, now, limits, hub}: Context,
+  {username, recoveryCode: givenCode, password}: Recovery,
+  address: string,
+): Promise<FirstSignIn> {
+  const guess = {secret: 'recovery', username, address} as const;
+  const recovered = await limitGuesses(limits, guess, async () => {
+    const {recoveryCode, hashes} = await newSecrets(password);
+    return inTransaction(db, async tx => {
+      const [row] = await tx
+        .update(users)
+        .set(hashes)
+        .where(
+          and(
+            eq(users.username, username),
+            eq(users.recoveryCodeHash, hashSecret(givenCode)),
+          ),
+        )
+        .returning();
+      if (!row) return null;
+      const ended = await tx
+        .delete(sessions)
+        .where(eq(sessions.userId, row.id))
+        .returning({id: sessions.id});
+      const session = await openSession(tx, row.id, now());
+      return {ended, answer: {...session, user: toUser(row), recoveryCode}};
+    });
+  });
+  if (!recovered) throw new Refusal('wrong_recovery_code');
+  for (const {id} of recovered.ended) hub.endSession(id, 'signed_out');
+  return recovered.answer;
+}

@@ -1,0 +1,46 @@
+import {sql} from 'drizzle-orm';
+import {boolean, index, pgTable, text, uuid} from 'drizzle-orm/pg-core';
+import {LEVELS} from '../../shared/resort/vocabulary';
+import {instant} from '../database/columns';
+
+export const users = pgTable(
+  'users',
+  {
+    id: uuid().primaryKey(),
+    username: text().notNull().unique('users_username'),
+    displayName: text().notNull(),
+    level: text({enum: LEVELS}).notNull(),
+    inviteCode: text().notNull().unique('users_invite_code'),
+    sharingPaused: boolean().notNull().default(false),
+    rulesAccepted: boolean().notNull().default(false),
+    passwordHash: text().notNull(),
+    recoveryCodeHash: text().notNull(),
+    createdAt: instant().notNull(),
+  },
+  // Finds the accounts that the erasure ledger names.
+  table => [index('users_id_hash').on(sql`sha256(uuid_send(${table.id}))`)],
+);
+
+/** A column that ties a row to an account, so that it goes with the account and cannot arrive after it. */
+export function userReference(): ReturnType<typeof uuid<''>> {
+  return uuid().references(() => users.id, {onDelete: 'cascade'});
+}
+
+export const sessions = pgTable(
+  'sessions',
+  {
+    id: uuid().primaryKey(),
+    userId: userReference().notNull(),
+    tokenHash: text().notNull().unique('sessions_token'),
+    nextTokenHash: text().unique('sessions_next_token'),
+    renewedAt: instant().notNull(),
+  },
+  table => [index().on(table.userId)],
+);
+
+/** Only hashes are stored, so each sign-in gets a key of its own. */
+export const erasureKeys = pgTable(
+  'erasure_keys',
+  {keyHash: text().primaryKey(), userId: userReference().notNull()},
+  table => [index().on(table.userId)],
+);

@@ -1,0 +1,30 @@
+import type {Database} from './database/types';
+import type {Limits} from './limits';
+import type {Log} from './log';
+import type {ErasureLedger} from './privacy/ErasureLedger';
+import type {Hub} from './realtime/Hub';
+import type {ResortLibrary} from './resorts/ResortLibrary';
+import type {Settings} from './settings';
+
+/** What every feature works with. It is built once per server. */
+export interface Context {
+  db: Database;
+  now: () => Date;
+  log: Log;
+  settings: Settings;
+  hub: Hub;
+  library: ResortLibrary;
+  ledger: ErasureLedger;
+  limits: Limits;
+}
+
+/** Who is behind a request or a socket. */
+export interface Caller {
+  userId: string;
+  sessionId: string;
+}
+
+/** The moment that lies a span of milliseconds before another. */
+export function before(moment: Date, spanMs: number): Date {
+  return new Date(moment.getTime() - spanMs);
+}

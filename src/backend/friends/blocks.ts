@@ -1,0 +1,46 @@
+import {and, asc, eq} from 'drizzle-orm';
+import type {Person} from '../../shared/contracts/friends';
+import {users} from '../accounts/tables';
+import type {Context} from '../context';
+import {Refusal} from '../Refusal';
+import {separate} from './requests';
+import {blocks} from './tables';
+
+const MAX_BLOCKS = 500;
+
+export function blockedBy({db}: Context, userId: string): Promise<Person[]> {
+  return db
+    .select({userId: users.id, displayName: users.displayName})
+    .from(blocks)
+    .innerJoin(users, eq(users.id, blocks.blockedId))
+    .where(eq(blocks.userId, userId))
+    .orderBy(asc(users.displayName));
+}
+
+export async function block(
+  context: Context,
+  userId: string,
+  blockedId: string,
+): Promise<void> {
+  if (userId === blockedId) {
+    throw new Refusal('invalid_input', {message: 'You cannot block yourself.'});
+  }
+  await separate(context, userId, blockedId, async tx => {
+    await tx.insert(blocks).values({userId, blockedId}).onConflictDoNothing();
+    if ((await tx.$count(blocks, eq(blocks.userId, userId))) > MAX_BLOCKS) {
+      throw new Refusal('limit_reached');
+    }
+  });
+  context.hub.setBlocked(userId, blockedId, true);
+}
+
+export async function unblock(
+  {db, hub}: Context,
+  userId: string,
+  blockedId: string,
+): Promise<void> {
+  await db
+    .delete(blocks)
+    .where(and(eq(blocks.userId, userId), eq(blocks.blockedId, blockedId)));
+  hub.setBlocked(userId, blockedId, false);
+}

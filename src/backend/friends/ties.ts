@@ -1,0 +1,33 @@
+import {and, eq, gt, or, sql, type Placeholder, type SQL} from 'drizzle-orm';
+import {REQUEST_LIFE_MS} from '../../shared/rules/friends';
+import {before} from '../context';
+import {friendships} from './tables';
+
+// The conditions that say who is whose friend, for every query that needs them.
+
+type UserId = string | Placeholder;
+
+const {userA, userB, state, createdAt} = friendships;
+
+export function involves(userId: UserId): SQL {
+  return sql`(${userA} = ${userId} or ${userB} = ${userId})`;
+}
+
+export function isPair(oneId: string, otherId: string): SQL | undefined {
+  return or(
+    and(eq(userA, oneId), eq(userB, otherId)),
+    and(eq(userA, otherId), eq(userB, oneId)),
+  );
+}
+
+export function otherThan(userId: UserId): SQL<string> {
+  return sql`(case when ${userA} = ${userId} then ${userB} else ${userA} end)`;
+}
+
+export function isFriendshipOf(userId: UserId): SQL | undefined {
+  return and(involves(userId), eq(state, 'accepted'));
+}
+
+export function isOpenRequest(now: Date): SQL | undefined {
+  return and(eq(state, 'pending'), gt(createdAt, before(now, REQUEST_LIFE_MS)));
+}

@@ -1,0 +1,39 @@
+import {existsSync} from 'node:fs';
+import {join} from 'node:path';
+import fastifyStatic from '@fastify/static';
+import type {FastifyInstance} from 'fastify';
+import {Refusal} from '../Refusal';
+
+/** Expo puts a hash of the content in these files' names. */
+const HASHED_NAME = /[.-][0-9a-f]{32}[.@][^/\\]+$/;
+
+/** Serves the browser build, and its page for any other address that a browser opens. */
+export async function serveWebApp(
+  app: FastifyInstance,
+  webFolder: string | null,
+): Promise<void> {
+  const isBuilt = !!webFolder && existsSync(join(webFolder, 'index.html'));
+  if (isBuilt) {
+    await app.register(fastifyStatic, {
+      root: webFolder,
+      preCompressed: true,
+      cacheControl: false,
+      dotfiles: 'ignore',
+      setHeaders: (reply, path) =>
+        reply.header(
+          'cache-control',
+          HASHED_NAME.test(path) ? 'max-age=31536000, immutable' : 'no-cache',
+        ),
+    });
+  }
+
+  app.setNotFoundHandler((request, reply) => {
+    const wantsPage =
+      request.method === 'GET' && request.headers.accept?.includes('text/html');
+    if (!wantsPage) throw new Refusal('not_found');
+    if (isBuilt) return reply.sendFile('index.html');
+    throw new Refusal('not_found', {
+      message: 'The browser app is not built. Run "npm start" to build it.',
+    });
+  });
+}

@@ -1,0 +1,102 @@
+import {randomUUID} from 'node:crypto';
+import {and, desc, eq, gt, lt} from 'drizzle-orm';
+import type {FeedReport, NewReport} from '../../shared/contracts/reports';
+import {momentOnLocalDay} from '../../shared/resort/localTime';
+import {
+  LONGEST_LIFE_MS,
+  newReportLife,
+  REPORT_INTERVAL_MS,
+} from '../../shared/rules/reports';
+import {lockUsers} from '../accounts/users';
+import {before, type Context} from '../context';
+import {inTransaction} from '../database/transaction';
+import type {Database} from '../database/types';
+import {spend} from '../limits';
+import {Refusal} from '../Refusal';
+import {announceReport, findReport, withoutHiddenComment} from './feed';
+import {reports} from './tables';
+
+type NewRow = typeof reports.$inferInsert;
+
+async function earlierAttempt(
+  tx: Database,
+  authorId: string,
+  clientId?: string,
+) {
+  if (!clientId) return undefined;
+  const [row] = await tx
+    .select({id: reports.id})
+    .from(reports)
+    .where(and(eq(reports.authorId, authorId), eq(reports.clientId, clientId)));
+  return row?.id;
+}
+
+/** Looks both ways in time, since a queued post may be older than one already here. */
+async function refuseIfTooSoon(tx: Database, row: NewRow, now: Date) {
+  const [neighbour] = await tx
+    .select({createdAt: reports.createdAt})
+    .from(reports)
+    .where(
+      and(
+        eq(reports.authorId, row.authorId),
+        eq(reports.resortId, row.resortId),
+        eq(reports.targetType, row.targetType),
+        eq(reports.targetId, row.targetId),
+        gt(reports.createdAt, before(row.createdAt, REPORT_INTERVAL_MS)),
+        lt(reports.createdAt, before(row.createdAt, -REPORT_INTERVAL_MS)),
+      ),
+    )
+    .orderBy(desc(reports.createdAt))
+    .limit(1);
+  if (!neighbour) return;
+  const waitMs = +neighbour.createdAt + REPORT_INTERVAL_MS - +now;
+  throw new Refusal('report_too_soon', {
+    retryAfterS: Math.max(1, Math.ceil(waitMs / 1000)),
+  });
+}
+
+export async function postReport(
+  context: Context,
+  authorId: string,
+  resortId: string,
+  {ageMs, ...post}: NewReport,
+): Promise<FeedReport> {
+  const {db, now, library, limits} = context;
+  const {timezone} = library.find(resortId);
+  const target = (await library.targetsOf(resortId)).find(
+    ({type, id}) => type === post.targetType && id === post.targetId,
+  );
+  if (!target) throw new Refusal('unknown_target');
+
+  const createdAt = before(now(), Math.min(ageMs, LONGEST_LIFE_MS));
+  const {expiresAt, latestExpiry} = newReportLife(
+    +createdAt,
+    target.closesAt
+      ? momentOnLocalDay(timezone, +createdAt, target.closesAt)
+      : null,
+  );
+  const row: NewRow = {
+    ...post,
+    id: randomUUID(),
+    authorId,
+    resortId,
+    createdAt,
+    expiresAt: new Date(expiresAt),
+    latestExpiry: new Date(latestExpiry),
+  };
+
+  const id = await inTransaction(db, async tx => {
+    await lockUsers(tx, authorId);
+    const earlierId = await earlierAttempt(tx, authorId, post.clientId);
+    if (earlierId) return earlierId;
+    if (row.expiresAt <= now()) throw new Refusal('report_expired');
+    await refuseIfTooSoon(tx, row, now());
+    await spend(limits.reportsByUser, authorId);
+    await tx.insert(reports).values(row);
+    return row.id;
+  });
+
+  const report = await findReport(context, id, authorId);
+  if (id === row.id) announceReport(context, report);
+  return withoutHiddenComment(report);
+}

@@ -1,0 +1,20 @@
+import type {Handlers} from '../http/handlers';
+import {listTargets, setStatus, statusOf} from './status';
+
+export const resortRoutes = {
+  listResorts: async ({library}) => library.list(),
+  getPackage: async ({library}, {params: {id}, query, reply}) => {
+    const version = Number(query.v ?? library.find(id).packageVersion);
+    const bytes = await library.readPackage(id, version);
+    reply.type('application/octet-stream');
+    if (query.v) {
+      reply.header('cache-control', 'public, max-age=31536000, immutable');
+    }
+    return bytes;
+  },
+  getStatus: (context, {params}) => statusOf(context, params.id),
+
+  listTargets: (context, {params}) => listTargets(context, params.id),
+  setStatus: (context, {params, body}) =>
+    setStatus(context, params.id, body.changes),
+} satisfies Partial<Handlers>;

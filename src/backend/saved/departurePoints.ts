@@ -1,0 +1,71 @@
+import {and, asc, eq} from 'drizzle-orm';
+import type {DeparturePoint} from '../../shared/contracts/saved';
+import {hasRoomFor, withoutPoint, withPoint} from '../../shared/rules/skiRoom';
+import {lockUsers} from '../accounts/users';
+import type {Context} from '../context';
+import {inTransaction} from '../database/transaction';
+import type {Database} from '../database/types';
+import {Refusal} from '../Refusal';
+import {recordRemoval, refuseIfRemoved} from './removals';
+import {departurePoints as table} from './tables';
+
+export function pointsOf(
+  db: Database,
+  userId: string,
+): Promise<DeparturePoint[]> {
+  const {id, name, lat, lng, altitudeM, resortId, isDefault} = table;
+  return db
+    .select({id, name, lat, lng, altitudeM, resortId, isDefault})
+    .from(table)
+    .where(eq(table.userId, userId))
+    .orderBy(asc(table.createdAt), asc(id));
+}
+
+/** The shared rules return untouched points as they were, so only the others are written. */
+async function storeChanges(
+  tx: Database,
+  owner: {userId: string; createdAt: Date},
+  old: DeparturePoint[],
+  next: DeparturePoint[],
+): Promise<void> {
+  for (const point of next.filter(each => !old.includes(each))) {
+    await tx
+      .insert(table)
+      .values({...point, ...owner})
+      .onConflictDoUpdate({target: [table.userId, table.id], set: point});
+  }
+}
+
+export async function savePoint(
+  {db, now, library}: Context,
+  userId: string,
+  point: DeparturePoint,
+): Promise<DeparturePoint> {
+  library.find(point.resortId);
+  return inTransaction(db, async tx => {
+    await lockUsers(tx, userId);
+    await refuseIfRemoved(tx, userId, 'point', point.id);
+    const old = await pointsOf(tx, userId);
+    if (!hasRoomFor(old, point)) throw new Refusal('ski_room_full');
+    const next = withPoint(old, point);
+    await storeChanges(tx, {userId, createdAt: now()}, old, next);
+    return next.find(({id}) => id === point.id) ?? point;
+  });
+}
+
+export function deletePoint(
+  {db, now}: Context,
+  userId: string,
+  id: string,
+): Promise<void> {
+  return inTransaction(db, async tx => {
+    await lockUsers(tx, userId);
+    await recordRemoval(tx, {userId, id, kind: 'point', removedAt: now()});
+    const old = await pointsOf(tx, userId);
+    await tx
+      .delete(table)
+      .where(and(eq(table.userId, userId), eq(table.id, id)));
+    const next = withoutPoint(old, id);
+    await storeChanges(tx, {userId, createdAt: now()}, old, next);
+  });
+}

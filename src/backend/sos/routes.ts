@@ -1,0 +1,12 @@
+import type {Handlers} from '../http/handlers';
+import {spendOnMessage} from '../limits';
+import {alertsFor, recordSos} from './alerts';
+
+export const sosRoutes = {
+  postSos: async (context, {caller, body, address}) => {
+    const userId = caller?.userId ?? null;
+    await spendOnMessage(context.limits, 'sos', userId, address);
+    return recordSos(context, userId, body);
+  },
+  listSosAlerts: (context, {caller}) => alertsFor(context, caller.userId),
+} satisfies Partial<Handlers>;

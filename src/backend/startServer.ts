@@ -1,0 +1,86 @@
+import type {Context} from './context';
+import type {Storage} from './database/types';
+import {buildApp} from './http/buildApp';
+import {createLimits} from './limits';
+import {faultOf, type Log} from './log';
+import {replayLedger} from './privacy/erasure';
+import {ErasureLedger} from './privacy/ErasureLedger';
+import {acceptSockets} from './realtime/connections';
+import {Hub} from './realtime/Hub';
+import {ResortLibrary} from './resorts/ResortLibrary';
+import type {Settings} from './settings';
+import {scheduleUpkeep} from './upkeep';
+
+/** How long requests under way may take to finish when the server closes. */
+const CLOSING_GRACE_MS = 3000;
+
+interface ServerOptions {
+  settings: Settings;
+  storage: Storage;
+  log: Log;
+  now: () => Date;
+  host: string;
+  /** Zero takes any free port. */
+  port: number;
+  webFolder: string | null;
+}
+
+export interface RunningServer {
+  url: string;
+  context: Context;
+  /** Leaves the storage open: it belongs to the caller. */
+  close(): Promise<void>;
+}
+
+/** The API, the sockets and the browser app on one port. */
+export async function startServer({
+  settings,
+  storage,
+  log,
+  now,
+  host,
+  port,
+  webFolder,
+}: ServerOptions): Promise<RunningServer> {
+  const ledger = await ErasureLedger.open(settings.ledgerFolder);
+  const hub = new Hub(storage.pool, log);
+  const context: Context = {
+    db: storage.db,
+    now,
+    log,
+    settings,
+    hub,
+    ledger,
+    library: new ResortLibrary(settings.dataFolder, log),
+    limits: createLimits(),
+  };
+
+  try {
+    // Before the first request, in case the database was just restored.
+    await replayLedger(context).catch(error => {
+      log({source: 'erasure ledger', fault: faultOf(error)});
+      throw new Error('The erasure ledger could not be applied.');
+    });
+    const app = await buildApp(context, webFolder);
+    acceptSockets(context);
+    hub.io.attach(app.server);
+    const url = await app.listen({host, port});
+    const stopUpkeep = scheduleUpkeep(context);
+
+    const close = async () => {
+      await stopUpkeep();
+      const impatience = setTimeout(
+        () => app.server.closeAllConnections(),
+        CLOSING_GRACE_MS,
+      );
+      hub.io.engine.close();
+      await app.close();
+      clearTimeout(impatience);
+      await hub.close();
+    };
+    return {url, context, close};
+  } catch (error) {
+    await hub.close();
+    throw error;
+  }
+}
