@@ -1,0 +1,80 @@
+import type {StoreApi} from 'zustand';
+import {Itinerary} from '../../../shared/contracts/saved';
+import type {Spot} from '../../../shared/geo/types';
+import {MAX_SAVED_ITINERARIES} from '../../../shared/rules/skiRoom';
+import type {Route} from '../../../shared/routing/types';
+import type {Account} from '../account/createAccount';
+import type {Core} from '../core/createCore';
+import {createSyncedList} from './syncedList';
+
+interface Plan {
+  /** Of the itinerary that this replaces. */
+  id?: string;
+  resortId: string;
+  name: string;
+  from: Spot;
+  to: Spot;
+  route: Route;
+}
+
+export interface Itineraries {
+  /** Those of every resort, oldest first. */
+  store: StoreApi<{items: Itinerary[]}>;
+  /** Returns its id, or null when no more can be kept. */
+  save(plan: Plan): string | null;
+  rename(id: string, name: string): void;
+  remove(id: string): void;
+  sync(): Promise<void>;
+}
+
+const kept = ({lat, lng, altitudeM = null}: Spot) => ({lat, lng, altitudeM});
+
+export function createItineraries(
+  needs: Core & {account: Account},
+): Itineraries {
+  const list = createSyncedList<Itinerary>(needs, {
+    key: 'itineraries',
+    schema: Itinerary,
+    list: () => needs.account.call('listItineraries', {}),
+    save: 'saveItinerary',
+    delete: 'deleteItinerary',
+  });
+  const all = (): Itinerary[] => list.store.getState().items;
+  const find = (id?: string) => all().find(itinerary => itinerary.id === id);
+
+  function put(itinerary: Itinerary): void {
+    const old = find(itinerary.id);
+    const items = old
+      ? all().map(each => (each === old ? itinerary : each))
+      : [...all(), itinerary];
+    list.put(items, itinerary);
+  }
+
+  return {
+    store: list.store,
+    sync: list.sync,
+    remove: list.remove,
+    save({id, resortId, name, from, to, route}) {
+      const old = find(id);
+      if (!old && all().length >= MAX_SAVED_ITINERARIES) return null;
+      const itinerary: Itinerary = {
+        id: old?.id ?? needs.services.cryptography.uuid(),
+        resortId,
+        startLatLng: kept(from),
+        endLatLng: kept(to),
+        maxDifficulty: route.maxDifficulty,
+        edgeIds: route.edgeIds,
+        distanceM: Math.round(route.distanceM),
+        etaMin: route.etaMin,
+        savedName: name,
+        createdAt: old?.createdAt ?? new Date().toISOString(),
+      };
+      put(itinerary);
+      return itinerary.id;
+    },
+    rename(id, savedName) {
+      const itinerary = find(id);
+      if (itinerary) put({...itinerary, savedName});
+    },
+  };
+}

@@ -1,0 +1,55 @@
+import {createStore, type StoreApi} from 'zustand';
+import {isWeakFix} from '../../../shared/geo/fixQuality';
+import {distanceM} from '../../../shared/geo/measure';
+import type {Fix} from '../../../shared/geo/types';
+import {whereAmI} from '../../../shared/routing/whereAmI';
+import type {RouteEnd} from '../../lib/routeEnd';
+import type {Account} from '../account/createAccount';
+import type {Core} from '../core/createCore';
+
+/** Less than this is GPS wandering round someone who stands still. */
+const MOVED_M = 20;
+
+interface State {
+  /** The position that the list and the builder both plan from. It changes only on a real move. */
+  here: Fix | null;
+  /** Stands in for the position until the skier is seen on a piste or a lift. */
+  chosen: RouteEnd | null;
+}
+
+export interface StartingPoint {
+  store: StoreApi<State>;
+  choose(start: RouteEnd | null): void;
+}
+
+function hasMoved(before: Fix, fix: Fix): boolean {
+  return (
+    distanceM(before, fix) >= MOVED_M || (isWeakFix(before) && !isWeakFix(fix))
+  );
+}
+
+export function createStartingPoint({
+  position,
+  resorts,
+  account,
+}: Core & {account: Account}): StartingPoint {
+  const store = createStore<State>(() => ({
+    here: position.store.getState().fix,
+    chosen: null,
+  }));
+  const choose = (chosen: RouteEnd | null): void => store.setState({chosen});
+
+  position.store.subscribe(({fix}) => {
+    const {here, chosen} = store.getState();
+    if (here && fix ? !hasMoved(here, fix) : here === fix) return;
+    const {pkg} = resorts.store.getState();
+    const isSkiing = chosen && fix && pkg && whereAmI(pkg, fix);
+    store.setState({here: fix, chosen: isSkiing ? null : chosen});
+  });
+  resorts.store.subscribe(({pkg}, before) => {
+    if (pkg?.resort.id !== before.pkg?.resort.id) choose(null);
+  });
+  account.onSignOut(reason => reason !== 'lapsed' && choose(null));
+
+  return {store, choose};
+}

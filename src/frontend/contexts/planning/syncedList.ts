@@ -1,0 +1,116 @@
+import * as v from 'valibot';
+import type {StoreApi} from 'zustand';
+import {mergeSaved} from '../../../shared/rules/sync';
+import type {Account} from '../account/createAccount';
+import type {Core} from '../core/createCore';
+
+interface Item {
+  id: string;
+}
+
+interface Declaration<T extends Item> {
+  key: string;
+  schema: v.GenericSchema<unknown, T>;
+  list: () => Promise<{items: T[]; deletedIds: string[]}>;
+  save: 'saveDeparturePoint' | 'saveItinerary';
+  delete: 'deleteDeparturePoint' | 'deleteItinerary';
+  /** Restores the list's own rules after a merge. `pending` are the items whose change is still queued. */
+  tidy?: (items: T[], pending: T[]) => T[];
+}
+
+export interface SyncedList<T extends Item> {
+  store: StoreApi<{items: T[]}>;
+  /** Stores the whole list and queues the changed item for the server. */
+  put(items: T[], changed: T): void;
+  remove(id: string): void;
+  /** Merges with the account's copy. Does nothing for a guest, and never rejects. */
+  sync(): Promise<void>;
+}
+
+/** A list that lives on the device and, while someone is signed in, in their account too. */
+export function createSyncedList<T extends Item>(
+  {stores, account}: Core & {account: Account},
+  declaration: Declaration<T>,
+): SyncedList<T> {
+  const {key, save, tidy = items => items} = declaration;
+  const {outbox} = account;
+  const store = stores.open<{items: T[]}>({
+    key,
+    version: 1,
+    schema: v.object({items: v.array(declaration.schema)}),
+    initial: {items: []},
+  });
+  let syncing = Promise.resolve();
+
+  function upload({id, ...body}: T): void {
+    const input = {params: {id}, body} as Parameters<
+      typeof outbox.enqueue<typeof save>
+    >[1];
+    outbox.enqueue(save, input, `${key}:${id}`);
+  }
+
+  function drop(id: string): void {
+    const kept = store.getState().items.filter(item => item.id !== id);
+    store.setState({items: tidy(kept, [])});
+  }
+
+  const waitingIds = (name: typeof save | typeof declaration.delete) =>
+    outbox
+      .entries(name)
+      .filter(({refusal}) => refusal === null)
+      .map(({input}) => input.params.id);
+
+  /** What the account had no room for outlives a sign-out here, in the queue. */
+  const turnedAway = (): T[] =>
+    outbox.entries(save).flatMap(({refusal, input: {params, body}}) => {
+      const item = v.safeParse(declaration.schema, {...body, ...params});
+      return refusal !== null && item.success ? [item.output] : [];
+    });
+
+  async function merge(): Promise<void> {
+    await outbox.flush();
+    if (!account.session.getState().user) return;
+    // Read before asking: a write that lands meanwhile may be missing from the answer.
+    const {items: local} = store.getState();
+    const savedIds = waitingIds(save);
+    const deletedIds = waitingIds(declaration.delete);
+    const server = await declaration.list();
+    if (store.getState().items !== local) return merge();
+
+    const merged = mergeSaved([...local, ...turnedAway()], server, {
+      savedIds,
+      deletedIds,
+    });
+    const pending = local.filter(({id}) => savedIds.includes(id));
+    const items = tidy(merged.items, pending);
+    store.setState({items});
+    const missing = new Set(merged.toUpload.map(({id}) => id));
+    items.filter(({id}) => missing.has(id)).forEach(upload);
+  }
+
+  // Offline, the next connection tries again.
+  const sync = (): Promise<void> =>
+    (syncing = syncing.then(merge).catch(() => undefined));
+
+  outbox.onOutcome(save, ({refusal}, entry) => {
+    if (refusal !== 'deleted') return;
+    outbox.dismiss(entry.id);
+    drop(entry.input.params.id);
+  });
+  account.onSignIn(() => void sync());
+  account.realtime.on('session:ready', () => void sync());
+  account.onSignOut(reason => reason !== 'lapsed' && stores.erase([key]));
+
+  return {
+    store,
+    sync,
+    put(items, changed) {
+      store.setState({items});
+      upload(changed);
+    },
+    remove(id) {
+      outbox.enqueue(declaration.delete, {params: {id}}, `${key}:${id}`);
+      drop(id);
+    },
+  };
+}

@@ -1,0 +1,56 @@
+import {useFocusEffect} from '@react-navigation/native';
+import {useMemo} from 'react';
+import {useStore} from 'zustand';
+import type {Fix} from '../../shared/geo/types';
+import {MINUTE_MS} from '../../shared/rules/durations';
+import {
+  conditionsFor,
+  type FullConditions,
+  type RouteOptions,
+} from '../contexts/planning/conditions';
+import {useRuntime} from '../contexts/RuntimeContext';
+import type {RouteEnd} from '../lib/routeEnd';
+import {useNow} from './useNow';
+import {usePreferences} from './usePreferences';
+import {useStatuses} from './useStatuses';
+
+const NONE: string[] = [];
+
+/** `planning.conditions`, as a value that changes only when one of them does, or the minute. */
+export function useConditions({
+  maxDifficulty,
+  avoidDragLifts,
+  isPlanningOnly,
+}: RouteOptions = {}): FullConditions {
+  const preferences = usePreferences();
+  const {statusById} = useStatuses();
+  const reportedClosedIds = NONE;
+  const departAt = Math.round(useNow() / MINUTE_MS) * MINUTE_MS;
+  return useMemo(
+    () =>
+      conditionsFor(
+        preferences,
+        {statusById, reportedClosedIds, departAt},
+        {maxDifficulty, avoidDragLifts, isPlanningOnly},
+      ),
+    [
+      preferences,
+      statusById,
+      reportedClosedIds,
+      departAt,
+      maxDifficulty,
+      avoidDragLifts,
+      isPlanningOnly,
+    ],
+  );
+}
+
+/** The skier's steadied position, and the start that they chose in its place. */
+export function useStartingPoint(): {
+  here: Fix | null;
+  chosen: RouteEnd | null;
+} {
+  const {planning, position} = useRuntime();
+  useFocusEffect(position.hold);
+  return useStore(planning.startingPoint.store);
+}

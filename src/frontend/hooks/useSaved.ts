@@ -1,0 +1,37 @@
+import {useMemo} from 'react';
+import {useStore, type StoreApi} from 'zustand';
+import type {DeparturePoint, Itinerary} from '../../shared/contracts/saved';
+import {useRuntime} from '../contexts/RuntimeContext';
+import type {RouteEnd} from '../lib/routeEnd';
+import {useResort} from './useResort';
+
+function useOfResort<T extends {resortId: string}>(
+  store: StoreApi<{items: T[]}>,
+): T[] {
+  const {id} = useResort().resort;
+  const {items} = useStore(store);
+  return useMemo(
+    () => items.filter(({resortId}) => resortId === id),
+    [items, id],
+  );
+}
+
+/** The open resort's ski room. */
+export function useDeparturePoints(): DeparturePoint[] {
+  return useOfResort(useRuntime().planning.skiRoom.store);
+}
+
+export function useItineraries(): Itinerary[] {
+  return useOfResort(useRuntime().planning.itineraries.store);
+}
+
+export function pointEnd(point: DeparturePoint): RouteEnd {
+  const {id, name, lat, lng, altitudeM} = point;
+  return {kind: 'home', id, name, lat, lng, altitudeM};
+}
+
+/** The default point of the open resort's ski room. */
+export function useHome(): RouteEnd | null {
+  const point = useDeparturePoints().find(({isDefault}) => isDefault);
+  return useMemo(() => (point ? pointEnd(point) : null), [point]);
+}

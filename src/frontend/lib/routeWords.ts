@@ -1,0 +1,83 @@
+import {defineMessages, type IntlShape} from 'react-intl';
+import type {Leg, SlopeOrLift} from '../../shared/routing/types';
+import {formatDistance} from './format';
+import {liftKind, liftTitle, liftTypeNames, slopeTitle} from './skiWords';
+
+const m = defineMessages({
+  walk: {id: 'step.walk', defaultMessage: 'Walk'},
+  walkDetail: {
+    id: 'step.walkDetail',
+    defaultMessage:
+      '{isOffNetwork, select, true {{length} in a straight line. There may be no path.} other {{length} on foot}}',
+  },
+  slopeDetail: {
+    id: 'step.slopeDetail',
+    defaultMessage:
+      '{colour, select, green {Green piste} blue {Blue piste} red {Red piste} other {Black piste}} · {length}',
+  },
+  estimatedDetail: {
+    id: 'step.estimatedDetail',
+    defaultMessage:
+      'Ungraded, about {colour, select, green {green} blue {blue} red {red} other {black}} · {length}',
+  },
+  skiRouteDetail: {
+    id: 'step.skiRouteDetail',
+    defaultMessage: 'Ski route, counted as black · {length}',
+  },
+  stayOn: {id: 'step.stayOn', defaultMessage: 'Stay on {lift}'},
+  liftDetail: {
+    id: 'step.liftDetail',
+    defaultMessage:
+      '{getOffAt, select, top {{type} to the top} bottom {{type} down to the bottom} other {{type} to the mid-station}}',
+  },
+  liftThroughDetail: {
+    id: 'step.liftThroughDetail',
+    defaultMessage:
+      '{getOffAt, select, top {{type} to the top} bottom {{type} down to the bottom} other {{type} to a later station}}. {stations, plural, one {Stay on at the mid-station.} other {Stay on at # stations.}}',
+  },
+  lifts: {
+    id: 'trip.lifts',
+    defaultMessage:
+      '{count, plural, =0 {No lift} one {# lift} other {# lifts}}',
+  },
+});
+
+export function targetTitle(intl: IntlShape, target: SlopeOrLift): string {
+  return target.kind === 'slope'
+    ? slopeTitle(intl, target.slope)
+    : liftTitle(intl, target.lift);
+}
+
+export function liftCountText(intl: IntlShape, count: number): string {
+  return intl.formatMessage(m.lifts, {count});
+}
+
+export function stepTitle(intl: IntlShape, step: Leg): string {
+  if (step.kind === 'walk') return intl.formatMessage(m.walk);
+  const title = targetTitle(intl, step);
+  return step.kind === 'lift' && step.isUnderWay
+    ? intl.formatMessage(m.stayOn, {lift: title})
+    : title;
+}
+
+export function stepDetail(intl: IntlShape, step: Leg): string {
+  const length = formatDistance(intl, step.lengthM);
+  switch (step.kind) {
+    case 'walk': {
+      const isOffNetwork = String(step.isOffNetwork);
+      return intl.formatMessage(m.walkDetail, {isOffNetwork, length});
+    }
+    case 'slope': {
+      const {difficulty: colour, kind, isEstimated} = step.slope;
+      const graded = isEstimated ? m.estimatedDetail : m.slopeDetail;
+      const message = kind === 'ski_route' ? m.skiRouteDetail : graded;
+      return intl.formatMessage(message, {colour, length});
+    }
+    case 'lift': {
+      const {getOffAt, stationsPassed: stations} = step;
+      const type = intl.formatMessage(liftTypeNames[liftKind(step.lift)]);
+      const message = stations > 0 ? m.liftThroughDetail : m.liftDetail;
+      return intl.formatMessage(message, {type, getOffAt, stations});
+    }
+  }
+}
