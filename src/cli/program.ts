@@ -1,5 +1,6 @@
 import {Command, CommanderError} from 'commander';
 import {description, version} from '../../package.json';
+import {addAdminCommand} from './commands/admin';
 import {addCheckCommand} from './commands/check';
 import {addExportCommand} from './commands/export';
 import {addDownloadCommand} from './commands/download';
@@ -26,6 +27,7 @@ function createProgram(): Command {
   addExportCommand(program);
   addRouteCommand(program);
   addNearbyCommand(program);
+  addAdminCommand(program);
   return program;
 }
 

@@ -12,8 +12,19 @@ import {hashSecret, newToken} from '../secrets';
 import {erasureKeys, sessions} from './tables';
 
 /** A session last renewed at this moment or earlier has expired. */
-export function sessionCutoff(now: Date): Date {
+function sessionCutoff(now: Date): Date {
   return before(now, RETENTIONS.sign_in.days * DAY_MS);
+}
+
+export async function issueErasureKey(
+  db: Database,
+  userId: string,
+): Promise<string> {
+  const erasureKey = newToken();
+  await db
+    .insert(erasureKeys)
+    .values({userId, keyHash: hashSecret(erasureKey)});
+  return erasureKey;
 }
 
 export async function openSession(
@@ -21,17 +32,14 @@ export async function openSession(
   userId: string,
   now: Date,
 ): Promise<{token: string; erasureKey: string}> {
-  const [token, erasureKey] = [newToken(), newToken()];
+  const token = newToken();
   await tx.insert(sessions).values({
     id: randomUUID(),
     userId,
     tokenHash: hashSecret(token),
     renewedAt: now,
   });
-  await tx
-    .insert(erasureKeys)
-    .values({userId, keyHash: hashSecret(erasureKey)});
-  return {token, erasureKey};
+  return {token, erasureKey: await issueErasureKey(tx, userId)};
 }
 
 const sessionByToken = preparedOnce(db =>

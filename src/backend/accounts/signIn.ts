@@ -89,6 +89,7 @@ export async function checkPassword(
     return null;
   });
   if (!user) throw new Refusal('wrong_credentials');
+  await spend(limits.signInsByUser, user.id);
   return user;
 }
 
@@ -97,9 +98,8 @@ export async function signIn(
   credentials: Credentials,
   address: string,
 ): Promise<SignIn> {
-  const {db, now, limits} = context;
+  const {db, now} = context;
   const {id, passwordHash} = await checkPassword(context, credentials, address);
-  await spend(limits.signInsByUser, id);
   return inTransaction(db, async tx => {
     const {me} = await lockUsers(tx, id);
     // A recovery may have changed the password since it was checked.

@@ -5,6 +5,7 @@ import {accountRoutes} from '../accounts/routes';
 import type {Context} from '../context';
 import {feedbackRoutes} from '../feedback/routes';
 import {friendRoutes} from '../friends/routes';
+import {mountPages} from '../pages/routes';
 import {privacyRoutes} from '../privacy/routes';
 import {Refusal} from '../Refusal';
 import {reportRoutes} from '../reports/routes';
@@ -69,6 +70,7 @@ export async function buildApp(
   mountEndpoints(app, context, HANDLERS);
   let description: object | undefined;
   app.get('/openapi.json', () => (description ??= describeApi(ALL_ENDPOINTS)));
+  await app.register(async pages => mountPages(pages, context));
   await serveWebApp(app, webFolder);
   return app;
 }

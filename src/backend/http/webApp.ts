@@ -4,8 +4,8 @@ import fastifyStatic from '@fastify/static';
 import type {FastifyInstance} from 'fastify';
 import {Refusal} from '../Refusal';
 
-/** Expo puts a hash of the content in these files' names. */
-const HASHED_NAME = /[.-][0-9a-f]{32}[.@][^/\\]+$/;
+/** The build puts a hash of the content in the names of chunks and assets. */
+const HASHED_NAME = /-[A-Z2-7]{8}\.\w+(\.br|\.gz)?$/;
 
 /** Serves the browser build, and its page for any other address that a browser opens. */
 export async function serveWebApp(

@@ -46,8 +46,9 @@ function match(all: Target[], change: StatusChange): Target[] | string {
   const {target: typed, targetType} = change;
   const pool = all.filter(({type}) => !targetType || type === targetType);
   const byId = typed
+    .toLowerCase()
     .split('+')
-    .map(part => pool.find(({id}) => id === part.trim().toLowerCase()));
+    .map(part => pool.find(({id}) => id.toLowerCase() === part.trim()));
   if (byId.every(found => found !== undefined)) return byId;
 
   const folded = foldText(typed);

@@ -1,0 +1,49 @@
+import type {FastifyInstance, FastifyReply} from 'fastify';
+import * as v from 'valibot';
+import {Credentials} from '../../shared/contracts/accounts';
+import {Erasure} from '../../shared/contracts/privacy';
+import {issueErasureKey} from '../accounts/sessions';
+import {checkPassword} from '../accounts/signIn';
+import type {Context} from '../context';
+import {refuse} from '../http/outcomes';
+import {spend} from '../limits';
+import {eraseByKey} from '../privacy/erasure';
+import {about, exportData} from '../privacy/myData';
+import {Refusal} from '../Refusal';
+import {validate} from '../validate';
+import {confirmationPage, receiptPage, signInPage} from './deletionPages';
+import type {Html} from './html';
+import {privacyPage} from './privacyPage';
+
+const TypedName = v.object({username: v.string()});
+
+const send = (reply: FastifyReply, {markup}: Html) =>
+  reply.type('text/html; charset=utf-8').send(markup);
+
+/** The pages for people without the app. They set no cookie, so no other site can act through them. */
+export function mountPages(pages: FastifyInstance, context: Context): void {
+  pages.addHook('onRequest', async ({ip}) => {
+    await spend(context.limits.guestCallsByAddress, ip);
+  });
+  pages.setErrorHandler((error, {body}, reply) => {
+    const username = v.is(TypedName, body) ? body.username : '';
+    return send(reply, signInPage(username, refuse(reply, error).message));
+  });
+
+  pages.get('/privacy', (_, reply) => send(reply, privacyPage(about(context))));
+  pages.get('/delete-account', (_, reply) => send(reply, signInPage()));
+
+  pages.post('/delete-account', async ({body, ip}, reply) => {
+    const typed = v.safeParse(Credentials, body);
+    if (!typed.success) throw new Refusal('wrong_credentials');
+    const {id, displayName} = await checkPassword(context, typed.output, ip);
+    const erasureKey = await issueErasureKey(context.db, id);
+    const myData = await exportData(context, id);
+    return send(reply, confirmationPage(displayName, myData, erasureKey));
+  });
+
+  pages.post('/delete-account/confirm', async ({body}, reply) => {
+    const {erasureKey} = validate(Erasure, body);
+    return send(reply, receiptPage(await eraseByKey(context, erasureKey)));
+  });
+}
