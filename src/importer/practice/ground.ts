@@ -29,7 +29,7 @@ const SWELLS: readonly {at: Point; radiusM: number; riseM: number}[] = [
   {at: [-750, 3500], radiusM: 450, riseM: -110},
   {at: [1300, 1850], radiusM: 520, riseM: 70},
   {at: [2400, 1900], radiusM: 650, riseM: -120},
-  {at: [-2100, 1000], radiusM: 600, riseM: 150},
+  {at: [-2100, 1000], radiusM: 600, riseM: 80},
   {at: [-1500, -200], radiusM: 600, riseM: -70},
   {at: [60, 0], radiusM: 280, riseM: -12},
 ];

@@ -126,7 +126,7 @@ export const LIFTS: readonly Way[] = [
   lift(103, 'Aiguille', {aerialway: 'cable_car'}, 'open', [[-150, 2705], [120, 3700]]),
   lift(104, 'Crêtes', {aerialway: 'chair_lift'}, 'open', [[312, 1550], [1205, 2945]]),
   lift(105, 'Soleil', {aerialway: 'chair_lift'}, 'open', [[50, 35], [1175, 1742]]),
-  lift(106, 'Vieux Sapin', {aerialway: 'chair_lift'}, 'closed', [[-1365, -140], [-2045, 800]]),
+  lift(106, 'Vieux Sapin', {aerialway: 'chair_lift'}, 'closed', [[-1365, -140], [-2048, 786]]),
   lift(107, 'Téléski des Lutins', {aerialway: 'platter'}, 'unknown', [[-150, 35], [-490, 405]]),
   lift(108, 'Tapis des Oursons', {aerialway: 'magic_carpet'}, 'open', [[-115, 50], [-132, 168]]),
   lift(109, 'Funiculaire du Hameau', {railway: 'funicular'}, 'open', [[-1320, -150], [-658, 1722]]),

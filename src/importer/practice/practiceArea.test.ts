@@ -15,6 +15,7 @@ import {
 } from '../../shared/resort/vocabulary';
 import {planRoute} from '../../shared/routing/planRoute';
 import {buildPracticePackage} from '../buildPackage';
+import {assessPackage} from '../quality/assessPackage';
 import {aboveFork, LANDMARKS} from './landmarks';
 
 const {pkg: built, report} = buildPracticePackage();
@@ -53,6 +54,10 @@ describe('its content', () => {
 
   it('passes through the importer with nothing left out', () => {
     expect(report).toEqual({leftOut: [], notes: [], warnings: []});
+  });
+
+  it('has no gap and no dead end', () => {
+    expect(assessPackage(pkg, report)).toMatchObject({gaps: [], deadEnds: []});
   });
 
   it('has every colour, lift type, status and category', () => {
