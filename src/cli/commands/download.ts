@@ -95,7 +95,7 @@ function watchOnTerminal(): DownloadWatch {
     },
     onPart(part) {
       label = `  ${part}: `;
-      showPassing(`${label}waiting for the server`);
+      showPassing(`${label}…`);
     },
     onBytes(received, total) {
       const of = total ? ` of ${megabytes(total)}` : '';

@@ -15,6 +15,7 @@ import {
   reply,
   startMapServer,
 } from '../../../testing/download/mapServer';
+import {bboxContains} from '../../shared/geo/measure';
 import {CATALOGUE} from '../../shared/resort/catalogue';
 import {downloadResorts} from './downloadResorts';
 
@@ -22,25 +23,45 @@ const DAY_MS = 86_400_000;
 const FLAT_TILE = Buffer.alloc(1201 * 1201 * 2, 7);
 const PACKED_TILE = gzipSync(FLAT_TILE);
 
-function answerWith({pistes = 8, lifts = 4, date = '2026-03-19'} = {}) {
-  const way = (id, tags) => ({
-    type: 'way',
-    id,
-    tags,
-    geometry: [
-      {lat: 46.95, lon: 10.95},
-      {lat: 46.96, lon: 10.96},
-    ],
-  });
-  const many = (length, make) =>
-    Array.from({length}, (_, index) => make(index));
+const LAAX = {lat: 46.85, lon: 9.2};
+
+function answerWith({
+  pistes = 8,
+  lifts = 4,
+  places = 4,
+  date = '2026-03-19',
+  at = LAAX,
+} = {}) {
+  const geometry = [at, {...at, lat: at.lat + 0.001}];
+  const ways = (count, firstId, tags) =>
+    Array.from({length: count}, (_, index) => ({
+      type: 'way',
+      id: firstId + index,
+      tags,
+      geometry,
+    }));
   return {
     osm3s: {timestamp_osm_base: `${date}T21:07:45Z`},
     elements: [
-      ...many(pistes, index => way(1 + index, {'piste:type': 'downhill'})),
-      ...many(lifts, index => way(100 + index, {aerialway: 'chair_lift'})),
+      ...ways(pistes, 100, {'piste:type': 'downhill'}),
+      ...ways(lifts, 200, {aerialway: 'chair_lift'}),
+      ...ways(places, 300, {amenity: 'parking'}),
     ],
   };
+}
+
+/** A good answer inside whichever box is asked for. */
+function answerTo(query) {
+  const [south, west, north, east] = /\(([-\d.,]+)\)/
+    .exec(query)[1]
+    .split(',')
+    .map(Number);
+  const at = {lat: (south + north) / 2, lon: (west + east) / 2};
+  return answerWith(
+    bboxContains([west, south, east, north], {lat: LAAX.lat, lng: LAAX.lon})
+      ? {}
+      : {at},
+  );
 }
 
 const GOOD = JSON.stringify(answerWith());
@@ -50,7 +71,7 @@ let server, sourcesDir, waitsS;
 
 beforeEach(async () => {
   server = await startMapServer({
-    answer: () => answerWith(),
+    answer: answerTo,
     tile: () => PACKED_TILE,
   });
   sourcesDir = mkdtempSync(join(tmpdir(), 'download-'));
@@ -109,12 +130,8 @@ describe('a whole run', () => {
   });
 
   it('stops asking a server that fails three areas in a row, and resumes later', async () => {
-    server.faults.osm.push(
-      reply(200, GOOD),
-      reply(403),
-      reply(403),
-      reply(403),
-    );
+    await download({resortId: CATALOGUE[0].id});
+    server.faults.osm.push(...Array(3).fill(reply(403)));
     const first = await download({resortId: undefined});
     expect(
       [first.complete, first.failed, first.untried].map(ids => ids.length),
@@ -136,6 +153,7 @@ describe('a whole run', () => {
     const {failed} = await download();
     expect(failed[0].cause).toMatch(/127\.0\.0\.1:\d+ cannot be reached/);
     expect(waitsS).toEqual([]);
+    expect(readdirSync(sourcesDir)).toEqual([]);
   });
 
   it('keeps a key in the address out of its messages', async () => {
@@ -228,7 +246,11 @@ describe('refreshing', () => {
   ];
   const LASTING = [
     ['a refused agent', reply(406), 'HTTP 406'],
-    ['a redirect', reply(301, '', {Location: '/v2'}), 'moved to /v2'],
+    [
+      'a redirect',
+      reply(301, '', {Location: '/v2'}),
+      'address that it redirects to',
+    ],
     [
       'another service',
       answering({status: 'ok'}),
@@ -236,6 +258,12 @@ describe('refreshing', () => {
     ],
     ['no elements', answering({elements: []}), 'may not cover this area'],
     ['half of the pistes', answering(answerWith({pistes: 4})), 'much smaller'],
+    ['no places', answering(answerWith({places: 0})), 'much smaller'],
+    [
+      'another valley',
+      answering(answerWith({at: {lat: 45, lon: 6}})),
+      'may not cover',
+    ],
     ['half of the lifts', answering(answerWith({lifts: 2})), 'much smaller'],
     ['a stale mirror', answering(answerWith({date: '2025-01-01'})), 'older'],
   ];
@@ -311,7 +339,7 @@ describe('terrain', () => {
   });
 
   it('follows a piste that leaves the box for another tile', async () => {
-    const answer = answerWith();
+    const answer = answerWith({at: {lat: 44.95, lon: 6.55}});
     answer.elements[0].geometry = [
       {lat: 44.97, lon: 6.55},
       {lat: 45.005, lon: 6.55},

@@ -1,4 +1,4 @@
-import {existsSync, mkdirSync, readdirSync} from 'node:fs';
+import {existsSync, readdirSync} from 'node:fs';
 import {join} from 'node:path';
 import type {Bbox} from '../../shared/geo/types';
 import {CATALOGUE} from '../../shared/resort/catalogue';
@@ -81,15 +81,14 @@ async function downloadResort(
 ): Promise<void> {
   const folder = join(sourcesDir, id);
   const bbox = boxOf(id, folder);
-  mkdirSync(folder, {recursive: true});
 
   watch.onPart('map data');
-  const {outcome, lines} = await updateMapFile(
+  const {outcome, vertices} = await updateMapFile(
     {folder, bbox, osmUrl, maxAgeMs},
     watch,
   );
   watch.onOutcome(outcome);
-  for (const tile of tilesNeeded(bbox, lines)) {
+  for (const tile of tilesNeeded(bbox, vertices)) {
     watch.onPart(tile);
     watch.onOutcome(
       await provideTile({folder, tile, template: terrainTemplate}, watch),

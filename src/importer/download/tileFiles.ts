@@ -2,7 +2,6 @@ import {existsSync, readdirSync, readFileSync} from 'node:fs';
 import {dirname, join} from 'node:path';
 import {gunzipSync, gzipSync} from 'node:zlib';
 import type {Bbox} from '../../shared/geo/types';
-import {insideTest} from '../normalise/extent';
 import {SourceError} from '../read/sourceError';
 import {
   listSourceFiles,
@@ -18,7 +17,7 @@ import {transfer, TransferError, type TransferWatch} from './transfer';
 /** The 1° tiles under a resort's box, and under any piste or lift that overhangs it. */
 export function tilesNeeded(
   bbox: Bbox,
-  lines: readonly RawVertex[][],
+  vertices: readonly RawVertex[],
 ): Set<string> {
   const [west, south, east, north] = bbox;
   const names = new Set<string>();
@@ -27,7 +26,7 @@ export function tilesNeeded(
       names.add(tileNameAt(lng, lat));
     }
   }
-  for (const [lng, lat] of lines.filter(insideTest(bbox)).flat()) {
+  for (const [lng, lat] of vertices) {
     names.add(tileNameAt(lng, lat));
   }
   return names;

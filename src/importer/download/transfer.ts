@@ -128,8 +128,8 @@ function refusal(
     );
   }
   const advice =
-    status < 400 && headers.location
-      ? `It has moved to ${String(headers.location)}`
+    status >= 300 && status < 400
+      ? 'Give the address that it redirects to'
       : 'Check the address';
   return new TransferError(`${host} answered HTTP ${status}. ${advice}`, null);
 }
