@@ -54,7 +54,11 @@ export class Ground {
       );
   }
 
-  touches({shape, geometry}: Slope, at: Vertex, reachM: number): boolean {
+  private touches(
+    {shape, geometry}: Slope,
+    at: Vertex,
+    reachM: number,
+  ): boolean {
     return (
       (shape === 'area' && ringContains(geometry, at)) ||
       (reachM > 0 && this.mesh.plane.passesWithin(geometry, at, reachM))

@@ -22,7 +22,8 @@ export class Plane {
   }
 
   distance(a: Vertex, b: Vertex): number {
-    const [east, north] = this.offset(a, b);
+    const east = (b[0] - a[0]) * this.metresPerLng;
+    const north = (b[1] - a[1]) * this.metresPerLat;
     return Math.sqrt(east * east + north * north);
   }
 

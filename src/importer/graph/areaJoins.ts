@@ -1,6 +1,5 @@
-import {isHarder} from '../../shared/resort/levels';
+import {difficultyRank, isHarder} from '../../shared/resort/levels';
 import type {Slope} from '../../shared/resort/model';
-import type {Difficulty} from '../../shared/resort/vocabulary';
 import {
   dropAcross,
   gapAt,
@@ -11,7 +10,7 @@ import {
 } from './gaps';
 import {STEEPEST_GRADIENT} from './grades';
 import type {Ground} from './Ground';
-import {between, groupBy, least, ringContains} from './lines';
+import {between, least, ringContains} from './lines';
 import {
   HEADINGS,
   isStation,
@@ -26,102 +25,108 @@ import {cheapestWays} from './search';
 const TOUCH_M = 12;
 const LONGEST_JOIN_M = 300;
 /** A join is needless, and might be a way round a piste, if there is another way this short. */
-const OTHER_WAY_M = 1500;
+const OTHER_WAY_M = 1000;
 const SAMPLE_SPACING_M = 5;
 /** An area is the surface of a line that runs through it this close to a join. */
 const CENTRE_LINE_REACH_M = 80;
 
-interface Join extends Gap {
-  area: Slope;
+/** A station or loose end, for those who leave it or those who arrive. */
+interface Port {
+  node: MeshNode;
+  heading: Heading;
 }
 
 /**
- * Lets skiers cross a piste area between a station or loose end and the lines
- * that touch it: straight, downhill, and only where nothing else leads there.
+ * Lets skiers cross a piste area between a station or loose end and a line
+ * that touches it: straight, downhill, and only where nothing else leads there.
  */
 export function addAreaJoins(
   mesh: Mesh,
   ground: Ground,
   tracks: Track[],
 ): void {
-  const ports = [
+  const ports: Port[] = [
     ...tracks.flatMap(looseEnds),
     ...mesh.nodes
       .filter(isStation)
       .flatMap(node => HEADINGS.map(heading => ({node, heading}))),
   ];
-  const joins = ports.flatMap(({node, heading}) =>
-    ground
-      .areasAt(node.at, TOUCH_M)
-      .filter(area => area.kind !== 'off_piste')
-      .flatMap(area => joinsAt(mesh, ground, area, node, heading)),
-  );
-  for (const join of shortestFirst(joins)) {
-    if (hasOtherWay(join) || !staysOnArea(mesh, ground, join)) continue;
-    const {id, difficulty} = centreLine(mesh, ground, join) ?? join.area;
-    mesh.addEdge(join.from, join.to, {kind: 'slope', refId: id, difficulty});
+  for (const port of ports) {
+    const areas = ground
+      .areasAt(port.node.at, TOUCH_M)
+      .filter(area => area.kind !== 'off_piste');
+    if (areas.length === 0) continue;
+    for (const gap of gapsToUnreached(mesh, ground, port)) {
+      const area = least(
+        areas.filter(area => canCross(mesh, ground, area, gap)),
+        area => difficultyRank(area.difficulty),
+      );
+      if (!area) continue;
+      const {id, difficulty} = centreLine(mesh, ground, area, gap) ?? area;
+      mesh.addEdge(gap.from, gap.to, {kind: 'slope', refId: id, difficulty});
+      break;
+    }
   }
 }
 
-/** The shortest join between the node and each line or station on the area. */
-function joinsAt(
+/** Downhill gaps between the port and the lines and stations that it has no way to or from, shortest first. */
+function gapsToUnreached(
   mesh: Mesh,
   ground: Ground,
-  area: Slope,
-  node: MeshNode,
-  heading: Heading,
-): Join[] {
-  const options = ground.nodesNear(node.at, LONGEST_JOIN_M).flatMap(other => {
-    const gap = gapAt(mesh, node, heading, other);
-    if (
-      !isSkiable(gap, area.difficulty) ||
-      !ground.touches(area, other.at, TOUCH_M)
-    )
-      return [];
-    const targets = isStation(other)
-      ? [other]
-      : other.tracks.filter(track => isSkied(track.slope, other, heading));
-    return targets.map(target => ({target, gap}));
-  });
-  return [...groupBy(options, option => option.target).values()].flatMap(
-    choices => {
-      const best = least(choices, ({gap}) => gap.lengthM);
-      return best ? [{...best.gap, area}] : [];
-    },
+  {node, heading}: Port,
+): Gap[] {
+  const far = heading === 'leaving' ? 'to' : 'from';
+  const reached = cheapestWays(
+    node,
+    here =>
+      here[heading]
+        .filter(step => step.kind !== 'lift')
+        .map(step => [step[far], step.lengthM]),
+    OTHER_WAY_M,
+  );
+  const near = ground.nodesNear(node.at, LONGEST_JOIN_M);
+  const reachedTracks = new Set(
+    near
+      .filter(other => reached.has(other))
+      .flatMap(other => tracksAt(other, heading)),
+  );
+  const isNew = (other: MeshNode): boolean =>
+    !reached.has(other) &&
+    (isStation(other) ||
+      tracksAt(other, heading).some(track => !reachedTracks.has(track)));
+  return shortestFirst(
+    near
+      .filter(isNew)
+      .map(other => gapAt(mesh, node, heading, other))
+      .filter(gap => dropAcross(gap) > 0),
   );
 }
 
-function isSkiable(gap: Gap, difficulty: Difficulty): boolean {
-  const dropM = dropAcross(gap);
-  return dropM > 0 && dropM <= STEEPEST_GRADIENT[difficulty] * gap.lengthM;
+function tracksAt(node: MeshNode, heading: Heading): Track[] {
+  return node.tracks.filter(track => isSkied(track.slope, node, heading));
 }
 
-function hasOtherWay({from, to}: Join): boolean {
-  return cheapestWays(
-    from,
-    node =>
-      node.leaving
-        .filter(step => step.kind !== 'lift')
-        .map(step => [step.to, step.lengthM]),
-    OTHER_WAY_M,
-  ).has(to);
-}
-
-/** Inside the outline but for its very ends, and not down a harder piste that the outline takes in. */
-function staysOnArea(
+/** No steeper than the area's colour, inside its outline, and not down a harder run that the outline takes in. */
+function canCross(
   {plane}: Mesh,
   ground: Ground,
-  {from, to, area}: Join,
+  area: Slope,
+  gap: Gap,
 ): boolean {
-  const isInside = plane
-    .pointsBetween(from.at, to.at, SAMPLE_SPACING_M)
-    .filter(
-      at =>
-        Math.min(plane.distance(at, from.at), plane.distance(at, to.at)) >
-        TOUCH_M,
-    )
-    .every(at => ringContains(area.geometry, at));
-  const under = isInside ? ground.runUnder([from.at, to.at]) : undefined;
+  const [from, to] = [gap.from.at, gap.to.at];
+  const isInside = (): boolean =>
+    plane
+      .pointsBetween(from, to, SAMPLE_SPACING_M)
+      .every(
+        at =>
+          Math.min(plane.distance(at, from), plane.distance(at, to)) <=
+            TOUCH_M || ringContains(area.geometry, at),
+      );
+  if (dropAcross(gap) > STEEPEST_GRADIENT[area.difficulty] * gap.lengthM)
+    return false;
+  if (!ringContains(area.geometry, between(from, to, 0.5)) || !isInside())
+    return false;
+  const under = ground.runUnder([from, to]);
   return (
     under !== undefined &&
     under.kind !== 'off_piste' &&
@@ -133,7 +138,8 @@ function staysOnArea(
 function centreLine(
   {plane}: Mesh,
   ground: Ground,
-  {from, to, area}: Join,
+  area: Slope,
+  {from, to}: Gap,
 ): Slope | undefined {
   const middle = between(from.at, to.at, 0.5);
   const options = ground

@@ -13,7 +13,6 @@ import {Mesh} from './Mesh';
 import type {NetworkNote} from './notes';
 import {layPistes, ringAsArea, toSlope} from './pistes';
 import {Plane} from './Plane';
-
 import {addShortLinks} from './shortLinks';
 import {addTowWalks} from './towWalks';
 

@@ -1,6 +1,6 @@
 import type {Line, Vertex} from '../../shared/geo/types';
 import type {SourceLift, SourceRun} from '../sourceModel';
-import {itemAt, pairs} from './lines';
+import {dropOf, ends, itemAt, pairs} from './lines';
 import {noteOn, type NetworkNote} from './notes';
 import type {Plane} from './Plane';
 import {SpatialIndex} from './SpatialIndex';
@@ -12,8 +12,11 @@ const MOST_OF_LIFT = 0.7;
 /** Nor for this far, from one of the lift's own points to another. */
 const PYLON_TO_PYLON_M = 100;
 
+const UNMAPPED_LIFT = {lengthM: 400, climbM: 50, straightness: 0.999};
+const REASON = 'follows a lift’s line';
+
 interface Span {
-  ends: [Vertex, Vertex];
+  pylons: [Vertex, Vertex];
   liftLengthM: number;
 }
 
@@ -25,23 +28,27 @@ export function cutCableStretches(
 ): {runs: SourceRun[]; notes: NetworkNote[]} {
   const spans = lifts.flatMap(({geometry}): Span[] => {
     const liftLengthM = plane.length(geometry);
-    return pairs(geometry).map(ends => ({ends, liftLengthM}));
+    return pairs(geometry).map(pylons => ({pylons, liftLengthM}));
   });
-  const index = new SpatialIndex(plane, spans, span => span.ends);
+  const index = new SpatialIndex(plane, spans, span => span.pylons);
   const spanOver = (point: Vertex): Span | undefined =>
     index
       .near([point], ON_CABLE_M)
-      .find(({ends}) => plane.distanceToSegment(point, ...ends) <= ON_CABLE_M);
+      .find(
+        ({pylons}) => plane.distanceToSegment(point, ...pylons) <= ON_CABLE_M,
+      );
 
   const notes: NetworkNote[] = [];
   const kept = runs.flatMap(run => {
     if (run.shape === 'area') return [run];
+    if (isUnmappedLift(run, plane)) {
+      notes.push(noteOn(run, itemAt(run.geometry, 0), REASON));
+      return [];
+    }
     const parts: Line[] = [];
     let start = 0;
     for (const [first, last] of cableRanges(run.geometry, spanOver, plane)) {
-      notes.push(
-        noteOn(run, itemAt(run.geometry, first), 'follows a lift’s line'),
-      );
+      notes.push(noteOn(run, itemAt(run.geometry, first), REASON));
       parts.push(run.geometry.slice(start, first + 1));
       start = last;
     }
@@ -55,6 +62,20 @@ export function cutCableStretches(
       }));
   });
   return {runs: kept, notes};
+}
+
+/** A stretch of a circuit that is drawn dead straight up a mountain is a lift that the data lacks. */
+function isUnmappedLift(
+  {isInCircuit, geometry}: SourceRun,
+  plane: Plane,
+): boolean {
+  const lengthM = plane.length(geometry);
+  return (
+    isInCircuit &&
+    lengthM >= UNMAPPED_LIFT.lengthM &&
+    -dropOf(geometry) > UNMAPPED_LIFT.climbM &&
+    plane.distance(...ends(geometry)) >= UNMAPPED_LIFT.straightness * lengthM
+  );
 }
 
 /** The first and last vertex of each stretch of the line that is a lift's. */
@@ -72,7 +93,7 @@ function cableRanges(
       .every(spanOver);
 
   const isPylon = (i: number): boolean =>
-    over[i]?.ends.some(
+    over[i]?.pylons.some(
       end => plane.distance(end, itemAt(line, i)) <= ON_CABLE_M,
     ) ?? false;
 

@@ -39,6 +39,8 @@ export function toEdges(mesh: Mesh, resortId: string): GraphEdge[] {
     });
 }
 
-function onward({from, to}: Step): Step | undefined {
-  return to.isJunction ? undefined : to.leaving.find(step => step.to !== from);
+function onward({from, to, refId}: Step): Step | undefined {
+  return to.isJunction
+    ? undefined
+    : to.leaving.find(step => step.refId === refId && step.to !== from);
 }

@@ -1,5 +1,6 @@
 import type {Line, Vertex} from '../../shared/geo/types';
 import type {SourceLift, SourceStation} from '../sourceModel';
+import {SAME_STATION_M} from './lifts';
 import {ends, groupBy, itemAt, least, pairs, placeKey} from './lines';
 import type {Plane} from './Plane';
 import {cheapestWays, reachable, wayTo} from './search';
@@ -89,23 +90,32 @@ function mergePieces(pieces: SourceLift[], plane: Plane): SourceLift {
     ...main,
     geometry: asDrawn(line, main.geometry, plane),
     taggedDirection: isAgreed ? main.taggedDirection : null,
-    stations: pieces.flatMap(piece =>
-      piece.isFunicular ? piece.stations : sectionStations(piece),
-    ),
+    stations: stationsOf(pieces, plane),
     opensAt: timed.opensAt,
     closesAt: timed.closesAt,
   };
 }
 
-/** Where two sections meet there is a station, mapped or not. Rails are cut at every bridge. */
-function sectionStations({geometry, stations}: SourceLift): SourceStation[] {
-  const joints = ends(geometry).map(at => ({
-    name: '',
-    at,
-    allowsEntry: true,
-    allowsExit: true,
-  }));
-  return [...joints, ...stations];
+/**
+ * Sections of a cableway meet at a station, mapped or not. A tow or a railway
+ * is also cut at every bridge, but one can let go of a tow anywhere.
+ */
+function stationsOf(pieces: SourceLift[], plane: Plane): SourceStation[] {
+  const mapped = pieces.flatMap(piece => piece.stations);
+  const joints = pieces
+    .filter(piece => !piece.isFunicular)
+    .flatMap(({geometry, type}) =>
+      ends(geometry).map(at => ({
+        name: '',
+        at,
+        allowsEntry: type !== 'drag',
+        allowsExit: true,
+      })),
+    )
+    .filter(({at}) =>
+      mapped.every(station => plane.distance(at, station.at) > SAME_STATION_M),
+    );
+  return [...mapped, ...joints];
 }
 
 function asDrawn(line: Line, piece: Line, plane: Plane): Line {

@@ -7,7 +7,7 @@ import type {Plane} from './Plane';
 /** Heights cannot tell which way so level a lift runs, so it runs as drawn. */
 const LEVEL = {gradient: 0.02, noiseM: 2, mostM: 15};
 /** A station this close to an end, or to another station, is the same one. */
-const SAME_STATION_M = 30;
+export const SAME_STATION_M = 30;
 /** A station with no tags counts as the end's own building or ramp up to here. */
 const SAME_UNTAGGED_STATION_M = 70;
 const STATION_OFF_LINE_M = 30;

@@ -1,6 +1,6 @@
 import type {Line} from '../../shared/geo/types';
 import type {Slope} from '../../shared/resort/model';
-import {dropAcross, type Gap} from './gaps';
+import {dropAcross, gapAt, type Gap} from './gaps';
 import {isRouted, type Ground} from './Ground';
 import {makesLongClimb, type Mesh, type MeshNode} from './Mesh';
 import {cheapestWays, reachable} from './search';
@@ -9,11 +9,12 @@ import {cheapestWays, reachable} from './search';
 export const LINK_LIMIT = {lengthM: 299, climbM: 15, dropM: 30};
 
 /** Links may save this much of a piste: the apron of a station, not a pitch. */
-const APRON = {dropM: 10, lengthM: 80};
+const APRON = {dropM: 10, gentleDropM: 15, lengthM: 80};
 /** How far a piste is followed to see whether links would go round it. */
 const PISTE_DETOUR_M = 1000;
-/** Ground that nobody has checked is walked only where it is no steeper than this. */
-const WALKABLE = {gradient: 0.3, noiseM: 4};
+/** Ground that nobody has checked is walked where it is easy, and steeper only if nothing else leads on. */
+export const WALK_GRADIENT = {easy: 0.2, lastResort: 0.3};
+const HEIGHT_NOISE_M = 4;
 
 export function isWithinLimits(gap: Gap): boolean {
   const dropM = dropAcross(gap);
@@ -24,13 +25,18 @@ export function isWithinLimits(gap: Gap): boolean {
   );
 }
 
-export function isWalkable(gap: Gap): boolean {
-  const steepestM = WALKABLE.noiseM + WALKABLE.gradient * gap.lengthM;
+export function isWalkable(gap: Gap, gradient: number): boolean {
+  const steepestM = HEIGHT_NOISE_M + gradient * gap.lengthM;
   return (
     gap.from !== gap.to &&
     isWithinLimits(gap) &&
     Math.abs(dropAcross(gap)) <= steepestM
   );
+}
+
+function isDescent(gap: Gap): boolean {
+  const gentleM = Math.min(APRON.gentleDropM, WALK_GRADIENT.easy * gap.lengthM);
+  return dropAcross(gap) > Math.max(APRON.dropM, gentleM);
 }
 
 /** The piste that a link would stand in for, by going down its ground or far along its line. */
@@ -39,7 +45,7 @@ export function coveredPiste(
   gap: Gap,
   through: Line = [],
 ): Slope | undefined {
-  const descends = dropAcross(gap) > APRON.dropM;
+  const descends = isDescent(gap);
   if (!descends && gap.lengthM <= APRON.lengthM) return undefined;
   const piste = ground.runUnder([gap.from.at, ...through, gap.to.at]);
   return descends || (piste && isRouted(piste)) ? piste : undefined;
@@ -56,7 +62,7 @@ export function tryLink(
   through: Line = [],
 ): boolean {
   const {from, to} = gap;
-  if (makesLongClimb(from, to) || makesWayRound(from, to)) return false;
+  if (makesLongClimb(from, to) || makesWayRound(mesh, gap)) return false;
   const piste = coveredPiste(ground, gap, through);
   if (piste?.kind === 'off_piste') return false;
   mesh.addEdge(
@@ -76,28 +82,52 @@ export function tryLink(
  * The router cannot tell a chain of links from a single one, so no chain may
  * drop further than one link can, nor make a descent that pistes make.
  */
-function makesWayRound(from: MeshNode, to: MeshNode): boolean {
-  const starts = reachable(from, node =>
-    node.arriving.filter(step => step.kind === 'link').map(step => step.from),
-  );
-  const finishes = [
-    ...reachable(to, node =>
-      node.leaving.filter(step => step.kind === 'link').map(step => step.to),
-    ),
-  ];
-  return [...starts].some(start => {
-    const dropTo = (finish: MeshNode): number => start.at[2] - finish.at[2];
-    const below = finishes.filter(finish => dropTo(finish) > APRON.dropM);
+function makesWayRound(mesh: Mesh, {from, to}: Gap): boolean {
+  const finishes = [...reachable(to, walksFrom)];
+  return [...reachable(from, walksTo)].some(start => {
+    const descents = finishes
+      .map(finish => gapAt(mesh, start, 'leaving', finish))
+      .filter(isDescent);
+    return (
+      descents.some(gap => dropAcross(gap) > LINK_LIMIT.dropM) ||
+      (descents.length > 0 &&
+        pistesDescend(
+          mesh,
+          start,
+          descents.map(gap => gap.to),
+        ))
+    );
+  });
+}
+
+/** Whether pistes lead down from the start to any of the finishes, give or take a link at each end. */
+function pistesDescend(
+  mesh: Mesh,
+  start: MeshNode,
+  finishes: MeshNode[],
+): boolean {
+  const feet = finishes.flatMap(finish => [finish, ...walksTo(finish)]);
+  return [start, ...walksFrom(start)].some(top => {
+    const below = feet.filter(foot =>
+      isDescent(gapAt(mesh, top, 'leaving', foot)),
+    );
     if (below.length === 0) return false;
-    if (below.some(finish => dropTo(finish) > LINK_LIMIT.dropM)) return true;
     const skied = cheapestWays(
-      start,
+      top,
       node =>
         node.leaving
           .filter(step => step.kind === 'slope')
           .map(step => [step.to, step.lengthM]),
       PISTE_DETOUR_M,
     );
-    return below.some(finish => skied.has(finish));
+    return below.some(foot => skied.has(foot));
   });
+}
+
+function walksFrom({leaving}: MeshNode): MeshNode[] {
+  return leaving.filter(step => step.kind === 'link').map(step => step.to);
+}
+
+function walksTo({arriving}: MeshNode): MeshNode[] {
+  return arriving.filter(step => step.kind === 'link').map(step => step.from);
 }

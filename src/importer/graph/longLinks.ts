@@ -1,6 +1,6 @@
 import {gapAt, shortestFirst, type Gap} from './gaps';
 import type {Ground} from './Ground';
-import {isWalkable, LINK_LIMIT, tryLink} from './linkRules';
+import {isWalkable, LINK_LIMIT, tryLink, WALK_GRADIENT} from './linkRules';
 import {HEADINGS, isStation, type Mesh, type MeshNode} from './Mesh';
 import {Parts} from './Parts';
 
@@ -17,7 +17,7 @@ export function addLongLinks(mesh: Mesh, ground: Ground): void {
         .nodesNear(node.at, LINK_LIMIT.lengthM)
         .filter(other => !parts.areTogether(node, other))
         .map(other => gapAt(mesh, node, heading, other))
-        .filter(isWalkable),
+        .filter(gap => isWalkable(gap, WALK_GRADIENT.lastResort)),
     );
 
   const gaps = mesh.nodes.filter(node => node.isJunction).flatMap(gapsAt);

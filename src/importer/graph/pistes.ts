@@ -2,7 +2,15 @@ import type {Line} from '../../shared/geo/types';
 import type {Slope} from '../../shared/resort/model';
 import type {SourceRun} from '../sourceModel';
 import {estimateGrade} from './grades';
-import {dropOf, ends, itemAt, pairs, placeKey, reversed} from './lines';
+import {
+  dropOf,
+  ends,
+  groupBy,
+  itemAt,
+  pairs,
+  placeKey,
+  reversed,
+} from './lines';
 import {makesLongClimb, type Mesh, type MeshNode, type Track} from './Mesh';
 import type {Plane} from './Plane';
 
@@ -51,6 +59,8 @@ export function layPistes(
     return {run, track, legs};
   });
 
+  markForks(laid.map(({track}) => track));
+
   // Ways back come last, so that each is judged against the whole network.
   for (const {run, track, legs} of laid) {
     const waysBack = legs.filter(leg => {
@@ -78,10 +88,24 @@ function trackOf(mesh: Mesh, slope: Slope, level: Track['level']): Track {
   }
   const track = {slope, level, nodes};
   for (const node of nodes) {
+    node.isJunction ||= node.tracks.includes(track);
     node.tracks.push(track);
-    node.isJunction ||= node.tracks.length > 1;
   }
   return track;
+}
+
+/** Pistes that are drawn over the same points for a while need a junction only where they meet and part. */
+function markForks(tracks: Track[]): void {
+  const sides = tracks
+    .flatMap(({nodes}) => pairs(nodes.filter(node => node.isDrawn)))
+    .flatMap(([a, b]) => [
+      {node: a, other: b},
+      {node: b, other: a},
+    ])
+    .filter(({node}) => node.tracks.length > 1);
+  for (const [node, around] of groupBy(sides, side => side.node)) {
+    node.isJunction ||= new Set(around.map(side => side.other)).size > 2;
+  }
 }
 
 function addLeg(mesh: Mesh, leg: MeshNode[], {id, difficulty}: Slope): void {

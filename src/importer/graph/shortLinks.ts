@@ -2,7 +2,7 @@ import type {Slope} from '../../shared/resort/model';
 import {gapAt, isSkied, looseEnds, shortestFirst, type Gap} from './gaps';
 import type {Ground} from './Ground';
 import {ends, groupBy, least} from './lines';
-import {coveredPiste, isWalkable, tryLink} from './linkRules';
+import {coveredPiste, isWalkable, tryLink, WALK_GRADIENT} from './linkRules';
 import {
   hasRide,
   HEADINGS,
@@ -79,7 +79,7 @@ function neighbourLinks(
     .nodesNear(station.at, NEXT_STATION_REACH_M)
     .filter(isStation)
     .map(other => ({...gapAt(mesh, station, 'leaving', other), serves: []}))
-    .filter(isWalkable);
+    .filter(gap => isWalkable(gap, WALK_GRADIENT.easy));
 }
 
 /** One link between the node and each piste among the landings. */
@@ -91,7 +91,7 @@ function pisteLinks(
 ): Candidate[] {
   const options = landings.flatMap(landing => {
     const gap = gapAt(mesh, node, heading, landing);
-    return isWalkable(gap)
+    return isWalkable(gap, WALK_GRADIENT.easy)
       ? landing.tracks.map(track => ({gap, landing, track}))
       : [];
   });
