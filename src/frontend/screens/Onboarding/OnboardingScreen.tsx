@@ -13,7 +13,7 @@ import {WelcomeStep} from './WelcomeStep';
 const m = defineMessages({
   dataTitle: {
     id: 'onboarding.dataTitle',
-    defaultMessage: 'Your location and your data',
+    defaultMessage: 'Your data',
   },
   onPhone: {
     id: 'onboarding.onPhone',

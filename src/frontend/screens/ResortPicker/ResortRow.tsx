@@ -87,12 +87,13 @@ export function ResortRow({
   const isBusy = progress !== undefined;
   const hasUpdate =
     stored && offered && stored.package?.sha256 !== offered.sha256;
-  const awayM =
-    from && !resort.isPractice ? distanceToBboxM(resort.bbox, from) : null;
+  const awayM = from && distanceToBboxM(resort.bbox, from);
 
   const facts = [
     awayM === 0 && formatMessage(m.here),
-    awayM && formatMessage(m.away, {distance: formatDistance(intl, awayM)}),
+    awayM &&
+      !resort.isPractice &&
+      formatMessage(m.away, {distance: formatDistance(intl, awayM)}),
     !stored &&
       offered &&
       formatMessage(m.size, {kilobytes: Math.ceil(offered.sizeBytes / 1000)}),

@@ -1,0 +1,120 @@
+import {screen, waitFor} from '@testing-library/react-native';
+import {device, moveTo} from '../../../../testing/phone/device';
+import {
+  launchApp,
+  openResort,
+  press,
+  serverForTests,
+  type,
+} from '../../../../testing/phone/launchApp';
+import {LANDMARKS} from '../../../importer/practice/landmarks';
+import {createApi} from '../../services/api/api';
+
+const server = serverForTests();
+const PRACTICE = /^Practice area/;
+
+async function onboard(lastButton = 'Use my location', services = {}) {
+  const runtime = await launchApp(services);
+  await press('Start');
+  await press('Continue');
+  await press(/^Beginner/, 'radio');
+  await press('Continue');
+  expect(device.location.permission).toBe('unasked');
+  await press(lastButton);
+  await screen.findByText('Practice area (invented)');
+  return runtime;
+}
+
+const namesInOrder = () =>
+  screen
+    .getAllByText(/^(Practice area|Zermatt|Sölden|Les 3 Vallées|Ski Arlberg)/)
+    .map(text => text.props.children);
+
+test('acceptance check 1: the nearest resort is first, and opens with slopes, lifts and the blue dot', async () => {
+  moveTo(LANDMARKS.village);
+  await onboard();
+  await screen.findByText(/You are here/);
+  expect(namesInOrder()[0]).toBe('Practice area (invented)');
+  await press(PRACTICE);
+  await screen.findByLabelText('Map');
+});
+
+test('all 25 areas are listed, marked where the server has no map, and the nearest real one leads', async () => {
+  moveTo({lat: 46.2, lng: 7.8});
+  await onboard();
+  await waitFor(() =>
+    expect(screen.getAllByText(/No map yet/)).toHaveLength(25),
+  );
+  await screen.findByText('Nearest');
+  expect(namesInOrder()[0]).toBe('Zermatt–Cervinia');
+});
+
+test('search ignores case and accents, and knows villages', async () => {
+  await onboard('Not now');
+  for (const [query, name] of [
+    ['SOLDEN', 'Sölden'],
+    ['soelden', 'Sölden'],
+    ['meribel', 'Les 3 Vallées'],
+    ['st anton', 'Ski Arlberg'],
+  ]) {
+    await type('Search areas and villages', query);
+    expect(namesInOrder()).toEqual([name]);
+  }
+});
+
+test('a later launch opens on the last resort with no network', async () => {
+  await openResort({mounted: false});
+  await server.stopAnswering();
+  const {resorts} = await launchApp();
+  await screen.findByLabelText('Map');
+  expect(resorts.store.getState().pkg.resort.id).toBe('practice');
+});
+
+test('a stored package that was altered is refused, and a retry downloads it again', async () => {
+  await openResort({mounted: false});
+  const [bytes] = device.files.values();
+  bytes[bytes.length >> 1] ^= 1;
+  await launchApp();
+  await screen.findByText(/damaged or was altered/);
+  await press('Try again');
+  await screen.findByLabelText('Map');
+});
+
+test('a cut download stores nothing, and a retry succeeds', async () => {
+  const real = createApi(server.url);
+  const downloadPackage = jest
+    .fn(real.downloadPackage)
+    .mockImplementationOnce(async (...request) =>
+      (await real.downloadPackage(...request)).slice(0, 500),
+    );
+  await onboard('Not now', {api: {...real, downloadPackage}});
+  await press(PRACTICE);
+  await screen.findByText(/damaged or was altered/);
+  expect(device.files.size).toBe(0);
+  await press('Try again');
+  await screen.findByLabelText('Map');
+});
+
+test('an update that fails its check leaves the old package in use', async () => {
+  const {resorts} = await openResort({mounted: false});
+  const old = resorts.library.getState().downloaded.practice;
+  await resorts.update({
+    ...old,
+    package: {...old.package, sha256: '0'.repeat(64)},
+  });
+  expect(resorts.store.getState().problems.practice).toBe('damaged');
+  const restarted = await launchApp();
+  expect(restarted.resorts.store.getState().pkg.resort.id).toBe('practice');
+});
+
+test('the open resort has a badge, and removing it deletes its file and returns to the picker', async () => {
+  await openResort();
+  await press(/Practice area/);
+  await screen.findByText('Downloaded');
+  await press('Remove Practice area (invented)');
+  await press('Remove');
+  await waitFor(() => expect(device.files.size).toBe(0));
+  await screen.findByText('Choose a ski area');
+  expect(screen.queryByText('Downloaded')).toBeNull();
+  expect(screen.queryByLabelText('Map')).toBeNull();
+});
