@@ -3,9 +3,9 @@ import {createServer, type ServerResponse} from 'node:http';
 import type {AddressInfo} from 'node:net';
 import {text} from 'node:stream/consumers';
 
-export type Reply = (response: ServerResponse) => void;
+type Reply = (response: ServerResponse) => void;
 
-export interface Holdings {
+interface Holdings {
   /** The answer to an Overpass query. */
   answer(query: string): unknown;
   /** A gzipped tile by its name, if the server has it. */

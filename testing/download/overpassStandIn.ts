@@ -7,7 +7,7 @@ interface Node {
   lon: number;
 }
 
-export interface Element extends Partial<Node> {
+interface Element extends Partial<Node> {
   type: 'node' | 'way' | 'relation';
   id: number;
   tags?: Record<string, string>;

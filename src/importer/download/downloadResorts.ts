@@ -12,7 +12,7 @@ import {TransferError, type TransferWatch} from './transfer';
 /** After this many areas in a row without a usable answer, the fault is the server's. */
 const MOST_FAILURES_IN_A_ROW = 3;
 
-export interface DownloadRequest {
+interface DownloadRequest {
   sourcesDir: string;
   osmUrl: string;
   terrainTemplate: string;
@@ -28,7 +28,7 @@ export interface DownloadWatch extends TransferWatch {
   onOutcome(outcome: string): void;
 }
 
-export interface DownloadResult {
+interface DownloadResult {
   complete: string[];
   failed: {id: string; cause: string}[];
   untried: string[];

@@ -1,7 +1,7 @@
 import type {Point} from './ground';
 import {AT, type Tags} from './layout';
 
-export interface Place {
+interface Place {
   name: string;
   at: Point;
   tags: Tags;

@@ -14,7 +14,7 @@ import {
 import {PLACES} from './places';
 import {practiceRelief} from './relief';
 
-export interface PracticeArea {
+interface PracticeArea {
   resort: ResortInfo;
   /** Ordinary source files, as an operator might supply them. */
   files: {name: string; text: string}[];
