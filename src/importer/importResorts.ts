@@ -38,7 +38,7 @@ export async function importResorts({
 
   const failures = [];
   for (const id of ids) {
-    const result = await importFolder(join(sourcesDir, id), id, dataDir);
+    const result = await importResort(sourcesDir, id, dataDir);
     if (result.error) failures.push(result);
     onResult?.(result);
   }
@@ -51,8 +51,8 @@ export async function importPractice(dataDir: string): Promise<Built & Stored> {
   return {...built, ...(await storePackage(dataDir, built))};
 }
 
-async function importFolder(
-  folder: string,
+export async function importResort(
+  sourcesDir: string,
   resortId: string,
   dataDir: string,
 ): Promise<ImportResult> {
@@ -62,7 +62,7 @@ async function importFolder(
         'this id belongs to the invented practice area. Rename the folder.',
       );
     }
-    const files = listSourceFiles(folder);
+    const files = listSourceFiles(join(sourcesDir, resortId));
     const built = buildPackage(readResortFacts(resortId, files), files);
     const stored = await storePackage(dataDir, built);
     return {resortId, error: null, ...built, ...stored};

@@ -1,13 +1,16 @@
 import {distanceM, rulerAt} from '../shared/geo/measure';
 import type {Bbox, LatLng} from '../shared/geo/types';
-import {roundDegrees} from './read/vertices';
 import type {RawVertex} from './sourceModel';
+
+export function roundDegrees(degrees: number): number {
+  return Math.round(degrees * 1e6) / 1e6;
+}
 
 export function latLngOf([lng, lat]: RawVertex): LatLng {
   return {lat, lng};
 }
 
-export function stepsM(line: readonly RawVertex[]): number[] {
+function stepsM(line: readonly RawVertex[]): number[] {
   return line
     .slice(1)
     .map((to, i) => distanceM(latLngOf(line[i]!), latLngOf(to)));

@@ -84,6 +84,13 @@ export interface SourcePlace extends LatLng {
   website: string | null;
 }
 
+/** What runs, lifts and links have in common, before they have heights. */
+export interface Drawn {
+  id: string;
+  name: string;
+  geometry: RawVertex[];
+}
+
 /** Something in the sources that the package does not carry. */
 export interface LeftOut {
   what: 'run' | 'lift' | 'link' | 'place' | 'feature';

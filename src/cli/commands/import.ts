@@ -43,9 +43,9 @@ function showResult(result: ImportResult): void {
   }
   const {pkg, report, manifest, isChanged} = result;
   const facts = [
-    `${pkg.slopes.length} slopes`,
-    `${pkg.lifts.length} lifts`,
-    `${pkg.pois.length} places`,
+    counted(pkg.slopes, 'slope'),
+    counted(pkg.lifts, 'lift'),
+    counted(pkg.pois, 'place'),
     `${report.leftOut.length} left out`,
     `${Math.ceil(manifest.sizeBytes / 1000)} KB`,
   ];
@@ -63,4 +63,8 @@ function showResult(result: ImportResult): void {
       `  and ${warnings.length - MAX_WARNINGS} more: see "check ${result.resortId}".`,
     );
   }
+}
+
+function counted({length}: readonly unknown[], noun: string): string {
+  return `${length} ${noun}${length === 1 ? '' : 's'}`;
 }

@@ -7,6 +7,7 @@ import type {MapFeature} from '../read/mapData';
 import {SourceError} from '../read/sourceError';
 import {tileNameAt, type TileSampler} from '../read/srtm';
 import type {
+  Drawn,
   LeftOut,
   RawVertex,
   SourceModel,
@@ -30,12 +31,6 @@ export interface WithHeights {
   leftOut: LeftOut[];
 }
 
-interface Drawn {
-  id: string;
-  name: string;
-  geometry: RawVertex[];
-}
-
 /** Gives every vertex and place a height: its own where it has one, else the ground's. */
 export function addHeights(
   {resort, model, places, features}: Normalised,
@@ -56,14 +51,20 @@ export function addHeights(
     (what: LeftOut['what']) =>
     ({id, name, geometry}: Drawn) => {
       const gap = geometry.find(at => !hasHeight(at) && !ground.isMeasured(at));
-      if (gap && tiles.size > 0) {
+      if (!gap) return true;
+      const tile = tileNameAt(gap[0], gap[1]);
+      if (tiles.size > 0 && !tiles.has(tile)) {
         throw new SourceError(
-          `the terrain tile ${tileNameAt(gap[0], gap[1])}.hgt is missing. Add it, or run "download".`,
+          `the terrain tile ${tile}.hgt is missing. Add it, or run "download".`,
         );
       }
-      const reason = 'no heights: a terrain tile is needed';
-      if (gap) leftOut.push({what, id, name, reason});
-      return !gap;
+      leftOut.push({
+        what,
+        id,
+        name,
+        reason: 'no heights of its own or from a tile',
+      });
+      return false;
     };
 
   const runs = model.runs.filter(isMeasured('run')).map(run => {

@@ -10,7 +10,7 @@ import {
 import {LeastSquares} from './LeastSquares';
 
 const COARSEST_SAMPLES = 400;
-const FINEST_ROUNDS = 24;
+const FINEST_ROUNDS = 14;
 
 export interface Sheet {
   /** How much it resists bending. Larger is smoother, and follows the points less closely. */

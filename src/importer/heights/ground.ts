@@ -1,6 +1,7 @@
 import type {Bbox, Vertex} from '../../shared/geo/types';
 import type {Terrain} from '../../shared/resort/model';
 import {PointIndex} from '../PointIndex';
+import {padded} from '../rawGeometry';
 import {SourceError} from '../read/sourceError';
 import {tileNameAt, type TileSampler} from '../read/srtm';
 import type {RawVertex} from '../sourceModel';
@@ -17,7 +18,7 @@ import {
 const FINEST_SPACING_M = 50;
 const MAX_SAMPLES = 90_000;
 
-const MOUNTAIN: Sheet = {stiffnessM: 40, reachM: 700};
+const MOUNTAIN: Sheet = {stiffnessM: 30, reachM: 900};
 /** The difference between a tile and the pistes' own heights fades quickly and has no ridges. */
 const CORRECTION: Sheet = {stiffnessM: 60, reachM: 100};
 
@@ -27,6 +28,8 @@ const LOCAL_POINTS = 4;
 
 /** Without a tile, the sheet cannot be trusted to say which way is down further than this from a known height. */
 const TRUSTED_M = 100;
+/** It can across a void that has measured ground on both sides, this far off. */
+const SMALL_VOID_M = 600;
 
 type Tiles = ReadonlyMap<string, TileSampler>;
 
@@ -85,8 +88,18 @@ export function modelGround(
       const share = 1 - nearest.distanceM / LOCAL_REACH_M;
       return broadly(at) + (share * offset) / total;
     },
-    isMeasured: at =>
-      tiles.has(tileNameAt(at[0], at[1])) || index.hasNear(at, TRUSTED_M),
+    isMeasured(at) {
+      const [lng, lat] = at;
+      if (fromTiles(lng, lat) !== null) return true;
+      const [west, south, east, north] = padded(
+        [lng, lat, lng, lat],
+        SMALL_VOID_M,
+      );
+      const isInSmallVoid =
+        (fromTiles(west, lat) !== null && fromTiles(east, lat) !== null) ||
+        (fromTiles(lng, south) !== null && fromTiles(lng, north) !== null);
+      return isInSmallVoid || index.hasNear(at, TRUSTED_M);
+    },
   };
 }
 

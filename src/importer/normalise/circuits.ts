@@ -1,4 +1,3 @@
-import {lengthM} from '../rawGeometry';
 import type {MapFeature} from '../read/mapData';
 import {segmentKeys} from '../read/vertices';
 import {isLift} from './lifts';
@@ -6,8 +5,8 @@ import {isLift} from './lifts';
 /** A piste may take in the track of one drag lift, but not two. */
 const LIFTS_IN_A_CIRCUIT = 2;
 
-/** For a circuit whose lifts are not listed: the longest real pistes stay below this. */
-const LONGEST_PISTE_M = 20_000;
+/** For a circuit that leaves out its lifts. One piste shares ground with a few others at most. */
+const PISTES_IN_A_CIRCUIT = 10;
 
 export interface Route {
   members: MapFeature[];
@@ -38,9 +37,13 @@ export function findRoutes(
     const lifts = new Set(
       lines.flatMap(segmentKeys).flatMap(key => liftBySegment.get(key) ?? []),
     );
+    const names = new Set(route.members.map(pisteName).filter(Boolean));
     route.isCircuit =
-      lifts.size >= LIFTS_IN_A_CIRCUIT ||
-      lines.reduce((sum, line) => sum + lengthM(line), 0) > LONGEST_PISTE_M;
+      lifts.size >= LIFTS_IN_A_CIRCUIT || names.size >= PISTES_IN_A_CIRCUIT;
   }
   return routes;
+}
+
+function pisteName({tags}: MapFeature): string | undefined {
+  return tags['piste:name'] ?? (tags.highway ? undefined : tags.name);
 }

@@ -1,6 +1,6 @@
 import {lengthM} from '../rawGeometry';
 import {shortHash, type MapFeature} from '../read/mapData';
-import type {LeftOut, RawVertex} from '../sourceModel';
+import type {Drawn, LeftOut} from '../sourceModel';
 
 /** Records that a feature is left out. Gives an empty list, to be returned in its place. */
 export type LeaveOut = (
@@ -25,7 +25,7 @@ export function byId(a: {id: string}, b: {id: string}): number {
  * Where several things come from one OSM id, the longest keeps it. The others
  * get a suffix from their own ends, so it does not depend on the files' order.
  */
-export function withUniqueIds<T extends {id: string; geometry: RawVertex[]}>(
+export function withUniqueIds<T extends Drawn>(
   items: readonly T[],
   alreadyTaken: readonly {id: string}[] = [],
 ): T[] {

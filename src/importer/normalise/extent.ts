@@ -4,6 +4,8 @@ import {latLngOf, padded} from '../rawGeometry';
 import type {MapFeature} from '../read/mapData';
 import type {RawVertex} from '../sourceModel';
 
+export const OUTSIDE = 'outside the ski area';
+
 const REACH_FROM_MIDDLE_M = 50_000;
 const OVERHANG_M = 5000;
 

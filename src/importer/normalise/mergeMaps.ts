@@ -3,8 +3,8 @@ import {spotKey} from '../read/vertices';
 
 const SHAPE_DETAIL = {point: 0, line: 1, area: 2};
 
-/** The tags that OpenSkiMap drops or may have outlived, and that its ways in another file can supply. */
-const NOT_BORROWED = /^(piste:)?(name|ref|oneway)$|^area$|^highway$/;
+/** Where two sources disagree on these, both values are kept, and the more cautious one counts. */
+const CAUTIOUS_TAGS = ['piste:difficulty', 'piste:grooming'];
 
 export interface MergedMap {
   features: MapFeature[];
@@ -66,19 +66,10 @@ function combined(earlier: MapFeature, later: MapFeature): MapFeature {
 
 function withTagsOf(feature: MapFeature, ways: MapFeature[]): MapFeature {
   if (ways.length === 0) return feature;
-  const borrowed = ways
-    .flatMap(way => Object.entries(way.tags))
-    .filter(([key]) => !NOT_BORROWED.test(key));
-  const grades = [feature, ...ways].flatMap(
-    ({tags}) => tags['piste:difficulty'] ?? [],
-  );
-  return {
-    ...feature,
-    tags: {
-      ...Object.fromEntries(borrowed),
-      ...feature.tags,
-      // Where the sources disagree, the hardest of the list will count.
-      'piste:difficulty': grades.join(';') || undefined,
-    },
-  };
+  const all = [...ways, feature].map(({tags}) => tags);
+  const tags: Record<string, string | undefined> = Object.assign({}, ...all);
+  for (const key of CAUTIOUS_TAGS) {
+    tags[key] = all.flatMap(source => source[key] ?? []).join(';') || undefined;
+  }
+  return {...feature, tags};
 }

@@ -47,25 +47,40 @@ export function digestLabeller(
   routes: ReadonlyMap<string, Route>,
   label: Label,
 ): (feature: MapFeature) => string[] {
-  const ofRoute = new Map<string, string[]>();
-  const ofCircuits = new Set<string>();
-  for (const [id, {members, isCircuit}] of routes) {
-    const [first = [], ...rest] = members
-      .filter(member => member.digest)
-      .map(member => splitJoined(member.tags[label]));
-    const shared = first.filter(text => rest.every(all => all.includes(text)));
-    ofRoute.set(id, shared);
-    if (isCircuit) shared.forEach(text => ofCircuits.add(text));
-  }
-
+  const labelsByRoute = new Map(
+    [...routes].map(([id, route]) => [id, routeLabels(route, label)]),
+  );
   return ({tags, relationIds}) => {
-    const inherited = relationIds.flatMap(id => ofRoute.get(id) ?? []);
-    const isJustANumber = (text: string) =>
-      label === 'name' && /^\d/.test(text);
+    const parents = relationIds.flatMap(id => labelsByRoute.get(id) ?? []);
+    const isNumber = (text: string) => label === 'name' && /^\d/.test(text);
+    const isInherited = (text: string) =>
+      parents.some(({shared}) => shared.includes(text));
     const rank = (text: string) =>
-      2 * Number(isJustANumber(text)) + Number(inherited.includes(text));
+      2 * Number(isNumber(text)) + Number(isInherited(text));
     return splitJoined(tags[label])
-      .filter(text => !ofCircuits.has(text))
+      .filter(text => !parents.some(({foreign}) => foreign.includes(text)))
       .sort((a, b) => rank(a) - rank(b));
   };
+}
+
+/** The labels that all members share, and those of them that are no piste's. */
+function routeLabels(
+  {members, isCircuit}: Route,
+  label: Label,
+): {shared: string[]; foreign: string[]} {
+  const runs = members.filter(member => member.digest);
+  const lists = runs.map(run => splitJoined(run.tags[label]));
+  const shared = (lists[0] ?? []).filter(text =>
+    lists.every(list => list.includes(text)),
+  );
+  if (isCircuit) return {shared, foreign: shared};
+
+  const isTrail = runs.every(({tags}) =>
+    /hike|sled|skitour|nordic/.test(tags['piste:type'] ?? ''),
+  );
+  if (!isTrail) return {shared, foreign: []};
+  // Where all members agree, the last label may still be the way's own.
+  const allAgree = lists.every(list => list.length === shared.length);
+  const foreign = allAgree ? shared.slice(0, -1) : shared;
+  return {shared, foreign: foreign.filter(text => !namesASkiRoute(text))};
 }

@@ -1,29 +1,30 @@
 import {bboxCentre} from '../../shared/geo/measure';
+import type {Bbox} from '../../shared/geo/types';
 import type {ResortInfo} from '../../shared/resort/model';
-import type {OperatorTable} from '../operator/cells';
+import type {SkippedRow} from '../operator/cells';
 import {applyHours} from '../operator/hoursCsv';
 import type {ResortFacts} from '../operator/resortJson';
+import {rowsInside} from '../operator/rowsInside';
 import {findPlaces} from '../places/findPlaces';
 import {boundsOf, padded} from '../rawGeometry';
 import type {MapFeature} from '../read/mapData';
 import type {Sources} from '../read/readSources';
 import {SourceError} from '../read/sourceError';
 import type {
+  Drawn,
   LeftOut,
   RawVertex,
   SourceModel,
   SourcePlace,
 } from '../sourceModel';
-import {leavingOutInto, withUniqueIds} from './draft';
-import {insideTest, reachOf} from './extent';
+import {leavingOutInto, withUniqueIds, type LeaveOut} from './draft';
+import {OUTSIDE, insideTest, reachOf} from './extent';
 import {readLifts} from './lifts';
-import {mergeMaps} from './mergeMaps';
+import {mergeMaps, type MergedMap} from './mergeMaps';
 import {hasOsmId, withoutRetraced} from './repeats';
 import {readRuns} from './runs';
 
 const BOX_MARGIN_M = 500;
-
-const OUTSIDE = 'outside the ski area';
 
 export interface Normalised {
   resort: ResortInfo;
@@ -33,7 +34,7 @@ export interface Normalised {
   features: MapFeature[];
   leftOut: LeftOut[];
   /** The operator's rows that were not used. */
-  skippedRows: OperatorTable<never>['skipped'];
+  skippedRows: SkippedRow[];
 }
 
 /** Decides all that follows from tags, and reduces every source to one model. */
@@ -41,76 +42,75 @@ export function normalise(facts: ResortFacts, sources: Sources): Normalised {
   const leftOut = sources.maps.flatMap(map => map.unreadable);
   const leaveOut = leavingOutInto(leftOut);
   const map = mergeMaps(sources.maps);
-  const isInside = insideTest(facts.bbox ?? reachOf(map.features));
-
-  const keepInside = <
-    T extends {id: string; name: string; geometry: RawVertex[]},
-  >(
-    what: LeftOut['what'],
-    items: T[],
-  ) =>
-    items.flatMap(item =>
-      isInside(item.geometry)
-        ? [item]
-        : leaveOut(what, {id: item.id, tags: {name: item.name}}, OUTSIDE),
-    );
-  const lifts = withUniqueIds(
-    withoutRetraced(
-      keepInside('lift', readLifts(map.features, leaveOut)),
-      hasOsmId,
-    ),
-  );
-  const drafts = keepInside('run', readRuns(map, leaveOut));
-  const runs = withUniqueIds(
-    withoutRetraced(
-      withoutRetraced(drafts, run => run.isFromOpenSkiMap),
-      hasOsmId,
-    ),
-    lifts,
-  );
+  const reach = facts.bbox ?? reachOf(map.features);
+  const {runs, lifts} = readLines(map, reach, leaveOut);
   if (runs.length === 0 || lifts.length === 0) {
     throw nothingToSki(runs.length === 0 ? 'run' : 'lift', leftOut, sources);
   }
-
   const resort = describe(facts, [...runs, ...lifts]);
-  const isInResort = insideTest(resort.bbox);
-  const skippedRows = [sources.places, sources.hours, sources.links]
-    .flat()
-    .flatMap(table => table.skipped);
-  const typedInside = <T>(
-    tables: OperatorTable<T>[],
-    lineOf: (row: T) => RawVertex[],
-  ) =>
-    tables
-      .flatMap(table => table.rows)
-      .filter(row => {
-        if (isInResort(lineOf(row))) return true;
-        const cause = `it lies ${OUTSIDE}; check that latitude and longitude are not swapped`;
-        skippedRows.push({origin: row.origin, cause});
-        return false;
-      });
+  const {bbox} = resort;
 
   const timed = applyHours(
     lifts,
     sources.hours.flatMap(table => table.rows),
   );
-  const links = withUniqueIds(typedInside(sources.links, row => row.geometry));
-  const features = map.features.filter(({parts}) => parts.every(isInResort));
-  const places = findPlaces({
-    features,
-    typed: typedInside(sources.places, ({lng, lat}) => [[lng, lat]]),
-    runs,
-    lifts,
-    leaveOut,
-  });
+  const links = rowsInside(bbox, sources.links, link => link.geometry);
+  const typed = rowsInside(bbox, sources.places, ({lng, lat}) => [[lng, lat]]);
+  const isInResort = insideTest(bbox);
+  const {features} = map;
   return {
     resort,
-    model: {resortId: resort.id, runs, lifts: timed.lifts, links},
-    places,
-    features,
+    model: {
+      resortId: resort.id,
+      runs,
+      lifts: timed.lifts,
+      links: withUniqueIds(links.values),
+    },
+    places: findPlaces({
+      bbox,
+      features,
+      typed: typed.values,
+      runs,
+      lifts,
+      leaveOut,
+    }),
+    features: features.filter(({parts}) => parts.every(isInResort)),
     leftOut,
-    skippedRows: [...skippedRows, ...timed.skipped],
+    skippedRows: [
+      sources.places,
+      typed,
+      sources.hours,
+      timed,
+      sources.links,
+      links,
+    ]
+      .flat()
+      .flatMap(table => table.skipped),
   };
+}
+
+/** The runs and lifts within reach, each once and with an id of its own. */
+function readLines(
+  map: MergedMap,
+  reach: Bbox,
+  leaveOut: LeaveOut,
+): Pick<SourceModel<RawVertex>, 'runs' | 'lifts'> {
+  const isInside = insideTest(reach);
+  const keepAs =
+    (what: LeftOut['what']) =>
+    ({id, name, geometry}: Drawn) => {
+      if (isInside(geometry)) return true;
+      leaveOut(what, {id, tags: {name}}, OUTSIDE);
+      return false;
+    };
+  const allLifts = readLifts(map.features, leaveOut).filter(keepAs('lift'));
+  const allRuns = readRuns(map, leaveOut).filter(keepAs('run'));
+  const lifts = withUniqueIds(withoutRetraced(allLifts, hasOsmId));
+  const runs = withoutRetraced(
+    withoutRetraced(allRuns, run => run.isFromOpenSkiMap),
+    hasOsmId,
+  );
+  return {lifts, runs: withUniqueIds(runs, lifts)};
 }
 
 function describe(
@@ -123,7 +123,7 @@ function describe(
     isPractice,
     ...facts
   }: ResortFacts,
-  lines: readonly {geometry: RawVertex[]}[],
+  lines: readonly Drawn[],
 ): ResortInfo {
   const bbox =
     facts.bbox ??

@@ -1,5 +1,5 @@
 import {segmentKeys} from '../read/vertices';
-import type {RawVertex} from '../sourceModel';
+import type {Drawn} from '../sourceModel';
 
 /** A feature whose file gave it no OSM id is named after its content. */
 export function hasOsmId({id}: {id: string}): boolean {
@@ -10,7 +10,7 @@ export function hasOsmId({id}: {id: string}): boolean {
  * Drops a line that only retraces those of a better source. That finds what
  * ids cannot: a file without them, or a way that was split between two dates.
  */
-export function withoutRetraced<T extends {geometry: RawVertex[]}>(
+export function withoutRetraced<T extends Drawn>(
   items: readonly T[],
   isBetter: (item: T) => boolean,
 ): T[] {

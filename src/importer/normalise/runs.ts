@@ -41,8 +41,8 @@ export function readRuns(map: MergedMap, leaveOut: LeaveOut): DraftRun[] {
 
   return map.features.flatMap(feature => {
     const {id, tags, digest, relationIds} = feature;
-    const parentsAmong = (ids: string[]) =>
-      digest ? [] : ids.flatMap(parent => map.routes.get(parent) ?? []);
+    const parentsAmong = (ids: string[]): Tags[] =>
+      digest ? [] : ids.map(parent => map.routes.get(parent) ?? {});
     // A lift in a circuit is still a lift.
     const parents = isLift(feature) ? [] : parentsAmong(relationIds);
     const use = [tags, ...parents].map(useOf).find(Boolean);

@@ -1,17 +1,25 @@
 import {readCsvTable, type CsvColumn} from '../../shared/text/csvTable';
+import {roundDegrees} from '../rawGeometry';
 import {SourceError} from '../read/sourceError';
 import {MAX_BYTES, readText, type SourceFile} from '../read/sourceFiles';
-import {roundDegrees} from '../read/vertices';
 
 /** One row cannot be used. The message names the value and the fix. */
 export class BadRow extends SourceError {}
 
-/** Something that the operator typed, and where: such as `places.csv line 4`. */
-export type Typed<T> = T & {origin: string};
+export interface Row<T> {
+  /** Such as `places.csv line 4`. */
+  origin: string;
+  value: T;
+}
+
+export interface SkippedRow {
+  origin: string;
+  cause: string;
+}
 
 export interface OperatorTable<T> {
-  rows: Typed<T>[];
-  skipped: {origin: string; cause: string}[];
+  rows: Row<T>[];
+  skipped: SkippedRow[];
 }
 
 /** A bad row is skipped and reported. A file with nothing but bad rows is a wrong file. */
@@ -26,7 +34,7 @@ export function readOperatorTable<Key extends string, T>(
     const origin = `${file.name} line ${line}`;
     try {
       if (problem) throw new BadRow(problem);
-      table.rows.push({...readRow(cells), origin});
+      table.rows.push({origin, value: readRow(cells)});
     } catch (error) {
       if (!(error instanceof BadRow)) throw error;
       table.skipped.push({origin, cause: error.message});
@@ -47,8 +55,9 @@ const AXES = {
 };
 
 const NUMBER = String.raw`\d{1,3}(?:\.\d+)?`;
+const SIXTIETHS = String.raw`[0-5]?\d(?:\.\d+)?`;
 const DEGREES = new RegExp(
-  `^([+-]?)([A-Z]?)(${NUMBER})(?:°(?:(${NUMBER})['′’](?:(${NUMBER})(?:["″”]|''))?)?)?([A-Z]?)$`,
+  `^([+-]?)([A-Z]?)(${NUMBER})(?:°(?:(${SIXTIETHS})['′’](?:(${SIXTIETHS})(?:["″”]|''))?)?)?([A-Z]?)$`,
 );
 
 /** Reads `45.2977`, `45,2977`, `45.2977° N` or `45°17'52"N`. */

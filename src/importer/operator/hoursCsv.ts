@@ -1,7 +1,14 @@
 import {foldText} from '../../shared/text/fold';
 import type {SourceFile} from '../read/sourceFiles';
 import type {RawVertex, SourceLift} from '../sourceModel';
-import {BadRow, readOperatorTable, readTime, type OperatorTable} from './cells';
+import {
+  BadRow,
+  readOperatorTable,
+  readTime,
+  type OperatorTable,
+  type Row,
+  type SkippedRow,
+} from './cells';
 
 export interface LiftHours {
   /** An id, a name or a number. */
@@ -35,37 +42,49 @@ type Lift = SourceLift<RawVertex>;
 /** The operator's hours replace those from tags. A row that could mean two lifts changes neither. */
 export function applyHours(
   lifts: readonly Lift[],
-  rows: OperatorTable<LiftHours>['rows'],
-): {lifts: Lift[]; skipped: OperatorTable<LiftHours>['skipped']} {
+  rows: readonly Row<LiftHours>[],
+): {lifts: Lift[]; skipped: SkippedRow[]} {
   const find = liftFinder(lifts);
-  const given = new Map<Lift, (typeof rows)[number]>();
-  const skipped = [];
+  const given = new Map<string, Row<LiftHours>>();
+  const skipped: SkippedRow[] = [];
   for (const row of rows) {
-    const found = find(row.lift);
-    const earlier = found[0] && given.get(found[0]);
-    let cause: string | undefined;
-    if (found.length === 0) {
-      cause = `no lift is called "${row.lift}"`;
-    } else if (found.length > 1 && !found.every(lift => lift.isFunicular)) {
-      const ids = found.map(lift => `${lift.id} (${lift.type})`).join(', ');
-      cause = `several lifts are called "${row.lift}"; write one of ${ids}`;
-    } else if (!earlier) {
-      for (const lift of found) given.set(lift, row);
-    } else if (
-      earlier.opensAt !== row.opensAt ||
-      earlier.closesAt !== row.closesAt
-    ) {
-      cause = `"${row.lift}" already has other hours, from ${earlier.origin}`;
-    }
+    const found = find(row.value.lift);
+    const cause = whyUnusable(row.value, found, given);
     if (cause) skipped.push({origin: row.origin, cause});
+    else given.set(wholeLiftKey(found[0]!), row);
   }
   return {
     lifts: lifts.map(lift => {
-      const {opensAt, closesAt} = given.get(lift) ?? lift;
+      const {opensAt, closesAt} = given.get(wholeLiftKey(lift))?.value ?? lift;
       return {...lift, opensAt, closesAt};
     }),
     skipped,
   };
+}
+
+/** The pieces of one railway share a name, and so their hours. */
+function wholeLiftKey({id, name, isFunicular}: Lift): string {
+  return isFunicular && name ? `railway ${name}` : id;
+}
+
+function whyUnusable(
+  {lift, opensAt, closesAt}: LiftHours,
+  found: readonly Lift[],
+  given: ReadonlyMap<string, Row<LiftHours>>,
+): string | null {
+  const [key, otherKey] = new Set(found.map(wholeLiftKey));
+  if (!key) {
+    return `no lift is called "${lift}"; write its name as the map shows it, or its id`;
+  }
+  if (otherKey) {
+    const ids = found.map(({id, type}) => `${id} (${type})`).join(', ');
+    return `several lifts are called "${lift}"; write one of ${ids}`;
+  }
+  const earlier = given.get(key);
+  return earlier &&
+    (earlier.value.opensAt !== opensAt || earlier.value.closesAt !== closesAt)
+    ? `"${lift}" already has other hours, from ${earlier.origin}`
+    : null;
 }
 
 /** Looks among ids, then names, then numbers. */

@@ -6,6 +6,7 @@ import type {SourcePlace} from '../sourceModel';
 const SAME_NAME_M = 80;
 /** Without two names to compare, only the same spot counts. */
 const SAME_SPOT_M = 20;
+const MAX_NEIGHBOURS = 200;
 
 /** Folds each place into an earlier one that is the same, which takes on the details that it lacked. */
 export function withoutRepeats(places: readonly SourcePlace[]): SourcePlace[] {
@@ -13,7 +14,7 @@ export function withoutRepeats(places: readonly SourcePlace[]): SourcePlace[] {
   const kept = new Map<SourcePlace, SourcePlace>();
   for (const place of places) {
     const twin = index
-      .near([place.lng, place.lat], SAME_NAME_M)
+      .near([place.lng, place.lat], SAME_NAME_M, MAX_NEIGHBOURS)
       .find(({item, distanceM}) => {
         const other = kept.get(item);
         return other && isSame(place, other, distanceM);

@@ -1,11 +1,12 @@
-import {bboxCentre} from '../../shared/geo/measure';
+import {bboxCentre, distanceToBboxM} from '../../shared/geo/measure';
+import type {Bbox} from '../../shared/geo/types';
 import type {PoiCategory} from '../../shared/resort/vocabulary';
 import {isPrivate, whyOutOfUse} from '../normalise/availability';
 import {byId, type LeaveOut} from '../normalise/draft';
+import {OUTSIDE} from '../normalise/extent';
 import {PointIndex} from '../PointIndex';
-import {boundsOf} from '../rawGeometry';
+import {boundsOf, densified, latLngOf, roundDegrees} from '../rawGeometry';
 import type {MapFeature, Tags} from '../read/mapData';
-import {roundDegrees} from '../read/vertices';
 import type {
   RawVertex,
   SourceLift,
@@ -19,8 +20,10 @@ import {withoutRepeats} from './dedupe';
 /** The longest walk that a route may end with. */
 const NEAR_THE_SLOPES_M = 1000;
 const NEAR_A_LIFT_M = 250;
+const LINE_STEP_M = 200;
 
 interface PlaceSources {
+  bbox: Bbox;
   features: readonly MapFeature[];
   /** From the operator's file. These are trusted, and win over the map's. */
   typed: readonly SourcePlace[];
@@ -61,11 +64,12 @@ function whyClosed(category: PoiCategory, tags: Tags): string | null {
 }
 
 function distanceTest({
+  bbox,
   runs,
   lifts,
 }: PlaceSources): (category: PoiCategory, at: RawVertex) => string | null {
   const slopes = new PointIndex(
-    [...runs, ...lifts].flatMap(line => line.geometry),
+    [...runs, ...lifts].flatMap(line => densified(line.geometry, LINE_STEP_M)),
     at => at,
   );
   const stations = new PointIndex(
@@ -77,6 +81,7 @@ function distanceTest({
     at => at,
   );
   return (category, at) => {
+    if (distanceToBboxM(bbox, latLngOf(at)) > NEAR_THE_SLOPES_M) return OUTSIDE;
     // The valley's hospital is worth knowing of, however far the walk.
     if (category === 'first_aid') return null;
     if (category === 'lift_pass' && !stations.hasNear(at, NEAR_A_LIFT_M)) {

@@ -22,9 +22,13 @@ import {isRing, readLine, readVertex, segmentKeys} from './vertices';
 
 type Json = Record<string, unknown>;
 
+/** A lower number is a row's, which a drawing program starts again in every file. */
+const LOWEST_BARE_ID = 100_000;
+
 /** Reads features from OpenSkiMap, and features whose properties are OSM tags. */
 export function readGeoJson(features: readonly unknown[]): MapData {
   const data = emptyMapData();
+  const ways = new Map<string, MapFeature>();
   for (const entry of features) {
     const feature = isRecord(entry) ? entry : {};
     const properties = isRecord(feature.properties) ? feature.properties : {};
@@ -43,10 +47,24 @@ export function readGeoJson(features: readonly unknown[]): MapData {
         ? openSkiMapLinks(properties)
         : {relationIds: readMemberships(properties, data)};
       const id = osmId ?? `x${shortHash([parts, tags.name])}`;
-      data.features.push({id, tags, shape, parts, ...links});
+      const read: MapFeature = {id, tags, shape, parts, ...links};
+      const isWay = !isDigest && shape === 'line';
+      const earlier = isWay && ways.get(id);
+      if (earlier) return addPieces(earlier, read);
+      if (isWay) ways.set(id, read);
+      data.features.push(read);
     });
   }
   return withRoutesResolved(data);
+}
+
+/** A way may come twice in one file: repeated, or cut into pieces by clipping. */
+function addPieces(way: MapFeature, again: MapFeature): void {
+  const traced = new Set(way.parts.flatMap(segmentKeys));
+  const isNew = (part: RawVertex[]) =>
+    !segmentKeys(part).some(key => traced.has(key));
+  way.parts.push(...again.parts.filter(isNew));
+  way.tags = {...way.tags, ...again.tags};
 }
 
 function taggedId(
@@ -54,12 +72,11 @@ function taggedId(
   properties: Json,
   geometry: Json,
 ): string | undefined {
-  const type =
-    properties['@type'] ??
-    properties.osm_type ??
-    (geometry.type === 'Point' ? 'node' : 'way');
+  const stated = properties['@type'] ?? properties.osm_type;
+  const guessed = geometry.type === 'Point' ? 'node' : 'way';
   return [properties['@id'], properties.osm_id, feature.id, properties.id]
-    .map(id => readOsmId(id, type))
+    .filter(id => stated || !(Number(id) < LOWEST_BARE_ID))
+    .map(id => readOsmId(id, stated ?? guessed))
     .find(Boolean);
 }
 

@@ -3,6 +3,7 @@ import {
   isRecord,
   listOf,
   readTags,
+  tidyText,
   type MapFeature,
   type Tags,
 } from './mapData';
@@ -10,6 +11,8 @@ import {readOsmId} from './osmId';
 import {readVertex} from './vertices';
 
 type Properties = Record<string, unknown>;
+
+const MAX_JOINED_NAMES = 50;
 
 export function isOpenSkiMap(properties: Properties): boolean {
   return (
@@ -26,7 +29,7 @@ export function openSkiMapId(properties: Properties): string | undefined {
 /** Turns the properties back into the OSM tags that they came from, so one set of rules reads both. */
 export function openSkiMapTags(properties: Properties): Tags {
   const {name, ref, status, oneway, access, liftType} = properties;
-  const common = {name, ref, access, oneway};
+  const common = {name, ref, access};
   const lifecycle =
     typeof status === 'string' && status !== 'operating'
       ? {[status]: true}
@@ -34,16 +37,23 @@ export function openSkiMapTags(properties: Properties): Tags {
   if (properties.type === 'lift') {
     const isOnRails = liftType === 'funicular' || liftType === 'railway';
     const kind = isOnRails ? {railway: 'funicular'} : {aerialway: liftType};
-    return readTags({...common, ...lifecycle, ...kind});
+    return readTags({...common, ...lifecycle, ...kind, oneway});
   }
-  return readTags({
+  const tags = readTags({
     ...common,
     ...lifecycle,
     'piste:type': listOf(properties.uses).join(';'),
     'piste:difficulty': properties.difficulty,
     'piste:grooming': properties.grooming,
-    patrolled: properties.patrolled,
+    'piste:oneway': oneway,
   });
+  return {...tags, name: joinedNames(name)};
+}
+
+/** A run's own name comes after those of its circuits, often past the length of one tag. */
+function joinedNames(name: unknown): string | undefined {
+  if (typeof name !== 'string') return undefined;
+  return name.split(', ', MAX_JOINED_NAMES).map(tidyText).join(', ');
 }
 
 export function openSkiMapLinks(

@@ -137,7 +137,7 @@ function outerRings(relation: Element, elements: ElementsById): RawVertex[][] {
   for (let ring = pieces.shift(); ring; ring = pieces.shift()) {
     while (!isRing(ring)) {
       const end: RawVertex | undefined = ring.at(-1);
-      const next = pieces.find(
+      const next: RawVertex[] | undefined = pieces.find(
         piece => isSameSpot(piece[0], end) || isSameSpot(piece.at(-1), end),
       );
       if (!next) throw new OddFeature('an outline that does not close');

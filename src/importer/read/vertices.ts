@@ -1,15 +1,13 @@
+import {lengthM, roundDegrees} from '../rawGeometry';
 import type {RawVertex} from '../sourceModel';
 import {OddFeature} from './mapData';
 
 const LOWEST_M = -500;
 const HIGHEST_M = 9000;
+const LONGEST_LINE_KM = 100;
 
 export function isPlausibleHeight(height: unknown): height is number {
   return typeof height === 'number' && height > LOWEST_M && height < HIGHEST_M;
-}
-
-export function roundDegrees(degrees: number): number {
-  return Math.round(degrees * 1e6) / 1e6;
 }
 
 export function readVertex(position: unknown): RawVertex {
@@ -34,6 +32,9 @@ export function readLine(positions: unknown): RawVertex[] {
     .map(readVertex)
     .filter((vertex, i, all) => !isSameSpot(vertex, all[i - 1]));
   if (line.length < 2) throw new OddFeature('a line without length');
+  if (lengthM(line) > 1000 * LONGEST_LINE_KM) {
+    throw new OddFeature(`a line longer than ${LONGEST_LINE_KM} km`);
+  }
   return line;
 }
 
