@@ -8,6 +8,7 @@ import {SosButton} from '../screens/Sos/SosButton';
 import {SosScreen} from '../screens/Sos/SosScreen';
 import {ErrorBoundary} from '../sharedComponents/ErrorBoundary';
 import {NoticeBar} from '../sharedComponents/NoticeBar';
+import {AccountRedirects} from './AccountRedirects';
 import {accountScreens} from './accountScreens';
 import {guidanceScreens} from './guidanceScreens';
 import {Home} from './Home';
@@ -52,6 +53,7 @@ export function Navigation(): ReactElement {
           </Stack.Group>
         )}
       </Stack.Navigator>
+      <AccountRedirects />
       <NoticeBar />
       <SosButton />
     </NavigationContainer>

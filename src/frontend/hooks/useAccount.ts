@@ -25,3 +25,9 @@ export function useOutbox<Name extends WriteName>(
     [entries, name, userId],
   );
 }
+
+/** Also true after the sign-in has lapsed, when the account can still be deleted. */
+export function useHasAccount(): boolean {
+  const {session} = useRuntime().account;
+  return useStore(session, ({user, lapsed}) => (user ?? lapsed) !== null);
+}

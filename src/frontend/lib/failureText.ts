@@ -22,6 +22,7 @@ const failures = defineMessages<FailureCode>({
   unknown_invite_code: {id: 'failure.unknownInviteCode', defaultMessage: 'Nobody has that invite code.'},
   username_taken: {id: 'failure.usernameTaken', defaultMessage: 'That user name is taken.'},
   already_friends: {id: 'failure.alreadyFriends', defaultMessage: 'You are already friends.'},
+  person_blocked: {id: 'failure.personBlocked', defaultMessage: 'You have blocked this person. Unblock them first.'},
   friend_limit: {id: 'failure.friendLimit', defaultMessage: 'You already have 50 friends.'},
   their_friend_limit: {id: 'failure.theirFriendLimit', defaultMessage: 'They already have 50 friends.'},
   ski_room_full: {id: 'failure.skiRoomFull', defaultMessage: 'You already have 10 points in this ski area.'},

@@ -6,9 +6,9 @@ const KEY_BYTES = 32;
 const KEY_ALPHABET =
   'ABCDEFGHIJKLMNOPQRSTUVWXYZabcdefghijklmnopqrstuvwxyz0123456789-_';
 
-function encryptionKey(secrets: Secrets): string {
-  const known = secrets.get('storageKey');
-  if (known) return known;
+const ENCRYPTION = 'AES-256';
+
+function newKey(secrets: Secrets): string {
   const key = Array.from(getRandomValues(new Uint8Array(KEY_BYTES)), byte =>
     KEY_ALPHABET.charAt(byte % KEY_ALPHABET.length),
   ).join('');
@@ -19,8 +19,8 @@ function encryptionKey(secrets: Secrets): string {
 export function createKeyValueStorage(secrets: Secrets): KeyValueStorage {
   const mmkv = createMMKV({
     id: 'ski-guide',
-    encryptionKey: encryptionKey(secrets),
-    encryptionType: 'AES-256',
+    encryptionKey: secrets.get('storageKey') ?? newKey(secrets),
+    encryptionType: ENCRYPTION,
   });
   return {
     get: key => mmkv.getString(key),
@@ -28,5 +28,7 @@ export function createKeyValueStorage(secrets: Secrets): KeyValueStorage {
     remove: key => void mmkv.remove(key),
     keys: () => mmkv.getAllKeys(),
     compact: () => mmkv.trim(),
+    // MMKV appends, and trimming leaves old bytes in a small file.
+    changeKey: () => mmkv.encrypt(newKey(secrets), ENCRYPTION),
   };
 }

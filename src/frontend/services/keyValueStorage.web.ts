@@ -12,5 +12,6 @@ export function createKeyValueStorage(): KeyValueStorage {
         .filter(key => key.startsWith(PREFIX))
         .map(key => key.slice(PREFIX.length)),
     compact: () => undefined,
+    changeKey: () => undefined,
   };
 }

@@ -14,8 +14,10 @@ export interface KeyValueStorage {
   set(key: string, value: string): void;
   remove(key: string): void;
   keys(): string[];
-  /** Rewrites the file, so that removed values do not linger in it. */
+  /** Gives back the room that removed values took. */
   compact(): void;
+  /** Encrypts anew and forgets the old key, so that no removed value can be recovered from the file. */
+  changeKey(): void;
 }
 
 export type SecretName = 'storageKey' | 'token' | 'erasureKey' | 'owedErasures';

@@ -24,17 +24,16 @@ interface Props {
   text: string;
 }
 
-/** Stands in for a feature that needs an account. */
-export function SignInPrompt({icon, title, text}: Props): ReactElement {
+function useHasLapsed(): boolean {
+  return useStore(useRuntime().account.session, state => state.lapsed !== null);
+}
+
+export function SignInButtons(): ReactElement {
   const {formatMessage} = useIntl();
   const navigation = useNavigation();
-  const {session} = useRuntime().account;
-  const hasLapsed = useStore(session, state => state.lapsed !== null);
+  const hasLapsed = useHasLapsed();
   return (
-    <EmptyState
-      icon={icon}
-      title={title}
-      text={hasLapsed ? formatMessage(signInWords.lapsed) : text}>
+    <>
       {!hasLapsed && (
         <PillButton
           label={formatMessage(signInWords.register)}
@@ -46,6 +45,19 @@ export function SignInPrompt({icon, title, text}: Props): ReactElement {
         label={formatMessage(signInWords.signIn)}
         onPress={() => navigation.navigate('SignIn')}
       />
+    </>
+  );
+}
+
+/** Stands in for a feature that needs an account. */
+export function SignInPrompt({icon, title, text}: Props): ReactElement {
+  const {formatMessage} = useIntl();
+  return (
+    <EmptyState
+      icon={icon}
+      title={title}
+      text={useHasLapsed() ? formatMessage(signInWords.lapsed) : text}>
+      <SignInButtons />
     </EmptyState>
   );
 }

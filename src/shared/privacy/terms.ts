@@ -13,6 +13,9 @@ export const PURPOSES = {
   improvement: 'To improve the app',
   erasure: 'To delete your account, even after you are signed out',
   expiry: 'To know when to erase it',
+  settings: 'To remember how you like the app',
+  offline: 'To keep working with no signal',
+  guidance: 'To keep guiding you with the screen locked',
 } as const;
 export type Purpose = keyof typeof PURPOSES;
 
@@ -28,6 +31,10 @@ export const RETENTIONS = {
   day: {days: 1, text: '24 hours'},
   week: {days: 7, text: '7 days'},
   year: {days: 365, text: '1 year'},
+  phone: {days: null, text: 'Until you change it or erase this phone'},
+  signed_in: {days: null, text: 'Until you sign out'},
+  sent: {days: null, text: 'Until the server has it'},
+  guidance: {days: null, text: 'Until guidance ends'},
 } as const;
 export type Retention = keyof typeof RETENTIONS;
 
@@ -41,8 +48,11 @@ export interface PersonalField {
   /** In English. The app translates by category and field name. */
   label: string;
   purpose: Purpose;
-  /** How to show the value. A `time` is an ISO 8601 string. */
-  kind: 'plain' | 'time' | 'secret';
+  /**
+   * How to show the value. A `time` is an ISO 8601 string or epoch milliseconds.
+   * Of `others`, which is other people's data, only the amount is shown.
+   */
+  kind: 'plain' | 'time' | 'secret' | 'others';
 }
 
 export interface PersonalCategory {
@@ -50,3 +60,11 @@ export interface PersonalCategory {
   retention: Retention;
   fields: Record<string, PersonalField>;
 }
+
+const field =
+  (kind: PersonalField['kind']) =>
+  (label: string, purpose: Purpose): PersonalField => ({label, purpose, kind});
+export const plain = field('plain');
+export const time = field('time');
+export const secret = field('secret');
+export const others = field('others');

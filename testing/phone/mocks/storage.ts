@@ -9,6 +9,9 @@ jest.mock('react-native-mmkv', () => {
         remove: key => device.storage.delete(key),
         getAllKeys: () => [...device.storage.keys()],
         trim() {},
+        encrypt(encryptionKey, encryptionType) {
+          device.storageConfig = {...config, encryptionKey, encryptionType};
+        },
       };
     },
   };

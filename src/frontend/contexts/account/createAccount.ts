@@ -1,30 +1,67 @@
+import {defineMessages} from 'react-intl';
 import type {StoreApi} from 'zustand';
+import type {DeviceContents} from '../../../shared/privacy/deviceData';
 import type {Core} from '../core/createCore';
+import {createErasure, type Erasure} from './erasure';
 import {createOutbox, type Outbox} from './outbox';
+import {phoneContents} from './phoneContents';
 import {createProfile, type Profile} from './profile';
 import {createRealtime, type Realtime} from './realtime';
 import {createSession, type Session, type SessionState} from './session';
+import {createSignInActions, type SignInActions} from './signIn';
 
-export interface Account extends Pick<
-  Session,
-  'call' | 'onSignIn' | 'onSignOut' | 'begin'
-> {
+const m = defineMessages({
+  erasedLate: {
+    id: 'erasure.erasedLate',
+    defaultMessage: 'Your deleted account is now erased from our server too.',
+  },
+});
+
+export interface Account
+  extends
+    Pick<Session, 'call' | 'onSignIn' | 'onSignOut' | 'begin'>,
+    SignInActions {
   session: StoreApi<SessionState>;
   outbox: Outbox;
   realtime: Realtime;
+  erasure: Erasure;
   changeProfile: Profile['change'];
+  /** Includes secrets and other people's data: `deviceData` gives what may be shown. */
+  phoneContents(): DeviceContents;
 }
 
 export function createAccount(core: Core): Account {
+  const {queryClient, notices, language, services} = core;
   const session = createSession(core);
+  // This finishes an interrupted wipe, so it comes before anything that could send or show data.
+  const erasure = createErasure(core, session, () =>
+    notices.show(language.store.getState().intl.formatMessage(m.erasedLate)),
+  );
   const outbox = createOutbox(core, session);
   const profile = createProfile(core, session, outbox);
   const realtime = createRealtime(core, session);
 
-  realtime.onConnect(() => void outbox.flush());
+  realtime.onConnect(() => {
+    void outbox.flush();
+    void erasure.settle();
+  });
   realtime.on('session:ready', () => void profile.refresh());
+  realtime.on('session:ended', ({reason}) => {
+    if (reason === 'deleted') erasure.afterDeletionElsewhere();
+    else session.refuse(session.token());
+  });
+  services.lifecycle.onForegroundChange(isForeground => {
+    if (isForeground && session.token() !== null) void profile.refresh();
+  });
+  session.onSignIn(() => void queryClient.invalidateQueries());
+  session.onSignOut(() => {
+    queryClient.getMutationCache().clear();
+    queryClient.removeQueries({predicate: query => !query.getObserversCount()});
+    void queryClient.resetQueries();
+  });
 
   return {
+    ...createSignInActions(core, session, erasure),
     session: session.store,
     call: session.call,
     begin: session.begin,
@@ -32,6 +69,8 @@ export function createAccount(core: Core): Account {
     onSignOut: session.onSignOut,
     outbox,
     realtime,
+    erasure,
     changeProfile: profile.change,
+    phoneContents: () => phoneContents(core, session, outbox),
   };
 }

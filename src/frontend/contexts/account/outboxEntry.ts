@@ -77,7 +77,7 @@ export function inputToSend(
   {name, input, writtenAt}: OutboxEntry,
   now: number,
 ): WriteInput<WriteName> {
-  if (!TELLS_ITS_AGE.includes(name) || !('body' in input)) return input;
-  const body = {...input.body, ageMs: ageOfWrite(writtenAt, now)};
-  return {...input, body} as WriteInput<WriteName>;
+  if (!TELLS_ITS_AGE.includes(name)) return input;
+  const {body} = input as {body?: object};
+  return {...input, body: {...body, ageMs: ageOfWrite(writtenAt, now)}};
 }

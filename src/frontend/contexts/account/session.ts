@@ -71,12 +71,13 @@ export function createSession({services, stores}: Core): Session {
         ? {id: user.id, username: user.username}
         : null;
     store.setState({...NOBODY, lapsed});
-    events.emit('out', reason);
     // Someone whose sign-in has lapsed can still delete their account.
-    await Promise.all([
+    const removing = Promise.allSettled([
       secrets.remove('token'),
       !lapsed && secrets.remove('erasureKey'),
     ]);
+    events.emit('out', reason);
+    await removing;
   }
 
   function refuse(refused: string | null): void {

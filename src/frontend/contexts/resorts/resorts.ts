@@ -106,10 +106,10 @@ export function createResorts(
   }
 
   async function download(resort: Resort): Promise<ResortPackage> {
-    const {id, packageVersion} = resort;
+    const {id} = resort;
     setProgress(id, 0);
     try {
-      const bytes = await api.downloadPackage(id, packageVersion, received =>
+      const bytes = await api.downloadPackage(resort, received =>
         setProgress(id, received / (resort.package?.sizeBytes ?? received)),
       );
       const pkg = await verify(bytes, resort);

@@ -13,6 +13,7 @@ import {
   type Endpoints,
 } from '../../../shared/contracts/endpoints';
 import {ApiError} from '../../../shared/contracts/errors';
+import type {Resort} from '../../../shared/contracts/resorts';
 import {MAX_PACKAGE_BYTES} from '../../../shared/package/container';
 import {clockOffsetMs} from '../../../shared/rules/clocks';
 import {ApiFailure} from './ApiFailure';
@@ -28,8 +29,7 @@ export interface Api {
     token?: string | null,
   ): Promise<Answer<Endpoints[Name]>>;
   downloadPackage(
-    resortId: string,
-    version: number,
+    resort: Resort,
     onBytes: (received: number) => void,
   ): Promise<Uint8Array<ArrayBuffer>>;
   /** The phone's clock, corrected by the server's latest answer. */
@@ -78,10 +78,10 @@ export function createApi(serverUrl: string): Api {
       offsetMs = clockOffsetMs(serverTime, Date.now());
       return answer.output as Answer<Endpoints[typeof name]>;
     },
-    async downloadPackage(id, version, onBytes) {
+    async downloadPackage({id, packageVersion, package: file}, onBytes) {
       const response = await send({
         url: fillPath(ENDPOINTS.getPackage.path, {id}),
-        params: {v: version},
+        params: {v: packageVersion, sha256: file?.sha256},
         responseType: 'arraybuffer',
         maxContentLength: MAX_PACKAGE_BYTES,
         timeout: DOWNLOAD_TIMEOUT_MS,

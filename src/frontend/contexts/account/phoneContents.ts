@@ -1,0 +1,30 @@
+import type {DeviceContents} from '../../../shared/privacy/deviceData';
+import type {Core} from '../core/createCore';
+import {owedErasureKeys} from './erasure';
+import type {Outbox} from './outbox';
+import type {Session} from './session';
+
+/** What this phone holds about the person who is using it, by store. */
+export function phoneContents(
+  {stores, services: {secrets}}: Core,
+  session: Session,
+  outbox: Outbox,
+): DeviceContents {
+  const {user, lapsed} = session.store.getState();
+  const mine = [null, (user ?? lapsed)?.id];
+  return {
+    ...stores.contents(),
+    // Someone who signed out may have left writes that wait for their return.
+    outbox: {
+      entries: outbox.store
+        .getState()
+        .entries.filter(({ownerId}) => mine.includes(ownerId))
+        .map(({name, ...entry}) => ({write: name, ...entry})),
+    },
+    keychain: {
+      token: session.token(),
+      erasureKey: secrets.get('erasureKey'),
+      owedErasures: owedErasureKeys(secrets).map(key => ({key})),
+    },
+  };
+}

@@ -1,0 +1,79 @@
+import {useEffect, useState, type ReactElement} from 'react';
+import {defineMessages, useIntl} from 'react-intl';
+import {StyleSheet} from 'react-native';
+import {useStore} from 'zustand';
+import {useRuntime} from '../../contexts/RuntimeContext';
+import {useUser} from '../../hooks/useAccount';
+import {common} from '../../lib/commonMessages';
+import {colours} from '../../lib/theme';
+import type {StackProps} from '../../Navigation/params';
+import {Card} from '../../sharedComponents/Card';
+import {LeaveGuard} from '../../sharedComponents/LeaveGuard';
+import {Page} from '../../sharedComponents/Page';
+import {PillButton} from '../../sharedComponents/PillButton';
+import {Toggle} from '../../sharedComponents/Toggle';
+import {Txt} from '../../sharedComponents/Txt';
+
+const m = defineMessages({
+  title: {id: 'recoveryCode.title', defaultMessage: 'Your recovery code'},
+  text: {
+    id: 'recoveryCode.text',
+    defaultMessage:
+      'If you forget your password, this code is the only way back into your account. Keep it somewhere safe.',
+  },
+  owner: {id: 'recoveryCode.owner', defaultMessage: 'For {username}'},
+  once: {
+    id: 'recoveryCode.once',
+    defaultMessage: 'This code will not be shown again.',
+  },
+  noted: {id: 'recoveryCode.noted', defaultMessage: 'I have saved this code'},
+});
+
+export function RecoveryCodeScreen({
+  navigation,
+}: StackProps<'RecoveryCode'>): ReactElement {
+  const {formatMessage} = useIntl();
+  const {recovery} = useRuntime().account;
+  const code = useStore(recovery, state => state.code);
+  const username = useUser()?.username;
+  const [isNoted, setIsNoted] = useState(false);
+  useEffect(() => () => recovery.setState({code: null}), [recovery]);
+
+  return (
+    <>
+      <Page
+        title={formatMessage(m.title)}
+        dock={
+          <>
+            <Toggle
+              role="checkbox"
+              label={formatMessage(m.noted)}
+              value={isNoted}
+              onChange={setIsNoted}
+            />
+            <PillButton
+              label={formatMessage(common.continue)}
+              disabled={!isNoted}
+              onPress={navigation.goBack}
+            />
+          </>
+        }>
+        <Txt>{formatMessage(m.text)}</Txt>
+        <Card style={styles.card}>
+          <Txt tone="muted" centred>
+            {formatMessage(m.owner, {username})}
+          </Txt>
+          <Txt variant="subheading" tone="brand" centred selectable>
+            {code}
+          </Txt>
+        </Card>
+        <Txt variant="label">{formatMessage(m.once)}</Txt>
+      </Page>
+      <LeaveGuard when={!isNoted} text={formatMessage(m.once)} />
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: {borderColor: colours.actionTint, backgroundColor: colours.actionTint},
+});

@@ -1,0 +1,42 @@
+import type {MyData} from '../contracts/privacy';
+import {deviceData, type DeviceContents} from './deviceData';
+import {DEVICE_INVENTORY} from './deviceInventory';
+import {SERVER_INVENTORY} from './serverInventory';
+import {PURPOSES, RETENTIONS, type PersonalCategory} from './terms';
+
+function explain(inventory: Record<string, PersonalCategory>): object {
+  return Object.fromEntries(
+    Object.entries(inventory).map(([name, {label, retention, fields}]) => [
+      name,
+      {
+        label,
+        kept: RETENTIONS[retention].text,
+        fields: Object.fromEntries(
+          Object.entries(fields).map(([field, {label, purpose}]) => [
+            field,
+            {label, purpose: PURPOSES[purpose]},
+          ]),
+        ),
+      },
+    ]),
+  );
+}
+
+/** The file that a person takes away. `server` is null when it holds the phone's data only. */
+export function exportDocument(
+  server: MyData | null,
+  phone: DeviceContents,
+  now: number,
+): object {
+  return {
+    formatVersion: 1,
+    exportedAt: new Date(now).toISOString(),
+    hostingCountry: server?.hostingCountry ?? null,
+    server: server?.data ?? null,
+    phone: deviceData(phone),
+    legend: {
+      server: explain(SERVER_INVENTORY),
+      phone: explain(DEVICE_INVENTORY),
+    },
+  };
+}
