@@ -16,9 +16,13 @@ export const STEEPEST_GRADIENT: Record<Difficulty, number> = {
 };
 
 /** Grades a run by its steepest stretch, and never as green. An area's outline stands for its surface. */
-export function estimateGrade({geometry}: SourceRun, plane: Plane): Difficulty {
+export function estimateGrade(
+  {geometry, use}: SourceRun,
+  plane: Plane,
+): Difficulty {
   const gradient = steepestGradient(geometry, plane);
-  if (gradient <= STEEPEST_GRADIENT.blue) return 'blue';
+  // Steepness says nothing of a park's jumps, so beginners are not sent through one.
+  if (gradient <= STEEPEST_GRADIENT.blue && use !== 'snow_park') return 'blue';
   return gradient <= STEEPEST_GRADIENT.red ? 'red' : 'black';
 }
 

@@ -92,11 +92,8 @@ function placeStops(
   const termini = ends(line);
   const middle: Stop[] = [];
   for (const station of stations) {
+    if (!isMidStation(station, line, plane)) continue;
     const {allowsEntry, allowsExit} = station;
-    if (allowsEntry === false && allowsExit === false) continue;
-    const isTagged = allowsEntry !== null || allowsExit !== null;
-    const sameM = isTagged ? SAME_STATION_M : SAME_UNTAGGED_STATION_M;
-    if (termini.some(end => plane.distance(end, station.at) <= sameM)) continue;
 
     const twin = middle.find(
       stop => plane.distance(stop.at, station.at) <= SAME_STATION_M,
@@ -118,6 +115,26 @@ function placeStops(
     ...termini.map(at => ({at, allowsEntry: true, allowsExit: true})),
     ...middle,
   ];
+}
+
+function isMidStation(
+  {at, allowsEntry, allowsExit}: SourceStation,
+  line: Line,
+  plane: Plane,
+): boolean {
+  const isNear = (vertices: Vertex[], reachM: number): boolean =>
+    vertices.some(vertex => plane.distance(vertex, at) <= reachM);
+  if (allowsEntry === null && allowsExit === null) {
+    // Far from any point of the line, it is the station of a lift that passes below.
+    return (
+      isNear(line, SAME_STATION_M) &&
+      !isNear(ends(line), SAME_UNTAGGED_STATION_M)
+    );
+  }
+  return (
+    (allowsEntry !== false || allowsExit !== false) &&
+    !isNear(ends(line), SAME_STATION_M)
+  );
 }
 
 /** The line's vertex nearest to the point, inserted if need be. Null if the line passes far away. */
