@@ -1,7 +1,10 @@
-import type {Core} from '../core/createCore';
 import type {Account} from '../account/createAccount';
-export type Sos = object;
+import type {Core} from '../core/createCore';
 
-export function createSos(needs: Core & {account: Account}): Sos {
-  return {needs};
+export interface Sos {
+  raise(): void;
+}
+
+export function createSos({services}: Core & {account: Account}): Sos {
+  return {raise: () => void services.links.open('tel:112')};
 }
