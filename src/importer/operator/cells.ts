@@ -67,7 +67,8 @@ export function readDegrees(typed: string, axis: keyof typeof AXES): number {
     .toUpperCase()
     .replace(/\s*([°'′’"″”A-Z])\s*/g, '$1')
     .replace(/,/g, '.')
-    .replace(/[−–]/, '-');
+    .replace(/[−–]/, '-')
+    .replace(/^[-+]?[\d.]+E[-+]?\d+$/, power => Number(power).toFixed(7));
   const [, sign, before = '', whole, minutes = 0, seconds = 0, after = ''] =
     DEGREES.exec(plain) ?? [];
   const side = before + after;

@@ -14,6 +14,7 @@ describe('cells', () => {
     '45.2975',
     '45,2975',
     '+45.2975',
+    '4,52975E+01',
     '45.2975° N',
     'N 45.2975',
     `45°17'51"N`,
@@ -26,20 +27,14 @@ describe('cells', () => {
     expect(readDegrees(typed, 'longitude')).toBe(-3.4);
   });
 
-  it.each([
-    '',
-    '45.297.500',
-    '452975',
-    '45 17',
-    '6.5 E',
-    '91',
-    '4.5e1',
-    `45°75'`,
-  ])('"%s" is no latitude', typed => {
-    expect(() => readDegrees(typed, 'latitude')).toThrow(
-      `"${typed}" is not a latitude`,
-    );
-  });
+  it.each(['', '45.297.500', '452975', '45 17', '6.5 E', '91', `45°75'`])(
+    '"%s" is no latitude',
+    typed => {
+      expect(() => readDegrees(typed, 'latitude')).toThrow(
+        `"${typed}" is not a latitude`,
+      );
+    },
+  );
 
   it.each([
     '16:30',
