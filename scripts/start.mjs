@@ -16,7 +16,7 @@ const HOW_TO_DOWNLOAD = `Only the invented practice area is on offer. To get the
 
   npm run -s cli -- download .data/sources \\
     --osm https://overpass-api.de/api/interpreter \\
-    --terrain 'https://s3.amazonaws.com/elevation-tiles-prod/skadi/{band}/{tile}.hgt.gz'
+    --terrain 'https://s3.amazonaws.com/elevation-tiles-prod/skadi/{lat}/{tile}.hgt.gz'
 
 Those are public servers, given as examples: see docs/downloading.md.`;
 

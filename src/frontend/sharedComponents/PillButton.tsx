@@ -73,6 +73,7 @@ export function PillButton({
         variant={compact ? 'label' : 'subheading'}
         tone={ink}
         centred
+        maxFontSizeMultiplier={1.5}
         style={styles.label}>
         {label}
       </Txt>
