@@ -55,6 +55,10 @@ export function placeTitle(
     : category;
 }
 
+export function landmarkTitle(intl: IntlShape, landmark: Landmark): string {
+  return intl.formatMessage(m.point, landmarkValues(intl, landmark));
+}
+
 /** "Top of Sunnegga", or null when nothing with a name is close. */
 export function whereaboutsOf(
   intl: IntlShape,
@@ -62,9 +66,7 @@ export function whereaboutsOf(
   spot: LatLng,
 ): string | null {
   const landmark = landmarkOf(pkg, spot);
-  return (
-    landmark && intl.formatMessage(m.point, landmarkValues(intl, landmark))
-  );
+  return landmark && landmarkTitle(intl, landmark);
 }
 
 export function endTitle(

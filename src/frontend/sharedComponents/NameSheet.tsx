@@ -3,8 +3,14 @@ import {useState, type ReactElement, type ReactNode} from 'react';
 import {useForm} from 'react-hook-form';
 import {defineMessages, useIntl} from 'react-intl';
 import * as v from 'valibot';
-import {ItineraryName, LENGTHS, PointName} from '../../shared/contracts/inputs';
+import {
+  DisplayName,
+  ItineraryName,
+  LENGTHS,
+  PointName,
+} from '../../shared/contracts/inputs';
 import {common} from '../lib/commonMessages';
+import {inputRules} from '../lib/inputRules';
 import {ConfirmSheet} from './ConfirmSheet';
 import {FormField} from './FormField';
 import {PillButton} from './PillButton';
@@ -12,10 +18,6 @@ import {Sheet} from './Sheet';
 
 const m = defineMessages({
   name: {id: 'nameSheet.name', defaultMessage: 'Name'},
-  rule: {
-    id: 'nameSheet.rule',
-    defaultMessage: 'Use {min} to {max} ordinary characters.',
-  },
   discardTitle: {
     id: 'nameSheet.discardTitle',
     defaultMessage: 'Discard this name?',
@@ -28,6 +30,7 @@ const m = defineMessages({
 });
 
 const FORMS = {
+  displayName: v.object({name: DisplayName}),
   pointName: v.object({name: PointName}),
   itineraryName: v.object({name: ItineraryName}),
 };
@@ -43,7 +46,7 @@ interface Props {
   children?: ReactNode;
 }
 
-/** Names a ski room point or an itinerary. */
+/** Asks for one name, and for a yes before it drops what was typed. */
 export function NameSheet({
   title,
   kind,
@@ -80,7 +83,7 @@ export function NameSheet({
         control={control}
         name="name"
         label={formatMessage(m.name)}
-        rule={formatMessage(m.rule, {min, max})}
+        rule={formatMessage(inputRules.text, {min, max})}
         countTo={max}
         selectTextOnFocus
         enterKeyHint="done"

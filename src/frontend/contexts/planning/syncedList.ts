@@ -1,12 +1,11 @@
 import * as v from 'valibot';
 import type {StoreApi} from 'zustand';
+import type {DeparturePoint, Itinerary} from '../../../shared/contracts/saved';
 import {mergeSaved} from '../../../shared/rules/sync';
 import type {Account} from '../account/createAccount';
 import type {Core} from '../core/createCore';
 
-interface Item {
-  id: string;
-}
+type Item = DeparturePoint | Itinerary;
 
 interface Declaration<T extends Item> {
   key: string;
@@ -42,11 +41,12 @@ export function createSyncedList<T extends Item>(
   });
   let syncing = Promise.resolve();
 
-  function upload({id, ...body}: T): void {
-    const input = {params: {id}, body} as Parameters<
-      typeof outbox.enqueue<typeof save>
-    >[1];
-    outbox.enqueue(save, input, `${key}:${id}`);
+  function upload(item: T): void {
+    outbox.enqueue(
+      save,
+      {params: {id: item.id}, body: item},
+      `${key}:${item.id}`,
+    );
   }
 
   function drop(id: string): void {
@@ -62,8 +62,8 @@ export function createSyncedList<T extends Item>(
 
   /** What the account had no room for outlives a sign-out here, in the queue. */
   const turnedAway = (): T[] =>
-    outbox.entries(save).flatMap(({refusal, input: {params, body}}) => {
-      const item = v.safeParse(declaration.schema, {...body, ...params});
+    outbox.entries(save).flatMap(({refusal, input}) => {
+      const item = v.safeParse(declaration.schema, input.body);
       return refusal !== null && item.success ? [item.output] : [];
     });
 

@@ -1,0 +1,185 @@
+import {useMemo, useState, type ReactElement} from 'react';
+import {defineMessages, useIntl} from 'react-intl';
+import {FlatList, StyleSheet, View} from 'react-native';
+import {bboxContains, distanceM} from '../../../shared/geo/measure';
+import type {Spot} from '../../../shared/geo/types';
+import {foldText, wordMatcher} from '../../../shared/text/fold';
+import {useStartingPoint} from '../../hooks/usePlanning';
+import {useResort} from '../../hooks/useResort';
+import {pointEnd, useDeparturePoints} from '../../hooks/useSaved';
+import {formatDistance, formatMetres} from '../../lib/format';
+import {space} from '../../lib/theme';
+import {EmptyState} from '../../sharedComponents/EmptyState';
+import {Page} from '../../sharedComponents/Page';
+import {MapPointPicker} from '../../sharedComponents/ResortMap/MapPointPicker';
+import {Row} from '../../sharedComponents/Row';
+import {SearchField} from '../../sharedComponents/SearchField';
+import {SectionTitle} from '../../sharedComponents/SectionTitle';
+import {endWords, type End} from './ends';
+import {namedEnds, type NamedEnd} from './namedEnds';
+import type {Choice} from './remedy';
+
+const m = defineMessages({
+  search: {id: 'endChooser.search', defaultMessage: 'Search places and lifts'},
+  onMap: {id: 'endChooser.onMap', defaultMessage: 'Choose on the map'},
+  confirm: {
+    id: 'endChooser.confirm',
+    defaultMessage: '{end, select, start {Start here} other {Route here}}',
+  },
+  saved: {id: 'endChooser.saved', defaultMessage: 'Saved itineraries'},
+  skiRoom: {id: 'endChooser.skiRoom', defaultMessage: 'Ski room'},
+  friends: {id: 'endChooser.friends', defaultMessage: 'Friends'},
+  places: {id: 'endChooser.places', defaultMessage: 'Places and lifts'},
+  away: {id: 'endChooser.away', defaultMessage: '{kind} · {distance} away'},
+  height: {id: 'endChooser.height', defaultMessage: '{kind} · at {height}'},
+  noMatch: {id: 'endChooser.noMatch', defaultMessage: 'Nothing matches'},
+  noMatchText: {
+    id: 'endChooser.noMatchText',
+    defaultMessage: 'Try the name of a lift, or choose on the map.',
+  },
+});
+
+interface Props extends Choice {
+  /** Where that end is now, for the map to open on. */
+  present?: Spot;
+  offersHere?: boolean;
+  /** Offers the saved itineraries too. */
+  onSaved?: () => void;
+  onPick: (end: End) => void;
+  onCancel: () => void;
+}
+
+/** A whole page, in place of the screen that asks. */
+export function EndChooser({
+  end,
+  isOnMap: startsOnMap = false,
+  present,
+  offersHere = true,
+  onSaved,
+  onPick,
+  onCancel,
+}: Props): ReactElement {
+  const intl = useIntl();
+  const {formatMessage} = intl;
+  const pkg = useResort();
+  const {here} = useStartingPoint();
+  const points = useDeparturePoints();
+  const [isOnMap, setIsOnMap] = useState(startsOnMap);
+  const [query, setQuery] = useState('');
+  const {bbox, centre} = pkg.resort;
+  // Kept from the opening, so that the rows stay in their order.
+  const [near] = useState(here && bboxContains(bbox, here) ? here : null);
+  const all = useMemo(
+    () => namedEnds(intl, pkg, near ?? centre),
+    [intl, pkg, near, centre],
+  );
+  const {chooseStart, chooseDestination} = endWords;
+  const title = formatMessage(
+    end === 'start' ? chooseStart : chooseDestination,
+  );
+
+  if (isOnMap) {
+    return (
+      <MapPointPicker
+        title={title}
+        confirmLabel={formatMessage(m.confirm, {end})}
+        initial={present && bboxContains(bbox, present) ? present : undefined}
+        onPick={onPick}
+        onCancel={startsOnMap ? onCancel : () => setIsOnMap(false)}
+      />
+    );
+  }
+
+  const isMatch = wordMatcher(query);
+  const found = all.filter(({folded}) => isMatch(folded));
+  const homes = points.filter(({name}) => isMatch(foldText(name)));
+  const detailOf = ({kind, end: spot}: NamedEnd): string =>
+    near
+      ? formatMessage(m.away, {
+          kind,
+          distance: formatDistance(intl, distanceM(near, spot)),
+        })
+      : formatMessage(m.height, {
+          kind,
+          height: formatMetres(intl, spot.altitudeM ?? 0),
+        });
+
+  return (
+    <Page title={title} layout="fixed" onBack={onCancel}>
+      <View style={styles.search}>
+        <SearchField
+          label={formatMessage(m.search)}
+          value={query}
+          onChange={setQuery}
+        />
+      </View>
+      <FlatList
+        data={found}
+        keyExtractor={item => String(all.indexOf(item))}
+        keyboardShouldPersistTaps="handled"
+        keyboardDismissMode="on-drag"
+        windowSize={7}
+        renderItem={({item}) => (
+          <Row
+            icon={item.icon}
+            title={item.end.name ?? item.kind}
+            detail={detailOf(item)}
+            onPress={() => onPick(item.end)}
+          />
+        )}
+        ListHeaderComponent={
+          <>
+            {!query && offersHere && here && (
+              <Row
+                icon="crosshairs-gps"
+                title={formatMessage(endWords.here)}
+                onPress={() => onPick('here')}
+              />
+            )}
+            {(!query || found.length === 0) && (
+              <Row
+                icon="map-marker-outline"
+                title={formatMessage(m.onMap)}
+                onPress={() => setIsOnMap(true)}
+              />
+            )}
+            {!query && onSaved && (
+              <Row
+                icon="bookmark-outline"
+                title={formatMessage(m.saved)}
+                onPress={onSaved}
+              />
+            )}
+            {homes.length > 0 && (
+              <SectionTitle>{formatMessage(m.skiRoom)}</SectionTitle>
+            )}
+            {homes.map(point => (
+              <Row
+                key={point.id}
+                icon={point.isDefault ? 'home' : 'map-marker'}
+                title={point.name}
+                onPress={() => onPick(pointEnd(point))}
+              />
+            ))}
+            {found.length > 0 && (
+              <SectionTitle>{formatMessage(m.places)}</SectionTitle>
+            )}
+          </>
+        }
+        ListEmptyComponent={
+          homes.length > 0 ? null : (
+            <EmptyState
+              icon="magnify"
+              title={formatMessage(m.noMatch)}
+              text={formatMessage(m.noMatchText)}
+            />
+          )
+        }
+      />
+    </Page>
+  );
+}
+
+const styles = StyleSheet.create({
+  search: {paddingHorizontal: space.gutter, paddingVertical: space.s},
+});

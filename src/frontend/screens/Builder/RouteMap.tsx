@@ -1,0 +1,71 @@
+import {useMemo, useState, type ReactElement} from 'react';
+import {defineMessages, useIntl} from 'react-intl';
+import {bboxContains, vertexSpot} from '../../../shared/geo/measure';
+import type {LatLng, Spot} from '../../../shared/geo/types';
+import type {Route} from '../../../shared/routing/types';
+import {useResort} from '../../hooks/useResort';
+import {ResortMap} from '../../sharedComponents/ResortMap/ResortMap';
+import type {MapPin} from '../../sharedComponents/ResortMap/types';
+import type {Draft} from './draft';
+
+const names = defineMessages({
+  start: {id: 'builder.startPin', defaultMessage: 'Start'},
+  destination: {id: 'builder.destinationPin', defaultMessage: 'Destination'},
+});
+
+interface Props {
+  draft: Draft;
+  from: Spot | null;
+  to: Spot | null;
+  route: Route | undefined;
+  coveredHeight: number;
+}
+
+/** The route, or its two ends when there is none. */
+export function RouteMap({
+  draft,
+  from,
+  to,
+  route,
+  coveredHeight,
+}: Props): ReactElement {
+  const {formatMessage} = useIntl();
+  const {bbox} = useResort().resort;
+  const pins = useMemo((): MapPin[] => {
+    const ends = [
+      ['start', draft.from === 'here' ? null : from],
+      ['destination', to],
+    ] as const;
+    return ends.flatMap(([look, spot]) => {
+      if (route || !spot) return [];
+      const {lat, lng} = spot;
+      return {id: look, look, name: formatMessage(names[look]), lat, lng};
+    });
+  }, [draft, from, to, route, formatMessage]);
+
+  const pointsInView = (): LatLng[] | undefined => {
+    const points = route
+      ? route.legs.flatMap(({geometry}) => geometry.map(vertexSpot))
+      : [from, to].flatMap(end => (end && bboxContains(bbox, end) ? end : []));
+    return points.length > 0 ? points : undefined;
+  };
+  // The camera moves for a new question, not each time that the skier or the clock does.
+  const shape = [!route, !from, coveredHeight].join();
+  const [framed, setFramed] = useState(() => ({
+    draft,
+    shape,
+    points: pointsInView(),
+  }));
+  if (framed.draft !== draft || framed.shape !== shape) {
+    setFramed({draft, shape, points: pointsInView()});
+  }
+
+  return (
+    <ResortMap
+      route={route}
+      pins={pins}
+      frame={framed.points}
+      padding={{bottom: coveredHeight}}
+    />
+  );
+}

@@ -1,0 +1,89 @@
+import BottomSheet, {BottomSheetScrollView} from '@gorhom/bottom-sheet';
+import {useRef, useState, type ReactElement, type ReactNode} from 'react';
+import {StyleSheet, View} from 'react-native';
+import {colours, radius, shadows, space} from '../../lib/theme';
+
+/** The map keeps the rest, however much there is to say. */
+const MOST_OF_AREA = 0.62;
+
+export interface PanelState {
+  isOpen: boolean;
+  toggle: () => void;
+}
+
+interface Props {
+  /** The map, given the height that the panel covers. */
+  under: (coveredHeight: number) => ReactNode;
+  /** Always in sight. */
+  head: (panel: PanelState) => ReactNode;
+  /** In sight once the panel is pulled up. */
+  children: ReactNode;
+}
+
+/** A sheet over the map that cannot be closed, only lowered to its head. */
+export function RoutePanel({under, head, children}: Props): ReactElement {
+  const sheet = useRef<BottomSheet>(null);
+  const [areaHeight, setAreaHeight] = useState(400);
+  const [headHeight, setHeadHeight] = useState(96);
+  const [isOpen, setIsOpen] = useState(false);
+  const lowered = Math.round(Math.min(headHeight, areaHeight * MOST_OF_AREA));
+  const toggle = (): void => sheet.current?.snapToIndex(isOpen ? 0 : 1);
+
+  return (
+    <View
+      onLayout={({nativeEvent: {layout}}) =>
+        layout.height > 0 && setAreaHeight(layout.height)
+      }
+      style={styles.area}>
+      {under(lowered)}
+      <BottomSheet
+        ref={sheet}
+        accessible={false}
+        accessibilityRole="none"
+        accessibilityLabel={null}
+        animateOnMount={false}
+        enableDynamicSizing={false}
+        snapPoints={[lowered, '100%']}
+        handleComponent={null}
+        backgroundComponent={null}
+        style={styles.sheet}
+        onChange={index => setIsOpen(index > 0)}>
+        <BottomSheetScrollView>
+          <View
+            onLayout={({nativeEvent: {layout}}) =>
+              layout.height > 0 && setHeadHeight(layout.height)
+            }
+            style={styles.head}>
+            <View style={styles.grip} />
+            {head({isOpen, toggle})}
+          </View>
+          {children}
+        </BottomSheetScrollView>
+      </BottomSheet>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  area: {flex: 1, overflow: 'hidden'},
+  sheet: {
+    borderTopLeftRadius: radius.sheet,
+    borderTopRightRadius: radius.sheet,
+    backgroundColor: colours.ground,
+    boxShadow: shadows.floating,
+  },
+  head: {
+    gap: space.s,
+    paddingTop: space.s,
+    paddingBottom: space.m,
+    paddingHorizontal: space.l,
+  },
+  grip: {
+    alignSelf: 'center',
+    width: 40,
+    height: 4,
+    marginBottom: -space.xs,
+    borderRadius: 2,
+    backgroundColor: colours.border,
+  },
+});

@@ -1,0 +1,37 @@
+import type {ReactElement} from 'react';
+import {defineMessages, useIntl} from 'react-intl';
+import {MINUTE_MS} from '../../../shared/rules/durations';
+import {useNow} from '../../hooks/useNow';
+import {formatAge} from '../../lib/format';
+import {Remark} from '../../sharedComponents/Remark';
+import type {End} from './ends';
+
+const m = defineMessages({
+  seen: {id: 'builder.seen', defaultMessage: '{name} was there {age}.'},
+  seenLongAgo: {
+    id: 'builder.seenLongAgo',
+    defaultMessage: '{name} was there {age}, and may have moved on.',
+  },
+});
+
+/** Time enough to ski a whole run. */
+const LONG_AGO_MS = 5 * MINUTE_MS;
+
+/** The age of a person's position, for an end that is one. */
+export function SeenNote({end}: {end: End}): ReactElement | null {
+  const intl = useIntl();
+  const now = useNow();
+  if (end === 'here' || end.seenAt === undefined) return null;
+  const ageMs = now - end.seenAt;
+  const isOld = ageMs >= LONG_AGO_MS;
+  return (
+    <Remark
+      icon="account-clock"
+      tone={isOld ? 'warning' : 'muted'}
+      text={intl.formatMessage(isOld ? m.seenLongAgo : m.seen, {
+        name: end.name,
+        age: formatAge(intl, ageMs),
+      })}
+    />
+  );
+}

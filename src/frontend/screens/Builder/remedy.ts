@@ -1,0 +1,68 @@
+import {defineMessages, type IntlShape} from 'react-intl';
+import type {Refusal} from '../../../shared/routing/types';
+import type {RouteOptions} from '../../contexts/planning/conditions';
+import {endWords} from './ends';
+
+const m = defineMessages({
+  raise: {
+    id: 'remedy.raise',
+    defaultMessage:
+      '{colour, select, blue {Allow blue for this route} red {Allow red for this route} other {Allow black for this route}}',
+  },
+  plan: {id: 'remedy.plan', defaultMessage: 'Show for planning only'},
+  allowDrags: {
+    id: 'remedy.allowDrags',
+    defaultMessage: 'Allow drag lifts once',
+  },
+  elsewhere: {id: 'remedy.elsewhere', defaultMessage: 'Go somewhere else'},
+  move: {
+    id: 'remedy.move',
+    defaultMessage:
+      '{end, select, start {Move the start} other {Move the destination}}',
+  },
+});
+
+export interface Choice {
+  end: 'start' | 'destination';
+  /** Goes straight to the map. */
+  isOnMap?: boolean;
+}
+
+export type Remedy = {label: string} & (
+  {ease: RouteOptions} | {choose: Choice}
+);
+
+/** The one thing to do about a refusal. */
+export function remedyFor(intl: IntlShape, refusal: Refusal): Remedy {
+  const {formatMessage} = intl;
+  switch (refusal.reason) {
+    case 'too_hard':
+      return {
+        label: formatMessage(m.raise, {colour: refusal.next}),
+        ease: {maxDifficulty: refusal.next},
+      };
+    case 'lift_hours':
+      return {label: formatMessage(m.plan), ease: {isPlanningOnly: true}};
+    case 'drag_lift':
+      return {
+        label: formatMessage(m.allowDrags),
+        ease: {avoidDragLifts: false},
+      };
+    case 'closed':
+    case 'not_connected':
+      return {label: formatMessage(m.elsewhere), choose: {end: 'destination'}};
+    case 'outside_area': {
+      const {chooseStart, chooseDestination} = endWords;
+      const {end} = refusal;
+      const message = end === 'start' ? chooseStart : chooseDestination;
+      return {label: formatMessage(message), choose: {end}};
+    }
+    case 'too_far': {
+      const {end} = refusal;
+      return {
+        label: formatMessage(m.move, {end}),
+        choose: {end, isOnMap: true},
+      };
+    }
+  }
+}

@@ -1,0 +1,117 @@
+import type {ReactElement} from 'react';
+import {defineMessages, useIntl} from 'react-intl';
+import {StyleSheet, View} from 'react-native';
+import type {NearbyOrder} from '../../../shared/nearby/types';
+import {colours, size, space} from '../../lib/theme';
+import {IconButton} from '../../sharedComponents/IconButton';
+import {SearchField} from '../../sharedComponents/SearchField';
+import {Tappable} from '../../sharedComponents/Tappable';
+import {Txt} from '../../sharedComponents/Txt';
+
+const m = defineMessages({
+  order: {id: 'nearby.order', defaultMessage: 'Order'},
+  nearest: {id: 'nearby.nearest', defaultMessage: 'Nearest'},
+  quickest: {id: 'nearby.quickest', defaultMessage: 'Quickest'},
+  search: {id: 'nearby.search', defaultMessage: 'Search by name'},
+  endSearch: {id: 'nearby.endSearch', defaultMessage: 'Close search'},
+  map: {id: 'nearby.map', defaultMessage: 'Show these on the map'},
+});
+
+const ORDERS: NearbyOrder[] = ['nearest', 'quickest'];
+
+interface Props {
+  order: NearbyOrder;
+  onOrder: (order: NearbyOrder) => void;
+  /** Null while the search is closed. */
+  query: string | null;
+  onQuery: (query: string | null) => void;
+  onMap: () => void;
+}
+
+/** The order, with search and the map beside it. The search field takes its place when opened. */
+export function ListBar({
+  order,
+  onOrder,
+  query,
+  onQuery,
+  onMap,
+}: Props): ReactElement {
+  const {formatMessage} = useIntl();
+  if (query !== null) {
+    return (
+      <View style={styles.bar}>
+        <View style={styles.search}>
+          <SearchField
+            autoFocus
+            label={formatMessage(m.search)}
+            value={query}
+            onChange={onQuery}
+          />
+        </View>
+        <IconButton
+          icon="close"
+          label={formatMessage(m.endSearch)}
+          onPress={() => onQuery(null)}
+        />
+      </View>
+    );
+  }
+  return (
+    <View style={styles.bar}>
+      <View
+        role="radiogroup"
+        aria-label={formatMessage(m.order)}
+        style={styles.orders}>
+        {ORDERS.map(each => (
+          <Tappable
+            key={each}
+            role="radio"
+            aria-checked={each === order}
+            onPress={() => onOrder(each)}
+            style={[styles.order, each === order && styles.chosen]}>
+            <Txt
+              variant="label"
+              tone={each === order ? 'actionText' : 'muted'}
+              maxFontSizeMultiplier={1.3}
+              centred>
+              {formatMessage(m[each])}
+            </Txt>
+          </Tappable>
+        ))}
+      </View>
+      <IconButton
+        icon="magnify"
+        label={formatMessage(m.search)}
+        onPress={() => onQuery('')}
+      />
+      <IconButton
+        icon="map-outline"
+        label={formatMessage(m.map)}
+        onPress={onMap}
+      />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  bar: {
+    minHeight: size.gloveTarget,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.xs,
+    paddingHorizontal: space.m,
+    borderBottomWidth: 1,
+    borderBottomColor: colours.divider,
+  },
+  search: {flex: 1},
+  orders: {flex: 1, alignSelf: 'stretch', flexDirection: 'row'},
+  order: {
+    flexGrow: 1,
+    flexShrink: 1,
+    justifyContent: 'center',
+    paddingTop: 3,
+    borderBottomWidth: 3,
+    borderBottomColor: 'transparent',
+  },
+  chosen: {borderBottomColor: colours.action},
+});

@@ -1,0 +1,184 @@
+import {
+  useCallback,
+  useEffect,
+  useMemo,
+  useState,
+  type ReactElement,
+} from 'react';
+import {defineMessages, useIntl} from 'react-intl';
+import {Keyboard, ScrollView, StyleSheet, View} from 'react-native';
+import {useStore} from 'zustand';
+import {bboxContains} from '../../../shared/geo/measure';
+import type {NearbyOrder} from '../../../shared/nearby/types';
+import type {Poi} from '../../../shared/resort/model';
+import {foldText, wordMatcher} from '../../../shared/text/fold';
+import {useRuntime} from '../../contexts/RuntimeContext';
+import {useStartingPoint} from '../../hooks/usePlanning';
+import {useResort} from '../../hooks/useResort';
+import {endTitle, placeTitle, poiEnd} from '../../lib/placeWords';
+import {refusalWords} from '../../lib/refusalWords';
+import {colours, space} from '../../lib/theme';
+import type {StackProps} from '../../Navigation/params';
+import {EmptyState} from '../../sharedComponents/EmptyState';
+import {Page} from '../../sharedComponents/Page';
+import {PillButton} from '../../sharedComponents/PillButton';
+import {PositionNote} from '../../sharedComponents/PositionNote';
+import {Tappable} from '../../sharedComponents/Tappable';
+import {Txt} from '../../sharedComponents/Txt';
+import {EndChooser} from '../Builder/EndChooser';
+import {endWords, useNoPositionWords} from '../Builder/ends';
+import {CategoryChips} from './CategoryChips';
+import {ListBar} from './ListBar';
+import {NoPlaces} from './NoPlaces';
+import {PlaceList} from './PlaceList';
+import {PlaceSheet} from './PlaceSheet';
+
+const m = defineMessages({
+  title: {id: 'nearby.title', defaultMessage: 'Nearby'},
+  from: {id: 'nearby.from', defaultMessage: 'From: {name}'},
+  change: {id: 'nearby.change', defaultMessage: 'Change'},
+});
+
+export function NearbyScreen({
+  navigation,
+  route,
+}: StackProps<'Nearby'>): ReactElement {
+  const intl = useIntl();
+  const {formatMessage} = intl;
+  const {map, planning} = useRuntime();
+  const pkg = useResort();
+  const {here, chosen} = useStartingPoint();
+  const noPosition = useNoPositionWords();
+  const {category} = useStore(map.focus);
+  const [order, setOrder] = useState<NearbyOrder>('nearest');
+  const [query, setQuery] = useState<string | null>(null);
+  const [opened, setOpened] = useState<Poi | null>(null);
+  const [isChoosing, setIsChoosing] = useState(false);
+
+  const asked = route.params?.category;
+  useEffect(() => asked && map.showOnly(asked), [map, asked]);
+
+  const places = useMemo(() => {
+    if (!query) return pkg.pois;
+    const isMatch = wordMatcher(query);
+    return pkg.pois.filter(poi =>
+      isMatch(foldText(placeTitle(intl, pkg, poi))),
+    );
+  }, [intl, pkg, query]);
+  const matches = useMemo(() => new Set(places), [places]);
+
+  const open = useCallback((poi: Poi) => {
+    Keyboard.dismiss();
+    setOpened(poi);
+  }, []);
+  const routeTo = useCallback(
+    (poi: Poi) => navigation.navigate('Builder', {to: poiEnd(intl, pkg, poi)}),
+    [navigation, intl, pkg],
+  );
+  const chooseStart = (): void => setIsChoosing(true);
+
+  if (isChoosing) {
+    return (
+      <EndChooser
+        end="start"
+        onPick={start => {
+          planning.startingPoint.choose(start === 'here' ? null : start);
+          setIsChoosing(false);
+        }}
+        onCancel={() => setIsChoosing(false)}
+      />
+    );
+  }
+
+  const isInside = here && bboxContains(pkg.resort.bbox, here);
+  const from = chosen ?? (isInside ? here : null);
+  const isEmpty = !places.some(poi => !category || poi.category === category);
+  const outside = {reason: 'outside_area', end: 'start'} as const;
+
+  return (
+    <>
+      <Page title={formatMessage(m.title)} layout="fixed">
+        <CategoryChips
+          places={places}
+          value={category}
+          onChange={map.showOnly}
+        />
+        <ListBar
+          order={order}
+          onOrder={setOrder}
+          query={query}
+          onQuery={setQuery}
+          onMap={() => navigation.popTo('Home', {screen: 'Map'})}
+        />
+        {from && !isEmpty ? (
+          <PlaceList
+            // Each new question gets a list of its own, from the top.
+            key={[category, order, query].join()}
+            from={from}
+            category={category}
+            matches={matches}
+            order={order}
+            isCovered={opened !== null}
+            onOpen={open}
+            onRoute={routeTo}
+            onChooseStart={chooseStart}
+          />
+        ) : (
+          <ScrollView tabIndex={0} keyboardShouldPersistTaps="handled">
+            {isEmpty ? (
+              <NoPlaces category={category} />
+            ) : (
+              <EmptyState
+                icon="crosshairs-question"
+                {...(here
+                  ? refusalWords(intl, outside, pkg.resort.name)
+                  : noPosition)}>
+                <PillButton
+                  label={formatMessage(endWords.chooseStart)}
+                  onPress={chooseStart}
+                />
+              </EmptyState>
+            )}
+          </ScrollView>
+        )}
+        {chosen ? (
+          <Tappable onPress={chooseStart} style={styles.start}>
+            <View style={styles.fill}>
+              <Txt numberOfLines={1} maxFontSizeMultiplier={1.3}>
+                {formatMessage(m.from, {name: endTitle(intl, pkg, chosen)})}
+              </Txt>
+            </View>
+            <Txt variant="label" tone="actionText" maxFontSizeMultiplier={1.3}>
+              {formatMessage(m.change)}
+            </Txt>
+          </Tappable>
+        ) : (
+          from && <PositionNote />
+        )}
+      </Page>
+      {opened && (
+        <PlaceSheet
+          poi={opened}
+          onClose={() => setOpened(null)}
+          onShowOnMap={() =>
+            navigation.popTo('Home', {
+              screen: 'Map',
+              params: {show: poiEnd(intl, pkg, opened)},
+            })
+          }
+        />
+      )}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  fill: {flex: 1},
+  start: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.m,
+    paddingHorizontal: space.gutter,
+    backgroundColor: colours.panel,
+  },
+});

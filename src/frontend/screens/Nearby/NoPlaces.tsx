@@ -1,0 +1,57 @@
+import type {ReactElement} from 'react';
+import {defineMessages, useIntl} from 'react-intl';
+import type {PoiCategory} from '../../../shared/resort/vocabulary';
+import {useResort} from '../../hooks/useResort';
+import {CATEGORY_ICONS} from '../../lib/mapIcons';
+import {EmptyState} from '../../sharedComponents/EmptyState';
+
+const m = defineMessages({
+  none: {
+    id: 'nearby.none',
+    defaultMessage:
+      '{category, select, toilet {No toilets recorded} restaurant {No restaurants recorded} first_aid {No first aid recorded} viewpoint {No viewpoints recorded} lift_pass {No ticket offices recorded} hotel {No hotels recorded} parking {No car parks recorded} other {No places recorded}}',
+  },
+  noneText: {
+    id: 'nearby.noneText',
+    defaultMessage:
+      'The map of {resort} has none, which does not mean that there are none. Ask at any lift.',
+  },
+  noFirstAidText: {
+    id: 'nearby.noFirstAidText',
+    defaultMessage:
+      'In an emergency, hold the red SOS button at the top for 2 seconds. Staff at any lift can call the ski patrol.',
+  },
+  noMatch: {id: 'nearby.noMatch', defaultMessage: 'No place matches'},
+  noMatchText: {
+    id: 'nearby.noMatchText',
+    defaultMessage: 'Try fewer letters, or another category.',
+  },
+});
+
+export function NoPlaces({
+  category,
+}: {
+  category: PoiCategory | null;
+}): ReactElement {
+  const {formatMessage} = useIntl();
+  const {pois, resort} = useResort();
+  if (pois.some(poi => !category || poi.category === category)) {
+    return (
+      <EmptyState
+        icon="magnify"
+        title={formatMessage(m.noMatch)}
+        text={formatMessage(m.noMatchText)}
+      />
+    );
+  }
+  return (
+    <EmptyState
+      icon={category ? CATEGORY_ICONS[category] : 'map-marker-off-outline'}
+      title={formatMessage(m.none, {category})}
+      text={formatMessage(
+        category === 'first_aid' ? m.noFirstAidText : m.noneText,
+        {resort: resort.name},
+      )}
+    />
+  );
+}

@@ -1,0 +1,151 @@
+import {useIsFocused} from '@react-navigation/native';
+import {useMemo, useRef, useState, type ReactElement} from 'react';
+import {defineMessages, useIntl} from 'react-intl';
+import {FlatList, StyleSheet, View} from 'react-native';
+import {
+  listNearby,
+  orderRows,
+  quickestRow,
+} from '../../../shared/nearby/listNearby';
+import {homeInReach} from '../../../shared/nearby/returnTrip';
+import type {NearbyOrder, NearbyRow} from '../../../shared/nearby/types';
+import type {Poi} from '../../../shared/resort/model';
+import type {PoiCategory} from '../../../shared/resort/vocabulary';
+import type {Position} from '../../../shared/routing/types';
+import {useConditions} from '../../hooks/usePlanning';
+import {useResort} from '../../hooks/useResort';
+import {useHome} from '../../hooks/useSaved';
+import {shadows, space} from '../../lib/theme';
+import {PillButton} from '../../sharedComponents/PillButton';
+import {SectionTitle} from '../../sharedComponents/SectionTitle';
+import {ListNotes} from './ListNotes';
+import {PlaceRow} from './PlaceRow';
+import {useStillness} from './useStillness';
+
+const m = defineMessages({
+  update: {id: 'nearby.update', defaultMessage: 'Update list'},
+  byDistance: {id: 'nearby.byDistance', defaultMessage: 'Nearest first'},
+});
+
+interface Props {
+  from: Position;
+  category: PoiCategory | null;
+  /** The places that match the search. */
+  matches: ReadonlySet<Poi>;
+  order: NearbyOrder;
+  /** Something lies over the list. */
+  isCovered: boolean;
+  onOpen: (poi: Poi) => void;
+  onRoute: (poi: Poi) => void;
+  onChooseStart: () => void;
+}
+
+/** Follows the skier while it lies untouched at its top. Otherwise it holds still and offers to update. */
+export function PlaceList({
+  from,
+  category,
+  matches,
+  order,
+  isCovered,
+  onOpen,
+  onRoute,
+  onChooseStart,
+}: Props): ReactElement {
+  const {formatMessage} = useIntl();
+  const pkg = useResort();
+  const usualHome = useHome();
+  const conditions = useConditions();
+  const list = useRef<FlatList<NearbyRow>>(null);
+  const {isTouched, isScrolled, touchHandlers, onScroll} = useStillness();
+  const isHeld = !useIsFocused() || isCovered || isTouched || isScrolled;
+
+  const latest = useMemo(() => ({...conditions, from}), [conditions, from]);
+  const [request, setRequest] = useState(latest);
+  if (!isHeld && request !== latest) setRequest(latest);
+  const isBehind =
+    request.from !== from ||
+    request.statusById !== conditions.statusById ||
+    request.reportedClosedIds !== conditions.reportedClosedIds;
+
+  const {all, home} = useMemo(() => {
+    const home = homeInReach(pkg, request, usualHome) ?? undefined;
+    const only = category ?? undefined;
+    return {all: listNearby(pkg, {...request, home, category: only}), home};
+  }, [pkg, request, usualHome, category]);
+  const {rows, quickest} = useMemo(() => {
+    const found = all.filter(({poi}) => matches.has(poi));
+    return {rows: orderRows(found, order), quickest: quickestRow(found)};
+  }, [all, matches, order]);
+
+  const rowFor = (row: NearbyRow, isQuickest: boolean): ReactElement => (
+    <PlaceRow
+      row={row}
+      isQuickest={isQuickest}
+      departAt={request.departAt}
+      homeName={home?.name}
+      onOpen={onOpen}
+      onRoute={onRoute}
+    />
+  );
+
+  return (
+    <View {...touchHandlers} style={styles.fill}>
+      <FlatList
+        ref={list}
+        testID="nearby.list"
+        data={rows}
+        keyExtractor={({poi}) => `${poi.category}:${poi.id}`}
+        renderItem={({item, index}) => (
+          <View testID="nearby.row">
+            {rowFor(item, index === 0 && item === quickest)}
+          </View>
+        )}
+        initialNumToRender={8}
+        windowSize={7}
+        keyboardShouldPersistTaps="handled"
+        keyboardDismissMode="on-drag"
+        scrollEventThrottle={100}
+        onScroll={onScroll}
+        ListHeaderComponent={
+          <>
+            <ListNotes
+              rows={rows}
+              request={request}
+              onChooseStart={onChooseStart}
+            />
+            {quickest && quickest !== rows[0] && (
+              <View testID="nearby.quickest">
+                {rowFor(quickest, true)}
+                <SectionTitle>{formatMessage(m.byDistance)}</SectionTitle>
+              </View>
+            )}
+          </>
+        }
+        contentContainerStyle={styles.rows}
+      />
+      {isScrolled && isBehind && (
+        <PillButton
+          compact
+          icon="refresh"
+          label={formatMessage(m.update)}
+          onPress={() => {
+            setRequest(latest);
+            list.current?.scrollToOffset({offset: 0, animated: false});
+          }}
+          style={styles.update}
+        />
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  fill: {flex: 1},
+  rows: {paddingBottom: 72},
+  update: {
+    position: 'absolute',
+    bottom: space.m,
+    alignSelf: 'center',
+    boxShadow: shadows.floating,
+  },
+});

@@ -1,0 +1,191 @@
+import {memo, type ReactElement} from 'react';
+import {defineMessages, useIntl, type IntlShape} from 'react-intl';
+import {StyleSheet, View} from 'react-native';
+import type {NearbyRow} from '../../../shared/nearby/types';
+import type {Poi} from '../../../shared/resort/model';
+import {useIsLargeText} from '../../hooks/useIsLargeText';
+import {useResort} from '../../hooks/useResort';
+import {common} from '../../lib/commonMessages';
+import {formatDistance, formatMetres} from '../../lib/format';
+import {placeTitle} from '../../lib/placeWords';
+import {colours, size, space} from '../../lib/theme';
+import {Icon} from '../../sharedComponents/Icon';
+import {MapSymbol} from '../../sharedComponents/MapSymbol';
+import {Remark} from '../../sharedComponents/Remark';
+import {Tappable} from '../../sharedComponents/Tappable';
+import {OutOfReach, TripFigures} from '../../sharedComponents/TripFigures';
+import {Txt} from '../../sharedComponents/Txt';
+import {OpenState} from './OpenState';
+
+const m = defineMessages({
+  where: {
+    id: 'placeRow.where',
+    defaultMessage:
+      '{direction, select, n {{distance} north} ne {{distance} NE} e {{distance} east} se {{distance} SE} s {{distance} south} sw {{distance} SW} w {{distance} west} nw {{distance} NW} other {{distance} away}} · {side, select, above {{height} above} below {{height} below} other {same height}}',
+  },
+  quickest: {id: 'placeRow.quickest', defaultMessage: 'Quickest'},
+  routeTo: {id: 'placeRow.routeTo', defaultMessage: 'Route to {name}'},
+  noWayBack: {id: 'placeRow.noWayBack', defaultMessage: 'No way back to here'},
+  noWayHome: {
+    id: 'placeRow.noWayHome',
+    defaultMessage: 'No way back to {home}',
+  },
+  reported: {
+    id: 'placeRow.reported',
+    defaultMessage: 'Closure reported on the way',
+  },
+});
+
+const COMPASS = ['n', 'ne', 'e', 'se', 's', 'sw', 'w', 'nw'];
+/** Within these, a direction or a difference in height is mostly error. */
+const NO_DIRECTION_M = 15;
+const SAME_HEIGHT_M = 5;
+
+function whereText(intl: IntlShape, row: NearbyRow): string {
+  const {distanceM, bearingDeg, riseM} = row;
+  const side = riseM > 0 ? 'above' : 'below';
+  return intl.formatMessage(m.where, {
+    distance: formatDistance(intl, distanceM),
+    direction:
+      distanceM < NO_DIRECTION_M
+        ? 'none'
+        : COMPASS.at(Math.round(bearingDeg / 45) % COMPASS.length),
+    side: Math.abs(riseM) < SAME_HEIGHT_M ? 'level' : side,
+    height: formatMetres(intl, Math.abs(riseM)),
+  });
+}
+
+interface Props {
+  row: NearbyRow;
+  isQuickest: boolean;
+  departAt: number;
+  /** What the way back is reckoned to, if not to the start. */
+  homeName?: string;
+  onOpen: (poi: Poi) => void;
+  onRoute: (poi: Poi) => void;
+}
+
+export const PlaceRow = memo(function PlaceRow({
+  row,
+  isQuickest,
+  departAt,
+  homeName: home,
+  onOpen,
+  onRoute,
+}: Props): ReactElement {
+  const intl = useIntl();
+  const {formatMessage} = intl;
+  const isLarge = useIsLargeText();
+  const {poi, trip, refusal} = row;
+  const name = placeTitle(intl, useResort(), poi);
+  // The list says once, above its rows, when the trouble is with the start.
+  const isStartAtFault = refusal && 'end' in refusal && refusal.end === 'start';
+  const symbol = <MapSymbol name={`poi_${poi.category}`} size={32} />;
+
+  return (
+    <View style={[styles.row, isQuickest && styles.quickest]}>
+      <Tappable onPress={() => onOpen(poi)} style={styles.main}>
+        {!isLarge && symbol}
+        <View style={styles.words}>
+          {isQuickest && (
+            <Txt variant="tinyLabel" tone="actionText" style={styles.tag}>
+              {formatMessage(m.quickest)}
+            </Txt>
+          )}
+          <Txt variant="label" numberOfLines={isLarge ? 3 : 2}>
+            {name}
+          </Txt>
+          {trip && <TripFigures trip={trip} />}
+          {refusal && !isStartAtFault && <OutOfReach refusal={refusal} />}
+          <Txt variant="small" tone="muted">
+            {whereText(intl, row)}
+          </Txt>
+          <OpenState
+            poi={poi}
+            now={departAt}
+            arriveAt={departAt + (trip?.seconds ?? 0) * 1000}
+          />
+          {trip?.isReportedClosed && (
+            <Remark
+              tone="warning"
+              icon="alert"
+              text={formatMessage(m.reported)}
+            />
+          )}
+          {trip && !trip.hasWayBack && (
+            <Remark
+              tone="warning"
+              icon="alert"
+              text={formatMessage(home ? m.noWayHome : m.noWayBack, {home})}
+            />
+          )}
+        </View>
+      </Tappable>
+      <View style={styles.side}>
+        {isLarge && <View style={styles.symbol}>{symbol}</View>}
+        <Tappable
+          aria-label={formatMessage(m.routeTo, {name})}
+          onPress={() => onRoute(poi)}
+          style={styles.route}>
+          <View
+            style={[
+              styles.disc,
+              trip && styles.inReach,
+              isQuickest && styles.first,
+            ]}>
+            <Icon
+              name="directions"
+              size={28}
+              colour={
+                colours[isQuickest ? 'onFill' : trip ? 'actionText' : 'muted']
+              }
+            />
+          </View>
+          <Txt
+            variant="tinyLabel"
+            tone={trip ? 'actionText' : 'muted'}
+            maxFontSizeMultiplier={1.25}>
+            {formatMessage(common.route)}
+          </Txt>
+        </Tappable>
+      </View>
+    </View>
+  );
+});
+
+const styles = StyleSheet.create({
+  row: {
+    flexDirection: 'row',
+    borderBottomWidth: 1,
+    borderBottomColor: colours.divider,
+  },
+  quickest: {backgroundColor: colours.actionTint},
+  main: {
+    flex: 1,
+    flexDirection: 'row',
+    gap: space.m,
+    paddingVertical: space.m,
+    paddingLeft: space.l,
+  },
+  words: {flex: 1, gap: 2},
+  tag: {textTransform: 'uppercase', letterSpacing: 0.5},
+  side: {width: size.sosCorner},
+  symbol: {alignItems: 'center', paddingTop: space.l},
+  route: {
+    flexGrow: 1,
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: 2,
+    paddingVertical: space.s,
+  },
+  disc: {
+    width: size.target,
+    height: size.target,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: size.target / 2,
+    backgroundColor: colours.panel,
+  },
+  inReach: {backgroundColor: colours.actionTint},
+  first: {backgroundColor: colours.action},
+});

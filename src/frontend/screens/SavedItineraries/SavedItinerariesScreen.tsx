@@ -1,0 +1,140 @@
+import {useFocusEffect} from '@react-navigation/native';
+import {useCallback, useMemo, useState, type ReactElement} from 'react';
+import {defineMessages, useIntl} from 'react-intl';
+import {FlatList} from 'react-native';
+import type {Itinerary} from '../../../shared/contracts/saved';
+import {planRoute} from '../../../shared/routing/planRoute';
+import {useRuntime} from '../../contexts/RuntimeContext';
+import {useConditions} from '../../hooks/usePlanning';
+import {useResort} from '../../hooks/useResort';
+import {useItineraries} from '../../hooks/useSaved';
+import {endTitle} from '../../lib/placeWords';
+import type {StackProps} from '../../Navigation/params';
+import {EmptyState} from '../../sharedComponents/EmptyState';
+import {IconButton} from '../../sharedComponents/IconButton';
+import {Page} from '../../sharedComponents/Page';
+import {PillButton} from '../../sharedComponents/PillButton';
+import {Row} from '../../sharedComponents/Row';
+import {SavedItemSheet} from '../../sharedComponents/SavedItemSheet';
+import {OutOfReach, TripFigures} from '../../sharedComponents/TripFigures';
+import {useEndsOf} from '../Builder/useEndsOf';
+import {OnlyOnPhone} from '../SkiRoom/OnlyOnPhone';
+
+const m = defineMessages({
+  title: {id: 'itineraries.title', defaultMessage: 'Saved itineraries'},
+  none: {id: 'itineraries.none', defaultMessage: 'Nothing saved here yet'},
+  noneText: {
+    id: 'itineraries.noneText',
+    defaultMessage:
+      'Plan a route and tap Save. It stays on this phone, and works offline.',
+  },
+  plan: {id: 'itineraries.plan', defaultMessage: 'Plan a route'},
+  unnamed: {id: 'itineraries.unnamed', defaultMessage: 'Itinerary'},
+  ends: {id: 'itineraries.ends', defaultMessage: '{start} → {destination}'},
+  edit: {id: 'itineraries.edit', defaultMessage: 'Rename or delete {name}'},
+});
+
+export function SavedItinerariesScreen({
+  navigation,
+}: StackProps<'SavedItineraries'>): ReactElement {
+  const {formatMessage} = useIntl();
+  const {itineraries} = useRuntime().planning;
+  const saved = useItineraries();
+  const [editedId, setEditedId] = useState<string | null>(null);
+  const edited = saved.find(({id}) => id === editedId);
+  useFocusEffect(useCallback(() => void itineraries.sync(), [itineraries]));
+  const nameOf = ({savedName}: Itinerary): string =>
+    savedName ?? formatMessage(m.unnamed);
+
+  return (
+    <>
+      <Page
+        title={formatMessage(m.title)}
+        layout="fixed"
+        dock={
+          <PillButton
+            variant={saved.length > 0 ? 'outlined' : 'filled'}
+            icon="directions"
+            label={formatMessage(m.plan)}
+            onPress={() => navigation.navigate('Builder')}
+          />
+        }>
+        <FlatList
+          data={[...saved].reverse()}
+          initialNumToRender={6}
+          windowSize={3}
+          renderItem={({item}) => (
+            <ItineraryRow
+              itinerary={item}
+              name={nameOf(item)}
+              onOpen={() =>
+                navigation.navigate('Builder', {itineraryId: item.id})
+              }
+              onEdit={() => setEditedId(item.id)}
+            />
+          )}
+          ListEmptyComponent={
+            <EmptyState
+              icon="bookmark-outline"
+              title={formatMessage(m.none)}
+              text={formatMessage(m.noneText)}
+            />
+          }
+        />
+      </Page>
+      {edited && (
+        <SavedItemSheet
+          name={nameOf(edited)}
+          kind="itineraryName"
+          onRename={name => itineraries.rename(edited.id, name)}
+          onDelete={() => itineraries.remove(edited.id)}
+          onClose={() => setEditedId(null)}
+        />
+      )}
+    </>
+  );
+}
+
+interface RowProps {
+  itinerary: Itinerary;
+  name: string;
+  onOpen: () => void;
+  onEdit: () => void;
+}
+
+/** Shows today's figures, not the saved ones: the map or a status may have changed since. */
+function ItineraryRow({
+  itinerary,
+  name,
+  onOpen,
+  onEdit,
+}: RowProps): ReactElement {
+  const intl = useIntl();
+  const pkg = useResort();
+  const {id, maxDifficulty, startLatLng, endLatLng} = itinerary;
+  const {from, to} = useEndsOf()(itinerary);
+  const conditions = useConditions({maxDifficulty});
+  const {route, refusal} = useMemo(
+    () => planRoute(pkg, {...conditions, from: startLatLng, to: endLatLng}),
+    [pkg, conditions, startLatLng, endLatLng],
+  );
+  return (
+    <Row
+      title={name}
+      detail={intl.formatMessage(m.ends, {
+        start: endTitle(intl, pkg, from),
+        destination: endTitle(intl, pkg, to),
+      })}
+      trailing={
+        <IconButton
+          icon="dots-vertical"
+          label={intl.formatMessage(m.edit, {name})}
+          onPress={onEdit}
+        />
+      }
+      onPress={onOpen}>
+      {route ? <TripFigures trip={route} /> : <OutOfReach refusal={refusal} />}
+      <OnlyOnPhone write="saveItinerary" id={id} />
+    </Row>
+  );
+}
