@@ -5,16 +5,16 @@ import {VarintReader, VarintWriter} from './varints';
 /** The ground's height, interpolated from the grid. Beyond the box, that of its nearest edge. */
 export function terrainHeightAt(terrain: Terrain, {lat, lng}: LatLng): number {
   const {bbox, columns, rows, heights} = terrain;
-  const [west, south, east, north] = bbox;
-  const x = clampShare((lng - west) / (east - west)) * (columns - 1);
-  const y = clampShare((north - lat) / (north - south)) * (rows - 1);
-  const [column, row] = [Math.floor(x), Math.floor(y)];
-  const along = (at: number): number => {
-    const left = heights[at * columns + column]!;
-    return left + (heights[at * columns + Math.ceil(x)]! - left) * (x - column);
-  };
-  const upper = along(row);
-  return upper + (along(Math.ceil(y)) - upper) * (y - row);
+  const x = clampShare((lng - bbox[0]) / (bbox[2] - bbox[0])) * (columns - 1);
+  const y = clampShare((bbox[3] - lat) / (bbox[3] - bbox[1])) * (rows - 1);
+  const upper = heightAlong(heights, Math.floor(y) * columns + x);
+  const lower = heightAlong(heights, Math.ceil(y) * columns + x);
+  return upper + (lower - upper) * (y % 1);
+}
+
+function heightAlong(heights: Int16Array, index: number): number {
+  const before = heights[Math.floor(index)]!;
+  return before + (heights[Math.ceil(index)]! - before) * (index % 1);
 }
 
 function clampShare(share: number): number {

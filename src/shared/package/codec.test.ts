@@ -1,0 +1,107 @@
+import {readFileSync} from 'node:fs';
+import fc from 'fast-check';
+import {INVENTED_PACKAGE} from '../../../testing/golden/inventedPackage';
+import {decodePackage, encodePackage} from './codec';
+import {MAX_PACKAGE_BYTES, packSections, unpackSections} from './container';
+import {PackageError} from './PackageError';
+
+const GOLDEN = new Uint8Array(readFileSync('testing/golden/format-1.skp'));
+const sectionsOf = bytes => unpackSections(bytes).map(section => section());
+
+/** What is wrong with the bytes, terrain included, or null. Any other error fails the test. */
+function problemWith(bytes) {
+  try {
+    return decodePackage(bytes).terrain.heights && null;
+  } catch (error) {
+    if (error instanceof PackageError) return error.problem;
+    throw error;
+  }
+}
+
+describe('format 1', () => {
+  test('still opens whole', () => {
+    expect(decodePackage(GOLDEN)).toEqual(INVENTED_PACKAGE);
+  });
+
+  test('is still what is written', () => {
+    expect(sectionsOf(encodePackage(INVENTED_PACKAGE))).toEqual(
+      sectionsOf(GOLDEN),
+    );
+  });
+
+  test('opens from the middle of a larger buffer', () => {
+    const padded = Uint8Array.of(9, 9, 9, ...GOLDEN, 9);
+    expect(decodePackage(padded.subarray(3, -1))).toEqual(INVENTED_PACKAGE);
+  });
+});
+
+test('lines come back as they went in, however they share vertices', () => {
+  const vertex = fc.tuple(
+    fc.integer({min: -180e6, max: 180e6}).map(units => units / 1e6),
+    fc.integer({min: -90e6, max: 90e6}).map(units => units / 1e6),
+    fc.integer({min: -4000, max: 90_000}).map(units => units / 10),
+  );
+  const lines = fc
+    .array(vertex, {minLength: 1, maxLength: 5})
+    .chain(pool =>
+      fc.array(fc.array(fc.constantFrom(...pool), {minLength: 2})),
+    );
+  fc.assert(
+    fc.property(lines, fc.string({unit: 'binary'}), (geometries, name) => {
+      const [slope] = INVENTED_PACKAGE.slopes;
+      const slopes = geometries.map(geometry => ({...slope, name, geometry}));
+      const bytes = encodePackage({...INVENTED_PACKAGE, slopes});
+      expect(decodePackage(bytes).slopes).toEqual(slopes);
+      expect(encodePackage(decodePackage(bytes))).toEqual(bytes);
+    }),
+  );
+});
+
+test('a number that the format cannot hold is refused, not mangled', () => {
+  const [edge] = INVENTED_PACKAGE.edges;
+  for (const lengthM of [NaN, Infinity, 1e12]) {
+    const edges = [{...edge, lengthM}];
+    expect(() => encodePackage({...INVENTED_PACKAGE, edges})).toThrow(
+      RangeError,
+    );
+  }
+});
+
+describe('bad bytes', () => {
+  test('a file cut anywhere is corrupt', () => {
+    for (let length = 0; length < GOLDEN.length; length++) {
+      expect(problemWith(GOLDEN.subarray(0, length))).toBe('corrupt');
+    }
+  });
+
+  test('a web page in place of a package is corrupt', () => {
+    expect(problemWith(Buffer.from('<!doctype html>'))).toBe('corrupt');
+  });
+
+  test('a later format says so', () => {
+    expect(problemWith(GOLDEN.with(5, 2))).toBe('newer_format');
+  });
+
+  test('a file or a section past the limit is refused unread', () => {
+    expect(problemWith(new Uint8Array(MAX_PACKAGE_BYTES + 1))).toBe(
+      'too_large',
+    );
+    expect(problemWith(GOLDEN.with(10, 0x7f))).toBe('too_large');
+  });
+
+  test('a changed byte, before or after compression, gives no other kind of error', () => {
+    const sections = sectionsOf(GOLDEN);
+    const change = (bytes, at, value) => bytes.with(at % bytes.length, value);
+    fc.assert(
+      fc.property(fc.nat(3), fc.nat(), fc.nat(255), (index, at, value) => {
+        const changed = sections.with(
+          index,
+          change(sections[index], at, value),
+        );
+        expect(() => problemWith(packSections(changed))).not.toThrow();
+        expect(() => problemWith(change(GOLDEN, at, value))).not.toThrow();
+      }),
+      {numRuns: 500},
+    );
+  });
+});
