@@ -87,7 +87,7 @@ export function describeWarning(warning: RouteWarning): string {
 export function describeRefusal(refusal: Refusal): string {
   switch (refusal.reason) {
     case 'too_hard':
-      return `No route at your level: ${slopeName(refusal.slope)} is in the way. With --max ${refusal.needed} it takes ${refusal.etaMin} min.`;
+      return `No route at your level: ${slopeName(refusal.slope)} is in the way${refusal.closure ? `, as ${targetName(refusal.closure)} is closed` : ''}. With --max ${refusal.needed} it takes ${refusal.etaMin} min.`;
     case 'closed':
       return `No route: ${targetName(refusal.target)} is closed.`;
     case 'lift_hours':

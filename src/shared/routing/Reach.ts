@@ -1,6 +1,7 @@
+import {type Access, canArriveBy, inwardMs} from './access';
 import {type Departure, departuresFrom, type Origin} from './origin';
-import type {Access, Place} from './place';
-import {allows, type Rules} from './rules';
+import type {Place} from './place';
+import type {Rules} from './rules';
 import {search, type Seed, type Tree, UNREACHED} from './search';
 import {shortcutBetween} from './shortcuts';
 import {
@@ -10,23 +11,11 @@ import {
   totalMs,
   walkStretch,
 } from './stretch';
-import {pisteReplacedBy} from './walks';
 
 /** The quickest way to a place: through the search's tree to an access, or by a shortcut. */
 export type Arrival =
   | {ms: number; access: Access; shortcut: null}
   | {ms: number; access: null; shortcut: Stretch[]};
-
-/** Time from the node before an access to the place itself. */
-function inwardMs({costs}: Rules, {edge, share, inward}: Access): number {
-  return inward.ms + (edge < 0 ? 0 : Math.round(costs[edge]! * share));
-}
-
-function canArriveBy(rules: Rules, {edge, inward}: Access): boolean {
-  return (
-    (edge < 0 || allows(rules, edge)) && pisteReplacedBy(rules, inward) < 0
-  );
-}
 
 /** The nodes that lead to a place, with the time left from each. */
 export function approachesTo(rules: Rules, place: Place): Seed[] {
@@ -40,7 +29,7 @@ export class Reach {
   readonly rules: Rules;
   readonly departures: Departure[];
   readonly tree: Tree;
-  private readonly origin: Origin;
+  readonly origin: Origin;
 
   /** With `only`, the search stops at that place and answers for no other. */
   constructor(rules: Rules, origin: Origin, only?: Place) {

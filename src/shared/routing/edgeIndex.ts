@@ -10,8 +10,11 @@ export interface Projection {
   distanceM: number;
 }
 
-/** Says whether a point at this distance and height will do. */
-type Fit = (distanceM: number, heightM: number) => boolean;
+export interface Filter {
+  accepts?: (edge: number) => boolean;
+  /** Says whether a point at this distance and height will do. */
+  fits?: (distanceM: number, heightM: number) => boolean;
+}
 
 /** Finds some of a network's edges by where they run. */
 export class EdgeIndex {
@@ -48,7 +51,7 @@ export class EdgeIndex {
   within(
     spot: LatLng,
     radiusM: number,
-    {accepts, fits}: {accepts?: (edge: number) => boolean; fits?: Fit} = {},
+    {accepts, fits}: Filter = {},
   ): Projection[] {
     const dx = radiusM / this.scale.kx;
     const dy = radiusM / this.scale.ky;
@@ -67,7 +70,7 @@ export class EdgeIndex {
     item: number,
     {lng, lat}: LatLng,
     radiusM: number,
-    fits: Fit | undefined,
+    fits: Filter['fits'],
   ): Projection | null {
     const line = this.lines[item]!;
     const {kx, ky} = this.scale;

@@ -1,4 +1,5 @@
 import type {Line} from '../geo/types';
+import {isHarder} from '../resort/levels';
 import {edgesAt} from './graph';
 import {isSamePiste} from './legs';
 import {courseDeg, pointBeyond, turnDeg} from './lines';
@@ -80,7 +81,7 @@ export function junctionsOf(
   return junctions;
 }
 
-/** One piste runs into another of its colour, with no other way to go. */
+/** One piste runs into one that is no harder, with no other way to go. */
 function isMereContinuation(
   previous: Leg | undefined,
   step: Leg,
@@ -89,7 +90,7 @@ function isMereContinuation(
   return (
     previous?.kind === 'slope' &&
     step.kind === 'slope' &&
-    previous.slope.difficulty === step.slope.difficulty &&
+    !isHarder(step.slope.difficulty, previous.slope.difficulty) &&
     Math.abs(angle) < TURN_DEG
   );
 }

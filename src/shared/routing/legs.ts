@@ -7,7 +7,7 @@ import type {Stretch} from './stretch';
 import type {Leg, LiftLeg} from './types';
 
 /** Below these lengths, nobody would mention it. */
-const SCRAP_M = {walk: 25, piste: 50, unnamedPiste: 300};
+const SCRAP_M = {anything: 25, piste: 50, unnamedPiste: 300};
 const AT_STATION_M = 5;
 
 export function legsOf(network: Network, stretches: Stretch[]): Leg[] {
@@ -21,7 +21,7 @@ export function legsOf(network: Network, stretches: Stretch[]): Leg[] {
   );
 }
 
-/** Folds each scrap into a neighbour, but never hides a harder piste in an easier one. */
+/** Folds each scrap into a neighbour. A harder piste keeps its own step unless it is crossed in a few strides. */
 export function stepsOf(legs: Leg[]): Leg[] {
   const steps: Leg[] = [];
   let carried: Leg | null = null;
@@ -46,8 +46,9 @@ export function isSamePiste(a: Slope, b: Slope): boolean {
 }
 
 function canAbsorb(host: Leg, leg: Leg): boolean {
-  if (leg.kind === 'walk') return leg.lengthM < SCRAP_M.walk;
-  if (leg.kind !== 'slope' || host.kind !== 'slope') return false;
+  if (leg.kind === 'lift') return false;
+  if (leg.kind === 'walk' || host.kind !== 'slope')
+    return leg.lengthM < SCRAP_M.anything;
   const {name, ref, difficulty} = leg.slope;
   return (
     leg.lengthM < (name || ref ? SCRAP_M.piste : SCRAP_M.unnamedPiste) &&

@@ -1,8 +1,10 @@
 import {vertexSpot} from '../geo/measure';
+import {type Access, canLeaveBy} from './access';
 import type {Projection} from './edgeIndex';
 import {edgesAt} from './graph';
+import {ON_PISTE_M} from './groundHeight';
 import type {Network} from './network';
-import {type Access, ON_PISTE_M, type Place, placeOf} from './place';
+import {type Place, placeOf} from './place';
 import {allows, type Rules} from './rules';
 import type {Seed} from './search';
 import {
@@ -12,9 +14,8 @@ import {
   totalMs,
   walkStretch,
 } from './stretch';
-import {CLOSED, COLOURS} from './traits';
+import {CLOSED, coloursAbove, hardestIn} from './traits';
 import type {Position} from './types';
-import {pisteReplacedBy} from './walks';
 import {ridesUnderWay} from './whereAmI';
 
 /** Where a trip starts. */
@@ -49,9 +50,8 @@ export function departuresFrom(rules: Rules, origin: Origin): Departure[] {
       departure(network.head[edge]!, [partStretch(rules, edge, position)]),
     );
   }
-  const open = origin.place.accesses.filter(
-    ({edge, outward}) =>
-      (edge < 0 || allows(rules, edge)) && pisteReplacedBy(rules, outward) < 0,
+  const open = origin.place.accesses.filter(access =>
+    canLeaveBy(rules, access),
   );
   return [
     ...open.map(access => leaveBy(rules, access)),
@@ -89,8 +89,8 @@ function escapes(rules: Rules, origin: Origin, open: Access[]): Departure[] {
   const own = pistes.reduce((all, edge) => all | traits[edge]!, 0);
   if (own & CLOSED && !origin.isMeasured) return [];
   // No colour above the one underfoot, and nothing closed unless that is.
-  const upTo = (1 << (32 - Math.clz32(own & COLOURS))) - 1;
-  const barred = rules.barred & ~upTo & ~(own & CLOSED);
+  const harder = coloursAbove(hardestIn(own) ?? 'green');
+  const barred = rules.barred & (harder | (CLOSED & ~own));
 
   const found = [leaveBy(rules, underfoot)];
   for (const {node, stretches} of found) {

@@ -1,37 +1,18 @@
 import {bboxContains, vertexSpot} from '../geo/measure';
 import type {Vertex} from '../geo/types';
-import {terrainHeightAt} from '../package/terrain';
-import type {Projection} from './edgeIndex';
-import {gapM, shareAt} from './lines';
-import {type Network, pistesNear, poiAt} from './network';
+import {type Access, accessesAt} from './access';
+import type {Filter, Projection} from './edgeIndex';
+import {groundHeightAt, ON_PISTE_M} from './groundHeight';
+import {type Network, pistesNear} from './network';
 import type {Position, Refusal, RouteEnd} from './types';
-import {
-  isEvenGround,
-  isWalkable,
-  MAX_WALK_M,
-  type Walk,
-  walkBetween,
-} from './walks';
+import {isEvenGround, isWalkable, MAX_WALK_M} from './walks';
 
-/** Half a wide piste, and GPS's usual error. */
-export const ON_PISTE_M = 30;
+const WALK_RADII_M = [50, 150, 400, MAX_WALK_M];
+const DISTANT_RADII_M = [2000, 4000, 8000, 64_000];
+/** With no piste this close, a place counts as part of a village. */
 const VILLAGE_M = 150;
-const GPS_HEIGHT_ERROR_M = 15;
-const SEARCH_RADII_M = [50, 150, 400, MAX_WALK_M];
-
-/** A way between a place and the network: a walk, to a node or to a point part-way along an edge. */
-export interface Access {
-  /** -1 at a node. */
-  edge: number;
-  position: number;
-  /** How much of the edge lies before the point. */
-  share: number;
-  /** The nodes before and after the point, which at a node are both itself. */
-  tail: number;
-  head: number;
-  outward: Walk;
-  inward: Walk;
-}
+/** From the middle of a piste, a longer walk would be a traverse over open mountain. */
+const TRAVERSE_M = 300;
 
 /**
  * A spot tied to the network by geometry alone. Level and status play no part,
@@ -43,16 +24,39 @@ export interface Place {
   accesses: Access[];
   /** The distance to the network, whatever its height. Infinite outside the ski area. */
   offNetworkM: number;
+  isVillage: boolean;
+  /** On the network, with no station close by. */
+  isMidPiste: boolean;
+}
+
+interface Surroundings extends Pick<Place, 'point' | 'isVillage'> {
+  /** The network's closest points, whatever their height. */
+  closest: Projection[];
 }
 
 export function placeOf(network: Network, spot: Position): Place {
-  const closest = nearestFound(radiusM => around(network, spot, radiusM));
-  const point: Vertex = [spot.lng, spot.lat, heightOf(network, spot, closest)];
-  const offNetworkM =
-    closest[0]?.distanceM ?? distanceBeyondWalk(network, spot);
-  if (closest.length === 0) return {point, accesses: [], offNetworkM};
+  const isInside = bboxContains(network.pkg.resort.bbox, spot);
+  const closest = firstFound(WALK_RADII_M, radiusM =>
+    around(network, spot, radiusM),
+  );
+  const [nearest] =
+    closest.length === 0 && isInside
+      ? firstFound(DISTANT_RADII_M, radiusM => around(network, spot, radiusM))
+      : closest;
+  const offNetworkM = nearest?.distanceM ?? Infinity;
+  const heightM = groundHeightAt(network, spot, closest);
+  const point: Vertex = [spot.lng, spot.lat, heightM];
+  const isVillage =
+    offNetworkM > VILLAGE_M ||
+    (network.edges[nearest!.edge]!.kind !== 'slope' &&
+      pistesNear(network, spot, VILLAGE_M).length === 0);
 
-  const found = sensiblePoints(network, point, () => true);
+  const surroundings = {point, closest, isVillage};
+  const found = sensiblePoints(network, surroundings);
+  const isMidPiste =
+    offNetworkM <= ON_PISTE_M &&
+    found.every(({edge}) => network.edges[edge]!.kind !== 'lift');
+
   // A stray piste or a nursery lift next door must not cut a place off from the ski area.
   const {reachedFrom, leadsTo} = network.heart;
   for (const accepts of [
@@ -60,40 +64,31 @@ export function placeOf(network: Network, spot: Position): Place {
     (edge: number) => leadsTo[network.head[edge]!] === 1,
   ]) {
     if (found.length === 0 || found.some(({edge}) => accepts(edge))) continue;
-    found.push(...sensiblePoints(network, point, accepts));
+    found.push(
+      ...sensiblePoints(network, surroundings, accepts).filter(
+        ({distanceM}) => !isMidPiste || distanceM <= TRAVERSE_M,
+      ),
+    );
   }
-
-  const accesses = new Map<number, Access>();
-  for (const projection of found) {
-    const access = accessAt(network, point, projection, offNetworkM);
-    const key = access.edge < 0 ? ~access.tail : access.edge;
-    if (!accesses.has(key)) accesses.set(key, access);
-  }
-  return {
-    point,
-    accesses: [...accesses.values()].sort((a, b) => a.inward.ms - b.inward.ms),
-    offNetworkM,
-  };
+  const accesses = accessesAt(network, point, found, offNetworkM);
+  return {point, accesses, offNetworkM, isVillage, isMidPiste};
 }
 
 export function whyOutOfReach(
   network: Network,
-  {point, offNetworkM}: Place,
+  {point, offNetworkM: distanceM}: Place,
   end: RouteEnd,
 ): Refusal {
-  return bboxContains(network.pkg.resort.bbox, vertexSpot(point))
-    ? {
-        reason: 'too_far',
-        end,
-        distanceM: offNetworkM,
-        isTooSteep: offNetworkM <= MAX_WALK_M,
-      }
+  return bboxContains(network.pkg.resort.bbox, vertexSpot(point)) &&
+    distanceM < Infinity
+    ? {reason: 'too_far', end, distanceM, isTooSteep: distanceM <= MAX_WALK_M}
     : {reason: 'outside_area', end};
 }
 
-function nearestFound(
+/** Widens the search step by step, since most spots are close to the network. */
+function firstFound(
+  radii: number[],
   find: (radiusM: number) => Projection[],
-  radii = SEARCH_RADII_M,
 ): Projection[] {
   for (const radiusM of radii) {
     const found = find(radiusM);
@@ -106,7 +101,7 @@ function around(
   {ground, stations}: Network,
   spot: Position,
   radiusM: number,
-  filter?: Parameters<typeof ground.within>[2],
+  filter?: Filter,
 ): Projection[] {
   return [
     ...ground.within(spot, radiusM, filter),
@@ -114,93 +109,33 @@ function around(
   ].sort((a, b) => a.distanceM - b.distanceM);
 }
 
-function distanceBeyondWalk(network: Network, spot: Position): number {
-  if (!bboxContains(network.pkg.resort.bbox, spot)) return Infinity;
-  const radii = [2, 4, 8, 64].map(times => times * MAX_WALK_M);
-  const found = nearestFound(radius => around(network, spot, radius), radii);
-  return found[0]?.distanceM ?? Infinity;
-}
-
-/** The network's heights beat GPS and the coarse terrain, so the closer it is, the more they count. */
-function heightOf(
-  network: Network,
-  spot: Position,
-  closest: Projection[],
-): number {
-  const {terrain} = network.pkg;
-  const given = spot.altitudeM ?? poiAt(network, spot)?.altitudeM ?? null;
-  const [nearest] = closest;
-  if (!nearest) return given ?? terrainHeightAt(terrain, spot);
-
-  if (nearest.distanceM <= ON_PISTE_M) {
-    // Where one piste passes above another, the given height tells them apart.
-    const misfit = ({distanceM, point}: Projection) =>
-      distanceM + Math.abs(point[2] - (given ?? point[2])) / 2;
-    return closest
-      .filter(({distanceM}) => distanceM <= ON_PISTE_M)
-      .reduce((a, b) => (misfit(b) < misfit(a) ? b : a)).point[2];
-  }
-  if (given !== null && spot.accuracyM === undefined) return given;
-
-  const estimate =
-    nearest.point[2] +
-    terrainHeightAt(terrain, spot) -
-    terrainHeightAt(terrain, vertexSpot(nearest.point));
-  if (given === null) return estimate;
-  return Math.min(
-    given + GPS_HEIGHT_ERROR_M,
-    Math.max(given - GPS_HEIGHT_ERROR_M, estimate),
-  );
-}
-
 /** The nearest point within a walk, and those not much further. People will go further for a lift. */
 function sensiblePoints(
   network: Network,
-  point: Vertex,
-  accepts: (edge: number) => boolean,
+  {point, closest, isVillage}: Surroundings,
+  accepts: (edge: number) => boolean = () => true,
 ): Projection[] {
   const spot = vertexSpot(point);
-  const filter = {
+  const filter: Filter = {
     accepts,
-    fits: (distanceM: number, heightM: number) =>
-      isWalkable(distanceM, heightM - point[2]),
+    fits: (distanceM, heightM) => isWalkable(distanceM, heightM - point[2]),
   };
   const isEven = (to: Projection) => isEvenGround(network, point, to.point);
-  const [nearest] = nearestFound(radiusM => {
-    const first = around(network, spot, radiusM, filter).find(isEven);
-    return first ? [first] : [];
-  });
+  const willDo = (to: Projection) =>
+    accepts(to.edge) &&
+    isWalkable(to.distanceM, to.point[2] - point[2]) &&
+    isEven(to);
+  const [nearest] =
+    closest[0] && willDo(closest[0])
+      ? closest
+      : firstFound(WALK_RADII_M, radiusM =>
+          around(network, spot, radiusM, filter).filter(isEven),
+        );
   if (!nearest) return [];
-  const ground = network.ground
-    .within(spot, nearest.distanceM * 1.5 + 25, filter)
-    .filter(isEven);
-  // With no piste close by, this is a village, where any station within a walk will do.
-  const isVillage = pistesNear(network, spot, VILLAGE_M).length === 0;
-  const stations = network.stations
-    .within(spot, isVillage ? MAX_WALK_M : nearest.distanceM * 3 + 100, filter)
-    .filter(isEven);
-  return [...ground, ...stations];
-}
-
-function accessAt(
-  network: Network,
-  point: Vertex,
-  {edge, position, point: reached}: Projection,
-  offNetworkM: number,
-): Access {
-  const {kind, geometry} = network.edges[edge]!;
-  const share =
-    kind === 'lift'
-      ? Number(gapM(network.scale, reached, geometry[0]!) > 0)
-      : shareAt(network.scale, geometry, position);
-  const [tail, head] = [network.tail[edge]!, network.head[edge]!];
-  return {
-    edge: share > 0 && share < 1 ? edge : -1,
-    position,
-    share,
-    tail: share < 1 ? tail : head,
-    head: share > 0 ? head : tail,
-    outward: walkBetween(network, point, reached, offNetworkM),
-    inward: walkBetween(network, reached, point, offNetworkM),
-  };
+  const toPistesM = nearest.distanceM * 1.5 + 25;
+  const toStationsM = isVillage ? MAX_WALK_M : nearest.distanceM * 3 + 100;
+  return [
+    ...network.ground.within(spot, Math.min(MAX_WALK_M, toPistesM), filter),
+    ...network.stations.within(spot, Math.min(MAX_WALK_M, toStationsM), filter),
+  ].filter(isEven);
 }

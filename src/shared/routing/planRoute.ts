@@ -35,7 +35,7 @@ function routeOf(
   all: Stretch[],
 ): Route {
   const {network, maxDifficulty} = rules;
-  const moving = all.filter(({ms}) => ms > 0);
+  const moving = all.filter(({edge, ms}) => edge >= 0 || ms > 0);
   const stretches = moving.length > 0 ? moving : all.slice(0, 1);
   const legs = legsOf(network, stretches);
   const steps = stepsOf(legs);

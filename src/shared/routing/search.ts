@@ -46,9 +46,12 @@ export function search(
 ): Tree {
   const {network, costs, traits, barred, clockMs} = rules;
   const {first, next, far} = isBackward ? network.incoming : network.outgoing;
-  const ms = new Int32Array(network.nodeCount).fill(UNREACHED);
-  const via = new Int32Array(network.nodeCount);
-  const state = new Uint8Array(network.nodeCount);
+  // One allocation, since each costs as much as a small search.
+  const {nodeCount} = network;
+  const memory = new Int32Array(3 * nodeCount);
+  const ms = memory.subarray(0, nodeCount).fill(UNREACHED);
+  const via = memory.subarray(nodeCount, 2 * nodeCount).fill(-1);
+  const state = memory.subarray(2 * nodeCount);
   queue.reset(seeds.length + far.length);
   seeds.forEach((seed, i) => {
     if (seed.ms >= ms[seed.node]!) return;

@@ -1,12 +1,13 @@
+import {type Access, canArriveBy, canLeaveBy} from './access';
 import {gapM} from './lines';
 import type {Network} from './network';
-import {type Access, ON_PISTE_M, type Place} from './place';
-import {allows, type Rules} from './rules';
+import type {Place} from './place';
+import type {Rules} from './rules';
 import {partStretch, type Stretch, totalMs, walkStretch} from './stretch';
 import {
   isEvenGround,
   isWalkable,
-  pisteReplacedBy,
+  replacesPiste,
   type Walk,
   walkBetween,
 } from './walks';
@@ -20,8 +21,7 @@ export function shortcutBetween(
   to: Place,
 ): Stretch[] | null {
   const walk = directWalk(rules.network, from, to);
-  let best =
-    walk && pisteReplacedBy(rules, walk) < 0 ? [walkStretch(walk)] : null;
+  let best = walk && !replacesPiste(rules, walk) ? [walkStretch(walk)] : null;
 
   for (const start of from.accesses) {
     if (start.edge < 0) continue;
@@ -41,10 +41,9 @@ export function shortcutBetween(
 
 function isOpenBetween(rules: Rules, start: Access, end: Access): boolean {
   return (
-    start.position <= end.position &&
-    allows(rules, start.edge) &&
-    pisteReplacedBy(rules, start.outward) < 0 &&
-    pisteReplacedBy(rules, end.inward) < 0
+    start.position < end.position &&
+    canLeaveBy(rules, start) &&
+    canArriveBy(rules, end)
   );
 }
 
@@ -59,15 +58,8 @@ export function directWalk(
   if (!isWalkable(lengthM, to.point[2] - from.point[2])) return null;
   const isSensible =
     lengthM <= NEXT_DOOR_M + 3 * (from.offNetworkM + to.offNetworkM) ||
-    !(isMidPiste(network, from) || isMidPiste(network, to));
+    ((from.isVillage || to.isVillage) && !from.isMidPiste && !to.isMidPiste);
   return isSensible && isEvenGround(network, from.point, to.point)
     ? walkBetween(network, from.point, to.point, 0)
     : null;
-}
-
-function isMidPiste({isStation}: Network, place: Place): boolean {
-  return (
-    place.offNetworkM <= ON_PISTE_M &&
-    !place.accesses.some(({edge, head}) => edge < 0 && isStation[head])
-  );
 }

@@ -25,7 +25,7 @@ export function withEdge(rules: Rules, tally: Tally, edge: number): Tally {
 
 export function tallyOf(rules: Rules, stretches: readonly Stretch[]): Tally {
   return stretches.reduce(
-    (tally, {edge, ms}) => (ms > 0 ? withEdge(rules, tally, edge) : tally),
+    (tally, {edge}) => withEdge(rules, tally, edge),
     NOTHING,
   );
 }

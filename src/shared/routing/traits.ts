@@ -11,13 +11,17 @@ export const HAS_HOURS = 1 << 6;
 export const REPORTED = 1 << 7;
 
 export function traitsOf(edge: GraphEdge, owner?: Slope | Lift): number {
-  let traits = edge.difficulty ? 1 << difficultyRank(edge.difficulty) : 0;
+  let traits = edge.difficulty ? colourTrait(edge.difficulty) : 0;
   if (owner?.status === 'closed') traits |= CLOSED;
   if (owner && 'type' in owner) {
     if (owner.type === 'drag') traits |= DRAG;
     if (owner.opensAt || owner.closesAt) traits |= HAS_HOURS;
   }
   return traits;
+}
+
+export function colourTrait(difficulty: Difficulty): number {
+  return 1 << difficultyRank(difficulty);
 }
 
 export function coloursAbove(difficulty: Difficulty): number {

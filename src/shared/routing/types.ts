@@ -125,6 +125,8 @@ export type Refusal =
       next: Difficulty;
       needed: Difficulty;
       etaMin: number;
+      /** What is closed on the way that would suit the skier, if there is such a way. */
+      closure: SlopeOrLift | null;
     }
   | {reason: 'closed'; target: SlopeOrLift}
   /** The remedy is `isPlanningOnly`. */

@@ -2,9 +2,9 @@ import {vertexSpot} from '../geo/measure';
 import {terrainHeightAt} from '../package/terrain';
 import type {ResortPackage} from '../resort/model';
 import type {Projection} from './edgeIndex';
+import {misfitM, ON_PISTE_M} from './groundHeight';
 import {courseAt, turnDeg} from './lines';
 import {type Network, networkOf, ownerOf, pistesNear, poiAt} from './network';
-import {ON_PISTE_M} from './place';
 import type {Position, SlopeOrLift} from './types';
 
 const CABLE_M = 20;
@@ -46,8 +46,7 @@ function pisteUnder(
   position: Position,
 ): Projection | undefined {
   const misfit = (piste: Projection) =>
-    piste.distanceM +
-    Math.abs(piste.point[2] - (position.altitudeM ?? piste.point[2])) / 2 +
+    misfitM(piste, position.altitudeM) +
     (offCourse(network, position, piste) ?? 0) / 10;
   return pistesNear(network, position, ON_PISTE_M).sort(
     (a, b) => misfit(a) - misfit(b),

@@ -1,0 +1,100 @@
+import {realDataFolder} from '../../../testing/realPackages';
+import {runCli} from '../../../testing/runCli';
+import {LANDMARKS} from '../../importer/practice/landmarks';
+
+const at = name => `${LANDMARKS[name].lat},${LANDMARKS[name].lng}`;
+const route = (from, to, ...more) =>
+  runCli(
+    'route',
+    'practice',
+    '--data',
+    realDataFolder(['practice']),
+    '--from',
+    from,
+    '--to',
+    to,
+    '--at',
+    '10:00',
+    ...more,
+  );
+
+test('prints the route’s figures and steps', async () => {
+  const {exitCode, stdout} = await route(at('belvedere'), at('village'));
+  expect(exitCode).toBe(0);
+  expect(stdout).toMatch(/^\d+ min, [\d.]+ km, \d+ m of descent, 0 lifts/);
+  expect(stdout).toMatch(/^Ski .+ \((blue|red)\)/m);
+});
+
+test('prints JSON whose legs add up', async () => {
+  const {stdout} = await route(
+    at('village'),
+    at('fork'),
+    '--level',
+    'Beginner',
+    '--json',
+  );
+  const {distanceM, etaMin, legs} = JSON.parse(stdout);
+  const total = key => legs.reduce((sum, leg) => sum + leg[key], 0);
+  expect(total('lengthM')).toBeCloseTo(distanceM, 0);
+  expect(Math.round(total('seconds') / 60)).toBe(etaMin);
+  const piste = legs.findLast(({kind}) => kind === 'slope');
+  expect(piste).toEqual({
+    kind: 'slope',
+    name: 'Chamois',
+    difficulty: 'blue',
+    lengthM: expect.any(Number),
+    seconds: expect.closeTo(piste.lengthM / 4, 0),
+  });
+});
+
+test.each([
+  [
+    at('blackOnlyHut'),
+    [],
+    /No route at your level: Vallon Perdu \(black\).*--max black/,
+  ],
+  [at('closedLiftTop'), [], /Vieux Sapin chairlift is closed/],
+  [
+    at('timedLiftTop'),
+    ['--at', '17:00'],
+    /runs only from 09:00 until 16:15.*--planning-only/,
+  ],
+  [
+    at('timedLiftTop'),
+    ['--avoid-drag-lifts'],
+    /No route without the .* drag lift/,
+  ],
+  ['48.85,2.35', [], /destination is outside this ski area/],
+])('exits with 3 and the reason: %s %j', async (to, more, reason) => {
+  const {exitCode, stdout, stderr} = await route(
+    at('village'),
+    to,
+    '--json',
+    ...more,
+  );
+  expect({exitCode, stdout}).toEqual({exitCode: 3, stdout: ''});
+  expect(stderr).toMatch(reason);
+});
+
+test('planning only gives the route, with a warning apart from it', async () => {
+  const {exitCode, stderr} = await route(
+    at('village'),
+    at('timedLiftTop'),
+    '--at',
+    '17:00',
+    '--planning-only',
+  );
+  expect(exitCode).toBe(0);
+  expect(stderr).toMatch(/warning: .* runs only from 09:00/);
+});
+
+test('a time that is none is a usage error', async () => {
+  const {exitCode, stderr} = await route(
+    at('village'),
+    at('fork'),
+    '--at',
+    '25:00',
+  );
+  expect(exitCode).toBe(2);
+  expect(stderr).toContain('such as 09:30');
+});

@@ -1,0 +1,196 @@
+import fc from 'fast-check';
+import {peerGraph, peerSeconds} from '../../../testing/peerGraph';
+import {hasRealData} from '../../../testing/realData';
+import {
+  REAL_RESORT_IDS,
+  realDataFolder,
+  realPackage,
+  realPackageBytes,
+} from '../../../testing/realPackages';
+import {plan, waysOf} from '../../../testing/routeChecks';
+import {seeded, spotsIn} from '../../../testing/sampleSpots';
+import {distanceM, vertexSpot} from '../geo/measure';
+import {isHarder} from '../resort/levels';
+import {DIFFICULTIES, LEVELS} from '../resort/vocabulary';
+
+const ends = ({geometry}) => [geometry[0], geometry.at(-1)].map(vertexSpot);
+const sum = values => values.reduce((total, value) => total + value, 0);
+const startsBarred = route =>
+  route.warnings.some(({type}) => type.startsWith('starts_'));
+
+/** Conditions with up to twenty closures, and a test of which edges they leave. */
+function conditionsIn(pkg) {
+  const ids = [...pkg.slopes, ...pkg.lifts].map(({id}) => id);
+  const drags = pkg.lifts.filter(({type}) => type === 'drag').map(({id}) => id);
+  return fc
+    .record({
+      level: fc.constantFrom(...LEVELS),
+      maxDifficulty: fc.constantFrom('blue', 'red', 'red', 'black'),
+      avoidDragLifts: fc.boolean(),
+      closed: fc.array(fc.constantFrom(...ids), {maxLength: 20, size: 'max'}),
+    })
+    .map(({closed, ...skier}) => ({
+      conditions: {
+        ...skier,
+        isPlanningOnly: true,
+        statusById: Object.fromEntries(closed.map(id => [id, 'closed'])),
+      },
+      isAllowed: ({refId, difficulty}) =>
+        !closed.includes(refId) &&
+        !(skier.avoidDragLifts && drags.includes(refId)) &&
+        !(difficulty && isHarder(difficulty, skier.maxDifficulty)),
+    }));
+}
+
+describe.skipIf(!hasRealData)('on real ski areas', () => {
+  beforeAll(() => void realDataFolder());
+
+  describe.each(REAL_RESORT_IDS)('%s', id => {
+    let pkg, edgeById, trips;
+    beforeAll(() => {
+      pkg = realPackage(id);
+      edgeById = new Map(pkg.edges.map(edge => [edge.id, edge]));
+      const spot = fc.oneof(spotsIn(pkg, 10), spotsIn(pkg, 250));
+      trips = fc.tuple(spot, spot, conditionsIn(pkg));
+    });
+
+    test('a route’s time is that of ngraph.path’s shortest path', () => {
+      const edge = fc.nat(pkg.edges.length - 1).map(index => pkg.edges[index]);
+      for (const {conditions, isAllowed} of seeded(conditionsIn(pkg), 4)) {
+        const peer = peerGraph(pkg, conditions.level, isAllowed);
+        for (const [a, b] of seeded(fc.tuple(edge, edge), 25)) {
+          const {route} = plan(pkg, ends(a)[0], ends(b)[1], conditions);
+          if (route && startsBarred(route)) continue;
+          // A route may cut its two ends short on foot, and so beat the path between the nodes.
+          expect(route?.seconds ?? Infinity).toBeLessThanOrEqual(
+            peer.secondsBetween(a.fromNode, b.toNode) + 0.1,
+          );
+          const inner = route?.edgeIds
+            .slice(1, -1)
+            .map(edgeId => edgeById.get(edgeId));
+          if (!inner?.length) continue;
+          expect(
+            sum(inner.map(part => peerSeconds(part, conditions.level))),
+          ).toBeCloseTo(
+            peer.secondsBetween(inner[0].fromNode, inner.at(-1).toNode),
+            1,
+          );
+        }
+      }
+    });
+
+    test('no route uses a barred edge, but to leave one that it says it starts on', () => {
+      fc.assert(
+        fc.property(trips, ([from, to, {conditions, isAllowed}]) => {
+          const {route} = plan(pkg, from, to, conditions);
+          const edges = (route?.edgeIds ?? []).map(edgeId =>
+            edgeById.get(edgeId),
+          );
+          const isExcused =
+            route && (route.legs[0].isUnderWay || startsBarred(route));
+          const firstChosen = edges.findIndex(
+            edge => edge.kind !== 'link' && isAllowed(edge),
+          );
+          const chosen = !isExcused
+            ? edges
+            : firstChosen < 0
+              ? []
+              : edges.slice(firstChosen);
+          expect(chosen.filter(edge => !isAllowed(edge))).toEqual([]);
+        }),
+        {numRuns: 60},
+      );
+    });
+
+    test('legs and steps join end to end, add up, and keep walks within their limits', () => {
+      fc.assert(
+        fc.property(trips, ([from, to, {conditions}]) => {
+          const {route} = plan(pkg, from, to, conditions);
+          if (!route) return;
+          for (const legs of [route.legs, route.steps]) {
+            const joints = legs.flatMap(ends);
+            const gaps = legs
+              .slice(1)
+              .map((_, i) => distanceM(joints[2 * i + 1], joints[2 * i + 2]));
+            expect(Math.max(0, ...gaps)).toBeLessThan(0.01);
+            expect(distanceM(from, joints[0])).toBeLessThan(
+              legs[0].isUnderWay ? 21 : 1.1,
+            );
+            expect(distanceM(to, joints.at(-1))).toBeLessThan(1.1);
+            expect(sum(legs.map(leg => leg.seconds))).toBeCloseTo(
+              route.seconds,
+            );
+            expect(sum(legs.map(leg => leg.lengthM))).toBeCloseTo(
+              route.distanceM,
+            );
+          }
+          for (const {lengthM, dropM} of route.legs.filter(
+            leg => leg.isOffNetwork,
+          )) {
+            expect(lengthM).toBeLessThanOrEqual(1001);
+            expect(Math.abs(dropM)).toBeLessThanOrEqual(16 + lengthM / 10);
+          }
+          const strays = route.junctions.filter(({atM, stepIndex}) => {
+            const {startM, lengthM} = route.steps[stepIndex];
+            return atM < startM - 0.02 || atM > startM + lengthM;
+          });
+          expect(strays).toEqual([]);
+        }),
+        {numRuns: 60},
+      );
+    });
+
+    test('a higher maximum is never slower, and a refusal names the first that works', () => {
+      fc.assert(
+        fc.property(trips, ([from, to, {conditions}]) => {
+          const results = DIFFICULTIES.map(maxDifficulty =>
+            plan(pkg, from, to, {
+              ...conditions,
+              maxDifficulty,
+              avoidDragLifts: false,
+            }),
+          );
+          results.slice(0, -1).forEach(({route, refusal}, rank) => {
+            if (route && !startsBarred(route)) {
+              expect(results[rank + 1].route.seconds).toBeLessThanOrEqual(
+                route.seconds,
+              );
+            }
+            if (!refusal) return;
+            const works = results.findIndex(
+              (result, i) => i > rank && result.route,
+            );
+            expect(refusal.needed).toBe(DIFFICULTIES[works]);
+            expect(refusal.slope?.difficulty).toBe(refusal.needed);
+            expect(refusal.etaMin).toBe(results[works]?.route.etaMin);
+          });
+        }),
+        {numRuns: 30},
+      );
+    });
+  });
+
+  test('Val Thorens reaches Courchevel on blues, in a skier’s morning', () => {
+    const {route} = plan(
+      realPackage('les-3-vallees'),
+      {lat: 45.2977, lng: 6.5803},
+      {lat: 45.4153, lng: 6.6345},
+    );
+    expect(route.hardest).toBe('blue');
+    expect(route.etaMin).toSatisfy(minutes => minutes > 60 && minutes < 150);
+    expect(route.steps.length).toBeLessThan(25);
+  });
+
+  test('across Zermatt’s village is a walk, not a tour of the mountain', () => {
+    const {route} = plan(
+      realPackage('zermatt-cervinia'),
+      {lat: 46.024, lng: 7.748},
+      {lat: 46.019, lng: 7.746},
+    );
+    expect(waysOf(route.legs)).toEqual(['walk']);
+  });
+
+  test('the largest package is at most 350 KB', () => {
+    expect(realPackageBytes('les-3-vallees').length).toBeLessThan(350_000);
+  });
+});

@@ -1,0 +1,144 @@
+import {rulerAt} from '../src/shared/geo/measure';
+import type {Bbox, Line, Vertex} from '../src/shared/geo/types';
+import type {
+  GraphEdge,
+  Lift,
+  Poi,
+  ResortPackage,
+  Slope,
+} from '../src/shared/resort/model';
+
+/**
+ * Invented packages of a few pistes, for tests of one oddity each. Points are
+ * given in metres east and north of an origin, and everything is known by its name.
+ */
+
+type Point = [east: number, north: number, heightM: number];
+
+export interface Sketch {
+  points: Record<string, Point>;
+  /** `via` lists points, such as "top fork foot". Each step between them is an edge. */
+  pistes?: Record<string, Partial<Slope> & {via: string}>;
+  /** `via` lists the stations from the bottom up. */
+  lifts?: Record<string, Partial<Lift> & {via: string; ridesDown?: boolean}>;
+  /** Each is walked both ways, and covers the ground of the piste `on`. */
+  links?: {via: string; on?: string}[];
+  pois?: Record<string, Partial<Poi> & {at: Point}>;
+  /** By default the ground rises one metre in five to the north. */
+  ground?: (east: number, north: number) => number;
+}
+
+const resortId = 'sketch';
+const ORIGIN: [number, number] = [7, 46];
+const REACH_M = 5000;
+const GRID = 101;
+const ruler = rulerAt(ORIGIN[1]);
+
+export function spotAt(east: number, north: number, altitudeM?: number) {
+  const [lng, lat] = ruler.offset(ORIGIN, east, north);
+  return {lat, lng, altitudeM};
+}
+
+function vertexAt([east, north, heightM]: Point): Vertex {
+  const {lat, lng} = spotAt(east, north);
+  return [lng, lat, heightM];
+}
+
+export function sketchResort(sketch: Sketch): ResortPackage {
+  const {ground = (_, north) => 1000 + north / 5} = sketch;
+  const lineVia = (names: string[]): Line =>
+    names.map(name => vertexAt(sketch.points[name]!));
+
+  const edges: GraphEdge[] = [];
+  const addEdge = (
+    kind: GraphEdge['kind'],
+    names: string[],
+    owner?: Slope | Lift,
+  ) => {
+    const geometry = lineVia(names);
+    edges.push({
+      id: `${kind} ${names.join(' ')}`,
+      resortId,
+      fromNode: names[0]!,
+      toNode: names.at(-1)!,
+      kind,
+      refId: owner?.id ?? '',
+      lengthM: ruler.lineDistance(geometry.map(([lng, lat]) => [lng, lat])),
+      dropM: geometry[0]![2] - geometry.at(-1)![2],
+      difficulty: owner && 'difficulty' in owner ? owner.difficulty : null,
+      geometry,
+    });
+  };
+
+  const slopes = Object.entries(sketch.pistes ?? {}).map(
+    ([id, {via, ...fields}]) => {
+      const names = via.split(' ');
+      const slope: Slope = {
+        ...{id, resortId, name: id, ref: null, status: 'unknown'},
+        ...{difficulty: 'blue', isEstimated: false, isTwoWay: false},
+        ...{kind: 'piste', shape: 'line', geometry: lineVia(names), ...fields},
+      };
+      names.slice(1).forEach((name, i) => {
+        addEdge('slope', [names[i]!, name], slope);
+      });
+      return slope;
+    },
+  );
+
+  const lifts = Object.entries(sketch.lifts ?? {}).map(
+    ([id, {via, ridesDown, ...fields}]) => {
+      const names = via.split(' ');
+      const lift: Lift = {
+        ...{id, resortId, name: id, ref: null, status: 'unknown'},
+        ...{type: 'chair', isFunicular: false, opensAt: null, closesAt: null},
+        midStations: names.slice(2).map((_, i) => i + 1),
+        geometry: lineVia(names),
+        ...fields,
+      };
+      for (let entry = 0; entry < names.length; entry++) {
+        for (let exit = entry + 1; exit < names.length; exit++) {
+          const ride = names.slice(entry, exit + 1);
+          addEdge('lift', ride, lift);
+          if (ridesDown) addEdge('lift', ride.reverse(), lift);
+        }
+      }
+      return lift;
+    },
+  );
+
+  for (const {via, on} of sketch.links ?? []) {
+    const covered = slopes.find(({id}) => id === on);
+    addEdge('link', via.split(' '), covered);
+    addEdge('link', via.split(' ').reverse(), covered);
+  }
+
+  const pois = Object.entries(sketch.pois ?? {}).map(
+    ([id, {at, ...fields}]): Poi => ({
+      ...{id, resortId, name: id, category: 'restaurant'},
+      ...{...spotAt(at[0], at[1]), altitudeM: at[2], isInsideVenue: false},
+      ...{openingHours: null, phone: null, website: null, ...fields},
+    }),
+  );
+
+  const [low, high] = [spotAt(-REACH_M, -REACH_M), spotAt(REACH_M, REACH_M)];
+  const bbox: Bbox = [low.lng, low.lat, high.lng, high.lat];
+  const metres = (step: number) => (step * 2 * REACH_M) / (GRID - 1) - REACH_M;
+  const heights = Int16Array.from({length: GRID * GRID}, (_, i) =>
+    ground(metres(i % GRID), -metres(Math.floor(i / GRID))),
+  );
+  return {
+    resort: {
+      ...{id: resortId, name: 'Sketch', country: 'CH', secondCountry: null},
+      ...{bbox, centre: {lng: ORIGIN[0], lat: ORIGIN[1]}},
+      ...{timezone: 'Europe/Zurich', isPractice: true},
+    },
+    ...{slopes, lifts, pois, edges},
+    terrain: {bbox, columns: GRID, rows: GRID, heights},
+    ...{credits: [], notice: '', dataDate: null},
+  };
+}
+
+/** A moment on a winter's day, on the sketch's clocks. */
+export function winterDayAt(clock: string): number {
+  return Date.parse(`2027-01-06T${clock}:00+01:00`);
+}
