@@ -15,7 +15,7 @@ import type {
 
 type Point = [east: number, north: number, heightM: number];
 
-export interface Sketch {
+interface Sketch {
   points: Record<string, Point>;
   /** `via` lists points, such as "top fork foot". Each step between them is an edge. */
   pistes?: Record<string, Partial<Slope> & {via: string}>;

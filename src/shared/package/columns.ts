@@ -10,7 +10,7 @@ export interface Sink {
   vertices: VertexPoolWriter;
 }
 
-export interface Source {
+interface Source {
   numbers: VarintReader;
   strings: readonly string[];
   vertices: VertexPoolReader;

@@ -11,7 +11,7 @@ const HEADER_BYTES = 6;
 const SECTION_HEADER_BYTES = 8;
 
 /** Inflates a section when called, so a reader pays only for what it uses. */
-export type Section = () => Uint8Array;
+type Section = () => Uint8Array;
 
 function checkSize(bytes: number): void {
   if (bytes > MAX_PACKAGE_BYTES) {

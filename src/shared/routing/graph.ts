@@ -1,7 +1,7 @@
 import type {GraphEdge} from '../resort/model';
 
 /** Edges by node, as linked lists in typed arrays. -1 ends a list. */
-export interface Adjacency {
+interface Adjacency {
   /** By node. */
   first: Int32Array;
   /** By edge. */
