@@ -68,10 +68,12 @@ async function admit(
   if (auth === 'user' || (auth === 'optional' && header)) {
     return authenticate(context, token);
   }
-  if (auth !== 'operator') {
-    await spend(limits.guestCallsByAddress, request.ip);
-  } else if (!token || !isSameSecret(token, settings.operatorToken ?? '')) {
-    await spend(limits.wrongGuessesByAddress, request.ip);
+  await spend(limits.guestCallsByAddress, request.ip);
+  const {operatorToken} = settings;
+  if (
+    auth === 'operator' &&
+    !(token && operatorToken && isSameSecret(token, operatorToken))
+  ) {
     throw new Refusal('unauthorized', {
       message: 'The operator token is missing or wrong.',
     });

@@ -66,7 +66,6 @@ export function page(title: string, content: Html): Html {
           <nav>
             <a href="/">Ski Guide</a>
             <a href="/privacy">Privacy</a>
-            <a href="/delete-account">Delete account</a>
           </nav>
         </header>
         <main>

@@ -4,9 +4,7 @@ import type {ServerCategory} from '../../shared/privacy/serverInventory';
 import {erasureKeys, sessions, users} from '../accounts/tables';
 import {feedback} from '../feedback/tables';
 import {blocks, friendships, positions} from '../friends/tables';
-import {socketAttachments} from '../realtime/tables';
 import {reports, votes} from '../reports/tables';
-import {officialStatuses} from '../resorts/tables';
 import {departurePoints, itineraries, removals} from '../saved/tables';
 import {sosEvents} from '../sos/tables';
 
@@ -53,9 +51,6 @@ export const HOLDINGS: Record<ServerCategory, Holding> = {
   sosEvents: held(sosEvents, sosEvents.userId, sosEvents.at),
   feedback: held(feedback, feedback.userId, feedback.createdAt),
 };
-
-/** The only tables outside the inventory: they say nothing about any person. */
-export const IMPERSONAL_TABLES = [officialStatuses, socketAttachments];
 
 export function ownedBy(
   category: ServerCategory,

@@ -1,4 +1,3 @@
-import {createAdapter} from '@socket.io/postgres-adapter';
 import type {Pool} from 'pg';
 import {Server, type Namespace} from 'socket.io';
 import {
@@ -8,7 +7,8 @@ import {
 } from '../../shared/contracts/events';
 import type {Report} from '../../shared/contracts/reports';
 import type {ResortStatus} from '../../shared/contracts/resorts';
-import {faultOf, type Log} from '../log';
+import type {Log} from '../log';
+import {PostgresRelay} from './PostgresRelay';
 import {ROOM} from './rooms';
 
 type EndReason = ServerPayload<'session:ended'>['reason'];
@@ -35,19 +35,16 @@ const watching = (resortId: string) => [
 export class Hub {
   readonly io: Server;
   readonly statusChannel: Namespace;
-  private readonly isShared: boolean;
+  private readonly relay: PostgresRelay | null;
 
   constructor(pool: Pool | null, log: Log) {
-    this.isShared = pool !== null;
+    this.relay =
+      pool && new PostgresRelay(pool, log, () => this.dropConnections());
     this.io = new Server({
       serveClient: false,
       maxHttpBufferSize: MAX_EVENT_BYTES,
       connectTimeout: 20_000,
-      ...(pool && {
-        adapter: createAdapter(pool, {
-          errorHandler: error => log({source: 'relay', fault: faultOf(error)}),
-        }),
-      }),
+      adapter: this.relay?.adapter,
     });
     this.statusChannel = this.io.of(STATUS_NAMESPACE);
     this.io.on(END_ROOM, (room: string, reason: EndReason) =>
@@ -99,16 +96,24 @@ export class Hub {
     this.endEverywhere(ROOM.user(userId), reason);
   }
 
+  /** Clients take this for a lost line: they reconnect by themselves, and catch up. */
+  private dropConnections(): void {
+    for (const {sockets} of [this.io.sockets, this.statusChannel]) {
+      for (const socket of sockets.values()) socket.conn.close();
+    }
+  }
+
   /** Stops listening to the other servers. */
   async close(): Promise<void> {
     await this.io.sockets.adapter.close();
     await this.statusChannel.adapter.close();
+    await this.relay?.close();
   }
 
   /** One message does both steps: two could overtake each other between servers. */
   private endEverywhere(room: string, reason: EndReason): void {
     this.endHere(room, reason);
-    if (this.isShared) this.io.serverSideEmit(END_ROOM, room, reason);
+    if (this.relay) this.io.serverSideEmit(END_ROOM, room, reason);
   }
 
   private endHere(room: string, reason: EndReason): void {

@@ -52,7 +52,12 @@ function match(all: Target[], change: StatusChange): Target[] | string {
   if (byId.every(found => found !== undefined)) return byId;
 
   const folded = foldText(typed);
-  const found = wholes(pool.filter(({aliases}) => aliases.includes(folded)));
+  const isCalledSo = ({aliases}: Target) => aliases.includes(folded);
+  // Often only some pieces of a piste carry its number, so the others come along by name.
+  const names = new Set(pool.filter(isCalledSo).map(({name}) => name));
+  const found = wholes(pool.filter(({name}) => names.has(name))).filter(
+    pieces => pieces.some(isCalledSo),
+  );
   if (found.length > 1) {
     return `"${typed}" could be ${found.map(describe).join(' or ')}. Give the type or the ids.`;
   }
@@ -60,8 +65,8 @@ function match(all: Target[], change: StatusChange): Target[] | string {
 
   const isSimilar = wordMatcher(typed);
   const similar = pool.filter(({aliases}) => folded && aliases.some(isSimilar));
-  const names = [...new Set(similar.map(({name}) => `"${name}"`))];
-  const hint = names.slice(0, MAX_SUGGESTIONS).join(' or ');
+  const hints = [...new Set(similar.map(({name}) => `"${name}"`))];
+  const hint = hints.slice(0, MAX_SUGGESTIONS).join(' or ');
   return `No ${targetType ?? 'lift or slope'} is called "${typed}".${hint && ` Did you mean ${hint}?`}`;
 }
 

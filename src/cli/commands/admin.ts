@@ -1,4 +1,4 @@
-import {Argument, Option, type Command} from 'commander';
+import {Argument, InvalidArgumentError, Option, type Command} from 'commander';
 import type {StatusChange, TargetStatus} from '../../shared/contracts/admin';
 import type {Report} from '../../shared/contracts/reports';
 import {STATUSES, type Status} from '../../shared/resort/vocabulary';
@@ -11,6 +11,12 @@ import type {AdminClient} from './adminClient';
 async function connect(command: Command): Promise<AdminClient> {
   const {connectAdmin} = await import('./adminClient');
   return connectAdmin(dataFolderOf(command), command.optsWithGlobals().server);
+}
+
+function parseTime(typed: string): string {
+  const time = /^\d{4}-\d\d-\d\d/.test(typed) ? Date.parse(typed) : NaN;
+  if (!Number.isNaN(time)) return new Date(time).toISOString();
+  throw new InvalidArgumentError('Give a date such as 2027-01-31.');
 }
 
 /** Prints an answer as JSON if asked, else as text. */
@@ -143,7 +149,11 @@ function addModerationCommands(admin: Command): void {
   admin
     .command('feedback')
     .description('read the newest 200 messages')
-    .option('--before <time>', 'older ones: give the last time shown')
+    .option(
+      '--before <time>',
+      'older ones: a date, or the last time shown',
+      parseTime,
+    )
     .action(async (query: {before?: string}, command: Command) => {
       const call = await connect(command);
       show(command, await call('listFeedback', {query}), messages =>

@@ -48,11 +48,12 @@ function readRow({line, cells, problem}: Row): StatusChange | string {
   if (!target) return 'it names nothing in an id, name, lift or slope column';
   const status = meaningOf(STATUS_WORDS, cells.status);
   if (!status) {
-    return `"${cells.status}" is no status; write open, closed or unknown`;
+    return `the status must be open, closed or unknown, not "${cells.status}"`;
   }
   const type = cells.type || (cells.lift && 'lift') || (cells.slope && 'slope');
   const targetType = meaningOf(TYPE_WORDS, type);
-  if (type && !targetType) return `"${type}" is no type; write lift or slope`;
+  if (type && !targetType)
+    return `the type must be lift or slope, not "${type}"`;
   return {target, targetType, status, line};
 }
 

@@ -51,7 +51,8 @@ async function serveUntilStopped(
     throw new Error(`Port ${port} is in use. Choose another with --port.`);
   });
   const stopped = new Promise(resolve => {
-    process.once('SIGINT', resolve).once('SIGTERM', resolve);
+    // Not `once`: under npm, Ctrl-C arrives twice, and the second must not cut the closing short.
+    process.on('SIGINT', resolve).on('SIGTERM', resolve);
   });
   print(`Ski Guide is running at ${server.url}`);
   await stopped;

@@ -27,7 +27,7 @@ export const Resort = v.object({
 export type Resort = v.InferOutput<typeof Resort>;
 
 export const PackageQuery = v.object({
-  v: v.optional(v.pipe(v.string(), v.digits())),
+  v: v.optional(v.pipe(v.string(), v.digits(), v.maxLength(9))),
   /** Not read: it keeps a browser's cache right when a rebuilt server counts versions anew. */
   sha256: v.optional(v.string()),
 });

@@ -1,11 +1,10 @@
-import type {PersonalCategory, PersonalField, Purpose} from './terms';
-
-const field =
-  (kind: PersonalField['kind']) =>
-  (label: string, purpose: Purpose): PersonalField => ({label, purpose, kind});
-const plain = field('plain');
-const time = field('time');
-const secret = field('secret');
+import {
+  plain,
+  secret,
+  time,
+  type PersonalCategory,
+  type Purpose,
+} from './terms';
 
 const id = plain('Record number', 'linking');
 const userId = plain('Your account number', 'linking');

@@ -1,0 +1,63 @@
+import {serverPerTest} from '../../../testing/server/harness';
+import {colours} from '../../frontend/lib/theme';
+import {SERVER_INVENTORY} from '../../shared/privacy/serverInventory';
+import {PAGE_COLOURS} from './layout';
+
+const server = serverPerTest();
+
+async function submit(path, fields) {
+  const {status, body} = await server.call('POST', path, {
+    body: String(new URLSearchParams(fields)),
+    headers: {'content-type': 'application/x-www-form-urlencoded'},
+  });
+  return {status, page: String(body)};
+}
+
+it('deletes an account on the web after a sign-in and a confirmation', async () => {
+  const anna = await server.register('<script>Anna');
+  const {username, password} = anna;
+  const {page} = await submit('/delete-account', {username, password});
+  expect(page).toContain('&#60;script&#62;Anna');
+  expect(page).not.toContain('<script');
+  const exported = JSON.parse(atob(/base64,([^"]+)/.exec(page)[1]));
+  expect(exported.data.account).toMatchObject([anna.user]);
+  await server.ask('getMe', anna);
+
+  const erasureKey = /name="erasureKey" value="([^"]+)"/.exec(page)[1];
+  const confirm = () => submit('/delete-account/confirm', {erasureKey});
+  expect((await confirm()).page).toContain('We erased this on 2027-01-12');
+  expect((await server.dump()).tables.users).toEqual([]);
+  expect((await confirm()).page).toContain('already been erased');
+});
+
+it('keeps the typed name after a wrong password, and shares the API’s limit on guessing', async () => {
+  const {username, password} = await server.register();
+  for (let guess = 0; guess < 10; guess++) {
+    expect(
+      await submit('/delete-account', {username, password: 'wrong'}),
+    ).toEqual({
+      status: 401,
+      page: expect.stringContaining(`value="${username}"`),
+    });
+  }
+  expect(
+    (await server.attempt('login', null, {body: {username, password}})).code,
+  ).toBe('rate_limited');
+  expect(
+    (await submit('/delete-account', {username: '"><b>'})).page,
+  ).not.toContain('<b>');
+});
+
+it('lists the whole inventory and the hosting country on the privacy page', async () => {
+  const page = String(await server.must('GET', '/privacy'));
+  expect(page).toContain('hosted in France');
+  for (const {label, fields} of Object.values(SERVER_INVENTORY)) {
+    expect(page).toContain(`<h2>${label}</h2>`);
+    for (const field of Object.values(fields))
+      expect(page).toContain(field.label);
+  }
+});
+
+it('uses the app’s colours', () => {
+  expect(colours).toMatchObject(PAGE_COLOURS);
+});

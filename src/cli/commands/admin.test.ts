@@ -1,0 +1,108 @@
+import {writeFile} from 'node:fs/promises';
+import {join} from 'node:path';
+import {runCli} from '../../../testing/runCli';
+import {PRACTICE, serverPerTest} from '../../../testing/server/harness';
+import {OPERATOR_TOKEN} from '../../../testing/server/testServer';
+
+const server = serverPerTest();
+
+beforeEach(() => void vi.stubEnv('SKI_GUIDE_OPERATOR_TOKEN', OPERATOR_TOKEN));
+afterEach(() => void vi.unstubAllEnvs());
+
+const admin = (...args) =>
+  runCli('admin', '--server', server.url, '--data', server.dataFolder, ...args);
+const statuses = async () =>
+  (await server.ask('getStatus', null, {params: PRACTICE})).entries.map(
+    each => `${each.targetId} ${each.status}`,
+  );
+
+async function load(content) {
+  const path = join(server.dataFolder, 'status.csv');
+  await writeFile(path, content);
+  return admin('load-status', 'practice', path);
+}
+
+describe('status', () => {
+  it('is set by name and then listed', async () => {
+    expect(
+      (await admin('set-status', 'practice', 'cretes', 'CLOSED')).exitCode,
+    ).toBe(0);
+    expect((await admin('status', 'practice')).stdout).toMatch(
+      /lift +w104 +Crêtes +closed/,
+    );
+  });
+
+  it.each([
+    ['name,status\nCrêtes,closed\nChamois,open\n'],
+    [
+      '\uFEFFBulletin du matin\r\n\r\nÉtat;Nom;Type\r\nFermé;CRETES;chair\r\n;;\r\nOuverte;Chamois;Piste\r\n',
+    ],
+    ['Lift\tSlope\tStatus\nCrêtes\t\tgeschlossen\n\t1\toffen\n'],
+    ['id,name,status\nw104,An old name,closed\n,Chamois,open'],
+  ])('is loaded from %j', async content => {
+    expect((await load(content)).stderr).toBe('');
+    expect(await statuses()).toEqual(['w1 open', 'w104 closed']);
+  });
+
+  it.each([
+    [
+      'name,status\nCrêtes,closed\nChamois,maybe',
+      'line 3: the status must be open, closed or unknown, not "maybe"',
+    ],
+    [
+      'name,status\nCrêtes,closed\nChamonix,open',
+      'Line 3: No lift or slope is called "Chamonix"',
+    ],
+    ['name,status\n', 'has no rows'],
+    ['name,open\nCrêtes,yes', 'no header row'],
+    [Buffer.from('name,status\nCrêtes,closed', 'latin1'), 'not UTF-8'],
+  ])('stays as it was after a faulty file (%#)', async (content, message) => {
+    expect(await load(content)).toMatchObject({
+      exitCode: 1,
+      stderr: expect.stringContaining(message),
+    });
+    expect(await statuses()).toEqual([]);
+  });
+});
+
+it('lists a flagged report, hides it and restores it', async () => {
+  const [author, reader] = await server.skiers(2);
+  const {id} = await server.post(author, {comment: 'Rude\nwords'});
+  await server.ask('flagReport', reader, {params: {id}});
+  const feed = () => server.ask('listReports', reader, {params: PRACTICE});
+
+  expect((await admin('flagged')).stdout).toMatch(
+    new RegExp(`${id} +visible +1 .* Rude words`),
+  );
+  await admin('hide', id);
+  expect(await feed()).toEqual([]);
+  expect(
+    JSON.parse((await admin('restore', id, '--json')).stdout),
+  ).toMatchObject([{id, state: 'visible', flags: 0}]);
+  expect(await feed()).toHaveLength(1);
+});
+
+it('reads feedback', async () => {
+  await server.ask('postFeedback', null, {
+    body: {text: 'More huts,\nplease', appVersion: '1.2.3'},
+  });
+  expect((await admin('feedback')).stdout).toBe(
+    '2027-01-12T09:00:00.000Z  version 1.2.3\n  More huts,\n  please\n',
+  );
+  expect((await admin('feedback', '--before', '2027-01-12')).stdout).toBe(
+    'There are none.\n',
+  );
+  expect((await admin('feedback', '--before', '2027-01-13')).stdout).toContain(
+    'More huts',
+  );
+});
+
+it('says what is missing when it cannot act', async () => {
+  expect(
+    (await runCli('admin', 'flagged', '--data', server.dataFolder)).stderr,
+  ).toContain('No server is running');
+  vi.stubEnv('SKI_GUIDE_OPERATOR_TOKEN', 'not-the-right-token');
+  expect((await admin('flagged')).stderr).toContain(
+    'operator token is missing or wrong',
+  );
+});
