@@ -5,6 +5,7 @@ import {
   createContext,
   useCallback,
   useContext,
+  useEffect,
   type ReactElement,
   type ReactNode,
 } from 'react';
@@ -22,6 +23,9 @@ const m = defineMessages({
 
 /** Text fields in a sheet must tell it about the keyboard. */
 export const InsideSheet = createContext(false);
+
+/** Hears how much of the screen's bottom the open sheet covers, which is 0 once it has closed. */
+export const SheetCover = createContext<(height: number) => void>(() => {});
 
 interface Props {
   title: string;
@@ -45,6 +49,8 @@ export function Sheet({
   const {lifecycle} = useServices();
   const insets = useSafeAreaInsets();
   const isTab = useContext(BottomTabBarHeightContext) !== undefined;
+  const reportCover = useContext(SheetCover);
+  useEffect(() => () => reportCover(0), [reportCover]);
   useFocusEffect(
     useCallback(() => lifecycle.takeBackButton(onClose), [lifecycle, onClose]),
   );
@@ -73,6 +79,7 @@ export function Sheet({
           <View
             role="dialog"
             aria-label={title}
+            onLayout={({nativeEvent}) => reportCover(nativeEvent.layout.height)}
             style={[styles.content, !isTab && {marginBottom: insets.bottom}]}>
             <View style={styles.grip} />
             <View style={styles.heading}>

@@ -4,9 +4,12 @@ import type {Fix, Spot} from '../../../shared/geo/types';
 import type {Services} from '../../services/createServices';
 import type {LocationAccess} from '../../services/location/types';
 import type {Unsubscribe} from '../../services/types';
+import {createCompass, type Compass} from './compass';
 
 const PRETEND_ACCURACY_M = 5;
 const PRETEND_REPEAT_MS = 1000;
+/** Android's quick settings switch location on and off without telling the app. */
+const RECHECK_MS = 5000;
 
 export interface PositionState extends LocationAccess {
   /** Where the app takes the skier to be: the pretend position if there is one, else `realFix`. */
@@ -22,6 +25,9 @@ export interface Position {
   store: StoreApi<PositionState>;
   /** The one watcher runs while anything holds it and the app is on screen. */
   hold(): Unsubscribe;
+  compass: Compass['store'];
+  /** The same, with the compass running too. */
+  holdWithCompass(): Unsubscribe;
   /** Every new value of `fix`, in order, from the watcher, the background task or pretending. */
   onFix(listener: (fix: Fix) => void): Unsubscribe;
   /** Takes a real fix. One that is no newer than the latest is ignored. */
@@ -44,7 +50,9 @@ export function createPosition({
     isPretend: false,
   }));
   const events = new EventEmitter<{fix: [Fix]}>();
-  let holders = 0;
+  const compass = createCompass(location);
+  const holders = {fixes: 0, compass: 0};
+  let recheckTimer: ReturnType<typeof setTimeout> | undefined;
   let stopWatching: Unsubscribe | null = null;
   let settling = Promise.resolve();
   let pretendTimer: ReturnType<typeof setInterval> | undefined;
@@ -70,7 +78,11 @@ export function createPosition({
         ? access
         : {...access, realFix: null, fix: isPretend ? fix : null},
     );
-    if (!isAllowed || holders === 0 || !lifecycle.isForeground()) {
+    const isNeeded = isAllowed && holders.fixes > 0 && lifecycle.isForeground();
+    clearTimeout(recheckTimer);
+    if (isNeeded) recheckWhenSilent();
+    await compass.run(isNeeded && holders.compass > 0);
+    if (!isNeeded || !access.servicesOn) {
       stopWatching?.();
       stopWatching = null;
     } else if (!stopWatching) {
@@ -78,6 +90,23 @@ export function createPosition({
       if (lastKnown) receive(lastKnown);
       stopWatching = await location.watch(receive, () => void settle());
     }
+  }
+
+  function recheckWhenSilent(): void {
+    const {realFix} = store.getState();
+    recheckTimer = setTimeout(() => {
+      if (store.getState().realFix === realFix) void settle();
+      else recheckWhenSilent();
+    }, RECHECK_MS);
+  }
+
+  function hold(...needs: (keyof typeof holders)[]): Unsubscribe {
+    const count = (change: number): void => {
+      for (const need of needs) holders[need] += change;
+      void settle();
+    };
+    count(1);
+    return () => count(-1);
   }
 
   function settle(): Promise<void> {
@@ -91,14 +120,9 @@ export function createPosition({
   return {
     store,
     receive,
-    hold() {
-      holders += 1;
-      void settle();
-      return () => {
-        holders -= 1;
-        void settle();
-      };
-    },
+    compass: compass.store,
+    hold: () => hold('fixes'),
+    holdWithCompass: () => hold('fixes', 'compass'),
     onFix(listener) {
       events.on('fix', listener);
       return () => void events.off('fix', listener);

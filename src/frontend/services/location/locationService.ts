@@ -49,5 +49,13 @@ export function createLocationService(): LocationService {
       );
       return () => subscription.remove();
     },
+    async watchHeading(onHeading) {
+      const subscription = await Location.watchHeadingAsync(
+        // True north is -1 until there is a fix.
+        ({trueHeading, magHeading}) =>
+          onHeading(trueHeading >= 0 ? trueHeading : magHeading),
+      );
+      return () => subscription.remove();
+    },
   };
 }

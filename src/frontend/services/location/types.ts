@@ -17,4 +17,6 @@ export interface LocationService {
   lastKnown(): Promise<Fix | null>;
   /** `onTrouble` means that access may have changed. */
   watch(onFix: (fix: Fix) => void, onTrouble: () => void): Promise<Unsubscribe>;
+  /** The way that the device points, clockwise from north. */
+  watchHeading(onHeading: (degrees: number) => void): Promise<Unsubscribe>;
 }

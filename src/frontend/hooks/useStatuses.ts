@@ -1,0 +1,7 @@
+import {useStore} from 'zustand';
+import type {Statuses} from '../contexts/map/statuses';
+import {useRuntime} from '../contexts/RuntimeContext';
+
+export function useStatuses(): Statuses {
+  return useStore(useRuntime().map.statuses);
+}

@@ -1,0 +1,39 @@
+import {useIsFocused} from '@react-navigation/native';
+import {useEffect, useReducer} from 'react';
+import {FRESH_FIX_MS} from '../contexts/position/gpsState';
+import type {PositionState} from '../contexts/position/position';
+import {useRuntime} from '../contexts/RuntimeContext';
+
+/**
+ * The whole of the position's state, with a new render for each change and when the fix turns old.
+ * A screen that is not in front renders for neither.
+ */
+export function useWatchedPosition(): PositionState & {
+  compassDeg: number | null;
+  now: number;
+} {
+  const {position} = useRuntime();
+  const isFocused = useIsFocused();
+  const [, render] = useReducer((count: number) => count + 1, 0);
+  const state = position.store.getState();
+  useEffect(() => {
+    if (!isFocused) return;
+    if (position.store.getState() !== state) render();
+    const stops = [
+      position.store.subscribe(render),
+      position.compass.subscribe(render),
+    ];
+    const freshForMs = (state.fix?.at ?? 0) + FRESH_FIX_MS - Date.now();
+    const timer =
+      freshForMs < 0 ? undefined : setTimeout(render, freshForMs + 50);
+    return () => {
+      clearTimeout(timer);
+      stops.forEach(stop => stop());
+    };
+  }, [position, isFocused, state]);
+  return {
+    ...state,
+    compassDeg: position.compass.getState().headingDeg,
+    now: Date.now(),
+  };
+}

@@ -1,0 +1,218 @@
+import * as mdi from '@mdi/js';
+import {
+  DIFFICULTIES,
+  POI_CATEGORIES,
+  STATUSES,
+  type Difficulty,
+  type LiftType,
+  type PoiCategory,
+  type Status,
+} from '../../shared/resort/vocabulary';
+import {CONDITIONS, type Condition} from '../../shared/rules/reports';
+import {categoryColours, inks, mapColours} from '../lib/mapTheme';
+import {colours} from '../lib/theme';
+import type {SymbolName} from './symbolName';
+
+// The browser draws these as they are. scripts/drawMapSymbols.ts turns them into the phones' images.
+
+export interface Art {
+  width: number;
+  height: number;
+  svg: string;
+}
+
+const WHITE = colours.ground;
+
+function art(width: number, height: number, body: string): Art {
+  const svg = `<svg xmlns="http://www.w3.org/2000/svg" width="${width}" height="${height}" viewBox="0 0 ${width} ${height}" stroke-linecap="round" stroke-linejoin="round">${body}</svg>`;
+  return {width, height, svg};
+}
+
+export function artUri({svg}: Art): string {
+  return `data:image/svg+xml,${encodeURIComponent(svg)}`;
+}
+
+/** Places a drawing made on a 24-point grid. */
+function placed(body: string, x: number, y: number, size: number): string {
+  return `<g transform="translate(${x - size / 2} ${y - size / 2}) scale(${size / 24})">${body}</g>`;
+}
+
+const filled = (path: string, fill: string): string =>
+  `<path d="${path}" fill="${fill}"/>`;
+
+const traced = (path: string, colour: string, width: number): string =>
+  `<path d="${path}" fill="none" stroke="${colour}" stroke-width="${width}"/>`;
+
+/** With a white rim and a faint shadow, to stand clear of snow and lines alike. */
+const rimmed = (path: string, fill: string, rim = 3): string =>
+  `<g opacity="0.22">${traced(path, colours.brandCard, rim + 1.6)}</g>` +
+  traced(path, WHITE, rim) +
+  filled(path, fill);
+
+const disc = (x: number, y: number, r: number): string =>
+  `M${x - r} ${y}a${r} ${r} 0 1 0 ${2 * r} 0a${r} ${r} 0 1 0 ${-2 * r} 0Z`;
+
+const box = (x: number, y: number, w: number, h: number, r: number): string =>
+  `M${x + r} ${y}h${w - 2 * r}q${r} 0 ${r} ${r}v${h - 2 * r}q0 ${r} ${-r} ${r}h${2 * r - w}q${-r} 0 ${-r} ${-r}v${2 * r - h}q0 ${-r} ${r} ${-r}Z`;
+
+const CATEGORY_PATHS: Record<PoiCategory, string> = {
+  toilet: mdi.mdiHumanMaleFemale,
+  restaurant: mdi.mdiSilverwareForkKnife,
+  first_aid: 'M9 2h6v7h7v6h-7v7H9v-7H2V9h7Z',
+  viewpoint: mdi.mdiBinoculars,
+  lift_pass: mdi.mdiTicketConfirmation,
+  hotel: mdi.mdiBed,
+  parking: mdi.mdiParking,
+};
+
+const CONDITION_PATHS: Record<Condition, string> = {
+  powder: mdi.mdiSnowflake,
+  groomed: mdi.mdiWaves,
+  icy: mdi.mdiSnowflakeAlert,
+  slushy: mdi.mdiSnowflakeMelt,
+  crowded: mdi.mdiAccountGroup,
+  closed: mdi.mdiCancel,
+  queue_long: mdi.mdiHumanQueue,
+};
+
+/** What is traced, what is filled, and the windows that are cut out of it. */
+// prettier-ignore
+const LIFT_PICTURES: Record<LiftType | 'funicular', [string, string, string]> = {
+  chair: ['M2 4.5 22 1.5M7 4v12q0 3 3 3h5M12 11.5V15h5.5l2 5.5M16 23l7-3', disc(12.4, 7.6, 2.3), ''],
+  gondola: ['M2 4.5 22 1.5M12 3v6', box(4.5, 8, 15, 15, 5), 'M7 11.5h4.2V16H7ZM12.8 11.5H17V16h-4.2Z'],
+  cable: ['M2 4.5 22 1.5M12 3 8 10M12 3l4 7', box(1, 10, 22, 12, 2), 'M3.5 12.5h4.5V17H3.5ZM9.7 12.5h4.6V17H9.7ZM16 12.5h4.5V17H16Z'],
+  drag: ['M2 4.5 22 1.5M12 3v16M4.5 18q7.5 5 15 0', '', ''],
+  carpet: ['M2 22l20-6M11.5 9v9M11.5 11l5 2', disc(11.5, 4, 2.7), ''],
+  funicular: ['M2 23 22 15', 'M3 19V9l18-7v10Z', 'M5.5 14.5v-4l5.5-2v4ZM13 11.7v-4l5.5-2.2v4Z'],
+};
+
+const STATUS_FILLS: Record<Status, string> = {
+  open: colours.success,
+  closed: mapColours.stale,
+  unknown: mapColours.lift,
+};
+
+function liftArt(kind: keyof typeof LIFT_PICTURES, status: Status): Art {
+  const [lines, body, windows] = LIFT_PICTURES[kind];
+  const fill = STATUS_FILLS[status];
+  const picture =
+    traced(lines, WHITE, 2.2) + filled(body, WHITE) + filled(windows, fill);
+  const corner = {
+    open:
+      rimmed(disc(27, 7, 5), colours.success, 2.4) +
+      traced('M24.7 7.2l1.7 1.7 3-3.5', WHITE, 1.6),
+    closed:
+      rimmed(disc(27, 7, 5), colours.danger, 2.4) +
+      traced('M25 5l4 4m0-4-4 4', WHITE, 1.6),
+    unknown: '',
+  }[status];
+  return art(
+    34,
+    34,
+    rimmed(box(6, 6, 22, 22, 5), fill) + placed(picture, 17, 17, 17) + corner,
+  );
+}
+
+const GRADE_PATHS: Record<Difficulty, string> = {
+  green: disc(12, 12, 9.5),
+  blue: 'M3.5 3.5h17v17h-17Z',
+  red: 'M12 1 23.5 21H.5Z',
+  black: 'M12 0 24 12 12 24 0 12Z',
+};
+
+/** A piste's sign, which the browser stretches to hold its number. */
+export function signArt(difficulty: Difficulty): Art {
+  return art(
+    34,
+    22,
+    rimmed(box(3, 3, 28, 16, 5), inks[difficulty], 2.6) +
+      placed(filled(GRADE_PATHS[difficulty], WHITE), 10.5, 11, 8),
+  );
+}
+
+function arrowArt(fill: string, rim: string): Art {
+  const path = 'M8 2.5 13 13 8 10.5 3 13Z';
+  return art(16, 16, traced(path, rim, 2.4) + filled(path, fill));
+}
+
+/** A drop whose tip is at the bottom of the image. */
+function pinArt(fill: string, path: string, ink: string = WHITE): Art {
+  const drop = 'M19 43C16 36 4 29 4 18a15 15 0 0 1 30 0c0 11-12 18-15 25Z';
+  return art(
+    38,
+    46,
+    rimmed(drop, fill, 4) + placed(filled(path, ink), 19, 18, 20),
+  );
+}
+
+function reportArt(condition: Condition): Art {
+  const bubble = 'M9 3h14q6 0 6 6v12q0 6-6 6h-3l-4 7-4-7H9q-6 0-6-6V9q0-6 6-6Z';
+  const picture = filled(CONDITION_PATHS[condition], colours.text);
+  return art(
+    32,
+    37,
+    rimmed(bubble, mapColours.report) + placed(picture, 16, 15, 18),
+  );
+}
+
+const dotArt = (fill: string): Art =>
+  art(30, 30, rimmed(disc(15, 15, 9), fill, 7));
+
+const HEADING = `<radialGradient id="g" gradientUnits="userSpaceOnUse" cx="48" cy="48" r="48"><stop offset="0.2" stop-color="${mapColours.skier}" stop-opacity="0.75"/><stop offset="1" stop-color="${mapColours.skier}" stop-opacity="0"/></radialGradient>${filled('M48 56 22 8A48 48 0 0 1 74 8Z', 'url(#g)')}`;
+
+export const SYMBOL_ART = Object.fromEntries([
+  ...POI_CATEGORIES.map(category => [
+    `poi_${category}`,
+    art(
+      30,
+      30,
+      rimmed(disc(15, 15, 12), categoryColours[category]) +
+        placed(filled(CATEGORY_PATHS[category], WHITE), 15, 15, 15.5),
+    ),
+  ]),
+  ...(Object.keys(LIFT_PICTURES) as (keyof typeof LIFT_PICTURES)[]).flatMap(
+    kind =>
+      STATUSES.map(status => [`lift_${kind}_${status}`, liftArt(kind, status)]),
+  ),
+  ...DIFFICULTIES.flatMap(difficulty => [
+    [
+      `grade_${difficulty}`,
+      art(
+        18,
+        18,
+        placed(rimmed(GRADE_PATHS[difficulty], inks[difficulty], 6), 9, 9, 12),
+      ),
+    ],
+    [`arrow_${difficulty}`, arrowArt(inks[difficulty], WHITE)],
+  ]),
+  ...CONDITIONS.map(condition => [
+    `pin_report_${condition}`,
+    reportArt(condition),
+  ]),
+  ...Object.entries({
+    arrow_route: arrowArt(WHITE, mapColours.route),
+    station: art(
+      12,
+      12,
+      filled(disc(6, 6, 4.6), mapColours.lift) + filled(disc(6, 6, 2.4), WHITE),
+    ),
+    cross: art(
+      18,
+      18,
+      traced('M4 4l10 10m0-10L4 14', WHITE, 6) +
+        traced('M4 4l10 10m0-10L4 14', colours.danger, 3),
+    ),
+    skier: dotArt(mapColours.skier),
+    skier_old: dotArt(mapColours.stale),
+    heading: art(96, 96, HEADING),
+    pin_friend: pinArt(mapColours.friend, mdi.mdiAccount),
+    pin_friend_stale: pinArt(mapColours.stale, mdi.mdiAccount),
+    pin_home: pinArt(colours.brand, mdi.mdiHome),
+    pin_saved: pinArt(colours.brand, mdi.mdiStar),
+    pin_sos: pinArt(colours.danger, mdi.mdiAlert),
+    pin_start: pinArt(mapColours.lift, mdi.mdiSki),
+    pin_destination: pinArt(mapColours.route, mdi.mdiFlagCheckered),
+    pin_turn: pinArt(mapColours.route, mdi.mdiDirectionsFork),
+    pin_point: pinArt(colours.accent, disc(12, 12, 6)),
+  }),
+]) as Record<SymbolName, Art>;

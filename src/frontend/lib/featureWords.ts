@@ -1,0 +1,28 @@
+import type {IntlShape} from 'react-intl';
+import {distanceM, vertexSpot} from '../../shared/geo/measure';
+import type {LatLng} from '../../shared/geo/types';
+import type {ResortPackage} from '../../shared/resort/model';
+import {featureLine} from '../../shared/scene/overlayScene';
+import type {MapFeature} from '../../shared/scene/types';
+import {poiEnd} from './placeWords';
+import type {RouteEnd} from './routeEnd';
+import {targetTitle} from './routeWords';
+
+/** Where a route to a feature ends: at a place, a lift's foot or a piste's top, or else at its point nearest to `near`. */
+export function featureEnd(
+  intl: IntlShape,
+  pkg: ResortPackage,
+  feature: MapFeature,
+  near?: LatLng,
+): RouteEnd {
+  if (feature.kind === 'poi') return poiEnd(intl, pkg, feature.poi);
+  const spots = featureLine(pkg, feature).map(vertexSpot);
+  if (near) spots.sort((a, b) => distanceM(a, near) - distanceM(b, near));
+  const {id} = feature.kind === 'lift' ? feature.lift : feature.slope;
+  return {
+    ...spots[0]!,
+    kind: feature.kind,
+    id,
+    name: targetTitle(intl, feature),
+  };
+}

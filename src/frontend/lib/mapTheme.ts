@@ -1,0 +1,95 @@
+import type {PoiCategory} from '../../shared/resort/vocabulary';
+import type {Ink, Pen} from '../../shared/scene/types';
+import {ZOOM} from '../../shared/scene/zooms';
+import {colours, pisteColours} from './theme';
+
+export const mapColours = {
+  route: '#A912D6',
+  lift: '#463F55',
+  casing: colours.ground,
+  skier: colours.action,
+  stale: '#74778A',
+  accuracyFill: 'rgba(0, 102, 255, 0.14)',
+  accuracyEdge: 'rgba(0, 102, 255, 0.5)',
+  friend: '#00808C',
+  report: '#FFC21A',
+  pretend: '#B34A00',
+  plate: 'rgba(255, 255, 255, 0.82)',
+  goodFix: '#4CD964',
+  poorFix: '#FFC21A',
+  snow: '#F4F7FB',
+  valley: '#DCE7E4',
+  shade: '#5F7FB8',
+  sunlight: '#FFFFFF',
+  sky: '#8FBDF0',
+  haze: '#E9F1FA',
+} as const;
+
+export const categoryColours: Record<PoiCategory, string> = {
+  toilet: '#007C91',
+  restaurant: '#C85200',
+  first_aid: colours.danger,
+  viewpoint: '#55741B',
+  lift_pass: '#8A6400',
+  hotel: '#7A4A8C',
+  parking: '#3B4FA3',
+};
+
+export const inks: Record<Ink, string> = {
+  ...pisteColours,
+  faded_green: '#A9D0B6',
+  faded_blue: '#ABC6EE',
+  faded_red: '#EFB5B8',
+  faded_black: '#B4B7C2',
+  off_piste: '#D97400',
+  closed: '#9A9DAB',
+  lift: mapColours.lift,
+  route: mapColours.route,
+  route_done: '#CDB3D8',
+  selection: '#FFD83D',
+};
+
+/** Names in a pale ink could not be read. */
+export function textInk(ink: Ink): string {
+  if (ink === 'off_piste') return '#9A4F00';
+  return ink === 'closed' || ink.startsWith('faded')
+    ? colours.muted
+    : inks[ink];
+}
+
+export const AREA_OPACITY = 0.13;
+
+/** The zooms at which `widths` are given. */
+export const WIDTH_ZOOMS = [10, ZOOM.sector, 16] as const;
+
+/** One pass of a pen along a line. */
+export interface Pass {
+  widths: readonly [number, number, number];
+  /** In place of the line's own ink. */
+  colour?: string;
+  /** Dash and gap, in widths. */
+  dash?: readonly [number, number];
+}
+
+type LinePen = Exclude<Pen, 'area'>;
+
+/** In the order of drawing. Where a pen has `trim` (a casing, a cable's ticks), it lies under `body`. */
+export const PENS: Record<LinePen, {trim?: Pass; body: Pass}> = {
+  halo: {body: {widths: [9, 14, 22]}},
+  dashed: {body: {widths: [1, 2, 3.2], dash: [2.5, 1.6]}},
+  piste: {
+    trim: {widths: [2.6, 5.4, 9], colour: mapColours.casing},
+    body: {widths: [1.3, 3, 5.5]},
+  },
+  cable: {
+    trim: {widths: [2.4, 5.5, 9], dash: [0.3, 2]},
+    body: {widths: [0.9, 1.5, 2.2]},
+  },
+  walk: {body: {widths: [3, 4.5, 6], dash: [1, 0.8]}},
+  route: {
+    trim: {widths: [8, 11, 16], colour: mapColours.casing},
+    body: {widths: [5, 7.5, 11]},
+  },
+};
+
+export const LINE_PENS = Object.keys(PENS) as LinePen[];

@@ -1,0 +1,146 @@
+import {
+  useImperativeHandle,
+  useMemo,
+  useRef,
+  useState,
+  type ReactElement,
+} from 'react';
+import {StyleSheet} from 'react-native';
+import MapView, {PROVIDER_GOOGLE} from 'react-native-maps';
+import type {LatLng} from '../../../shared/geo/types';
+import {projectionOf, type Camera} from '../../../shared/scene/camera';
+import type {MapFeature} from '../../../shared/scene/types';
+import {ZOOM} from '../../../shared/scene/zooms';
+import {useStableCallback} from '../../hooks/useStableCallback';
+import {
+  fromCoordinate,
+  fromGoogleCamera,
+  GOOGLE_ZOOM_OFFSET,
+  SNOW_STYLE,
+  toGoogleCamera,
+} from './phone/google';
+import {SceneLayers} from './phone/SceneLayers';
+import {SkierMarkers} from './phone/SkierMarkers';
+import type {SurfaceProps, SurfaceTraits} from './types';
+
+/** Google shades its terrain without raising it, and allows 45° only from about sector zoom. */
+export const SURFACE_TRAITS: SurfaceTraits = {tiltDeg: 40, hasRelief: false};
+
+/** While the map moves, its camera is read this often, and the scene is cut again less often. */
+const READ_EVERY_MS = 100;
+const RECUT_EVERY_MS = 600;
+
+/** The phones' renderer: Google's terrain, with as much of the scene as is in view. */
+export function MapSurface({
+  ref,
+  name,
+  scene,
+  overlay,
+  pins,
+  initialCamera,
+  viewport,
+  onCameraChange,
+  onGesture,
+  onTap,
+  onLongPress,
+  onPinPress,
+}: SurfaceProps): ReactElement {
+  const map = useRef<MapView>(null);
+  const [camera, setCamera] = useState(initialCamera);
+  const [isReady, setIsReady] = useState(false);
+  const track = useRef({
+    waiting: null as Camera | null,
+    camera,
+    readAt: 0,
+    cutAt: 0,
+  }).current;
+
+  useImperativeHandle(
+    ref,
+    () => ({
+      moveTo(target, durationMs) {
+        if (!isReady) track.waiting = target;
+        else if (durationMs === 0)
+          map.current?.setCamera(toGoogleCamera(target));
+        else
+          map.current?.animateCamera(toGoogleCamera(target), {
+            duration: durationMs,
+          });
+      },
+    }),
+    [isReady, track],
+  );
+
+  async function readCamera(isAtRest: boolean): Promise<void> {
+    const now = Date.now();
+    if (!isAtRest && now - track.readAt < READ_EVERY_MS) return;
+    track.readAt = now;
+    // The map may have gone before it answers.
+    const answer = await map.current?.getCamera().catch(() => null);
+    if (!answer) return;
+    track.camera = fromGoogleCamera(answer);
+    onCameraChange(track.camera, isAtRest);
+    if (!isAtRest && now - track.cutAt < RECUT_EVERY_MS) return;
+    track.cutAt = now;
+    setCamera(track.camera);
+  }
+
+  const tap = useStableCallback((at: LatLng, feature?: MapFeature) => {
+    const {toScreen} = projectionOf(track.camera, viewport);
+    onTap({at, zoom: track.camera.zoom, toScreen}, feature);
+  });
+  const {top, bottom} = viewport;
+  const mapPadding = useMemo(
+    () => ({top, bottom, left: 0, right: 0}),
+    [top, bottom],
+  );
+
+  return (
+    <MapView
+      ref={map}
+      accessibilityLabel={name}
+      style={StyleSheet.absoluteFill}
+      provider={PROVIDER_GOOGLE}
+      mapType="terrain"
+      userInterfaceStyle="light"
+      customMapStyle={SNOW_STYLE}
+      initialCamera={toGoogleCamera(initialCamera)}
+      minZoomLevel={ZOOM.least + GOOGLE_ZOOM_OFFSET}
+      maxZoomLevel={ZOOM.most + GOOGLE_ZOOM_OFFSET}
+      // Android crashes when it is padded before it is ready.
+      mapPadding={isReady ? mapPadding : undefined}
+      paddingAdjustmentBehavior="never"
+      showsCompass={false}
+      showsMyLocationButton={false}
+      showsBuildings={false}
+      showsIndoors={false}
+      toolbarEnabled={false}
+      moveOnMarkerPress={false}
+      poiClickEnabled={false}
+      onMapReady={() => {
+        setIsReady(true);
+        if (track.waiting)
+          map.current?.setCamera(toGoogleCamera(track.waiting));
+      }}
+      onRegionChangeStart={(_, {isGesture}) => isGesture && onGesture()}
+      onRegionChange={() => void readCamera(false)}
+      onRegionChangeComplete={() => void readCamera(true)}
+      onPress={({nativeEvent: {action, coordinate}}) => {
+        if (action !== 'marker-press') tap(fromCoordinate(coordinate));
+      }}
+      onLongPress={({nativeEvent}) =>
+        onLongPress(fromCoordinate(nativeEvent.coordinate))
+      }>
+      <SceneLayers
+        scene={scene}
+        overlay={overlay}
+        pins={pins}
+        camera={camera}
+        viewport={viewport}
+        onTap={tap}
+        onPinPress={onPinPress}
+      />
+      <SkierMarkers onTap={tap} />
+    </MapView>
+  );
+}

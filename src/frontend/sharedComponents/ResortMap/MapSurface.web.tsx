@@ -1,0 +1,190 @@
+import 'maplibre-gl/dist/maplibre-gl.css';
+import {
+  Map as MapLibre,
+  setWorkerUrl,
+  type CameraOptions,
+  type GeoJSONSource,
+  type MapMouseEvent,
+} from 'maplibre-gl';
+import {
+  useEffect,
+  useImperativeHandle,
+  useLayoutEffect,
+  useRef,
+  useState,
+  type ReactElement,
+} from 'react';
+import type {LatLng} from '../../../shared/geo/types';
+import type {Camera} from '../../../shared/scene/camera';
+import type {Scene} from '../../../shared/scene/types';
+import {ZOOM} from '../../../shared/scene/zooms';
+import {useStableCallback} from '../../hooks/useStableCallback';
+import {mapStyle, TAPPABLE_LAYERS, type SourceName} from './browser/mapStyle';
+import {PinMarker, SkierMarkers} from './browser/PageMarkers';
+import {serveRelief} from './browser/reliefProtocol';
+import {toGeoJson} from './browser/sceneSources';
+import {addSprites} from './browser/symbolSprites';
+import {listenToTouches} from './browser/touches';
+import type {SurfaceProps, SurfaceTraits} from './types';
+
+export const SURFACE_TRAITS: SurfaceTraits = {tiltDeg: 52, hasRelief: true};
+
+setWorkerUrl('/map-worker.js');
+
+function toOptions({
+  lat,
+  lng,
+  zoom,
+  bearingDeg,
+  pitchDeg,
+}: Camera): CameraOptions {
+  return {center: [lng, lat], zoom, bearing: bearingDeg, pitch: pitchDeg};
+}
+
+function cameraOf(map: MapLibre): Camera {
+  const {lat, lng} = map.getCenter();
+  return {
+    lat,
+    lng,
+    zoom: map.getZoom(),
+    bearingDeg: (map.getBearing() + 360) % 360,
+    pitchDeg: map.getPitch(),
+  };
+}
+
+function useSource(map: MapLibre | null, name: SourceName, scene: Scene): void {
+  useEffect(() => {
+    void map?.getSource<GeoJSONSource>(name)?.setData(toGeoJson(scene));
+  }, [map, name, scene]);
+}
+
+/** The browser's renderer: MapLibre over the package's own relief. It takes the whole scene and thins it itself. */
+export function MapSurface({
+  ref,
+  name,
+  terrain,
+  scene,
+  overlay,
+  pins,
+  initialCamera,
+  viewport,
+  isAwake,
+  onCameraChange,
+  onGesture,
+  onTap,
+  onLongPress,
+  onPinPress,
+}: SurfaceProps): ReactElement {
+  const container = useRef<HTMLDivElement>(null);
+  const created = useRef<MapLibre>(null);
+  const lastCamera = useRef(initialCamera);
+  const [map, setMap] = useState<MapLibre | null>(null);
+  const [isDrawn, setIsDrawn] = useState(false);
+
+  const moveTo = useStableCallback((camera: Camera, duration: number) => {
+    const options = {
+      ...toOptions(camera),
+      padding: {top: viewport.top, bottom: viewport.bottom},
+    };
+    if (duration > 0 && isDrawn)
+      created.current?.easeTo({...options, duration});
+    else created.current?.jumpTo(options);
+  });
+  useImperativeHandle(ref, () => ({moveTo}), [moveTo]);
+
+  const tap = useStableCallback(
+    ({target, point, lngLat, originalEvent}: MapMouseEvent) => {
+      if (!map || originalEvent.target !== target.getCanvas()) return;
+      const key = target.queryRenderedFeatures(point, {
+        layers: TAPPABLE_LAYERS,
+      })[0]?.properties.key;
+      const mark = scene.marks.find(candidate => candidate.key === key);
+      const toScreen = ({lng, lat}: LatLng) => target.project([lng, lat]);
+      onTap(
+        {
+          at: mark ?? lngLat,
+          zoom: Math.floor(target.getZoom()) + 0.5,
+          toScreen,
+        },
+        mark?.feature,
+      );
+    },
+  );
+
+  useLayoutEffect(() => {
+    const relief = serveRelief(terrain);
+    const fresh = new MapLibre({
+      container: container.current!,
+      style: mapStyle(relief.source, relief.plainM),
+      ...toOptions(lastCamera.current),
+      minZoom: ZOOM.least,
+      maxZoom: ZOOM.most,
+      maxPitch: 70,
+      attributionControl: false,
+      renderWorldCopies: false,
+      // A hidden page has no size, and a map that followed it there would be drawn afresh on its return.
+      trackResize: false,
+      fadeDuration: 0,
+      validateStyle: false,
+    });
+    created.current = fresh;
+    const isAlive = (): boolean => created.current === fresh;
+    const report = (isAtRest: boolean): void => {
+      lastCamera.current = cameraOf(fresh);
+      onCameraChange(lastCamera.current, isAtRest);
+    };
+    moveTo(lastCamera.current, 0);
+    fresh.on('movestart', ({originalEvent}) => originalEvent && onGesture());
+    fresh.on('wheel', onGesture);
+    fresh.on('move', () => report(false));
+    fresh.on('moveend', () => report(true));
+    fresh.once('style.load', async () => {
+      await addSprites(fresh, isAlive);
+      if (!isAlive()) return;
+      setMap(fresh);
+      fresh.on('sourcedata', function awaitScene({sourceId, tile}) {
+        if (sourceId !== 'scene' || !tile) return;
+        fresh.off('sourcedata', awaitScene);
+        fresh.once('idle', () => setIsDrawn(true));
+      });
+    });
+    listenToTouches(fresh, {
+      onTap: tap,
+      onLongPress: point => onLongPress(fresh.unproject(point)),
+    });
+    return () => {
+      created.current = null;
+      setMap(null);
+      fresh.remove();
+      relief.close();
+    };
+  }, [terrain, moveTo, tap, onCameraChange, onGesture, onLongPress]);
+
+  const {width, height} = viewport;
+  useLayoutEffect(() => {
+    const {clientWidth = 0, clientHeight = 0} = container.current ?? {};
+    const canvas = created.current?.getCanvas();
+    const hasChanged =
+      canvas?.clientWidth !== clientWidth ||
+      canvas.clientHeight !== clientHeight;
+    if (isAwake && clientHeight > 0 && hasChanged) created.current?.resize();
+  }, [width, height, isAwake]);
+  useEffect(() => {
+    created.current?.getCanvas().setAttribute('aria-label', name);
+  }, [name, map]);
+  useSource(map, 'scene', scene);
+  useSource(map, 'overlay', overlay);
+
+  return (
+    <div ref={container} data-testid="map" aria-busy={!isDrawn} style={FILL}>
+      {map &&
+        pins.map(pin => (
+          <PinMarker key={pin.id} map={map} pin={pin} onPress={onPinPress} />
+        ))}
+      {map && <SkierMarkers map={map} />}
+    </div>
+  );
+}
+
+/** Isolated, so that the markers' stacking stays under the screen's controls. */
+const FILL = {position: 'absolute', inset: 0, isolation: 'isolate'} as const;

@@ -1,0 +1,260 @@
+import type {
+  ExpressionSpecification,
+  LayerSpecification,
+  RasterDEMSourceSpecification,
+  StyleSpecification,
+  SymbolLayerSpecification,
+} from 'maplibre-gl';
+import {ZOOM} from '../../../../shared/scene/zooms';
+import {
+  AREA_OPACITY,
+  mapColours,
+  PENS,
+  WIDTH_ZOOMS,
+  type Pass,
+} from '../../../lib/mapTheme';
+import {colours, HEADING_FONT} from '../../../lib/theme';
+
+export type SourceName = 'scene' | 'overlay';
+
+/** The layers whose symbols open something when tapped. */
+export const TAPPABLE_LAYERS = ['scene-icons', 'scene-summits', 'scene-signs'];
+
+/** Filters see whole zooms only, so each thing appears at the one nearest to its own. */
+const from = (property: string): ExpressionSpecification => [
+  '<=',
+  ['get', property],
+  ['+', ['zoom'], 0.5],
+];
+
+const parts = (...names: string[]): ExpressionSpecification => [
+  'all',
+  ['in', ['get', 'part'], ['literal', names]],
+  from('minZoom'),
+];
+
+const byZoom = (...stops: number[]): ExpressionSpecification => [
+  'interpolate',
+  ['linear'],
+  ['zoom'],
+  ...stops,
+];
+
+function lineLayers(
+  source: SourceName,
+  pen: keyof typeof PENS,
+): LayerSpecification[] {
+  const {trim, body} = PENS[pen];
+  return [trim, body]
+    .filter((pass): pass is Pass => pass !== undefined)
+    .map(({widths, colour, dash}, i) => ({
+      id: `${source}-${pen}-${i}`,
+      type: 'line',
+      source,
+      filter: parts(pen),
+      layout: {'line-cap': dash ? 'butt' : 'round', 'line-join': 'round'},
+      paint: {
+        'line-color': colour ?? ['get', 'colour'],
+        'line-width': byZoom(
+          ...WIDTH_ZOOMS.flatMap((zoom, stop) => [zoom, widths[stop]!]),
+        ),
+        ...(dash && {'line-dasharray': [...dash]}),
+      },
+    }));
+}
+
+function symbols(
+  source: SourceName,
+  name: string,
+  filter: ExpressionSpecification,
+  layout: SymbolLayerSpecification['layout'],
+  paint?: SymbolLayerSpecification['paint'],
+): LayerSpecification {
+  return {
+    id: `${source}-${name}`,
+    type: 'symbol',
+    source,
+    filter,
+    layout: {
+      'symbol-sort-key': ['get', 'rank'],
+      'text-font': [HEADING_FONT, 'sans-serif'],
+      'text-size': 12,
+      ...layout,
+    },
+    paint: {
+      'text-color': colours.text,
+      'text-halo-color': colours.ground,
+      'text-halo-width': 1.8,
+      ...paint,
+    },
+  };
+}
+
+const ICON: SymbolLayerSpecification['layout'] = {
+  'icon-image': ['get', 'symbol'],
+};
+
+const arrows = (
+  source: SourceName,
+  size: ExpressionSpecification,
+): LayerSpecification =>
+  symbols(source, 'arrows', parts('trail'), {
+    ...ICON,
+    'symbol-placement': 'line',
+    'symbol-spacing': 110,
+    'icon-rotate': 90,
+    'icon-size': size,
+    'icon-padding': 0,
+  });
+
+/** A later layer wins where symbols would overlap. */
+const SYMBOL_LAYERS: LayerSpecification[] = [
+  arrows('scene', byZoom(ZOOM.sector, 0.9, 16, 1.3)),
+  symbols('scene', 'stations', parts('station'), {...ICON, 'icon-padding': 0}),
+  symbols('scene', 'grades', parts('grade'), {...ICON, 'icon-padding': 8}),
+  symbols(
+    'scene',
+    'names',
+    ['all', ['==', ['get', 'part'], 'trail'], from('textZoom')],
+    {
+      'symbol-placement': 'line',
+      'symbol-spacing': 260,
+      'text-field': ['get', 'text'],
+      'text-size': byZoom(ZOOM.sector, 12, 16, 15),
+      'text-offset': [0, -0.85],
+      'text-max-angle': 40,
+      'text-pitch-alignment': 'viewport',
+    },
+    {'text-color': ['get', 'colour']},
+  ),
+  symbols(
+    'scene',
+    'signs',
+    parts('sign'),
+    {
+      ...ICON,
+      'text-field': ['get', 'text'],
+      'text-size': 11.5,
+      'icon-text-fit': 'width',
+      'icon-padding': 5,
+    },
+    {'text-color': colours.onFill, 'text-halo-width': 0},
+  ),
+  arrows('overlay', byZoom(10, 0.6, 16, 1)),
+  symbols('scene', 'summits', parts('summit'), {
+    ...ICON,
+    'text-field': ['get', 'text'],
+    'text-size': byZoom(10, 11, ZOOM.sector, 13),
+    'text-variable-anchor': ['bottom', 'left', 'right'],
+    'text-radial-offset': 0.6,
+    'text-justify': 'auto',
+    'text-line-height': 1.1,
+    'text-padding': 6,
+  }),
+  symbols('scene', 'icons', parts('poi', 'lift', 'cross'), {
+    ...ICON,
+    'icon-size': byZoom(ZOOM.valley, 0.8, ZOOM.piste, 1),
+    'icon-padding': 0,
+    'text-field': [
+      'step',
+      ['zoom'],
+      '',
+      Math.ceil(ZOOM.piste),
+      ['get', 'text'],
+    ],
+    'text-anchor': 'top',
+    'text-offset': [0, 1.25],
+    'text-max-width': 8,
+    'text-line-height': 1.1,
+    'text-optional': true,
+  }),
+  symbols('overlay', 'selected', parts('poi'), {
+    ...ICON,
+    'icon-size': 1.45,
+    'icon-overlap': 'always',
+  }),
+];
+
+const EMPTY = {
+  type: 'geojson',
+  data: {type: 'FeatureCollection', features: []},
+} as const;
+
+/** Snow lit from the top left of the screen, with blue shadows and a hint of valley below the snow line. */
+export function mapStyle(
+  relief: RasterDEMSourceSpecification,
+  plainM: number,
+): StyleSpecification {
+  return {
+    version: 8,
+    transition: {duration: 0},
+    sources: {
+      relief,
+      shading: relief,
+      scene: {...EMPTY, maxzoom: 16, tolerance: 0.6},
+      overlay: {...EMPTY, maxzoom: 16},
+    },
+    terrain: {source: 'relief'},
+    sky: {
+      'sky-color': mapColours.sky,
+      'horizon-color': mapColours.haze,
+      'fog-color': mapColours.haze,
+      'fog-ground-blend': 0.7,
+      'sky-horizon-blend': 0.6,
+      'horizon-fog-blend': 0.7,
+    },
+    layers: [
+      {
+        id: 'snow',
+        type: 'background',
+        paint: {'background-color': mapColours.snow},
+      },
+      {
+        id: 'heights',
+        type: 'color-relief',
+        source: 'shading',
+        paint: {
+          'color-relief-color': [
+            'interpolate',
+            ['linear'],
+            ['elevation'],
+            plainM,
+            mapColours.valley,
+            plainM + 900,
+            mapColours.snow,
+          ],
+        },
+      },
+      {
+        id: 'shade',
+        type: 'hillshade',
+        source: 'shading',
+        paint: {
+          'hillshade-illumination-direction': 300,
+          'hillshade-exaggeration': 0.45,
+          'hillshade-shadow-color': mapColours.shade,
+          'hillshade-accent-color': mapColours.haze,
+          'hillshade-highlight-color': mapColours.sunlight,
+        },
+      },
+      {
+        id: 'scene-area',
+        type: 'fill',
+        source: 'scene',
+        filter: parts('area'),
+        paint: {
+          'fill-color': ['get', 'colour'],
+          'fill-opacity': AREA_OPACITY,
+          'fill-antialias': false,
+        },
+      },
+      ...lineLayers('overlay', 'halo'),
+      ...lineLayers('scene', 'dashed'),
+      ...lineLayers('scene', 'piste'),
+      ...lineLayers('scene', 'cable'),
+      ...lineLayers('overlay', 'walk'),
+      ...lineLayers('overlay', 'route'),
+      ...SYMBOL_LAYERS,
+    ],
+  };
+}

@@ -1,0 +1,114 @@
+import {createStore, type StoreApi} from 'zustand';
+import {shallow} from 'zustand/shallow';
+import type {LatLng} from '../../../shared/geo/types';
+import {terrainHeightAt} from '../../../shared/package/terrain';
+import type {ResortPackage} from '../../../shared/resort/model';
+import {
+  frameCamera,
+  type Camera,
+  type Viewport,
+} from '../../../shared/scene/camera';
+import {outlineOf, outlookDeg} from '../../../shared/scene/outlook';
+import {ZOOM} from '../../../shared/scene/zooms';
+import type {SurfaceHandle, SurfaceTraits} from './types';
+
+const FLIGHT_MS = 700;
+const MARGIN = {x: 36, y: 44};
+const CLOSEST_FRAME = ZOOM.piste + 0.7;
+
+/** Where the camera should be, worked out afresh if the room for it changes. */
+type Aim = (from: Camera) => Partial<Camera>;
+
+/** Steers one map's camera, outside React so that a move renders nothing. */
+export interface CameraRig {
+  /** Where the camera is now, which is also how the compass and the scale follow it. */
+  store: StoreApi<Camera>;
+  moveTo(changes: Partial<Camera>, durationMs?: number): void;
+  /** Shows all of these places. */
+  frame(places: readonly LatLng[], durationMs?: number): void;
+  /** Shows the whole area, facing the mountain. */
+  frameArea(durationMs?: number): void;
+  tilt(isTilted: boolean): void;
+  attach(surface: SurfaceHandle | null): void;
+  resize(viewport: Viewport): void;
+  /** The user has taken over. */
+  release(): void;
+  report(camera: Camera): void;
+}
+
+interface Setup extends SurfaceTraits {
+  pkg: ResortPackage;
+  viewport: Viewport;
+  isTilted: boolean;
+}
+
+export function createCameraRig({
+  pkg,
+  tiltDeg,
+  hasRelief,
+  ...setup
+}: Setup): CameraRig {
+  const bearingDeg = outlookDeg(pkg);
+  let {viewport} = setup;
+  let surface: SurfaceHandle | null = null;
+  let aim: Aim | null = null;
+  /** Moves add up from here, so that a second one does not stop the first halfway. */
+  let goal: Camera = {
+    ...pkg.resort.centre,
+    zoom: ZOOM.valley,
+    bearingDeg,
+    pitchDeg: setup.isTilted ? tiltDeg : 0,
+  };
+  const store = createStore(() => goal);
+
+  function steer(next: Aim, durationMs = FLIGHT_MS): void {
+    aim = next;
+    goal = {...goal, ...next(goal)};
+    if (surface) surface.moveTo(goal, durationMs);
+    else store.setState(goal);
+  }
+
+  const framing =
+    (places: readonly LatLng[], margin = MARGIN): Aim =>
+    from =>
+      frameCamera(places, {
+        bearingDeg: from.bearingDeg,
+        pitchDeg: from.pitchDeg,
+        viewport,
+        margin,
+        maxZoom: CLOSEST_FRAME,
+        heightAt: hasRelief
+          ? place => terrainHeightAt(pkg.terrain, place)
+          : undefined,
+      });
+
+  return {
+    store,
+    moveTo: (changes, durationMs) => steer(() => changes, durationMs),
+    frame(places, durationMs) {
+      if (places.length > 0) steer(framing(places), durationMs);
+    },
+    frameArea(durationMs) {
+      const fit = framing(outlineOf(pkg), {x: 10, y: MARGIN.y});
+      steer(from => fit({...from, bearingDeg}), durationMs);
+    },
+    tilt: isTilted => steer(() => ({pitchDeg: isTilted ? tiltDeg : 0})),
+    attach(next) {
+      surface = next;
+    },
+    resize(next) {
+      if (shallow(viewport, next)) return;
+      const isSameSize =
+        next.width === viewport.width && next.height === viewport.height;
+      viewport = next;
+      steer(aim ?? (() => ({})), isSameSize ? FLIGHT_MS / 2 : 0);
+    },
+    release() {
+      aim = null;
+    },
+    report(camera) {
+      if (!aim) goal = camera;
+      store.setState(camera);
+    },
+  };
+}

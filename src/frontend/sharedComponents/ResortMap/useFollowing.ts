@@ -1,0 +1,58 @@
+import {useEffect} from 'react';
+import {bboxContains} from '../../../shared/geo/measure';
+import type {Bbox} from '../../../shared/geo/types';
+import type {Camera} from '../../../shared/scene/camera';
+import {ZOOM} from '../../../shared/scene/zooms';
+import {headingOf} from '../../contexts/position/gpsState';
+import {useRuntime} from '../../contexts/RuntimeContext';
+import type {CameraRig} from './cameraRig';
+import type {FollowMode} from './types';
+
+export const FOLLOW_ZOOM: Record<FollowMode, number> = {
+  position: ZOOM.piste - 0.2,
+  heading: ZOOM.piste + 0.5,
+};
+
+/** About 2 m: less is a standing skier's jitter, for which the map stays at rest. */
+const STILL_DEG = 2e-5;
+
+/** Keeps the camera on the skier while they are in the resort. */
+export function useFollowing(
+  rig: CameraRig,
+  mode: FollowMode | null,
+  bbox: Bbox,
+): void {
+  const {position} = useRuntime();
+  useEffect(() => {
+    if (!mode) return;
+    let last: {lat: number; lng: number; bearingDeg: number | null} | null =
+      null;
+    const follow = (): void => {
+      const {fix} = position.store.getState();
+      if (!fix || !bboxContains(bbox, fix)) return;
+      const {lat, lng} = fix;
+      const bearingDeg =
+        mode === 'heading'
+          ? headingOf(fix, position.compass.getState().headingDeg)
+          : null;
+      if (
+        last?.bearingDeg === bearingDeg &&
+        Math.hypot(lat - last.lat, lng - last.lng) < STILL_DEG
+      ) {
+        return;
+      }
+      const changes: Partial<Camera> = {lat, lng};
+      if (bearingDeg !== null) changes.bearingDeg = bearingDeg;
+      if (!last)
+        changes.zoom = Math.max(rig.store.getState().zoom, FOLLOW_ZOOM[mode]);
+      last = {lat, lng, bearingDeg};
+      rig.moveTo(changes);
+    };
+    follow();
+    const stops = [
+      position.store.subscribe(follow),
+      position.compass.subscribe(follow),
+    ];
+    return () => stops.forEach(stop => stop());
+  }, [rig, mode, bbox, position]);
+}

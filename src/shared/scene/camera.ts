@@ -1,0 +1,136 @@
+import type {Bbox, LatLng, Spot} from '../geo/types';
+import {lineBbox, scaleAt} from './measures';
+import {metresPerPoint, ZOOM} from './zooms';
+
+export interface Camera extends LatLng {
+  zoom: number;
+  /** The direction that is up on the screen, clockwise from north. */
+  bearingDeg: number;
+  /** 0 looks straight down. */
+  pitchDeg: number;
+}
+
+/** In points. The camera looks at the middle of what `top` and `bottom` leave uncovered. */
+export interface Viewport {
+  width: number;
+  height: number;
+  top: number;
+  bottom: number;
+}
+
+export interface Point {
+  x: number;
+  y: number;
+}
+
+export interface Projection {
+  /** `riseM` is the height above the ground at the camera's centre. */
+  toScreen(place: LatLng, riseM?: number): Point;
+  toGround(point: Point): LatLng;
+}
+
+export const RADIANS = Math.PI / 180;
+
+/** The eye is this many screen heights from the centre, as in MapLibre. */
+const EYE_DISTANCE = 1.5;
+
+export function projectionOf(camera: Camera, viewport: Viewport): Projection {
+  const {kx, ky} = scaleAt(camera.lat);
+  const perPoint = metresPerPoint(camera.zoom, camera.lat);
+  const sin = Math.sin(camera.bearingDeg * RADIANS);
+  const cos = Math.cos(camera.bearingDeg * RADIANS);
+  const lean = Math.sin(camera.pitchDeg * RADIANS);
+  const upright = Math.cos(camera.pitchDeg * RADIANS);
+  const eye = EYE_DISTANCE * viewport.height;
+  const middleX = viewport.width / 2;
+  const middleY = (viewport.top + viewport.height - viewport.bottom) / 2;
+  return {
+    toScreen({lat, lng}, riseM = 0) {
+      const east = ((lng - camera.lng) * kx) / perPoint;
+      const north = ((lat - camera.lat) * ky) / perPoint;
+      const rise = riseM / perPoint;
+      const ahead = east * sin + north * cos;
+      const depth = eye + ahead * lean - rise * upright;
+      // Whatever is behind the eye lands far off the screen.
+      const shrink = eye / (depth > 1 ? depth : 1);
+      return {
+        x: middleX + (east * cos - north * sin) * shrink,
+        y: middleY - (ahead * upright + rise * lean) * shrink,
+      };
+    },
+    toGround({x, y}) {
+      const up = middleY - y;
+      // Stops short of the horizon.
+      const ahead = (up * eye) / Math.max(eye / 8, eye * upright - up * lean);
+      const right = ((x - middleX) * (eye + ahead * lean)) / eye;
+      return {
+        lng: camera.lng + ((right * cos + ahead * sin) * perPoint) / kx,
+        lat: camera.lat + ((ahead * cos - right * sin) * perPoint) / ky,
+      };
+    },
+  };
+}
+
+/** Holds all level ground that is on the screen or within `margin` points of it. */
+export function groundInView(
+  {toGround}: Projection,
+  {width, height}: Viewport,
+  margin: number,
+): Bbox {
+  const corners = [-margin, width + margin].flatMap(x =>
+    [-margin, height + margin].map(y => toGround({x, y})),
+  );
+  return lineBbox(corners.map(({lng, lat}) => [lng, lat, 0]));
+}
+
+interface Framing extends Pick<Camera, 'bearingDeg' | 'pitchDeg'> {
+  viewport: Viewport;
+  /** Free points around the places. */
+  margin: Point;
+  maxZoom: number;
+  /** For a map with true relief, where height moves a place up the screen. */
+  heightAt?: (place: LatLng) => number;
+}
+
+const FRAMING_ROUNDS = 8;
+const FRAMING_SAMPLES = 150;
+const LEAST_ROOM = 60;
+
+/** The closest camera that shows all of the places, of which there is at least one. */
+export function frameCamera(
+  places: readonly Spot[],
+  {viewport, margin, maxZoom, heightAt, ...angles}: Framing,
+): Camera {
+  const every = Math.ceil(places.length / FRAMING_SAMPLES);
+  const samples = places
+    .filter((_, i) => i % every === 0 || i === places.length - 1)
+    .map(place => ({place, heightM: heightAt?.(place) ?? 0}));
+  const {width, height, top, bottom} = viewport;
+  const roomX = Math.max(LEAST_ROOM, width - 2 * margin.x);
+  const roomY = Math.max(LEAST_ROOM, height - top - bottom - 2 * margin.y);
+  const {lat, lng} = places[0]!;
+  let camera: Camera = {...angles, lat, lng, zoom: ZOOM.least - 1};
+
+  // Perspective has no closed answer, so each round centres and scales what the last one saw.
+  for (let round = 0; round < FRAMING_ROUNDS; round++) {
+    const {toScreen, toGround} = projectionOf(camera, viewport);
+    const groundM = heightAt?.(camera) ?? 0;
+    const [left, upper, right, lower] = extentOf(
+      samples.map(({place, heightM}) => toScreen(place, heightM - groundM)),
+    );
+    const fit = Math.min(roomX / (right - left), roomY / (lower - upper));
+    const zoom = camera.zoom + Math.log2(fit) * (round < 2 ? 0.7 : 1);
+    camera = {
+      ...camera,
+      ...toGround({x: (left + right) / 2, y: (upper + lower) / 2}),
+      zoom: Math.max(ZOOM.least, Math.min(maxZoom, zoom)),
+    };
+  }
+  return camera;
+}
+
+function extentOf(points: Point[]): Bbox {
+  const xs = points.map(({x}) => x);
+  const ys = points.map(({y}) => y);
+  return [Math.min(...xs), Math.min(...ys), Math.max(...xs), Math.max(...ys)];
+}

@@ -1,0 +1,113 @@
+import type {Bbox, LatLng, Line} from '../geo/types';
+import type {Point} from './camera';
+import {bboxesMeet} from './measures';
+import type {MapFeature, Scene} from './types';
+
+/** How far from a finger's centre a line or symbol may lie, in points. */
+export const FINGER = 24;
+
+/** A symbol is wider than a line, so it counts as this much nearer. */
+const SYMBOL_RADIUS = 10;
+
+export interface Tap {
+  at: LatLng;
+  zoom: number;
+  toScreen: (place: LatLng) => Point;
+}
+
+const PROBE_DEG = 1e-4;
+
+/** What a tap means: the nearest symbol or line that is drawn within a finger's reach, else the area under it. */
+export function featureAt(
+  scene: Scene,
+  {at, zoom, toScreen}: Tap,
+): MapFeature | null {
+  // Around the finger, tilt and relief amount to a linear map from degrees to points.
+  const origin = toScreen(at);
+  const step = (lng: number, lat: number): Point => {
+    const {x, y} = toScreen({lng: at.lng + lng, lat: at.lat + lat});
+    return {x: (x - origin.x) / PROBE_DEG, y: (y - origin.y) / PROBE_DEG};
+  };
+  const east = step(PROBE_DEG, 0);
+  const north = step(0, PROBE_DEG);
+  const xOf = (lng: number, lat: number): number =>
+    (lng - at.lng) * east.x + (lat - at.lat) * north.x;
+  const yOf = (lng: number, lat: number): number =>
+    (lng - at.lng) * east.y + (lat - at.lat) * north.y;
+
+  const reach = FINGER / Math.abs(east.x * north.y - east.y * north.x);
+  const reachLng = reach * Math.hypot(north.x, north.y);
+  const reachLat = reach * Math.hypot(east.x, east.y);
+  const box: Bbox = [
+    at.lng - reachLng,
+    at.lat - reachLat,
+    at.lng + reachLng,
+    at.lat + reachLat,
+  ];
+  const [west, south, eastLng, northLat] = box;
+
+  function distanceTo(line: Line): number {
+    let least = Infinity;
+    for (let i = 1; i < line.length; i++) {
+      const a = line[i - 1]!;
+      const b = line[i]!;
+      if (
+        (a[0] < west && b[0] < west) ||
+        (a[0] > eastLng && b[0] > eastLng) ||
+        (a[1] < south && b[1] < south) ||
+        (a[1] > northLat && b[1] > northLat)
+      ) {
+        continue;
+      }
+      const x = xOf(a[0], a[1]);
+      const y = yOf(a[0], a[1]);
+      const dx = xOf(b[0], b[1]) - x;
+      const dy = yOf(b[0], b[1]) - y;
+      const along = -(x * dx + y * dy) / (dx * dx + dy * dy) || 0;
+      const share = along < 0 ? 0 : along > 1 ? 1 : along;
+      const squared = (x + dx * share) ** 2 + (y + dy * share) ** 2;
+      if (squared < least) least = squared;
+    }
+    return Math.sqrt(least);
+  }
+
+  let nearest: MapFeature | null = null;
+  let gap = FINGER;
+  for (const mark of scene.marks) {
+    const {lng, lat, kind} = mark;
+    if (lng < west || lng > eastLng || lat < south || lat > northLat) continue;
+    if (mark.minZoom > zoom || (kind !== 'poi' && kind !== 'lift')) continue;
+    const distance = Math.hypot(xOf(lng, lat), yOf(lng, lat));
+    if (distance < FINGER && distance - SYMBOL_RADIUS < gap) {
+      [nearest, gap] = [mark.feature, distance - SYMBOL_RADIUS];
+    }
+  }
+
+  let area: MapFeature | null = null;
+  for (const stroke of scene.strokes) {
+    if (stroke.minZoom > zoom || !bboxesMeet(stroke.bbox, box)) continue;
+    for (const feature of stroke.features) {
+      const {geometry} = feature.kind === 'lift' ? feature.lift : feature.slope;
+      if (stroke.pen === 'area') {
+        if (encloses(geometry, at)) area = feature;
+        continue;
+      }
+      const distance = distanceTo(geometry);
+      if (distance < gap) [nearest, gap] = [feature, distance];
+    }
+  }
+  return nearest ?? area;
+}
+
+function encloses(ring: Line, {lng, lat}: LatLng): boolean {
+  let isInside = false;
+  for (let i = 1; i < ring.length; i++) {
+    const a = ring[i - 1]!;
+    const b = ring[i]!;
+    if (a[1] > lat === b[1] > lat) continue;
+    if (lng < a[0] + ((b[0] - a[0]) * (lat - a[1])) / (b[1] - a[1])) {
+      isInside = !isInside;
+    }
+  }
+  return isInside;
+}

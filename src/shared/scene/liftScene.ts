@@ -1,0 +1,134 @@
+import type {Vertex} from '../geo/types';
+import type {Lift, ResortPackage, StatusById} from '../resort/model';
+import {gapM, type Scale} from '../routing/lines';
+import {anchorsAlong, lineBbox, lineLengthM, scaleAt} from './measures';
+import {statusOf} from './runs';
+import type {Mark, Scene} from './types';
+import {ZOOM, zoomToSpan} from './zooms';
+
+export interface LiftChoices {
+  statusById: StatusById;
+  formatHeight: (metres: number) => string;
+}
+
+/** A summit is a top station with none higher this near. */
+const SUMMIT_REACH_M = 1800;
+const SUMMIT_RISE_M = 150;
+
+const topOf = ({geometry}: Lift): Vertex => geometry.at(-1)!;
+
+/** They give the overview its landmarks, since the data names no peaks. The highest comes first. */
+function summitLifts(scale: Scale, lifts: Lift[]): Lift[] {
+  const byHeight = lifts
+    .filter(lift => topOf(lift)[2] - lift.geometry[0]![2] >= SUMMIT_RISE_M)
+    .sort((a, b) => topOf(b)[2] - topOf(a)[2]);
+  return byHeight.filter((lift, rank) =>
+    byHeight
+      .slice(0, rank)
+      .every(
+        higher => gapM(scale, topOf(higher), topOf(lift)) > SUMMIT_REACH_M,
+      ),
+  );
+}
+
+/** Lifts with their icons, stations and names, the longest first. The icon stands where skiers get on. */
+export function liftScene(
+  {lifts, resort}: ResortPackage,
+  {statusById, formatHeight}: LiftChoices,
+): Scene {
+  const {lat} = resort.centre;
+  const scale = scaleAt(lat);
+  const summits = summitLifts(scale, lifts);
+  const scene: Scene = {strokes: [], marks: [], trails: []};
+  const markOf = (
+    lift: Lift,
+    [lng, lat]: Vertex,
+  ): Pick<Mark, 'lng' | 'lat' | 'ink' | 'feature'> => ({
+    lng,
+    lat,
+    ink: 'lift',
+    feature: {kind: 'lift', lift},
+  });
+
+  for (const lift of summits) {
+    scene.marks.push({
+      ...markOf(lift, topOf(lift)),
+      key: `summit:${lift.id}`,
+      kind: 'summit',
+      symbol: 'station',
+      minZoom: 0,
+      caption: [shortName(lift), formatHeight(topOf(lift)[2])]
+        .join('\n')
+        .trim(),
+      captionZoom: 0,
+    });
+  }
+
+  const measured = lifts
+    .map(lift => ({lift, lengthM: lineLengthM(scale, lift.geometry)}))
+    .sort((a, b) => b.lengthM - a.lengthM);
+  for (const {lift, lengthM} of measured) {
+    const {id: key, geometry: line, name, ref} = lift;
+    const status = statusOf(lift, statusById);
+    const ink = status === 'closed' ? 'closed' : 'lift';
+    const bbox = lineBbox(line);
+    const zoomFor = (points: number, least: number): number =>
+      Math.min(ZOOM.piste, Math.max(least, zoomToSpan(lengthM, points, lat)));
+    const minZoom = Math.min(ZOOM.sector, zoomFor(8, 0));
+    scene.strokes.push({
+      key,
+      pen: 'cable',
+      ink,
+      line,
+      bbox,
+      minZoom,
+      features: [{kind: 'lift', lift}],
+    });
+    scene.marks.push({
+      ...markOf(lift, line[0]!),
+      key: `lift:${key}`,
+      kind: 'lift',
+      symbol: `lift_${lift.isFunicular ? 'funicular' : lift.type}_${status}`,
+      minZoom: zoomFor(60, ZOOM.valley),
+    });
+    const stations = [...lift.midStations];
+    if (!summits.includes(lift)) stations.push(line.length - 1);
+    for (const index of stations) {
+      scene.marks.push({
+        ...markOf(lift, line[index]!),
+        key: `station:${key}:${index}`,
+        kind: 'station',
+        symbol: 'station',
+        minZoom: zoomFor(60, ZOOM.sector - 0.8),
+      });
+    }
+    const [middle] =
+      status === 'closed' ? anchorsAlong(scale, line, lengthM, 1) : [];
+    if (middle) {
+      scene.marks.push({
+        ...markOf(lift, [middle.lng, middle.lat, 0]),
+        key: `cross:${key}`,
+        kind: 'cross',
+        symbol: 'cross',
+        minZoom: zoomFor(20, 0),
+      });
+    }
+    scene.trails.push({
+      key,
+      line,
+      bbox,
+      lengthM,
+      ink,
+      name: name ? shortName(lift) : (ref ?? ''),
+      nameZoom: zoomFor(90, ZOOM.valley + 0.5),
+      arrow: null,
+      arrowZoom: 0,
+    });
+  }
+  return scene;
+}
+
+/** Without the remark in brackets that many lifts' names carry. */
+function shortName({name}: Lift): string {
+  return name.replace(/\s\(.*\)$/, '');
+}

@@ -1,0 +1,60 @@
+import {vertexSpot} from '../geo/measure';
+import type {LatLng} from '../geo/types';
+import type {ResortPackage} from '../resort/model';
+import {RADIANS} from './camera';
+import {scaleAt} from './measures';
+import {runsOf} from './runs';
+
+const BEARING_STEP_DEG = 15;
+const PORTRAIT_ASPECT = 1.9;
+/** How much looking at the slopes' faces counts against filling the screen. */
+const FACING_WEIGHT = 1.2;
+
+/** Points that outline the skiing, without the box's empty corners. */
+export function outlineOf(pkg: ResortPackage): LatLng[] {
+  const lines = [
+    ...pkg.lifts.map(({geometry}) => geometry),
+    ...runsOf(pkg)
+      .all.slice(0, 25)
+      .map(({line}) => line),
+  ];
+  const ends = lines.flatMap(line => [line[0]!, line.at(-1)!]).map(vertexSpot);
+  return ends.length > 0 ? ends : [pkg.resort.centre];
+}
+
+/**
+ * The bearing from which a painter of piste maps would show the area: facing
+ * the mountain, so that slopes run down the screen, and filling an upright phone.
+ */
+export function outlookDeg(pkg: ResortPackage): number {
+  const {kx, ky} = scaleAt(pkg.resort.centre.lat);
+  const uphill = {east: 0, north: 0, total: 1};
+  for (const {geometry} of pkg.lifts) {
+    const east = (geometry.at(-1)![0] - geometry[0]![0]) * kx;
+    const north = (geometry.at(-1)![1] - geometry[0]![1]) * ky;
+    uphill.east += east;
+    uphill.north += north;
+    uphill.total += Math.hypot(east, north);
+  }
+  const outline = outlineOf(pkg);
+  const spanM = (east: number, north: number): number => {
+    const along = outline.map(
+      ({lng, lat}) => lng * kx * east + lat * ky * north,
+    );
+    return Math.max(...along) - Math.min(...along) + 1;
+  };
+
+  let best = {bearingDeg: 0, merit: -Infinity};
+  for (let bearingDeg = 0; bearingDeg < 360; bearingDeg += BEARING_STEP_DEG) {
+    const sin = Math.sin(bearingDeg * RADIANS);
+    const cos = Math.cos(bearingDeg * RADIANS);
+    const facing = (uphill.east * sin + uphill.north * cos) / uphill.total;
+    const widthM = Math.max(
+      spanM(cos, -sin),
+      spanM(sin, cos) / PORTRAIT_ASPECT,
+    );
+    const merit = FACING_WEIGHT * facing - Math.log2(widthM);
+    if (merit > best.merit) best = {bearingDeg, merit};
+  }
+  return best.bearingDeg;
+}

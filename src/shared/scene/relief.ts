@@ -1,0 +1,94 @@
+import type {Terrain} from '../resort/model';
+import {scaleAt} from './measures';
+
+/** Beyond the data the ground sinks to a plain over this distance, so that it ends in no cliff. */
+const SKIRT_M = 5000;
+
+export interface TileAddress {
+  z: number;
+  x: number;
+  y: number;
+}
+
+/** The four samples that a cubic B-spline mixes for one row or column of a tile. */
+interface Taps {
+  indexes: number[];
+  weights: number[];
+  /** How far beyond the data it lies. */
+  beyondM: number;
+}
+
+/** Outside the grid the heights are mirrored, which continues the ground with no step. */
+function tapsAt(position: number, count: number, cellM: number): Taps {
+  const first = Math.floor(position);
+  const t = position - first;
+  const last = Math.max(1, count - 1);
+  const mirror = (index: number): number =>
+    Math.min(count - 1, last - Math.abs((Math.abs(index) % (2 * last)) - last));
+  return {
+    indexes: [-1, 0, 1, 2].map(offset => mirror(first + offset)),
+    weights: [
+      (1 - t) ** 3 / 6,
+      (3 * t ** 3 - 6 * t ** 2 + 4) / 6,
+      (-3 * t ** 3 + 3 * t ** 2 + 3 * t + 1) / 6,
+      t ** 3 / 6,
+    ],
+    beyondM: Math.max(0, -position, position - last) * cellM,
+  };
+}
+
+/** The height of the plain around the data. */
+export function plainHeightM({heights}: Terrain): number {
+  const sorted = heights.slice().sort();
+  return sorted[Math.floor(sorted.length * 0.05)]!;
+}
+
+/** Smooth heights for a square Web Mercator tile, row by row. Neighbouring tiles agree, wherever they lie. */
+export function reliefTile(
+  terrain: Terrain,
+  plainM: number,
+  {z, x, y}: TileAddress,
+  size: number,
+): Float32Array {
+  const {bbox, columns, rows, heights} = terrain;
+  const [west, south, east, north] = bbox;
+  const {kx, ky} = scaleAt((south + north) / 2);
+  const cellLng = (east - west) / Math.max(1, columns - 1);
+  const cellLat = (north - south) / Math.max(1, rows - 1);
+  const shareOfWorld = (tile: number, pixel: number): number =>
+    (tile + (pixel + 0.5) / size) / 2 ** z;
+
+  const across = Array.from({length: size}, (_, pixel) => {
+    const lng = shareOfWorld(x, pixel) * 360 - 180;
+    return tapsAt((lng - west) / cellLng, columns, cellLng * kx);
+  });
+  const tile = new Float32Array(size * size).fill(plainM);
+  const line = new Float32Array(columns);
+  for (let row = 0; row < size; row++) {
+    const radians = Math.atan(
+      Math.sinh(Math.PI * (1 - 2 * shareOfWorld(y, row))),
+    );
+    const lat = (radians * 180) / Math.PI;
+    const down = tapsAt((north - lat) / cellLat, rows, cellLat * ky);
+    if (down.beyondM >= SKIRT_M) continue;
+    line.fill(0);
+    down.indexes.forEach((index, tap) => {
+      const weight = down.weights[tap]!;
+      for (let column = 0; column < columns; column++) {
+        line[column]! += heights[index * columns + column]! * weight;
+      }
+    });
+    for (let column = 0; column < size; column++) {
+      const {indexes, weights, beyondM} = across[column]!;
+      const out = Math.sqrt(beyondM ** 2 + down.beyondM ** 2) / SKIRT_M;
+      if (out >= 1) continue;
+      let heightM = 0;
+      for (let tap = 0; tap < 4; tap++) {
+        heightM += line[indexes[tap]!]! * weights[tap]!;
+      }
+      const kept = 1 - out * out * (3 - 2 * out);
+      tile[row * size + column] = plainM + (heightM - plainM) * kept;
+    }
+  }
+  return tile;
+}

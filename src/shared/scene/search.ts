@@ -1,0 +1,91 @@
+import {distanceM, vertexSpot} from '../geo/measure';
+import type {ResortPackage} from '../resort/model';
+import {foldText, wordMatcher} from '../text/fold';
+import {runsOf, type Run} from './runs';
+import type {MapFeature} from './types';
+
+/** Pieces of one name and colour this near to each other are one piste. */
+const SAME_PISTE_M = 1500;
+
+interface Entry {
+  feature: MapFeature;
+  name: string;
+  number: string;
+  /** Everything that it can be found by. */
+  words: string;
+}
+
+function isNear(a: Run, b: Run): boolean {
+  const ends = ({line}: Run) => [line[0]!, line.at(-1)!].map(vertexSpot);
+  return ends(a).some(from =>
+    ends(b).some(to => distanceM(from, to) < SAME_PISTE_M),
+  );
+}
+
+function distinctRuns(pkg: ResortPackage): Run[] {
+  const namesakes = new Map<string, Run[]>();
+  const isArea = ({slopes}: Run): number => Number(slopes[0].shape === 'area');
+  return [...runsOf(pkg).all]
+    .sort((a, b) => isArea(a) - isArea(b))
+    .filter(run => {
+      const {name, ref, difficulty} = run.slopes[0];
+      if (!name && !ref) return false;
+      const key = [foldText(name), ref, difficulty].join();
+      const earlier = namesakes.get(key) ?? [];
+      namesakes.set(key, [...earlier, run]);
+      return !earlier.some(other => isNear(run, other));
+    });
+}
+
+/**
+ * Returns a search of lifts, pistes and places by name or number, best match first.
+ * `kindOf` gives a feature's kind in the user's language, so that "toilets" finds unnamed ones.
+ */
+export function createSearch(
+  pkg: ResortPackage,
+  kindOf: (feature: MapFeature) => string,
+): (query: string) => MapFeature[] {
+  function entry(
+    feature: MapFeature,
+    title: string,
+    ref: string | null,
+  ): Entry {
+    const name = foldText(title);
+    const number = foldText(ref ?? '');
+    const words = [
+      name,
+      number,
+      number.replace(/ /g, ''),
+      foldText(kindOf(feature)),
+    ];
+    return {feature, name, number: words[2]!, words: words.join(' ')};
+  }
+  const entries = [
+    ...distinctRuns(pkg).map(({slopes: [slope]}) =>
+      entry({kind: 'slope', slope}, slope.name, slope.ref),
+    ),
+    ...pkg.lifts.map(lift => entry({kind: 'lift', lift}, lift.name, lift.ref)),
+    ...pkg.pois.map(poi => entry({kind: 'poi', poi}, poi.name, null)),
+  ];
+
+  return query => {
+    const folded = foldText(query);
+    if (!folded) return [];
+    const matches = wordMatcher(query);
+    const asNumber = folded.replace(/ /g, '');
+    const lastWord = folded.split(' ').at(-1);
+    const rankOf = ({name, number}: Entry): number =>
+      [
+        number === asNumber || name === folded,
+        number === lastWord || name.startsWith(folded),
+        name.includes(` ${folded}`) || number.startsWith(asNumber),
+        name.includes(folded),
+        true,
+      ].indexOf(true);
+    return entries
+      .filter(({words}) => matches(words))
+      .map(found => ({feature: found.feature, rank: rankOf(found)}))
+      .sort((a, b) => a.rank - b.rank)
+      .map(({feature}) => feature);
+  };
+}

@@ -1,0 +1,145 @@
+import {isHarder} from '../resort/levels';
+import type {ResortPackage, Slope, StatusById} from '../resort/model';
+import type {Difficulty} from '../resort/vocabulary';
+import type {Scale} from '../routing/lines';
+import {
+  anchorsAlong,
+  joinLines,
+  lineBbox,
+  lineLengthM,
+  scaleAt,
+} from './measures';
+import {runsOf, statusOf, type Run} from './runs';
+import type {Ink, Pen, Scene} from './types';
+import {ZOOM, zoomToSpan} from './zooms';
+
+export interface SlopeChoices {
+  statusById: StatusById;
+  /** Harder slopes are faded. Null fades none. */
+  fadeAbove: Difficulty | null;
+  showsOffPiste: boolean;
+}
+
+const GRADE_EVERY_M = 1100;
+const CROSS_EVERY_M = 300;
+/** Longer numbers are lists or codes, which go with the name instead. */
+const SIGN_CHARACTERS = 5;
+
+function inkOf({kind, difficulty}: Slope, fadeAbove: Difficulty | null): Ink {
+  if (kind === 'off_piste') return 'off_piste';
+  return fadeAbove && isHarder(difficulty, fadeAbove)
+    ? `faded_${difficulty}`
+    : difficulty;
+}
+
+function penOf({shape, kind}: Slope): Pen {
+  if (shape === 'area') return 'area';
+  return kind === 'piste' ? 'piste' : 'dashed';
+}
+
+/** The run, cut wherever it turns from open to closed or back. */
+function stretchesOf(
+  run: Run,
+  scale: Scale,
+  isClosed: (slope: Slope) => boolean,
+): Run[] {
+  const groups: Run['slopes'][] = [];
+  for (const slope of run.slopes) {
+    const last = groups.at(-1);
+    if (last && isClosed(last[0]) === isClosed(slope)) last.push(slope);
+    else groups.push([slope]);
+  }
+  if (groups.length === 1) return [run];
+  return groups.map(slopes => {
+    const line = joinLines(slopes.map(({geometry}) => geometry));
+    return {
+      slopes,
+      line,
+      bbox: lineBbox(line),
+      lengthM: lineLengthM(scale, line),
+    };
+  });
+}
+
+/** Slopes with their grades, numbers, names, arrows and closures, the longest first. */
+export function slopeScene(
+  pkg: ResortPackage,
+  {statusById, fadeAbove, showsOffPiste}: SlopeChoices,
+): Scene {
+  const scene: Scene = {strokes: [], marks: [], trails: []};
+  const {lat} = pkg.resort.centre;
+  const scale = scaleAt(lat);
+  const isClosed = (slope: Slope): boolean =>
+    statusOf(slope, statusById) === 'closed';
+
+  function addStretch({slopes, line, bbox, lengthM}: Run): void {
+    const [slope] = slopes;
+    const {id: key, difficulty, kind, name, ref} = slope;
+    const pen = penOf(slope);
+    const ink = isClosed(slope) ? 'closed' : inkOf(slope, fadeAbove);
+    const zoomFor = (points: number, least: number): number =>
+      Math.max(least, zoomToSpan(lengthM, points, lat));
+    const minZoom =
+      pen === 'piste' ? 0 : pen === 'dashed' ? ZOOM.valley : ZOOM.valley + 1;
+    const features = slopes.map(slope => ({kind: 'slope' as const, slope}));
+    scene.strokes.push({key, pen, ink, line, bbox, minZoom, features});
+    if (pen === 'area') return;
+
+    const feature = {kind: 'slope', slope} as const;
+    const spaced = (everyM: number) =>
+      anchorsAlong(scale, line, lengthM, Math.ceil(lengthM / everyM));
+    const number = ref && ref.length <= SIGN_CHARACTERS ? ref : undefined;
+    if (ink === 'closed') {
+      scene.marks.push(
+        ...spaced(CROSS_EVERY_M).map(({lat, lng}, i, {length}) => ({
+          key: `cross:${key}:${i}`,
+          kind: 'cross' as const,
+          symbol: 'cross' as const,
+          minZoom: Math.max(
+            minZoom,
+            i === length >> 1 ? zoomFor(20, 0) : ZOOM.sector - 1,
+          ),
+          lat,
+          lng,
+          ink,
+          feature,
+        })),
+      );
+    } else if (ink === difficulty) {
+      scene.marks.push(
+        ...spaced(GRADE_EVERY_M).map(({lat, lng}, i, {length}) => ({
+          key: `grade:${key}:${i}`,
+          kind: 'grade' as const,
+          symbol: `grade_${difficulty}` as const,
+          minZoom: zoomFor(70, i === length >> 1 ? ZOOM.valley : ZOOM.sector),
+          lat,
+          lng,
+          ink,
+          number,
+          feature,
+        })),
+      );
+    }
+    scene.trails.push({
+      key,
+      line,
+      bbox,
+      lengthM,
+      ink,
+      name: number ? (name === number ? '' : name) : name || (ref ?? ''),
+      nameZoom: zoomFor(80, ZOOM.sector - 0.8),
+      arrow:
+        ink === difficulty && kind === 'piste' && !slope.isTwoWay
+          ? `arrow_${difficulty}`
+          : null,
+      arrowZoom: zoomFor(40, ZOOM.piste - 0.3),
+    });
+  }
+
+  for (const run of runsOf(pkg).all) {
+    if (showsOffPiste || run.slopes[0].kind !== 'off_piste') {
+      stretchesOf(run, scale, isClosed).forEach(addStretch);
+    }
+  }
+  return scene;
+}

@@ -1,0 +1,282 @@
+import type {LatLng} from '../geo/types';
+import {
+  groundInView,
+  projectionOf,
+  RADIANS,
+  type Camera,
+  type Point,
+  type Viewport,
+} from './camera';
+import {Crowd} from './crowd';
+import {anchorsAlong, bboxesMeet, scaleAt} from './measures';
+import type {
+  Anchor,
+  Ink,
+  MapFeature,
+  Mark,
+  Scene,
+  SceneSymbol,
+  Trail,
+} from './types';
+import {metresPerPoint} from './zooms';
+
+export interface Icon extends LatLng {
+  key: string;
+  symbol: SceneSymbol;
+  /** An arrow lies on the ground and points this way. */
+  courseDeg?: number;
+  feature?: MapFeature;
+}
+
+export interface Label extends LatLng {
+  key: string;
+  /** A name lies beside its line, a caption under its symbol, and a sign on its piste. */
+  kind: 'name' | 'caption' | 'sign';
+  text: string;
+  ink: Ink;
+  /** Clockwise on the screen, and never upside down. */
+  turnDeg: number;
+  feature?: MapFeature;
+}
+
+export interface SymbolsInView {
+  icons: Icon[];
+  labels: Label[];
+}
+
+export const MAX_LABELS = 44;
+
+/** In points, with some air around each. */
+const RADII: Record<Mark['kind'], number> = {
+  poi: 14,
+  lift: 14,
+  cross: 9,
+  summit: 6,
+  station: 5,
+  grade: 12,
+};
+const MINOR_KINDS: ReadonlySet<Mark['kind']> = new Set(['grade', 'station']);
+/** The share of the markers that may be in use after each step, so that no kind starves the rest. */
+const SHARES = {majors: 0.55, names: 0.75, grades: 0.9};
+export const LABEL = {height: 18, drop: 16, lift: 4, longest: 26} as const;
+const ARROW_EVERY = 130;
+const NAME_PLACES = 5;
+
+/** Wide enough for any ordinary name at the map's text size. */
+export function labelWidth(text: string): number {
+  return Math.max(...text.split('\n').map(({length}) => length)) * 7.2 + 12;
+}
+
+export function shortened(text: string): string {
+  return text
+    .split('\n')
+    .map(line =>
+      line.length > LABEL.longest
+        ? `${line.slice(0, LABEL.longest - 1).trimEnd()}…`
+        : line,
+    )
+    .join('\n');
+}
+
+/** Discs that cover a label of this width, turned about a point and set `below` it. */
+function footprint(
+  {x, y}: Point,
+  width: number,
+  turnDeg: number,
+  below: number,
+): Point[] {
+  const cos = Math.cos(turnDeg * RADIANS);
+  const sin = Math.sin(turnDeg * RADIANS);
+  const count = Math.ceil(width / LABEL.height);
+  return Array.from({length: count}, (_, i) => {
+    const along = (i - (count - 1) / 2) * (width / count);
+    return {x: x + along * cos - below * sin, y: y + along * sin + below * cos};
+  });
+}
+
+const anchorCache = new WeakMap<Trail, Anchor[][]>();
+
+/** Anchors about `everyM` apart. The counts are powers of two, so that they hold through a small zoom. */
+function anchorsOf(trail: Trail, everyM: number): Anchor[] {
+  const level = Math.max(0, Math.round(Math.log2(trail.lengthM / everyM)));
+  let levels = anchorCache.get(trail);
+  if (!levels) anchorCache.set(trail, (levels = []));
+  const {line, lengthM, bbox} = trail;
+  return (levels[level] ??= anchorsAlong(
+    scaleAt(bbox[1]),
+    line,
+    lengthM,
+    2 ** level,
+  ));
+}
+
+/** What to mount of a scene's marks, names and arrows: at most `budget` markers, of which no two overlap. */
+export function symbolsInView(
+  {marks, trails}: Pick<Scene, 'marks' | 'trails'>,
+  camera: Camera,
+  viewport: Viewport,
+  budget: number,
+): SymbolsInView {
+  const {zoom} = camera;
+  const projection = projectionOf(camera, viewport);
+  const ground = groundInView(projection, viewport, 0);
+  const perPoint = metresPerPoint(zoom, camera.lat);
+  const crowd = new Crowd();
+  const icons: Icon[] = [];
+  const labels: Label[] = [];
+  const hasRoom = (share = 1): boolean =>
+    icons.length + labels.length < Math.floor(budget * share);
+  const hasTextRoom = (share = 1): boolean =>
+    hasRoom(share) && labels.length < MAX_LABELS * share;
+
+  const [west, south, east, north] = ground;
+  function pointOf(place: LatLng): Point | null {
+    const {lng, lat} = place;
+    if (lng < west || lng > east || lat < south || lat > north) return null;
+    const point = projection.toScreen(place);
+    const {x, y} = point;
+    return x >= 0 && x <= viewport.width && y >= 0 && y <= viewport.height
+      ? point
+      : null;
+  }
+
+  const candidates: {mark: Mark; point: Point}[] = [];
+  for (const mark of marks) {
+    const point = mark.minZoom <= zoom && pointOf(mark);
+    if (point) candidates.push({mark, point});
+  }
+
+  function place(
+    isWanted: (mark: Mark) => boolean,
+    share: number,
+  ): typeof candidates {
+    return candidates.filter(({mark, point}) => {
+      if (!isWanted(mark) || !hasRoom(share)) return false;
+      if (!crowd.claim([point], RADII[mark.kind])) return false;
+      const {key, lat, lng, symbol, number, ink, feature} = mark;
+      if (number && hasTextRoom(share)) {
+        labels.push({
+          key,
+          kind: 'sign',
+          text: number,
+          lat,
+          lng,
+          ink,
+          turnDeg: 0,
+          feature,
+        });
+      } else icons.push({key, symbol, lat, lng, feature});
+      return true;
+    });
+  }
+
+  function caption({mark, point}: (typeof candidates)[number]): void {
+    const {key, lat, lng, ink, feature, captionZoom = 0} = mark;
+    if (
+      !mark.caption ||
+      captionZoom > zoom ||
+      !hasTextRoom(SHARES.majors + 0.1)
+    )
+      return;
+    const text = shortened(mark.caption);
+    const discs = text
+      .split('\n')
+      .flatMap((line, row) =>
+        footprint(
+          point,
+          labelWidth(line),
+          0,
+          LABEL.drop + (row + 0.5) * LABEL.height,
+        ),
+      );
+    if (!crowd.claim(discs, LABEL.height / 2)) return;
+    labels.push({
+      key: `caption:${key}`,
+      kind: 'caption',
+      text,
+      lat,
+      lng,
+      ink,
+      turnDeg: 0,
+      feature,
+    });
+  }
+
+  function name(trail: Trail): void {
+    if (!trail.name || trail.nameZoom > zoom || !hasTextRoom(SHARES.names))
+      return;
+    const text = shortened(trail.name);
+    const width = labelWidth(text);
+    const anchors = anchorsOf(trail, (width / 2) * perPoint);
+    const points = anchors.map(pointOf);
+    const seen = points.flatMap((point, i) => (point ? [i] : []));
+    const middle = (seen[0]! + seen.at(-1)!) / 2;
+    seen.sort((a, b) => Math.abs(a - middle) - Math.abs(b - middle));
+    for (const i of seen.slice(0, NAME_PLACES)) {
+      const [first, last] = [trail.line[0]!, trail.line.at(-1)!];
+      const from = projection.toScreen(
+        anchors[i - 1] ?? {lng: first[0], lat: first[1]},
+      );
+      const to = projection.toScreen(
+        anchors[i + 1] ?? {lng: last[0], lat: last[1]},
+      );
+      const turnDeg =
+        Math.round(Math.atan((to.y - from.y) / (to.x - from.x)) / RADIANS) || 0;
+      const discs = footprint(
+        points[i]!,
+        width,
+        turnDeg,
+        -LABEL.lift - LABEL.height / 2,
+      );
+      if (!crowd.claim(discs, LABEL.height / 2)) continue;
+      const {lat, lng} = anchors[i]!;
+      labels.push({
+        key: `name:${trail.key}`,
+        kind: 'name',
+        text,
+        lat,
+        lng,
+        ink: trail.ink,
+        turnDeg,
+      });
+      return;
+    }
+  }
+
+  /** Each trail gets one arrow before any gets a second. */
+  function pointArrows(from: Trail[], share: number): void {
+    const queues = from.flatMap(trail => {
+      const {key, arrow: symbol, arrowZoom} = trail;
+      if (!symbol || arrowZoom > zoom) return [];
+      const anchors = anchorsOf(trail, ARROW_EVERY * perPoint);
+      return [
+        anchors.flatMap((anchor, i) => {
+          const point = pointOf(anchor);
+          const icon = {
+            ...anchor,
+            key: `arrow:${key}:${anchors.length}:${i}`,
+            symbol,
+          };
+          return point ? [{point, icon}] : [];
+        }),
+      ];
+    });
+    for (let round = 0; queues.some(queue => queue[round]); round++) {
+      for (const queue of queues) {
+        const arrow = queue[round];
+        if (!hasRoom(share)) return;
+        if (arrow && crowd.claim([arrow.point], 6)) icons.push(arrow.icon);
+      }
+    }
+  }
+
+  const near = trails.filter(({bbox}) => bboxesMeet(bbox, ground));
+  const majors = place(({kind}) => !MINOR_KINDS.has(kind), SHARES.majors);
+  majors.forEach(caption);
+  near.forEach(name);
+  place(({kind}) => kind === 'grade', SHARES.grades);
+  pointArrows(near, 1);
+  // Whatever was placed before blocks itself, so this adds only what is still missing.
+  place(() => true, 1);
+  return {icons, labels};
+}

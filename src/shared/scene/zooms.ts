@@ -1,0 +1,26 @@
+/** Zoom 0 shows the world in 512 points, as in MapLibre. Google's numbers are one higher. */
+export const ZOOM = {
+  least: 9,
+  /** A valley or two: lift icons, toilets and first aid appear. */
+  valley: 11.5,
+  /** About 2 km across: every line, with names. */
+  sector: 13.3,
+  /** About 900 m across: arrows, hotels and the names of places. */
+  piste: 14.5,
+  most: 17.5,
+} as const;
+
+const EQUATOR_M = 40_075_016.686;
+
+export function metresPerPoint(zoom: number, lat: number): number {
+  return (EQUATOR_M * Math.cos((lat * Math.PI) / 180)) / 2 ** (zoom + 9);
+}
+
+/** The zoom from which a length on the ground takes so many points. */
+export function zoomToSpan(
+  lengthM: number,
+  points: number,
+  lat: number,
+): number {
+  return Math.log2((metresPerPoint(0, lat) * points) / Math.max(1, lengthM));
+}

@@ -1,0 +1,96 @@
+import {fireEvent, screen} from '@testing-library/react-native';
+import {Component, createElement} from 'react';
+
+/** How often any line or marker has rendered, by its id. */
+export const renders: string[] = [];
+
+/** The maps that are mounted, the one in front last. */
+const maps: MapView[] = [];
+
+const overlay = type => props => {
+  renders.push(props.identifier ?? props.testID ?? 'trim');
+  return createElement(type, props);
+};
+
+/** As in the library, children mount only once the map is ready, and each move ends in an event. */
+class MapView extends Component {
+  state = {isReady: false};
+  camera = this.props.initialCamera;
+
+  componentDidMount() {
+    maps.push(this);
+    this.setState({isReady: true}, () => {
+      this.props.onMapReady();
+      this.props.onRegionChangeComplete({}, {isGesture: false});
+    });
+  }
+
+  componentWillUnmount() {
+    maps.splice(maps.indexOf(this), 1);
+  }
+
+  getCamera = async () => this.camera;
+
+  setCamera = (camera, {isGesture = false} = {}) => {
+    this.props.onRegionChangeStart({}, {isGesture});
+    this.camera = {...this.camera, ...camera};
+    this.props.onRegionChangeComplete({}, {isGesture});
+  };
+
+  animateCamera = this.setCamera;
+
+  render() {
+    const {children, ...props} = this.props;
+    return createElement(
+      'MapView',
+      props,
+      this.state.isReady ? children : null,
+    );
+  }
+}
+
+export const mapsLibrary = {
+  __esModule: true,
+  default: MapView,
+  PROVIDER_GOOGLE: 'google',
+  Marker: overlay('Marker'),
+  Polyline: overlay('Polyline'),
+  Polygon: overlay('Polygon'),
+  Circle: overlay('Circle'),
+};
+
+const coordinateOf = ({lat, lng}) => ({latitude: lat, longitude: lng});
+const frontMap = () => screen.findByLabelText(/^Map of /);
+
+/** The camera of the map in front, in Google's terms. */
+export const mapCamera = () => maps.at(-1).camera;
+
+/** Moves the map by hand. The zoom is the scene's. */
+export async function dragMap({lat, lng, zoom, heading = 0, pitch = 40}) {
+  await frontMap();
+  const camera = {
+    center: coordinateOf({lat, lng}),
+    zoom: zoom + 1,
+    heading,
+    pitch,
+  };
+  maps.at(-1).setCamera(camera, {isGesture: true});
+  await new Promise(resolve => setTimeout(resolve, 20));
+}
+
+async function touch(event, place) {
+  await fireEvent(await frontMap(), event, {
+    nativeEvent: {coordinate: coordinateOf(place)},
+  });
+}
+
+export const tapMap = place => touch('press', place);
+export const longPressMap = place => touch('longPress', place);
+
+/** The props of the native views of these types on the map in front. */
+export function drawn(...types: string[]) {
+  return screen
+    .getByLabelText(/^Map of /)
+    .queryAll(({type}) => types.includes(type))
+    .map(({props}) => props);
+}
