@@ -12,6 +12,7 @@ const ALLOWANCES = {
   callsByUser: [600, MINUTE_S],
   guestCallsByAddress: [12_000, MINUTE_S],
   registrationsByAddress: [1000, 10 * MINUTE_S],
+  erasureChecksByAddress: [120, MINUTE_S],
   signInsByUser: [60, HOUR_S],
   guessesByAddressAndName: [10, 15 * MINUTE_S],
   guessesByName: [100, HOUR_S],

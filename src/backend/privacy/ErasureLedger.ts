@@ -56,6 +56,11 @@ export class ErasureLedger {
     });
   }
 
+  async has(userId: string): Promise<boolean> {
+    const wanted = hashUserId(userId);
+    return (await this.entries()).some(({idHash}) => idHash === wanted);
+  }
+
   async forget({name}: Entry): Promise<void> {
     await rm(join(this.folder, name), {force: true});
   }

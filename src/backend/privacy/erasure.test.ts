@@ -170,6 +170,21 @@ onBothDatabases('account deletion', server => {
       expect((await tables()).users).toEqual([]);
     });
 
+    it('tells a phone that was offline that its account was erased, not merely missing', async () => {
+      const [leaver, stayer] = await server.skiers(2);
+      await erase(leaver);
+      const answers = await Promise.all(
+        [leaver.user.id, stayer.user.id, randomUUID()].map(userId =>
+          server.ask('wasErased', null, {body: {userId}}),
+        ),
+      );
+      expect(answers.map(({isErased}) => isErased)).toEqual([
+        true,
+        false,
+        false,
+      ]);
+    });
+
     it('lets the erasure key do nothing else', async () => {
       const {erasureKey, token} = await server.skier();
       expect(await server.attempt('getMe', {token: erasureKey})).toMatchObject({

@@ -85,6 +85,15 @@ export async function eraseByKey(
   return key ? eraseAccount(context, key.userId) : receipt(context);
 }
 
+/** An account that is merely missing, as after a restore, does not count: a phone wipes itself on this answer. */
+export async function wasErased(
+  {db, ledger}: Context,
+  userId: string,
+): Promise<boolean> {
+  if (await db.$count(users, eq(users.id, userId))) return false;
+  return ledger.has(userId);
+}
+
 /** Erases the accounts that the ledger names but the database still has, then drops entries that no backup predates. */
 export async function replayLedger(context: Context): Promise<void> {
   const {db, now, ledger, settings, log} = context;

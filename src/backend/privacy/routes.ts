@@ -1,5 +1,6 @@
 import type {Handlers} from '../http/handlers';
-import {eraseAccount, eraseByKey} from './erasure';
+import {spend} from '../limits';
+import {eraseAccount, eraseByKey, wasErased} from './erasure';
 import {about, countData, exportData} from './myData';
 
 export const privacyRoutes = {
@@ -8,4 +9,8 @@ export const privacyRoutes = {
   countMyData: ({db}, {caller}) => countData(db, caller.userId),
   deleteMe: (context, {caller}) => eraseAccount(context, caller.userId),
   erase: (context, {body}) => eraseByKey(context, body.erasureKey),
+  wasErased: async (context, {body, address}) => {
+    await spend(context.limits.erasureChecksByAddress, address);
+    return {isErased: await wasErased(context, body.userId)};
+  },
 } satisfies Partial<Handlers>;

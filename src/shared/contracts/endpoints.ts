@@ -90,6 +90,10 @@ export const ENDPOINTS = {
     method: 'POST', path: '/erasures', auth: 'none', body: Erasure, status: 200, answer: ErasureReceipt,
     summary: 'The same deletion, by erasure key. An unknown key answers "gone"',
   },
+  wasErased: {
+    method: 'POST', path: '/erasures/check', auth: 'none', body: ByUser, status: 200, answer: v.object({isErased: v.boolean()}),
+    summary: 'Whether an account was deleted lately, so that a phone that was offline then can wipe itself',
+  },
 
   listResorts: {
     method: 'GET', path: '/resorts', auth: 'none', status: 200, answer: v.array(Resort),
