@@ -1,3 +1,6 @@
+import {MapSearchScreen} from '../screens/MapSearch/MapSearchScreen';
 import {Stack} from './stack';
 
-export const mapScreens = <Stack.Group>{null}</Stack.Group>;
+export const mapScreens = (
+  <Stack.Screen name="MapSearch" component={MapSearchScreen} />
+);

@@ -1,4 +1,4 @@
-import type {IntlShape} from 'react-intl';
+import {defineMessages, type IntlShape} from 'react-intl';
 import {distanceM, vertexSpot} from '../../shared/geo/measure';
 import type {LatLng} from '../../shared/geo/types';
 import type {ResortPackage} from '../../shared/resort/model';
@@ -7,6 +7,33 @@ import type {MapFeature} from '../../shared/scene/types';
 import {poiEnd} from './placeWords';
 import type {RouteEnd} from './routeEnd';
 import {targetTitle} from './routeWords';
+import {categoryNames, liftKind, liftTypeNames} from './skiWords';
+
+const m = defineMessages({
+  piste: {
+    id: 'feature.piste',
+    defaultMessage:
+      '{colour, select, green {Green} blue {Blue} red {Red} other {Black}} piste',
+  },
+  ski_route: {
+    id: 'feature.skiRoute',
+    defaultMessage: 'Ski route, counts as black',
+  },
+  off_piste: {id: 'feature.offPiste', defaultMessage: 'Off-piste'},
+});
+
+/** "Red piste", "Chairlift" or "Toilets". */
+export function featureKind(intl: IntlShape, feature: MapFeature): string {
+  if (feature.kind === 'slope') {
+    const {kind, difficulty} = feature.slope;
+    return intl.formatMessage(m[kind], {colour: difficulty});
+  }
+  return intl.formatMessage(
+    feature.kind === 'lift'
+      ? liftTypeNames[liftKind(feature.lift)]
+      : categoryNames[feature.poi.category],
+  );
+}
 
 /** Where a route to a feature ends: at a place, a lift's foot or a piste's top, or else at its point nearest to `near`. */
 export function featureEnd(

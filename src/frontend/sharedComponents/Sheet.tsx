@@ -73,7 +73,7 @@ export function Sheet({
         keyboardBlurBehavior="restore"
         topInset={insets.top + size.header}
         handleComponent={null}
-        backgroundComponent={Background}
+        backgroundComponent={SheetBackground}
         onClose={onClose}>
         <BottomSheetScrollView keyboardShouldPersistTaps="handled">
           <View
@@ -106,7 +106,9 @@ export function Sheet({
   );
 }
 
-function Background({style}: Pick<ViewProps, 'style'>): ReactElement {
+export function SheetBackground({
+  style,
+}: Pick<ViewProps, 'style'>): ReactElement {
   return <View style={[style, styles.background]} />;
 }
 

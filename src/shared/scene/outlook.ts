@@ -1,5 +1,5 @@
 import {vertexSpot} from '../geo/measure';
-import type {LatLng} from '../geo/types';
+import type {LatLng, Spot} from '../geo/types';
 import type {ResortPackage} from '../resort/model';
 import {RADIANS} from './camera';
 import {scaleAt} from './measures';
@@ -57,4 +57,18 @@ export function outlookDeg(pkg: ResortPackage): number {
     if (merit > best.merit) best = {bearingDeg, merit};
   }
   return best.bearingDeg;
+}
+
+/** A good place to try the app from: near the top of the longest easy piste with a name. */
+export function showcaseSpot(pkg: ResortPackage): Spot {
+  const pistes = runsOf(pkg).all.filter(
+    ({slopes: [{kind, shape}]}) => kind === 'piste' && shape === 'line',
+  );
+  const easy = pistes.find(
+    ({slopes: [{name, difficulty}]}) => name && difficulty === 'blue',
+  );
+  const line = (easy ?? pistes[0])?.line;
+  return line
+    ? vertexSpot(line[Math.floor(line.length / 5)]!)
+    : pkg.resort.centre;
 }

@@ -17,6 +17,8 @@ export interface PositionState extends LocationAccess {
   /** The device's latest fix, which may be old. */
   realFix: Fix | null;
   isPretend: boolean;
+  /** False until the system has first been asked about access. */
+  isKnown: boolean;
 }
 
 type PretendSpot = Spot & Partial<Pick<Fix, 'headingDeg' | 'speedMps'>>;
@@ -48,6 +50,7 @@ export function createPosition({
     fix: null,
     realFix: null,
     isPretend: false,
+    isKnown: false,
   }));
   const events = new EventEmitter<{fix: [Fix]}>();
   const compass = createCompass(location);
@@ -71,7 +74,7 @@ export function createPosition({
   }
 
   async function matchWatcherToNeed(): Promise<void> {
-    const access = await location.access();
+    const access = {...(await location.access()), isKnown: true};
     const isAllowed = ['precise', 'approximate'].includes(access.permission);
     store.setState(({fix, isPretend}) =>
       isAllowed

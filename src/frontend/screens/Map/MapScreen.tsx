@@ -1,6 +1,166 @@
-import type {ReactElement} from 'react';
-import {Page} from '../../sharedComponents/Page';
+import {useIsFocused} from '@react-navigation/native';
+import {useEffect, useMemo, useState, type ReactElement} from 'react';
+import {defineMessages, useIntl} from 'react-intl';
+import {StyleSheet, View} from 'react-native';
+import {useSafeAreaInsets} from 'react-native-safe-area-context';
+import {useStore} from 'zustand';
+import {vertexSpot} from '../../../shared/geo/measure';
+import type {LatLng} from '../../../shared/geo/types';
+import {featureLine} from '../../../shared/scene/overlayScene';
+import {useRuntime} from '../../contexts/RuntimeContext';
+import {useResort} from '../../hooks/useResort';
+import {useStableCallback} from '../../hooks/useStableCallback';
+import type {RouteEnd} from '../../lib/routeEnd';
+import {size, space} from '../../lib/theme';
+import type {TabProps} from '../../Navigation/params';
+import {SteeredMap} from '../../sharedComponents/ResortMap/ResortMap';
+import type {MapPin} from '../../sharedComponents/ResortMap/types';
+import {SheetCover} from '../../sharedComponents/Sheet';
+import {MapActions} from './MapActions';
+import {MapHeader} from './MapHeader';
+import {MapTools} from './MapTools';
+import {featureOf, OpenSheet, topicOf, type Topic} from './OpenSheet';
+import {ResortBar} from './ResortBar';
+import {useHomeCamera} from './useHomeCamera';
+import {useMapPins} from './useMapPins';
 
-export function MapScreen(): ReactElement {
-  return <Page title="Map">{null}</Page>;
+const m = defineMessages({
+  chosenPoint: {id: 'map.chosenPoint', defaultMessage: 'Chosen point'},
+});
+
+export function MapScreen(props: TabProps<'Map'>): ReactElement {
+  const {resort} = useResort();
+  return <HomeMap key={resort.id} {...props} />;
 }
+
+function HomeMap({navigation, route}: TabProps<'Map'>): ReactElement {
+  const {formatMessage} = useIntl();
+  const pkg = useResort();
+  const insets = useSafeAreaInsets();
+  const isFocused = useIsFocused();
+  const onlyCategory = useStore(
+    useRuntime().map.focus,
+    state => state.category,
+  );
+  const {rig, follow, setFollow, isSkierHere, remember} = useHomeCamera();
+  const [topic, setTopic] = useState<Topic | null>(null);
+  const [sheetHeight, setSheetHeight] = useState(0);
+  const [cardsHeight, setCardsHeight] = useState(0);
+
+  const featurePins = useMapPins();
+  const spot = topic && 'spot' in topic ? topic.spot : null;
+  const pins = useMemo((): MapPin[] => {
+    if (!spot) return featurePins;
+    const {lat, lng} = spot;
+    return [
+      ...featurePins,
+      {
+        id: 'chosen',
+        lat,
+        lng,
+        look: 'point',
+        name: formatMessage(m.chosenPoint),
+      },
+    ];
+  }, [featurePins, spot, formatMessage]);
+
+  function open(next: Topic, {lat, lng}: LatLng): void {
+    setFollow(null);
+    setTopic(next);
+    rig.moveTo({lat, lng});
+  }
+
+  const show = useStableCallback((end: RouteEnd) => {
+    const next = topicOf(pkg, featurePins, end);
+    const feature = featureOf(next);
+    setFollow(null);
+    setTopic(next);
+    rig.frame(feature ? featureLine(pkg, feature).map(vertexSpot) : [end]);
+    navigation.setParams({show: undefined});
+  });
+  const wanted = route.params?.show;
+  useEffect(() => {
+    if (wanted && isFocused) show(wanted);
+  }, [wanted, isFocused, show]);
+
+  function locate(): void {
+    if (!isSkierHere) setTopic({kind: 'gps'});
+    else setFollow(follow === 'position' ? 'heading' : 'position');
+  }
+
+  function followPretence(): void {
+    setTopic(null);
+    setFollow('position');
+  }
+
+  // The layers lie over a dimmed map, which may stay as it is.
+  const isBesideSheet =
+    topic !== null && topic.kind !== 'layers' && sheetHeight > 0;
+  const top = insets.top + size.header + (isBesideSheet ? 0 : cardsHeight);
+  return (
+    <View style={styles.screen}>
+      <SteeredMap
+        rig={rig}
+        pins={pins}
+        selection={featureOf(topic)}
+        onlyCategory={onlyCategory}
+        follow={follow}
+        padding={{top, bottom: isBesideSheet ? sheetHeight : 0}}
+        onFollowEnd={() => setFollow(null)}
+        onCameraRest={remember}
+        onTap={(at, feature) => (feature ? open(feature, at) : setTopic(null))}
+        onLongPress={at =>
+          open({kind: 'spot', spot: {kind: 'point', ...at}}, at)
+        }
+        onPinPress={pin =>
+          pin.renderSheet && open({kind: 'pin', id: pin.id}, pin)
+        }
+      />
+      <View style={[styles.top, {top: insets.top}]}>
+        <ResortBar />
+        <View style={[styles.passive, isBesideSheet && styles.hidden]}>
+          <MapHeader
+            tools={
+              <MapTools
+                rig={rig}
+                onLayers={() => setTopic({kind: 'layers'})}
+                onTurn={() => follow === 'heading' && setFollow('position')}
+              />
+            }
+            onDetails={() => setTopic({kind: 'gps'})}
+            onPretend={followPretence}
+            onCover={setCardsHeight}
+          />
+        </View>
+      </View>
+      {!isBesideSheet && <MapActions follow={follow} onLocate={locate} />}
+      <SheetCover value={setSheetHeight}>
+        {topic && (
+          <OpenSheet
+            topic={topic}
+            pins={featurePins}
+            onChange={setTopic}
+            onPretend={followPretence}
+            onWholeArea={() => {
+              setTopic(null);
+              setFollow(null);
+              rig.frameArea();
+            }}
+          />
+        )}
+      </SheetCover>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  screen: {flex: 1, overflow: 'hidden'},
+  top: {
+    position: 'absolute',
+    left: space.m,
+    right: space.m,
+    pointerEvents: 'box-none',
+  },
+  passive: {pointerEvents: 'box-none'},
+  hidden: {display: 'none'},
+});

@@ -6,6 +6,7 @@ import {shallow} from 'zustand/shallow';
 import {vertexSpot} from '../../../shared/geo/measure';
 import type {LatLng, Spot} from '../../../shared/geo/types';
 import {terrainHeightAt} from '../../../shared/package/terrain';
+import type {PoiCategory} from '../../../shared/resort/vocabulary';
 import type {Leg, Route} from '../../../shared/routing/types';
 import type {Camera} from '../../../shared/scene/camera';
 import {featureAt} from '../../../shared/scene/featureAt';
@@ -34,6 +35,8 @@ interface Props {
   doneM?: number;
   pins?: readonly MapPin[];
   selection?: MapFeature | null;
+  /** Shows this category of places alone, whatever the layers say. */
+  onlyCategory?: PoiCategory | null;
   /** The camera fits these whenever the array changes. By default it fits the route. */
   frame?: readonly LatLng[];
   follow?: FollowMode | null;
@@ -69,6 +72,7 @@ export function SteeredMap({
   doneM = 0,
   pins = NO_PINS,
   selection = null,
+  onlyCategory = null,
   frame,
   follow = null,
   padding: {top = 0, bottom = 0} = {},
@@ -83,7 +87,7 @@ export function SteeredMap({
   const legsDone = legs.filter(
     leg => doneM > 0 && leg.startM + leg.lengthM <= doneM,
   ).length;
-  const scene = useScene(pkg, isAwake);
+  const scene = useScene(pkg, onlyCategory);
   const overlay = useMemo(
     () => overlayScene(pkg, {legs, legsDone, selection}),
     [pkg, legs, legsDone, selection],

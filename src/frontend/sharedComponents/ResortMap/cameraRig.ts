@@ -23,6 +23,8 @@ type Aim = (from: Camera) => Partial<Camera>;
 export interface CameraRig {
   /** Where the camera is now, which is also how the compass and the scale follow it. */
   store: StoreApi<Camera>;
+  /** The bearing that faces the mountain. */
+  outlookDeg: number;
   moveTo(changes: Partial<Camera>, durationMs?: number): void;
   /** Shows all of these places. */
   frame(places: readonly LatLng[], durationMs?: number): void;
@@ -84,6 +86,7 @@ export function createCameraRig({
 
   return {
     store,
+    outlookDeg: bearingDeg,
     moveTo: (changes, durationMs) => steer(() => changes, durationMs),
     frame(places, durationMs) {
       if (places.length > 0) steer(framing(places), durationMs);

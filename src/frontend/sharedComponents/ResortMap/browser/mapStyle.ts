@@ -1,5 +1,6 @@
 import type {
   ExpressionSpecification,
+  GeoJSONSourceSpecification,
   LayerSpecification,
   RasterDEMSourceSpecification,
   StyleSpecification,
@@ -175,10 +176,10 @@ const SYMBOL_LAYERS: LayerSpecification[] = [
   }),
 ];
 
-const EMPTY = {
+const EMPTY: GeoJSONSourceSpecification = {
   type: 'geojson',
   data: {type: 'FeatureCollection', features: []},
-} as const;
+};
 
 /** Snow lit from the top left of the screen, with blue shadows and a hint of valley below the snow line. */
 export function mapStyle(

@@ -30,7 +30,7 @@ function toImage(heights: Float32Array): ImageData {
 addProtocol('relief', async ({url}) => {
   const [id = 0, z = 0, x = 0, y = 0] = (url.match(/\d+/g) ?? []).map(Number);
   const relief = reliefs.get(id);
-  if (!relief) return {data: null};
+  if (!relief) return {data: new ArrayBuffer(0)};
   const heights = reliefTile(
     relief.terrain,
     relief.plainM,

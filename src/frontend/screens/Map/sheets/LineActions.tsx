@@ -1,0 +1,59 @@
+import {useNavigation} from '@react-navigation/native';
+import {useMemo, type ReactElement} from 'react';
+import {defineMessages, useIntl} from 'react-intl';
+import {StyleSheet, View} from 'react-native';
+import type {SlopeOrLift} from '../../../../shared/routing/types';
+import {useResort} from '../../../hooks/useResort';
+import {common} from '../../../lib/commonMessages';
+import {featureEnd} from '../../../lib/featureWords';
+import {space} from '../../../lib/theme';
+import {PillButton} from '../../../sharedComponents/PillButton';
+import {TripLine} from '../../../sharedComponents/TripLine';
+
+const m = defineMessages({
+  report: {id: 'mapSheet.report', defaultMessage: 'Report'},
+});
+
+/** The way to a piste's top or a lift's foot, and a report on it. */
+export function LineActions({feature}: {feature: SlopeOrLift}): ReactElement {
+  const intl = useIntl();
+  const navigation = useNavigation();
+  const pkg = useResort();
+  const to = useMemo(
+    () => featureEnd(intl, pkg, feature),
+    [intl, pkg, feature],
+  );
+  const {id: targetId} = feature.kind === 'lift' ? feature.lift : feature.slope;
+  return (
+    <>
+      <TripLine to={to} />
+      <View style={styles.buttons}>
+        <PillButton
+          icon="directions"
+          label={intl.formatMessage(common.route)}
+          onPress={() => navigation.navigate('Builder', {to})}
+          style={styles.main}
+        />
+        <PillButton
+          compact
+          variant="outlined"
+          icon="bullhorn-outline"
+          label={intl.formatMessage(m.report)}
+          onPress={() =>
+            navigation.navigate('NewReport', {
+              targetType: feature.kind,
+              targetId,
+            })
+          }
+          style={styles.minor}
+        />
+      </View>
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  buttons: {flexDirection: 'row', flexWrap: 'wrap', gap: space.s},
+  main: {flexGrow: 4},
+  minor: {flexGrow: 1},
+});

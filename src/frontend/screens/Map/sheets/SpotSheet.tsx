@@ -1,0 +1,86 @@
+import {useNavigation} from '@react-navigation/native';
+import type {ReactElement} from 'react';
+import {defineMessages, useIntl} from 'react-intl';
+import {useStore} from 'zustand';
+import {bboxContains} from '../../../../shared/geo/measure';
+import {gpsStateOf} from '../../../contexts/position/gpsState';
+import {useRuntime} from '../../../contexts/RuntimeContext';
+import {useResort} from '../../../hooks/useResort';
+import {formatMetres} from '../../../lib/format';
+import {endTitle} from '../../../lib/placeWords';
+import type {RouteEnd} from '../../../lib/routeEnd';
+import {MapSymbol} from '../../../sharedComponents/MapSymbol';
+import {PillButton} from '../../../sharedComponents/PillButton';
+import {Remark} from '../../../sharedComponents/Remark';
+import {Sheet} from '../../../sharedComponents/Sheet';
+import {TripLine} from '../../../sharedComponents/TripLine';
+import {mayPretend} from '../GpsAdvice';
+
+const m = defineMessages({
+  routeHere: {id: 'spotSheet.routeHere', defaultMessage: 'Route here'},
+  save: {id: 'spotSheet.save', defaultMessage: 'Save to ski room'},
+  pretend: {id: 'spotSheet.pretend', defaultMessage: 'Pretend I am here'},
+});
+
+interface Props {
+  spot: RouteEnd;
+  onSave: () => void;
+  onClose: () => void;
+}
+
+/** What a long press opens. */
+export function SpotSheet({spot, onSave, onClose}: Props): ReactElement {
+  const intl = useIntl();
+  const navigation = useNavigation();
+  const {position, services} = useRuntime();
+  const pkg = useResort();
+  const {bbox} = pkg.resort;
+  const gpsState = useStore(position.store, state =>
+    gpsStateOf(state, bbox, Date.now()),
+  );
+  const isInside = bboxContains(bbox, spot);
+  return (
+    <Sheet
+      title={endTitle(intl, pkg, spot)}
+      leading={<MapSymbol name="pin_point" />}
+      passThrough
+      onClose={onClose}>
+      {isInside && spot.altitudeM != null && (
+        <Remark
+          tone="muted"
+          icon="image-filter-hdr"
+          text={formatMetres(intl, spot.altitudeM)}
+        />
+      )}
+      <TripLine to={spot} />
+      <PillButton
+        icon="directions"
+        label={intl.formatMessage(m.routeHere)}
+        onPress={() => navigation.navigate('Builder', {to: spot})}
+      />
+      {isInside && (
+        <PillButton
+          compact
+          variant="outlined"
+          icon="home-plus-outline"
+          label={intl.formatMessage(m.save)}
+          onPress={onSave}
+        />
+      )}
+      {isInside &&
+        services.config.allowsPretendPosition &&
+        mayPretend(gpsState) && (
+          <PillButton
+            compact
+            variant="outlined"
+            icon="drama-masks"
+            label={intl.formatMessage(m.pretend)}
+            onPress={() => {
+              position.pretend(spot);
+              onClose();
+            }}
+          />
+        )}
+    </Sheet>
+  );
+}

@@ -1,0 +1,29 @@
+import {useMemo} from 'react';
+import {useIntl} from 'react-intl';
+import {gpsStateOf, type GpsState} from '../../contexts/position/gpsState';
+import type {PositionState} from '../../contexts/position/position';
+import {useNow} from '../../hooks/useNow';
+import {useResort} from '../../hooks/useResort';
+import {useWatchedPosition} from '../../hooks/useWatchedPosition';
+import {gpsHeadline} from './gpsWords';
+
+export interface Gps extends PositionState {
+  state: GpsState;
+  headline: string;
+}
+
+export function useGps(): Gps {
+  const intl = useIntl();
+  const pkg = useResort();
+  const position = useWatchedPosition();
+  const {fix} = position;
+  const now = useNow(60_000);
+  const state = gpsStateOf(position, pkg.resort.bbox, now);
+  // Only an old fix's words depend on the time.
+  const at = state === 'old' ? now : 0;
+  const headline = useMemo(
+    () => gpsHeadline(intl, pkg, state, fix, at),
+    [intl, pkg, state, fix, at],
+  );
+  return {...position, state, headline};
+}

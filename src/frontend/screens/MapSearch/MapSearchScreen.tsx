@@ -1,0 +1,103 @@
+import {useState, type ReactElement} from 'react';
+import {defineMessages, useIntl} from 'react-intl';
+import {FlatList, StyleSheet, View} from 'react-native';
+import {distanceM, bboxContains} from '../../../shared/geo/measure';
+import type {MapFeature} from '../../../shared/scene/types';
+import {useRuntime} from '../../contexts/RuntimeContext';
+import {useFeatureSearch} from '../../hooks/useFeatureSearch';
+import {useResort} from '../../hooks/useResort';
+import {featureEnd, featureKind} from '../../lib/featureWords';
+import {formatDistance, formatMetres} from '../../lib/format';
+import {space} from '../../lib/theme';
+import type {StackProps} from '../../Navigation/params';
+import {EmptyState} from '../../sharedComponents/EmptyState';
+import {FeatureMark} from '../../sharedComponents/FeatureMark';
+import {Page} from '../../sharedComponents/Page';
+import {Row} from '../../sharedComponents/Row';
+import {SearchField} from '../../sharedComponents/SearchField';
+
+const m = defineMessages({
+  title: {id: 'mapSearch.title', defaultMessage: 'Search the map'},
+  field: {id: 'mapSearch.field', defaultMessage: 'Piste, lift or place'},
+  start: {id: 'mapSearch.start', defaultMessage: 'Find anything in {resort}'},
+  startText: {
+    id: 'mapSearch.startText',
+    defaultMessage:
+      'Type a name or a piste’s number. This works without a signal.',
+  },
+  nothing: {id: 'mapSearch.nothing', defaultMessage: 'Nothing matches'},
+  nothingText: {
+    id: 'mapSearch.nothingText',
+    defaultMessage: 'Try a part of the name, or the number on the sign.',
+  },
+  away: {id: 'mapSearch.away', defaultMessage: '{distance} away'},
+});
+
+export function MapSearchScreen({
+  navigation,
+}: StackProps<'MapSearch'>): ReactElement {
+  const intl = useIntl();
+  const {formatMessage} = intl;
+  const pkg = useResort();
+  const {position} = useRuntime();
+  const [query, setQuery] = useState('');
+  const results = useFeatureSearch(query);
+
+  function renderResult({item: feature}: {item: MapFeature}): ReactElement {
+    const show = featureEnd(intl, pkg, feature);
+    const {fix} = position.store.getState();
+    // Height and distance tell namesakes apart.
+    const facts = [
+      featureKind(intl, feature),
+      show.altitudeM != null && formatMetres(intl, show.altitudeM),
+      fix &&
+        bboxContains(pkg.resort.bbox, fix) &&
+        formatMessage(m.away, {
+          distance: formatDistance(intl, distanceM(fix, show)),
+        }),
+    ];
+    return (
+      <Row
+        title={show.name ?? ''}
+        detail={facts.filter(Boolean).join(' · ')}
+        leading={<FeatureMark feature={feature} />}
+        onPress={() =>
+          navigation.popTo('Home', {screen: 'Map', params: {show}})
+        }
+      />
+    );
+  }
+
+  const [title, text] = query.trim()
+    ? [m.nothing, m.nothingText]
+    : [m.start, m.startText];
+  return (
+    <Page title={formatMessage(m.title)} layout="fixed">
+      <View style={styles.field}>
+        <SearchField
+          autoFocus
+          label={formatMessage(m.field)}
+          value={query}
+          onChange={setQuery}
+        />
+      </View>
+      <FlatList
+        data={results}
+        renderItem={renderResult}
+        keyboardShouldPersistTaps="handled"
+        keyboardDismissMode="on-drag"
+        ListEmptyComponent={
+          <EmptyState
+            icon="map-search-outline"
+            title={formatMessage(title, {resort: pkg.resort.name})}
+            text={formatMessage(text)}
+          />
+        }
+      />
+    </Page>
+  );
+}
+
+const styles = StyleSheet.create({
+  field: {paddingHorizontal: space.gutter, paddingVertical: space.m},
+});
