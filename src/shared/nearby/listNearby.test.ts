@@ -111,6 +111,12 @@ describe('the way back', () => {
     );
   });
 
+  test('leads to the foot of a red that a beginner stands on, not back onto it', () => {
+    const from = spotAt(-750, 500);
+    expect(hasWayBack('Below', {from})).toBe(true);
+    expect(hasWayBack('Valley', {from})).toBe(false);
+  });
+
   test('can wait for a lift to open', () => {
     expect(hasWayBack('Below', {departAt: winterDayAt('08:00')})).toBe(true);
   });

@@ -2,7 +2,7 @@ import type {Vertex} from '../geo/types';
 import type {Poi, ResortPackage} from '../resort/model';
 import {courseDeg, gapM} from '../routing/lines';
 import {type Network, networkOf} from '../routing/network';
-import {originOf} from '../routing/origin';
+import {footholdOf, originOf} from '../routing/origin';
 import {etaMinutes} from '../routing/pace';
 import {type Place, placeOf} from '../routing/place';
 import type {Arrival, Reach} from '../routing/Reach';
@@ -28,7 +28,7 @@ export function listNearby(
   const tallyTo = tallier(trips.reach);
   const hasWayBack = wayBackTo(
     rules,
-    home ? placeOf(network, home) : origin.place,
+    home ? placeOf(network, home) : footholdOf(rules, origin),
   );
   const heightM = (origin.rides[0] ?? origin.place).point[2];
   const here: Vertex = [from.lng, from.lat, heightM];

@@ -7,6 +7,7 @@ import {LEVELS} from '../resort/vocabulary';
 import {networkOf, pistesNear} from '../routing/network';
 import {planRoute} from '../routing/planRoute';
 import {listNearby} from './listNearby';
+import {returnRefusal} from './returnTrip';
 
 const departAt = winterDayAt('10:00');
 const shareWithTrip = rows =>
@@ -53,6 +54,19 @@ describe
           const isAtLevel =
             !!route && route.warnings[0]?.type !== 'starts_too_hard';
           return trip.hasWayBack !== isAtLevel;
+        });
+        expect(differing.map(({poi}) => poi.id)).toEqual([]);
+      }
+    });
+
+    test('a row lacks a way back just when its route can say why', () => {
+      for (const from of seeded(spotsIn(pkg, 20), 6)) {
+        const request = {from, level: 'beginner', departAt};
+        const differing = listNearby(pkg, request).filter(({poi, trip}) => {
+          if (!trip) return false;
+          const outing = {...request, to: poi};
+          const {route} = planRoute(pkg, outing);
+          return trip.hasWayBack !== !returnRefusal(pkg, outing, route, null);
         });
         expect(differing.map(({poi}) => poi.id)).toEqual([]);
       }

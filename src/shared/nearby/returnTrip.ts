@@ -1,7 +1,11 @@
-import {vertexSpot} from '../geo/measure';
 import type {Spot} from '../geo/types';
 import type {ResortPackage} from '../resort/model';
+import {networkOf} from '../routing/network';
+import {footholdOf, originOf} from '../routing/origin';
+import {placeOf} from '../routing/place';
 import {planRoute} from '../routing/planRoute';
+import {rulesFor} from '../routing/rules';
+import {Trips} from '../routing/Trips';
 import type {
   Conditions,
   Position,
@@ -9,6 +13,7 @@ import type {
   Route,
   RouteRequest,
 } from '../routing/types';
+import {wayBackTo} from './wayBack';
 
 /**
  * Home, if a route leads there from where the skier is. Otherwise no place
@@ -29,18 +34,18 @@ export function returnRefusal(
   route: Route,
   home: Spot | null,
 ): Refusal | null {
+  const network = networkOf(pkg);
+  const rules = rulesFor(network, request);
   const {lat, lng, altitudeM} = request.to;
-  const [first] = route.legs;
-  // Nobody returns to the middle of a cable.
-  const start =
-    first?.kind === 'lift' && first.isUnderWay
-      ? vertexSpot(first.geometry.at(-1)!)
-      : request.from;
-  const back = planRoute(pkg, {
-    ...request,
-    from: {lat, lng, altitudeM},
-    to: home ?? start,
-    departAt: route.arriveAt,
-  });
-  return back.refusal ?? null;
+  const place = placeOf(network, {lat, lng, altitudeM});
+  const goal = home
+    ? placeOf(network, home)
+    : footholdOf(rules, originOf(network, request.from));
+  // The list's own test decides, so that a row and its route agree.
+  if (wayBackTo(rules, goal)(place, route.arriveAt - request.departAt))
+    return null;
+
+  const later = rulesFor(network, {...request, departAt: route.arriveAt});
+  const back = new Trips(later, {place, rides: [], escapable: 0}, goal);
+  return back.reach.arrivalAt(goal) ? null : back.refusalFor(goal);
 }

@@ -14,7 +14,7 @@ import {
   totalMs,
   walkStretch,
 } from './stretch';
-import {CLOSED, coloursAbove, hardestIn} from './traits';
+import {CLOSED, COLOURS, coloursAbove, hardestIn} from './traits';
 import type {Position} from './types';
 import {ridesUnderWay} from './whereAmI';
 
@@ -24,8 +24,8 @@ export interface Origin {
   place: Place;
   /** Empty on the ground. */
   rides: Projection[];
-  /** The skier is really there, as opposed to a point chosen on the map. */
-  isMeasured: boolean;
+  /** The bars of a piste underfoot that the skier may ski out of. */
+  escapable: number;
 }
 
 /** A way from the origin to a node. */
@@ -39,7 +39,8 @@ export function originOf(network: Network, position: Position): Origin {
   return {
     place: placeOf(network, exit ? vertexSpot(exit) : position),
     rides,
-    isMeasured: position.accuracyM !== undefined,
+    // Only someone who is really there, by a fix, may start on a closed piste.
+    escapable: COLOURS | (position.accuracyM === undefined ? 0 : CLOSED),
   };
 }
 
@@ -55,8 +56,17 @@ export function departuresFrom(rules: Rules, origin: Origin): Departure[] {
   );
   return [
     ...open.map(access => leaveBy(rules, access)),
-    ...escapes(rules, origin, open),
+    ...escapes(rules, origin),
   ];
+}
+
+/** The first place at which the skier is free to choose. Nobody returns to mid-cable, or to a barred piste. */
+export function footholdOf(rules: Rules, origin: Origin): Place {
+  const [wayOff] = (origin.rides.length > 0 ? [] : escapes(rules, origin))
+    .filter(({node}) => hasWayOn(rules, node))
+    .sort((a, b) => a.ms - b.ms);
+  const point = wayOff?.stretches.at(-1)?.geometry.at(-1);
+  return point ? placeOf(rules.network, vertexSpot(point)) : origin.place;
 }
 
 function departure(node: number, stretches: Stretch[]): Departure {
@@ -72,13 +82,16 @@ function leaveBy(rules: Rules, access: Access): Departure {
 }
 
 /** Someone on a barred piste, with nothing else in reach, can only ski on to its first way off. */
-function escapes(rules: Rules, origin: Origin, open: Access[]): Departure[] {
+function escapes(rules: Rules, origin: Origin): Departure[] {
   const {network, traits} = rules;
-  const [underfoot] = origin.place.accesses;
+  const {accesses} = origin.place;
+  const [underfoot] = accesses;
   if (
     !underfoot ||
     underfoot.outward.lengthM > ON_PISTE_M ||
-    open.some(access => isSafeGround(rules, access))
+    accesses.some(
+      access => canLeaveBy(rules, access) && isSafeGround(rules, access),
+    )
   ) {
     return [];
   }
@@ -87,7 +100,7 @@ function escapes(rules: Rules, origin: Origin, open: Access[]): Departure[] {
       ? edgesAt(network.incoming, underfoot.head)
       : [underfoot.edge];
   const own = pistes.reduce((all, edge) => all | traits[edge]!, 0);
-  if (own & CLOSED && !origin.isMeasured) return [];
+  if (own & rules.barred & ~origin.escapable) return [];
   // No colour above the one underfoot, and nothing closed unless that is.
   const harder = coloursAbove(hardestIn(own) ?? 'green');
   const barred = rules.barred & (harder | (CLOSED & ~own));
