@@ -1,5 +1,5 @@
 import {defineMessages, type IntlShape} from 'react-intl';
-import type {Lift} from '../../shared/resort/model';
+import type {Lift, Slope} from '../../shared/resort/model';
 import type {Refusal} from '../../shared/routing/types';
 import {formatDistance, formatMinutes} from './format';
 import {targetTitle} from './routeWords';
@@ -41,7 +41,7 @@ const texts = defineMessages<Reason>({
   too_hard: {
     id: 'refusal.tooHard.text',
     defaultMessage:
-      '{colour, select, blue {A blue piste is in the way: {name}. With blues it takes {time}.} red {A red piste is in the way: {name}. With reds it takes {time}.} other {A black piste is in the way: {name}. With blacks it takes {time}.}}',
+      '{colour, select, blue {A blue piste} red {A red piste} other {A black piste}} {isNamed, select, true {is in the way: {name}.} other {with no name is in the way.}} {colour, select, blue {With blues} red {With reds} other {With blacks}} it takes {time}.',
   },
   closed: {
     id: 'refusal.closed.text',
@@ -118,6 +118,15 @@ export function liftHoursValues({
   return {hours: opensAt && closesAt ? 'both' : known, opensAt, closesAt};
 }
 
+/** For a message that selects on `isNamed`, so as not to call a piste "Unnamed piste". */
+export function slopeValues(
+  intl: IntlShape,
+  slope: Slope,
+): Record<string, string> {
+  const isNamed = String(Boolean(slope.name || slope.ref));
+  return {isNamed, name: slopeTitle(intl, slope)};
+}
+
 function valuesOf(
   intl: IntlShape,
   refusal: Refusal,
@@ -126,7 +135,7 @@ function valuesOf(
     case 'too_hard':
       return {
         colour: refusal.needed,
-        name: slopeTitle(intl, refusal.slope),
+        ...slopeValues(intl, refusal.slope),
         time: formatMinutes(intl, refusal.etaMin),
       };
     case 'closed':

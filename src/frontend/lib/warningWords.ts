@@ -1,20 +1,20 @@
 import {defineMessages, type IntlShape} from 'react-intl';
 import type {Refusal, RouteWarning} from '../../shared/routing/types';
 import {formatClock, formatDistance} from './format';
-import {liftHoursValues} from './refusalWords';
+import {liftHoursValues, slopeValues} from './refusalWords';
 import {targetTitle} from './routeWords';
-import {liftTitle, slopeTitle} from './skiWords';
+import {liftTitle} from './skiWords';
 
 const warnings = defineMessages<RouteWarning['type']>({
   starts_too_hard: {
     id: 'warning.startsTooHard',
     defaultMessage:
-      '{colour, select, blue {This starts on a blue piste} red {This starts on a red piste} other {This starts on a black piste}}: {name}. You can leave it after {length}.',
+      '{colour, select, blue {This starts on a blue piste} red {This starts on a red piste} other {This starts on a black piste}}{isNamed, select, true {: {name}} other {}}. You can leave it after {length}.',
   },
   starts_closed: {
     id: 'warning.startsClosed',
     defaultMessage:
-      'This starts on a closed piste: {name}. You can leave it after {length}.',
+      'This starts on a closed piste{isNamed, select, true {: {name}} other {}}. You can leave it after {length}.',
   },
   reported_closed: {
     id: 'warning.reportedClosed',
@@ -33,12 +33,12 @@ const warnings = defineMessages<RouteWarning['type']>({
   ski_route: {
     id: 'warning.skiRoute',
     defaultMessage:
-      '{name} is a ski route, which may be neither groomed nor patrolled.',
+      '{isNamed, select, true {{name}} other {Part of the way}} is a ski route, which may be neither groomed nor patrolled.',
   },
   estimated_grade: {
     id: 'warning.estimatedGrade',
     defaultMessage:
-      '{name} has no grade on the map. Its steepness suggests {colour, select, green {green} blue {blue} red {red} other {black}}.',
+      '{isNamed, select, true {{name}} other {One piste}} has no grade on the map. Its steepness suggests {colour, select, green {green} blue {blue} red {red} other {black}}.',
   },
 });
 
@@ -68,7 +68,7 @@ export function warningText(
     });
   }
   return intl.formatMessage(message, {
-    name: slopeTitle(intl, warning.slope),
+    ...slopeValues(intl, warning.slope),
     colour: warning.slope.difficulty,
     length: 'lengthM' in warning ? formatDistance(intl, warning.lengthM) : '',
   });

@@ -10,18 +10,18 @@ import {Banner} from './Banner';
 const m = defineMessages({
   old: {
     id: 'positionNote.old',
-    defaultMessage: 'From where you were {age}. Waiting for GPS.',
+    defaultMessage: 'Your last position is from {age}. Waiting for GPS.',
   },
   weak: {
     id: 'positionNote.weak',
-    defaultMessage: 'Weak GPS. You may be some way from this start.',
+    defaultMessage: 'Weak GPS. Your position may be well off.',
   },
 });
 
 /** A skier is a whole run away after this long. */
 const OLD_MS = 5 * MINUTE_MS;
 
-/** Says so when the position that something was planned from is in doubt. */
+/** Says so when the position that something rests on is in doubt. */
 export function PositionNote(): ReactElement | null {
   const intl = useIntl();
   const now = useNow();

@@ -1,15 +1,22 @@
-import type {ReactElement, ReactNode} from 'react';
+import type {ReactElement} from 'react';
 import {StyleSheet, View} from 'react-native';
+import type {Difficulty} from '../../shared/resort/vocabulary';
+import {useTextGrowth} from '../hooks/useIsLargeText';
 import {colours, space} from '../lib/theme';
+import {DifficultyMark} from './DifficultyMark';
 import {Icon, type IconName} from './Icon';
 import {Txt} from './Txt';
+
+/** The height of one line of the text. */
+const MARK_SIZE = 18;
 
 interface Props {
   text: string;
   tone?: 'text' | 'muted' | 'warning' | 'danger' | 'success';
   icon?: IconName;
-  /** Stands in place of the icon. */
-  leading?: ReactNode;
+  /** A piste's sign, in place of the icon. */
+  difficulty?: Difficulty;
+  maxGrowth?: number;
 }
 
 /** A short, marked line inside a row or sheet. */
@@ -17,13 +24,22 @@ export function Remark({
   text,
   tone = 'text',
   icon,
-  leading,
+  difficulty,
+  maxGrowth = 2,
 }: Props): ReactElement {
+  const size = MARK_SIZE * Math.min(useTextGrowth(), maxGrowth);
   return (
     <View style={styles.line}>
-      {leading ??
-        (icon && <Icon name={icon} size={18} colour={colours[tone]} />)}
-      <Txt variant="smallLabel" tone={tone} style={styles.text}>
+      {difficulty ? (
+        <DifficultyMark difficulty={difficulty} size={size} />
+      ) : (
+        icon && <Icon name={icon} size={size} colour={colours[tone]} />
+      )}
+      <Txt
+        variant="smallLabel"
+        tone={tone}
+        maxFontSizeMultiplier={maxGrowth}
+        style={styles.text}>
         {text}
       </Txt>
     </View>
@@ -31,6 +47,6 @@ export function Remark({
 }
 
 const styles = StyleSheet.create({
-  line: {flexDirection: 'row', gap: space.xs},
+  line: {maxWidth: '100%', flexDirection: 'row', gap: space.xs},
   text: {flexShrink: 1},
 });

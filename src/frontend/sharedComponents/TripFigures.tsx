@@ -7,7 +7,6 @@ import {briefRefusal} from '../lib/refusalWords';
 import {liftCountText} from '../lib/routeWords';
 import {difficultyNames} from '../lib/skiWords';
 import {space} from '../lib/theme';
-import {DifficultyMark} from './DifficultyMark';
 import {Remark} from './Remark';
 import {Txt} from './Txt';
 
@@ -35,7 +34,7 @@ export function TripFigures({trip}: Props): ReactElement {
       </Txt>
       {hardest && (
         <Remark
-          leading={<DifficultyMark difficulty={hardest} size={18} />}
+          difficulty={hardest}
           text={intl.formatMessage(difficultyNames[hardest])}
         />
       )}
@@ -50,11 +49,7 @@ export function OutOfReach({refusal}: {refusal: Refusal}): ReactElement {
     <Remark
       tone="warning"
       icon="cancel"
-      leading={
-        refusal.reason === 'too_hard' ? (
-          <DifficultyMark difficulty={refusal.needed} size={18} />
-        ) : undefined
-      }
+      difficulty={refusal.reason === 'too_hard' ? refusal.needed : undefined}
       text={briefRefusal(intl, refusal)}
     />
   );

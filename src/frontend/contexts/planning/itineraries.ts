@@ -1,7 +1,9 @@
 import type {StoreApi} from 'zustand';
 import {Itinerary} from '../../../shared/contracts/saved';
+import {vertexSpot} from '../../../shared/geo/measure';
 import type {Spot} from '../../../shared/geo/types';
 import {MAX_SAVED_ITINERARIES} from '../../../shared/rules/skiRoom';
+import {etaMinutes} from '../../../shared/routing/pace';
 import type {Route} from '../../../shared/routing/types';
 import type {Account} from '../account/createAccount';
 import type {Core} from '../core/createCore';
@@ -57,15 +59,18 @@ export function createItineraries(
     save({id, resortId, name, from, to, route}) {
       const old = find(id);
       if (!old && all().length >= MAX_SAVED_ITINERARIES) return null;
+      // Reopened on another day, it could not start in mid-air.
+      const [first] = route.legs;
+      const ride = first?.kind === 'lift' && first.isUnderWay ? first : null;
       const itinerary: Itinerary = {
         id: old?.id ?? needs.services.cryptography.uuid(),
         resortId,
-        startLatLng: kept(from),
+        startLatLng: kept(ride ? vertexSpot(ride.geometry.at(-1)!) : from),
         endLatLng: kept(to),
         maxDifficulty: route.maxDifficulty,
-        edgeIds: route.edgeIds,
-        distanceM: Math.round(route.distanceM),
-        etaMin: route.etaMin,
+        edgeIds: route.edgeIds.slice(ride ? 1 : 0),
+        distanceM: Math.round(route.distanceM - (ride?.lengthM ?? 0)),
+        etaMin: etaMinutes((route.seconds - (ride?.seconds ?? 0)) * 1000),
         savedName: name,
         createdAt: old?.createdAt ?? new Date().toISOString(),
       };

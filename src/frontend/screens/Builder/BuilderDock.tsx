@@ -1,6 +1,7 @@
 import type {ReactElement} from 'react';
 import {defineMessages, useIntl} from 'react-intl';
 import {StyleSheet, View} from 'react-native';
+import {useIsLargeText} from '../../hooks/useIsLargeText';
 import {common} from '../../lib/commonMessages';
 import {colours, space} from '../../lib/theme';
 import {Icon, type IconName} from '../../sharedComponents/Icon';
@@ -19,6 +20,7 @@ interface Props {
 
 export function BuilderDock({main, save}: Props): ReactElement {
   const {formatMessage} = useIntl();
+  const isLarge = useIsLargeText();
   return (
     <View style={styles.dock}>
       {save && (
@@ -36,7 +38,11 @@ export function BuilderDock({main, save}: Props): ReactElement {
           </Txt>
         </Tappable>
       )}
-      <PillButton {...main} style={styles.main} />
+      <PillButton
+        {...main}
+        icon={isLarge ? undefined : main.icon}
+        style={styles.main}
+      />
     </View>
   );
 }

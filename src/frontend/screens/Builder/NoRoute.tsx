@@ -5,19 +5,23 @@ import type {Difficulty} from '../../../shared/resort/vocabulary';
 import type {Refusal} from '../../../shared/routing/types';
 import {useResort} from '../../hooks/useResort';
 import {refusalWords} from '../../lib/refusalWords';
-import {space} from '../../lib/theme';
+import {colours, space} from '../../lib/theme';
+import {Icon} from '../../sharedComponents/Icon';
+import {Tappable} from '../../sharedComponents/Tappable';
 import {Txt} from '../../sharedComponents/Txt';
 import {useNoPositionWords, type End} from './ends';
 import {GreensNote} from './GreensNote';
+import type {PanelState} from './RoutePanel';
 
 interface Props {
   /** Without one, it is the position that is missing. */
   refusal: Refusal | undefined;
   ends: {from: End; to: End};
   maximum: Difficulty;
+  panel: PanelState;
 }
 
-export function NoRoute({refusal, ends, maximum}: Props): ReactElement {
+export function NoRoute({refusal, ends, maximum, panel}: Props): ReactElement {
   const intl = useIntl();
   const {name} = useResort().resort;
   const noPosition = useNoPositionWords();
@@ -28,15 +32,32 @@ export function NoRoute({refusal, ends, maximum}: Props): ReactElement {
     : noPosition;
   return (
     <>
-      <View role="alert" style={styles.words}>
-        <Txt variant="heading" maxFontSizeMultiplier={1.3}>
-          {title}
-        </Txt>
-        <Txt>{text}</Txt>
-      </View>
+      <Tappable
+        aria-expanded={panel.isOpen}
+        onPress={panel.toggle}
+        style={styles.words}>
+        <View style={styles.heading}>
+          <Txt
+            role="alert"
+            variant="heading"
+            maxFontSizeMultiplier={1.5}
+            style={styles.title}>
+            {title}
+          </Txt>
+          <Icon
+            name={panel.isOpen ? 'chevron-down' : 'chevron-up'}
+            colour={colours.actionText}
+          />
+        </View>
+        <Txt maxFontSizeMultiplier={1.75}>{text}</Txt>
+      </Tappable>
       {refusal?.reason === 'too_hard' && <GreensNote maximum={maximum} />}
     </>
   );
 }
 
-const styles = StyleSheet.create({words: {gap: space.xs}});
+const styles = StyleSheet.create({
+  words: {gap: space.xs},
+  heading: {flexDirection: 'row', alignItems: 'center'},
+  title: {flex: 1},
+});

@@ -80,9 +80,14 @@ export function PlanView({
     navigation.navigate('Guidance');
   }
 
-  function dock(): ReactElement {
+  function dock(): ReactElement | null {
     const onSave = (): void => setIsSaving(true);
+    // Where someone was is theirs, and is not to be kept in another's account.
+    const isOfPerson = [ends.from, ends.to].some(
+      end => end !== 'here' && end.seenAt !== undefined,
+    );
     if (route?.warnings.some(({type}) => type === 'outside_hours')) {
+      if (isOfPerson) return null;
       const label = formatMessage(m.saveForLater);
       return (
         <BuilderDock
@@ -100,7 +105,7 @@ export function PlanView({
             icon: 'navigation-variant',
             onPress: () => guideAlong(route),
           }}
-          save={{isSaved, onPress: onSave}}
+          save={isOfPerson ? undefined : {isSaved, onPress: onSave}}
         />
       );
     }
@@ -135,8 +140,9 @@ export function PlanView({
           />
         </View>
         <RoutePanel
+          hasDetail={route !== undefined}
           under={coveredHeight => (
-            <RouteMap {...{draft, from, to, route, coveredHeight}} />
+            <RouteMap {...{draft, from, to, trip, coveredHeight}} />
           )}
           head={panel => (
             <>
@@ -146,6 +152,7 @@ export function PlanView({
                 <NoRoute
                   refusal={trip?.refusal}
                   ends={ends}
+                  panel={panel}
                   maximum={conditions.maxDifficulty}
                 />
               )}

@@ -2,7 +2,11 @@ import {useMemo, useState, type ReactElement} from 'react';
 import {defineMessages, useIntl} from 'react-intl';
 import {bboxContains, vertexSpot} from '../../../shared/geo/measure';
 import type {LatLng, Spot} from '../../../shared/geo/types';
-import type {Route} from '../../../shared/routing/types';
+import type {
+  Refusal,
+  RouteResult,
+  SlopeOrLift,
+} from '../../../shared/routing/types';
 import {useResort} from '../../hooks/useResort';
 import {ResortMap} from '../../sharedComponents/ResortMap/ResortMap';
 import type {MapPin} from '../../sharedComponents/ResortMap/types';
@@ -17,20 +21,28 @@ interface Props {
   draft: Draft;
   from: Spot | null;
   to: Spot | null;
-  route: Route | undefined;
+  trip: RouteResult | null;
   coveredHeight: number;
 }
 
-/** The route, or its two ends when there is none. */
+function obstacleOf(refusal: Refusal): SlopeOrLift | null {
+  if ('target' in refusal) return refusal.target;
+  if ('slope' in refusal) return {kind: 'slope', slope: refusal.slope};
+  return 'lift' in refusal ? {kind: 'lift', lift: refusal.lift} : null;
+}
+
+/** The route, or else its two ends and what stands between them. */
 export function RouteMap({
   draft,
   from,
   to,
-  route,
+  trip,
   coveredHeight,
 }: Props): ReactElement {
   const {formatMessage} = useIntl();
   const {bbox} = useResort().resort;
+  const {route, refusal} = trip ?? {};
+  const obstacle = useMemo(() => refusal && obstacleOf(refusal), [refusal]);
   const pins = useMemo((): MapPin[] => {
     const ends = [
       ['start', draft.from === 'here' ? null : from],
@@ -64,6 +76,7 @@ export function RouteMap({
     <ResortMap
       route={route}
       pins={pins}
+      selection={obstacle}
       frame={framed.points}
       padding={{bottom: coveredHeight}}
     />

@@ -1,10 +1,18 @@
 import BottomSheet, {BottomSheetScrollView} from '@gorhom/bottom-sheet';
-import {useRef, useState, type ReactElement, type ReactNode} from 'react';
+import {
+  useEffect,
+  useRef,
+  useState,
+  type ReactElement,
+  type ReactNode,
+} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {colours, radius, shadows, space} from '../../lib/theme';
 
 /** The map keeps the rest, however much there is to say. */
 const MOST_OF_AREA = 0.62;
+/** On a tall phone, what the map does not need goes to the profile and the first steps. */
+const ENOUGH_MAP = 340;
 
 export interface PanelState {
   isOpen: boolean;
@@ -18,16 +26,29 @@ interface Props {
   head: (panel: PanelState) => ReactNode;
   /** In sight once the panel is pulled up. */
   children: ReactNode;
+  /** The children are worth a glimpse while it is lowered. */
+  hasDetail: boolean;
 }
 
 /** A sheet over the map that cannot be closed, only lowered to its head. */
-export function RoutePanel({under, head, children}: Props): ReactElement {
+export function RoutePanel({
+  under,
+  head,
+  children,
+  hasDetail,
+}: Props): ReactElement {
   const sheet = useRef<BottomSheet>(null);
   const [areaHeight, setAreaHeight] = useState(400);
   const [headHeight, setHeadHeight] = useState(96);
   const [isOpen, setIsOpen] = useState(false);
-  const lowered = Math.round(Math.min(headHeight, areaHeight * MOST_OF_AREA));
+  const wanted = Math.max(headHeight, hasDetail ? areaHeight - ENOUGH_MAP : 0);
+  const lowered = Math.floor(Math.min(wanted, areaHeight * MOST_OF_AREA));
   const toggle = (): void => sheet.current?.snapToIndex(isOpen ? 0 : 1);
+
+  useEffect(() => {
+    // A refusal shows its obstacle on the map.
+    if (!hasDetail) sheet.current?.collapse();
+  }, [hasDetail]);
 
   return (
     <View

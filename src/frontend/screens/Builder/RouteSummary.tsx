@@ -12,7 +12,6 @@ import {
 import {liftCountText} from '../../lib/routeWords';
 import {difficultyNames} from '../../lib/skiWords';
 import {colours, space} from '../../lib/theme';
-import {DifficultyMark} from '../../sharedComponents/DifficultyMark';
 import {Icon} from '../../sharedComponents/Icon';
 import {Remark} from '../../sharedComponents/Remark';
 import {Tappable} from '../../sharedComponents/Tappable';
@@ -37,6 +36,18 @@ export function RouteSummary({route, panel}: Props): ReactElement {
   const {formatMessage} = intl;
   const {timezone} = useResort().resort;
   const {hardest} = route;
+  const figures = [
+    {text: formatDistance(intl, route.distanceM)},
+    {
+      text: formatMessage(m.descent, {
+        height: formatMetres(intl, route.descentM),
+      }),
+    },
+    {text: liftCountText(intl, route.liftCount)},
+    ...(hardest
+      ? [{text: formatMessage(difficultyNames[hardest]), difficulty: hardest}]
+      : []),
+  ];
   return (
     <Tappable aria-expanded={panel.isOpen} onPress={panel.toggle}>
       <View style={styles.top}>
@@ -59,19 +70,9 @@ export function RouteSummary({route, panel}: Props): ReactElement {
         />
       </View>
       <View style={styles.figures}>
-        <Remark text={formatDistance(intl, route.distanceM)} />
-        <Remark
-          text={formatMessage(m.descent, {
-            height: formatMetres(intl, route.descentM),
-          })}
-        />
-        <Remark text={liftCountText(intl, route.liftCount)} />
-        {hardest && (
-          <Remark
-            leading={<DifficultyMark difficulty={hardest} size={18} />}
-            text={formatMessage(difficultyNames[hardest])}
-          />
-        )}
+        {figures.map(figure => (
+          <Remark key={figure.text} maxGrowth={1.5} {...figure} />
+        ))}
       </View>
     </Tappable>
   );

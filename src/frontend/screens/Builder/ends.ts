@@ -12,7 +12,6 @@ export const endWords = defineMessages({
     id: 'ends.chooseDestination',
     defaultMessage: 'Choose a destination',
   },
-  seen: {id: 'ends.seen', defaultMessage: 'Seen {age}'},
 });
 
 const m = defineMessages({

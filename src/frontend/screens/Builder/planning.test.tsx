@@ -100,7 +100,7 @@ describe('the nearby list', () => {
   test('a place with no way back warns in its row and in the builder, of home if there is one', async () => {
     await setStatus('Funiculaire du Hameau', 'closed');
     const {planning} = await openNearby(/^Toilets/, {at: blueStart});
-    await see('No way back to here');
+    await see('No way back from there');
     planning.skiRoom.add('practice', 'Chalet', village);
     await see('No way back to Chalet');
     expect(rowOf('Toilettes du Hameau')).toHaveTextContent(/No way back/);

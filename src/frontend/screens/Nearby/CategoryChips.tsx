@@ -7,14 +7,17 @@ import {
   type PoiCategory,
 } from '../../../shared/resort/vocabulary';
 import {CATEGORY_ICONS} from '../../lib/mapIcons';
-import {categoryNames} from '../../lib/skiWords';
 import {space} from '../../lib/theme';
 import {Chip} from '../../sharedComponents/Chip';
 
 const m = defineMessages({
   category: {id: 'nearby.category', defaultMessage: 'Category'},
   all: {id: 'nearby.all', defaultMessage: 'All'},
-  counted: {id: 'nearby.counted', defaultMessage: '{name} {count, number}'},
+  counted: {
+    id: 'nearby.counted',
+    defaultMessage:
+      '{category, select, toilet {Toilets} restaurant {Restaurants} first_aid {First aid} viewpoint {Viewpoints} lift_pass {Lift passes} hotel {Hotels} other {Parking}} {count, number}',
+  },
 });
 
 /** How much of the chip before the chosen one stays in sight, to show that there is more. */
@@ -58,7 +61,7 @@ export function CategoryChips({places, value, onChange}: Props): ReactElement {
               label={
                 category
                   ? formatMessage(m.counted, {
-                      name: formatMessage(categoryNames[category]),
+                      category,
                       count: places.filter(poi => poi.category === category)
                         .length,
                     })

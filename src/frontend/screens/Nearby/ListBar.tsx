@@ -2,6 +2,7 @@ import type {ReactElement} from 'react';
 import {defineMessages, useIntl} from 'react-intl';
 import {StyleSheet, View} from 'react-native';
 import type {NearbyOrder} from '../../../shared/nearby/types';
+import {common} from '../../lib/commonMessages';
 import {colours, size, space} from '../../lib/theme';
 import {IconButton} from '../../sharedComponents/IconButton';
 import {SearchField} from '../../sharedComponents/SearchField';
@@ -13,7 +14,6 @@ const m = defineMessages({
   nearest: {id: 'nearby.nearest', defaultMessage: 'Nearest'},
   quickest: {id: 'nearby.quickest', defaultMessage: 'Quickest'},
   search: {id: 'nearby.search', defaultMessage: 'Search by name'},
-  endSearch: {id: 'nearby.endSearch', defaultMessage: 'Close search'},
   map: {id: 'nearby.map', defaultMessage: 'Show these on the map'},
 });
 
@@ -48,11 +48,11 @@ export function ListBar({
             onChange={onQuery}
           />
         </View>
-        <IconButton
-          icon="close"
-          label={formatMessage(m.endSearch)}
-          onPress={() => onQuery(null)}
-        />
+        <Tappable onPress={() => onQuery(null)} style={styles.cancel}>
+          <Txt variant="label" tone="actionText" maxFontSizeMultiplier={1.3}>
+            {formatMessage(common.cancel)}
+          </Txt>
+        </Tappable>
       </View>
     );
   }
@@ -104,6 +104,7 @@ const styles = StyleSheet.create({
     borderBottomColor: colours.divider,
   },
   search: {flex: 1},
+  cancel: {justifyContent: 'center', paddingHorizontal: space.s},
   orders: {flex: 1, alignSelf: 'stretch', flexDirection: 'row'},
   order: {
     flexGrow: 1,

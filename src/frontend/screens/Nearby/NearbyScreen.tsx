@@ -126,7 +126,7 @@ export function NearbyScreen({
         ) : (
           <ScrollView tabIndex={0} keyboardShouldPersistTaps="handled">
             {isEmpty ? (
-              <NoPlaces category={category} />
+              <NoPlaces category={category} onCategory={map.showOnly} />
             ) : (
               <EmptyState
                 icon="crosshairs-question"

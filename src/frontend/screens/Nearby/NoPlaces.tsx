@@ -4,6 +4,7 @@ import type {PoiCategory} from '../../../shared/resort/vocabulary';
 import {useResort} from '../../hooks/useResort';
 import {CATEGORY_ICONS} from '../../lib/mapIcons';
 import {EmptyState} from '../../sharedComponents/EmptyState';
+import {PillButton} from '../../sharedComponents/PillButton';
 
 const m = defineMessages({
   none: {
@@ -21,6 +22,10 @@ const m = defineMessages({
     defaultMessage:
       'In an emergency, hold the red SOS button at the top for 2 seconds. Staff at any lift can call the ski patrol.',
   },
+  tryRestaurants: {
+    id: 'nearby.tryRestaurants',
+    defaultMessage: 'Try a restaurant',
+  },
   noMatch: {id: 'nearby.noMatch', defaultMessage: 'No place matches'},
   noMatchText: {
     id: 'nearby.noMatchText',
@@ -28,11 +33,12 @@ const m = defineMessages({
   },
 });
 
-export function NoPlaces({
-  category,
-}: {
+interface Props {
   category: PoiCategory | null;
-}): ReactElement {
+  onCategory: (category: PoiCategory) => void;
+}
+
+export function NoPlaces({category, onCategory}: Props): ReactElement {
   const {formatMessage} = useIntl();
   const {pois, resort} = useResort();
   if (pois.some(poi => !category || poi.category === category)) {
@@ -51,7 +57,14 @@ export function NoPlaces({
       text={formatMessage(
         category === 'first_aid' ? m.noFirstAidText : m.noneText,
         {resort: resort.name},
-      )}
-    />
+      )}>
+      {category === 'toilet' &&
+        pois.some(poi => poi.category === 'restaurant') && (
+          <PillButton
+            label={formatMessage(m.tryRestaurants)}
+            onPress={() => onCategory('restaurant')}
+          />
+        )}
+    </EmptyState>
   );
 }

@@ -110,6 +110,7 @@ export function PlaceList({
           <>
             <ListNotes
               rows={rows}
+              category={category}
               request={request}
               onChooseStart={onChooseStart}
             />

@@ -15,6 +15,7 @@ import {Remark} from '../../sharedComponents/Remark';
 import {Tappable} from '../../sharedComponents/Tappable';
 import {OutOfReach, TripFigures} from '../../sharedComponents/TripFigures';
 import {Txt} from '../../sharedComponents/Txt';
+import {isStartAtFault} from './ListNotes';
 import {OpenState} from './OpenState';
 
 const m = defineMessages({
@@ -25,7 +26,10 @@ const m = defineMessages({
   },
   quickest: {id: 'placeRow.quickest', defaultMessage: 'Quickest'},
   routeTo: {id: 'placeRow.routeTo', defaultMessage: 'Route to {name}'},
-  noWayBack: {id: 'placeRow.noWayBack', defaultMessage: 'No way back to here'},
+  noWayBack: {
+    id: 'placeRow.noWayBack',
+    defaultMessage: 'No way back from there',
+  },
   noWayHome: {
     id: 'placeRow.noWayHome',
     defaultMessage: 'No way back to {home}',
@@ -78,8 +82,6 @@ export const PlaceRow = memo(function PlaceRow({
   const isLarge = useIsLargeText();
   const {poi, trip, refusal} = row;
   const name = placeTitle(intl, useResort(), poi);
-  // The list says once, above its rows, when the trouble is with the start.
-  const isStartAtFault = refusal && 'end' in refusal && refusal.end === 'start';
   const symbol = <MapSymbol name={`poi_${poi.category}`} size={32} />;
 
   return (
@@ -96,7 +98,7 @@ export const PlaceRow = memo(function PlaceRow({
             {name}
           </Txt>
           {trip && <TripFigures trip={trip} />}
-          {refusal && !isStartAtFault && <OutOfReach refusal={refusal} />}
+          {refusal && !isStartAtFault(row) && <OutOfReach refusal={refusal} />}
           <Txt variant="small" tone="muted">
             {whereText(intl, row)}
           </Txt>

@@ -1,6 +1,5 @@
 import {useMemo, type ReactElement} from 'react';
 import {defineMessages, useIntl} from 'react-intl';
-import {isWeakFix} from '../../../shared/geo/fixQuality';
 import {MAX_POINTS_PER_RESORT} from '../../../shared/rules/skiRoom';
 import {planRoute} from '../../../shared/routing/planRoute';
 import type {Position} from '../../../shared/routing/types';
@@ -10,23 +9,18 @@ import {useDeparturePoints} from '../../hooks/useSaved';
 import {whereaboutsOf} from '../../lib/placeWords';
 import {Banner} from '../../sharedComponents/Banner';
 import {NameSheet} from '../../sharedComponents/NameSheet';
+import {PositionNote} from '../../sharedComponents/PositionNote';
 import {Sheet} from '../../sharedComponents/Sheet';
 import {Txt} from '../../sharedComponents/Txt';
 
 const m = defineMessages({
   title: {id: 'newPoint.title', defaultMessage: 'Save to ski room'},
   home: {id: 'newPoint.home', defaultMessage: 'Home'},
-  saved: {id: 'newPoint.saved', defaultMessage: '{name} is in your ski room.'},
   fullTitle: {id: 'newPoint.fullTitle', defaultMessage: 'The ski room is full'},
   full: {
     id: 'newPoint.full',
     defaultMessage:
       'It holds {max} points for each ski area. Delete one to add another.',
-  },
-  weak: {
-    id: 'newPoint.weak',
-    defaultMessage:
-      'Weak GPS: this point may be well off. A point on the map would be surer.',
   },
   outOfReach: {
     id: 'newPoint.outOfReach',
@@ -43,7 +37,7 @@ interface Props {
 export function NewPointSheet({spot, onClose}: Props): ReactElement {
   const intl = useIntl();
   const {formatMessage} = intl;
-  const {planning, notices} = useRuntime();
+  const {planning} = useRuntime();
   const pkg = useResort();
   const points = useDeparturePoints();
   const isOutOfReach = useMemo(() => {
@@ -51,7 +45,6 @@ export function NewPointSheet({spot, onClose}: Props): ReactElement {
     const reason = planRoute(pkg, request).refusal?.reason;
     return reason === 'too_far' || reason === 'outside_area';
   }, [pkg, planning, spot]);
-  const {accuracyM} = spot;
 
   if (points.length >= MAX_POINTS_PER_RESORT) {
     return (
@@ -70,15 +63,11 @@ export function NewPointSheet({spot, onClose}: Props): ReactElement {
           ? formatMessage(m.home)
           : (whereaboutsOf(intl, pkg, spot) ?? ''))
       }
-      onSave={name => {
-        if (!planning.skiRoom.add(pkg.resort.id, name, spot)) return;
-        notices.show(formatMessage(m.saved, {name}));
-        onClose();
-      }}
+      onSave={name =>
+        planning.skiRoom.add(pkg.resort.id, name, spot) && onClose()
+      }
       onClose={onClose}>
-      {accuracyM !== undefined && isWeakFix({accuracyM}) && (
-        <Banner tone="warning" text={formatMessage(m.weak)} />
-      )}
+      {spot.accuracyM !== undefined && <PositionNote />}
       {isOutOfReach && (
         <Banner tone="warning" text={formatMessage(m.outOfReach)} />
       )}

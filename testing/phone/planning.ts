@@ -1,0 +1,31 @@
+import {fireEvent, screen} from '@testing-library/react-native';
+import {momentOnLocalDay} from '../../src/shared/resort/localTime';
+import {openResort, press} from './launchApp';
+
+/** Sets the phone's clock to a time of day in the practice area. It keeps ticking. */
+export function setClock(clock: string) {
+  jest.spyOn(Date, 'now').mockRestore();
+  const realNow = Date.now;
+  const offset = momentOnLocalDay('Europe/Paris', realNow(), clock) - realNow();
+  jest.spyOn(Date, 'now').mockImplementation(() => realNow() + offset);
+}
+
+export async function openNearby(category: RegExp, options = {}) {
+  const runtime = await openResort(options);
+  await press('Nearby');
+  await press(category, 'radio');
+  return runtime;
+}
+
+/** Opens the builder on any spot, by making it home. */
+export async function goHomeTo(spot, options = {}) {
+  const runtime = await openResort(options);
+  runtime.planning.skiRoom.add('practice', 'Chalet', spot);
+  await openTab('Ski room');
+  await press('Go home');
+  return runtime;
+}
+
+export async function openTab(name: string) {
+  await fireEvent.press(await screen.findByLabelText(name));
+}
