@@ -74,6 +74,15 @@ describe.skipIf(!hasRealData)('real sources', () => {
     },
   );
 
+  it("Zermatt's village does not sink below its valley floor of 1,600 m", () => {
+    const village = realPackage('zermatt-cervinia').pois.filter(poi =>
+      bboxContains([7.74, 46.012, 7.757, 46.03], poi),
+    );
+    expect(Math.min(...village.map(poi => poi.altitudeM))).toBeGreaterThan(
+      1590,
+    );
+  });
+
   it('Grandvalira has its places from tags alone', () => {
     const categories = new Set(
       realPackage('grandvalira').pois.map(poi => poi.category),

@@ -6,6 +6,7 @@ import {
   feature,
   flat,
   lngLat,
+  node,
   prepare,
   prepareMap,
   raised,
@@ -147,6 +148,19 @@ describe('without a tile', () => {
         [0, 0],
       ]),
     );
+  });
+
+  it('a village below the last piste levels the ground, where one hotel does not', () => {
+    const hotels = Array.from({length: 60}, (_, i) =>
+      node(i + 1, {tourism: 'hotel', name: `Hotel ${i}`}, [
+        (i % 6) * 40 - 100,
+        -50 - 50 * Math.floor(i / 6),
+      ]),
+    );
+    const lowest = places =>
+      Math.min(...prepareMap(...places).pois.map(poi => poi.altitudeM));
+    const lone = lowest(hotels.slice(-1));
+    expect(lowest(hotels)).toBeGreaterThan(lone + 20);
   });
 
   it('a height of zero is no height', () => {

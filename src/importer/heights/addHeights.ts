@@ -1,5 +1,6 @@
 import type {Vertex} from '../../shared/geo/types';
 import type {Poi, Terrain} from '../../shared/resort/model';
+import type {PoiCategory} from '../../shared/resort/vocabulary';
 import {isLift} from '../normalise/lifts';
 import type {Normalised} from '../normalise/normalise';
 import {densified, padded} from '../rawGeometry';
@@ -24,6 +25,9 @@ const PISTE_STEP_M = 30;
 /** An `ele` tag further than this from the ground is a slip, or in feet. */
 const MAX_TAG_ERROR_M = 150;
 
+/** Many of these together stand on a valley's floor, which the slopes around would otherwise carry on through. */
+const IN_VILLAGES: readonly PoiCategory[] = ['hotel', 'restaurant', 'parking'];
+
 export interface WithHeights {
   model: SourceModel;
   pois: Poi[];
@@ -40,6 +44,7 @@ export function addHeights(
     padded(resort.bbox, TERRAIN_MARGIN_M),
     features.flatMap(knownHeights),
     tiles,
+    places.filter(place => IN_VILLAGES.includes(place.category)),
   );
   const raise = (at: RawVertex): Vertex =>
     hasHeight(at)

@@ -1,4 +1,4 @@
-import type {Vertex} from '../../shared/geo/types';
+import type {LatLng, Vertex} from '../../shared/geo/types';
 import {
   cellAt,
   gridOver,
@@ -12,11 +12,16 @@ import {LeastSquares} from './LeastSquares';
 const COARSEST_SAMPLES = 400;
 const FINEST_ROUNDS = 14;
 
+/** At a gentle spot, a rise over this distance counts as much as a miss of a known height. */
+const LEVELLING_M = 10;
+
 export interface Sheet {
   /** How much it resists bending. Larger is smoother, and follows the points less closely. */
   stiffnessM: number;
   /** How far a slope carries on past the last point before it levels out. */
   reachM: number;
+  /** Spots where the ground is likely to be gentle, though its height is unknown. */
+  gentleAt?: readonly LatLng[];
 }
 
 /**
@@ -53,7 +58,7 @@ function firstGuess(
 function equationsFor(
   grid: Grid,
   points: readonly Vertex[],
-  {stiffnessM, reachM}: Sheet,
+  {stiffnessM, reachM, gentleAt = []}: Sheet,
 ): LeastSquares {
   const {columns, rows, spacingM} = grid;
   const equations = new LeastSquares(columns, rows);
@@ -61,6 +66,13 @@ function equationsFor(
   for (const [lng, lat, height] of points) {
     const {index, shares} = cellAt(grid, lng, lat);
     equations.require(index, cell, shares, 1, height);
+  }
+
+  const levelling = (LEVELLING_M / spacingM) ** 2;
+  for (const {lng, lat} of gentleAt) {
+    const {index} = cellAt(grid, lng, lat);
+    equations.require(index, cell, [-0.5, 0.5, -0.5, 0.5], levelling);
+    equations.require(index, cell, [-0.5, -0.5, 0.5, 0.5], levelling);
   }
 
   const bending = (stiffnessM / spacingM) ** 2;

@@ -1,4 +1,4 @@
-import type {Bbox, Vertex} from '../../shared/geo/types';
+import type {Bbox, LatLng, Vertex} from '../../shared/geo/types';
 import type {Terrain} from '../../shared/resort/model';
 import {PointIndex} from '../PointIndex';
 import {padded} from '../rawGeometry';
@@ -45,6 +45,7 @@ export function modelGround(
   bbox: Bbox,
   known: readonly Vertex[],
   tiles: Tiles,
+  gentleAt: readonly LatLng[],
 ): Ground {
   const [width, height] = boxSizeM(bbox);
   const grid = gridOver(
@@ -60,7 +61,7 @@ export function modelGround(
     tiled && known.length > 0
       ? fitSurface(grid, differences(known, tiled), CORRECTION)
       : null;
-  const surface = tiled ?? fitSurface(grid, known, MOUNTAIN);
+  const surface = tiled ?? fitSurface(grid, known, {...MOUNTAIN, gentleAt});
   const broadly = ([lng, lat]: RawVertex) =>
     (fromTiles(lng, lat) ?? heightOn(surface, lng, lat)) +
     (correction ? heightOn(correction, lng, lat) : 0);
