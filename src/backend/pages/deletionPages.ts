@@ -104,8 +104,8 @@ export function receiptPage(receipt: ErasureReceipt): Html {
           : html`<p>It had already been erased, and nothing is left.</p>`
       }
       <p>
-        A phone that is offline keeps its own copy. To clear it, erase its data
-        under Profile, or uninstall the app.
+        A phone that is offline now wipes its own copy if the app is opened
+        online within ${receipt.backupDays} days. Otherwise, uninstall the app.
       </p>
       ${backupNote(receipt.backupDays)}`,
   );
