@@ -1,4 +1,5 @@
-module.exports = api => {
-  api.cache(true);
-  return {presets: ['babel-preset-expo']};
+module.exports = {
+  presets: ['babel-preset-expo'],
+  // Jest cannot run import(), which loads the opening-hours library.
+  env: {test: {plugins: ['dynamic-import-node']}},
 };
