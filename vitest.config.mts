@@ -7,6 +7,7 @@ export default defineConfig({
       'src/{shared,importer,backend,cli}/**/*.test.ts',
       'scripts/**/*.test.ts',
     ],
+    globalSetup: ['testing/warmPackages.ts'],
     setupFiles: ['testing/seedProperties.ts'],
     globals: true,
     testTimeout: 60_000,
