@@ -14,8 +14,6 @@ import {useNow} from './useNow';
 import {usePreferences} from './usePreferences';
 import {useStatuses} from './useStatuses';
 
-const NONE: string[] = [];
-
 /** `planning.conditions`, as a value that changes only when one of them does, or the minute. */
 export function useConditions({
   maxDifficulty,
@@ -24,7 +22,7 @@ export function useConditions({
 }: RouteOptions = {}): FullConditions {
   const preferences = usePreferences();
   const {statusById} = useStatuses();
-  const reportedClosedIds = NONE;
+  const {ids: reportedClosedIds} = useStore(useRuntime().social.reportedClosed);
   const departAt = Math.round(useNow() / MINUTE_MS) * MINUTE_MS;
   return useMemo(
     () =>

@@ -41,7 +41,7 @@ const texts = defineMessages<Reason>({
   too_hard: {
     id: 'refusal.tooHard.text',
     defaultMessage:
-      '{colour, select, blue {A blue piste} red {A red piste} other {A black piste}} {isNamed, select, true {is in the way: {name}.} other {with no name is in the way.}} {colour, select, blue {With blues} red {With reds} other {With blacks}} it takes {time}.',
+      '{colour, select, blue {A blue piste} red {A red piste} other {A black piste}} {isNamed, select, true {is in the way: {name}.} other {with no name is in the way.}} {colour, select, blue {With blues} red {With reds} other {With blacks}} it takes {time}.{hasClosure, select, true { The easier way is closed at {closure}.} other {}}',
   },
   closed: {
     id: 'refusal.closed.text',
@@ -135,6 +135,8 @@ function valuesOf(
     case 'too_hard':
       return {
         colour: refusal.needed,
+        hasClosure: String(refusal.closure !== null),
+        closure: refusal.closure && targetTitle(intl, refusal.closure),
         ...slopeValues(intl, refusal.slope),
         time: formatMinutes(intl, refusal.etaMin),
       };

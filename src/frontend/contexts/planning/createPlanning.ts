@@ -22,14 +22,14 @@ export interface Planning {
 export function createPlanning(
   needs: Core & {account: Account; map: MapFeature; social: Social},
 ): Planning {
-  const {preferences, map} = needs;
+  const {preferences, map, social} = needs;
   return {
     conditions: (options = {}) =>
       conditionsFor(
         preferences.store.getState(),
         {
           statusById: map.statuses.getState().statusById,
-          reportedClosedIds: [],
+          reportedClosedIds: social.reportedClosed.getState().ids,
           departAt: Date.now(),
         },
         options,

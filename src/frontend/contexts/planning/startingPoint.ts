@@ -19,7 +19,8 @@ interface State {
 
 export interface StartingPoint {
   store: StoreApi<State>;
-  choose(start: RouteEnd | null): void;
+  /** `here` returns to the position. */
+  choose(start: RouteEnd | 'here'): void;
 }
 
 function hasMoved(before: Fix, fix: Fix): boolean {
@@ -37,7 +38,14 @@ export function createStartingPoint({
     here: position.store.getState().fix,
     chosen: null,
   }));
-  const choose = (chosen: RouteEnd | null): void => store.setState({chosen});
+  function choose(start: RouteEnd | 'here'): void {
+    if (start === 'here') return store.setState({chosen: null});
+    // Only the spot is kept of a friend, who may leave.
+    const {lat, lng, seenAt} = start;
+    store.setState({
+      chosen: seenAt === undefined ? start : {kind: 'point', lat, lng},
+    });
+  }
 
   position.store.subscribe(({fix}) => {
     const {here, chosen} = store.getState();
@@ -47,9 +55,9 @@ export function createStartingPoint({
     store.setState({here: fix, chosen: isSkiing ? null : chosen});
   });
   resorts.store.subscribe(({pkg}, before) => {
-    if (pkg?.resort.id !== before.pkg?.resort.id) choose(null);
+    if (pkg?.resort.id !== before.pkg?.resort.id) choose('here');
   });
-  account.onSignOut(reason => reason !== 'lapsed' && choose(null));
+  account.onSignOut(reason => reason !== 'lapsed' && choose('here'));
 
   return {store, choose};
 }

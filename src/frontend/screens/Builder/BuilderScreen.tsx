@@ -1,5 +1,6 @@
 import {useNavigation} from '@react-navigation/native';
 import {useState, type ReactElement} from 'react';
+import {defineMessages, useIntl} from 'react-intl';
 import {bboxContains} from '../../../shared/geo/measure';
 import {useRuntime} from '../../contexts/RuntimeContext';
 import {useStartingPoint} from '../../hooks/usePlanning';
@@ -12,6 +13,14 @@ import type {End} from './ends';
 import {PlanView} from './PlanView';
 import type {Choice} from './remedy';
 import {useEndsOf} from './useEndsOf';
+import {useLatestEnd} from './useLatestEnd';
+
+const m = defineMessages({
+  friendLost: {
+    id: 'builder.friendLost',
+    defaultMessage: 'Your friend’s position is no longer known.',
+  },
+});
 
 export function BuilderScreen({route}: StackProps<'Builder'>): ReactElement {
   // A new request, such as a friend's SOS, may arrive while the builder is open.
@@ -19,6 +28,7 @@ export function BuilderScreen({route}: StackProps<'Builder'>): ReactElement {
 }
 
 function Builder({asked}: {asked: StackParams['Builder']}): ReactElement {
+  const {formatMessage} = useIntl();
   const navigation = useNavigation();
   const {startingPoint} = useRuntime().planning;
   const pkg = useResort();
@@ -35,45 +45,48 @@ function Builder({asked}: {asked: StackParams['Builder']}): ReactElement {
     const from = asked?.from ?? chosen ?? 'here';
     return {from, to: asked?.to ?? null, eased: {}};
   });
-  const [choice, setChoice] = useState<Choice | null>(null);
-  const {from, to} = draft;
+  const [wanted, setWanted] = useState<Choice | null>(null);
+  const from = useLatestEnd(draft.from);
+  const to = useLatestEnd(draft.to);
 
-  function pick(picked: End): void {
-    setChoice(null);
-    if (choice?.end !== 'start') return setDraft(withEnds(draft, from, picked));
-    setDraft(withEnds(draft, picked, to));
-    // With no position in the resort, the next route most likely starts there too.
-    if (picked === 'here') startingPoint.choose(null);
-    else if (
-      picked.seenAt === undefined &&
-      !(here && bboxContains(pkg.resort.bbox, here))
-    )
-      startingPoint.choose(picked);
-  }
-
-  if (choice || !to) {
-    const present = choice?.end === 'start' ? from : to;
+  if (from && to && !wanted) {
     return (
-      <EndChooser
-        {...(choice ?? {end: 'destination'})}
-        present={(present === 'here' ? here : present) ?? undefined}
-        offersHere={choice?.end === 'start' || from !== 'here'}
-        onSaved={
-          !to && itineraries.length > 0
-            ? () => navigation.navigate('SavedItineraries')
-            : undefined
-        }
-        onPick={pick}
-        onCancel={to ? () => setChoice(null) : navigation.goBack}
+      <PlanView
+        draft={draft}
+        ends={{from, to}}
+        onChange={setDraft}
+        onChoose={setWanted}
       />
     );
   }
+
+  const choice = wanted ?? {end: from ? 'destination' : 'start'};
+  const isStart = choice.end === 'start';
+  const present = isStart ? from : to;
+
+  function pick(picked: End): void {
+    setWanted(null);
+    if (!isStart) return setDraft(withEnds(draft, draft.from, picked));
+    setDraft(withEnds(draft, picked, draft.to));
+    // With no position in the resort, the next route most likely starts there too.
+    const isLost = !here || !bboxContains(pkg.resort.bbox, here);
+    if (picked === 'here' || isLost) startingPoint.choose(picked);
+  }
+
   return (
-    <PlanView
-      draft={draft}
-      ends={{from, to}}
-      onChange={setDraft}
-      onChoose={setChoice}
+    <EndChooser
+      key={choice.end}
+      {...choice}
+      present={(present === 'here' ? here : present) ?? undefined}
+      offersHere={(isStart ? to : from) !== 'here'}
+      note={!wanted && draft.to ? formatMessage(m.friendLost) : undefined}
+      onSaved={
+        !draft.to && itineraries.length > 0
+          ? () => navigation.navigate('SavedItineraries')
+          : undefined
+      }
+      onPick={pick}
+      onCancel={wanted ? () => setWanted(null) : navigation.goBack}
     />
   );
 }

@@ -3,12 +3,12 @@ import {defineMessages, useIntl} from 'react-intl';
 import {FlatList, StyleSheet, View} from 'react-native';
 import {bboxContains, distanceM} from '../../../shared/geo/measure';
 import type {Spot} from '../../../shared/geo/types';
-import {foldText, wordMatcher} from '../../../shared/text/fold';
+import {wordMatcher} from '../../../shared/text/fold';
 import {useStartingPoint} from '../../hooks/usePlanning';
 import {useResort} from '../../hooks/useResort';
-import {pointEnd, useDeparturePoints} from '../../hooks/useSaved';
 import {formatDistance, formatMetres} from '../../lib/format';
 import {space} from '../../lib/theme';
+import {Banner} from '../../sharedComponents/Banner';
 import {EmptyState} from '../../sharedComponents/EmptyState';
 import {Page} from '../../sharedComponents/Page';
 import {MapPointPicker} from '../../sharedComponents/ResortMap/MapPointPicker';
@@ -17,6 +17,7 @@ import {SearchField} from '../../sharedComponents/SearchField';
 import {SectionTitle} from '../../sharedComponents/SectionTitle';
 import {endWords, type End} from './ends';
 import {namedEnds, type NamedEnd} from './namedEnds';
+import {OwnEnds, useOwnEnds} from './OwnEnds';
 import type {Choice} from './remedy';
 
 const m = defineMessages({
@@ -27,8 +28,6 @@ const m = defineMessages({
     defaultMessage: '{end, select, start {Start here} other {Route here}}',
   },
   saved: {id: 'endChooser.saved', defaultMessage: 'Saved itineraries'},
-  skiRoom: {id: 'endChooser.skiRoom', defaultMessage: 'Ski room'},
-  friends: {id: 'endChooser.friends', defaultMessage: 'Friends'},
   places: {id: 'endChooser.places', defaultMessage: 'Places and lifts'},
   away: {id: 'endChooser.away', defaultMessage: '{kind} · {distance} away'},
   height: {id: 'endChooser.height', defaultMessage: '{kind} · at {height}'},
@@ -45,6 +44,8 @@ interface Props extends Choice {
   offersHere?: boolean;
   /** Offers the saved itineraries too. */
   onSaved?: () => void;
+  /** Says why the choice is needed. */
+  note?: string;
   onPick: (end: End) => void;
   onCancel: () => void;
 }
@@ -56,6 +57,7 @@ export function EndChooser({
   present,
   offersHere = true,
   onSaved,
+  note,
   onPick,
   onCancel,
 }: Props): ReactElement {
@@ -63,9 +65,9 @@ export function EndChooser({
   const {formatMessage} = intl;
   const pkg = useResort();
   const {here} = useStartingPoint();
-  const points = useDeparturePoints();
   const [isOnMap, setIsOnMap] = useState(startsOnMap);
   const [query, setQuery] = useState('');
+  const own = useOwnEnds(query);
   const {bbox, centre} = pkg.resort;
   // Kept from the opening, so that the rows stay in their order.
   const [near] = useState(here && bboxContains(bbox, here) ? here : null);
@@ -92,7 +94,6 @@ export function EndChooser({
 
   const isMatch = wordMatcher(query);
   const found = all.filter(({folded}) => isMatch(folded));
-  const homes = points.filter(({name}) => isMatch(foldText(name)));
   const detailOf = ({kind, end: spot}: NamedEnd): string =>
     near
       ? formatMessage(m.away, {
@@ -107,6 +108,7 @@ export function EndChooser({
   return (
     <Page title={title} layout="fixed" onBack={onCancel}>
       <View style={styles.search}>
+        {note && <Banner tone="warning" text={note} />}
         <SearchField
           label={formatMessage(m.search)}
           value={query}
@@ -150,24 +152,14 @@ export function EndChooser({
                 onPress={onSaved}
               />
             )}
-            {homes.length > 0 && (
-              <SectionTitle>{formatMessage(m.skiRoom)}</SectionTitle>
-            )}
-            {homes.map(point => (
-              <Row
-                key={point.id}
-                icon={point.isDefault ? 'home' : 'map-marker'}
-                title={point.name}
-                onPress={() => onPick(pointEnd(point))}
-              />
-            ))}
+            <OwnEnds {...own} onPick={onPick} />
             {found.length > 0 && (
               <SectionTitle>{formatMessage(m.places)}</SectionTitle>
             )}
           </>
         }
         ListEmptyComponent={
-          homes.length > 0 ? null : (
+          own.homes.length + own.friends.length > 0 ? null : (
             <EmptyState
               icon="magnify"
               title={formatMessage(m.noMatch)}
@@ -181,5 +173,9 @@ export function EndChooser({
 }
 
 const styles = StyleSheet.create({
-  search: {paddingHorizontal: space.gutter, paddingVertical: space.s},
+  search: {
+    gap: space.s,
+    paddingHorizontal: space.gutter,
+    paddingVertical: space.s,
+  },
 });

@@ -18,11 +18,14 @@ import {
   openTab,
   setClock,
 } from '../../../../testing/phone/planning';
+import {toVertex} from '../../../importer/practice/ground';
 import {aboveFork, LANDMARKS} from '../../../importer/practice/landmarks';
-import {distanceM} from '../../../shared/geo/measure';
+import {AT} from '../../../importer/practice/layout';
+import {distanceM, vertexSpot} from '../../../shared/geo/measure';
 
 const server = serverForTests();
 const {village, hamlet, belvedere, blueStart, blackOnlyHut} = LANDMARKS;
+const CREST = vertexSpot(toVertex(AT.crest));
 const MINUTES = /^\d+ min$/;
 
 beforeEach(() => setClock('10:00'));
@@ -211,6 +214,12 @@ describe('the builder', () => {
     await see('2 Myrtilles');
   });
 
+  test('when a closure leaves only a harder way, both are named', async () => {
+    await setStatus('Panorama', 'closed');
+    await goHomeTo(LANDMARKS.plateau, {at: CREST, level: 'beginner'});
+    await see(/Bouquetin.* The easier way is closed at 6 Panorama\.$/);
+  });
+
   test('a closed lift is named, and the route appears once it opens', async () => {
     await goHomeTo(LANDMARKS.closedLiftTop, {at: hamlet});
     await see(/^The lift Vieux Sapin is closed/);
@@ -254,6 +263,59 @@ describe('the builder', () => {
   test('a route that starts on too hard a piste says so', async () => {
     await goHomeTo(village, {at: blackOnlyHut, level: 'beginner'});
     await see(/^This starts on a black piste: 9 Vallon Perdu/);
+  });
+
+  test('a friend is followed, with the age of their position, until they are gone', async () => {
+    const [ana, ben] = [
+      await server.register('Ana'),
+      await server.register('Ben'),
+    ];
+    await server.befriend(ana, ben);
+    const seeBenAt = (spot, ageMs) =>
+      server.must('PUT', '/me/position', {
+        token: ben.token,
+        body: {...spot, accuracyM: 5, resortId: 'practice', ageMs},
+      });
+    await seeBenAt(village, 6 * 60_000);
+    const {account} = await openResort({at: belvedere});
+    account.begin(ana);
+    await press('Plan a route');
+    await press(/^Ben/);
+    await see('Ben was there 6 min ago, and may have moved on.');
+    expect(screen.queryByRole('button', {name: 'Save'})).toBeNull();
+
+    await seeBenAt(hamlet, 0);
+    await see('Ben was there just now.');
+    await see('2 Myrtilles');
+
+    await server.must('DELETE', '/me', {token: ben.token});
+    await see('Your friend’s position is no longer known.');
+    expect(screen.queryByText(/Ben/)).toBeNull();
+  });
+
+  test('a closure that skiers report is warned of in the list and the builder, and not avoided', async () => {
+    const {account, resorts} = await openNearby(/^Toilets/, {at: blueStart});
+    const {id} = resorts.store
+      .getState()
+      .pkg.slopes.find(({name}) => name === 'Myrtilles');
+    await server.must('POST', '/resorts/practice/reports', {
+      token: (await server.register('Ben')).token,
+      body: {
+        targetType: 'slope',
+        targetId: id,
+        condition: 'closed',
+        comment: '',
+      },
+    });
+    account.begin(await server.register('Ana'));
+    await waitFor(() =>
+      expect(rowOf('Toilettes du Hameau')).toHaveTextContent(
+        /Closure reported/,
+      ),
+    );
+    await press('Route to Toilettes du Hameau');
+    await see('Skiers report that 2 Myrtilles is closed.');
+    await see('2 Myrtilles');
   });
 
   test('Start guidance hands the route over', async () => {

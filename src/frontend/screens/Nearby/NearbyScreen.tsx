@@ -82,7 +82,7 @@ export function NearbyScreen({
       <EndChooser
         end="start"
         onPick={start => {
-          planning.startingPoint.choose(start === 'here' ? null : start);
+          planning.startingPoint.choose(start);
           setIsChoosing(false);
         }}
         onCancel={() => setIsChoosing(false)}
