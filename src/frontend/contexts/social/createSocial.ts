@@ -1,7 +1,44 @@
-import type {Core} from '../core/createCore';
+import type {StoreApi} from 'zustand';
 import type {Account} from '../account/createAccount';
-export type Social = object;
+import type {Core} from '../core/createCore';
+import {createFriends, type Friends} from './friends';
+import {watchReportedClosed} from './reportedClosed';
+import {createReports, type Reports} from './reports';
+import {alertOfRequests} from './requestAlerts';
+import {createServerClock, type ServerClock} from './serverClock';
+import {createSharing, type Sharing} from './sharing';
 
-export function createSocial(needs: Core & {account: Account}): Social {
-  return {needs};
+export interface Social {
+  clock: ServerClock;
+  friends: Friends;
+  sharing: Sharing;
+  reports: Reports;
+  /** The slopes and lifts that routes warn of. */
+  reportedClosed: StoreApi<{ids: string[]}>;
+  /** Hides someone's reports and ends any friendship or request: at once on the phone, and queued for the server. */
+  block(userId: string): void;
+  unblock(userId: string): void;
+}
+
+export function createSocial(base: Core & {account: Account}): Social {
+  const {outbox} = base.account;
+  const needs = {...base, clock: createServerClock(base)};
+  const friends = createFriends(needs);
+  const reports = createReports(needs);
+  alertOfRequests(needs, friends.store);
+
+  return {
+    clock: needs.clock,
+    friends,
+    sharing: createSharing(needs, friends.store),
+    reports,
+    reportedClosed: watchReportedClosed(needs, reports.store),
+    block(userId) {
+      outbox.enqueue('block', {params: {userId}}, `block:${userId}`);
+      friends.forget(userId);
+      reports.forgetAuthor(userId);
+    },
+    unblock: userId =>
+      outbox.enqueue('unblock', {params: {userId}}, `unblock:${userId}`),
+  };
 }

@@ -1,6 +1,156 @@
-import type {ReactElement} from 'react';
+import {useState, type ReactElement} from 'react';
+import {defineMessages, useIntl} from 'react-intl';
+import {FlatList} from 'react-native';
+import {reportTargetsOf} from '../../../shared/resort/reportTargets';
+import {useRuntime} from '../../contexts/RuntimeContext';
+import {useUser} from '../../hooks/useAccount';
+import {useMirror} from '../../hooks/useMirror';
+import {useReports, type ShownReport} from '../../hooks/useReports';
+import {useResort} from '../../hooks/useResort';
+import {useServerNow} from '../../hooks/useServerNow';
+import type {TabProps} from '../../Navigation/params';
+import {EmptyState} from '../../sharedComponents/EmptyState';
+import {NotLoaded} from '../../sharedComponents/NotLoaded';
+import {OfflineNote} from '../../sharedComponents/OfflineNote';
 import {Page} from '../../sharedComponents/Page';
+import {PillButton} from '../../sharedComponents/PillButton';
+import {SignInPrompt} from '../../sharedComponents/SignInPrompt';
+import {FeedFilter, type Kind} from './FeedFilter';
+import {FlagSheet} from './FlagSheet';
+import {ReportItem} from './ReportItem';
+import {reportWords} from './reportWords';
+import {TargetChooser} from './TargetChooser';
+import {
+  LateRefusals,
+  useWaitingReports,
+  WaitingItem,
+  type WaitingReport,
+} from './UnsentReports';
 
-export function ReportsScreen(): ReactElement {
-  return <Page title="Reports">{null}</Page>;
+const m = defineMessages({
+  title: {id: 'reports.title', defaultMessage: 'Reports'},
+  none: {id: 'reports.none', defaultMessage: 'No reports right now'},
+  noneHere: {id: 'reports.noneHere', defaultMessage: 'No reports match'},
+  invite: {
+    id: 'reports.invite',
+    defaultMessage: 'Seen ice, powder, a queue or a closure? Tell the others.',
+  },
+});
+
+export function ReportsScreen({
+  navigation,
+  route,
+}: TabProps<'Reports'>): ReactElement {
+  const {formatMessage} = useIntl();
+  const {social} = useRuntime();
+  const user = useUser();
+  const pkg = useResort();
+  const now = useServerNow();
+  const copy = useMirror(social.reports);
+  const posted = useReports();
+  const waiting = useWaitingReports();
+  const [kind, setKind] = useState<Kind>('all');
+  const [isChoosing, setIsChoosing] = useState(false);
+  const [flaggingId, setFlaggingId] = useState<string | null>(null);
+  const title = formatMessage(m.title);
+
+  if (!user)
+    return (
+      <Page title={title} layout="rows">
+        <SignInPrompt
+          icon="bullhorn"
+          title={formatMessage(reportWords.guestTitle)}
+          text={formatMessage(reportWords.guestText)}
+        />
+      </Page>
+    );
+  if (isChoosing)
+    return (
+      <TargetChooser
+        putsReportedFirst
+        onPick={({id}) => {
+          navigation.setParams({targetId: id});
+          setIsChoosing(false);
+        }}
+        onBack={() => setIsChoosing(false)}
+      />
+    );
+
+  const targetId = route.params?.targetId;
+  const target = targetId
+    ? reportTargetsOf(pkg).byPieceId.get(targetId)
+    : undefined;
+  const shown = [...waiting, ...posted].filter(report =>
+    target
+      ? report.target === target
+      : kind === 'all' || report.targetType === kind,
+  );
+  const flagging = posted.find(({id}) => id === flaggingId);
+
+  return (
+    <>
+      <Page
+        title={title}
+        layout="fixed"
+        dock={
+          <PillButton
+            icon="plus"
+            label={formatMessage(reportWords.newReport)}
+            onPress={() =>
+              navigation.navigate(
+                'NewReport',
+                target && {
+                  targetType: target.feature.kind,
+                  targetId: target.id,
+                },
+              )
+            }
+          />
+        }>
+        <FlatList<WaitingReport | ShownReport>
+          data={shown}
+          keyExtractor={({id}) => id}
+          renderItem={({item}) =>
+            'authorId' in item ? (
+              <ReportItem report={item} now={now} onFlag={setFlaggingId} />
+            ) : (
+              <WaitingItem report={item} />
+            )
+          }
+          ListHeaderComponent={
+            <>
+              <OfflineNote of={social.reports} />
+              <LateRefusals />
+              <FeedFilter
+                kind={kind}
+                target={target}
+                onKind={chosen => {
+                  setKind(chosen);
+                  navigation.setParams({targetId: undefined});
+                }}
+                onSearch={() => setIsChoosing(true)}
+              />
+            </>
+          }
+          ListEmptyComponent={
+            copy === 'loaded' ? (
+              <EmptyState
+                icon="bullhorn"
+                title={formatMessage(posted.length > 0 ? m.noneHere : m.none)}
+                text={formatMessage(m.invite)}
+              />
+            ) : (
+              <NotLoaded
+                hasFailed={copy === 'unreachable'}
+                onRetry={() => void social.reports.refresh()}
+              />
+            )
+          }
+        />
+      </Page>
+      {flagging && (
+        <FlagSheet report={flagging} onClose={() => setFlaggingId(null)} />
+      )}
+    </>
+  );
 }

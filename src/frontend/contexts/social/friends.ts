@@ -1,0 +1,178 @@
+import * as v from 'valibot';
+import {
+  FriendList,
+  type Friend,
+  type FriendRequest,
+  type Position,
+  type SentRequest,
+} from '../../../shared/contracts/friends';
+import {MINUTE_MS} from '../../../shared/rules/durations';
+import {friendPresence} from '../../../shared/rules/friends';
+import {createMirror, keepOnly, type Mirror, type SocialNeeds} from './mirror';
+import {awaitingParting} from './partings';
+
+const FriendsSchema = v.object({
+  ...FriendList.entries,
+  updatedAt: v.nullable(v.number()),
+});
+export type FriendsState = v.InferOutput<typeof FriendsSchema>;
+
+const NOBODY: FriendsState = {friends: [], requests: [], updatedAt: null};
+
+export interface Friends extends Pick<
+  Mirror<FriendsState>,
+  'store' | 'link' | 'refresh'
+> {
+  /** These three need a connection, and reject with an `ApiFailure`. */
+  invite(inviteCode: string): Promise<SentRequest['state']>;
+  accept(request: FriendRequest): Promise<void>;
+  decline(request: FriendRequest): Promise<void>;
+  /** Ends a friendship or withdraws a request: at once on the phone, and queued for the server. */
+  remove(userId: string): void;
+  /** Drops someone from the phone only. */
+  forget(userId: string): void;
+}
+
+const without =
+  (...userIds: string[]) =>
+  ({friends, requests}: FriendList): FriendList => ({
+    friends: keepOnly(friends, ({userId}) => !userIds.includes(userId)),
+    requests: keepOnly(requests, ({userId}) => !userIds.includes(userId)),
+  });
+
+const isNews = (position: Position, known: Position | null): boolean =>
+  known === null || Date.parse(position.at) > Date.parse(known.at);
+
+const withFriend =
+  (friend: Friend) =>
+  (list: FriendList): FriendList => {
+    const known = list.friends.find(
+      ({userId}) => userId === friend.userId,
+    )?.position;
+    const isKnownNewer =
+      known && friend.position && isNews(known, friend.position);
+    const {friends, requests} = without(friend.userId)(list);
+    return {
+      friends: [
+        ...friends,
+        isKnownNewer ? {...friend, position: known} : friend,
+      ],
+      requests,
+    };
+  };
+
+const withPosition =
+  (position: Position) =>
+  ({friends}: FriendList) => ({
+    friends: friends.map(friend =>
+      friend.userId === position.userId && isNews(position, friend.position)
+        ? {...friend, position}
+        : friend,
+    ),
+  });
+
+function withoutExpired(
+  {friends, requests}: FriendList,
+  now: number,
+): FriendList {
+  const isTooOld = (friend: Friend): boolean =>
+    friend.position !== null && friendPresence(friend, now).avatar === 'none';
+  return {
+    friends: friends.some(isTooOld)
+      ? friends.map(each => (isTooOld(each) ? {...each, position: null} : each))
+      : friends,
+    requests: keepOnly(requests, ({expiresAt}) => Date.parse(expiresAt) > now),
+  };
+}
+
+export function createFriends(needs: SocialNeeds): Friends {
+  const {account, clock, stores, services} = needs;
+  const {outbox, realtime} = account;
+  const {store, link, refresh, edit, hear} = createMirror<FriendsState>(needs, {
+    store: stores.open({
+      key: 'friends',
+      version: 1,
+      schema: FriendsSchema,
+      initial: NOBODY,
+    }),
+    empty: NOBODY,
+    fetch: () => account.call('listFriends', {}),
+    tidy(list) {
+      const parting = awaitingParting(outbox, 'removeFriend', 'block');
+      return withoutExpired(without(...parting)(list), clock.now());
+    },
+  });
+  const forget = (userId: string): void => edit(without(userId));
+
+  realtime.on('friend:changed', friend => hear(withFriend(friend)));
+  realtime.on('friend:gone', ({userId}) => hear(without(userId)));
+  realtime.on('friend:request', request =>
+    hear(({friends, requests}) => ({
+      requests: friends.some(({userId}) => userId === request.userId)
+        ? requests
+        : [
+            request,
+            ...requests.filter(({userId}) => userId !== request.userId),
+          ],
+    })),
+  );
+  realtime.on('friend:position', position => {
+    const known = store
+      .getState()
+      .friends.find(({userId}) => userId === position.userId);
+    hear(withPosition(position));
+    // News that is far from now suggests that the phone's clock has jumped, which any answer mends.
+    const lagMs = Math.abs(clock.now() - Date.parse(position.at));
+    if (known && isNews(position, known.position) && lagMs > MINUTE_MS)
+      void refresh();
+  });
+  for (const write of ['removeFriend', 'block'] as const) {
+    outbox.onOutcome(write, ({refusal}, {input}) => {
+      if (refusal === null) forget(input.params.userId);
+      else void refresh();
+    });
+  }
+
+  /** Without permission, a friend's request or SOS could not be shown. */
+  const askToNotify = (): void =>
+    void services.notifier.registerDevice().catch(() => false);
+
+  /** A refusal may mean that the request has gone, so the list is fetched either way. */
+  async function answer(reply: Promise<unknown>): Promise<void> {
+    try {
+      await reply;
+    } finally {
+      void refresh();
+    }
+  }
+
+  return {
+    store,
+    link,
+    refresh,
+    forget,
+    async invite(inviteCode) {
+      const {state} = await account.call('requestFriend', {body: {inviteCode}});
+      askToNotify();
+      await refresh();
+      return state;
+    },
+    accept: ({id}) =>
+      answer(
+        account.call('acceptFriend', {params: {id}}).then(friend => {
+          edit(withFriend(friend));
+          askToNotify();
+        }),
+      ),
+    decline: ({id, userId}) =>
+      answer(
+        account
+          .call('declineFriend', {params: {id}})
+          .then(() => forget(userId)),
+      ),
+    remove(userId) {
+      outbox.enqueue('removeFriend', {params: {userId}}, `friend:${userId}`);
+      forget(userId);
+    },
+  };
+}

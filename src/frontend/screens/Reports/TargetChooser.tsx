@@ -1,0 +1,176 @@
+import {useMemo, useState, type ReactElement} from 'react';
+import {defineMessages, useIntl, type IntlShape} from 'react-intl';
+import {FlatList, StyleSheet, View} from 'react-native';
+import type {LatLng} from '../../../shared/geo/types';
+import type {ResortPackage} from '../../../shared/resort/model';
+import {
+  distanceToTargetM,
+  reportTargetsOf,
+  type ReportTarget,
+} from '../../../shared/resort/reportTargets';
+import {foldText, wordMatcher} from '../../../shared/text/fold';
+import {usePosition} from '../../hooks/usePosition';
+import {useReports} from '../../hooks/useReports';
+import {useResort} from '../../hooks/useResort';
+import {formatDistance} from '../../lib/format';
+import {liftKind, liftTypeNames} from '../../lib/skiWords';
+import {space} from '../../lib/theme';
+import {EmptyState} from '../../sharedComponents/EmptyState';
+import {Page} from '../../sharedComponents/Page';
+import {Row} from '../../sharedComponents/Row';
+import {SearchField} from '../../sharedComponents/SearchField';
+import {titleOf} from './reportWords';
+import {TargetMark} from './TargetMark';
+
+const m = defineMessages({
+  title: {id: 'targetChooser.title', defaultMessage: 'Which slope or lift?'},
+  search: {id: 'targetChooser.search', defaultMessage: 'Name or number'},
+  piste: {
+    id: 'targetChooser.piste',
+    defaultMessage:
+      '{colour, select, green {Green piste} blue {Blue piste} red {Red piste} off_piste {Off-piste} other {Black piste}}',
+  },
+  reports: {
+    id: 'targetChooser.reports',
+    defaultMessage: '{count, plural, one {# report} other {# reports}}',
+  },
+  none: {id: 'targetChooser.none', defaultMessage: 'No slope or lift matches'},
+  hint: {
+    id: 'targetChooser.hint',
+    defaultMessage: 'Try part of its name, or the number on its sign.',
+  },
+});
+
+export function kindOf(intl: IntlShape, {feature}: ReportTarget): string {
+  if (feature.kind === 'lift')
+    return intl.formatMessage(liftTypeNames[liftKind(feature.lift)]);
+  const {kind, difficulty} = feature.slope;
+  return intl.formatMessage(m.piste, {
+    colour: kind === 'off_piste' ? kind : difficulty,
+  });
+}
+
+interface Choice {
+  target: ReportTarget;
+  title: string;
+  kind: string;
+  awayM: number | null;
+  words: string;
+  /** Its name and its number, either of which typed in full puts it first. */
+  exact: string[];
+}
+
+/** The nearest first, or without a position by name, with the nameless last. */
+function choicesIn(
+  intl: IntlShape,
+  pkg: ResortPackage,
+  here: LatLng | null,
+): Choice[] {
+  const byName = new Intl.Collator(intl.locale, {numeric: true}).compare;
+  return reportTargetsOf(pkg)
+    .all.map(target => {
+      const {feature} = target;
+      const {name, ref} =
+        feature.kind === 'lift' ? feature.lift : feature.slope;
+      const [title, kind] = [titleOf(intl, target), kindOf(intl, target)];
+      const exact = [name, ref ?? ''].filter(Boolean).map(foldText);
+      const words = [...exact, foldText(`${title} ${kind}`)].join(' ');
+      return {
+        target,
+        title,
+        kind,
+        exact,
+        words,
+        awayM: here && distanceToTargetM(target, here),
+      };
+    })
+    .sort(
+      (a, b) =>
+        (a.awayM ?? 0) - (b.awayM ?? 0) ||
+        Number(a.exact.length === 0) - Number(b.exact.length === 0) ||
+        byName(a.title, b.title),
+    );
+}
+
+interface Props {
+  /** For the feed's filter, which has little use for the others. */
+  putsReportedFirst?: boolean;
+  onPick: (target: ReportTarget) => void;
+  onBack: () => void;
+}
+
+/** A whole page: render it in place of yours. */
+export function TargetChooser({
+  putsReportedFirst,
+  onPick,
+  onBack,
+}: Props): ReactElement {
+  const intl = useIntl();
+  const pkg = useResort();
+  const reports = useReports();
+  const [query, setQuery] = useState('');
+  // The first position stands, so that rows do not move under a thumb.
+  const [here, setHere] = useState<LatLng | null>(null);
+  const first = usePosition(({fix}) => here ?? fix);
+  if (first !== here) setHere(first);
+  const choices = useMemo(() => choicesIn(intl, pkg, here), [intl, pkg, here]);
+
+  const counts = new Map<ReportTarget | undefined, number>();
+  for (const {target} of reports)
+    counts.set(target, (counts.get(target) ?? 0) + 1);
+  const [matches, typed] = [wordMatcher(query), foldText(query)];
+  const rank = ({exact, target}: Choice): number =>
+    2 * Number(exact.includes(typed)) +
+    Number(putsReportedFirst === true && counts.has(target));
+  const found = choices
+    .filter(({words}) => matches(words))
+    .sort((a, b) => rank(b) - rank(a));
+
+  function detailOf({target, kind, awayM}: Choice): string {
+    const count = counts.get(target);
+    return [
+      kind,
+      awayM !== null && formatDistance(intl, awayM),
+      count && intl.formatMessage(m.reports, {count}),
+    ]
+      .filter(Boolean)
+      .join(' · ');
+  }
+
+  return (
+    <Page title={intl.formatMessage(m.title)} layout="fixed" onBack={onBack}>
+      <View style={styles.search}>
+        <SearchField
+          label={intl.formatMessage(m.search)}
+          value={query}
+          onChange={setQuery}
+        />
+      </View>
+      <FlatList
+        data={found}
+        keyExtractor={({target}) => target.id}
+        keyboardShouldPersistTaps="handled"
+        keyboardDismissMode="on-drag"
+        renderItem={({item}) => (
+          <Row
+            title={item.title}
+            detail={detailOf(item)}
+            leading={<TargetMark target={item.target} />}
+            onPress={() => onPick(item.target)}
+          />
+        )}
+        ListEmptyComponent={
+          <EmptyState
+            icon="magnify"
+            title={intl.formatMessage(m.none)}
+            text={intl.formatMessage(m.hint)}
+          />
+        }
+      />
+    </Page>
+  );
+}
+
+const styles = StyleSheet.create({
+  search: {paddingVertical: space.m, paddingHorizontal: space.gutter},
+});
