@@ -5,12 +5,12 @@ import {slopeTitle} from './skiWords';
 const intl = createIntl({locale: 'en'});
 
 test.each([
-  [-0.2, '0 m'],
-  [84.4, '84 m'],
-  [347, '350 m'],
-  [996, '1 km'],
-  [1249, '1.2 km'],
-  [1_234_567, '1,235 km'],
+  [-0.2, '0\u00a0m'],
+  [84.4, '84\u00a0m'],
+  [347, '350\u00a0m'],
+  [996, '1\u00a0km'],
+  [1249, '1.2\u00a0km'],
+  [1_234_567, '1,235\u00a0km'],
 ])('%d m reads %s', (metres, text) => {
   expect(formatDistance(intl, metres)).toBe(text);
 });

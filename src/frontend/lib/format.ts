@@ -1,8 +1,8 @@
 import {defineMessages, type IntlShape} from 'react-intl';
 
 const m = defineMessages({
-  metres: {id: 'format.metres', defaultMessage: '{metres, number} m'},
-  kilometres: {id: 'format.kilometres', defaultMessage: '{km, number} km'},
+  metres: {id: 'format.metres', defaultMessage: '{metres, number}\u00a0m'},
+  kilometres: {id: 'format.kilometres', defaultMessage: '{km, number}\u00a0km'},
   minutes: {id: 'format.minutes', defaultMessage: '{minutes} min'},
   hours: {id: 'format.hours', defaultMessage: '{hours} h {minutes} min'},
   justNow: {id: 'format.justNow', defaultMessage: 'just now'},
