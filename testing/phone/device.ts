@@ -1,5 +1,6 @@
 import EventEmitter from 'eventemitter3';
 import type {Spot} from '../../src/shared/geo/types';
+import {resetPocket} from './pocket';
 
 function factoryFresh() {
   return {
@@ -32,6 +33,7 @@ export const system = new EventEmitter();
 
 export function resetDevice() {
   Object.assign(device, factoryFresh());
+  resetPocket();
 }
 
 interface Movement extends Spot {

@@ -1,6 +1,55 @@
-import type {ReactElement} from 'react';
+import {useFocusEffect} from '@react-navigation/native';
+import {useCallback, type ReactElement} from 'react';
+import {defineMessages, useIntl} from 'react-intl';
+import {useStore} from 'zustand';
+import {useRuntime} from '../../contexts/RuntimeContext';
+import {useResort} from '../../hooks/useResort';
+import {endTitle} from '../../lib/placeWords';
+import type {StackProps} from '../../Navigation/params';
 import {Page} from '../../sharedComponents/Page';
+import {AlwaysSheet} from './AlwaysSheet';
+import {GuidanceDock} from './GuidanceDock';
+import {GuidanceMap} from './GuidanceMap';
+import {headlineOf} from './headline';
+import {InstructionCard} from './InstructionCard';
 
-export function GuidanceScreen(): ReactElement {
-  return <Page title="Guidance">{null}</Page>;
+const m = defineMessages({
+  title: {id: 'guidance.title', defaultMessage: 'To: {destination}'},
+});
+
+export function GuidanceScreen({
+  navigation,
+}: StackProps<'Guidance'>): ReactElement | null {
+  const intl = useIntl();
+  const pkg = useResort();
+  const {guidance} = useRuntime();
+  const {to, progress} = useStore(guidance.store);
+  // Guidance goes on, and the map has a bar that leads back to it.
+  const toMap = useCallback(
+    () => navigation.popTo('Home', {screen: 'Map'}),
+    [navigation],
+  );
+  const isOver = progress === null;
+  useFocusEffect(
+    useCallback(() => {
+      if (isOver) toMap();
+    }, [isOver, toMap]),
+  );
+  if (!to || !progress) return null;
+
+  return (
+    <>
+      <Page
+        title={intl.formatMessage(m.title, {
+          destination: endTitle(intl, pkg, to),
+        })}
+        layout="fixed"
+        onBack={progress.hasArrived ? guidance.stop : toMap}
+        dock={<GuidanceDock progress={progress} />}>
+        <InstructionCard {...headlineOf(intl, progress, pkg.resort.name)} />
+        <GuidanceMap progress={progress} />
+      </Page>
+      <AlwaysSheet />
+    </>
+  );
 }

@@ -16,6 +16,7 @@ import {Card} from '../../sharedComponents/Card';
 import {PillButton} from '../../sharedComponents/PillButton';
 import {Tappable} from '../../sharedComponents/Tappable';
 import {Txt} from '../../sharedComponents/Txt';
+import {FriendAlertCard} from './FriendAlertCard';
 import {HoldProgress} from './HoldProgress';
 
 const m = defineMessages({
@@ -87,6 +88,7 @@ export function SosButton(): ReactElement {
 
   return (
     <View style={styles.layer}>
+      <FriendAlertCard top={top + size.header + space.xs} />
       {isExplaining && (
         <Pressable
           aria-hidden

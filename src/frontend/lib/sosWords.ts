@@ -1,0 +1,79 @@
+import {defineMessages, type IntlShape} from 'react-intl';
+import type {SosAlert} from '../../shared/contracts/sos';
+import type {LatLng} from '../../shared/geo/types';
+import type {ResortInfo, ResortPackage} from '../../shared/resort/model';
+import {MINUTE_MS} from '../../shared/rules/durations';
+import {formatDegrees} from '../../shared/sos/message';
+import {formatAge, formatClock, formatMetres} from './format';
+import {whereaboutsOf} from './placeWords';
+
+const m = defineMessages({
+  title: {id: 'sosAlert.title', defaultMessage: 'SOS from {name}'},
+  time: {id: 'sosAlert.time', defaultMessage: 'Called for help at {time}.'},
+  timeAndAge: {
+    id: 'sosAlert.timeAndAge',
+    defaultMessage: 'Called for help at {time}, {age}.',
+  },
+  position: {
+    id: 'sosAlert.position',
+    defaultMessage: 'Position: {coordinates}.',
+  },
+  oldPosition: {
+    id: 'sosAlert.oldPosition',
+    defaultMessage: 'Last known position, from {time}: {coordinates}.',
+  },
+  noPosition: {
+    id: 'sosAlert.noPosition',
+    defaultMessage: 'Their position is not known.',
+  },
+});
+
+export function coordinatesText({lat, lng}: LatLng): string {
+  return `${formatDegrees(lat)}, ${formatDegrees(lng)}`;
+}
+
+export interface AlertSetting {
+  pkg: ResortPackage | null;
+  resorts: ResortInfo[];
+  /** By the server's clock. */
+  now: number;
+}
+
+export function alertTitle(intl: IntlShape, alert: SosAlert): string {
+  return intl.formatMessage(m.title, {name: alert.displayName});
+}
+
+/** When and where, a line each. */
+export function alertLines(
+  intl: IntlShape,
+  alert: SosAlert,
+  {pkg, resorts, now}: AlertSetting,
+): string[] {
+  const {lat, lng, accuracyM, resortId} = alert;
+  const at = Date.parse(alert.at);
+  const when = intl.formatMessage(
+    now - at < MINUTE_MS ? m.time : m.timeAndAge,
+    {
+      time: formatClock(intl, at),
+      age: formatAge(intl, now - at),
+    },
+  );
+  if (lat === null || lng === null) {
+    return [when, intl.formatMessage(m.noPosition)];
+  }
+  const fixAt = Date.parse(alert.fixAt ?? alert.at);
+  const accuracy =
+    accuracyM === null ? '' : ` ±${formatMetres(intl, accuracyM)}`;
+  const position = intl.formatMessage(
+    at - fixAt < MINUTE_MS ? m.position : m.oldPosition,
+    {
+      coordinates: coordinatesText({lat, lng}) + accuracy,
+      time: formatClock(intl, fixAt),
+    },
+  );
+  const place = [
+    pkg?.resort.id === resortId && whereaboutsOf(intl, pkg, {lat, lng}),
+    resorts.find(({id}) => id === resortId)?.name,
+  ].filter(Boolean);
+  return [when, ...(place.length > 0 ? [place.join(', ')] : []), position];
+}

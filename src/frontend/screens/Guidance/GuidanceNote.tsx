@@ -1,0 +1,74 @@
+import type {ReactElement} from 'react';
+import {defineMessages, useIntl} from 'react-intl';
+import {useStore} from 'zustand';
+import {useRuntime} from '../../contexts/RuntimeContext';
+import {usePreferences} from '../../hooks/usePreferences';
+import {common} from '../../lib/commonMessages';
+import {Banner} from '../../sharedComponents/Banner';
+import {LocationRemedy} from '../../sharedComponents/LocationRemedy';
+import {PillButton} from '../../sharedComponents/PillButton';
+import {useGps} from '../Map/useGps';
+
+const m = defineMessages({
+  offRoute: {id: 'guidance.offRoute', defaultMessage: 'You are off the route.'},
+  noNotifications: {
+    id: 'guidance.noNotifications',
+    defaultMessage: 'Notifications are off, so you get no instructions.',
+  },
+  noSpeech: {
+    id: 'guidance.noSpeech',
+    defaultMessage:
+      '{canNotify, select, true {Speech is not working, so instructions come as notifications.} other {Speech is not working.}}',
+  },
+  screenOnly: {
+    id: 'guidance.screenOnly',
+    defaultMessage: 'Keep the app on screen. Guidance stops when it is locked.',
+  },
+});
+
+/** The one thing that most stands in the way of guidance, if any. */
+export function GuidanceNote(): ReactElement | null {
+  const {formatMessage} = useIntl();
+  const {guidance, services} = useRuntime();
+  const {guidanceMode} = usePreferences();
+  const gps = useGps();
+  const {canNotify, isSpeechFailing, progress} = useStore(guidance.store);
+  const hasFailed = useStore(guidance.tracking.store, state => state.hasFailed);
+  const {openSettings} = services.links;
+
+  if (!['good', 'pretend', 'far'].includes(gps.state)) {
+    return (
+      <Banner tone="warning" icon="crosshairs-question" text={gps.headline}>
+        <LocationRemedy />
+      </Banner>
+    );
+  }
+  if (guidanceMode === 'notification' && !canNotify) {
+    return (
+      <Banner tone="warning" text={formatMessage(m.noNotifications)}>
+        {openSettings && (
+          <PillButton
+            compact
+            variant="outlined"
+            label={formatMessage(common.openSettings)}
+            onPress={openSettings}
+          />
+        )}
+      </Banner>
+    );
+  }
+  const needsScreen =
+    hasFailed ||
+    (!services.backgroundLocation.worksWhenLocked &&
+      !services.messaging.isDesk);
+  const message =
+    (progress?.offMs && !progress.stuck && m.offRoute) ||
+    (guidanceMode === 'audio' && isSpeechFailing && m.noSpeech) ||
+    (needsScreen && m.screenOnly);
+  return message ? (
+    <Banner
+      tone="warning"
+      text={formatMessage(message, {canNotify: String(canNotify)})}
+    />
+  ) : null;
+}

@@ -1,0 +1,70 @@
+import {defineMessages, type IntlShape} from 'react-intl';
+import {outlookOf} from '../../../shared/guidance/outlook';
+import type {GuidanceState} from '../../../shared/guidance/types';
+import type {Leg} from '../../../shared/routing/types';
+import {formatDistance} from '../../lib/format';
+import {refusalWords} from '../../lib/refusalWords';
+import type {IconName} from '../../sharedComponents/Icon';
+import {moveIcon, moveText} from './moves';
+
+const m = defineMessages({
+  arrived: {id: 'guidance.arrived', defaultMessage: 'You have arrived'},
+  noRoute: {id: 'guidance.noRoute', defaultMessage: 'No route from here'},
+  keepsTrying: {
+    id: 'guidance.keepsTrying',
+    defaultMessage: '{reason}. Still trying.',
+  },
+  waiting: {id: 'guidance.waiting', defaultMessage: 'Waiting for GPS'},
+  now: {id: 'guidance.now', defaultMessage: 'Now'},
+});
+
+const NOW_M = 10;
+
+export interface Headline {
+  icon: IconName;
+  /** Large: the distance, or else how things stand. */
+  title: string;
+  text: string | null;
+  /** The step that the next junction leads onto. */
+  next: Leg | null;
+  tone: 'brand' | 'success' | 'warning';
+}
+
+/** What the card and the Map tab's bar say. */
+export function headlineOf(
+  intl: IntlShape,
+  progress: GuidanceState,
+  resortName: string,
+): Headline {
+  const plain = {text: null, next: null};
+  if (progress.hasArrived) {
+    const title = intl.formatMessage(m.arrived);
+    return {...plain, icon: 'flag-checkered', title, tone: 'success'};
+  }
+  if (progress.stuck) {
+    const {title} = refusalWords(intl, progress.stuck.refusal, resortName);
+    return {
+      icon: 'map-marker-question',
+      title: intl.formatMessage(m.noRoute),
+      text: intl.formatMessage(m.keepsTrying, {reason: title}),
+      next: null,
+      tone: 'warning',
+    };
+  }
+  const outlook = outlookOf(progress);
+  if (!outlook) {
+    const title = intl.formatMessage(m.waiting);
+    return {...plain, icon: 'crosshairs-question', title, tone: 'brand'};
+  }
+  const {cue, toCueM} = outlook;
+  return {
+    icon: moveIcon(cue),
+    title:
+      toCueM < NOW_M
+        ? intl.formatMessage(m.now)
+        : formatDistance(intl, Math.round(toCueM / 5) * 5),
+    text: moveText(intl, cue),
+    next: cue.action === 'finish' ? null : cue.step,
+    tone: 'brand',
+  };
+}

@@ -1,0 +1,74 @@
+import {useEffect, type ReactElement} from 'react';
+import {defineMessages, useIntl} from 'react-intl';
+import {AccessibilityInfo, ScrollView, StyleSheet, View} from 'react-native';
+import {useRuntime} from '../../contexts/RuntimeContext';
+import {useSosAlerts} from '../../hooks/useSosAlerts';
+import {alertTitle} from '../../lib/sosWords';
+import {colours, shadows, space} from '../../lib/theme';
+import {Card} from '../../sharedComponents/Card';
+import {Icon} from '../../sharedComponents/Icon';
+import {IconButton} from '../../sharedComponents/IconButton';
+import {Txt} from '../../sharedComponents/Txt';
+import {AlertDetails} from './AlertDetails';
+
+const m = defineMessages({
+  close: {id: 'sosAlert.close', defaultMessage: 'Close this alert'},
+});
+
+/** A friend's SOS stays over every screen until it is acted on, since notifications may be off. */
+export function FriendAlertCard({top}: {top: number}): ReactElement | null {
+  const intl = useIntl();
+  const {friendAlerts} = useRuntime().sos;
+  const alert = useSosAlerts().find(({isSeen}) => !isSeen);
+  const title = alert && alertTitle(intl, alert);
+  useEffect(() => {
+    if (title) AccessibilityInfo.announceForAccessibility(title);
+  }, [title]);
+  if (!alert) return null;
+  const markSeen = (): void => friendAlerts.markSeen(alert.userId);
+
+  return (
+    <Card role="alert" style={[styles.card, {top}]}>
+      <View style={styles.heading}>
+        <Icon name="alarm-light" size={28} colour={colours.danger} />
+        <Txt
+          variant="heading"
+          tone="danger"
+          maxFontSizeMultiplier={1.5}
+          style={styles.title}>
+          {title}
+        </Txt>
+        <IconButton
+          icon="close"
+          label={intl.formatMessage(m.close)}
+          onPress={markSeen}
+        />
+      </View>
+      <ScrollView tabIndex={0} contentContainerStyle={styles.details}>
+        <AlertDetails alert={alert} onRoute={markSeen} />
+      </ScrollView>
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: {
+    position: 'absolute',
+    left: space.m,
+    right: space.m,
+    maxHeight: '60%',
+    gap: 0,
+    paddingTop: space.xs,
+    borderWidth: 2,
+    borderColor: colours.danger,
+    boxShadow: shadows.floating,
+  },
+  heading: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.s,
+    marginRight: -space.m,
+  },
+  title: {flex: 1},
+  details: {gap: space.m},
+});

@@ -1,0 +1,51 @@
+import type {ReactElement} from 'react';
+import {defineMessages, useIntl} from 'react-intl';
+import {useStore} from 'zustand';
+import {useRuntime} from '../../contexts/RuntimeContext';
+import {useUser} from '../../hooks/useAccount';
+import {Banner} from '../../sharedComponents/Banner';
+
+const m = defineMessages({
+  waiting: {
+    id: 'sos.friends.waiting',
+    defaultMessage:
+      'Your friends have not been alerted yet. The alert goes as soon as there is a connection.',
+  },
+  refused: {
+    id: 'sos.friends.refused',
+    defaultMessage:
+      'Your friends could not be alerted. Share your position with them instead.',
+  },
+  alerted: {
+    id: 'sos.friends.alerted',
+    defaultMessage:
+      '{count, plural, one {An alert is on its way to # friend.} other {An alert is on its way to # friends.}} A friend whose app is closed gets it late, when they open it.',
+  },
+  paused: {
+    id: 'sos.friends.paused',
+    defaultMessage:
+      'An SOS gives friends your position even though your sharing is paused.',
+  },
+});
+
+/** What has become of the alert to friends. Nothing for someone who has none. */
+export function FriendsNote(): ReactElement | null {
+  const {formatMessage} = useIntl();
+  const user = useUser();
+  const alerted = useStore(useRuntime().sos.store, state => state.alerted);
+  if (!user || alerted === 0) return null;
+  const isOut = typeof alerted === 'number';
+  const sentences = [
+    isOut
+      ? formatMessage(m.alerted, {count: alerted})
+      : formatMessage(m[alerted]),
+    user.sharingPaused && alerted !== 'refused' && formatMessage(m.paused),
+  ];
+  return (
+    <Banner
+      tone={isOut ? 'info' : 'warning'}
+      icon="account-multiple"
+      text={sentences.filter(Boolean).join(' ')}
+    />
+  );
+}

@@ -1,0 +1,3 @@
+export function smsUrl(number: string, text: string): string {
+  return `sms:${number}?body=${encodeURIComponent(text)}`;
+}

@@ -1,0 +1,21 @@
+import type {Fix, LatLng} from '../geo/types';
+import type {Scale} from '../routing/lines';
+
+const ARRIVAL_M = 25;
+/** Two fixes further apart than this may have gone round the destination. */
+const STRAIGHT_M = 80;
+
+/** A fast skier may pass the destination between two fixes, so the line between them counts. */
+export function hasReached({kx, ky}: Scale, trail: Fix[], to: LatLng): boolean {
+  const now = trail.at(-1)!;
+  const before = trail.at(-2) ?? now;
+  const [east, north] = [(to.lng - now.lng) * kx, (to.lat - now.lat) * ky];
+  const [dx, dy] = [(before.lng - now.lng) * kx, (before.lat - now.lat) * ky];
+  const strideM = Math.hypot(dx, dy);
+  const reach =
+    strideM > 0 && strideM <= STRAIGHT_M
+      ? (east * dx + north * dy) / strideM ** 2
+      : 0;
+  const share = Math.min(1, Math.max(0, reach));
+  return Math.hypot(east - dx * share, north - dy * share) <= ARRIVAL_M;
+}

@@ -1,0 +1,41 @@
+jest.mock('expo-task-manager', () => {
+  const definedTasks = new Map();
+  return {
+    definedTasks,
+    defineTask: (name, handler) => void definedTasks.set(name, handler),
+  };
+});
+
+jest.mock('expo-speech', () => {
+  const {pocket} = require('../pocket');
+  return {
+    speak(text, {onStart, onDone, onError}) {
+      if (pocket.speechEngine === 'failing') onError(new Error('No engine.'));
+      if (pocket.speechEngine !== 'working') return;
+      pocket.spoken.push(text);
+      onStart();
+      onDone();
+    },
+    stop: async () => {},
+  };
+});
+
+jest.mock('expo-audio', () => {
+  const {pocket} = require('../pocket');
+  return {
+    setAudioModeAsync: async mode => void (pocket.audio.mode = mode),
+    setIsAudioActiveAsync: async isActive =>
+      void (pocket.audio.isActive = isActive),
+  };
+});
+
+jest.mock('expo-sms', () => {
+  const {pocket} = require('../pocket');
+  return {
+    async sendSMSAsync(number, text) {
+      if (!pocket.hasSmsApp) throw new Error('No messaging application.');
+      pocket.composed.push({number, text});
+      return {result: 'unknown'};
+    },
+  };
+});

@@ -1,0 +1,76 @@
+import {rulerAt} from '../src/shared/geo/measure';
+import type {Fix} from '../src/shared/geo/types';
+import {beginGuidance, guide} from '../src/shared/guidance/guide';
+import type {GuidanceEvent} from '../src/shared/guidance/types';
+import type {ResortPackage} from '../src/shared/resort/model';
+import {planRoute} from '../src/shared/routing/planRoute';
+import type {Route} from '../src/shared/routing/types';
+
+export const ANY_PISTE = {
+  level: 'expert',
+  departAt: 0,
+  isPlanningOnly: true,
+} as const;
+
+/**
+ * A skier took the route if they never got further than this from it, and
+ * passed as close to all of it. It is well above the 40 m that reroutes, so
+ * that the judgement does not repeat the rule that it judges.
+ */
+export const SAME_WAY_M = 75;
+
+type Point = [number, number];
+
+function furthestM(points: Point[], line: Point[]): number {
+  const ruler = rulerAt(line[0]![1]);
+  return Math.max(
+    ...points.map(point =>
+      ruler.distance(point, ruler.pointOnLine(line, point).point),
+    ),
+  );
+}
+
+/** Our route between a recording's ends, and how far the two ever lie apart. */
+export function routeBeside(pkg: ResortPackage, fixes: Fix[]) {
+  const [from, to] = [fixes[0]!, fixes.at(-1)!];
+  const {route} = planRoute(pkg, {...ANY_PISTE, from, to});
+  if (!route) return null;
+  const track = fixes.map(({lng, lat}): Point => [lng, lat]);
+  const line = route.legs.flatMap(({geometry}) =>
+    geometry.map(([lng, lat]): Point => [lng, lat]),
+  );
+  const apartM = Math.max(furthestM(track, line), furthestM(line, track));
+  return {route, fixes, apartM};
+}
+
+/** Guides along recorded fixes. `around` wraps the handling of each. */
+export function replay(
+  pkg: ResortPackage,
+  {route, fixes}: {route: Route; fixes: Fix[]},
+  around = <Result>(handle: () => Result) => handle(),
+) {
+  let {state} = beginGuidance(pkg, route, fixes.at(-1)!);
+  const events: (GuidanceEvent & {fix: Fix})[] = [];
+  for (const fix of fixes) {
+    if (state.hasArrived) break;
+    const outcome = around(() =>
+      guide(state, fix, {pkg, conditions: ANY_PISTE}),
+    );
+    state = outcome.state;
+    events.push(...outcome.events.map(event => ({...event, fix})));
+  }
+  const marks = events.flatMap(event =>
+    event.type === 'instruction' ? `${event.stage}:${event.cue.key}` : [],
+  );
+  const announced = new Set(marks.map(mark => mark.split(':')[1]));
+  const turns = beginGuidance(pkg, route, fixes.at(-1)!).state.course!.cues;
+  return {
+    events,
+    hasArrived: state.hasArrived,
+    hours: (state.trail.at(-1)!.at - fixes[0]!.at) / 3_600_000,
+    reroutes: events.filter(({type}) => ['route', 'no_route'].includes(type)),
+    repeats: marks.length - new Set(marks).size,
+    junctions: route.junctions.length,
+    unannounced: turns.slice(0, -1).filter(({key}) => !announced.has(key)),
+  };
+}
