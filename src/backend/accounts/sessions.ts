@@ -3,7 +3,7 @@ import {and, eq, gt, or, sql} from 'drizzle-orm';
 import {RETENTIONS} from '../../shared/privacy/terms';
 import {DAY_MS} from '../../shared/rules/durations';
 import {before, type Caller, type Context} from '../context';
-import {preparedOnce} from '../database/prepared';
+import {CUTOFF, preparedOnce} from '../database/prepared';
 import {SQL_STATE, sqlStateOf} from '../database/sqlState';
 import type {Database} from '../database/types';
 import {spend} from '../limits';
@@ -97,19 +97,27 @@ export async function closeSession(
   hub.endSession(sessionId, 'signed_out');
 }
 
-export async function liveSessionIds(
-  {db, now}: Context,
-  ids: string[],
-): Promise<Set<string>> {
-  const rows = await db
+const liveSessions = preparedOnce(db =>
+  db
     .select({id: sessions.id})
     .from(sessions)
     .where(
       and(
-        sql`${sessions.id} = any(${sql.param(ids)}::uuid[])`,
-        gt(sessions.renewedAt, sessionCutoff(now())),
+        sql`${sessions.id} = any(${sql.placeholder('ids')}::uuid[])`,
+        gt(sessions.renewedAt, CUTOFF),
       ),
-    );
+    )
+    .prepare('live_sessions'),
+);
+
+export async function liveSessionIds(
+  {db, now}: Context,
+  ids: string[],
+): Promise<Set<string>> {
+  const rows = await liveSessions(db).execute({
+    ids,
+    cutoff: sessionCutoff(now()),
+  });
   return new Set(rows.map(({id}) => id));
 }
 

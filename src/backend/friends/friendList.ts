@@ -1,4 +1,4 @@
-import {and, asc, desc, eq} from 'drizzle-orm';
+import {and, asc, desc, eq, gt} from 'drizzle-orm';
 import type {
   Friend,
   FriendRequest,
@@ -7,8 +7,9 @@ import type {
 import {REQUEST_LIFE_MS, WHEREABOUTS_LIFE_MS} from '../../shared/rules/friends';
 import {users} from '../accounts/tables';
 import {before, type Context} from '../context';
+import {CUTOFF, preparedOnce, USER_ID} from '../database/prepared';
 import {friendships, positions} from './tables';
-import {involves, isFriendshipOf, isOpenRequest, otherThan} from './ties';
+import {involves, isFriendshipOf, otherThan, requestCutoff} from './ties';
 
 const MAX_LISTED_REQUESTS = 200;
 
@@ -16,60 +17,68 @@ export function toPosition(row: typeof positions.$inferSelect): Position {
   return {...row, at: row.at.toISOString()};
 }
 
-/** Each of a user's friendships from one side: how `shown` appears to the other person. */
-async function views(
-  {db, now}: Context,
-  userId: string,
-  shown: 'user' | 'friend',
-): Promise<{viewerId: string; friend: Friend}[]> {
-  const rows = await db
-    .select({
-      friendId: otherThan(userId),
-      acceptedAt: friendships.acceptedAt,
-      userId: users.id,
-      displayName: users.displayName,
-      sharingPaused: users.sharingPaused,
-      position: positions,
-    })
-    .from(friendships)
-    .innerJoin(
-      users,
-      eq(users.id, shown === 'user' ? userId : otherThan(userId)),
-    )
-    .leftJoin(positions, eq(positions.userId, users.id))
-    .where(isFriendshipOf(userId))
-    .orderBy(asc(users.displayName), asc(users.id));
+/** Each of a user's friendships, with the details of one of its two people. */
+const friendshipsShowing = (shown: 'user' | 'friend') =>
+  preparedOnce(db =>
+    db
+      .select({
+        friendId: otherThan(USER_ID),
+        acceptedAt: friendships.acceptedAt,
+        userId: users.id,
+        displayName: users.displayName,
+        sharingPaused: users.sharingPaused,
+        position: positions,
+      })
+      .from(friendships)
+      .innerJoin(
+        users,
+        eq(users.id, shown === 'user' ? USER_ID : otherThan(USER_ID)),
+      )
+      .leftJoin(positions, eq(positions.userId, users.id))
+      .where(isFriendshipOf(USER_ID))
+      .orderBy(asc(users.displayName), asc(users.id))
+      .prepare(`friendships_showing_${shown}`),
+  );
 
-  const cutoff = before(now(), WHEREABOUTS_LIFE_MS);
-  return rows.map(({friendId, acceptedAt, position, ...person}) => {
-    // A pause freezes the dot for those who saw it, and shows it to nobody new.
-    const isShown =
-      position &&
-      position.at > cutoff &&
-      !(person.sharingPaused && acceptedAt && position.at < acceptedAt);
-    return {
-      viewerId: shown === 'user' ? friendId : userId,
-      friend: {...person, position: isShown ? toPosition(position) : null},
-    };
-  });
+const showingUser = friendshipsShowing('user');
+const showingFriend = friendshipsShowing('friend');
+
+type Row = Awaited<
+  ReturnType<ReturnType<typeof showingUser>['execute']>
+>[number];
+
+function toFriend(row: Row, now: Date): Friend {
+  const {userId, displayName, sharingPaused, position, acceptedAt} = row;
+  // A pause freezes the dot for those who saw it, and shows it to nobody new.
+  const isShown =
+    position &&
+    position.at > before(now, WHEREABOUTS_LIFE_MS) &&
+    !(sharingPaused && acceptedAt && position.at < acceptedAt);
+  return {
+    userId,
+    displayName,
+    sharingPaused,
+    position: isShown ? toPosition(position) : null,
+  };
 }
 
 export async function friendsOf(
-  context: Context,
+  {db, now}: Context,
   userId: string,
 ): Promise<Friend[]> {
-  return (await views(context, userId, 'friend')).map(({friend}) => friend);
+  const rows = await showingFriend(db).execute({userId});
+  return rows.map(row => toFriend(row, now()));
 }
 
 /** Tells a user's friends, or just one of them, how the user now appears. */
 export async function announceToFriends(
-  context: Context,
+  {db, now, hub}: Context,
   userId: string,
   onlyTo?: string,
 ): Promise<void> {
-  for (const {viewerId, friend} of await views(context, userId, 'user')) {
-    if (onlyTo && onlyTo !== viewerId) continue;
-    context.hub.toUsers([viewerId], 'friend:changed', friend);
+  for (const row of await showingUser(db).execute({userId})) {
+    if (onlyTo && onlyTo !== row.friendId) continue;
+    hub.toUsers([row.friendId], 'friend:changed', toFriend(row, now()));
   }
 }
 
@@ -87,19 +96,33 @@ export function toRequest(
   };
 }
 
-export async function requestsOf(
-  {db, now}: Context,
-  userId: string,
-): Promise<FriendRequest[]> {
-  const rows = await db
+const openRequests = preparedOnce(db =>
+  db
     .select({
       request: friendships,
       other: {id: users.id, displayName: users.displayName},
     })
     .from(friendships)
-    .innerJoin(users, eq(users.id, otherThan(userId)))
-    .where(and(involves(userId), isOpenRequest(now())))
+    .innerJoin(users, eq(users.id, otherThan(USER_ID)))
+    .where(
+      and(
+        involves(USER_ID),
+        eq(friendships.state, 'pending'),
+        gt(friendships.createdAt, CUTOFF),
+      ),
+    )
     .orderBy(desc(friendships.createdAt))
-    .limit(MAX_LISTED_REQUESTS);
+    .limit(MAX_LISTED_REQUESTS)
+    .prepare('open_requests'),
+);
+
+export async function requestsOf(
+  {db, now}: Context,
+  userId: string,
+): Promise<FriendRequest[]> {
+  const rows = await openRequests(db).execute({
+    userId,
+    cutoff: requestCutoff(now()),
+  });
   return rows.map(({request, other}) => toRequest(request, other));
 }

@@ -8,13 +8,11 @@ import {
 } from '../../shared/rules/positionSharing';
 import {sessions, users} from '../accounts/tables';
 import {before, type Caller, type Context} from '../context';
-import {preparedOnce} from '../database/prepared';
+import {preparedOnce, USER_ID} from '../database/prepared';
 import {Refusal} from '../Refusal';
 import {toPosition} from './friendList';
 import {friendships, positions} from './tables';
 import {isFriendshipOf, otherThan} from './ties';
-
-const userId = sql.placeholder('userId');
 
 /** Read for every position, so that a removal or a sign-out on any server holds at once. */
 const audienceOf = preparedOnce(db =>
@@ -22,7 +20,7 @@ const audienceOf = preparedOnce(db =>
     .select({
       sharingPaused: users.sharingPaused,
       friendIds: sql<string[]>`array(
-        select ${otherThan(userId)}::text from ${friendships} where ${isFriendshipOf(userId)})`,
+        select ${otherThan(USER_ID)}::text from ${friendships} where ${isFriendshipOf(USER_ID)})`,
     })
     .from(sessions)
     .innerJoin(users, eq(users.id, sessions.userId))
@@ -34,7 +32,7 @@ const storeIfNewest = preparedOnce(db =>
   db
     .insert(positions)
     .values({
-      userId,
+      userId: USER_ID,
       resortId: sql.placeholder('resortId'),
       lat: sql.placeholder('lat'),
       lng: sql.placeholder('lng'),

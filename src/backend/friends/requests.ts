@@ -1,5 +1,5 @@
 import {randomUUID} from 'node:crypto';
-import {and, eq, inArray, sql} from 'drizzle-orm';
+import {and, eq, inArray} from 'drizzle-orm';
 import type {
   Friend,
   FriendRequest,
@@ -15,7 +15,7 @@ import {spend} from '../limits';
 import {Refusal} from '../Refusal';
 import {announceToFriends, friendsOf, toRequest} from './friendList';
 import {blocks, friendships} from './tables';
-import {isFriendshipOf, isOpenRequest, isPair} from './ties';
+import {isFriendshipOf, isPair, requestCutoff} from './ties';
 
 async function holderOf(
   {db, limits}: Context,
@@ -60,11 +60,16 @@ async function standing(
   otherId: string,
   now: Date,
 ) {
-  const [found] = await tx
-    .select({row: friendships, isOpen: sql<boolean>`${isOpenRequest(now)}`})
+  const [row] = await tx
+    .select()
     .from(friendships)
     .where(isPair(myId, otherId));
-  return found;
+  return (
+    row && {
+      row,
+      isOpen: row.state === 'pending' && row.createdAt > requestCutoff(now),
+    }
+  );
 }
 
 async function markAccepted(tx: Database, id: string, now: Date) {

@@ -46,7 +46,7 @@ export const blocks = pgTable(
   ],
 );
 
-/** Only the latest position of each user: there is no history. */
+/** Only the latest position of each user. A migration makes it unlogged, so no history reaches the write-ahead log either. */
 export const positions = pgTable('positions', {
   userId: userReference().primaryKey(),
   resortId: text().notNull(),

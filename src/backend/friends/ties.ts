@@ -1,4 +1,4 @@
-import {and, eq, gt, or, sql, type Placeholder, type SQL} from 'drizzle-orm';
+import {and, eq, or, sql, type Placeholder, type SQL} from 'drizzle-orm';
 import {REQUEST_LIFE_MS} from '../../shared/rules/friends';
 import {before} from '../context';
 import {friendships} from './tables';
@@ -7,7 +7,7 @@ import {friendships} from './tables';
 
 type UserId = string | Placeholder;
 
-const {userA, userB, state, createdAt} = friendships;
+const {userA, userB, state} = friendships;
 
 export function involves(userId: UserId): SQL {
   return sql`(${userA} = ${userId} or ${userB} = ${userId})`;
@@ -28,6 +28,7 @@ export function isFriendshipOf(userId: UserId): SQL | undefined {
   return and(involves(userId), eq(state, 'accepted'));
 }
 
-export function isOpenRequest(now: Date): SQL | undefined {
-  return and(eq(state, 'pending'), gt(createdAt, before(now, REQUEST_LIFE_MS)));
+/** A request made at this moment or earlier has expired. */
+export function requestCutoff(now: Date): Date {
+  return before(now, REQUEST_LIFE_MS);
 }

@@ -85,6 +85,11 @@ describe('the inventory', () => {
     );
   });
 
+  it('keeps positions out of the write-ahead log, where they would make a history', async () => {
+    const unlogged = `select relname from pg_class where relkind = 'r' and relpersistence = 'u'`;
+    expect(await query(server.db, unlogged)).toEqual([{relname: 'positions'}]);
+  });
+
   it('keeps each category as long as it says, and no longer', async () => {
     const {marked} = await markedAccount(server);
     const counts = async () => {

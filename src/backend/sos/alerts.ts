@@ -4,55 +4,78 @@ import type {NewSos, SosAlert, SosReceipt} from '../../shared/contracts/sos';
 import {WHEREABOUTS_LIFE_MS} from '../../shared/rules/friends';
 import {users} from '../accounts/tables';
 import {before, type Context} from '../context';
+import {CUTOFF, preparedOnce, USER_ID} from '../database/prepared';
 import {friendships} from '../friends/tables';
 import {isFriendshipOf, otherThan} from '../friends/ties';
 import {sosEvents} from './tables';
 
 const MAX_LISTED = 200;
 
+const ALERT_COLUMNS = {
+  id: sosEvents.id,
+  lat: sosEvents.lat,
+  lng: sosEvents.lng,
+  altitudeM: sosEvents.altitudeM,
+  accuracyM: sosEvents.accuracyM,
+  resortId: sosEvents.resortId,
+  at: sosEvents.at,
+  fixAt: sosEvents.fixAt,
+};
+
 /** Alerts that pass between a user and their friends. Pausing does not stop them; becoming friends later does. */
-async function alertsAround(
-  {db, now}: Context,
-  userId: string,
-  which: SQL | undefined,
-): Promise<{friendId: string; alert: SosAlert}[]> {
-  const {id, lat, lng, altitudeM, accuracyM, resortId, at, fixAt} = sosEvents;
-  const rows = await db
-    .select({
-      friendId: otherThan(userId),
-      event: {id, lat, lng, altitudeM, accuracyM, resortId, at, fixAt},
-      sender: {userId: users.id, displayName: users.displayName},
-    })
-    .from(friendships)
-    .innerJoin(sosEvents, which)
-    .innerJoin(users, eq(users.id, sosEvents.userId))
-    .where(
-      and(
-        isFriendshipOf(userId),
-        lte(friendships.acceptedAt, sosEvents.receivedAt),
-        gt(at, before(now(), WHEREABOUTS_LIFE_MS)),
-      ),
-    )
-    .orderBy(desc(at))
-    .limit(MAX_LISTED);
-  return rows.map(({friendId, event, sender}) => ({
-    friendId,
-    alert: {
-      ...event,
-      ...sender,
-      at: event.at.toISOString(),
-      fixAt: event.fixAt?.toISOString() ?? null,
-    },
-  }));
+function alertQuery(name: string, which: SQL | undefined) {
+  const statement = preparedOnce(db =>
+    db
+      .select({
+        friendId: otherThan(USER_ID),
+        event: ALERT_COLUMNS,
+        sender: {userId: users.id, displayName: users.displayName},
+      })
+      .from(friendships)
+      .innerJoin(sosEvents, which)
+      .innerJoin(users, eq(users.id, sosEvents.userId))
+      .where(
+        and(
+          isFriendshipOf(USER_ID),
+          lte(friendships.acceptedAt, sosEvents.receivedAt),
+          gt(sosEvents.at, CUTOFF),
+        ),
+      )
+      .orderBy(desc(sosEvents.at))
+      .limit(MAX_LISTED)
+      .prepare(name),
+  );
+
+  return async ({db, now}: Context, values: {userId: string; id?: string}) => {
+    const cutoff = before(now(), WHEREABOUTS_LIFE_MS);
+    const rows = await statement(db).execute({...values, cutoff});
+    return rows.map(({friendId, event, sender}) => ({
+      friendId,
+      alert: {
+        ...event,
+        ...sender,
+        at: event.at.toISOString(),
+        fixAt: event.fixAt?.toISOString() ?? null,
+      },
+    }));
+  };
 }
+
+const alertsFromFriends = alertQuery(
+  'alerts_from_friends',
+  eq(sosEvents.userId, otherThan(USER_ID)),
+);
+
+const alertToFriends = alertQuery(
+  'alert_to_friends',
+  and(eq(sosEvents.id, sql.placeholder('id')), eq(sosEvents.userId, USER_ID)),
+);
 
 export async function alertsFor(
   context: Context,
   userId: string,
 ): Promise<SosAlert[]> {
-  const fromFriends = eq(sosEvents.userId, otherThan(userId));
-  const found = await alertsAround(context, userId, fromFriends);
-  return found.map(({alert}) => alert);
+  return (await alertsFromFriends(context, {userId})).map(({alert}) => alert);
 }
 
 export async function recordSos(
@@ -83,8 +106,7 @@ export async function recordSos(
   if (!userId) return {id, friendsAlerted: 0};
 
   // Sent on a retry too, in case the first attempt died before this point.
-  const thisEvent = and(eq(sosEvents.id, id), eq(sosEvents.userId, userId));
-  const found = await alertsAround(context, userId, thisEvent);
+  const found = await alertToFriends(context, {userId, id});
   if (found[0]) {
     const friendIds = found.map(({friendId}) => friendId);
     hub.toUsers(friendIds, 'sos:alert', found[0].alert);
