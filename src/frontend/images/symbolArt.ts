@@ -120,12 +120,13 @@ const GRADE_PATHS: Record<Difficulty, string> = {
   black: 'M12 0 24 12 12 24 0 12Z',
 };
 
-/** A piste's sign, which the browser stretches to hold its number. */
-export function signArt(difficulty: Difficulty): Art {
+/** A piste's sign, with room right of its shape for a number of so many characters. */
+export function signArt(difficulty: Difficulty, characters: number): Art {
+  const width = 17 + 7 * characters;
   return art(
-    34,
+    width + 6,
     22,
-    rimmed(box(3, 3, 28, 16, 5), inks[difficulty], 2.6) +
+    rimmed(box(3, 3, width, 16, 6), inks[difficulty], 2.4) +
       placed(filled(GRADE_PATHS[difficulty], WHITE), 10.5, 11, 8),
   );
 }
@@ -156,7 +157,12 @@ function reportArt(condition: Condition): Art {
 }
 
 const dotArt = (fill: string): Art =>
-  art(30, 30, rimmed(disc(15, 15, 9), fill, 7));
+  art(
+    44,
+    44,
+    `<g opacity="0.22">${filled(disc(22, 22, 21), fill)}</g>` +
+      rimmed(disc(22, 22, 9), fill, 7),
+  );
 
 const HEADING = `<radialGradient id="g" gradientUnits="userSpaceOnUse" cx="48" cy="48" r="48"><stop offset="0.2" stop-color="${mapColours.skier}" stop-opacity="0.75"/><stop offset="1" stop-color="${mapColours.skier}" stop-opacity="0"/></radialGradient>${filled('M48 56 22 8A48 48 0 0 1 74 8Z', 'url(#g)')}`;
 

@@ -17,12 +17,13 @@ export const mapColours = {
   plate: 'rgba(255, 255, 255, 0.82)',
   goodFix: '#4CD964',
   poorFix: '#FFC21A',
-  snow: '#F4F7FB',
-  valley: '#DCE7E4',
-  shade: '#5F7FB8',
-  sunlight: '#FFFFFF',
+  snow: '#F0F4FA',
+  valley: '#DDE9E6',
+  plain: '#CFE0F4',
+  shade: '#5C80C0',
+  sunlight: '#FFFEF8',
   sky: '#8FBDF0',
-  haze: '#E9F1FA',
+  haze: '#DCE9F8',
 } as const;
 
 export const categoryColours: Record<PoiCategory, string> = {
@@ -78,12 +79,12 @@ export const PENS: Record<LinePen, {trim?: Pass; body: Pass}> = {
   halo: {body: {widths: [9, 14, 22]}},
   dashed: {body: {widths: [1, 2, 3.2], dash: [2.5, 1.6]}},
   piste: {
-    trim: {widths: [2.6, 5.4, 9], colour: mapColours.casing},
-    body: {widths: [1.3, 3, 5.5]},
+    trim: {widths: [3, 5.4, 9], colour: mapColours.casing},
+    body: {widths: [1.6, 3, 5.5]},
   },
   cable: {
-    trim: {widths: [2.4, 5.5, 9], dash: [0.3, 2]},
-    body: {widths: [0.9, 1.5, 2.2]},
+    trim: {widths: [2, 4.6, 7.5], dash: [0.28, 2.6]},
+    body: {widths: [1, 1.6, 2.3]},
   },
   walk: {body: {widths: [3, 4.5, 6], dash: [1, 0.8]}},
   route: {

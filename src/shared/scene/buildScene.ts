@@ -76,7 +76,11 @@ export function buildScene(pkg: ResortPackage, choices: SceneChoices): Scene {
     );
   }
   return {
-    strokes: [...lifts.strokes, ...slopes.strokes],
+    strokes: [
+      ...lifts.strokes,
+      ...slopes.strokes.filter(({pen}) => pen !== 'area'),
+      ...slopes.strokes.filter(({pen}) => pen === 'area'),
+    ],
     marks: tiers.flat(),
     trails: [...lifts.trails, ...slopes.trails],
   };

@@ -1,4 +1,4 @@
-import type {Bbox, LatLng, Spot} from '../geo/types';
+import type {Bbox, LatLng} from '../geo/types';
 import {lineBbox, scaleAt} from './measures';
 import {metresPerPoint, ZOOM} from './zooms';
 
@@ -93,18 +93,30 @@ interface Framing extends Pick<Camera, 'bearingDeg' | 'pitchDeg'> {
 }
 
 const FRAMING_ROUNDS = 8;
-const FRAMING_SAMPLES = 150;
+const FRAMING_DIRECTIONS = 24;
 const LEAST_ROOM = 60;
+
+/** The places that reach furthest in each direction, which are all that framing needs. */
+function outermost(places: readonly LatLng[]): readonly LatLng[] {
+  if (places.length <= FRAMING_DIRECTIONS) return places;
+  return Array.from({length: FRAMING_DIRECTIONS}, (_, i) => {
+    const angle = (2 * Math.PI * i) / FRAMING_DIRECTIONS;
+    const [east, north] = [Math.cos(angle), Math.sin(angle)];
+    return places.reduce((a, b) =>
+      (b.lng - a.lng) * east + (b.lat - a.lat) * north > 0 ? b : a,
+    );
+  });
+}
 
 /** The closest camera that shows all of the places, of which there is at least one. */
 export function frameCamera(
-  places: readonly Spot[],
+  places: readonly LatLng[],
   {viewport, margin, maxZoom, heightAt, ...angles}: Framing,
 ): Camera {
-  const every = Math.ceil(places.length / FRAMING_SAMPLES);
-  const samples = places
-    .filter((_, i) => i % every === 0 || i === places.length - 1)
-    .map(place => ({place, heightM: heightAt?.(place) ?? 0}));
+  const samples = outermost(places).map(place => ({
+    place,
+    heightM: heightAt?.(place) ?? 0,
+  }));
   const {width, height, top, bottom} = viewport;
   const roomX = Math.max(LEAST_ROOM, width - 2 * margin.x);
   const roomY = Math.max(LEAST_ROOM, height - top - bottom - 2 * margin.y);

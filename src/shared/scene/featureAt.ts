@@ -1,10 +1,10 @@
-import type {Bbox, LatLng, Line} from '../geo/types';
+import type {LatLng, Line} from '../geo/types';
 import type {Point} from './camera';
-import {bboxesMeet} from './measures';
 import type {MapFeature, Scene} from './types';
+import {detailZoom} from './zooms';
 
 /** How far from a finger's centre a line or symbol may lie, in points. */
-export const FINGER = 24;
+const FINGER = 24;
 
 /** A symbol is wider than a line, so it counts as this much nearer. */
 const SYMBOL_RADIUS = 10;
@@ -35,16 +35,19 @@ export function featureAt(
   const yOf = (lng: number, lat: number): number =>
     (lng - at.lng) * east.y + (lat - at.lat) * north.y;
 
-  const reach = FINGER / Math.abs(east.x * north.y - east.y * north.x);
-  const reachLng = reach * Math.hypot(north.x, north.y);
-  const reachLat = reach * Math.hypot(east.x, east.y);
-  const box: Bbox = [
-    at.lng - reachLng,
-    at.lat - reachLat,
-    at.lng + reachLng,
-    at.lat + reachLat,
-  ];
-  const [west, south, eastLng, northLat] = box;
+  // Only what meets this box can be within so many points. It shrinks with each nearer find.
+  const areaScale = Math.abs(east.x * north.y - east.y * north.x);
+  let [west, south, eastLng, northLat] = [0, 0, 0, 0];
+  function lookWithin(points: number): void {
+    const lng = (points * Math.hypot(north.x, north.y)) / areaScale;
+    const lat = (points * Math.hypot(east.x, east.y)) / areaScale;
+    [west, south, eastLng, northLat] = [
+      at.lng - lng,
+      at.lat - lat,
+      at.lng + lng,
+      at.lat + lat,
+    ];
+  }
 
   function distanceTo(line: Line): number {
     let least = Infinity;
@@ -71,29 +74,43 @@ export function featureAt(
     return Math.sqrt(least);
   }
 
+  const detail = detailZoom(zoom);
   let nearest: MapFeature | null = null;
   let gap = FINGER;
-  for (const mark of scene.marks) {
-    const {lng, lat, kind} = mark;
+  lookWithin(FINGER);
+  for (let i = 0, {marks} = scene; i < marks.length; i++) {
+    const {lng, lat, kind, minZoom, feature} = marks[i]!;
     if (lng < west || lng > eastLng || lat < south || lat > northLat) continue;
-    if (mark.minZoom > zoom || (kind !== 'poi' && kind !== 'lift')) continue;
+    if (minZoom > detail || (kind !== 'poi' && kind !== 'lift')) continue;
     const distance = Math.hypot(xOf(lng, lat), yOf(lng, lat));
     if (distance < FINGER && distance - SYMBOL_RADIUS < gap) {
-      [nearest, gap] = [mark.feature, distance - SYMBOL_RADIUS];
+      [nearest, gap] = [feature, distance - SYMBOL_RADIUS];
     }
   }
+  if (gap <= 0) return nearest;
 
   let area: MapFeature | null = null;
-  for (const stroke of scene.strokes) {
-    if (stroke.minZoom > zoom || !bboxesMeet(stroke.bbox, box)) continue;
-    for (const feature of stroke.features) {
+  lookWithin(gap);
+  for (let i = 0, {strokes} = scene; i < strokes.length; i++) {
+    const {bbox, minZoom, pen, features} = strokes[i]!;
+    if (
+      bbox[0] > eastLng ||
+      bbox[2] < west ||
+      bbox[1] > northLat ||
+      bbox[3] < south ||
+      minZoom > detail
+    )
+      continue;
+    for (const feature of features) {
       const {geometry} = feature.kind === 'lift' ? feature.lift : feature.slope;
-      if (stroke.pen === 'area') {
-        if (encloses(geometry, at)) area = feature;
+      if (pen === 'area') {
+        if (!nearest && encloses(geometry, at)) area = feature;
         continue;
       }
       const distance = distanceTo(geometry);
-      if (distance < gap) [nearest, gap] = [feature, distance];
+      if (distance >= gap) continue;
+      [nearest, gap] = [feature, distance];
+      lookWithin(gap);
     }
   }
   return nearest ?? area;

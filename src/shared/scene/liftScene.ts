@@ -22,8 +22,9 @@ function summitLifts(scale: Scale, lifts: Lift[]): Lift[] {
   const byHeight = lifts
     .filter(lift => topOf(lift)[2] - lift.geometry[0]![2] >= SUMMIT_RISE_M)
     .sort((a, b) => topOf(b)[2] - topOf(a)[2]);
-  return byHeight.filter((lift, rank) =>
-    byHeight
+  const upper = byHeight.slice(0, Math.ceil(byHeight.length * 0.6));
+  return upper.filter((lift, rank) =>
+    upper
       .slice(0, rank)
       .every(
         higher => gapM(scale, topOf(higher), topOf(lift)) > SUMMIT_REACH_M,
@@ -119,7 +120,9 @@ export function liftScene(
       bbox,
       lengthM,
       ink,
-      name: name ? shortName(lift) : (ref ?? ''),
+      isLift: true,
+      // Capitals tell a lift's name from that of the piste beneath it, which is often the same.
+      name: (name ? shortName(lift) : (ref ?? '')).toUpperCase(),
       nameZoom: zoomFor(90, ZOOM.valley + 0.5),
       arrow: null,
       arrowZoom: 0,

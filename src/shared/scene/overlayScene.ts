@@ -55,6 +55,7 @@ export function overlayScene(
     scene.trails.push({
       ...drawn,
       lengthM: part.reduce((sum, {lengthM}) => sum + lengthM, 0),
+      isLift: false,
       name: '',
       nameZoom: 0,
       arrow: 'arrow_route',

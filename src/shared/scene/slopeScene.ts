@@ -23,7 +23,7 @@ export interface SlopeChoices {
 const GRADE_EVERY_M = 1100;
 const CROSS_EVERY_M = 300;
 /** Longer numbers are lists or codes, which go with the name instead. */
-const SIGN_CHARACTERS = 5;
+export const SIGN_CHARACTERS = 5;
 
 function inkOf({kind, difficulty}: Slope, fadeAbove: Difficulty | null): Ink {
   if (kind === 'off_piste') return 'off_piste';
@@ -126,13 +126,14 @@ export function slopeScene(
       bbox,
       lengthM,
       ink,
+      isLift: false,
       name: number ? (name === number ? '' : name) : name || (ref ?? ''),
       nameZoom: zoomFor(80, ZOOM.sector - 0.8),
       arrow:
         ink === difficulty && kind === 'piste' && !slope.isTwoWay
           ? `arrow_${difficulty}`
           : null,
-      arrowZoom: zoomFor(40, ZOOM.piste - 0.3),
+      arrowZoom: zoomFor(50, ZOOM.sector),
     });
   }
 

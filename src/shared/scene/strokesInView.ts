@@ -3,7 +3,7 @@ import type {Line} from '../geo/types';
 import {groundInView, projectionOf, type Camera, type Viewport} from './camera';
 import {bboxesMeet, scaleAt} from './measures';
 import type {Pen, Stroke} from './types';
-import {ZOOM} from './zooms';
+import {detailZoom, ZOOM} from './zooms';
 
 export interface StrokeInView {
   stroke: Stroke;
@@ -59,13 +59,14 @@ export function strokesInView(
   budget: number,
 ): StrokeInView[] {
   const {zoom} = camera;
+  const detail = detailZoom(zoom);
   const projection = projectionOf(camera, viewport);
   const near = groundInView(projection, viewport, OVERSCAN);
   const onScreen: Stroke[] = [];
   const around: Stroke[] = [];
 
   for (const stroke of strokes) {
-    if (stroke.minZoom > zoom || !bboxesMeet(stroke.bbox, near)) continue;
+    if (stroke.minZoom > detail || !bboxesMeet(stroke.bbox, near)) continue;
     const [west, south, east, north] = stroke.bbox;
     const a = projection.toScreen({lng: west, lat: south});
     const b = projection.toScreen({lng: west, lat: north});

@@ -18,7 +18,7 @@ import type {
   SceneSymbol,
   Trail,
 } from './types';
-import {metresPerPoint} from './zooms';
+import {detailZoom, metresPerPoint} from './zooms';
 
 export interface Icon extends LatLng {
   key: string;
@@ -64,7 +64,8 @@ const NAME_PLACES = 5;
 
 /** Wide enough for any ordinary name at the map's text size. */
 export function labelWidth(text: string): number {
-  return Math.max(...text.split('\n').map(({length}) => length)) * 7.2 + 12;
+  const longest = Math.max(...text.split('\n').map(({length}) => length));
+  return longest * (text === text.toUpperCase() ? 8.4 : 7.2) + 12;
 }
 
 export function shortened(text: string): string {
@@ -117,10 +118,10 @@ export function symbolsInView(
   viewport: Viewport,
   budget: number,
 ): SymbolsInView {
-  const {zoom} = camera;
+  const zoom = detailZoom(camera.zoom);
   const projection = projectionOf(camera, viewport);
   const ground = groundInView(projection, viewport, 0);
-  const perPoint = metresPerPoint(zoom, camera.lat);
+  const perPoint = metresPerPoint(camera.zoom, camera.lat);
   const crowd = new Crowd();
   const icons: Icon[] = [];
   const labels: Label[] = [];

@@ -72,6 +72,7 @@ export interface Trail {
   bbox: Bbox;
   lengthM: number;
   ink: Ink;
+  isLift: boolean;
   /** Empty for none. */
   name: string;
   nameZoom: number;

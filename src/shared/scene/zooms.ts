@@ -24,3 +24,8 @@ export function zoomToSpan(
 ): number {
   return Math.log2((metresPerPoint(0, lat) * points) / Math.max(1, lengthM));
 }
+
+/** What each `minZoom` is compared with. MapLibre's filters see whole zooms only, and phones keep in step. */
+export function detailZoom(zoom: number): number {
+  return Math.floor(zoom) + 0.5;
+}

@@ -1,11 +1,24 @@
 import {useMemo} from 'react';
+import {useStore} from 'zustand';
+import {useRuntime} from '../../contexts/RuntimeContext';
+import {useFriendPins} from '../../hooks/useFriendPins';
 import {useHomePins} from '../../hooks/useHomePins';
+import {useReportPins} from '../../hooks/useReportPins';
 import {useSosPins} from '../../hooks/useSosPins';
 import type {MapPin} from '../../sharedComponents/ResortMap/types';
 
-/** Everything that the other features put on the Map tab, the most urgent last and so on top. */
+/** Everything that the other features put on the Map tab. */
 export function useMapPins(): MapPin[] {
+  const showsReports = useStore(
+    useRuntime().map.layers,
+    state => state.showsReports,
+  );
+  const reports = useReportPins();
   const home = useHomePins();
+  const friends = useFriendPins();
   const sos = useSosPins();
-  return useMemo(() => [...home, ...sos], [home, sos]);
+  return useMemo(
+    () => [...(showsReports ? reports : []), ...home, ...friends, ...sos],
+    [showsReports, reports, home, friends, sos],
+  );
 }

@@ -22,12 +22,12 @@ import {useStableCallback} from '../../hooks/useStableCallback';
 import {mapStyle, TAPPABLE_LAYERS, type SourceName} from './browser/mapStyle';
 import {PinMarker, SkierMarkers} from './browser/PageMarkers';
 import {serveRelief} from './browser/reliefProtocol';
-import {toGeoJson} from './browser/sceneSources';
+import {namesOf, toGeoJson} from './browser/sceneSources';
 import {addSprites} from './browser/symbolSprites';
 import {listenToTouches} from './browser/touches';
 import type {SurfaceProps, SurfaceTraits} from './types';
 
-export const SURFACE_TRAITS: SurfaceTraits = {tiltDeg: 52, hasRelief: true};
+export const SURFACE_TRAITS: SurfaceTraits = {tiltDeg: 48, hasRelief: true};
 
 setWorkerUrl('/map-worker.js');
 
@@ -54,7 +54,9 @@ function cameraOf(map: MapLibre): Camera {
 
 function useSource(map: MapLibre | null, name: SourceName, scene: Scene): void {
   useEffect(() => {
-    void map?.getSource<GeoJSONSource>(name)?.setData(toGeoJson(scene));
+    if (!map) return;
+    const data = name === 'names' ? namesOf(scene) : toGeoJson(scene);
+    void map.getSource<GeoJSONSource>(name)?.setData(data);
   }, [map, name, scene]);
 }
 
@@ -103,7 +105,7 @@ export function MapSurface({
       onTap(
         {
           at: mark ?? lngLat,
-          zoom: Math.floor(target.getZoom()) + 0.5,
+          zoom: target.getZoom(),
           toScreen,
         },
         mark?.feature,
@@ -115,7 +117,7 @@ export function MapSurface({
     const relief = serveRelief(terrain);
     const fresh = new MapLibre({
       container: container.current!,
-      style: mapStyle(relief.source, relief.plainM),
+      style: mapStyle(relief),
       ...toOptions(lastCamera.current),
       minZoom: ZOOM.least,
       maxZoom: ZOOM.most,
@@ -173,6 +175,7 @@ export function MapSurface({
     created.current?.getCanvas().setAttribute('aria-label', name);
   }, [name, map]);
   useSource(map, 'scene', scene);
+  useSource(map, 'names', scene);
   useSource(map, 'overlay', overlay);
 
   return (

@@ -14,6 +14,8 @@ import type {SurfaceHandle, SurfaceTraits} from './types';
 
 const FLIGHT_MS = 700;
 const MARGIN = {x: 36, y: 44};
+/** The whole area fills the width, between the Map tab's pill and its buttons. */
+const AREA_MARGIN = {x: 16, y: 84};
 const CLOSEST_FRAME = ZOOM.piste + 0.7;
 
 /** Where the camera should be, worked out afresh if the room for it changes. */
@@ -92,7 +94,7 @@ export function createCameraRig({
       if (places.length > 0) steer(framing(places), durationMs);
     },
     frameArea(durationMs) {
-      const fit = framing(outlineOf(pkg), {x: 10, y: MARGIN.y});
+      const fit = framing(outlineOf(pkg), AREA_MARGIN);
       steer(from => fit({...from, bearingDeg}), durationMs);
     },
     tilt: isTilted => steer(() => ({pitchDeg: isTilted ? tiltDeg : 0})),

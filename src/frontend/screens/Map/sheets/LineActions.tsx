@@ -3,15 +3,24 @@ import {useMemo, type ReactElement} from 'react';
 import {defineMessages, useIntl} from 'react-intl';
 import {StyleSheet, View} from 'react-native';
 import type {SlopeOrLift} from '../../../../shared/routing/types';
+import {useReports} from '../../../hooks/useReports';
 import {useResort} from '../../../hooks/useResort';
 import {common} from '../../../lib/commonMessages';
 import {featureEnd} from '../../../lib/featureWords';
+import {CONDITION_ICONS} from '../../../lib/mapIcons';
 import {space} from '../../../lib/theme';
 import {PillButton} from '../../../sharedComponents/PillButton';
+import {Remark} from '../../../sharedComponents/Remark';
+import {Tappable} from '../../../sharedComponents/Tappable';
 import {TripLine} from '../../../sharedComponents/TripLine';
+import {conditionNames} from '../../Reports/reportWords';
 
 const m = defineMessages({
   report: {id: 'mapSheet.report', defaultMessage: 'Report'},
+  reported: {
+    id: 'mapSheet.reported',
+    defaultMessage: 'Skiers report: {conditions}',
+  },
 });
 
 /** The way to a piste's top or a lift's foot, and a report on it. */
@@ -24,8 +33,29 @@ export function LineActions({feature}: {feature: SlopeOrLift}): ReactElement {
     [intl, pkg, feature],
   );
   const {id: targetId} = feature.kind === 'lift' ? feature.lift : feature.slope;
+  const conditions = useReports()
+    .filter(({target}) => target?.pieceIds.includes(targetId))
+    .map(({condition}) => condition);
+  const names = [...new Set(conditions)].map(condition =>
+    intl.formatMessage(conditionNames[condition]),
+  );
   return (
     <>
+      {conditions[0] && (
+        <Tappable
+          onPress={() =>
+            navigation.navigate('Home', {screen: 'Reports', params: {targetId}})
+          }
+          style={styles.reports}>
+          <Remark
+            tone="warning"
+            icon={CONDITION_ICONS[conditions[0]]}
+            text={intl.formatMessage(m.reported, {
+              conditions: names.join(', '),
+            })}
+          />
+        </Tappable>
+      )}
       <TripLine to={to} />
       <View style={styles.buttons}>
         <PillButton
@@ -54,6 +84,7 @@ export function LineActions({feature}: {feature: SlopeOrLift}): ReactElement {
 
 const styles = StyleSheet.create({
   buttons: {flexDirection: 'row', flexWrap: 'wrap', gap: space.s},
+  reports: {justifyContent: 'center', marginVertical: -space.m},
   main: {flexGrow: 4},
   minor: {flexGrow: 1},
 });

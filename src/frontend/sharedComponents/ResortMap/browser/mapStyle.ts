@@ -2,7 +2,6 @@ import type {
   ExpressionSpecification,
   GeoJSONSourceSpecification,
   LayerSpecification,
-  RasterDEMSourceSpecification,
   StyleSpecification,
   SymbolLayerSpecification,
 } from 'maplibre-gl';
@@ -15,23 +14,23 @@ import {
   type Pass,
 } from '../../../lib/mapTheme';
 import {colours, HEADING_FONT} from '../../../lib/theme';
+import type {ServedRelief} from './reliefProtocol';
 
-export type SourceName = 'scene' | 'overlay';
+export type SourceName = 'scene' | 'names' | 'overlay';
 
 /** The layers whose symbols open something when tapped. */
-export const TAPPABLE_LAYERS = ['scene-icons', 'scene-summits', 'scene-signs'];
-
-/** Filters see whole zooms only, so each thing appears at the one nearest to its own. */
-const from = (property: string): ExpressionSpecification => [
-  '<=',
-  ['get', property],
-  ['+', ['zoom'], 0.5],
+export const TAPPABLE_LAYERS = [
+  'scene-icons',
+  'scene-far',
+  'scene-summits',
+  'scene-signs',
 ];
 
+/** The comparison is that of `detailZoom`. */
 const parts = (...names: string[]): ExpressionSpecification => [
   'all',
   ['in', ['get', 'part'], ['literal', names]],
-  from('minZoom'),
+  ['<=', ['get', 'minZoom'], ['+', ['zoom'], 0.5]],
 ];
 
 const byZoom = (...stops: number[]): ExpressionSpecification => [
@@ -99,48 +98,69 @@ const arrows = (
   source: SourceName,
   size: ExpressionSpecification,
 ): LayerSpecification =>
-  symbols(source, 'arrows', parts('trail'), {
+  symbols(source, 'arrows', parts('arrows'), {
     ...ICON,
     'symbol-placement': 'line',
-    'symbol-spacing': 110,
+    'symbol-spacing': 120,
     'icon-rotate': 90,
     'icon-size': size,
-    'icon-padding': 0,
+    'icon-overlap': 'always',
+    'icon-ignore-placement': true,
   });
 
-/** A later layer wins where symbols would overlap. */
-const SYMBOL_LAYERS: LayerSpecification[] = [
-  arrows('scene', byZoom(ZOOM.sector, 0.9, 16, 1.3)),
-  symbols('scene', 'stations', parts('station'), {...ICON, 'icon-padding': 0}),
-  symbols('scene', 'grades', parts('grade'), {...ICON, 'icon-padding': 8}),
+const names = (
+  part: 'slope' | 'lift',
+  size: ExpressionSpecification,
+): LayerSpecification =>
   symbols(
-    'scene',
     'names',
-    ['all', ['==', ['get', 'part'], 'trail'], from('textZoom')],
+    part,
+    parts(part),
     {
       'symbol-placement': 'line',
-      'symbol-spacing': 260,
+      'symbol-spacing': 190,
       'text-field': ['get', 'text'],
-      'text-size': byZoom(ZOOM.sector, 12, 16, 15),
-      'text-offset': [0, -0.85],
-      'text-max-angle': 40,
+      'text-size': size,
+      'text-letter-spacing': 0.03,
+      'text-offset': [0, -0.8],
+      'text-max-angle': 24,
+      'text-padding': 1,
       'text-pitch-alignment': 'viewport',
     },
     {'text-color': ['get', 'colour']},
-  ),
-  symbols(
-    'scene',
-    'signs',
-    parts('sign'),
-    {
+  );
+
+/** Near tiles of a tilted view are of a closer zoom than the camera's, and would clutter the overview. */
+const fromValley = (layer: LayerSpecification): LayerSpecification => ({
+  ...layer,
+  minzoom: ZOOM.valley,
+});
+
+/** A later layer wins where symbols would overlap. */
+const SYMBOL_LAYERS: LayerSpecification[] = [
+  ...[
+    arrows('scene', byZoom(ZOOM.sector, 0.9, 16, 1.6)),
+    symbols('scene', 'stations', parts('station'), {
       ...ICON,
-      'text-field': ['get', 'text'],
-      'text-size': 11.5,
-      'icon-text-fit': 'width',
-      'icon-padding': 5,
-    },
-    {'text-color': colours.onFill, 'text-halo-width': 0},
-  ),
+      'icon-padding': 0,
+    }),
+    symbols('scene', 'grades', parts('grade'), {...ICON, 'icon-padding': 6}),
+    names('lift', byZoom(ZOOM.sector, 10.5, 16, 13)),
+    names('slope', byZoom(ZOOM.sector, 12.5, 16, 15.5)),
+    symbols(
+      'scene',
+      'signs',
+      parts('sign'),
+      {
+        ...ICON,
+        'text-field': ['get', 'text'],
+        'text-size': 11.5,
+        'text-offset': [0.42, 0.04],
+        'icon-padding': 4,
+      },
+      {'text-color': colours.onFill, 'text-halo-width': 0},
+    ),
+  ].map(fromValley),
   arrows('overlay', byZoom(10, 0.6, 16, 1)),
   symbols('scene', 'summits', parts('summit'), {
     ...ICON,
@@ -152,23 +172,34 @@ const SYMBOL_LAYERS: LayerSpecification[] = [
     'text-line-height': 1.1,
     'text-padding': 6,
   }),
-  symbols('scene', 'icons', parts('poi', 'lift', 'cross'), {
-    ...ICON,
-    'icon-size': byZoom(ZOOM.valley, 0.8, ZOOM.piste, 1),
-    'icon-padding': 0,
-    'text-field': [
-      'step',
-      ['zoom'],
-      '',
-      Math.ceil(ZOOM.piste),
-      ['get', 'text'],
-    ],
-    'text-anchor': 'top',
-    'text-offset': [0, 1.25],
-    'text-max-width': 8,
-    'text-line-height': 1.1,
-    'text-optional': true,
-  }),
+  {
+    ...symbols(
+      'scene',
+      'far',
+      ['all', parts('poi', 'cross'), ['<', ['get', 'minZoom'], ZOOM.valley]],
+      {...ICON, 'icon-size': ['match', ['get', 'part'], 'cross', 0.6, 0.8]},
+    ),
+    maxzoom: ZOOM.valley,
+  },
+  fromValley(
+    symbols('scene', 'icons', parts('poi', 'lift', 'cross'), {
+      ...ICON,
+      'icon-size': byZoom(ZOOM.valley, 0.75, ZOOM.piste, 1),
+      'icon-padding': 0,
+      'text-field': [
+        'step',
+        ['zoom'],
+        '',
+        Math.floor(ZOOM.piste),
+        ['get', 'text'],
+      ],
+      'text-anchor': 'top',
+      'text-offset': [0, 1.25],
+      'text-max-width': 8,
+      'text-line-height': 1.1,
+      'text-optional': true,
+    }),
+  ),
   symbols('overlay', 'selected', parts('poi'), {
     ...ICON,
     'icon-size': 1.45,
@@ -182,20 +213,22 @@ const EMPTY: GeoJSONSourceSpecification = {
 };
 
 /** Snow lit from the top left of the screen, with blue shadows and a hint of valley below the snow line. */
-export function mapStyle(
-  relief: RasterDEMSourceSpecification,
-  plainM: number,
-): StyleSpecification {
+export function mapStyle({
+  ground,
+  shading,
+  plainM,
+}: ServedRelief): StyleSpecification {
   return {
     version: 8,
     transition: {duration: 0},
     sources: {
-      relief,
-      shading: relief,
+      ground,
+      shading,
+      names: {...EMPTY, maxzoom: 16, tolerance: 6},
       scene: {...EMPTY, maxzoom: 16, tolerance: 0.6},
       overlay: {...EMPTY, maxzoom: 16},
     },
-    terrain: {source: 'relief'},
+    terrain: {source: 'ground'},
     sky: {
       'sky-color': mapColours.sky,
       'horizon-color': mapColours.haze,
@@ -220,6 +253,8 @@ export function mapStyle(
             ['linear'],
             ['elevation'],
             plainM,
+            mapColours.plain,
+            plainM + 250,
             mapColours.valley,
             plainM + 900,
             mapColours.snow,
@@ -232,7 +267,7 @@ export function mapStyle(
         source: 'shading',
         paint: {
           'hillshade-illumination-direction': 300,
-          'hillshade-exaggeration': 0.45,
+          'hillshade-exaggeration': byZoom(10, 1, ZOOM.sector, 0.62),
           'hillshade-shadow-color': mapColours.shade,
           'hillshade-accent-color': mapColours.haze,
           'hillshade-highlight-color': mapColours.sunlight,

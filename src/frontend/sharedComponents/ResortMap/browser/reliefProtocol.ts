@@ -1,10 +1,9 @@
 import {addProtocol, type RasterDEMSourceSpecification} from 'maplibre-gl';
 import type {Terrain} from '../../../../shared/resort/model';
 import {plainHeightM, reliefTile} from '../../../../shared/scene/relief';
+import {addGrain, GRAIN_ZOOM} from './snowGrain';
 
 const TILE_SIZE = 256;
-/** About 13 m a pixel, well finer than any package's grid. */
-const FINEST_ZOOM = 13;
 
 interface Relief {
   terrain: Terrain;
@@ -37,26 +36,37 @@ addProtocol('relief', async ({url}) => {
     {z, x, y},
     TILE_SIZE,
   );
+  if (url.endsWith('shading')) addGrain(heights, relief.plainM, {z, x, y});
   return {data: await createImageBitmap(toImage(heights))};
 });
 
-/** Serves a package's terrain to MapLibre as tiles, until it is closed. */
-export function serveRelief(terrain: Terrain): {
-  source: RasterDEMSourceSpecification;
+export interface ServedRelief {
+  /** Raises the ground. */
+  ground: RasterDEMSourceSpecification;
+  /** Colours and shades it. */
+  shading: RasterDEMSourceSpecification;
   plainM: number;
   close: () => void;
-} {
+}
+
+/** Serves a package's terrain to MapLibre as tiles, until it is closed. */
+export function serveRelief(terrain: Terrain): ServedRelief {
   const id = ++lastId;
   const plainM = plainHeightM(terrain);
   reliefs.set(id, {terrain, plainM});
+  const source = (
+    use: string,
+    maxzoom: number,
+  ): RasterDEMSourceSpecification => ({
+    type: 'raster-dem',
+    tiles: [`relief://${id}/{z}/{x}/{y}/${use}`],
+    encoding: 'terrarium',
+    tileSize: TILE_SIZE,
+    maxzoom,
+  });
   return {
-    source: {
-      type: 'raster-dem',
-      tiles: [`relief://${id}/{z}/{x}/{y}`],
-      encoding: 'terrarium',
-      tileSize: TILE_SIZE,
-      maxzoom: FINEST_ZOOM,
-    },
+    ground: source('ground', GRAIN_ZOOM - 1),
+    shading: source('shading', GRAIN_ZOOM),
     plainM,
     close: () => reliefs.delete(id),
   };

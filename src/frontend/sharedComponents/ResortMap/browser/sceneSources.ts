@@ -3,8 +3,6 @@ import type {Line} from '../../../../shared/geo/types';
 import type {Scene} from '../../../../shared/scene/types';
 import {inks, textInk} from '../../../lib/mapTheme';
 
-const NEVER = 99;
-
 const flat = (line: Line): number[][] => line.map(([lng, lat]) => [lng, lat]);
 
 function feature(
@@ -28,48 +26,48 @@ export function toGeoJson({strokes, marks, trails}: Scene): FeatureCollection {
         ),
       ),
       ...marks.map(
-        (
-          {
-            key,
-            kind,
-            lng,
-            lat,
-            symbol,
-            minZoom,
-            ink,
-            number,
-            caption,
-            captionZoom,
-          },
-          rank,
-        ) =>
+        ({key, kind, lng, lat, symbol, minZoom, ink, number, caption}, rank) =>
           feature(
             {type: 'Point', coordinates: [lng, lat]},
             {
               part: number ? 'sign' : kind,
               key,
-              symbol: number ? `sign_${ink}` : symbol,
+              symbol: number ? `sign_${ink}_${number.length}` : symbol,
               text: number ?? caption ?? '',
-              textZoom: captionZoom ?? 0,
               minZoom,
               rank,
             },
           ),
       ),
-      ...trails.map(({line, ink, name, nameZoom, arrow, arrowZoom}, rank) =>
+      ...trails
+        .filter(({arrow}) => arrow)
+        .map(({line, arrow, arrowZoom}, rank) =>
+          feature(
+            {type: 'LineString', coordinates: flat(line)},
+            {part: 'arrows', symbol: arrow, minZoom: arrowZoom, rank},
+          ),
+        ),
+    ],
+  };
+}
+
+/** Names have a source of their own, whose lines are straightened so that letters do not pile up in bends. */
+export function namesOf({trails}: Scene): FeatureCollection {
+  return {
+    type: 'FeatureCollection',
+    features: trails
+      .filter(({name}) => name)
+      .map(({line, ink, name, nameZoom, isLift}, rank) =>
         feature(
           {type: 'LineString', coordinates: flat(line)},
           {
-            part: 'trail',
+            part: isLift ? 'lift' : 'slope',
             text: name,
             colour: textInk(ink),
-            textZoom: name ? nameZoom : NEVER,
-            symbol: arrow,
-            minZoom: arrow ? arrowZoom : NEVER,
+            minZoom: nameZoom,
             rank,
           },
         ),
       ),
-    ],
   };
 }

@@ -1,39 +1,25 @@
-import type {Map as MapLibre, StyleImageMetadata} from 'maplibre-gl';
+import type {Map as MapLibre} from 'maplibre-gl';
 import {DIFFICULTIES} from '../../../../shared/resort/vocabulary';
+import {SIGN_CHARACTERS} from '../../../../shared/scene/slopeScene';
 import {artUri, signArt, SYMBOL_ART, type Art} from '../../../images/symbolArt';
 
-const RATIO = Math.max(2, Math.ceil(devicePixelRatio));
+const pixelRatio = Math.max(2, Math.ceil(devicePixelRatio));
 
-interface Sprite {
-  name: string;
-  image: ImageData;
-  options: Partial<StyleImageMetadata>;
-}
-
-async function draw(name: string, art: Art, options = {}): Promise<Sprite> {
+async function draw(name: string, art: Art): Promise<[string, ImageData]> {
   const picture = new Image();
   picture.src = artUri(art);
   await picture.decode();
-  const [width, height] = [art.width * RATIO, art.height * RATIO];
+  const [width, height] = [art.width * pixelRatio, art.height * pixelRatio];
   const canvas = new OffscreenCanvas(width, height).getContext('2d', {
     willReadFrequently: true,
   })!;
   canvas.drawImage(picture, 0, 0, width, height);
-  return {
-    name,
-    image: canvas.getImageData(0, 0, width, height),
-    options: {...options, pixelRatio: RATIO},
-  };
+  return [name, canvas.getImageData(0, 0, width, height)];
 }
 
-/** The part of a sign that holds its number, and stretches with it. */
-const SIGN_FIT = {
-  stretchX: [[17 * RATIO, 25 * RATIO]],
-  content: [16, 3, 27, 19].map(edge => edge * RATIO),
-};
+let sprites: Promise<[string, ImageData][]> | undefined;
 
-let sprites: Promise<Sprite[]> | undefined;
-
+/** Gives a map the scene's symbols, which are drawn once for all maps. */
 export async function addSprites(
   map: MapLibre,
   isAlive: () => boolean,
@@ -42,11 +28,13 @@ export async function addSprites(
     ...Object.entries(SYMBOL_ART)
       .filter(([name]) => !/^(pin|skier|heading)/.test(name))
       .map(([name, art]) => draw(name, art)),
-    ...DIFFICULTIES.map(grade =>
-      draw(`sign_${grade}`, signArt(grade), SIGN_FIT),
+    ...DIFFICULTIES.flatMap(grade =>
+      Array.from({length: SIGN_CHARACTERS}, (_, i) =>
+        draw(`sign_${grade}_${i + 1}`, signArt(grade, i + 1)),
+      ),
     ),
   ]);
-  for (const {name, image, options} of await sprites) {
-    if (isAlive()) map.addImage(name, image, options);
+  for (const [name, image] of await sprites) {
+    if (isAlive()) map.addImage(name, image, {pixelRatio});
   }
 }

@@ -1,0 +1,99 @@
+import type {TileAddress} from '../../../../shared/scene/relief';
+
+// A package's terrain has a sample every 70 m or so, which alone shades like a blur. This grain is
+// the painter's brushwork: it goes into the shading only, never into a height that anyone is told.
+
+const SIDE = 512;
+/** The zoom at which one sample of the grain is one pixel of a tile. */
+export const GRAIN_ZOOM = 13;
+/** Cells across the pattern, and the height of each octave's ridges in metres. */
+const OCTAVES = [
+  [2, 230],
+  [5, 130],
+  [11, 62],
+  [23, 27],
+  [47, 11],
+  [97, 4],
+] as const;
+
+function slopeAt(column: number, row: number, cells: number): number {
+  const mixed = Math.imul(
+    (column % cells) * 7919 + (row % cells) * 104_729 + cells,
+    0x9e3779b1,
+  );
+  return (Math.imul(mixed ^ (mixed >>> 15), 0x85ebca6b) / 2 ** 31) * Math.PI;
+}
+
+/** Ridged gradient noise that repeats at its edges. */
+function drawGrain(): Float32Array {
+  const grain = new Float32Array(SIDE * SIDE);
+  const ease = (t: number): number => t * t * t * (t * (t * 6 - 15) + 10);
+  for (const [cells, heightM] of OCTAVES) {
+    const angles = Array.from({length: (cells + 1) ** 2}, (_, i) =>
+      slopeAt(i % (cells + 1), Math.floor(i / (cells + 1)), cells),
+    );
+    const [cos, sin] = [
+      Float32Array.from(angles, Math.cos),
+      Float32Array.from(angles, Math.sin),
+    ];
+    for (let i = 0; i < grain.length; i++) {
+      const x = ((i % SIDE) * cells) / SIDE;
+      const y = (Math.floor(i / SIDE) * cells) / SIDE;
+      const [u, v] = [x % 1, y % 1];
+      const a = Math.floor(y) * (cells + 1) + Math.floor(x);
+      const c = a + cells + 1;
+      const upperLeft = cos[a]! * u + sin[a]! * v;
+      const lowerLeft = cos[c]! * u + sin[c]! * (v - 1);
+      const upper =
+        upperLeft +
+        (cos[a + 1]! * (u - 1) + sin[a + 1]! * v - upperLeft) * ease(u);
+      const lower =
+        lowerLeft +
+        (cos[c + 1]! * (u - 1) + sin[c + 1]! * (v - 1) - lowerLeft) * ease(u);
+      const noise = upper + (lower - upper) * ease(v);
+      grain[i]! += (0.2 - Math.sqrt(noise * noise + 0.0004)) * heightM;
+    }
+  }
+  return grain;
+}
+
+const levels: Float32Array[] = [];
+
+/** The grain at half the size for each zoom further out. */
+function grainAt(level: number): Float32Array {
+  if (level === 0) return (levels[0] ??= drawGrain());
+  const finer = grainAt(level - 1);
+  const side = SIDE >> level;
+  return (levels[level] ??= Float32Array.from({length: side * side}, (_, i) => {
+    const first = Math.floor(i / side) * 4 * side + (i % side) * 2;
+    const below = first + 2 * side;
+    return (
+      (finer[first]! + finer[first + 1]! + finer[below]! + finer[below + 1]!) /
+      4
+    );
+  }));
+}
+
+/** The grain grows with height above the plain, up to this much. */
+const FULL_GRAIN_M = 1100;
+
+/** Roughens a tile's heights, the more the higher they lie. */
+export function addGrain(
+  heights: Float32Array,
+  plainM: number,
+  {z, x, y}: TileAddress,
+): void {
+  const level = Math.min(Math.log2(SIDE), GRAIN_ZOOM - z);
+  const grain = grainAt(level);
+  const side = SIDE >> level;
+  const size = Math.sqrt(heights.length);
+  for (let i = 0; i < heights.length; i++) {
+    const column = (x * size + (i % size)) % side;
+    const row = (y * size + Math.floor(i / size)) % side;
+    const share = Math.max(
+      0,
+      Math.min(1, (heights[i]! - plainM) / FULL_GRAIN_M),
+    );
+    heights[i]! += grain[row * side + column]! * share;
+  }
+}
