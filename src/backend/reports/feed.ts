@@ -7,7 +7,7 @@ import {blocks} from '../friends/tables';
 import {Refusal} from '../Refusal';
 import {reports, votes} from './tables';
 
-const MAX_LISTED = 300;
+const MAX_LISTED = 1000;
 
 export type VoteKind = typeof votes.$inferSelect.kind;
 

@@ -2,7 +2,7 @@ import fc from 'fast-check';
 import {ageOfWrite, clockOffsetMs} from './clocks';
 import {DAY_MS, HOUR_MS, MINUTE_MS} from './durations';
 import {friendPresence} from './friends';
-import {statusesNow} from './officialStatus';
+import {mergeStatus, statusesNow} from './officialStatus';
 import {isUploadDue, resortAt} from './positionSharing';
 import {confirmedExpiry, newReportLife, reportedClosedIds} from './reports';
 import {hasRoomFor, withoutPoint, withPoint} from './skiRoom';
@@ -87,6 +87,26 @@ it('lets a cached "open" lapse', () => {
   ];
   expect(statusesNow(entries, 9)).toEqual({a: 'open', b: 'closed'});
   expect(statusesNow(entries, 10)).toEqual({a: 'unknown', b: 'closed'});
+});
+
+it('takes the later status of each lift, whichever news came first', () => {
+  const entry = (targetId, status, at) => ({
+    targetId,
+    status,
+    updatedAt: iso(at),
+  });
+  const morning = {
+    updatedAt: iso(1),
+    entries: [entry('a', 'open', 1), entry('b', 'open', 1)],
+  };
+  const noon = {updatedAt: iso(2), entries: [entry('a', 'closed', 2)]};
+  const merged = {
+    updatedAt: iso(2),
+    entries: [entry('a', 'closed', 2), entry('b', 'open', 1)],
+  };
+  expect(mergeStatus(morning, noon)).toEqual(merged);
+  expect(mergeStatus(noon, morning)).toEqual(merged);
+  expect(mergeStatus(undefined, noon)).toEqual(noon);
 });
 
 it('keeps at most ten points and exactly one default per resort through any edits', () => {
