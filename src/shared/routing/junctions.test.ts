@@ -27,6 +27,14 @@ describe('steps', () => {
     expect(legs).toMatchObject([{lengthM: expect.closeTo(2000)}]);
   });
 
+  test('a stretch shared with another piste continues the step', () => {
+    const {steps} = down({
+      a: {via: 'top fork', name: 'Combe'},
+      b: {via: 'fork foot', name: 'Lac / Combe'},
+    });
+    expect(waysOf(steps)).toEqual(['a']);
+  });
+
   test('a change of colour under one name starts a new step', () => {
     const {steps} = down({
       a: {via: 'top fork', name: 'Combe'},
@@ -70,6 +78,14 @@ describe('junctions', () => {
     expect(down(pistes, 'left').junctions).toMatchObject([
       {...atFork, action: 'enter', turn: 'keep_left', stepIndex: 1},
     ]);
+  });
+
+  test('a branch of the same name is a choice only if it does not rejoin', () => {
+    const withVariant = via =>
+      down({Main: {via: 'top fork near foot'}, Variant: {via, name: 'Main'}})
+        .junctions;
+    expect(withVariant('fork left')).toMatchObject([{turn: 'keep_right'}]);
+    expect(withVariant('fork near')).toEqual([]);
   });
 
   test('a side turning is announced only to those who take it', () => {

@@ -113,10 +113,10 @@ function branchesAfter(
     .filter(edge => {
       if (edges[edge]!.kind !== 'slope' || onRoute.has(edge)) return false;
       const slope = slopeOf(network, edge);
-      // A named piste's own variants lead the same way.
+      // A variant of the same piste that soon rejoins the route is no choice.
       return !(
         step.kind === 'slope' &&
-        slope.name &&
+        edgesAt(outgoing, head[edge]!).some(next => onRoute.has(next)) &&
         isSamePiste(slope, step.slope)
       );
     });

@@ -29,7 +29,12 @@ export function stepsOf(legs: Leg[]): Leg[] {
     const leg: Leg = carried ? joined(carried, own, own) : own;
     const [before, after] = [steps.at(-1), legs[i + 1]];
     carried = null;
-    if (before && (isSameWay(before, leg) || canAbsorb(before, own))) {
+    if (
+      before &&
+      (isSameWay(before, leg) ||
+        sharesName(before, leg) ||
+        canAbsorb(before, own))
+    ) {
       steps[steps.length - 1] = joined(before, leg, before);
     } else if (after && canAbsorb(after, own)) carried = leg;
     else steps.push(leg);
@@ -42,6 +47,18 @@ export function isSamePiste(a: Slope, b: Slope): boolean {
     a.difficulty === b.difficulty &&
     a.kind === b.kind &&
     (a.name || b.name ? a.name === b.name : a.ref === b.ref)
+  );
+}
+
+/** Where two pistes run together, the map joins their names with a slash. */
+function sharesName(a: Leg, b: Leg): boolean {
+  if (a.kind !== 'slope' || b.kind !== 'slope') return false;
+  const namesOf = ({name}: Slope) => name.split('/').map(part => part.trim());
+  return namesOf(a.slope).some(
+    name =>
+      name !== '' &&
+      namesOf(b.slope).includes(name) &&
+      isSamePiste({...a.slope, name}, {...b.slope, name}),
   );
 }
 
