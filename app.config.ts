@@ -58,6 +58,10 @@ export default function configure(): ExpoConfig {
     ),
     ios: {
       bundleIdentifier: id,
+      // Instructions and SOS alerts must get through a Focus mode.
+      entitlements: {
+        'com.apple.developer.usernotifications.time-sensitive': true,
+      },
       infoPlist: {
         NSAppTransportSecurity: {
           NSAllowsArbitraryLoads: false,
@@ -99,6 +103,7 @@ export default function configure(): ExpoConfig {
           isIosBackgroundLocationEnabled: true,
           isAndroidBackgroundLocationEnabled: true,
           isAndroidForegroundServiceEnabled: true,
+          androidForegroundServiceIcon: './assets/notification-icon.png',
         },
       ],
       [

@@ -15,6 +15,8 @@ const DRAWINGS: Record<string, Drawing> = {
   // Android crops this one to its launcher's shape.
   'adaptive-icon': {pixels: 1024, scale: 0.5, ground: 'none'},
   splash: {pixels: 600, scale: 0.66, ground: 'none'},
+  // Android shows only this one's outline.
+  'notification-icon': {pixels: 96, scale: 1, ground: 'none'},
   favicon: {pixels: 96, scale: 0.9, ground: colours.brand},
 };
 

@@ -99,6 +99,17 @@ describe('a release prebuild', () => {
     expect(plist).not.toContain('NSMicrophoneUsageDescription');
   });
 
+  test('gives notifications their icon and their way through a Focus mode', () => {
+    expect(
+      read(
+        'android/app/src/main/res/drawable-mdpi/location_foreground_service_icon.png',
+      ),
+    ).toContain('PNG');
+    expect(read('ios/SkiGuide/SkiGuide.entitlements')).toContain(
+      'usernotifications.time-sensitive',
+    );
+  });
+
   test('allows HTTPS only', () => {
     expect(manifest).toContain('android:usesCleartextTraffic="false"');
     expect(plist).toContain('<key>NSAllowsArbitraryLoads</key><false/>');
