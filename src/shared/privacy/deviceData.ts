@@ -7,8 +7,7 @@ export type DeviceContents = Record<string, object>;
 const isEmpty = (value: unknown): boolean =>
   value == null || (Array.isArray(value) && value.length === 0);
 
-/** A category's records as they are stored, but for the members that other categories hold. */
-export function storedRecords(
+function storedRecords(
   {store, part, fields}: DeviceCategory,
   contents: DeviceContents,
 ): DataRecord[] {
@@ -20,13 +19,13 @@ export function storedRecords(
     : [Object.fromEntries(own)];
 }
 
-function disclose(value: unknown, {kind}: PersonalField): unknown {
+function disclose(value: unknown, {kind, shown}: PersonalField): unknown {
   if (value == null) return null;
   if (kind === 'secret') return SECRET_PLACEHOLDER;
   if (kind === 'others') return Object.keys(value).length;
   if (kind === 'time' && typeof value === 'number')
     return new Date(value).toISOString();
-  return value;
+  return shown ? shown(value) : value;
 }
 
 /** What My data and the export show of the phone: no secret, and only the amount of other people's data. */

@@ -53,6 +53,8 @@ export interface PersonalField {
    * Of `others`, which is other people's data, only the amount is shown.
    */
   kind: 'plain' | 'time' | 'secret' | 'others';
+  /** The part of a value that may be shown, where the rest is someone else's. */
+  shown?: (value: unknown) => unknown;
 }
 
 export interface PersonalCategory {

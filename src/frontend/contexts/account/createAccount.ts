@@ -44,6 +44,7 @@ export function createAccount(core: Core): Account {
   realtime.onConnect(() => {
     void outbox.flush();
     void erasure.settle();
+    erasure.checkLapse();
   });
   realtime.on('session:ready', () => void profile.refresh());
   realtime.on('session:ended', ({reason}) => {

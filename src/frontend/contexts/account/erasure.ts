@@ -24,6 +24,8 @@ export interface Erasure {
   deleteAccount(): void;
   erasePhone(): void;
   afterDeletionElsewhere(): void;
+  /** A phone that was offline during a deletion learns only that its sign-in has lapsed, so it asks why. */
+  checkLapse(): void;
   /** Tries now to tell the server what it is owed. Never rejects. */
   settle(): Promise<void>;
   dismiss(): void;
@@ -83,6 +85,17 @@ export function createErasure(
     store.setState({outcome});
   }
 
+  const lapseRetrier = createRetrier(core, checkLapse);
+  function checkLapse(): void {
+    const userId = session.store.getState().lapsed?.id;
+    if (userId === undefined) return;
+    // Through the session, so that an answer counts for nothing once someone has signed in.
+    session.call('wasErased', {body: {userId}}).then(({isErased}) => {
+      lapseRetrier.rest();
+      if (isErased) wipe({kind: 'elsewhere'});
+    }, lapseRetrier.later);
+  }
+
   const {user, lapsed} = session.store.getState();
   const wasDeletionInterrupted =
     (user ?? lapsed) !== null && owed.includes(secrets.get('erasureKey') ?? '');
@@ -94,6 +107,7 @@ export function createErasure(
   return {
     store,
     settle,
+    checkLapse,
     deleteAccount() {
       const key = secrets.get('erasureKey');
       if (key === null) throw new Error('The deletion key is missing.');

@@ -31,7 +31,7 @@ export interface Outbox {
     input: WriteInput<Name>,
     key?: string,
   ): void;
-  /** The same for a form: waits for the first try, and rejects if that is refused. */
+  /** The same for a form: waits a few seconds for the first try, and rejects if that is refused. */
   submit<Name extends WriteName>(
     name: Name,
     input: WriteInput<Name>,
@@ -54,8 +54,18 @@ type Lane = 'sos' | 'other';
 const laneOf = (name: WriteName): Lane =>
   name === 'postSos' ? 'sos' : 'other';
 
+/** A slow server must not hold a form. The write goes on trying. */
+const FORM_PATIENCE_MS = 5 * SECOND_MS;
+
 const isFinal = (code: ErrorCode): boolean =>
   ERRORS[code][0] < 500 && code !== 'rate_limited' && code !== 'unauthorized';
+
+function atMost(waitMs: number, work: Promise<void>): Promise<void> {
+  return new Promise(resolve => {
+    const timer = setTimeout(resolve, waitMs);
+    void work.then(resolve).finally(() => clearTimeout(timer));
+  });
+}
 
 export function createOutbox(core: Core, session: Session): Outbox {
   const {api, cryptography} = core.services;
@@ -187,7 +197,7 @@ export function createOutbox(core: Core, session: Session): Outbox {
     },
     async submit(name, input) {
       const id = add(name, input, null);
-      if (id !== null) await tryNow(id, laneOf(name));
+      if (id !== null) await atMost(FORM_PATIENCE_MS, tryNow(id, laneOf(name)));
       const entry = id === null ? undefined : find(id);
       const code = id === null ? 'unauthorized' : entry?.refusal;
       if (!code) return entry ? 'waiting' : 'sent';

@@ -18,8 +18,7 @@ export function phoneContents(
     outbox: {
       entries: outbox.store
         .getState()
-        .entries.filter(({ownerId}) => mine.includes(ownerId))
-        .map(({name, ...entry}) => ({write: name, ...entry})),
+        .entries.filter(({ownerId}) => mine.includes(ownerId)),
     },
     keychain: {
       token: session.token(),

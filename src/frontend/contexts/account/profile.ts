@@ -52,22 +52,22 @@ export function createProfile(
     if (edits === editsBefore) adopt(user);
   }
 
+  function refresh(): Promise<void> {
+    refreshing ??= fetchProfile()
+      .catch(() => undefined)
+      .finally(() => (refreshing = null));
+    return refreshing;
+  }
+
   session.onSignIn(adopt);
   outbox.onOutcome('updateMe', ({answer}) => {
     edits += 1;
     if (answer) adopt(answer);
+    else void refresh();
   });
   preferences.store.subscribe(({level}) => {
     if (level !== session.store.getState().user?.level) change({level});
   });
 
-  return {
-    change,
-    refresh() {
-      refreshing ??= fetchProfile()
-        .catch(() => undefined)
-        .finally(() => (refreshing = null));
-      return refreshing;
-    },
-  };
+  return {change, refresh};
 }

@@ -76,8 +76,11 @@ export function createSession({services, stores}: Core): Session {
       secrets.remove('token'),
       !lapsed && secrets.remove('erasureKey'),
     ]);
-    events.emit('out', reason);
-    await removing;
+    // Each on its own, so that one feature's fault leaves no other running.
+    await Promise.all([
+      removing,
+      ...events.listeners('out').map(async listener => listener(reason)),
+    ]);
   }
 
   function refuse(refused: string | null): void {

@@ -38,12 +38,12 @@ const forGuest = defineMessages({
   },
   title: {
     id: 'deletion.guestTitle',
-    defaultMessage: 'Erase this phone’s data?',
+    defaultMessage: 'Erase your data?',
   },
   text: {
     id: 'deletion.guestText',
     defaultMessage:
-      'All that Ski Guide has saved here goes, even what is waiting to be sent. Downloaded maps stay.',
+      'All that Ski Guide has saved on this phone goes, even what is waiting to be sent. Downloaded maps stay.',
   },
   confirm: {id: 'deletion.guestConfirm', defaultMessage: 'Erase everything'},
 });
@@ -131,7 +131,8 @@ function ServerTally(): ReactElement {
     <Tally
       title={formatMessage(privacyWords.onServer)}
       inventory={SERVER_INVENTORY}
-      counts={data}
+      // Bookkeeping that nobody would miss. The receipt lists it.
+      counts={{...data, sessions: 0, erasureKeys: 0, removals: 0}}
     />
   ) : (
     <ActivityIndicator
@@ -160,6 +161,7 @@ function PhoneTally(): ReactElement {
 
 const styles = StyleSheet.create({
   disc: {
+    marginTop: space.s,
     padding: space.m,
     borderRadius: 28,
     backgroundColor: colours.dangerTint,

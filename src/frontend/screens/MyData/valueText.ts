@@ -4,6 +4,7 @@ import {
   type MessageDescriptor,
 } from 'react-intl';
 import {ERRORS, type ErrorCode} from '../../../shared/contracts/errors';
+import {DEVICE_INVENTORY} from '../../../shared/privacy/deviceInventory';
 import type {PersonalField} from '../../../shared/privacy/terms';
 import {CATALOGUE} from '../../../shared/resort/catalogue';
 import type {ResortPackage} from '../../../shared/resort/model';
@@ -11,11 +12,13 @@ import type {WriteName} from '../../contexts/account/outboxEntry';
 import {LANGUAGE_NAMES, type LanguageCode} from '../../contexts/core/language';
 import {refusalText} from '../../lib/failureText';
 import {
+  categoryNames,
   difficultyNames,
   levelNames,
   liftTitle,
   slopeTitle,
 } from '../../lib/skiWords';
+import {conditionNames} from '../Reports/reportWords';
 
 // prettier-ignore
 const m = defineMessages({
@@ -23,7 +26,7 @@ const m = defineMessages({
   no: {id: 'dataValue.no', defaultMessage: 'No'},
   empty: {id: 'dataValue.empty', defaultMessage: 'Not set'},
   secret: {id: 'dataValue.secret', defaultMessage: 'Secret, not shown'},
-  others: {id: 'dataValue.others', defaultMessage: '{count, number}, not shown'},
+  others: {id: 'dataValue.others', defaultMessage: '{count, number} (not shown here)'},
 });
 
 // prettier-ignore
@@ -36,7 +39,10 @@ const codes = defineMessages({
   lift: {id: 'dataValue.lift', defaultMessage: 'Lift'},
   confirm: {id: 'dataValue.confirm', defaultMessage: 'Confirmation'},
   flag: {id: 'dataValue.flag', defaultMessage: 'Flag'},
-  point: {id: 'dataValue.point', defaultMessage: 'Ski room point'},
+  point: {id: 'dataValue.point', defaultMessage: 'Point'},
+  home: {id: 'dataValue.home', defaultMessage: 'Ski room point'},
+  poi: {id: 'dataValue.poi', defaultMessage: 'Place'},
+  friend: {id: 'dataValue.friend', defaultMessage: 'A friend (position not shown here)'},
   itinerary: {id: 'dataValue.itinerary', defaultMessage: 'Itinerary'},
   call: {id: 'dataValue.call', defaultMessage: 'Call'},
   sms: {id: 'dataValue.sms', defaultMessage: 'Text message'},
@@ -65,16 +71,17 @@ const writeNames = defineMessages<WriteName>({
 /** By field name, so that what a person typed is never mistaken for a code. */
 const WORDS: Record<string, Record<string, MessageDescriptor>> = {
   level: levelNames,
+  categories: categoryNames,
   maxDifficulty: difficultyNames,
+  condition: conditionNames,
   state: codes,
   targetType: codes,
   kind: codes,
   channel: codes,
   guidanceMode: codes,
-  write: writeNames,
 };
 
-const MAX_LISTED = 6;
+const MAX_LISTED = 8;
 
 export interface Wording {
   intl: IntlShape;
@@ -123,11 +130,14 @@ function plainText(wording: Wording, name: string, value: unknown): string {
 /** A stored value in the reader's language. */
 export function valueText(
   wording: Wording,
-  [name, {kind}]: [string, PersonalField],
+  [name, field]: [string, PersonalField],
   value: unknown,
 ): string {
   const {intl} = wording;
   if (value == null) return intl.formatMessage(m.empty);
+  const {kind} = field;
+  if (field === DEVICE_INVENTORY.outbox?.fields.name)
+    return intl.formatMessage(writeNames[value as WriteName]);
   if (kind === 'secret') return intl.formatMessage(m.secret);
   if (kind === 'others' && value !== 0)
     return intl.formatMessage(m.others, {count: Number(value)});

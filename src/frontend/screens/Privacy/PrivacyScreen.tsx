@@ -19,12 +19,12 @@ const m = defineMessages({
   position: {
     id: 'privacy.position',
     defaultMessage:
-      'We keep only your latest position, for friends you accept. We keep no track of your day.',
+      'We store only your latest position, for friends you accept, and never a trail of your day.',
   },
   guest: {
     id: 'privacy.guest',
     defaultMessage:
-      'Without an account, we receive only your feedback and the place and time of an SOS, with no name.',
+      'Without an account, we store only your feedback and the place and time of an SOS, with no name.',
   },
   noAds: {
     id: 'privacy.noAds',

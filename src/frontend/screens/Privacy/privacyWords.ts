@@ -15,11 +15,6 @@ export const privacyWords = defineMessages({
 });
 
 const m = defineMessages({
-  hostedIn: {
-    id: 'privacy.hostedIn',
-    defaultMessage:
-      'Our server is hosted under European law. Country: {country}.',
-  },
   undeclared: {
     id: 'privacy.undeclared',
     defaultMessage:
@@ -31,10 +26,10 @@ const m = defineMessages({
       'Our servers must be in the EU or EEA. The country shows here when you are online.',
   },
   // Hermes has no Intl.DisplayNames.
-  country: {
-    id: 'privacy.country',
+  hostedIn: {
+    id: 'privacy.hostedIn',
     defaultMessage:
-      '{code, select, AT {Austria} BE {Belgium} BG {Bulgaria} CY {Cyprus} CZ {Czechia} DE {Germany} DK {Denmark} EE {Estonia} ES {Spain} FI {Finland} FR {France} GR {Greece} HR {Croatia} HU {Hungary} IE {Ireland} IS {Iceland} IT {Italy} LI {Liechtenstein} LT {Lithuania} LU {Luxembourg} LV {Latvia} MT {Malta} NL {Netherlands} NO {Norway} PL {Poland} PT {Portugal} RO {Romania} SE {Sweden} SI {Slovenia} SK {Slovakia} other {{code}}}',
+      'Our server is {code, select, AT {in Austria} BE {in Belgium} BG {in Bulgaria} CY {in Cyprus} CZ {in Czechia} DE {in Germany} DK {in Denmark} EE {in Estonia} ES {in Spain} FI {in Finland} FR {in France} GR {in Greece} HR {in Croatia} HU {in Hungary} IE {in Ireland} IS {in Iceland} IT {in Italy} LI {in Liechtenstein} LT {in Lithuania} LU {in Luxembourg} LV {in Latvia} MT {in Malta} NL {in the Netherlands} NO {in Norway} PL {in Poland} PT {in Portugal} RO {in Romania} SE {in Sweden} SI {in Slovenia} SK {in Slovakia} other {in Europe}}, under European law.',
   },
 });
 
@@ -42,6 +37,5 @@ export function hostingText(intl: IntlShape, about?: About): string {
   if (!about) return intl.formatMessage(m.unknown);
   const code = about.hostingCountry;
   if (code === null) return intl.formatMessage(m.undeclared);
-  const country = intl.formatMessage(m.country, {code});
-  return intl.formatMessage(m.hostedIn, {country});
+  return intl.formatMessage(m.hostedIn, {code});
 }

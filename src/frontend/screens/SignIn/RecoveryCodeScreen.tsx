@@ -58,7 +58,6 @@ export function RecoveryCodeScreen({
             />
           </>
         }>
-        <Txt>{formatMessage(m.text)}</Txt>
         <Card style={styles.card}>
           <Txt tone="muted" centred>
             {formatMessage(m.owner, {username})}
@@ -67,6 +66,7 @@ export function RecoveryCodeScreen({
             {code}
           </Txt>
         </Card>
+        <Txt>{formatMessage(m.text)}</Txt>
         <Txt variant="label">{formatMessage(m.once)}</Txt>
       </Page>
       <LeaveGuard when={!isNoted} text={formatMessage(m.once)} />

@@ -1,0 +1,212 @@
+import {fireEvent, screen} from '@testing-library/react-native';
+import {shareAsync} from 'expo-sharing';
+import {
+  phoneDump,
+  until,
+  untilConnected,
+} from '../../../../testing/phone/accounts';
+import {device} from '../../../../testing/phone/device';
+import {
+  launchApp,
+  openResort,
+  press,
+  serverForTests,
+  type,
+} from '../../../../testing/phone/launchApp';
+import {openTab} from '../../../../testing/phone/planning';
+import {LANDMARKS} from '../../../importer/practice/landmarks';
+
+const server = serverForTests();
+
+async function openProfile(person = null, options = {}) {
+  const runtime = await openResort(options);
+  if (person) runtime.account.begin(person);
+  await untilConnected(runtime);
+  await openTab('Profile');
+  return runtime;
+}
+
+async function exported(button = 'Export as a file') {
+  shareAsync.mockClear();
+  await press(button);
+  await until(() => expect(shareAsync).toHaveBeenCalled());
+  return shareAsync.mock.results[0].value;
+}
+
+test('register, see the recovery code once, sign out, and recover with it', async () => {
+  await server.register('Other', {username: 'taken'});
+  const runtime = await openProfile(null, {level: 'advanced'});
+  await press('Create account');
+  await type('Display name', 'Anaïs');
+  await type('User name', 'Taken');
+  await type('Password', 'short');
+  await press('Create account');
+  await screen.findByText('Use 8 to 128 characters.');
+  await type('Password', 'fresh powder');
+  await press('Create account');
+  await screen.findByText('That user name is taken.');
+  await type('User name', ' Anais ');
+  await press('Create account');
+
+  const code = (await screen.findByText(/^(\w{4}-){4}\w{4}$/)).props.children;
+  expect(phoneDump(runtime)).not.toContain(code);
+  await press('Back');
+  await screen.findByText('Leave this screen?');
+  await press('Cancel');
+  await press('I have saved this code', 'checkbox');
+  await press('Continue');
+  await screen.findByText('anais');
+  expect(runtime.account.recovery.getState().code).toBeNull();
+  const token = device.secrets.get('token');
+  expect((await server.must('GET', '/me', {token})).level).toBe('advanced');
+
+  await press('Sign out');
+  await screen.findByText('Sign out?');
+  await fireEvent.press(
+    screen.getAllByRole('button', {name: 'Sign out'}).at(-1),
+  );
+  await until(async () =>
+    expect((await server.call('GET', '/me', {token})).status).toBe(401),
+  );
+  await until(() => expect(phoneDump(runtime)).not.toMatch(/anais/));
+
+  await press('Sign in');
+  await press('Forgot your password?');
+  await screen.findByText('Recover account');
+  await type('User name', 'anais');
+  await type('Recovery code', code.toLowerCase());
+  await type('New password', 'spring corn snow');
+  await press('Set new password');
+  await screen.findByText('Your recovery code');
+  expect(screen.queryByText(code)).toBeNull();
+});
+
+test('a 401 leads to sign-in, after which the queued post goes', async () => {
+  const ana = await server.register('Ana');
+  const {account} = await openProfile(ana);
+  await server.stopAnswering();
+  await press('Send feedback');
+  await type('Your message', 'The red run is drawn wrong.');
+  await press('Send');
+  await screen.findByText(/will be sent when there is a connection/);
+  await server.must('POST', '/auth/logout', ana);
+  await server.resumeAnswering();
+
+  expect(await screen.findByLabelText('User name')).toHaveDisplayValue(
+    ana.username,
+  );
+  await type('Password', 'not the password');
+  await press('Sign in');
+  await screen.findByText('The user name or password is wrong.');
+  await type('Password', ana.password);
+  await press('Sign in');
+  await screen.findByRole('button', {name: 'Sign out'});
+  await until(async () =>
+    expect((await account.call('getMyData', {})).data.feedback).toMatchObject([
+      {text: 'The red run is drawn wrong.', appVersion: '1.0.0'},
+    ]),
+  );
+});
+
+test('level, name and language can be changed', async () => {
+  const ana = await server.register('Ana');
+  const {language} = await openProfile(ana);
+  await press(/^Level/);
+  await press(/^Expert/, 'radio');
+  await press('Close');
+  await press('Change display name');
+  await type('Name', 'Ana B.');
+  await press('Save');
+  await screen.findByText('Ana B.');
+  await until(async () =>
+    expect(await server.must('GET', '/me', ana)).toMatchObject({
+      level: 'expert',
+      displayName: 'Ana B.',
+    }),
+  );
+  await press(/^Language/);
+  const picker = (await screen.findAllByLabelText('Language')).at(-1);
+  await fireEvent(picker, 'valueChange', 'en');
+  expect(language.choice.getState().chosen).toBe('en');
+});
+
+test('typed feedback is not lost without a question, nor to a later refusal', async () => {
+  const {account} = await openProfile();
+  await press('Send feedback');
+  await type('Your message', 'Too short');
+  await press('Send');
+  await screen.findByText('Use 10 to 2,000 ordinary characters.');
+  await press('Back');
+  await press('Leave');
+
+  account.outbox.enqueue('postFeedback', {
+    body: {text: 'Keep these words', appVersion: ''},
+  });
+  await screen.findByText(/was not sent.*Keep these words/);
+  await press('Dismiss');
+  expect(account.outbox.store.getState().entries).toEqual([]);
+});
+
+test('My data and the export hold real values, but no secret and no friend’s position', async () => {
+  const ana = await server.register('Ana');
+  const ben = await server.register('Ben');
+  await server.befriend(ana, ben);
+  const lat = Number(`${LANDMARKS.village.lat.toFixed(3)}1357`);
+  const position = {
+    lat,
+    lng: LANDMARKS.village.lng,
+    accuracyM: 5,
+    resortId: 'practice',
+  };
+  await server.must('PUT', '/me/position', {token: ben.token, body: position});
+  await server.must('POST', '/sos', {
+    token: ben.token,
+    body: {...position, channel: 'call'},
+  });
+  const runtime = await openProfile(ana);
+  runtime.planning.skiRoom.add('practice', 'accepted', LANDMARKS.village);
+  await runtime.account.outbox.flush();
+
+  await press(/^My data/);
+  await screen.findByText('Our server is in France, under European law.');
+  await press(/^Account/);
+  expect(screen.getByText(ana.user.inviteCode)).toBeVisible();
+  expect(screen.getAllByText('Secret, not shown')).toHaveLength(2);
+  for (const row of screen.getAllByRole('button', {expanded: false})) {
+    await fireEvent.press(row);
+  }
+  expect(screen.getAllByText('accepted')).toHaveLength(2);
+  expect(
+    screen.getAllByText('Practice area (invented)').length,
+  ).toBeGreaterThan(1);
+  expect(screen.queryByText(new RegExp(`${lat}`.slice(0, 8)))).toBeNull();
+
+  const json = await exported();
+  expect(JSON.parse(json)).toMatchObject({
+    hostingCountry: 'FR',
+    server: {account: [{username: ana.username, passwordHash: '(secret)'}]},
+    phone: {skiRoom: [{name: 'accepted'}], keys: [{token: '(secret)'}]},
+    legend: {server: {position: {kept: '24 hours'}}},
+  });
+  for (const hidden of [ana.token, ana.erasureKey, '$argon2', `${lat}`]) {
+    expect(json).not.toContain(hidden);
+  }
+  await until(() => expect(device.files.size).toBe(1));
+
+  await server.stopAnswering();
+  await press('Export as a file');
+  const partial = JSON.parse(await exported('Export this phone’s data only'));
+  expect(partial).toMatchObject({server: null, phone: {skiRoom: [{}]}});
+});
+
+test('the privacy page opens from onboarding with no connection, and a launch removes a stray export', async () => {
+  await server.stopAnswering();
+  device.files.set('file:///cache/ski-guide-my-data.json', new Uint8Array());
+  await launchApp();
+  expect(device.files.size).toBe(0);
+  await press('Start');
+  await press('What is stored, and why');
+  await screen.findByText(/must be in the EU or EEA/);
+  await press(/^Latest position/);
+  expect(screen.getByText('To show your friends where you are')).toBeVisible();
+});
