@@ -84,6 +84,6 @@ test('acceptance check 9: Go home gives a route after a restart with the network
   await press(page, 'Ski room', 'tab');
   await press(page, 'Go home');
   await expect(button(page, 'Destination: Chalet')).toBeVisible();
-  await expect(button(page, /min.*Arrive.*No lift.*Blue/)).toBeInViewport();
+  await expect(button(page, /min.*Arrive.*No lift.*Red/)).toBeInViewport();
   await expect(page.getByText('2 Myrtilles')).toBeAttached();
 });

@@ -29,3 +29,12 @@ export async function goHomeTo(spot, options = {}) {
 export async function openTab(name: string) {
   await fireEvent.press(await screen.findByLabelText(name));
 }
+
+export const see = (text: string | RegExp) => screen.findByText(text);
+
+/** As the operator would, by the name of a slope or lift of the practice area. */
+export const setStatus = (server, target: string, status: string) =>
+  server.must('PATCH', '/admin/resorts/practice/status', {
+    token: server.operatorToken,
+    body: {changes: [{target, status}]},
+  });

@@ -1,5 +1,5 @@
-import {useFocusEffect} from '@react-navigation/native';
-import {useMemo} from 'react';
+import {useFocusEffect, useIsFocused} from '@react-navigation/native';
+import {useMemo, useState} from 'react';
 import {useStore} from 'zustand';
 import type {Fix} from '../../shared/geo/types';
 import {MINUTE_MS} from '../../shared/rules/durations';
@@ -50,5 +50,9 @@ export function useStartingPoint(): {
 } {
   const {planning, position} = useRuntime();
   useFocusEffect(position.hold);
-  return useStore(planning.startingPoint.store);
+  const latest = useStore(planning.startingPoint.store);
+  // A screen that lies under guidance must not plan again at every turn.
+  const [shown, setShown] = useState(latest);
+  if (useIsFocused() && shown !== latest) setShown(latest);
+  return shown;
 }

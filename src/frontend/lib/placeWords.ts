@@ -14,7 +14,7 @@ const m = defineMessages({
   point: {
     id: 'place.point',
     defaultMessage:
-      '{relation, select, top_of {Top of {landmark}} foot_of {Foot of {landmark}} mid_station_of {{landmark} mid-station} beside {By {landmark}} other {Near {landmark}}}',
+      '{relation, select, top_of {Top of {landmark}} foot_of {Foot of {landmark}} mid_station_of {{landmark} mid-station} beside {Beside {landmark}} other {Near {landmark}}}',
   },
   barePoint: {id: 'place.barePoint', defaultMessage: 'Point on the map'},
   toiletsInside: {

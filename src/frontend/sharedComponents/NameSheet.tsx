@@ -13,6 +13,7 @@ import {common} from '../lib/commonMessages';
 import {inputRules} from '../lib/inputRules';
 import {ConfirmSheet} from './ConfirmSheet';
 import {FormField} from './FormField';
+import {LeaveGuard} from './LeaveGuard';
 import {PillButton} from './PillButton';
 import {Sheet} from './Sheet';
 
@@ -77,20 +78,25 @@ export function NameSheet({
       onClose={() => setIsLeaving(false)}
     />
   ) : (
-    <Sheet title={title} onClose={isDirty ? () => setIsLeaving(true) : onClose}>
-      {children}
-      <FormField
-        control={control}
-        name="name"
-        label={formatMessage(m.name)}
-        rule={formatMessage(inputRules.text, {min, max})}
-        countTo={max}
-        selectTextOnFocus
-        enterKeyHint="done"
-        onSubmitEditing={save}
-      />
-      <PillButton label={formatMessage(common.save)} onPress={save} />
-    </Sheet>
+    <>
+      <Sheet
+        title={title}
+        onClose={isDirty ? () => setIsLeaving(true) : onClose}>
+        {children}
+        <FormField
+          control={control}
+          name="name"
+          label={formatMessage(m.name)}
+          rule={formatMessage(inputRules.text, {min, max})}
+          countTo={max}
+          selectTextOnFocus
+          enterKeyHint="done"
+          onSubmitEditing={save}
+        />
+        <PillButton label={formatMessage(common.save)} onPress={save} />
+      </Sheet>
+      <LeaveGuard when={isDirty} />
+    </>
   );
 }
 

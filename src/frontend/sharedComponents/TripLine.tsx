@@ -28,7 +28,7 @@ export function TripLine({to}: {to: Spot}): ReactElement | null {
   return (
     <View style={styles.lines}>
       <TripFigures trip={trip.route} />
-      {cautions.map(text => (
+      {[...new Set(cautions)].map(text => (
         <Remark key={text} tone="warning" icon="alert" text={text} />
       ))}
     </View>

@@ -9,21 +9,24 @@ import type {Account} from '../account/createAccount';
 import type {Core} from '../core/createCore';
 import {createSyncedList} from './syncedList';
 
-interface Plan {
+export interface Plan {
+  from: Spot;
+  to: Spot;
+  route: Route;
+}
+
+interface NamedPlan extends Plan {
   /** Of the itinerary that this replaces. */
   id?: string;
   resortId: string;
   name: string;
-  from: Spot;
-  to: Spot;
-  route: Route;
 }
 
 export interface Itineraries {
   /** Those of every resort, oldest first. */
   store: StoreApi<{items: Itinerary[]}>;
   /** Returns its id, or null when no more can be kept. */
-  save(plan: Plan): string | null;
+  save(plan: NamedPlan): string | null;
   rename(id: string, name: string): void;
   remove(id: string): void;
   sync(): Promise<void>;

@@ -1,7 +1,8 @@
 import {createStore, type StoreApi} from 'zustand';
 import {isWeakFix} from '../../../shared/geo/fixQuality';
-import {distanceM} from '../../../shared/geo/measure';
+import {bboxContains, distanceM} from '../../../shared/geo/measure';
 import type {Fix} from '../../../shared/geo/types';
+import type {ResortPackage} from '../../../shared/resort/model';
 import {whereAmI} from '../../../shared/routing/whereAmI';
 import type {RouteEnd} from '../../lib/routeEnd';
 import type {Account} from '../account/createAccount';
@@ -13,7 +14,7 @@ const MOVED_M = 20;
 interface State {
   /** The position that the list and the builder both plan from. It changes only on a real move. */
   here: Fix | null;
-  /** Stands in for the position until the skier is seen on a piste or a lift. */
+  /** Stands in for the position until the skier arrives. */
   chosen: RouteEnd | null;
 }
 
@@ -27,6 +28,13 @@ function hasMoved(before: Fix, fix: Fix): boolean {
   return (
     distanceM(before, fix) >= MOVED_M || (isWeakFix(before) && !isWeakFix(fix))
   );
+}
+
+/** The skier has just come into the resort, or is on a piste or a lift. */
+function hasArrived(pkg: ResortPackage, before: Fix | null, fix: Fix): boolean {
+  const isInside = (spot: Fix | null) =>
+    spot !== null && bboxContains(pkg.resort.bbox, spot);
+  return isInside(fix) && (!isInside(before) || whereAmI(pkg, fix) !== null);
 }
 
 export function createStartingPoint({
@@ -51,8 +59,8 @@ export function createStartingPoint({
     const {here, chosen} = store.getState();
     if (here && fix ? !hasMoved(here, fix) : here === fix) return;
     const {pkg} = resorts.store.getState();
-    const isSkiing = chosen && fix && pkg && whereAmI(pkg, fix);
-    store.setState({here: fix, chosen: isSkiing ? null : chosen});
+    const isOver = chosen && fix && pkg && hasArrived(pkg, here, fix);
+    store.setState({here: fix, chosen: isOver ? null : chosen});
   });
   resorts.store.subscribe(({pkg}, before) => {
     if (pkg?.resort.id !== before.pkg?.resort.id) choose('here');

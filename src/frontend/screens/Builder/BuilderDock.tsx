@@ -53,6 +53,9 @@ const styles = StyleSheet.create({
     gap: space.s,
     paddingVertical: space.s,
     paddingHorizontal: space.m,
+    // Covers the hairline of map that rounding leaves under the panel.
+    marginTop: -1,
+    backgroundColor: colours.ground,
     borderTopWidth: 1,
     borderTopColor: colours.divider,
   },

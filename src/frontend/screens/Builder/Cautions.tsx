@@ -24,6 +24,7 @@ const SAME_WAY_M = 60;
 interface Props {
   route: Route;
   noWayBack: NoWayBack | null;
+  /** As it was saved, when both ends are fixed. */
   saved: Itinerary | undefined;
 }
 

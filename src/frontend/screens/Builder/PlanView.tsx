@@ -4,6 +4,7 @@ import {defineMessages, useIntl} from 'react-intl';
 import {StyleSheet, View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import type {Route} from '../../../shared/routing/types';
+import type {Plan} from '../../contexts/planning/itineraries';
 import {useRuntime} from '../../contexts/RuntimeContext';
 import {useConditions, useStartingPoint} from '../../hooks/usePlanning';
 import {useResort} from '../../hooks/useResort';
@@ -59,7 +60,8 @@ export function PlanView({
   const options = optionsOf(draft);
   const conditions = useConditions(options);
   const saved = useItineraries().find(({id}) => id === draft.itineraryId);
-  const [isSaving, setIsSaving] = useState(false);
+  // Kept as it was, since the skier may move on while naming it.
+  const [toSave, setToSave] = useState<Plan | null>(null);
 
   const from = ends.from === 'here' ? here : ends.from;
   const to = ends.to === 'here' ? here : ends.to;
@@ -81,7 +83,8 @@ export function PlanView({
   }
 
   function dock(): ReactElement | null {
-    const onSave = (): void => setIsSaving(true);
+    const onSave = (): void =>
+      setToSave(from && to && route ? {from, to, route} : null);
     // Where someone was is theirs, and is not to be kept in another's account.
     const isOfPerson = [ends.from, ends.to].some(
       end => end !== 'here' && end.seenAt !== undefined,
@@ -162,7 +165,11 @@ export function PlanView({
                 <Cautions
                   route={route}
                   noWayBack={trip.noWayBack}
-                  saved={saved}
+                  saved={
+                    ends.from === 'here' || ends.to === 'here'
+                      ? undefined
+                      : saved
+                  }
                 />
               )}
               {route && ends.from === 'here' && <PositionNote />}
@@ -182,13 +189,13 @@ export function PlanView({
         </RoutePanel>
         {dock()}
       </View>
-      {isSaving && route && from && to && (
+      {toSave && (
         <SaveSheet
-          plan={{from, to, route}}
+          plan={toSave}
           saved={saved}
           destination={destination}
           onSaved={itineraryId => onChange({...draft, itineraryId})}
-          onClose={() => setIsSaving(false)}
+          onClose={() => setToSave(null)}
         />
       )}
     </>

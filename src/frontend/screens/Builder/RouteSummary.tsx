@@ -21,9 +21,13 @@ import type {PanelState} from './RoutePanel';
 const m = defineMessages({
   arrive: {id: 'builder.arrive', defaultMessage: 'Arrive {time}'},
   descent: {id: 'builder.descent', defaultMessage: '{height} down'},
+  walk: {id: 'builder.walk', defaultMessage: '{length} on foot'},
   steps: {id: 'builder.steps', defaultMessage: 'Steps'},
   map: {id: 'builder.map', defaultMessage: 'Map'},
 });
+
+/** In ski boots, this much is worth knowing beforehand. */
+const LONG_WALK_M = 250;
 
 interface Props {
   route: Route;
@@ -36,6 +40,9 @@ export function RouteSummary({route, panel}: Props): ReactElement {
   const {formatMessage} = intl;
   const {timezone} = useResort().resort;
   const {hardest} = route;
+  const walkM = route.legs
+    .filter(({kind}) => kind === 'walk')
+    .reduce((sum, {lengthM}) => sum + lengthM, 0);
   const figures = [
     {text: formatDistance(intl, route.distanceM)},
     {
@@ -46,6 +53,14 @@ export function RouteSummary({route, panel}: Props): ReactElement {
     {text: liftCountText(intl, route.liftCount)},
     ...(hardest
       ? [{text: formatMessage(difficultyNames[hardest]), difficulty: hardest}]
+      : []),
+    ...(walkM >= LONG_WALK_M
+      ? [
+          {
+            text: formatMessage(m.walk, {length: formatDistance(intl, walkM)}),
+            icon: 'walk' as const,
+          },
+        ]
       : []),
   ];
   return (

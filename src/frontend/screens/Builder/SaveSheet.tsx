@@ -1,9 +1,8 @@
 import type {ReactElement} from 'react';
 import {defineMessages, useIntl} from 'react-intl';
 import type {Itinerary} from '../../../shared/contracts/saved';
-import type {Spot} from '../../../shared/geo/types';
 import {MAX_SAVED_ITINERARIES} from '../../../shared/rules/skiRoom';
-import type {Route} from '../../../shared/routing/types';
+import type {Plan} from '../../contexts/planning/itineraries';
 import {useRuntime} from '../../contexts/RuntimeContext';
 import {useResort} from '../../hooks/useResort';
 import {NameSheet} from '../../sharedComponents/NameSheet';
@@ -21,7 +20,7 @@ const m = defineMessages({
 });
 
 interface Props {
-  plan: {from: Spot; to: Spot; route: Route};
+  plan: Plan;
   /** The itinerary that this one replaces. */
   saved: Itinerary | undefined;
   destination: string;

@@ -32,6 +32,7 @@ import {ListBar} from './ListBar';
 import {NoPlaces} from './NoPlaces';
 import {PlaceList} from './PlaceList';
 import {PlaceSheet} from './PlaceSheet';
+import {useOpeningHours} from './useOpeningHours';
 
 const m = defineMessages({
   title: {id: 'nearby.title', defaultMessage: 'Nearby'},
@@ -50,6 +51,7 @@ export function NearbyScreen({
   const {here, chosen} = useStartingPoint();
   const noPosition = useNoPositionWords();
   const {category} = useStore(map.focus);
+  const readHours = useOpeningHours(pkg.pois.some(poi => poi.openingHours));
   const [order, setOrder] = useState<NearbyOrder>('nearest');
   const [query, setQuery] = useState<string | null>(null);
   const [opened, setOpened] = useState<Poi | null>(null);
@@ -111,18 +113,21 @@ export function NearbyScreen({
           onMap={() => navigation.popTo('Home', {screen: 'Map'})}
         />
         {from && !isEmpty ? (
-          <PlaceList
-            // Each new question gets a list of its own, from the top.
-            key={[category, order, query].join()}
-            from={from}
-            category={category}
-            matches={matches}
-            order={order}
-            isCovered={opened !== null}
-            onOpen={open}
-            onRoute={routeTo}
-            onChooseStart={chooseStart}
-          />
+          readHours && (
+            <PlaceList
+              // Each new question gets a list of its own, from the top.
+              key={[category, order, query].join()}
+              from={from}
+              category={category}
+              matches={matches}
+              order={order}
+              readHours={readHours}
+              isCovered={opened !== null}
+              onOpen={open}
+              onRoute={routeTo}
+              onChooseStart={chooseStart}
+            />
+          )
         ) : (
           <ScrollView tabIndex={0} keyboardShouldPersistTaps="handled">
             {isEmpty ? (

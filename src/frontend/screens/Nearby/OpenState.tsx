@@ -1,14 +1,11 @@
-import {useEffect, useState, type ReactElement} from 'react';
+import type {ReactElement} from 'react';
 import {defineMessages, useIntl} from 'react-intl';
-import {
-  loadOpeningHours,
-  type ReadOpenState,
-} from '../../../shared/nearby/openingHours';
 import type {Poi} from '../../../shared/resort/model';
 import {DAY_MS} from '../../../shared/rules/durations';
 import {useResort} from '../../hooks/useResort';
 import {formatClock} from '../../lib/format';
 import {Remark} from '../../sharedComponents/Remark';
+import {useOpeningHours} from './useOpeningHours';
 
 const m = defineMessages({
   open: {id: 'openState.open', defaultMessage: 'Open'},
@@ -23,22 +20,6 @@ const m = defineMessages({
     defaultMessage: 'Closed until {time}',
   },
 });
-
-let loaded: ReadOpenState | null = null;
-
-/** Null until the library has loaded. Once it has, rows are whole from their first render. */
-function useOpeningHours(isNeeded: boolean): ReadOpenState | null {
-  const [read, setRead] = useState(() => loaded);
-  useEffect(() => {
-    if (!isNeeded || read) return;
-    loadOpeningHours().then(
-      fresh => setRead(() => (loaded ??= fresh)),
-      // Without it, a place is shown like one whose hours are not known.
-      () => undefined,
-    );
-  }, [isNeeded, read]);
-  return read;
-}
 
 interface Props {
   poi: Poi;

@@ -7,10 +7,12 @@ import {
   orderRows,
   quickestRow,
 } from '../../../shared/nearby/listNearby';
+import type {ReadOpenState} from '../../../shared/nearby/openingHours';
 import {homeInReach} from '../../../shared/nearby/returnTrip';
 import type {NearbyOrder, NearbyRow} from '../../../shared/nearby/types';
 import type {Poi} from '../../../shared/resort/model';
 import type {PoiCategory} from '../../../shared/resort/vocabulary';
+import {SECOND_MS} from '../../../shared/rules/durations';
 import type {Position} from '../../../shared/routing/types';
 import {useConditions} from '../../hooks/usePlanning';
 import {useResort} from '../../hooks/useResort';
@@ -24,6 +26,11 @@ import {useStillness} from './useStillness';
 
 const m = defineMessages({
   update: {id: 'nearby.update', defaultMessage: 'Update list'},
+  quickest: {id: 'nearby.quickestTag', defaultMessage: 'Quickest'},
+  quickestNotClosed: {
+    id: 'nearby.quickestNotClosed',
+    defaultMessage: 'Quickest that is not closed',
+  },
   byDistance: {id: 'nearby.byDistance', defaultMessage: 'Nearest first'},
 });
 
@@ -33,6 +40,7 @@ interface Props {
   /** The places that match the search. */
   matches: ReadonlySet<Poi>;
   order: NearbyOrder;
+  readHours: ReadOpenState;
   /** Something lies over the list. */
   isCovered: boolean;
   onOpen: (poi: Poi) => void;
@@ -46,6 +54,7 @@ export function PlaceList({
   category,
   matches,
   order,
+  readHours,
   isCovered,
   onOpen,
   onRoute,
@@ -72,15 +81,23 @@ export function PlaceList({
     const only = category ?? undefined;
     return {all: listNearby(pkg, {...request, home, category: only}), home};
   }, [pkg, request, usualHome, category]);
-  const {rows, quickest} = useMemo(() => {
+  const {rows, quickest, tag} = useMemo(() => {
     const found = all.filter(({poi}) => matches.has(poi));
-    return {rows: orderRows(found, order), quickest: quickestRow(found)};
-  }, [all, matches, order]);
+    // The quickest place is no answer if its door is shut on arrival.
+    const quickest = orderRows(found, 'quickest').find(({poi, trip}) => {
+      const arriveAt = request.departAt + (trip?.seconds ?? 0) * SECOND_MS;
+      return trip && readHours(poi, pkg.resort, arriveAt)?.isOpen !== false;
+    });
+    const tag =
+      quickest === quickestRow(found) ? m.quickest : m.quickestNotClosed;
+    return {rows: orderRows(found, order), quickest, tag};
+  }, [all, matches, order, pkg, readHours, request.departAt]);
+  const isCalledOut = order === 'nearest' && quickest !== rows[0];
 
   const rowFor = (row: NearbyRow, isQuickest: boolean): ReactElement => (
     <PlaceRow
       row={row}
-      isQuickest={isQuickest}
+      tag={isQuickest ? formatMessage(tag) : undefined}
       departAt={request.departAt}
       homeName={home?.name}
       onOpen={onOpen}
@@ -95,9 +112,9 @@ export function PlaceList({
         testID="nearby.list"
         data={rows}
         keyExtractor={({poi}) => `${poi.category}:${poi.id}`}
-        renderItem={({item, index}) => (
+        renderItem={({item}) => (
           <View testID="nearby.row">
-            {rowFor(item, index === 0 && item === quickest)}
+            {rowFor(item, item === quickest && !isCalledOut)}
           </View>
         )}
         initialNumToRender={8}
@@ -114,7 +131,7 @@ export function PlaceList({
               request={request}
               onChooseStart={onChooseStart}
             />
-            {quickest && quickest !== rows[0] && (
+            {quickest && isCalledOut && (
               <View testID="nearby.quickest">
                 {rowFor(quickest, true)}
                 <SectionTitle>{formatMessage(m.byDistance)}</SectionTitle>

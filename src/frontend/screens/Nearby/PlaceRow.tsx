@@ -3,6 +3,7 @@ import {defineMessages, useIntl, type IntlShape} from 'react-intl';
 import {StyleSheet, View} from 'react-native';
 import type {NearbyRow} from '../../../shared/nearby/types';
 import type {Poi} from '../../../shared/resort/model';
+import {SECOND_MS} from '../../../shared/rules/durations';
 import {useIsLargeText} from '../../hooks/useIsLargeText';
 import {useResort} from '../../hooks/useResort';
 import {common} from '../../lib/commonMessages';
@@ -24,7 +25,6 @@ const m = defineMessages({
     defaultMessage:
       '{direction, select, n {{distance} north} ne {{distance} NE} e {{distance} east} se {{distance} SE} s {{distance} south} sw {{distance} SW} w {{distance} west} nw {{distance} NW} other {{distance} away}} · {side, select, above {{height} above} below {{height} below} other {same height}}',
   },
-  quickest: {id: 'placeRow.quickest', defaultMessage: 'Quickest'},
   routeTo: {id: 'placeRow.routeTo', defaultMessage: 'Route to {name}'},
   noWayBack: {
     id: 'placeRow.noWayBack',
@@ -61,7 +61,8 @@ function whereText(intl: IntlShape, row: NearbyRow): string {
 
 interface Props {
   row: NearbyRow;
-  isQuickest: boolean;
+  /** Marks the row as the answer. */
+  tag?: string;
   departAt: number;
   /** What the way back is reckoned to, if not to the start. */
   homeName?: string;
@@ -71,7 +72,7 @@ interface Props {
 
 export const PlaceRow = memo(function PlaceRow({
   row,
-  isQuickest,
+  tag,
   departAt,
   homeName: home,
   onOpen,
@@ -81,6 +82,7 @@ export const PlaceRow = memo(function PlaceRow({
   const {formatMessage} = intl;
   const isLarge = useIsLargeText();
   const {poi, trip, refusal} = row;
+  const isQuickest = tag !== undefined;
   const name = placeTitle(intl, useResort(), poi);
   const symbol = <MapSymbol name={`poi_${poi.category}`} size={32} />;
 
@@ -91,7 +93,7 @@ export const PlaceRow = memo(function PlaceRow({
         <View style={styles.words}>
           {isQuickest && (
             <Txt variant="tinyLabel" tone="actionText" style={styles.tag}>
-              {formatMessage(m.quickest)}
+              {tag}
             </Txt>
           )}
           <Txt variant="label" numberOfLines={isLarge ? 3 : 2}>
@@ -105,7 +107,7 @@ export const PlaceRow = memo(function PlaceRow({
           <OpenState
             poi={poi}
             now={departAt}
-            arriveAt={departAt + (trip?.seconds ?? 0) * 1000}
+            arriveAt={departAt + (trip?.seconds ?? 0) * SECOND_MS}
           />
           {trip?.isReportedClosed && (
             <Remark
