@@ -2,6 +2,7 @@ import {createBottomTabNavigator} from '@react-navigation/bottom-tabs';
 import type {ReactElement} from 'react';
 import {defineMessages, useIntl} from 'react-intl';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
+import {useRequests} from '../hooks/useFriends';
 import {colours} from '../lib/theme';
 import {FriendsScreen} from '../screens/Friends/FriendsScreen';
 import {MapScreen} from '../screens/Map/MapScreen';
@@ -34,6 +35,7 @@ const Tab = createBottomTabNavigator<TabParams>();
 
 export function Tabs(): ReactElement {
   const {formatMessage} = useIntl();
+  const requests = useRequests('incoming').length;
   const {bottom} = useSafeAreaInsets();
   return (
     <Tab.Navigator
@@ -59,7 +61,21 @@ export function Tabs(): ReactElement {
         ),
       })}>
       <Tab.Screen name="Map" component={MapScreen} />
-      <Tab.Screen name="Friends" component={FriendsScreen} />
+      <Tab.Screen
+        name="Friends"
+        component={FriendsScreen}
+        options={
+          requests > 0
+            ? {
+                tabBarBadge: requests,
+                tabBarBadgeStyle: {
+                  backgroundColor: colours.action,
+                  color: colours.onFill,
+                },
+              }
+            : {}
+        }
+      />
       <Tab.Screen name="Reports" component={ReportsScreen} />
       <Tab.Screen name="SkiRoom" component={SkiRoomScreen} />
       <Tab.Screen name="Profile" component={ProfileScreen} />

@@ -12,20 +12,18 @@ const m = defineMessages({
   name: {id: 'friendPin.name', defaultMessage: '{name}: {presence}'},
   greyLabel: {
     id: 'friendPin.greyLabel',
-    defaultMessage: '{name}, last seen {age}',
+    defaultMessage: 'last seen {age}',
   },
 });
-
-/** Pins are made anew this often, and not on each of the map's renders. */
-const STEP_MS = 10_000;
 
 /** The friends in the open resort, for the map. */
 export function useFriendPins(): MapPin[] {
   const intl = useIntl();
   const friends = useFriends();
   const ends = useFriendEnds();
-  const stepped = Math.floor(useServerNow() / STEP_MS) * STEP_MS;
-  const now = ends.length > 0 ? stepped : 0;
+  const serverNow = useServerNow();
+  // With nobody to show, time passing does not redraw the map.
+  const now = ends.length > 0 ? serverNow : 0;
   return useMemo(
     () =>
       friends.flatMap((friend): MapPin | never[] => {
@@ -45,10 +43,7 @@ export function useFriendPins(): MapPin[] {
           }),
           label: isLive
             ? name
-            : intl.formatMessage(m.greyLabel, {
-                name,
-                age: formatAge(intl, presence.ageMs),
-              }),
+            : `${name}\n${intl.formatMessage(m.greyLabel, {age: formatAge(intl, presence.ageMs)})}`,
           renderSheet: onClose => (
             <FriendSheet isOnMap friend={friend} onClose={onClose} />
           ),

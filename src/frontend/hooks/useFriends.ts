@@ -34,6 +34,15 @@ function friendEnd(
   return {kind: 'friend', id: userId, name: displayName, lat, lng, seenAt};
 }
 
+export function useFriendEnd(friend: Friend): RouteEnd | null {
+  const {resort} = useResort();
+  const {offsetMs} = useStore(useRuntime().social.clock.store);
+  return useMemo(
+    () => friendEnd(friend, resort, offsetMs),
+    [friend, resort, offsetMs],
+  );
+}
+
 /** The friends who can be joined in the open resort. */
 export function useFriendEnds(): RouteEnd[] {
   const friends = useFriends();

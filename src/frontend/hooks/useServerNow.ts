@@ -1,8 +1,12 @@
 import {useStore} from 'zustand';
+import {SECOND_MS} from '../../shared/rules/durations';
 import {useRuntime} from '../contexts/RuntimeContext';
 import {useNow} from './useNow';
 
-/** The server's clock, which stamps positions and reports. */
+const STEP_MS = 10 * SECOND_MS;
+
+/** The server's clock, which stamps positions and reports. It moves in steps, so that it can be a dependency. */
 export function useServerNow(): number {
-  return useNow() + useStore(useRuntime().social.clock.store).offsetMs;
+  const {offsetMs} = useStore(useRuntime().social.clock.store);
+  return Math.floor((useNow(STEP_MS) + offsetMs) / STEP_MS) * STEP_MS;
 }

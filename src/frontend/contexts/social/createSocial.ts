@@ -39,6 +39,6 @@ export function createSocial(base: Core & {account: Account}): Social {
       reports.forgetAuthor(userId);
     },
     unblock: userId =>
-      outbox.enqueue('unblock', {params: {userId}}, `unblock:${userId}`),
+      outbox.enqueue('unblock', {params: {userId}}, `block:${userId}`),
   };
 }

@@ -2,7 +2,6 @@ import * as v from 'valibot';
 import {
   FriendList,
   type Friend,
-  type FriendRequest,
   type Position,
   type SentRequest,
 } from '../../../shared/contracts/friends';
@@ -25,8 +24,8 @@ export interface Friends extends Pick<
 > {
   /** These three need a connection, and reject with an `ApiFailure`. */
   invite(inviteCode: string): Promise<SentRequest['state']>;
-  accept(request: FriendRequest): Promise<void>;
-  decline(request: FriendRequest): Promise<void>;
+  accept(requestId: string): Promise<void>;
+  decline(requestId: string): Promise<void>;
   /** Ends a friendship or withdraws a request: at once on the phone, and queued for the server. */
   remove(userId: string): void;
   /** Drops someone from the phone only. */
@@ -49,8 +48,8 @@ const withFriend =
     const known = list.friends.find(
       ({userId}) => userId === friend.userId,
     )?.position;
-    const isKnownNewer =
-      known && friend.position && isNews(known, friend.position);
+    // A position may overtake the news of the friendship itself.
+    const isKnownNewer = known && isNews(known, friend.position);
     const {friends, requests} = without(friend.userId)(list);
     return {
       friends: [
@@ -88,20 +87,23 @@ function withoutExpired(
 export function createFriends(needs: SocialNeeds): Friends {
   const {account, clock, stores, services} = needs;
   const {outbox, realtime} = account;
-  const {store, link, refresh, edit, hear} = createMirror<FriendsState>(needs, {
-    store: stores.open({
-      key: 'friends',
-      version: 1,
-      schema: FriendsSchema,
-      initial: NOBODY,
-    }),
-    empty: NOBODY,
-    fetch: () => account.call('listFriends', {}),
-    tidy(list) {
-      const parting = awaitingParting(outbox, 'removeFriend', 'block');
-      return withoutExpired(without(...parting)(list), clock.now());
+  const {store, link, refresh, doubt, edit, hear} = createMirror<FriendsState>(
+    needs,
+    {
+      store: stores.open({
+        key: 'friends',
+        version: 1,
+        schema: FriendsSchema,
+        initial: NOBODY,
+      }),
+      empty: NOBODY,
+      fetch: () => account.call('listFriends', {}),
+      tidy(list) {
+        const parting = awaitingParting(outbox, 'removeFriend', 'block');
+        return withoutExpired(without(...parting)(list), clock.now());
+      },
     },
-  });
+  );
   const forget = (userId: string): void => edit(without(userId));
 
   realtime.on('friend:changed', friend => hear(withFriend(friend)));
@@ -121,10 +123,10 @@ export function createFriends(needs: SocialNeeds): Friends {
       .getState()
       .friends.find(({userId}) => userId === position.userId);
     hear(withPosition(position));
-    // News that is far from now suggests that the phone's clock has jumped, which any answer mends.
+    // A stranger suggests that the list is behind, and news far from now that the phone's clock has jumped.
     const lagMs = Math.abs(clock.now() - Date.parse(position.at));
-    if (known && isNews(position, known.position) && lagMs > MINUTE_MS)
-      void refresh();
+    if (!known || (isNews(position, known.position) && lagMs > MINUTE_MS))
+      doubt();
   });
   for (const write of ['removeFriend', 'block'] as const) {
     outbox.onOutcome(write, ({refusal}, {input}) => {
@@ -157,18 +159,20 @@ export function createFriends(needs: SocialNeeds): Friends {
       await refresh();
       return state;
     },
-    accept: ({id}) =>
+    accept: id =>
       answer(
         account.call('acceptFriend', {params: {id}}).then(friend => {
           edit(withFriend(friend));
           askToNotify();
         }),
       ),
-    decline: ({id, userId}) =>
+    decline: id =>
       answer(
-        account
-          .call('declineFriend', {params: {id}})
-          .then(() => forget(userId)),
+        account.call('declineFriend', {params: {id}}).then(() =>
+          edit(({requests}) => ({
+            requests: keepOnly(requests, each => each.id !== id),
+          })),
+        ),
       ),
     remove(userId) {
       outbox.enqueue('removeFriend', {params: {userId}}, `friend:${userId}`);

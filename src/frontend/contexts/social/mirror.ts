@@ -22,9 +22,11 @@ export interface Mirror<State extends Dated> {
   link: StoreApi<{isOffline: boolean}>;
   /** Never rejects. */
   refresh(): Promise<void>;
+  /** Refreshes, unless an answer is on its way already. */
+  doubt(): void;
   /** Changes the copy, and any answer that is on its way, which may predate the change. */
   edit(change: Edit<State>): void;
-  /** The same for news from the server, which also dates the copy. */
+  /** The same for news from the server, which also dates a copy that has missed nothing. */
   hear(change: Edit<State>): void;
   clear(): void;
 }
@@ -125,14 +127,13 @@ export function createMirror<State extends Dated>(
     store,
     link,
     refresh,
+    doubt: () => void (underWay.length === 0 && refresh()),
     edit,
     clear,
     hear(change) {
-      edit(
-        link.getState().isOffline || store.getState().updatedAt === null
-          ? change
-          : dated(change),
-      );
+      const isWhole =
+        !link.getState().isOffline && store.getState().updatedAt !== null;
+      edit(isWhole ? dated(change) : change);
     },
   };
 }

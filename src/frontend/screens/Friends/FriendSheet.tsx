@@ -4,7 +4,7 @@ import {defineMessages, useIntl} from 'react-intl';
 import type {Friend} from '../../../shared/contracts/friends';
 import {friendPresence} from '../../../shared/rules/friends';
 import {useRuntime} from '../../contexts/RuntimeContext';
-import {useFriendEnds} from '../../hooks/useFriends';
+import {useFriendEnd} from '../../hooks/useFriends';
 import {useResort} from '../../hooks/useResort';
 import {useServerNow} from '../../hooks/useServerNow';
 import {whereaboutsOf} from '../../lib/placeWords';
@@ -45,7 +45,7 @@ export function FriendSheet({friend, isOnMap, onClose}: Props): ReactElement {
   const pkg = useResort();
   const [isRemoving, setIsRemoving] = useState(false);
   const presence = friendPresence(friend, useServerNow());
-  const end = useFriendEnds().find(({id}) => id === friend.userId);
+  const end = useFriendEnd(friend);
   const place = end && whereaboutsOf(intl, pkg, end);
 
   if (isRemoving)

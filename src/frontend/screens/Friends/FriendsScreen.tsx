@@ -1,6 +1,6 @@
 import {useState, type ReactElement} from 'react';
 import {defineMessages, useIntl} from 'react-intl';
-import {StyleSheet} from 'react-native';
+import {ScrollView, StyleSheet} from 'react-native';
 import {MAX_FRIENDS} from '../../../shared/rules/friends';
 import {useRuntime} from '../../contexts/RuntimeContext';
 import {useUser} from '../../hooks/useAccount';
@@ -80,7 +80,7 @@ export function FriendsScreen({navigation}: TabProps<'Friends'>): ReactElement {
     <>
       <Page
         title={formatMessage(m.title)}
-        layout="rows"
+        layout="fixed"
         dock={
           <PillButton
             variant={friends.length > 0 ? 'outlined' : 'filled'}
@@ -90,49 +90,56 @@ export function FriendsScreen({navigation}: TabProps<'Friends'>): ReactElement {
           />
         }>
         <OfflineNote of={social.friends} />
-        <RefusedWrites
-          name="removeFriend"
-          describe={(_, reason) => formatMessage(m.refused, {reason})}
-          style={styles.banner}
-        />
-        <RefusedWrites
-          name="block"
-          describe={(_, reason) => formatMessage(blockWords.refused, {reason})}
-          style={styles.banner}
-        />
-        <SharingSwitch user={user} />
-        <IncomingRequests onBlock={setOpenId} />
-        {friends.length > 0 && (
-          <SectionTitle>
-            {formatMessage(m.count, {count: friends.length, max: MAX_FRIENDS})}
-          </SectionTitle>
-        )}
-        <FriendRows onOpen={setOpenId} />
-        <OutgoingRequests />
-        {copy !== 'loaded' && (
-          <NotLoaded
-            hasFailed={copy === 'unreachable'}
-            onRetry={() => void social.friends.refresh()}
+        <ScrollView tabIndex={0}>
+          <RefusedWrites
+            name="removeFriend"
+            describe={(_, reason) => formatMessage(m.refused, {reason})}
+            style={styles.banner}
           />
-        )}
-        {copy === 'loaded' &&
-          friends.length + incoming.length + outgoing.length === 0 && (
-            <EmptyState
-              icon="account-group"
-              title={formatMessage(m.none)}
-              text={formatMessage(m.how)}
+          <RefusedWrites
+            name="block"
+            describe={(_, reason) =>
+              formatMessage(blockWords.refused, {reason})
+            }
+            style={styles.banner}
+          />
+          <SharingSwitch user={user} />
+          <IncomingRequests onBlock={setOpenId} />
+          {friends.length > 0 && (
+            <SectionTitle>
+              {formatMessage(m.count, {
+                count: friends.length,
+                max: MAX_FRIENDS,
+              })}
+            </SectionTitle>
+          )}
+          <FriendRows onOpen={setOpenId} />
+          <OutgoingRequests />
+          {copy !== 'loaded' && (
+            <NotLoaded
+              hasFailed={copy === 'unreachable'}
+              onRetry={() => void social.friends.refresh()}
             />
           )}
-        <Row
-          icon="key-outline"
-          title={formatMessage(m.myCode, {code: spacedCode(user.inviteCode)})}
-          onPress={addFriend}
-        />
-        <Row
-          icon="account-cancel-outline"
-          title={formatMessage(blockWords.people)}
-          onPress={() => navigation.navigate('BlockedPeople')}
-        />
+          {copy === 'loaded' &&
+            friends.length + incoming.length + outgoing.length === 0 && (
+              <EmptyState
+                icon="account-group"
+                title={formatMessage(m.none)}
+                text={formatMessage(m.how)}
+              />
+            )}
+          <Row
+            icon="key-outline"
+            title={formatMessage(m.myCode, {code: spacedCode(user.inviteCode)})}
+            onPress={addFriend}
+          />
+          <Row
+            icon="account-cancel-outline"
+            title={formatMessage(blockWords.people)}
+            onPress={() => navigation.navigate('BlockedPeople')}
+          />
+        </ScrollView>
       </Page>
       {friend && <FriendSheet friend={friend} onClose={close} />}
       {asker && <BlockSheet person={asker} onClose={close} />}

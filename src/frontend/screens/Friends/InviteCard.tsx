@@ -1,10 +1,22 @@
 import type {ReactElement} from 'react';
 import {defineMessages, useIntl} from 'react-intl';
+import {useRuntime} from '../../contexts/RuntimeContext';
 import {Card} from '../../sharedComponents/Card';
+import {PillButton} from '../../sharedComponents/PillButton';
 import {Txt} from '../../sharedComponents/Txt';
 
 const m = defineMessages({
   title: {id: 'inviteCard.title', defaultMessage: 'Your invite code'},
+  share: {id: 'inviteCard.share', defaultMessage: 'Share my code'},
+  message: {
+    id: 'inviteCard.message',
+    defaultMessage: 'Add me as a friend in Ski Guide. My invite code is {code}',
+  },
+  copied: {id: 'inviteCard.copied', defaultMessage: 'Copied.'},
+  failed: {
+    id: 'inviteCard.failed',
+    defaultMessage: 'It could not be shared. Read the code out instead.',
+  },
   text: {
     id: 'inviteCard.text',
     defaultMessage:
@@ -18,6 +30,19 @@ export const spacedCode = (code: string): string =>
 
 export function InviteCard({code}: {code: string}): ReactElement {
   const {formatMessage} = useIntl();
+  const {services, notices} = useRuntime();
+
+  async function share(): Promise<void> {
+    const outcome = await services.messaging.share(
+      formatMessage(m.message, {code}),
+    );
+    if (outcome !== 'opened')
+      notices.show(
+        formatMessage(m[outcome]),
+        outcome === 'copied' ? 'success' : 'warning',
+      );
+  }
+
   return (
     <Card>
       <Txt variant="label" centred>
@@ -34,6 +59,13 @@ export function InviteCard({code}: {code: string}): ReactElement {
       <Txt variant="small" tone="muted" centred>
         {formatMessage(m.text)}
       </Txt>
+      <PillButton
+        compact
+        variant="outlined"
+        icon="share-variant"
+        label={formatMessage(m.share)}
+        onPress={() => void share()}
+      />
     </Card>
   );
 }

@@ -33,6 +33,8 @@ const m = defineMessages({
   },
 });
 
+type Reply = 'accept' | 'decline';
+
 interface Props {
   onBlock: (userId: string) => void;
 }
@@ -43,13 +45,8 @@ export function IncomingRequests({onBlock}: Props): ReactElement {
   const {social, notices} = useRuntime();
   const requests = useRequests('incoming');
   const {mutate, variables, isPending, error} = useMutation({
-    mutationFn: ({
-      reply,
-      request,
-    }: {
-      reply: 'accept' | 'decline';
-      request: FriendRequest;
-    }) => social.friends[reply](request),
+    mutationFn: ({reply, id}: {reply: Reply; id: string}) =>
+      social.friends[reply](id),
     onError(failure) {
       // Such a request leaves the list, and takes the words in its row with it.
       if (['not_found', 'request_expired'].includes(failureCode(failure)))
@@ -58,10 +55,7 @@ export function IncomingRequests({onBlock}: Props): ReactElement {
     gcTime: 0,
   });
 
-  const button = (
-    reply: 'accept' | 'decline',
-    request: FriendRequest,
-  ): ReactElement => (
+  const button = (reply: Reply, request: FriendRequest): ReactElement => (
     <PillButton
       compact
       variant={reply === 'accept' ? 'filled' : 'outlined'}
@@ -70,11 +64,9 @@ export function IncomingRequests({onBlock}: Props): ReactElement {
         name: request.displayName,
       })}
       busy={
-        isPending &&
-        variables.reply === reply &&
-        variables.request.id === request.id
+        isPending && variables.reply === reply && variables.id === request.id
       }
-      onPress={() => mutate({reply, request})}
+      onPress={() => mutate({reply, id: request.id})}
     />
   );
 
@@ -101,7 +93,7 @@ export function IncomingRequests({onBlock}: Props): ReactElement {
               onPress={() => onBlock(request.userId)}
             />
           </View>
-          {error && variables.request.id === request.id && (
+          {error && variables.id === request.id && (
             <Banner tone="danger" text={failureText(intl, error)} />
           )}
         </Row>

@@ -23,7 +23,7 @@ const m = defineMessages({
   emergency: {
     id: 'postingRules.emergency',
     defaultMessage:
-      'Ski patrol does not read reports. For an accident, use SOS.',
+      'Reports do not reach ski patrol. For an accident, use SOS.',
   },
   accept: {id: 'postingRules.accept', defaultMessage: 'Accept the rules'},
 });

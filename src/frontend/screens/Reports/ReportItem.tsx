@@ -1,20 +1,16 @@
-import type {ReactElement, ReactNode} from 'react';
+import type {ReactElement} from 'react';
 import {defineMessages, useIntl} from 'react-intl';
 import {StyleSheet, View} from 'react-native';
-import type {ReportTarget} from '../../../shared/resort/reportTargets';
-import type {Condition} from '../../../shared/rules/reports';
 import {useRuntime} from '../../contexts/RuntimeContext';
 import {useUser} from '../../hooks/useAccount';
 import type {ShownReport} from '../../hooks/useReports';
 import {formatAge} from '../../lib/format';
-import {CONDITION_ICONS} from '../../lib/mapIcons';
-import {colours, space} from '../../lib/theme';
-import {Icon} from '../../sharedComponents/Icon';
+import {space} from '../../lib/theme';
 import {PillButton} from '../../sharedComponents/PillButton';
 import {Remark} from '../../sharedComponents/Remark';
 import {Txt} from '../../sharedComponents/Txt';
-import {conditionNames, headline, titleOf} from './reportWords';
-import {TargetMark} from './TargetMark';
+import {ReportBody} from './ReportBody';
+import {headline} from './reportWords';
 
 const m = defineMessages({
   byline: {
@@ -33,53 +29,6 @@ const m = defineMessages({
   flagged: {id: 'report.flagged', defaultMessage: 'Flagged'},
   flaggedOf: {id: 'report.flaggedOf', defaultMessage: 'Flagged: {report}'},
 });
-
-interface BodyProps {
-  target: ReportTarget | undefined;
-  condition: Condition;
-  comment: string | null | undefined;
-  /** For a sheet whose title names the slope or lift. */
-  isInSheet?: boolean;
-  children: ReactNode;
-}
-
-/** What a report says, whether posted or waiting. */
-export function ReportBody({
-  target,
-  condition,
-  comment,
-  isInSheet,
-  children,
-}: BodyProps): ReactElement {
-  const intl = useIntl();
-  const tone = condition === 'closed' ? 'danger' : 'brand';
-  return (
-    <View style={[styles.item, isInSheet ? styles.inSheet : styles.inList]}>
-      <View style={styles.head}>
-        {!isInSheet && (
-          <View style={styles.named}>
-            {target && <TargetMark target={target} size={20} />}
-            <Txt variant="subheading" style={styles.shrinking}>
-              {titleOf(intl, target)}
-            </Txt>
-          </View>
-        )}
-        <View style={styles.named}>
-          <Icon
-            name={CONDITION_ICONS[condition]}
-            size={22}
-            colour={colours[tone]}
-          />
-          <Txt variant="label" tone={tone} style={styles.shrinking}>
-            {intl.formatMessage(conditionNames[condition])}
-          </Txt>
-        </View>
-      </View>
-      {comment ? <Txt>{comment.replace(/\s+/g, ' ')}</Txt> : null}
-      {children}
-    </View>
-  );
-}
 
 interface Props {
   report: ShownReport;
@@ -153,22 +102,6 @@ export function ReportItem({
 }
 
 const styles = StyleSheet.create({
-  item: {gap: space.xs, borderColor: colours.divider},
-  inList: {
-    paddingVertical: space.m,
-    paddingHorizontal: space.gutter,
-    borderBottomWidth: 1,
-  },
-  inSheet: {paddingTop: space.m, borderTopWidth: 1},
-  head: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    justifyContent: 'space-between',
-    columnGap: space.l,
-    rowGap: space.xs,
-  },
-  named: {maxWidth: '100%', flexDirection: 'row', alignItems: 'center', gap: 6},
-  shrinking: {flexShrink: 1},
   votes: {
     flexDirection: 'row',
     flexWrap: 'wrap',

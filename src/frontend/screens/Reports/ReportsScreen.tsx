@@ -52,6 +52,8 @@ export function ReportsScreen({
   const [kind, setKind] = useState<Kind>('all');
   const [isChoosing, setIsChoosing] = useState(false);
   const [flaggingId, setFlaggingId] = useState<string | null>(null);
+  const flagging = posted.find(({id}) => id === flaggingId);
+  if (flaggingId !== null && !flagging) setFlaggingId(null);
   const title = formatMessage(m.title);
 
   if (!user)
@@ -85,7 +87,6 @@ export function ReportsScreen({
       ? report.target === target
       : kind === 'all' || report.targetType === kind,
   );
-  const flagging = posted.find(({id}) => id === flaggingId);
 
   return (
     <>
@@ -107,6 +108,7 @@ export function ReportsScreen({
             }
           />
         }>
+        <OfflineNote of={social.reports} />
         <FlatList<WaitingReport | ShownReport>
           data={shown}
           keyExtractor={({id}) => id}
@@ -119,7 +121,6 @@ export function ReportsScreen({
           }
           ListHeaderComponent={
             <>
-              <OfflineNote of={social.reports} />
               <LateRefusals />
               <FeedFilter
                 kind={kind}

@@ -60,13 +60,15 @@ interface Choice {
   exact: string[];
 }
 
-/** The nearest first, or without a position by name, with the nameless last. */
+/** The nearest first, or without a position by name. Nameless pistes are mostly scraps of others, and come last. */
 function choicesIn(
   intl: IntlShape,
   pkg: ResortPackage,
   here: LatLng | null,
 ): Choice[] {
   const byName = new Intl.Collator(intl.locale, {numeric: true}).compare;
+  const isScrap = ({target, exact}: Choice): number =>
+    Number(target.feature.kind === 'slope' && exact.length === 0);
   return reportTargetsOf(pkg)
     .all.map(target => {
       const {feature} = target;
@@ -86,8 +88,8 @@ function choicesIn(
     })
     .sort(
       (a, b) =>
+        isScrap(a) - isScrap(b) ||
         (a.awayM ?? 0) - (b.awayM ?? 0) ||
-        Number(a.exact.length === 0) - Number(b.exact.length === 0) ||
         byName(a.title, b.title),
     );
 }

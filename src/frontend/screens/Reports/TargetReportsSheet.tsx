@@ -15,12 +15,9 @@ const m = defineMessages({
   all: {id: 'targetReports.all', defaultMessage: 'See all {count} reports'},
 });
 
-/** More would cover the map. */
-const SHOWN = 2;
-
 interface Props {
   target: ReportTarget;
-  /** The report that the pin stands for, which comes first. */
+  /** The report that the pin stands for. More would cover the map. */
   leadId: string;
   onClose: () => void;
 }
@@ -34,9 +31,8 @@ export function TargetReportsSheet({
   const intl = useIntl();
   const navigation = useNavigation();
   const now = useServerNow();
-  const reports = useReports()
-    .filter(report => report.target === target)
-    .sort((a, b) => Number(b.id === leadId) - Number(a.id === leadId));
+  const reports = useReports().filter(report => report.target === target);
+  const lead = reports.find(({id}) => id === leadId);
   const [flaggingId, setFlaggingId] = useState<string | null>(null);
   const flagging = reports.find(({id}) => id === flaggingId);
   if (flagging) return <FlagSheet report={flagging} onClose={onClose} />;
@@ -47,16 +43,10 @@ export function TargetReportsSheet({
       title={titleOf(intl, target)}
       leading={<TargetMark target={target} />}
       onClose={onClose}>
-      {reports.slice(0, SHOWN).map(report => (
-        <ReportItem
-          key={report.id}
-          isInSheet
-          report={report}
-          now={now}
-          onFlag={setFlaggingId}
-        />
-      ))}
-      {reports.length > SHOWN ? (
+      {lead && (
+        <ReportItem isInSheet report={lead} now={now} onFlag={setFlaggingId} />
+      )}
+      {reports.length > 1 ? (
         <PillButton
           compact
           variant="outlined"

@@ -15,7 +15,7 @@ import {space} from '../../lib/theme';
 import {RefusedWrites} from '../../sharedComponents/RefusedWrites';
 import {Remark} from '../../sharedComponents/Remark';
 import {blockWords} from '../BlockedPeople/BlockSheet';
-import {ReportBody} from './ReportItem';
+import {ReportBody} from './ReportBody';
 import {headline} from './reportWords';
 
 const m = defineMessages({
