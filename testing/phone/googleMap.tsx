@@ -1,7 +1,8 @@
 import {fireEvent, screen} from '@testing-library/react-native';
 import {Component, createElement} from 'react';
+import {Platform} from 'react-native';
 
-/** How often any line or marker has rendered, by its id. */
+/** The id of a line or marker, for each time that one has rendered. */
 export const renders: string[] = [];
 
 /** The maps that are mounted, the one in front last. */
@@ -9,7 +10,9 @@ const maps: MapView[] = [];
 
 const overlay = type => props => {
   renders.push(props.identifier ?? props.testID ?? 'trim');
-  return createElement(type, props);
+  // Tests read a marker's picture as `image`, whichever prop the platform takes it from.
+  const image = Platform.OS === 'ios' ? props.icon : props.image;
+  return createElement(type, {...props, image});
 };
 
 /** As in the library, children mount only once the map is ready, and each move ends in an event. */
@@ -68,6 +71,8 @@ export const mapCamera = () => maps.at(-1).camera;
 /** Moves the map by hand. The zoom is the scene's. */
 export async function dragMap({lat, lng, zoom, heading = 0, pitch = 40}) {
   await frontMap();
+  // Lets a move that the app has asked for happen first.
+  await new Promise(resolve => setTimeout(resolve, 60));
   const camera = {
     center: coordinateOf({lat, lng}),
     zoom: zoom + 1,

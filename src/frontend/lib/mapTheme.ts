@@ -17,11 +17,11 @@ export const mapColours = {
   plate: 'rgba(255, 255, 255, 0.82)',
   goodFix: '#4CD964',
   poorFix: '#FFC21A',
-  snow: '#F0F4FA',
-  valley: '#DDE9E6',
+  snow: '#F3F6FB',
+  valley: '#E0EAF0',
   plain: '#CFE0F4',
-  shade: '#5C80C0',
-  sunlight: '#FFFEF8',
+  shade: '#627FB3',
+  sunlight: '#FFFFFF',
   sky: '#8FBDF0',
   haze: '#DCE9F8',
 } as const;
@@ -88,8 +88,8 @@ export const PENS: Record<LinePen, {trim?: Pass; body: Pass}> = {
   },
   walk: {body: {widths: [3, 4.5, 6], dash: [1, 0.8]}},
   route: {
-    trim: {widths: [8, 11, 16], colour: mapColours.casing},
-    body: {widths: [5, 7.5, 11]},
+    trim: {widths: [10, 12, 16], colour: mapColours.casing},
+    body: {widths: [6.5, 8, 11]},
   },
 };
 

@@ -1,7 +1,9 @@
+import {vertexSpot} from '../geo/measure';
 import type {Vertex} from '../geo/types';
 import type {Lift, ResortPackage, StatusById} from '../resort/model';
-import {gapM, type Scale} from '../routing/lines';
-import {anchorsAlong, lineBbox, lineLengthM, scaleAt} from './measures';
+import {gapM, pointBeyond, type Scale} from '../routing/lines';
+import {lineBbox, lineLengthM, scaleAt} from './measures';
+import {inwardSide} from './outlook';
 import {statusOf} from './runs';
 import type {Mark, Scene} from './types';
 import {ZOOM, zoomToSpan} from './zooms';
@@ -14,6 +16,9 @@ export interface LiftChoices {
 /** A summit is a top station with none higher this near. */
 const SUMMIT_REACH_M = 1800;
 const SUMMIT_RISE_M = 150;
+
+/** The icon hangs a little way up the cable, clear of the toilets and other lifts that crowd a station. */
+const ICON_UP_M = 220;
 
 const topOf = ({geometry}: Lift): Vertex => geometry.at(-1)!;
 
@@ -32,12 +37,14 @@ function summitLifts(scale: Scale, lifts: Lift[]): Lift[] {
   );
 }
 
-/** Lifts with their icons, stations and names, the longest first. The icon stands where skiers get on. */
+/** Lifts with their icons, stations and names, the longest first. */
 export function liftScene(
-  {lifts, resort}: ResortPackage,
+  pkg: ResortPackage,
   {statusById, formatHeight}: LiftChoices,
 ): Scene {
+  const {lifts, resort} = pkg;
   const {lat} = resort.centre;
+  const sideOf = inwardSide(pkg);
   const scale = scaleAt(lat);
   const summits = summitLifts(scale, lifts);
   const scene: Scene = {strokes: [], marks: [], trails: []};
@@ -62,6 +69,7 @@ export function liftScene(
         .join('\n')
         .trim(),
       captionZoom: 0,
+      captionSide: sideOf(vertexSpot(topOf(lift))),
     });
   }
 
@@ -86,13 +94,16 @@ export function liftScene(
       features: [{kind: 'lift', lift}],
     });
     scene.marks.push({
-      ...markOf(lift, line[0]!),
+      ...markOf(
+        lift,
+        pointBeyond(scale, line, 0, Math.min(ICON_UP_M, lengthM * 0.35)),
+      ),
       key: `lift:${key}`,
       kind: 'lift',
       symbol: `lift_${lift.isFunicular ? 'funicular' : lift.type}_${status}`,
       minZoom: zoomFor(60, ZOOM.valley),
     });
-    const stations = [...lift.midStations];
+    const stations = [0, ...lift.midStations];
     if (!summits.includes(lift)) stations.push(line.length - 1);
     for (const index of stations) {
       scene.marks.push({
@@ -103,11 +114,9 @@ export function liftScene(
         minZoom: zoomFor(60, ZOOM.sector - 0.8),
       });
     }
-    const [middle] =
-      status === 'closed' ? anchorsAlong(scale, line, lengthM, 1) : [];
-    if (middle) {
+    if (status === 'closed') {
       scene.marks.push({
-        ...markOf(lift, [middle.lng, middle.lat, 0]),
+        ...markOf(lift, pointBeyond(scale, line, 0, lengthM * 0.65)),
         key: `cross:${key}`,
         kind: 'cross',
         symbol: 'cross',

@@ -10,6 +10,11 @@ const PORTRAIT_ASPECT = 1.9;
 /** How much looking at the slopes' faces counts against filling the screen. */
 const FACING_WEIGHT = 1.2;
 
+/** The share of the area's width, on either side, that counts as its edge. */
+const EDGE_SHARE = 0.2;
+
+const outlooks = new WeakMap<ResortPackage, number>();
+
 /** Points that outline the skiing, without the box's empty corners. */
 export function outlineOf(pkg: ResortPackage): LatLng[] {
   const lines = [
@@ -27,6 +32,11 @@ export function outlineOf(pkg: ResortPackage): LatLng[] {
  * the mountain, so that slopes run down the screen, and filling an upright phone.
  */
 export function outlookDeg(pkg: ResortPackage): number {
+  if (!outlooks.has(pkg)) outlooks.set(pkg, findOutlook(pkg));
+  return outlooks.get(pkg)!;
+}
+
+function findOutlook(pkg: ResortPackage): number {
   const {kx, ky} = scaleAt(pkg.resort.centre.lat);
   const uphill = {east: 0, north: 0, total: 1};
   for (const {geometry} of pkg.lifts) {
@@ -57,6 +67,23 @@ export function outlookDeg(pkg: ResortPackage): number {
     if (merit > best.merit) best = {bearingDeg, merit};
   }
   return best.bearingDeg;
+}
+
+/** For a place near the left or right edge of the area in that view, tells which way its middle lies. */
+export function inwardSide(
+  pkg: ResortPackage,
+): (place: LatLng) => 'left' | 'right' | undefined {
+  const {kx, ky} = scaleAt(pkg.resort.centre.lat);
+  const angle = outlookDeg(pkg) * RADIANS;
+  const [east, north] = [kx * Math.cos(angle), -ky * Math.sin(angle)];
+  const acrossOf = ({lng, lat}: LatLng): number => lng * east + lat * north;
+  const across = outlineOf(pkg).map(acrossOf);
+  const [least, most] = [Math.min(...across), Math.max(...across)];
+  return place => {
+    const share = (acrossOf(place) - least) / (most - least);
+    if (share < EDGE_SHARE) return 'right';
+    return share > 1 - EDGE_SHARE ? 'left' : undefined;
+  };
 }
 
 /** A good place to try the app from: near the top of the longest easy piste with a name. */

@@ -53,11 +53,11 @@ const RADII: Record<Mark['kind'], number> = {
   cross: 9,
   summit: 6,
   station: 5,
-  grade: 12,
+  grade: 15,
 };
 const MINOR_KINDS: ReadonlySet<Mark['kind']> = new Set(['grade', 'station']);
 /** The share of the markers that may be in use after each step, so that no kind starves the rest. */
-const SHARES = {majors: 0.55, names: 0.75, grades: 0.9};
+const SHARES = {majors: 0.55, names: 0.7, grades: 0.78, stations: 0.86};
 export const LABEL = {height: 18, drop: 16, lift: 4, longest: 26} as const;
 const ARROW_EVERY = 130;
 const NAME_PLACES = 5;
@@ -245,7 +245,7 @@ export function symbolsInView(
   }
 
   /** Each trail gets one arrow before any gets a second. */
-  function pointArrows(from: Trail[], share: number): void {
+  function pointArrows(from: Trail[]): void {
     const queues = from.flatMap(trail => {
       const {key, arrow: symbol, arrowZoom} = trail;
       if (!symbol || arrowZoom > zoom) return [];
@@ -265,7 +265,7 @@ export function symbolsInView(
     for (let round = 0; queues.some(queue => queue[round]); round++) {
       for (const queue of queues) {
         const arrow = queue[round];
-        if (!hasRoom(share)) return;
+        if (!hasRoom()) return;
         if (arrow && crowd.claim([arrow.point], 6)) icons.push(arrow.icon);
       }
     }
@@ -276,7 +276,8 @@ export function symbolsInView(
   majors.forEach(caption);
   near.forEach(name);
   place(({kind}) => kind === 'grade', SHARES.grades);
-  pointArrows(near, 1);
+  place(({kind}) => kind === 'station', SHARES.stations);
+  pointArrows(near);
   // Whatever was placed before blocks itself, so this adds only what is still missing.
   place(() => true, 1);
   return {icons, labels};

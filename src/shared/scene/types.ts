@@ -56,6 +56,8 @@ export interface Mark extends LatLng {
   /** Written beside the symbol from `captionZoom`, where there is room. */
   caption?: string;
   captionZoom?: number;
+  /** Keeps the caption on the screen when the whole area fills it. */
+  captionSide?: 'left' | 'right';
   /** What a tap on it opens. */
   feature: MapFeature;
 }

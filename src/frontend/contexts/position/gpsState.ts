@@ -9,6 +9,9 @@ export const FRESH_FIX_MS = 30_000;
 /** Below this, a fix's course is noise and the compass knows better. */
 const COURSE_FROM_MPS = 1.5;
 
+/** Browsers do not say when they blur the position on purpose, but no real fix is this poor. */
+const APPROXIMATE_FROM_M = 1000;
+
 export type GpsState =
   | 'pretend'
   | 'not_allowed'
@@ -38,6 +41,7 @@ export function gpsStateOf(
   if (!fix) return 'searching';
   if (isOldFix(fix, now)) return 'old';
   if (!bboxContains(resortBbox, fix)) return 'far';
+  if ((fix.accuracyM ?? 0) >= APPROXIMATE_FROM_M) return 'approximate';
   return isWeakFix(fix) ? 'weak' : 'good';
 }
 

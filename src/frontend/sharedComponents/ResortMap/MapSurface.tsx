@@ -1,4 +1,5 @@
 import {
+  useEffect,
   useImperativeHandle,
   useMemo,
   useRef,
@@ -9,6 +10,7 @@ import {StyleSheet} from 'react-native';
 import MapView, {PROVIDER_GOOGLE} from 'react-native-maps';
 import type {LatLng} from '../../../shared/geo/types';
 import {projectionOf, type Camera} from '../../../shared/scene/camera';
+import {isSameView} from '../../../shared/scene/sceneInView';
 import type {MapFeature} from '../../../shared/scene/types';
 import {ZOOM} from '../../../shared/scene/zooms';
 import {useStableCallback} from '../../hooks/useStableCallback';
@@ -29,6 +31,8 @@ export const SURFACE_TRAITS: SurfaceTraits = {tiltDeg: 40, hasRelief: false};
 /** While the map moves, its camera is read this often, and the scene is cut again less often. */
 const READ_EVERY_MS = 100;
 const RECUT_EVERY_MS = 600;
+/** On Android new padding stops any flight, so a move waits until the padding that came with it is in place. */
+const MOVE_AFTER_MS = 35;
 
 /** The phones' renderer: Google's terrain, with as much of the scene as is in view. */
 export function MapSurface({
@@ -48,28 +52,23 @@ export function MapSurface({
   const map = useRef<MapView>(null);
   const [camera, setCamera] = useState(initialCamera);
   const [isReady, setIsReady] = useState(false);
-  const track = useRef({
-    waiting: null as Camera | null,
-    camera,
-    readAt: 0,
-    cutAt: 0,
-  }).current;
+  const [move, setMove] = useState<{to: Camera; duration: number} | null>(null);
+  const track = useRef({camera, readAt: 0, cutAt: 0}).current;
 
   useImperativeHandle(
     ref,
-    () => ({
-      moveTo(target, durationMs) {
-        if (!isReady) track.waiting = target;
-        else if (durationMs === 0)
-          map.current?.setCamera(toGoogleCamera(target));
-        else
-          map.current?.animateCamera(toGoogleCamera(target), {
-            duration: durationMs,
-          });
-      },
-    }),
-    [isReady, track],
+    () => ({moveTo: (to, duration) => setMove({to, duration})}),
+    [],
   );
+  useEffect(() => {
+    if (!move || !isReady) return;
+    const {to, duration} = move;
+    const timer = setTimeout(() => {
+      if (duration === 0) map.current?.setCamera(toGoogleCamera(to));
+      else map.current?.animateCamera(toGoogleCamera(to), {duration});
+    }, MOVE_AFTER_MS);
+    return () => clearTimeout(timer);
+  }, [move, isReady]);
 
   async function readCamera(isAtRest: boolean): Promise<void> {
     const now = Date.now();
@@ -82,7 +81,8 @@ export function MapSurface({
     onCameraChange(track.camera, isAtRest);
     if (!isAtRest && now - track.cutAt < RECUT_EVERY_MS) return;
     track.cutAt = now;
-    setCamera(track.camera);
+    const latest = track.camera;
+    setCamera(before => (isSameView(before, latest) ? before : latest));
   }
 
   const tap = useStableCallback((at: LatLng, feature?: MapFeature) => {
@@ -107,8 +107,7 @@ export function MapSurface({
       initialCamera={toGoogleCamera(initialCamera)}
       minZoomLevel={ZOOM.least + GOOGLE_ZOOM_OFFSET}
       maxZoomLevel={ZOOM.most + GOOGLE_ZOOM_OFFSET}
-      // Android crashes when it is padded before it is ready.
-      mapPadding={isReady ? mapPadding : undefined}
+      mapPadding={mapPadding}
       paddingAdjustmentBehavior="never"
       showsCompass={false}
       showsMyLocationButton={false}
@@ -116,18 +115,16 @@ export function MapSurface({
       showsIndoors={false}
       toolbarEnabled={false}
       moveOnMarkerPress={false}
-      poiClickEnabled={false}
-      onMapReady={() => {
-        setIsReady(true);
-        if (track.waiting)
-          map.current?.setCamera(toGoogleCamera(track.waiting));
-      }}
+      onMapReady={() => setIsReady(true)}
       onRegionChangeStart={(_, {isGesture}) => isGesture && onGesture()}
       onRegionChange={() => void readCamera(false)}
       onRegionChangeComplete={() => void readCamera(true)}
       onPress={({nativeEvent: {action, coordinate}}) => {
         if (action !== 'marker-press') tap(fromCoordinate(coordinate));
       }}
+      onPoiClick={({nativeEvent}) =>
+        tap(fromCoordinate(nativeEvent.coordinate))
+      }
       onLongPress={({nativeEvent}) =>
         onLongPress(fromCoordinate(nativeEvent.coordinate))
       }>

@@ -15,7 +15,7 @@ import type {SurfaceHandle, SurfaceTraits} from './types';
 const FLIGHT_MS = 700;
 const MARGIN = {x: 36, y: 44};
 /** The whole area fills the width, between the Map tab's pill and its buttons. */
-const AREA_MARGIN = {x: 16, y: 84};
+const AREA_MARGIN = {x: 16, shareOfHeight: 0.1};
 const CLOSEST_FRAME = ZOOM.piste + 0.7;
 
 /** Where the camera should be, worked out afresh if the room for it changes. */
@@ -94,8 +94,14 @@ export function createCameraRig({
       if (places.length > 0) steer(framing(places), durationMs);
     },
     frameArea(durationMs) {
-      const fit = framing(outlineOf(pkg), AREA_MARGIN);
-      steer(from => fit({...from, bearingDeg}), durationMs);
+      steer(from => {
+        const {height, top, bottom} = viewport;
+        const y = (height - top - bottom) * AREA_MARGIN.shareOfHeight;
+        return framing(outlineOf(pkg), {x: AREA_MARGIN.x, y})({
+          ...from,
+          bearingDeg,
+        });
+      }, durationMs);
     },
     tilt: isTilted => steer(() => ({pitchDeg: isTilted ? tiltDeg : 0})),
     attach(next) {

@@ -23,7 +23,7 @@ const m = defineMessages({
   offPiste: {id: 'legend.offPiste', defaultMessage: 'Off-piste'},
   area: {id: 'legend.area', defaultMessage: 'Wide piste'},
   downhill: {id: 'legend.downhill', defaultMessage: 'Downhill'},
-  topStation: {id: 'legend.topStation', defaultMessage: 'Top station'},
+  station: {id: 'legend.station', defaultMessage: 'Station'},
   route: {id: 'legend.route', defaultMessage: 'Your route'},
   you: {id: 'legend.you', defaultMessage: 'You'},
   friend: {id: 'legend.friend', defaultMessage: 'Friend'},
@@ -63,7 +63,7 @@ const GROUPS: [MessageDescriptor, Entry[]][] = [
       {name: statusNames.open, symbol: 'lift_chair_open'},
       {name: statusNames.closed, symbol: 'lift_chair_closed'},
       {name: statusNames.unknown, symbol: 'lift_chair_unknown'},
-      {name: m.topStation, line: ['cable', 'lift'], symbol: 'station'},
+      {name: m.station, line: ['cable', 'lift'], symbol: 'station'},
     ],
   ],
   [

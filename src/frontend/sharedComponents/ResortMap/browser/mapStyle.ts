@@ -166,8 +166,15 @@ const SYMBOL_LAYERS: LayerSpecification[] = [
     ...ICON,
     'text-field': ['get', 'text'],
     'text-size': byZoom(10, 11, ZOOM.sector, 13),
-    'text-variable-anchor': ['bottom', 'left', 'right'],
-    'text-radial-offset': 0.6,
+    'text-variable-anchor-offset': [
+      'match',
+      ['get', 'side'],
+      'left',
+      ['literal', ['bottom-right', [0, -0.4], 'right', [-0.7, 0]]],
+      'right',
+      ['literal', ['bottom-left', [0, -0.4], 'left', [0.7, 0]]],
+      ['literal', ['bottom', [0, -0.6], 'left', [0.7, 0], 'right', [-0.7, 0]]],
+    ],
     'text-justify': 'auto',
     'text-line-height': 1.1,
     'text-padding': 6,
@@ -212,7 +219,7 @@ const EMPTY: GeoJSONSourceSpecification = {
   data: {type: 'FeatureCollection', features: []},
 };
 
-/** Snow lit from the top left of the screen, with blue shadows and a hint of valley below the snow line. */
+/** Snow lit from the left of the screen, with blue shadows and a hint of valley below the snow line. */
 export function mapStyle({
   ground,
   shading,
@@ -266,8 +273,15 @@ export function mapStyle({
         type: 'hillshade',
         source: 'shading',
         paint: {
-          'hillshade-illumination-direction': 300,
-          'hillshade-exaggeration': byZoom(10, 1, ZOOM.sector, 0.62),
+          'hillshade-illumination-direction': 268,
+          'hillshade-exaggeration': byZoom(
+            10,
+            0.95,
+            ZOOM.sector,
+            0.5,
+            15,
+            0.36,
+          ),
           'hillshade-shadow-color': mapColours.shade,
           'hillshade-accent-color': mapColours.haze,
           'hillshade-highlight-color': mapColours.sunlight,

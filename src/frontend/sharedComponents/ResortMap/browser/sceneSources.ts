@@ -26,7 +26,21 @@ export function toGeoJson({strokes, marks, trails}: Scene): FeatureCollection {
         ),
       ),
       ...marks.map(
-        ({key, kind, lng, lat, symbol, minZoom, ink, number, caption}, rank) =>
+        (
+          {
+            key,
+            kind,
+            lng,
+            lat,
+            symbol,
+            minZoom,
+            ink,
+            number,
+            caption,
+            captionSide,
+          },
+          rank,
+        ) =>
           feature(
             {type: 'Point', coordinates: [lng, lat]},
             {
@@ -34,6 +48,7 @@ export function toGeoJson({strokes, marks, trails}: Scene): FeatureCollection {
               key,
               symbol: number ? `sign_${ink}_${number.length}` : symbol,
               text: number ?? caption ?? '',
+              side: captionSide ?? '',
               minZoom,
               rank,
             },

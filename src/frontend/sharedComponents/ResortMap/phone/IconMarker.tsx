@@ -4,6 +4,7 @@ import type {LatLng} from '../../../../shared/geo/types';
 import type {MapFeature} from '../../../../shared/scene/types';
 import {SYMBOL_IMAGES} from '../../../images/symbolImages';
 import type {SymbolName} from '../../../images/symbolName';
+import {markerPicture} from './dialect';
 import {toCoordinate} from './google';
 
 const CENTRE = {x: 0.5, y: 0.5};
@@ -43,7 +44,7 @@ export const IconMarker = memo(function IconMarker({
       accessibilityRole={name === undefined ? undefined : 'button'}
       accessibilityLabel={name}
       coordinate={toCoordinate({lat, lng})}
-      image={SYMBOL_IMAGES[symbol]}
+      {...markerPicture(SYMBOL_IMAGES[symbol])}
       anchor={symbol.startsWith('pin_') ? TIP : CENTRE}
       flat={courseDeg !== undefined}
       rotation={courseDeg ?? 0}

@@ -11,7 +11,7 @@ import {
   WIDTH_ZOOMS,
   type Pass,
 } from '../../../lib/mapTheme';
-import {dashUnit} from './dashUnit';
+import {dashUnit} from './dialect';
 
 const AREA_ALPHA = Math.round(AREA_OPACITY * 255).toString(16);
 

@@ -1,0 +1,155 @@
+import AxeBuilder from '@axe-core/playwright';
+import {inks} from '../src/frontend/lib/mapTheme';
+import {aboveFork, LANDMARKS} from '../src/importer/practice/landmarks';
+import {expect, moveTo, openResort, press, test} from './support/app';
+import {dotPoint, longPress, mapDrawn, pixelsOf} from './support/map';
+
+async function expectAccessible(page) {
+  const {violations} = await new AxeBuilder({page}).analyze();
+  expect(
+    violations.filter(({impact}) => ['serious', 'critical'].includes(impact)),
+  ).toEqual([]);
+}
+
+test('tap, search, filters and a live status change', async ({
+  page,
+  server,
+}) => {
+  await openResort(page, {at: LANDMARKS.blueStart, level: 'Beginner'});
+  const {x, y} = await dotPoint(page);
+  await expect(page.getByText(/^On 1 Chamois, blue/)).toBeVisible();
+  expect(await pixelsOf(page, inks.blue)).toBeGreaterThan(300);
+  await expectAccessible(page);
+
+  await page.touchscreen.tap(x + 14, y);
+  const sheet = page.getByRole('dialog');
+  await expect(sheet).toHaveAccessibleName('1 Chamois');
+  await expect(sheet).toContainText(/Blue piste.*Open.*3\.2\skm/);
+  await expect(sheet.getByRole('img', {name: /^Height profile/})).toBeVisible();
+  await expect.poll(() => pixelsOf(page, inks.selection)).toBeGreaterThan(300);
+  await expect
+    .poll(async () => {
+      const credits = await page
+        .getByText('Invented for practice')
+        .boundingBox();
+      return (await sheet.boundingBox()).y - credits.y - credits.height;
+    })
+    .toBeCloseTo(0, -1);
+  await expectAccessible(page);
+
+  await server.must('PATCH', '/admin/resorts/practice/status', {
+    token: server.operatorToken,
+    body: {changes: [{target: 'w1', status: 'closed'}]},
+  });
+  await expect(sheet).toContainText(/Closed.*Status updated just now/);
+  await press(page, 'Close');
+  await expect.poll(() => pixelsOf(page, inks.closed)).toBeGreaterThan(300);
+
+  await press(page, 'Search');
+  await page.getByLabel('Piste, lift or place').fill('MELEZES');
+  await press(page, /^4 Mélèzes/);
+  await expect(sheet).toContainText('Red piste');
+  await press(page, 'Close');
+  await expect.poll(() => pixelsOf(page, inks.red)).toBeGreaterThan(200);
+  await press(page, 'Layers and legend');
+  await press(page, 'Fade slopes above my level', 'switch');
+  await expectAccessible(page);
+  await press(page, 'Close');
+  await expect.poll(() => pixelsOf(page, inks.red)).toBe(0);
+  expect(await pixelsOf(page, inks.faded_red)).toBeGreaterThan(100);
+});
+
+test('each state of the position, and a pretend one', async ({
+  page,
+  context,
+}) => {
+  await page.clock.install();
+  await openResort(page);
+  const dot = page.getByRole('img', {name: /^Your position/});
+  await expect(page.getByText('Location not allowed')).toBeVisible();
+  await mapDrawn(page);
+  await expect(dot).toHaveCount(0);
+
+  await context.grantPermissions(['geolocation']);
+  await press(page, 'Allow location');
+  await expect(page.getByText('Searching for GPS…')).toBeVisible();
+  await moveTo(page, {...LANDMARKS.blueStart, accuracyM: 80});
+  await expect(page.getByRole('button', {name: /^Weak GPS ±80/})).toBeVisible();
+  await expect
+    .poll(async () => (await page.getByTestId('accuracy').boundingBox()).width)
+    .toBeGreaterThan(40);
+  await moveTo(page, {...LANDMARKS.blueStart, accuracyM: 3000});
+  await expect(page.getByText('Approximate position only')).toBeVisible();
+  await moveTo(page, LANDMARKS.blueStart);
+  await expect(page.getByText(/^On 1 Chamois/)).toBeVisible();
+
+  await context.setGeolocation(null);
+  await page.clock.fastForward('02:00');
+  await expect(
+    page.getByText(/^Last known position, \d min ago/),
+  ).toBeVisible();
+  await expect(dot).toHaveAccessibleName('Your position, last known');
+
+  await moveTo(page, {lat: 48.85, lng: 2.35});
+  await expect(page.getByText(/km from Practice area/)).toBeVisible();
+  await press(page, 'Try a pretend position');
+  await expect(dot).toHaveAccessibleName('Your position, pretend');
+  const pill = page.getByRole('button', {name: /^Pretend position/});
+  const before = await pill.innerText();
+  await longPress(page, {x: 120, y: 300});
+  await press(page, 'Pretend I am here');
+  await expect(pill).not.toHaveText(before, {useInnerText: true});
+});
+
+test('reloads without the server, and draws nothing while at rest or hidden', async ({
+  page,
+  server,
+}) => {
+  await page.addInitScript(() => {
+    const {drawElements} = WebGL2RenderingContext.prototype;
+    window.draws = 0;
+    WebGL2RenderingContext.prototype.drawElements = function (...parameters) {
+      window.draws += 1;
+      drawElements.apply(this, parameters);
+    };
+  });
+  async function drawsDuring(action) {
+    const count = () => page.evaluate(() => window.draws);
+    await expect(async () => {
+      const before = await count();
+      await page.waitForTimeout(700);
+      expect(await count()).toBe(before);
+    }).toPass();
+    const before = await count();
+    await action();
+    await page.waitForTimeout(700);
+    return (await count()) - before;
+  }
+
+  await openResort(page, {at: LANDMARKS.blueStart});
+  await page.waitForFunction(() => navigator.serviceWorker.controller);
+  await server.stopAnswering('refuse');
+  await page.reload();
+  await mapDrawn(page);
+  expect(await pixelsOf(page, inks.blue)).toBeGreaterThan(300);
+
+  // A drag ends following, after which a fix moves the dot alone.
+  await page.mouse.move(150, 300);
+  await page.mouse.down();
+  await page.mouse.move(150, 340, {steps: 2});
+  await page.mouse.up();
+  await expect(
+    page.getByRole('button', {name: 'Show my position'}),
+  ).toBeVisible();
+  expect(
+    await drawsDuring(async () => {
+      const before = await dotPoint(page);
+      await moveTo(page, aboveFork(400));
+      await expect.poll(() => dotPoint(page)).not.toEqual(before);
+    }),
+  ).toBe(0);
+
+  await press(page, 'Show my position');
+  await press(page, 'Nearby');
+  expect(await drawsDuring(() => moveTo(page, aboveFork(200)))).toBe(0);
+});

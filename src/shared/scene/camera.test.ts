@@ -1,0 +1,114 @@
+import fc from 'fast-check';
+import {PHONE} from '../../../testing/scenes';
+import {sketchResort, spotAt} from '../../../testing/sketchResort';
+import {distanceM} from '../geo/measure';
+import {terrainHeightAt} from '../package/terrain';
+import {frameCamera, projectionOf} from './camera';
+import {outlookDeg} from './outlook';
+import {plainHeightM, reliefTile} from './relief';
+
+const angles = fc.record({bearingDeg: fc.nat(359), pitchDeg: fc.nat(50)});
+const metres = fc.integer({min: -4000, max: 4000});
+
+test('a point on the screen and its place on the ground lead to each other', () => {
+  fc.assert(
+    fc.property(angles, fc.nat(390), fc.nat(780), (turn, x, y) => {
+      const {toGround, toScreen} = projectionOf(
+        {lat: 46, lng: 7, zoom: 13, ...turn},
+        PHONE,
+      );
+      const back = toScreen(toGround({x, y}));
+      expect(Math.hypot(back.x - x, back.y - y)).toBeLessThan(0.01);
+    }),
+  );
+});
+
+test('a frame holds every place, clear of what covers the map, and wastes no room', () => {
+  const viewport = {...PHONE, bottom: 300};
+  const heightAt = ({lat}) => (lat - 46) * 20_000;
+  fc.assert(
+    fc.property(
+      angles,
+      fc.array(fc.tuple(metres, metres), {minLength: 1, maxLength: 60}),
+      (turn, offsets) => {
+        const places = offsets.map(([east, north]) => spotAt(east, north));
+        const camera = frameCamera(places, {
+          ...turn,
+          viewport,
+          margin: {x: 30, y: 30},
+          maxZoom: 15,
+          heightAt,
+        });
+        const {toScreen} = projectionOf(camera, viewport);
+        const gaps = places.map(place => {
+          const {x, y} = toScreen(place, heightAt(place) - heightAt(camera));
+          return Math.min(x, 390 - x, y - 68, 480 - y);
+        });
+        expect(Math.min(...gaps)).toBeGreaterThan(20);
+        if (camera.zoom < 15) expect(Math.min(...gaps)).toBeLessThan(40);
+      },
+    ),
+  );
+});
+
+test('the map faces the mountain', () => {
+  const facingNorth = sketchResort({
+    points: {
+      a: [0, 0, 1000],
+      b: [0, -2000, 1500],
+      c: [500, 0, 1000],
+      d: [500, -2000, 1500],
+    },
+    lifts: {one: {via: 'a b'}, two: {via: 'c d'}},
+  });
+  expect(outlookDeg(facingNorth)).toBe(180);
+  expect(outlookDeg(sketchResort({points: {}}))).toBe(0);
+});
+
+describe('relief', () => {
+  const {terrain} = sketchResort({
+    points: {},
+    ground: (east, north) => 2000 + north / 5 + 150 * Math.sin(east / 700),
+  });
+  const plainM = plainHeightM(terrain);
+  // This tile is about 27 km wide, and holds much of the terrain and its edge.
+  const address = {z: 10, x: 531, y: 364};
+  const SIZE = 128;
+  function placeOf({z, x, y}, i) {
+    const down = (y + (Math.floor(i / SIZE) + 0.5) / SIZE) / 2 ** z;
+    return {
+      lng: ((x + ((i % SIZE) + 0.5) / SIZE) / 2 ** z) * 360 - 180,
+      lat: (Math.atan(Math.sinh(Math.PI * (1 - 2 * down))) * 180) / Math.PI,
+    };
+  }
+
+  test('follows the terrain inside the data', () => {
+    const errors = [...reliefTile(terrain, plainM, address, SIZE)].flatMap(
+      (heightM, i) => {
+        const place = placeOf(address, i);
+        return distanceM(place, spotAt(0, 0)) < 4500
+          ? [Math.abs(heightM - terrainHeightAt(terrain, place))]
+          : [];
+      },
+    );
+    expect(errors.length).toBeGreaterThan(500);
+    expect(Math.max(...errors)).toBeLessThan(3);
+  });
+
+  test('sinks to a plain with no cliff, within a tile or between two', () => {
+    const west = reliefTile(terrain, plainM, address, SIZE);
+    const east = reliefTile(terrain, plainM, {...address, x: 532}, SIZE);
+    const pixelM = distanceM(placeOf(address, 0), placeOf(address, 1));
+    const steps = [...west].map((heightM, i) => {
+      const right = (i + 1) % SIZE === 0 ? east[i + 1 - SIZE] : west[i + 1];
+      return Math.max(
+        Math.abs(heightM - right),
+        Math.abs(heightM - (west[i + SIZE] ?? heightM)),
+      );
+    });
+    expect(Math.max(...steps) / pixelM).toBeLessThan(0.7);
+    expect(
+      new Set(reliefTile(terrain, plainM, {...address, x: 540}, 8)),
+    ).toEqual(new Set([plainM]));
+  });
+});
