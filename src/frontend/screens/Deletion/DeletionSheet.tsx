@@ -1,15 +1,10 @@
 import {useState, type ReactElement} from 'react';
 import {defineMessages, useIntl} from 'react-intl';
-import {ActivityIndicator, StyleSheet, View} from 'react-native';
-import {deviceData} from '../../../shared/privacy/deviceData';
-import {DEVICE_INVENTORY} from '../../../shared/privacy/deviceInventory';
-import {SERVER_INVENTORY} from '../../../shared/privacy/serverInventory';
+import {StyleSheet, View} from 'react-native';
 import {useRuntime} from '../../contexts/RuntimeContext';
-import {useDataCounts} from '../../hooks/server/privacy';
 import {useHasAccount} from '../../hooks/useAccount';
 import {common} from '../../lib/commonMessages';
 import {colours, space} from '../../lib/theme';
-import {Banner} from '../../sharedComponents/Banner';
 import {Icon} from '../../sharedComponents/Icon';
 import {PillButton} from '../../sharedComponents/PillButton';
 import {Row} from '../../sharedComponents/Row';
@@ -17,8 +12,7 @@ import {Sheet} from '../../sharedComponents/Sheet';
 import {Toggle} from '../../sharedComponents/Toggle';
 import {Txt} from '../../sharedComponents/Txt';
 import {ExportButton} from '../MyData/ExportButton';
-import {privacyWords} from '../Privacy/privacyWords';
-import {Tally} from './Tally';
+import {Losses} from './Losses';
 
 const forAccount = defineMessages({
   row: {id: 'deletion.row', defaultMessage: 'Delete account'},
@@ -26,7 +20,7 @@ const forAccount = defineMessages({
   text: {
     id: 'deletion.text',
     defaultMessage:
-      'Everything goes at once, from our server and this phone. Your friends no longer see you. Downloaded maps stay.',
+      'Your profile and all your data go at once, here and on our server. Downloaded maps stay.',
   },
   confirm: {id: 'deletion.confirm', defaultMessage: 'Delete everything'},
 });
@@ -49,17 +43,6 @@ const forGuest = defineMessages({
 });
 
 const m = defineMessages({
-  counting: {id: 'deletion.counting', defaultMessage: 'Counting your data'},
-  offline: {
-    id: 'deletion.offline',
-    defaultMessage:
-      'Our server cannot be reached. This phone is wiped now, and the server erases the rest when the app next has a connection.',
-  },
-  lapsed: {
-    id: 'deletion.lapsed',
-    defaultMessage:
-      'You are signed out, so your data on our server cannot be counted. It is erased all the same.',
-  },
   export: {id: 'deletion.export', defaultMessage: 'Export my data first'},
   understood: {
     id: 'deletion.understood',
@@ -98,8 +81,7 @@ export function DeletionSheet({onClose}: {onClose: () => void}): ReactElement {
       }
       onClose={onClose}>
       <Txt>{formatMessage(words.text)}</Txt>
-      {hasAccount && <ServerTally />}
-      <PhoneTally />
+      <Losses />
       <ExportButton label={formatMessage(m.export)} />
       <Toggle
         role="checkbox"
@@ -119,43 +101,6 @@ export function DeletionSheet({onClose}: {onClose: () => void}): ReactElement {
         onPress={onClose}
       />
     </Sheet>
-  );
-}
-
-function ServerTally(): ReactElement {
-  const {formatMessage} = useIntl();
-  const {data, isError, isEnabled} = useDataCounts();
-  if (!isEnabled) return <Banner text={formatMessage(m.lapsed)} />;
-  if (isError) return <Banner tone="warning" text={formatMessage(m.offline)} />;
-  return data ? (
-    <Tally
-      title={formatMessage(privacyWords.onServer)}
-      inventory={SERVER_INVENTORY}
-      // Bookkeeping that nobody would miss. The receipt lists it.
-      counts={{...data, sessions: 0, erasureKeys: 0, removals: 0}}
-    />
-  ) : (
-    <ActivityIndicator
-      aria-label={formatMessage(m.counting)}
-      color={colours.action}
-    />
-  );
-}
-
-/** Settings and caches go too, but only these would be missed. */
-const OWN_WORK = ['skiRoom', 'itineraries', 'outbox'];
-
-function PhoneTally(): ReactElement {
-  const {formatMessage} = useIntl();
-  const data = deviceData(useRuntime().account.phoneContents());
-  return (
-    <Tally
-      title={formatMessage(privacyWords.onPhone)}
-      inventory={DEVICE_INVENTORY}
-      counts={Object.fromEntries(
-        OWN_WORK.map(name => [name, data[name]?.length ?? 0]),
-      )}
-    />
   );
 }
 
