@@ -1,7 +1,11 @@
 import {rulerAt} from '../src/shared/geo/measure';
 import type {Fix} from '../src/shared/geo/types';
 import {beginGuidance, guide} from '../src/shared/guidance/guide';
-import type {GuidanceEvent} from '../src/shared/guidance/types';
+import type {
+  GuidanceEvent,
+  GuidanceState,
+  Outcome,
+} from '../src/shared/guidance/types';
 import type {ResortPackage} from '../src/shared/resort/model';
 import {planRoute} from '../src/shared/routing/planRoute';
 import type {Route} from '../src/shared/routing/types';
@@ -47,14 +51,17 @@ export function routeBeside(pkg: ResortPackage, fixes: Fix[]) {
 export function replay(
   pkg: ResortPackage,
   {route, fixes}: {route: Route; fixes: Fix[]},
-  around = <Result>(handle: () => Result) => handle(),
+  around: (handle: () => Outcome, before: GuidanceState) => Outcome = handle =>
+    handle(),
 ) {
   let {state} = beginGuidance(pkg, route, fixes.at(-1)!);
+  const turns = state.course!.cues.slice(0, -1);
   const events: (GuidanceEvent & {fix: Fix})[] = [];
   for (const fix of fixes) {
     if (state.hasArrived) break;
-    const outcome = around(() =>
-      guide(state, fix, {pkg, conditions: ANY_PISTE}),
+    const outcome = around(
+      () => guide(state, fix, {pkg, conditions: ANY_PISTE}),
+      state,
     );
     state = outcome.state;
     events.push(...outcome.events.map(event => ({...event, fix})));
@@ -63,7 +70,6 @@ export function replay(
     event.type === 'instruction' ? `${event.stage}:${event.cue.key}` : [],
   );
   const announced = new Set(marks.map(mark => mark.split(':')[1]));
-  const turns = beginGuidance(pkg, route, fixes.at(-1)!).state.course!.cues;
   return {
     events,
     hasArrived: state.hasArrived,
@@ -71,6 +77,6 @@ export function replay(
     reroutes: events.filter(({type}) => ['route', 'no_route'].includes(type)),
     repeats: marks.length - new Set(marks).size,
     junctions: route.junctions.length,
-    unannounced: turns.slice(0, -1).filter(({key}) => !announced.has(key)),
+    unannounced: turns.filter(({key}) => !announced.has(key)),
   };
 }

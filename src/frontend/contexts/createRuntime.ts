@@ -23,7 +23,7 @@ export function createRuntime(services: Services): Runtime {
   const map = createMapFeature({...core, account});
   const social = createSocial({...core, account});
   const planning = createPlanning({...core, account, map, social});
-  const guidance = createGuidance({...core, account, planning});
-  const sos = createSos({...core, account});
+  const guidance = createGuidance({...core, account, planning, social});
+  const sos = createSos({...core, account, social});
   return {...core, account, map, social, planning, guidance, sos};
 }

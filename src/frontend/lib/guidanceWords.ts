@@ -70,6 +70,11 @@ const m = defineMessages({
     defaultMessage:
       '{to, select, destination {Walk {metres} metres to your destination.} unnamed {Walk {metres} metres to the piste.} other {Walk {metres} metres to {name}.}}',
   },
+  side: {
+    id: 'guide.side',
+    defaultMessage:
+      '{side, select, left {It is to your left.} right {It is to your right.} other {It is behind you.}}',
+  },
   noPath: {id: 'guide.noPath', defaultMessage: 'There may be no path.'},
   route: {
     id: 'guide.route',
@@ -174,6 +179,7 @@ export function eventSentences(
     case 'route':
       return [
         intl.formatMessage(m.route, {why: event.why}),
+        ...(event.side ? [intl.formatMessage(m.side, {side: event.side})] : []),
         ...waySentences(intl, event.way, 'follow'),
         ...event.warnings.map(warning =>
           warningText(intl, warning, resort.timezone),

@@ -1,11 +1,15 @@
 import {defineMessages, type IntlShape} from 'react-intl';
 import type {SosAlert} from '../../shared/contracts/sos';
 import type {LatLng} from '../../shared/geo/types';
+import {landmarkOf} from '../../shared/nearby/landmark';
 import type {ResortInfo, ResortPackage} from '../../shared/resort/model';
+import type {Position} from '../../shared/routing/types';
+import {whereAmI} from '../../shared/routing/whereAmI';
 import {MINUTE_MS} from '../../shared/rules/durations';
 import {formatDegrees} from '../../shared/sos/message';
 import {formatAge, formatClock, formatMetres} from './format';
 import {whereaboutsOf} from './placeWords';
+import {targetTitle} from './routeWords';
 
 const m = defineMessages({
   title: {id: 'sosAlert.title', defaultMessage: 'SOS from {name}'},
@@ -22,6 +26,11 @@ const m = defineMessages({
     id: 'sosAlert.oldPosition',
     defaultMessage: 'Last known position, from {time}: {coordinates}.',
   },
+  on: {
+    id: 'sos.on',
+    defaultMessage: '{kind, select, lift {Lift: {name}} other {Piste: {name}}}',
+  },
+  landmark: {id: 'sos.landmark', defaultMessage: 'Close by: {place}'},
   noPosition: {
     id: 'sosAlert.noPosition',
     defaultMessage: 'Their position is not known.',
@@ -30,6 +39,24 @@ const m = defineMessages({
 
 export function coordinatesText({lat, lng}: LatLng): string {
   return `${formatDegrees(lat)}, ${formatDegrees(lng)}`;
+}
+
+/** The piste or lift and the nearest landmark, which tell a patrol more than coordinates do. */
+export function placeLines(
+  intl: IntlShape,
+  pkg: ResortPackage,
+  spot: Position,
+): string[] {
+  const on = whereAmI(pkg, spot);
+  const isRepeat =
+    on?.kind === 'slope' && landmarkOf(pkg, spot)?.relation === 'beside';
+  const place = !isRepeat && whereaboutsOf(intl, pkg, spot);
+  return [
+    ...(on
+      ? [intl.formatMessage(m.on, {kind: on.kind, name: targetTitle(intl, on)})]
+      : []),
+    ...(place ? [intl.formatMessage(m.landmark, {place})] : []),
+  ];
 }
 
 export interface AlertSetting {
@@ -49,7 +76,7 @@ export function alertLines(
   alert: SosAlert,
   {pkg, resorts, now}: AlertSetting,
 ): string[] {
-  const {lat, lng, accuracyM, resortId} = alert;
+  const {lat, lng, altitudeM, accuracyM, resortId} = alert;
   const at = Date.parse(alert.at);
   const when = intl.formatMessage(
     now - at < MINUTE_MS ? m.time : m.timeAndAge,
@@ -71,9 +98,10 @@ export function alertLines(
       time: formatClock(intl, fixAt),
     },
   );
-  const place = [
-    pkg?.resort.id === resortId && whereaboutsOf(intl, pkg, {lat, lng}),
-    resorts.find(({id}) => id === resortId)?.name,
-  ].filter(Boolean);
-  return [when, ...(place.length > 0 ? [place.join(', ')] : []), position];
+  const resort = resorts.find(({id}) => id === resortId);
+  const place =
+    pkg?.resort.id === resortId
+      ? placeLines(intl, pkg, {lat, lng, altitudeM})
+      : [];
+  return [when, ...place, ...(resort ? [resort.name] : []), position];
 }

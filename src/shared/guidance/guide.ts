@@ -3,14 +3,15 @@ import {isWeakFix} from '../geo/fixQuality';
 import type {Fix, Spot} from '../geo/types';
 import type {ResortPackage} from '../resort/model';
 import {networkOf} from '../routing/network';
-import {planRoute} from '../routing/planRoute';
-import type {Route, RouteWarning} from '../routing/types';
+import type {Route} from '../routing/types';
 import {SECOND_MS} from '../rules/durations';
 import {hasReached} from './arrival';
+import {awaitRoute} from './awaitRoute';
 import {courseOf, isClosedAhead, wayAt, type Course} from './course';
-import {dueInstruction, stillTold, withTold} from './instructions';
+import {instruct, stillTold} from './instructions';
 import {isComingBack, locate, rideAt, type Sighting} from './locate';
 import {apartM, extendTrail, GAP_MS, motionOf} from './motion';
+import {reroute} from './reroute';
 import {strayRideOf} from './strayRide';
 import type {GuidanceState, Outcome, Surroundings} from './types';
 
@@ -20,25 +21,6 @@ const LONGEST_OFF_MS = 2 * OFF_ROUTE_MS;
 const RETRY_MS = 10 * SECOND_MS;
 /** What a gap in the fixes adds to the time off the route, so that sparse fixes still reroute in the end. */
 const GAP_COUNTS_MS = 4 * SECOND_MS;
-/** Someone who crosses open ground is rerouted again and again, and needs no telling each time. */
-const QUIET_MS = 60 * SECOND_MS;
-
-/** Guidance with no route yet. It plans one from the first good fix, and does not repeat `told`. */
-export function awaitRoute(to: Spot, told: string[] = []): GuidanceState {
-  return {
-    to,
-    course: null,
-    alongM: 0,
-    placedBy: null,
-    trail: [],
-    strayRide: null,
-    offMs: null,
-    stuck: null,
-    told,
-    reroutedAt: null,
-    hasArrived: false,
-  };
-}
 
 export function beginGuidance(
   pkg: ResortPackage,
@@ -48,7 +30,15 @@ export function beginGuidance(
   const course = courseOf(route, networkOf(pkg).scale);
   return {
     state: {...awaitRoute(to), course},
-    events: [{type: 'route', why: 'start', way: wayAt(route, 0), warnings: []}],
+    events: [
+      {
+        type: 'route',
+        why: 'start',
+        way: wayAt(route, 0),
+        side: null,
+        warnings: [],
+      },
+    ],
   };
 }
 
@@ -124,61 +114,4 @@ function timeOffRoute({offMs, trail}: GuidanceState, fix: Fix): number {
   if (offMs === null) return 0;
   const sinceMs = Math.max(0, fix.at - trail.at(-1)!.at);
   return offMs + (sinceMs > GAP_MS ? GAP_COUNTS_MS : sinceMs);
-}
-
-function instruct({state, events}: Outcome, strideM: number): Outcome {
-  const {course, alongM, told} = state;
-  const due = course && dueInstruction(course, alongM, strideM, told);
-  return due
-    ? {state: {...state, told: withTold(told, due)}, events: [...events, due]}
-    : {state, events};
-}
-
-function reroute(
-  state: GuidanceState,
-  fix: Fix,
-  why: 'strayed' | 'closure',
-  {pkg, conditions}: Surroundings,
-): Outcome {
-  const {to, stuck, reroutedAt} = state;
-  const {route, refusal} = planRoute(pkg, {...conditions, from: fix, to});
-  if (refusal) {
-    return {
-      state: {...state, stuck: {refusal, triedAt: fix.at}},
-      events: stuck ? [] : [{type: 'no_route', refusal}],
-    };
-  }
-
-  const course = courseOf(route, networkOf(pkg).scale);
-  const old = state.course?.route;
-  const warnings = newWarnings(old, route);
-  const isRepeat =
-    why === 'strayed' &&
-    reroutedAt !== null &&
-    fix.at - reroutedAt < QUIET_MS &&
-    route.edgeIds.every(id => old?.edgeIds.includes(id));
-  const isSilent = !stuck && warnings.length === 0 && (isRepeat || !old);
-  const next = {
-    ...awaitRoute(to, stillTold(state.told, course, 0)),
-    course,
-    placedBy: fix,
-    trail: state.trail,
-    reroutedAt: old ? fix.at : null,
-  };
-  const event = {type: 'route', why, way: wayAt(route, 0), warnings} as const;
-  return instruct({state: next, events: isSilent ? [] : [event]}, 0);
-}
-
-function newWarnings(old: Route | undefined, route: Route): RouteWarning[] {
-  // With no old route to compare, only what is underfoot is news.
-  if (!old)
-    return route.warnings.filter(({type}) => type.startsWith('starts_'));
-  const known = old.warnings.map(subjectOf);
-  return route.warnings.filter(each => !known.includes(subjectOf(each)));
-}
-
-function subjectOf(warning: RouteWarning): string {
-  const subject = 'target' in warning ? warning.target : warning;
-  const {id} = 'lift' in subject ? subject.lift : subject.slope;
-  return `${warning.type}:${id}`;
 }

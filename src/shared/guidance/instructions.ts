@@ -1,5 +1,5 @@
 import type {Course} from './course';
-import type {Cue, Instruction, Stage} from './types';
+import type {Cue, Instruction, Outcome, Stage} from './types';
 
 const FAR_M = 100;
 const NEAR_M = 20;
@@ -18,8 +18,7 @@ export function nextCue({cues}: Course, alongM: number): Cue {
   return cues.find(({atM}) => atM + PASSED_M > alongM) ?? cues.at(-1)!;
 }
 
-/** `strideM` is how far the skier goes from one fix to the next. */
-export function dueInstruction(
+function dueInstruction(
   course: Course,
   alongM: number,
   strideM: number,
@@ -34,7 +33,12 @@ export function dueInstruction(
       ? cue.action !== 'finish'
       : distanceM > FAR_LEAST_M && distanceM <= FAR_M + earlyM('far');
   const isTold = (which: Stage) => told.includes(markOf(which, cue));
+  // A route that opens with a short walk has just said how far, and to what.
+  const [first] = course.route.steps;
+  const endsFirstWalk =
+    first?.kind === 'walk' && cue === course.cues[0] && cue.atM <= FAR_M;
   if (!isDue || isTold(stage) || isTold('near')) return null;
+  if (stage === 'far' && endsFirstWalk) return null;
 
   const after = course.cues[course.cues.indexOf(cue) + 1];
   const isSoon =
@@ -48,11 +52,13 @@ export function dueInstruction(
   };
 }
 
-export function withTold(
-  told: readonly string[],
-  {stage, cue}: Instruction,
-): string[] {
-  return [...told, markOf(stage, cue)].slice(-REMEMBERED);
+/** Adds the instruction that is due, if any. `strideM` is how far the skier goes from one fix to the next. */
+export function instruct({state, events}: Outcome, strideM: number): Outcome {
+  const {course, alongM} = state;
+  const due = course && dueInstruction(course, alongM, strideM, state.told);
+  if (!due) return {state, events};
+  const told = [...state.told, markOf(due.stage, due.cue)].slice(-REMEMBERED);
+  return {state: {...state, told}, events: [...events, due]};
 }
 
 /** Forgets what was said of junctions that are far ahead again, since those are a fresh approach. */

@@ -2,7 +2,7 @@ import type {Fix} from '../geo/types';
 import {turnDeg} from '../routing/lines';
 import type {LiftLeg} from '../routing/types';
 import {segmentAt, type Course, type Segment} from './course';
-import type {Motion} from './motion';
+import {MOVING_MPS, type Motion} from './motion';
 
 const OFF_ROUTE_M = 40;
 /** A cabin's walls throw fixes about, and nobody leaves one between stations. */
@@ -13,8 +13,6 @@ const BEHIND_M = 200;
 const AHEAD_M = 300;
 const ALONG_CABLE_DEG = 45;
 const CARPET_MPS = 0.4;
-/** Slower may be jitter round someone who is not moving. */
-const MOVING_MPS = 2;
 const FORESIGHT_S = [4, 8];
 
 // Where a route doubles back, these tip the choice, as metres of distance.

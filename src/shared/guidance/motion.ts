@@ -6,6 +6,8 @@ import {SECOND_MS} from '../rules/durations';
 export const GAP_MS = 15 * SECOND_MS;
 /** Long enough to smooth out turns and GPS jitter. */
 const BASELINE_MS = 6 * SECOND_MS;
+/** Slower may be jitter round someone who is not moving. */
+export const MOVING_MPS = 2;
 /** Faster is a jump in the readings. */
 const FASTEST_MPS = 40;
 

@@ -61,6 +61,8 @@ export type GuidanceEvent =
       type: 'route';
       why: 'start' | 'strayed' | 'closure';
       way: Way;
+      /** Where the route sets off, for someone who is moving some other way. */
+      side: 'left' | 'right' | 'behind' | null;
       warnings: RouteWarning[];
     }
   | {type: 'no_route'; refusal: Refusal}

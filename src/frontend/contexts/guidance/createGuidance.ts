@@ -1,7 +1,8 @@
 import {defineMessages, type MessageDescriptor} from 'react-intl';
 import {createStore, type StoreApi} from 'zustand';
 import type {Fix} from '../../../shared/geo/types';
-import {awaitRoute, beginGuidance, guide} from '../../../shared/guidance/guide';
+import {awaitRoute} from '../../../shared/guidance/awaitRoute';
+import {beginGuidance, guide} from '../../../shared/guidance/guide';
 import {currentNews} from '../../../shared/guidance/news';
 import type {
   GuidanceEvent,
@@ -13,7 +14,8 @@ import {HOUR_MS, MINUTE_MS, SECOND_MS} from '../../../shared/rules/durations';
 import {eventSentences} from '../../lib/guidanceWords';
 import type {RouteEnd} from '../../lib/routeEnd';
 import type {Account} from '../account/createAccount';
-import {onFriendGone} from '../account/onFriendGone';
+import type {Social} from '../social/createSocial';
+import {onFriendGone} from '../social/onFriendGone';
 import type {Core} from '../core/createCore';
 import type {RouteOptions} from '../planning/conditions';
 import type {Planning} from '../planning/createPlanning';
@@ -61,7 +63,7 @@ export interface Guidance {
 }
 
 export function createGuidance(
-  needs: Core & {account: Account; planning: Planning},
+  needs: Core & {account: Account; planning: Planning; social: Social},
 ): Guidance {
   const {services, position, resorts, language, account, planning} = needs;
   const ended = {isRunning: false, to: null, progress: null};
@@ -197,7 +199,7 @@ export function createGuidance(
     const to = store.getState().to ?? saved.getState().trip?.to;
     return to?.kind === 'friend' || to?.kind === 'sos' ? to.id : undefined;
   };
-  onFriendGone(account, userId => {
+  onFriendGone(needs.social, userId => {
     if (userId !== friendId()) return;
     if (store.getState().isRunning) stopAloud(m.friendGone);
     else stop();

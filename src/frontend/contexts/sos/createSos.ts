@@ -8,6 +8,7 @@ import {isWorthSending} from '../../../shared/sos/updates';
 import type {Messaging} from '../../services/messaging/types';
 import type {Account} from '../account/createAccount';
 import type {Core} from '../core/createCore';
+import type {Social} from '../social/createSocial';
 import {createFriendAlerts, type FriendAlerts} from './friendAlerts';
 import {whereaboutsNow, type Whereabouts} from './whereabouts';
 
@@ -37,7 +38,9 @@ interface Emergency {
   sentAt: number;
 }
 
-export function createSos(needs: Core & {account: Account}): Sos {
+export function createSos(
+  needs: Core & {account: Account; social: Social},
+): Sos {
   const {services, position, account} = needs;
   const fresh: State = {alerted: 'waiting', isCallInDoubt: false};
   const store = createStore(() => fresh);

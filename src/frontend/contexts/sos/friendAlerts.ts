@@ -4,7 +4,8 @@ import {SosAlert} from '../../../shared/contracts/sos';
 import {WHEREABOUTS_LIFE_MS} from '../../../shared/rules/friends';
 import {alertLines, alertTitle, type AlertSetting} from '../../lib/sosWords';
 import type {Account} from '../account/createAccount';
-import {onFriendGone} from '../account/onFriendGone';
+import type {Social} from '../social/createSocial';
+import {onFriendGone} from '../social/onFriendGone';
 import type {Core} from '../core/createCore';
 import {knownResorts} from './whereabouts';
 
@@ -21,7 +22,7 @@ export interface FriendAlerts {
 const slotOf = ({userId}: SosAlert): string => `sos:${userId}`;
 
 export function createFriendAlerts(
-  needs: Core & {account: Account},
+  needs: Core & {account: Account; social: Social},
 ): FriendAlerts {
   const {services, resorts, language, account} = needs;
   const {notifier, api, lifecycle} = services;
@@ -76,7 +77,7 @@ export function createFriendAlerts(
     // The next connection tries again.
     dropUnlisted().catch(() => undefined);
   });
-  onFriendGone(account, id => drop(({userId}) => userId === id));
+  onFriendGone(needs.social, id => drop(({userId}) => userId === id));
   account.onSignOut(() => drop(() => true));
   lifecycle.onForegroundChange(dropExpired);
   dropExpired();

@@ -1,6 +1,6 @@
 import {defineMessages, type IntlShape} from 'react-intl';
 import {outlookOf} from '../../../shared/guidance/outlook';
-import type {GuidanceState} from '../../../shared/guidance/types';
+import type {GuidanceState, TurnCue} from '../../../shared/guidance/types';
 import type {Leg} from '../../../shared/routing/types';
 import {formatDistance} from '../../lib/format';
 import {refusalWords} from '../../lib/refusalWords';
@@ -28,6 +28,11 @@ export interface Headline {
   /** The step that the next junction leads onto. */
   next: Leg | null;
   tone: 'brand' | 'success' | 'warning';
+}
+
+/** At a fork, part of the step is already behind. */
+function restOf({step, atM}: TurnCue): Leg {
+  return {...step, lengthM: step.startM + step.lengthM - atM};
 }
 
 /** What the card and the Map tab's bar say. */
@@ -64,7 +69,7 @@ export function headlineOf(
         ? intl.formatMessage(m.now)
         : formatDistance(intl, Math.round(toCueM / 5) * 5),
     text: moveText(intl, cue),
-    next: cue.action === 'finish' ? null : cue.step,
+    next: cue.action === 'finish' ? null : restOf(cue),
     tone: 'brand',
   };
 }

@@ -5,8 +5,7 @@ import {isLastKnown} from '../../../shared/sos/message';
 import {useRuntime} from '../../contexts/RuntimeContext';
 import type {Whereabouts} from '../../contexts/sos/whereabouts';
 import {formatAge, formatMetres} from '../../lib/format';
-import {whereaboutsOf} from '../../lib/placeWords';
-import {coordinatesText} from '../../lib/sosWords';
+import {coordinatesText, placeLines} from '../../lib/sosWords';
 import {Banner} from '../../sharedComponents/Banner';
 import {Card} from '../../sharedComponents/Card';
 import {LocationRemedy} from '../../sharedComponents/LocationRemedy';
@@ -65,8 +64,8 @@ export function PositionCard({
   }
 
   const {altitudeM, accuracyM} = fix;
-  const landmark =
-    pkg && pkg.resort.id === resort?.id && whereaboutsOf(intl, pkg, fix);
+  const place =
+    pkg && pkg.resort.id === resort?.id ? placeLines(intl, pkg, fix) : [];
   const measures = [
     altitudeM === null
       ? formatMessage(m.noAltitude)
@@ -84,11 +83,8 @@ export function PositionCard({
         {coordinatesText(fix)}
       </Txt>
       <Txt>{measures.filter(Boolean).join(' · ')}</Txt>
-      {resort && (
-        <Txt variant="subheading">
-          {[resort.name, landmark].filter(Boolean).join('\n')}
-        </Txt>
-      )}
+      {resort && <Txt variant="subheading">{resort.name}</Txt>}
+      {place.length > 0 && <Txt>{place.join('\n')}</Txt>}
       {isLastKnown(fix, now) && (
         <Banner
           tone="warning"

@@ -81,6 +81,7 @@ export function SosButton(): ReactElement {
     }, HOLD_MS);
   }
 
+  /** The release of a hold may come as a tap too. */
   function tap(): void {
     if (!hasFired.current) setExplaining(true);
     hasFired.current = false;
@@ -109,8 +110,8 @@ export function SosButton(): ReactElement {
         onPressOut={release}
         onPress={tap}
         // Without a handler, a touch browser ends the press to open its own menu.
-        onLongPress={() => undefined}
-        delayLongPress={HOLD_MS}
+        onLongPress={() => (hasFired.current = false)}
+        delayLongPress={HOLD_MS + 100}
         style={[
           styles.disc,
           {top: top + (size.header - size.gloveTarget) / 2},

@@ -50,6 +50,8 @@ export function createNotifier(): Notifier {
           body: text,
           android: {
             channelId,
+            // expo-location's config plugin writes this drawable.
+            smallIcon: 'location_foreground_service_icon',
             pressAction: {id: 'default'},
             // Notifee rejects this style with no text.
             ...(text && {style: {type: AndroidStyle.BIGTEXT, text}}),

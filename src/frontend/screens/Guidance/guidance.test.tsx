@@ -1,0 +1,334 @@
+import {screen, waitFor} from '@testing-library/react-native';
+import {deliverInBackground} from '../../../../testing/phone/backgroundLocation';
+import {device, moveTo, setAppState} from '../../../../testing/phone/device';
+import {
+  launchApp,
+  openResort,
+  press,
+  serverForTests,
+  startRuntime,
+} from '../../../../testing/phone/launchApp';
+import {goHomeTo, setClock} from '../../../../testing/phone/planning';
+import {pocket} from '../../../../testing/phone/pocket';
+import {recordingNotifier} from '../../../../testing/phone/recordingNotifier';
+import {aboveFork, LANDMARKS} from '../../../importer/practice/landmarks';
+import {routePointAt} from '../../../shared/guidance/routePoint';
+import {planRoute} from '../../../shared/routing/planRoute';
+import {createNotifier} from '../../services/notifier/notifier';
+
+const server = serverForTests();
+const {blueStart, offRoute, hamlet, village, belvedere} = LANDMARKS;
+const FAR = {
+  title: 'In 100 metres, turn right.',
+  body: 'Take 2 Myrtilles, blue.',
+};
+
+beforeEach(() => setClock('10:00'));
+afterEach(() => jest.restoreAllMocks());
+
+function passTime(ms: number) {
+  const now = jest.mocked(Date.now).getMockImplementation();
+  jest.mocked(Date.now).mockImplementation(() => now() + ms);
+}
+
+/** One fix a second through the background task, 10 m apart. */
+async function skiInPocket(fromM: number, toM: number) {
+  for (let metres = fromM; metres >= toM; metres -= 10) {
+    passTime(1000);
+    await deliverInBackground(aboveFork(metres));
+  }
+}
+
+/** Guidance with no screen, and then the phone locked. */
+async function guideInPocket({
+  guidanceMode = 'notification',
+  from = blueStart,
+  to = {kind: 'point', ...hamlet},
+  prepare = async _runtime => {},
+} = {}) {
+  const runtime = await openResort({at: from, mounted: false});
+  const {guidance, planning, preferences, resorts} = runtime;
+  await prepare(runtime);
+  preferences.change({guidanceMode});
+  const {pkg} = resorts.store.getState();
+  const {route} = planRoute(pkg, {...planning.conditions(), from, to});
+  guidance.start({route, to, options: {}});
+  await waitFor(() => expect(pocket.notificationsAllowed).toBe(true));
+  setAppState('background');
+  await deliverInBackground();
+  return runtime;
+}
+
+const expectStopped = () =>
+  waitFor(() => {
+    expect(pocket.tasks.size).toBe(0);
+    expect(device.storage.get('guidance') ?? '').not.toContain('resortId');
+  });
+
+describe('on screen', () => {
+  test('acceptance check 3: 60 m off the route for 12 s recomputes it, and a new instruction is spoken', async () => {
+    const {guidance} = await goHomeTo(hamlet, {at: blueStart});
+    expect(pocket.tasks.size).toBe(0);
+    await press('Start guidance');
+    await screen.findByText('Guidance in your pocket');
+    expect(pocket.always.timesAsked).toBe(0);
+    await press('Continue');
+    expect(pocket.always.timesAsked).toBe(1);
+
+    await screen.findByText('Turn right');
+    await screen.findByText(/^500\sm$/);
+    await screen.findByText('2 Myrtilles');
+    await waitFor(() =>
+      expect(pocket.spoken).toEqual([
+        'Guidance started. Follow 1 Chamois, blue.',
+      ]),
+    );
+    expect(pocket.audio).toEqual({
+      isActive: false,
+      mode: {
+        playsInSilentMode: true,
+        shouldPlayInBackground: true,
+        interruptionMode: 'duckOthers',
+      },
+    });
+
+    for (let second = 0; second <= 12; second++) {
+      passTime(1000);
+      moveTo(offRoute);
+    }
+    await waitFor(() => expect(pocket.spoken).toHaveLength(2));
+    expect(pocket.spoken[1]).toBe(
+      'Off route. New route. Walk 60 metres to 1 Chamois. There may be no path.',
+    );
+    expect(guidance.store.getState().progress.course.route.start).toEqual({
+      lat: offRoute.lat,
+      lng: offRoute.lng,
+    });
+
+    await launchApp();
+    await press(/^Back to guidance/);
+    await press('Notifications', 'radio');
+    expect(screen.queryByText('Guidance in your pocket')).toBeNull();
+    await press('Stop guidance');
+    await expectStopped();
+    await screen.findByRole('button', {name: 'Nearby'});
+    expect(
+      screen.queryByRole('button', {name: /^Back to guidance/}),
+    ).toBeNull();
+  });
+
+  test('says when notifications are refused or the fix is weak, and shows the arrival', async () => {
+    pocket.notificationAnswer = false;
+    pocket.always.isGranted = true;
+    await goHomeTo(aboveFork(300), {at: blueStart});
+    await press('Start guidance');
+    await press('Notifications', 'radio');
+    await screen.findByText(/^Notifications are off/);
+
+    passTime(1000);
+    moveTo({...aboveFork(300), accuracyM: 80});
+    await screen.findByText('Weak GPS');
+    passTime(30_000);
+    moveTo(aboveFork(310));
+    await screen.findByText('You have arrived');
+    await expectStopped();
+    await press('Done');
+    await screen.findByRole('button', {name: 'Nearby'});
+  });
+});
+
+describe('in a pocket', () => {
+  test('acceptance check 4: with the screen locked and "Always" refused, a notification comes 100 m before the junction', async () => {
+    await guideInPocket();
+    expect(pocket.always.isGranted).toBe(false);
+    expect([...pocket.tasks.values()]).toMatchObject([
+      {pausesUpdatesAutomatically: false, distanceInterval: 0},
+    ]);
+
+    await skiInPocket(490, 110);
+    expect(pocket.notified).toHaveLength(1);
+    await skiInPocket(100, 100);
+    expect(pocket.notified.slice(1)).toEqual([FAR]);
+    await skiInPocket(90, 10);
+    expect(pocket.notified.slice(1)).toEqual([
+      FAR,
+      {...FAR, title: 'Turn right now.'},
+    ]);
+    expect(pocket.tray.size).toBe(1);
+    expect(pocket.spoken).toEqual([]);
+
+    passTime(300_000);
+    await deliverInBackground(hamlet);
+    expect([...pocket.tray.values()]).toEqual([
+      {title: 'You have arrived.', body: ''},
+    ]);
+    expect(pocket.tasks.size).toBe(0);
+  });
+
+  test('a lift is named, with where to get off', async () => {
+    const {guidance} = await guideInPocket({
+      from: village,
+      to: {kind: 'point', ...belvedere},
+    });
+    const {course} = guidance.store.getState().progress;
+    for (const alongM of [
+      course.cues[0].atM - 15,
+      course.route.distanceM - 100,
+    ]) {
+      passTime(600_000);
+      await deliverInBackground(routePointAt(course, Math.max(0, alongM)));
+    }
+    expect(pocket.notified.map(({body}) => body).join(' ')).toContain(
+      'Take the gondola Belvédère. Stay on at the mid-station. Get off at the top.',
+    );
+    expect(pocket.notified.at(-1).title).toBe(
+      'In 100 metres, get off the lift at your destination.',
+    );
+  });
+
+  test('a batch gives one instruction, with the distance at its end and altitude above sea level', async () => {
+    const {position} = await guideInPocket();
+    passTime(10_000);
+    const batch = [70, 110, 100, 90, 80].map(metres => ({
+      ...aboveFork(metres),
+      at: Date.now() - (metres - 70) * 100,
+    }));
+    await deliverInBackground(...batch);
+    expect(pocket.notified.slice(1)).toEqual([
+      {...FAR, title: 'In 70 metres, turn right.'},
+    ]);
+    expect(position.store.getState().fix.altitudeM).toBeCloseTo(
+      batch[0].altitudeM,
+    );
+  });
+
+  test('after the system restarts the app it goes on and repeats nothing, unless much later', async () => {
+    await guideInPocket();
+    await skiInPocket(120, 90);
+    await startRuntime();
+    await skiInPocket(80, 10);
+    expect(pocket.notified.slice(1).map(({title}) => title)).toEqual([
+      FAR.title,
+      'Turn right now.',
+    ]);
+
+    passTime(31 * 60_000);
+    await startRuntime();
+    await expectStopped();
+  });
+
+  test.each(['failing', 'mute'])(
+    'when speech is %s, instructions are notified',
+    async engine => {
+      pocket.speechEngine = engine;
+      await guideInPocket({guidanceMode: 'audio'});
+      await skiInPocket(160, 100);
+      await waitFor(() => expect(pocket.notified.at(-1)).toEqual(FAR));
+    },
+  );
+
+  test('a phone whose clock is an hour fast is still guided', async () => {
+    await guideInPocket();
+    await startRuntime();
+    for (const metres of [130, 120, 110, 100]) {
+      passTime(1000);
+      await deliverInBackground({
+        ...aboveFork(metres),
+        at: Date.now() - 3_600_000,
+      });
+    }
+    expect(pocket.notified.at(-1)).toEqual(FAR);
+  });
+
+  test.each([
+    ['a stop', ({guidance}) => guidance.stop()],
+    ['the resort’s removal', ({resorts}) => resorts.remove('practice')],
+    ['a wipe', ({account}) => account.erasure.erasePhone()],
+  ])('%s ends everything', async (_, end) => {
+    const runtime = await guideInPocket();
+    await end(runtime);
+    await expectStopped();
+    await waitFor(() => expect(pocket.tray.size).toBe(0));
+    runtime.position.receive({
+      ...aboveFork(100),
+      accuracyM: 5,
+      at: Date.now() + 1,
+    });
+    await deliverInBackground();
+    expect(pocket.notified).toHaveLength(1);
+  });
+
+  test('forgotten guidance ends by itself', async () => {
+    await guideInPocket();
+    passTime(11 * 3_600_000);
+    await deliverInBackground(blueStart);
+    expect(pocket.notified.at(-1).title).toMatch(/has stopped/);
+    await expectStopped();
+  });
+
+  test('guidance to a friend ends when they delete their account', async () => {
+    const [ana, ben] = [
+      await server.register('Ana'),
+      await server.register('Ben'),
+    ];
+    await server.befriend(ana, ben);
+    await guideInPocket({
+      to: {kind: 'friend', id: ben.user.id, name: 'Ben', ...hamlet},
+      async prepare({account, social}) {
+        account.begin(ana);
+        await waitFor(() =>
+          expect(social.friends.store.getState().friends).toHaveLength(1),
+        );
+      },
+    });
+    await server.must('DELETE', '/me', {token: ben.token});
+    await expectStopped();
+    expect(pocket.notified.at(-1).title).toMatch(/no longer your friend/);
+  });
+});
+
+describe.each([
+  [
+    'on Notifee',
+    answer => {
+      pocket.notificationAnswer = answer;
+      return {
+        ...createNotifier(),
+        notified: pocket.notified,
+        tray: pocket.tray,
+      };
+    },
+  ],
+  ['that records', answer => recordingNotifier({answer})],
+])('the Notifier %s', (_, create) => {
+  const titles = ({tray}) => [...tray.values()].map(({title}) => title);
+
+  test('shows nothing when refused', async () => {
+    const notifier = create(false);
+    expect(await notifier.registerDevice()).toBe(false);
+    await notifier.notify('A', 'a');
+    expect(notifier.notified).toEqual([]);
+  });
+
+  test('shows text as written, replaces by slot and dismisses in order', async () => {
+    const notifier = create(true);
+    expect(await notifier.isAllowed()).toBe(false);
+    expect(await notifier.registerDevice()).toBe(true);
+    expect(await notifier.isAllowed()).toBe(true);
+
+    await notifier.notify('<b>Ana</b>', 'R&B &#65; <i>');
+    expect(notifier.notified).toEqual([
+      {title: '<b>Ana</b>', body: 'R&B &#65; <i>'},
+    ]);
+    await notifier.notify('B', '', 'slot');
+    await notifier.notify('C', 'c', 'slot');
+    expect(titles(notifier)).toEqual(['<b>Ana</b>', 'C']);
+    await Promise.all([
+      notifier.notify('D', 'd', 'slot'),
+      notifier.dismiss('slot'),
+    ]);
+    expect(titles(notifier)).toEqual(['<b>Ana</b>']);
+    await notifier.dismiss();
+    expect(titles(notifier)).toEqual([]);
+  });
+});
