@@ -1,5 +1,6 @@
 import {screen, waitFor} from '@testing-library/react-native';
 import {device, moveTo} from '../../../../testing/phone/device';
+import {drawn} from '../../../../testing/phone/googleMap';
 import {
   launchApp,
   openResort,
@@ -8,6 +9,7 @@ import {
   type,
 } from '../../../../testing/phone/launchApp';
 import {LANDMARKS} from '../../../importer/practice/landmarks';
+import {inks} from '../../lib/mapTheme';
 import {createApi} from '../../services/api/api';
 
 const server = serverForTests();
@@ -36,7 +38,12 @@ test('acceptance check 1: the nearest resort is first, and opens with slopes, li
   await screen.findByText(/You are here/);
   expect(namesInOrder()[0]).toBe('Practice area (invented)');
   await press(PRACTICE);
-  await screen.findByLabelText('Map');
+  await screen.findByLabelText(/^Your position/);
+  await waitFor(() =>
+    expect(drawn('Polyline').map(line => line.strokeColor)).toEqual(
+      expect.arrayContaining([inks.green, inks.blue, inks.lift]),
+    ),
+  );
 });
 
 test('all 25 areas are listed, marked where the server has no map, and the nearest real one leads', async () => {
