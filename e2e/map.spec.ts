@@ -83,15 +83,14 @@ test('each state of the position, and a pretend one', async ({
   await moveTo(page, LANDMARKS.blueStart);
   await expect(page.getByText(/^On 1 Chamois/)).toBeVisible();
 
-  await context.setGeolocation(null);
-  await page.clock.fastForward('02:00');
-  await expect(
-    page.getByText(/^Last known position, \d min ago/),
-  ).toBeVisible();
-  await expect(dot).toHaveAccessibleName('Your position, last known');
-
   await moveTo(page, {lat: 48.85, lng: 2.35});
   await expect(page.getByText(/km from Practice area/)).toBeVisible();
+  await page.evaluate(() => {
+    navigator.geolocation.watchPosition = () => 0;
+  });
+  await page.clock.fastForward('02:00');
+  await expect(dot).toHaveAccessibleName('Your position, last known');
+  await press(page, /^Last known position, \d min ago/);
   await press(page, 'Try a pretend position');
   await expect(dot).toHaveAccessibleName('Your position, pretend');
   const pill = page.getByRole('button', {name: /^Pretend position/});
@@ -113,17 +112,15 @@ test('reloads without the server, and draws nothing while at rest or hidden', as
       drawElements.apply(this, parameters);
     };
   });
-  async function drawsDuring(action) {
-    const count = () => page.evaluate(() => window.draws);
+  let metres = 0;
+  /** Tiles may still be arriving, so it tries until one fix passes with nothing drawn. */
+  async function expectQuietFix() {
     await expect(async () => {
-      const before = await count();
+      const before = await page.evaluate(() => window.draws);
+      await moveTo(page, aboveFork((metres = metres === 400 ? 300 : 400)));
       await page.waitForTimeout(700);
-      expect(await count()).toBe(before);
-    }).toPass();
-    const before = await count();
-    await action();
-    await page.waitForTimeout(700);
-    return (await count()) - before;
+      expect(await page.evaluate(() => window.draws)).toBe(before);
+    }).toPass({timeout: 60_000});
   }
 
   await openResort(page, {at: LANDMARKS.blueStart});
@@ -141,15 +138,11 @@ test('reloads without the server, and draws nothing while at rest or hidden', as
   await expect(
     page.getByRole('button', {name: 'Show my position'}),
   ).toBeVisible();
-  expect(
-    await drawsDuring(async () => {
-      const before = await dotPoint(page);
-      await moveTo(page, aboveFork(400));
-      await expect.poll(() => dotPoint(page)).not.toEqual(before);
-    }),
-  ).toBe(0);
+  const start = await dotPoint(page);
+  await expectQuietFix();
+  expect(await dotPoint(page)).not.toEqual(start);
 
   await press(page, 'Show my position');
   await press(page, 'Nearby');
-  expect(await drawsDuring(() => moveTo(page, aboveFork(200)))).toBe(0);
+  await expectQuietFix();
 });

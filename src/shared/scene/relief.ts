@@ -43,20 +43,25 @@ export function plainHeightM({heights}: Terrain): number {
   return sorted[Math.floor(sorted.length * 0.05)]!;
 }
 
-/** Smooth heights for a square Web Mercator tile, row by row. Neighbouring tiles agree, wherever they lie. */
+/**
+ * Smooth heights for a square Web Mercator tile, row by row, with `border` further pixels on each side.
+ * Neighbouring tiles agree, wherever they lie.
+ */
 export function reliefTile(
   terrain: Terrain,
   plainM: number,
   {z, x, y}: TileAddress,
-  size: number,
+  tileSize: number,
+  border = 0,
 ): Float32Array {
+  const size = tileSize + 2 * border;
   const {bbox, columns, rows, heights} = terrain;
   const [west, south, east, north] = bbox;
   const {kx, ky} = scaleAt((south + north) / 2);
   const cellLng = (east - west) / Math.max(1, columns - 1);
   const cellLat = (north - south) / Math.max(1, rows - 1);
   const shareOfWorld = (tile: number, pixel: number): number =>
-    (tile + (pixel + 0.5) / size) / 2 ** z;
+    (tile + (pixel - border + 0.5) / tileSize) / 2 ** z;
 
   const across = Array.from({length: size}, (_, pixel) => {
     const lng = shareOfWorld(x, pixel) * 360 - 180;

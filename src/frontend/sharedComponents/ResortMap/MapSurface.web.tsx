@@ -29,6 +29,9 @@ import type {SurfaceProps, SurfaceTraits} from './types';
 
 export const SURFACE_TRAITS: SurfaceTraits = {tiltDeg: 48, hasRelief: true};
 
+/** Half of MapLibre's own, and still finer than a package's terrain. */
+const MESH_SIZE = 64;
+
 setWorkerUrl('/map-worker.js');
 
 function toOptions({
@@ -64,7 +67,7 @@ function useSource(map: MapLibre | null, name: SourceName, scene: Scene): void {
 export function MapSurface({
   ref,
   name,
-  terrain,
+  pkg,
   scene,
   overlay,
   pins,
@@ -114,7 +117,7 @@ export function MapSurface({
   );
 
   useLayoutEffect(() => {
-    const relief = serveRelief(terrain);
+    const relief = serveRelief(pkg);
     const fresh = new MapLibre({
       container: container.current!,
       style: mapStyle(relief),
@@ -141,6 +144,7 @@ export function MapSurface({
     fresh.on('move', () => report(false));
     fresh.on('moveend', () => report(true));
     fresh.once('style.load', async () => {
+      fresh.terrain.meshSize = MESH_SIZE;
       await addSprites(fresh, isAlive);
       if (!isAlive()) return;
       setMap(fresh);
@@ -160,7 +164,7 @@ export function MapSurface({
       fresh.remove();
       relief.close();
     };
-  }, [terrain, moveTo, tap, onCameraChange, onGesture, onLongPress]);
+  }, [pkg, moveTo, tap, onCameraChange, onGesture, onLongPress]);
 
   const {width, height} = viewport;
   useLayoutEffect(() => {

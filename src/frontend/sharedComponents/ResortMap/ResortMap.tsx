@@ -149,7 +149,7 @@ export function SteeredMap({
       <Surface
         ref={rig.attach}
         name={formatMessage(m.name, {resort: pkg.resort.name})}
-        terrain={pkg.terrain}
+        pkg={pkg}
         scene={scene}
         overlay={overlay}
         pins={allPins}

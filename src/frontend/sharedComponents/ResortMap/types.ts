@@ -1,6 +1,6 @@
 import type {ReactElement, Ref} from 'react';
 import type {LatLng} from '../../../shared/geo/types';
-import type {Terrain} from '../../../shared/resort/model';
+import type {ResortPackage} from '../../../shared/resort/model';
 import type {Camera, Viewport} from '../../../shared/scene/camera';
 import type {Tap} from '../../../shared/scene/featureAt';
 import type {MapFeature, Scene} from '../../../shared/scene/types';
@@ -30,7 +30,7 @@ export interface SurfaceHandle {
 export interface SurfaceProps {
   ref: Ref<SurfaceHandle>;
   name: string;
-  terrain: Terrain;
+  pkg: ResortPackage;
   scene: Scene;
   overlay: Scene;
   pins: readonly MapPin[];

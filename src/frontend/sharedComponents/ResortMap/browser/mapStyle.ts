@@ -219,18 +219,13 @@ const EMPTY: GeoJSONSourceSpecification = {
   data: {type: 'FeatureCollection', features: []},
 };
 
-/** Snow lit from the left of the screen, with blue shadows and a hint of valley below the snow line. */
-export function mapStyle({
-  ground,
-  shading,
-  plainM,
-}: ServedRelief): StyleSpecification {
+export function mapStyle({ground, snow}: ServedRelief): StyleSpecification {
   return {
     version: 8,
     transition: {duration: 0},
     sources: {
       ground,
-      shading,
+      snow,
       names: {...EMPTY, maxzoom: 16, tolerance: 6},
       scene: {...EMPTY, maxzoom: 16, tolerance: 0.6},
       overlay: {...EMPTY, maxzoom: 16},
@@ -246,46 +241,15 @@ export function mapStyle({
     },
     layers: [
       {
-        id: 'snow',
+        id: 'plain',
         type: 'background',
-        paint: {'background-color': mapColours.snow},
+        paint: {'background-color': mapColours.plain},
       },
       {
-        id: 'heights',
-        type: 'color-relief',
-        source: 'shading',
-        paint: {
-          'color-relief-color': [
-            'interpolate',
-            ['linear'],
-            ['elevation'],
-            plainM,
-            mapColours.plain,
-            plainM + 250,
-            mapColours.valley,
-            plainM + 900,
-            mapColours.snow,
-          ],
-        },
-      },
-      {
-        id: 'shade',
-        type: 'hillshade',
-        source: 'shading',
-        paint: {
-          'hillshade-illumination-direction': 268,
-          'hillshade-exaggeration': byZoom(
-            10,
-            0.95,
-            ZOOM.sector,
-            0.5,
-            15,
-            0.36,
-          ),
-          'hillshade-shadow-color': mapColours.shade,
-          'hillshade-accent-color': mapColours.haze,
-          'hillshade-highlight-color': mapColours.sunlight,
-        },
+        id: 'snow',
+        type: 'raster',
+        source: 'snow',
+        paint: {'raster-fade-duration': 0},
       },
       {
         id: 'scene-area',

@@ -1,20 +1,21 @@
-import {addProtocol, type RasterDEMSourceSpecification} from 'maplibre-gl';
-import type {Terrain} from '../../../../shared/resort/model';
-import {plainHeightM, reliefTile} from '../../../../shared/scene/relief';
+import {addProtocol, type SourceSpecification} from 'maplibre-gl';
+import type {ResortPackage} from '../../../../shared/resort/model';
+import {outlookDeg} from '../../../../shared/scene/outlook';
+import {
+  plainHeightM,
+  reliefTile,
+  type TileAddress,
+} from '../../../../shared/scene/relief';
+import {metresPerPoint} from '../../../../shared/scene/zooms';
 import {addGrain, GRAIN_ZOOM} from './snowGrain';
+import {paintSnow} from './snowPaint';
 
 const TILE_SIZE = 256;
-
-interface Relief {
-  terrain: Terrain;
-  plainM: number;
-}
-
-const reliefs = new Map<number, Relief>();
-let lastId = 0;
+/** From the left and a little ahead, when the map faces the mountain. */
+const SUN_FROM_OUTLOOK_DEG = -80;
 
 /** In the Terrarium encoding: metres above −32,768 in red and green, and their fraction in blue. */
-function toImage(heights: Float32Array): ImageData {
+function encodeHeights(heights: Float32Array): ImageData {
   const pixels = new Uint8ClampedArray(heights.length * 4);
   heights.forEach((heightM, i) => {
     const code = Math.round((heightM + 32_768) * 256);
@@ -26,48 +27,55 @@ function toImage(heights: Float32Array): ImageData {
   return new ImageData(pixels, TILE_SIZE);
 }
 
+const painters = new Map<number, (address: TileAddress) => ImageData>();
+let lastId = 0;
+
 addProtocol('relief', async ({url}) => {
   const [id = 0, z = 0, x = 0, y = 0] = (url.match(/\d+/g) ?? []).map(Number);
-  const relief = reliefs.get(id);
-  if (!relief) return {data: new ArrayBuffer(0)};
-  const heights = reliefTile(
-    relief.terrain,
-    relief.plainM,
-    {z, x, y},
-    TILE_SIZE,
-  );
-  if (url.endsWith('shading')) addGrain(heights, relief.plainM, {z, x, y});
-  return {data: await createImageBitmap(toImage(heights))};
+  const image = painters.get(id)?.({z, x, y});
+  return {data: image ? await createImageBitmap(image) : new ArrayBuffer(0)};
 });
 
 export interface ServedRelief {
   /** Raises the ground. */
-  ground: RasterDEMSourceSpecification;
-  /** Colours and shades it. */
-  shading: RasterDEMSourceSpecification;
-  plainM: number;
+  ground: SourceSpecification;
+  /** Colours it. Painting it here costs a fraction of MapLibre's hillshade where there is no graphics card. */
+  snow: SourceSpecification;
   close: () => void;
 }
 
 /** Serves a package's terrain to MapLibre as tiles, until it is closed. */
-export function serveRelief(terrain: Terrain): ServedRelief {
-  const id = ++lastId;
+export function serveRelief(pkg: ResortPackage): ServedRelief {
+  const {terrain, resort} = pkg;
   const plainM = plainHeightM(terrain);
-  reliefs.set(id, {terrain, plainM});
-  const source = (
-    use: string,
-    maxzoom: number,
-  ): RasterDEMSourceSpecification => ({
-    type: 'raster-dem',
-    tiles: [`relief://${id}/{z}/{x}/{y}/${use}`],
-    encoding: 'terrarium',
+  const sunDeg = outlookDeg(pkg) + SUN_FROM_OUTLOOK_DEG;
+  const ids = [++lastId, ++lastId] as const;
+  painters.set(ids[0], address =>
+    encodeHeights(reliefTile(terrain, plainM, address, TILE_SIZE)),
+  );
+  painters.set(ids[1], address => {
+    const heights = reliefTile(terrain, plainM, address, TILE_SIZE, 1);
+    addGrain(heights, plainM, address);
+    const pixelM = metresPerPoint(address.z - 1, resort.centre.lat);
+    return paintSnow(heights, {
+      sunDeg,
+      pixelM,
+      plainM,
+      boost: 0.8 + 0.25 * (GRAIN_ZOOM - address.z),
+    });
+  });
+  const tiles = (id: number, maxzoom: number) => ({
+    tiles: [`relief://${id}/{z}/{x}/{y}`],
     tileSize: TILE_SIZE,
     maxzoom,
   });
   return {
-    ground: source('ground', GRAIN_ZOOM - 1),
-    shading: source('shading', GRAIN_ZOOM),
-    plainM,
-    close: () => reliefs.delete(id),
+    ground: {
+      type: 'raster-dem',
+      encoding: 'terrarium',
+      ...tiles(ids[0], GRAIN_ZOOM - 1),
+    },
+    snow: {type: 'raster', ...tiles(ids[1], GRAIN_ZOOM)},
+    close: () => ids.forEach(id => painters.delete(id)),
   };
 }

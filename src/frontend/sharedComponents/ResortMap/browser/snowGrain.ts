@@ -39,7 +39,8 @@ function drawGrain(): Float32Array {
     for (let i = 0; i < grain.length; i++) {
       const x = ((i % SIDE) * cells) / SIDE;
       const y = (Math.floor(i / SIDE) * cells) / SIDE;
-      const [u, v] = [x % 1, y % 1];
+      const u = x - Math.floor(x);
+      const v = y - Math.floor(y);
       const a = Math.floor(y) * (cells + 1) + Math.floor(x);
       const c = a + cells + 1;
       const upperLeft = cos[a]! * u + sin[a]! * v;
@@ -77,7 +78,7 @@ function grainAt(level: number): Float32Array {
 /** The grain grows with height above the plain, up to this much. */
 const FULL_GRAIN_M = 1100;
 
-/** Roughens a tile's heights, the more the higher they lie. */
+/** Roughens a tile's heights, the more the higher they lie. They have a border of one pixel. */
 export function addGrain(
   heights: Float32Array,
   plainM: number,
@@ -86,14 +87,17 @@ export function addGrain(
   const level = Math.min(Math.log2(SIDE), GRAIN_ZOOM - z);
   const grain = grainAt(level);
   const side = SIDE >> level;
-  const size = Math.sqrt(heights.length);
-  for (let i = 0; i < heights.length; i++) {
-    const column = (x * size + (i % size)) % side;
-    const row = (y * size + Math.floor(i / size)) % side;
-    const share = Math.max(
-      0,
-      Math.min(1, (heights[i]! - plainM) / FULL_GRAIN_M),
-    );
-    heights[i]! += grain[row * side + column]! * share;
+  const across = Math.sqrt(heights.length);
+  const wrap = (tile: number, pixel: number): number =>
+    (tile * (across - 2) + pixel - 1) & (side - 1);
+  for (let row = 0, i = 0; row < across; row++) {
+    const first = wrap(y, row) * side;
+    for (let column = 0; column < across; column++, i++) {
+      const share = Math.max(
+        0,
+        Math.min(1, (heights[i]! - plainM) / FULL_GRAIN_M),
+      );
+      heights[i]! += grain[first + wrap(x, column)]! * share;
+    }
   }
 }
