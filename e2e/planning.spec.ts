@@ -1,16 +1,8 @@
-import AxeBuilder from '@axe-core/playwright';
 import {LANDMARKS} from '../src/importer/practice/landmarks';
 import {expect, moveTo, openResort, press, test} from './support/app';
+import {expectAccessible} from './support/axe';
 
 const button = (page, name) => page.getByRole('button', {name});
-
-async function expectAccessible(page) {
-  const {violations} = await new AxeBuilder({page}).analyze();
-  const grave = violations.filter(({impact}) =>
-    ['serious', 'critical'].includes(impact),
-  );
-  expect(grave.map(({id, nodes}) => [id, nodes[0].html])).toEqual([]);
-}
 
 function metresIn(text: string) {
   const [, amount, unit] =

@@ -7,6 +7,8 @@ import {
   type ReactNode,
 } from 'react';
 import {StyleSheet, View} from 'react-native';
+import {useAnimatedReaction, useSharedValue} from 'react-native-reanimated';
+import {scheduleOnRN} from 'react-native-worklets';
 import {colours, radius, shadows, space} from '../../lib/theme';
 
 /** The map keeps the rest, however much there is to say. */
@@ -45,6 +47,15 @@ export function RoutePanel({
   const lowered = Math.floor(Math.min(wanted, areaHeight * MOST_OF_AREA));
   const toggle = (): void => sheet.current?.snapToIndex(isOpen ? 0 : 1);
 
+  // The sheet's own `onChange` stays silent when it is dragged the whole way.
+  const position = useSharedValue(0);
+  useAnimatedReaction(
+    () => position.get() > 0.5,
+    (isUp, wasUp) => {
+      if (isUp !== wasUp) scheduleOnRN(setIsOpen, isUp);
+    },
+    [position],
+  );
   useEffect(() => {
     // A refusal shows its obstacle on the map.
     if (!hasDetail) sheet.current?.collapse();
@@ -68,7 +79,7 @@ export function RoutePanel({
         handleComponent={null}
         backgroundComponent={null}
         style={styles.sheet}
-        onChange={index => setIsOpen(index > 0)}>
+        animatedIndex={position}>
         <BottomSheetScrollView>
           <View
             onLayout={({nativeEvent: {layout}}) =>

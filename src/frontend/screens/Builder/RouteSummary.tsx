@@ -96,5 +96,10 @@ export function RouteSummary({route, panel}: Props): ReactElement {
 const styles = StyleSheet.create({
   top: {flexDirection: 'row', alignItems: 'center', marginBottom: 2},
   figures: {flexDirection: 'row', flexWrap: 'wrap', columnGap: space.l},
-  times: {flex: 1, alignItems: 'baseline', columnGap: space.s},
+  times: {
+    flex: 1,
+    marginRight: space.s,
+    alignItems: 'baseline',
+    columnGap: space.s,
+  },
 });
