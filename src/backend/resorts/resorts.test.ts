@@ -88,7 +88,8 @@ describe('resorts', () => {
 });
 
 describe('official status', () => {
-  it('reaches guests who watch the resort, on a channel that carries nothing else', async () => {
+  it('sends guests who watch the resort what changed, and nothing else', async () => {
+    await setStatus({target: 'w105', status: 'open'});
     const [here, elsewhere] = [await server.listen(), await server.listen()];
     await here.send('resort:watch', {resortId: 'practice'});
     await elsewhere.send('resort:watch', {resortId: 'laax'});

@@ -9,6 +9,25 @@ import {matchTargets} from './matchTargets';
 import {officialStatuses} from './tables';
 import type {Target} from './targets';
 
+/** `rows` are in the order in which they were set. */
+function toResortStatus(
+  resortId: string,
+  rows: (typeof officialStatuses.$inferSelect)[],
+  now: Date,
+): ResortStatus {
+  const entries = rows.map(({targetType, targetId, status, ...times}) => {
+    const entry = {
+      targetType,
+      targetId,
+      status,
+      updatedAt: times.updatedAt.toISOString(),
+      lapsesAt: times.lapsesAt?.toISOString() ?? null,
+    };
+    return {...entry, status: statusNow(entry, +now)};
+  });
+  return {resortId, updatedAt: entries.at(-1)?.updatedAt ?? null, entries};
+}
+
 export async function statusOf(
   {db, now, library}: Context,
   resortId: string,
@@ -18,18 +37,7 @@ export async function statusOf(
     .from(officialStatuses)
     .where(eq(officialStatuses.resortId, library.find(resortId).id))
     .orderBy(asc(officialStatuses.updatedAt), asc(officialStatuses.targetId));
-  const moment = +now();
-  const entries = rows.map(({targetType, targetId, status, ...times}) => {
-    const entry = {
-      targetType,
-      targetId,
-      status,
-      updatedAt: times.updatedAt.toISOString(),
-      lapsesAt: times.lapsesAt?.toISOString() ?? null,
-    };
-    return {...entry, status: statusNow(entry, moment)};
-  });
-  return {resortId, updatedAt: entries.at(-1)?.updatedAt ?? null, entries};
+  return toResortStatus(resortId, rows, now());
 }
 
 function toTargetStatus(
@@ -63,18 +71,17 @@ export async function setStatus(
   const midnight = new Date(
     momentOnLocalDay(library.find(resortId).timezone, +updatedAt, '24:00'),
   );
+  const rows = changed.map(({targetType, targetId, status}) => ({
+    resortId,
+    targetType,
+    targetId,
+    status,
+    updatedAt,
+    lapsesAt: status === 'open' ? midnight : null,
+  }));
   await db
     .insert(officialStatuses)
-    .values(
-      changed.map(({targetType, targetId, status}) => ({
-        resortId,
-        targetType,
-        targetId,
-        status,
-        updatedAt,
-        lapsesAt: status === 'open' ? midnight : null,
-      })),
-    )
+    .values(rows)
     .onConflictDoUpdate({
       target: [
         officialStatuses.resortId,
@@ -87,6 +94,6 @@ export async function setStatus(
         updatedAt,
       },
     });
-  hub.statusChanged(await statusOf(context, resortId));
+  hub.statusChanged(toResortStatus(resortId, rows, updatedAt));
   return changed;
 }

@@ -33,6 +33,7 @@ export const SERVER_EVENTS = {
   /** Erased along with their author's account. */
   'report:gone': v.object({resortId: v.string(), ids: v.array(Uuid)}),
   'sos:alert': SosAlert,
+  /** Only the entries just set; see `mergeStatus`. */
   'status:changed': ResortStatus,
 };
 
