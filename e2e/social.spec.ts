@@ -16,6 +16,8 @@ const test = base.extend({
   },
 });
 
+test.use({viewport: {width: 360, height: 640}});
+
 async function arrive(page, skier, at) {
   await page.clock.install();
   await openResort(page, {at});
@@ -49,7 +51,6 @@ test('acceptance checks 5, 6 and 11: friends see each other, a pause turns grey,
     await press(page, 'Send request');
     await press(second, 'Friends', 'tab');
     await press(second, 'Accept Ana');
-    // Both stand still, and the clocks move no further: nobody waits for a later upload.
     for (const [browser, name] of [
       [page, 'Ben'],
       [second, 'Ana'],
@@ -80,7 +81,9 @@ test('acceptance checks 5, 6 and 11: friends see each other, a pause turns grey,
     await expect(button(second, 'Join Ana')).toBeVisible();
     await deleteAccount(page);
     await expect(second.getByText('No friends yet')).toBeVisible();
-    expect(await second.content()).not.toContain('Ana:');
+    await press(second, 'Map', 'tab');
+    await expect(second.getByLabel(/^Your position/)).toBeVisible();
+    await expect(second.getByLabel(/^Ana: /)).toHaveCount(0);
     const stored = await second.evaluate(() => JSON.stringify(localStorage));
     expect(stored).toContain(ben.id);
     expect(stored).not.toContain(ana.id);

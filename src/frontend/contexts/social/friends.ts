@@ -5,7 +5,6 @@ import {
   type Position,
   type SentRequest,
 } from '../../../shared/contracts/friends';
-import {MINUTE_MS} from '../../../shared/rules/durations';
 import {friendPresence} from '../../../shared/rules/friends';
 import {createMirror, keepOnly, type Mirror, type SocialNeeds} from './mirror';
 import {awaitingParting} from './partings';
@@ -70,6 +69,19 @@ const withPosition =
     ),
   });
 
+/** The server withholds a paused friend's position if its fix predates the friendship, even one that it sent here. */
+function withFrozenDots(answer: FriendList, known: Friend[]): FriendList {
+  const seen = new Map(known.map(({userId, position}) => [userId, position]));
+  return {
+    ...answer,
+    friends: answer.friends.map(friend =>
+      friend.sharingPaused && !friend.position
+        ? {...friend, position: seen.get(friend.userId) ?? null}
+        : friend,
+    ),
+  };
+}
+
 function withoutExpired(
   {friends, requests}: FriendList,
   now: number,
@@ -87,23 +99,24 @@ function withoutExpired(
 export function createFriends(needs: SocialNeeds): Friends {
   const {account, clock, stores, services} = needs;
   const {outbox, realtime} = account;
-  const {store, link, refresh, doubt, edit, hear} = createMirror<FriendsState>(
-    needs,
-    {
-      store: stores.open({
-        key: 'friends',
-        version: 1,
-        schema: FriendsSchema,
-        initial: NOBODY,
-      }),
-      empty: NOBODY,
-      fetch: () => account.call('listFriends', {}),
-      tidy(list) {
-        const parting = awaitingParting(outbox, 'removeFriend', 'block');
-        return withoutExpired(without(...parting)(list), clock.now());
-      },
+  const store = stores.open({
+    key: 'friends',
+    version: 1,
+    schema: FriendsSchema,
+    initial: NOBODY,
+  });
+  const {link, refresh, doubt, edit, hear} = createMirror<FriendsState>(needs, {
+    store,
+    empty: NOBODY,
+    fetch: () =>
+      account
+        .call('listFriends', {})
+        .then(answer => withFrozenDots(answer, store.getState().friends)),
+    tidy(list) {
+      const parting = awaitingParting(outbox, 'removeFriend', 'block');
+      return withoutExpired(without(...parting)(list), clock.now());
     },
-  );
+  });
   const forget = (userId: string): void => edit(without(userId));
 
   realtime.on('friend:changed', friend => hear(withFriend(friend)));
@@ -119,13 +132,11 @@ export function createFriends(needs: SocialNeeds): Friends {
     })),
   );
   realtime.on('friend:position', position => {
-    const known = store
-      .getState()
-      .friends.find(({userId}) => userId === position.userId);
     hear(withPosition(position));
-    // A stranger suggests that the list is behind, and news far from now that the phone's clock has jumped.
-    const lagMs = Math.abs(clock.now() - Date.parse(position.at));
-    if (!known || (isNews(position, known.position) && lagMs > MINUTE_MS))
+    // It may have overtaken the news of a friendship.
+    if (
+      !store.getState().friends.some(({userId}) => userId === position.userId)
+    )
       doubt();
   });
   for (const write of ['removeFriend', 'block'] as const) {

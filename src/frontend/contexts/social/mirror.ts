@@ -1,6 +1,6 @@
 import {createStore, type StoreApi} from 'zustand';
 import {shallow} from 'zustand/shallow';
-import {SECOND_MS} from '../../../shared/rules/durations';
+import {MINUTE_MS, SECOND_MS} from '../../../shared/rules/durations';
 import type {Account} from '../account/createAccount';
 import {createRetrier} from '../account/retrier';
 import type {Core} from '../core/createCore';
@@ -116,7 +116,14 @@ export function createMirror<State extends Dated>(
     save([]);
     if (isForeground) void refresh();
   });
-  setInterval(() => save([]), TIDY_EVERY_MS);
+  let tickedAt = Date.now();
+  setInterval(() => {
+    // The phone slept or its clock was set, and only an answer tells which.
+    const hasJumped = Math.abs(Date.now() - tickedAt) > MINUTE_MS;
+    tickedAt = Date.now();
+    if (hasJumped && services.lifecycle.isForeground()) void refresh();
+    save([]);
+  }, TIDY_EVERY_MS);
 
   // The sign-in may have ended before this was built.
   if (isSignedIn()) save([]);

@@ -14,6 +14,7 @@ import {
   startRuntime,
 } from '../../../../testing/phone/launchApp';
 import {memorySockets} from '../../../../testing/phone/memorySockets';
+import {quitApp} from '../../../../testing/phone/process';
 import {recordingNotifier} from '../../../../testing/phone/recordingNotifier';
 import {
   loseSignal,
@@ -266,6 +267,34 @@ test('a new friend’s position is kept though it overtakes the news of the frie
   await until(() => expect(friendsOn(app)).toEqual([seen]));
   sockets.send('friend:changed', unseen);
   expect(friendsOn(app)).toEqual([seen]);
+});
+
+test('a change of the phone’s clock while the app is open is noticed', async () => {
+  const [ana] = await registerSkiers(server, 'Ana');
+  const intervals = jest.spyOn(globalThis, 'setInterval');
+  const {social} = await openSignedIn(ana, {mounted: false});
+  shiftPhoneClock(-HOUR_MS);
+  for (const [tick] of intervals.mock.calls) tick();
+  await until(() =>
+    expect(social.clock.store.getState().offsetMs / HOUR_MS).toBeCloseTo(1, 1),
+  );
+  await quitApp();
+  intervals.mockRestore();
+});
+
+test('a friend who pauses right after the friendship begins stays where they were seen', async () => {
+  const [ana, ben] = await registerSkiers(server, 'Ana', 'Ben');
+  const app = await openSignedIn(ana, {mounted: false});
+  await server.befriend(ana, ben);
+  await ben.moveTo(hamlet, MINUTE_MS);
+  await until(() => expect(friendsOn(app)[0]?.position).toBeTruthy());
+  await ben.send('PATCH', '/me', {sharingPaused: true});
+  await app.social.friends.refresh();
+  await until(() =>
+    expect(friendsOn(app)).toMatchObject([
+      {sharingPaused: true, position: {lat: hamlet.lat}},
+    ]),
+  );
 });
 
 test('offline, copies age by the server’s clock though the phone’s is a day fast', async () => {
