@@ -26,6 +26,8 @@ export interface SourceRun<V = Vertex> {
   shape: 'line' | 'area';
   /** In the order drawn. An area is one closed ring. */
   geometry: V[];
+  /** The islands of trees, rock or buildings within an area. */
+  holes?: RawVertex[][];
   isTaggedTwoWay: boolean;
   /** `unknown` where the source does not carry the tunnel and bridge tags. */
   level: 'ground' | 'tunnel' | 'bridge' | 'unknown';

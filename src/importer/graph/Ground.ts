@@ -1,6 +1,7 @@
 import type {Line, Vertex} from '../../shared/geo/types';
 import {difficultyRank} from '../../shared/resort/levels';
 import type {Slope} from '../../shared/resort/model';
+import type {RawVertex, SourceRun} from '../sourceModel';
 import {groupBy, least, pairs, ringContains} from './lines';
 import type {Mesh, MeshNode, Track} from './Mesh';
 import {SpatialIndex} from './SpatialIndex';
@@ -21,11 +22,14 @@ export function isRouted({
 export class Ground {
   private readonly nodes: SpatialIndex<MeshNode>;
   private readonly unrouted: SpatialIndex<Slope>;
+  private readonly holes: Map<Slope, RawVertex[][] | undefined>;
 
   constructor(
     private readonly mesh: Mesh,
-    slopes: Slope[],
+    runs: {run: SourceRun; slope: Slope}[],
   ) {
+    const slopes = runs.map(({slope}) => slope);
+    this.holes = new Map(runs.map(({run, slope}) => [slope, run.holes]));
     this.nodes = new SpatialIndex(mesh.plane, mesh.nodes, node => [node.at]);
     this.unrouted = new SpatialIndex(
       mesh.plane,
@@ -52,6 +56,14 @@ export class Ground {
       .filter(
         slope => slope.shape === 'area' && this.touches(slope, at, reachM),
       );
+  }
+
+  /** Whether the point is inside the area's outline, and on none of its islands. */
+  isOnSnow(area: Slope, at: Vertex): boolean {
+    return (
+      ringContains(area.geometry, at) &&
+      !this.holes.get(area)?.some(hole => ringContains(hole, at))
+    );
   }
 
   private touches(

@@ -15,6 +15,11 @@ const square: Point[] = [
   [100, -10, 1000],
   [-100, -10, 1000],
 ];
+const {geometry: island} = area('island', null, [
+  [-20, 150, 1025],
+  [20, 150, 1025],
+  [0, 120, 1020],
+]);
 
 /** A piste whose line stops too far above its lift for any walk. */
 const stoppingShort = (...ground) =>
@@ -65,6 +70,10 @@ it.each([
         {kind: 'off_piste'},
       ),
     ],
+  ],
+  [
+    'crosses an island of trees',
+    [area('surface', 'red', square, {holes: [island]})],
   ],
   [
     'leaves the outline',

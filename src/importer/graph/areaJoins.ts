@@ -106,7 +106,7 @@ function tracksAt(node: MeshNode, heading: Heading): Track[] {
   return node.tracks.filter(track => isSkied(track.slope, node, heading));
 }
 
-/** No steeper than the area's colour, inside its outline, and not down a harder run that the outline takes in. */
+/** No steeper than the area's colour, on its snow, and not down a harder run that the outline takes in. */
 function canCross(
   {plane}: Mesh,
   ground: Ground,
@@ -120,11 +120,11 @@ function canCross(
       .every(
         at =>
           Math.min(plane.distance(at, from), plane.distance(at, to)) <=
-            TOUCH_M || ringContains(area.geometry, at),
+            TOUCH_M || ground.isOnSnow(area, at),
       );
   if (dropAcross(gap) > STEEPEST_GRADIENT[area.difficulty] * gap.lengthM)
     return false;
-  if (!ringContains(area.geometry, between(from, to, 0.5)) || !isInside())
+  if (!ground.isOnSnow(area, between(from, to, 0.5)) || !isInside())
     return false;
   const under = ground.runUnder([from, to]);
   return (

@@ -49,7 +49,7 @@ export function buildNetwork(model: SourceModel): Network {
   for (const {lift, rides} of plans)
     rides.forEach(ride => mesh.addRide(lift.id, ride));
 
-  const ground = new Ground(mesh, slopes);
+  const ground = new Ground(mesh, runs);
   const walkNotes = addCheckedWalks(mesh, ground, model.links);
   addShortLinks(mesh, ground, tracks);
   addTowWalks(mesh, ground, lifts);

@@ -1,4 +1,5 @@
 import type {Line, Vertex} from '../../shared/geo/types';
+import type {RawVertex} from '../sourceModel';
 
 /** Reads an index that the caller knows to exist. Negative ones count from the end. */
 export function itemAt<T>(items: readonly T[], index: number): T {
@@ -78,7 +79,10 @@ export function crossingShare(
   return crosses ? sideA / (sideA - sideB) : null;
 }
 
-export function ringContains(ring: Line, [x, y]: Vertex): boolean {
+export function ringContains(
+  ring: readonly RawVertex[],
+  [x, y]: Vertex,
+): boolean {
   let isInside = false;
   let a = itemAt(ring, -1);
   for (const b of ring) {

@@ -76,6 +76,7 @@ export function readRuns(map: MergedMap, leaveOut: LeaveOut): DraftRun[] {
       use,
       shape: isArea(feature, geometry) ? 'area' : 'line',
       geometry,
+      holes: feature.holes,
       isTaggedTwoWay: isTwoWay(tags, pisteTag),
       level: levelOf(feature),
       relationIds: [...new Set(relationIds)].sort(),

@@ -5,6 +5,7 @@ import {
   feature,
   prepareMap,
   raised,
+  square,
   track,
   way,
 } from '../../../testing/importer/sources';
@@ -30,6 +31,15 @@ it.each([
 
 it('reads tags that are nested under "tags"', () => {
   expect(prepareMap(way(1, {tags: PISTE})).runs[0].grade).toBe('blue');
+});
+
+it('keeps the holes of an area', () => {
+  const rings = [square(50, 50, 200), square(90, 90, 20)].map(raised);
+  const {runs} = prepareMap(
+    feature('way/1', PISTE, 'Polygon', rings),
+    feature('relation/2', PISTE, 'MultiPolygon', [rings]),
+  );
+  expect(runs.map(run => run.holes)).toEqual([[rings[1]], [rings[1]]]);
 });
 
 it('rounds coordinates, so that points which differ by float noise meet', () => {

@@ -42,13 +42,13 @@ export function readGeoJson(features: readonly unknown[]): MapData {
       : taggedId(feature, properties, geometry);
 
     skipIfOdd(data, {id: osmId ?? '', tags}, () => {
-      const {shape, parts} = readGeometry(geometry);
+      const drawn = readGeometry(geometry);
       const links = isDigest
         ? openSkiMapLinks(properties)
         : {relationIds: readMemberships(properties, data)};
-      const id = osmId ?? `x${shortHash([parts, tags.name])}`;
-      const read: MapFeature = {id, tags, shape, parts, ...links};
-      const isWay = !isDigest && shape === 'line';
+      const id = osmId ?? `x${shortHash([drawn.parts, tags.name])}`;
+      const read: MapFeature = {id, tags, ...drawn, ...links};
+      const isWay = !isDigest && drawn.shape === 'line';
       const earlier = isWay && ways.get(id);
       if (earlier) return addPieces(earlier, read);
       if (isWay) ways.set(id, read);
@@ -95,8 +95,10 @@ function readMemberships(properties: Json, data: MapData): string[] {
 function readGeometry({
   type,
   coordinates,
-}: Json): Pick<MapFeature, 'shape' | 'parts'> {
-  const outerRing = (rings: unknown) => closed(readLine(listOf(rings)[0]));
+}: Json): Pick<MapFeature, 'shape' | 'parts' | 'holes'> {
+  const ring = (positions: unknown) => closed(readLine(positions));
+  const outerRing = (rings: unknown) => ring(listOf(rings)[0]);
+  const innerRings = (rings: unknown) => listOf(rings).slice(1).map(ring);
   const several = (read: (part: unknown) => RawVertex[]) => {
     if (listOf(coordinates).length === 0) throw new OddFeature('no geometry');
     return listOf(coordinates).map(part => read(part));
@@ -109,9 +111,17 @@ function readGeometry({
     case 'MultiLineString':
       return {shape: 'line', parts: several(readLine)};
     case 'Polygon':
-      return {shape: 'area', parts: [outerRing(coordinates)]};
+      return {
+        shape: 'area',
+        parts: [outerRing(coordinates)],
+        holes: innerRings(coordinates),
+      };
     case 'MultiPolygon':
-      return {shape: 'area', parts: several(outerRing)};
+      return {
+        shape: 'area',
+        parts: several(outerRing),
+        holes: listOf(coordinates).flatMap(innerRings),
+      };
     default:
       throw new OddFeature('no point, line or outline');
   }

@@ -12,6 +12,8 @@ export interface MapFeature {
   shape: 'point' | 'line' | 'area';
   /** One point, one or more lines, or outer rings. */
   parts: RawVertex[][];
+  /** An area's inner rings. */
+  holes?: RawVertex[][];
   /** The route relations that it belongs to. */
   relationIds: string[];
   /** What only OpenSkiMap knows, whose features are OSM ways after cutting and merging. */

@@ -102,7 +102,7 @@ it('a route lends its tags to members, whether they come beside it or only insid
   ]);
 });
 
-it("a multipolygon's outline is pieced together, without its holes", () => {
+it("a multipolygon's outline is pieced together, with its holes", () => {
   const ring = square(50, 50, 200);
   const members = [
     member(1, ring.slice(0, 3), 'outer'),
@@ -116,7 +116,12 @@ it("a multipolygon's outline is pieced together, without its holes", () => {
     members,
   });
   expect(runs).toMatchObject([
-    {id: 'r5', shape: 'area', geometry: raised(ring)},
+    {
+      id: 'r5',
+      shape: 'area',
+      geometry: raised(ring),
+      holes: [expect.objectContaining({length: 5})],
+    },
   ]);
 });
 

@@ -15,7 +15,7 @@ import {SourceError} from './sourceError';
 import {isRing, isSameSpot, readLine, readVertex} from './vertices';
 
 type Element = Record<string, unknown>;
-type Geometry = Pick<MapFeature, 'shape' | 'parts'>;
+type Geometry = Pick<MapFeature, 'shape' | 'parts' | 'holes'>;
 type ElementsById = ReadonlyMap<string, Element>;
 
 /** Reads an Overpass answer whose ways come with `geometry`, `center` or a list of nodes. */
@@ -101,7 +101,7 @@ function readGeometry(element: Element, elements: ElementsById): Geometry {
   try {
     return element.type === 'way'
       ? {shape: 'line', parts: [wayLine(element, elements)]}
-      : {shape: 'area', parts: outerRings(element, elements)};
+      : multipolygon(element, elements);
   } catch (error) {
     // A centre is all that a place needs.
     if (isRecord(element.center)) return pointAt(element.center);
@@ -126,13 +126,20 @@ function wayLine(way: Element, elements: ElementsById): RawVertex[] {
   return readLine(nodes.map(positionOf));
 }
 
-/** A multipolygon's outline may be drawn as several ways, in any order and direction. */
-function outerRings(relation: Element, elements: ElementsById): RawVertex[][] {
-  const pieces = memberWays(relation)
-    .filter(({role}) => role !== 'inner')
-    .map(({id}) => wayLine(elements.get(id) ?? {}, elements));
-  if (pieces.length === 0) throw new OddFeature('no point, line or outline');
+function multipolygon(relation: Element, elements: ElementsById): Geometry {
+  const [parts = [], holes] = [false, true].map(isInner =>
+    ringsOf(
+      memberWays(relation)
+        .filter(({role}) => (role === 'inner') === isInner)
+        .map(({id}) => wayLine(elements.get(id) ?? {}, elements)),
+    ),
+  );
+  if (parts.length === 0) throw new OddFeature('no point, line or outline');
+  return {shape: 'area', parts, holes};
+}
 
+/** An outline may be drawn as several ways, in any order and direction. */
+function ringsOf(pieces: RawVertex[][]): RawVertex[][] {
   const rings: RawVertex[][] = [];
   for (let ring = pieces.shift(); ring; ring = pieces.shift()) {
     while (!isRing(ring)) {
