@@ -1,11 +1,10 @@
 import {InvalidArgumentError, type Command} from 'commander';
 import type {DownloadWatch} from '../../importer/download/downloadResorts';
+import {HOUR_MS} from '../../shared/rules/durations';
 import {CommandError} from '../support/errors';
 import {note, print, showPassing} from '../support/output';
 import {integerParser, parseAddress} from '../support/parsers';
 import {parsePath} from '../support/paths';
-
-const HOUR_MS = 3_600_000;
 
 interface Options {
   osm: string;

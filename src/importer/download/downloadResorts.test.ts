@@ -17,9 +17,9 @@ import {
 } from '../../../testing/download/mapServer';
 import {bboxContains} from '../../shared/geo/measure';
 import {CATALOGUE} from '../../shared/resort/catalogue';
+import {DAY_MS} from '../../shared/rules/durations';
 import {downloadResorts} from './downloadResorts';
 
-const DAY_MS = 86_400_000;
 const FLAT_TILE = Buffer.alloc(1201 * 1201 * 2, 7);
 const PACKED_TILE = gzipSync(FLAT_TILE);
 

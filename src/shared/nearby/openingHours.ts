@@ -1,11 +1,7 @@
 import type OpeningHours from 'opening_hours';
-import {
-  DAY_MS,
-  MINUTE_MS,
-  momentOfWallTime,
-  zoneOffsetMs,
-} from '../resort/localTime';
+import {momentOfWallTime, zoneOffsetMs} from '../resort/localTime';
 import type {Poi, ResortInfo} from '../resort/model';
+import {DAY_MS, MINUTE_MS} from '../rules/durations';
 
 export interface OpenState {
   isOpen: boolean;

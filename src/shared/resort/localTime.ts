@@ -1,5 +1,4 @@
-export const MINUTE_MS = 60_000;
-export const DAY_MS = 24 * 60 * MINUTE_MS;
+import {DAY_MS, MINUTE_MS} from '../rules/durations';
 
 /** Every zone changes its offset on a quarter of an hour. */
 const SLOT_MS = 15 * MINUTE_MS;

@@ -1,4 +1,5 @@
-import {clockMinutes, DAY_MS, MINUTE_MS} from '../resort/localTime';
+import {clockMinutes} from '../resort/localTime';
+import {DAY_MS, MINUTE_MS} from '../rules/durations';
 import type {Lift} from '../resort/model';
 
 // Times here are milliseconds since midnight on the resort's clocks.

@@ -111,6 +111,22 @@ describe('on a barred piste', () => {
     ]);
   });
 
+  test('an easier piste is taken at the first fork, so a higher maximum is no slower', () => {
+    const pkg = hill(black, {Middling: {via: 'bend far', difficulty: 'red'}});
+    const [blue, red] = ['blue', 'red'].map(
+      maxDifficulty => plan(pkg, ON_WALL, FOOT, {maxDifficulty}).route,
+    );
+    expect(waysOf(blue.legs)).toEqual(['Wall', 'Middling', 'Easy']);
+    expect(red.seconds).toBe(blue.seconds);
+  });
+
+  test('a red a few steps away is a beginner’s way off a black too', () => {
+    const pkg = hill(black, {Beside: {via: 'a b far', difficulty: 'red'}});
+    const {route} = plan(pkg, ON_WALL, FOOT);
+    expect(waysOf(route.legs)).toEqual(['walk', 'Beside', 'Easy']);
+    expect(route.warnings).toMatchObject([{type: 'starts_too_hard'}]);
+  });
+
   test('an easy piste a few steps away is taken instead', () => {
     const {route} = plan(
       hill(black, {Beside: {via: 'a b far'}}),

@@ -1,4 +1,5 @@
 import {vertexSpot} from '../geo/measure';
+import {DIFFICULTIES} from '../resort/vocabulary';
 import {type Access, canLeaveBy} from './access';
 import type {Projection} from './edgeIndex';
 import {edgesAt} from './graph';
@@ -81,53 +82,75 @@ function leaveBy(rules: Rules, access: Access): Departure {
   ]);
 }
 
-/** Someone on a barred piste, with nothing else in reach, can only ski on to its first way off. */
+/**
+ * Someone on a barred piste can only ski on. At each fork they are held to the
+ * easiest way on, so the colours never rise again. That choice is the same for
+ * every maximum, which is why a higher one is never slower.
+ */
 function escapes(rules: Rules, origin: Origin): Departure[] {
   const {network, traits} = rules;
   const {accesses} = origin.place;
   const [underfoot] = accesses;
-  if (
-    !underfoot ||
-    underfoot.outward.lengthM > ON_PISTE_M ||
-    accesses.some(
-      access => canLeaveBy(rules, access) && isSafeGround(rules, access),
-    )
-  ) {
-    return [];
-  }
-  const pistes =
-    underfoot.edge < 0
-      ? edgesAt(network.incoming, underfoot.head)
-      : [underfoot.edge];
-  const own = pistes.reduce((all, edge) => all | traits[edge]!, 0);
+  if (!underfoot || underfoot.outward.lengthM > ON_PISTE_M) return [];
+  const own = edgesTo(network, underfoot).reduce(
+    (all, edge) => all | traits[edge]!,
+    0,
+  );
   if (own & rules.barred & ~origin.escapable) return [];
+  const isForced = ({barred}: Rules) =>
+    (rules.barred & ~barred & (COLOURS | CLOSED)) !== 0;
+
   // No colour above the one underfoot, and nothing closed unless that is.
   const harder = coloursAbove(hardestIn(own) ?? 'green');
-  const barred = rules.barred & (harder | (CLOSED & ~own));
+  const atWorst = {...rules, barred: harder | (CLOSED & ~own)};
+  if (!isForced(atWorst)) return [];
+  const waysOff = (strict: Rules) =>
+    accesses.filter(
+      access => canLeaveBy(strict, access) && isSafeGround(strict, access),
+    );
+  const atFirst = strictest(atWorst, strict => waysOff(strict).length > 0);
+  if (!isForced(atFirst)) return [];
 
-  const found = [leaveBy(rules, underfoot)];
-  for (const {node, stretches} of found) {
-    if (hasWayOn(rules, node)) continue;
+  const found = (atFirst === atWorst ? [underfoot] : waysOff(atFirst)).map(
+    access => ({...leaveBy(rules, access), limits: atFirst}),
+  );
+  for (const {node, stretches, limits: before} of found) {
+    const limits = strictest(before, strict => hasWayOn(strict, node));
+    if (!isForced(limits)) continue;
     for (const edge of edgesAt(network.outgoing, node)) {
       const head = network.head[edge]!;
-      if (
-        network.edges[edge]!.kind !== 'lift' &&
-        (traits[edge]! & barred) === 0 &&
-        found.every(other => other.node !== head)
-      ) {
-        found.push(departure(head, [...stretches, edgeStretch(rules, edge)]));
+      const isNew = found.every(
+        other => other.node !== head || other.limits.barred !== limits.barred,
+      );
+      if (isNew && allows(limits, edge)) {
+        const onward = [...stretches, edgeStretch(rules, edge)];
+        found.push({...departure(head, onward), limits});
       }
     }
   }
   return found;
 }
 
-function isSafeGround(rules: Rules, {edge, head}: Access): boolean {
+/** Tightens the rules to open pistes of the easiest colour that will do, if any does. */
+function strictest(rules: Rules, willDo: (strict: Rules) => boolean): Rules {
+  for (const colour of DIFFICULTIES) {
+    const barred = rules.barred | CLOSED | coloursAbove(colour);
+    if (barred === rules.barred) break;
+    const strict = {...rules, barred};
+    if (willDo(strict)) return strict;
+  }
+  return rules;
+}
+
+function edgesTo(network: Network, {edge, head}: Access): number[] {
+  return edge < 0 ? edgesAt(network.incoming, head) : [edge];
+}
+
+function isSafeGround(rules: Rules, access: Access): boolean {
   const {network} = rules;
-  const arrivals = edge < 0 ? edgesAt(network.incoming, head) : [edge];
   return (
-    hasWayOn(rules, head) ||
-    arrivals.some(
+    hasWayOn(rules, access.head) ||
+    edgesTo(network, access).some(
       way => network.edges[way]!.kind === 'slope' && allows(rules, way),
     )
   );

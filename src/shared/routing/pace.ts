@@ -1,5 +1,6 @@
 import type {GraphEdge} from '../resort/model';
 import type {Level} from '../resort/vocabulary';
+import {MINUTE_MS} from '../rules/durations';
 
 const SKI_MPS: Record<Level, number> = {
   beginner: 4,
@@ -10,7 +11,7 @@ const SKI_MPS: Record<Level, number> = {
 const LIFT_MPS = 4;
 const WALK_MPS = 1;
 
-export const LIFT_WAIT_MS = 180_000;
+export const LIFT_WAIT_MS = 3 * MINUTE_MS;
 
 // Times are whole milliseconds: sums then agree exactly in whatever order they
 // are made, and an interpreter need not allocate a float for each.
@@ -29,5 +30,5 @@ export function edgeMs({kind, lengthM}: GraphEdge, level: Level): number {
 }
 
 export function etaMinutes(ms: number): number {
-  return Math.max(1, Math.round(ms / 60_000));
+  return Math.max(1, Math.round(ms / MINUTE_MS));
 }

@@ -151,6 +151,51 @@ describe('a walk never stands in for a piste', () => {
     });
   });
 
+  describe.each([
+    ['too hard', {difficulty: 'black'}, 'too_hard'],
+    ['closed', {status: 'closed'}, 'closed'],
+  ])('that is %s', (_, bar, reason) => {
+    const withWall = (via, more) =>
+      sketchResort({
+        ...sketch,
+        points: {...points, ...more},
+        pistes: {...sketch.pistes, Wall: {via, ...bar}},
+      });
+
+    test('by cutting its bend from the station', () => {
+      const pkg = withWall('top a b foot', {
+        a: [-100, 2100, 1398],
+        b: [-100, 1900, 1390],
+      });
+      const {refusal} = plan(pkg, FOOT, spotAt(-100, 1990));
+      expect(refusal.reason).toBe(reason);
+    });
+
+    test('by crossing to it from the next piste', () => {
+      const pkg = withWall('top a b foot', {
+        a: [400, 1500, 1300],
+        b: [400, 500, 1100],
+      });
+      const {refusal} = plan(pkg, spotAt(500, 1000), spotAt(400, 1000));
+      expect(refusal.reason).toBe(reason);
+    });
+
+    test('by climbing it to a hut', () => {
+      const pkg = withWall('top a foot', {a: [-600, 0, 1090]});
+      const {refusal} = plan(pkg, FOOT, spotAt(-140, -34, 1020));
+      expect(refusal.reason).toBe(reason);
+    });
+
+    test('but may lead back up from its first metres, and says so', () => {
+      const pkg = withWall('top a foot', {a: [-600, 2000, 1310]});
+      const {route} = plan(pkg, spotAt(-90, 2000), FOOT);
+      expect(waysOf(route.legs)).toEqual(['walk', 'Easy']);
+      expect(route.warnings).toMatchObject([
+        {type: `starts_${reason}`, slope: {id: 'Wall'}},
+      ]);
+    });
+  });
+
   test('but may cross a level forecourt where a red ends', () => {
     const pkg = sketchResort({
       points,

@@ -12,6 +12,7 @@ import {seeded, spotsIn} from '../../../testing/sampleSpots';
 import {distanceM, vertexSpot} from '../geo/measure';
 import {isHarder} from '../resort/levels';
 import {DIFFICULTIES, LEVELS} from '../resort/vocabulary';
+import {networkOf} from './network';
 
 const ends = ({geometry}) => [geometry[0], geometry.at(-1)].map(vertexSpot);
 const sum = values => values.reduce((total, value) => total + value, 0);
@@ -102,6 +103,33 @@ describe.skipIf(!hasRealData)('on real ski areas', () => {
       );
     });
 
+    test('nobody is walked to the middle of a barred piste', () => {
+      const network = networkOf(pkg);
+      const isAlone = ({refId}, spot) =>
+        network.stations.within(spot, 81).length === 0 &&
+        network.ground
+          .within(spot, 31)
+          .every(({edge}) => pkg.edges[edge].refId === refId);
+      const points = pkg.edges
+        .filter(({kind}) => kind === 'slope')
+        .flatMap(edge =>
+          edge.geometry.slice(1, -1).map(at => [edge, vertexSpot(at)]),
+        );
+      const point = fc.nat(points.length - 1).map(index => points[index]);
+      for (const [edge, to] of seeded(point, 40)) {
+        if (!isAlone(edge, to)) continue;
+        const statusById = {[edge.refId]: 'closed'};
+        const around = network.ground
+          .within(to, 150)
+          .filter(near => pkg.edges[near.edge].refId !== edge.refId);
+        for (const near of around.slice(0, 3)) {
+          const from = vertexSpot(near.point);
+          const {route} = plan(pkg, from, to, {level: 'expert', statusById});
+          expect(route, JSON.stringify({from, to})).toBeUndefined();
+        }
+      }
+    });
+
     test('legs and steps join end to end, add up, and keep walks within their limits', () => {
       fc.assert(
         fc.property(trips, ([from, to, {conditions}]) => {
@@ -142,7 +170,9 @@ describe.skipIf(!hasRealData)('on real ski areas', () => {
 
     test('a higher maximum is never slower, and a refusal names the first that works', () => {
       fc.assert(
-        fc.property(trips, ([from, to, {conditions}]) => {
+        fc.property(trips, ([spot, to, {conditions}]) => {
+          // A fix may start on a closed piste too.
+          const from = {...spot, accuracyM: 8};
           const results = DIFFICULTIES.map(maxDifficulty =>
             plan(pkg, from, to, {
               ...conditions,
@@ -151,7 +181,7 @@ describe.skipIf(!hasRealData)('on real ski areas', () => {
             }),
           );
           results.slice(0, -1).forEach(({route, refusal}, rank) => {
-            if (route && !startsBarred(route)) {
+            if (route) {
               expect(results[rank + 1].route.seconds).toBeLessThanOrEqual(
                 route.seconds,
               );

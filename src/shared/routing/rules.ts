@@ -1,6 +1,7 @@
 import {LEVEL_MAXIMUM} from '../resort/levels';
-import {localMinutes, MINUTE_MS} from '../resort/localTime';
+import {localMinutes} from '../resort/localTime';
 import type {Difficulty} from '../resort/vocabulary';
+import {MINUTE_MS} from '../rules/durations';
 import {costsFor, type Network} from './network';
 import {CLOSED, coloursAbove, DRAG, HAS_HOURS, REPORTED} from './traits';
 import type {Conditions} from './types';

@@ -1,3 +1,4 @@
+import {HOUR_MS} from '../rules/durations';
 import {CalendarQueue} from './CalendarQueue';
 import {msUntilClosing, runsAt} from './liftHours';
 import {liftOf} from './network';
@@ -8,7 +9,7 @@ import {HAS_HOURS} from './traits';
 export const UNREACHED = 2 ** 30 - 1;
 
 /** How far ahead a backward search looks: longer than any day on skis. */
-export const HORIZON_MS = 16 * 3_600_000;
+export const HORIZON_MS = 16 * HOUR_MS;
 
 const GOAL = 1;
 const SETTLED = 2;

@@ -1,8 +1,10 @@
 import {vertexSpot} from '../geo/measure';
 import type {Vertex} from '../geo/types';
 import {terrainHeightAt} from '../package/terrain';
+import type {Projection} from './edgeIndex';
+import {ON_PISTE_M} from './groundHeight';
 import {courseAt, courseDeg, gapM, pointAt, turnDeg} from './lines';
-import {type Network, pistesNear} from './network';
+import {type Network, pistesNear, poiAt} from './network';
 import {walkMs} from './pace';
 import {allows, type Rules} from './rules';
 
@@ -12,8 +14,8 @@ export const MAX_WALK_M = 1000;
 export const NO_DISTANCE_M = 1;
 
 /** A few steps, which cannot replace a piste. */
-const STEPS_M = 30;
-/** The reach of a station's forecourt, within which a level walk is nobody's piste. */
+export const STEPS_M = 30;
+/** The reach of a building's forecourt, within which a level walk is nobody's piste. */
 const FORECOURT_M = 80;
 const LEVEL_DROP_M = 3;
 const DESCENT_M = 8;
@@ -32,7 +34,7 @@ export interface Walk {
   to: Vertex;
   lengthM: number;
   ms: number;
-  /** At points along it, the piste edges whose work it does. Found when first asked for. */
+  /** At its ends and at points along it, the piste edges whose work it does. Found when first asked for. */
   pistes: number[][] | undefined;
 }
 
@@ -71,16 +73,57 @@ export function isEvenGround(network: Network, a: Vertex, b: Vertex): boolean {
 
 /** Whether a walk would stand in for a piste that is closed or too hard. */
 export function replacesPiste(rules: Rules, walk: Walk): boolean {
-  const pistes = (walk.pistes ??= pistesAlong(rules.network, walk));
+  const pistes = (walk.pistes ??= [
+    ...pistesAtEnds(rules.network, walk),
+    ...pistesAlong(rules.network, walk),
+  ]);
   return (
     pistes.length > 0 &&
     pistes.some(group => !group.some(edge => allows(rules, edge)))
   );
 }
 
+/** The edges of the piste that a point is on. None at a station, which is reached by lift. */
+export function groundAt(network: Network, point: Vertex): number[] {
+  const spot = vertexSpot(point);
+  return isAtStation(network, point)
+    ? []
+    : sameGround(network.ground.within(spot, ON_PISTE_M));
+}
+
+function isAtStation({stations}: Network, point: Vertex): boolean {
+  return stations.within(vertexSpot(point), STEPS_M).length > 0;
+}
+
+function sameGround(nearestFirst: Projection[]): number[] {
+  const limitM = (nearestFirst[0]?.distanceM ?? 0) + SAME_GROUND_M;
+  return nearestFirst
+    .filter(({distanceM}) => distanceM <= limitM)
+    .map(({edge}) => edge);
+}
+
+/**
+ * A walk does a piste's work when it ends on one, from whichever side, or goes
+ * down from one. To step off a piste sideways or back uphill does not.
+ */
+function pistesAtEnds(network: Network, {from, to, lengthM}: Walk): number[][] {
+  const dropM = from[2] - to[2];
+  const descends = dropM > LEVEL_DROP_M;
+  const isAcrossForecourt =
+    !descends &&
+    -dropM <= DESCENT_M &&
+    lengthM <= FORECOURT_M &&
+    (isAtStation(network, from) || poiAt(network, vertexSpot(to)));
+  if (isAcrossForecourt) return [];
+  return (descends ? [to, from] : [to])
+    .map(end => groundAt(network, end))
+    .filter(group => group.length > 0);
+}
+
 /**
  * A walk does a piste's work where it goes downhill near one, even across its
- * bends, or where it runs right along one, unless that is across a forecourt.
+ * bends, or where it runs right along one, up or down. Crossing a forecourt
+ * does not count, nor does walking back up the piste that one stands on.
  */
 function pistesAlong(network: Network, {from, to, lengthM}: Walk): number[][] {
   const {scale, edges} = network;
@@ -89,6 +132,8 @@ function pistesAlong(network: Network, {from, to, lengthM}: Walk): number[][] {
   const descends = dropM > DESCENT_M;
   const course = courseDeg(scale, from, to);
   const radiusM = descends ? Math.max(ALONGSIDE_M, lengthM / 4) : ALONGSIDE_M;
+  const isRetreat = (refId: string) =>
+    groundAt(network, from).some(edge => edges[edge]!.refId === refId);
 
   return QUARTERS.flatMap(share => {
     const near = pistesNear(
@@ -96,14 +141,18 @@ function pistesAlong(network: Network, {from, to, lengthM}: Walk): number[][] {
       vertexSpot(pointAt([from, to], share)),
       radiusM,
     ).filter(({edge, position}) => {
-      const {geometry} = edges[edge]!;
+      const {geometry, refId} = edges[edge]!;
       // Beyond a piste's end, the ground is no longer the piste's.
       if (position === 0 || position === geometry.length - 1) return false;
-      const angle = turnDeg(course, courseAt(scale, geometry, position));
-      return descends || Math.abs(angle) < ALONGSIDE_DEG;
+      if (descends) return true;
+      const angle = Math.abs(
+        turnDeg(course, courseAt(scale, geometry, position)),
+      );
+      return (
+        angle < ALONGSIDE_DEG ||
+        (angle > 180 - ALONGSIDE_DEG && !isRetreat(refId))
+      );
     });
-    const limitM = (near[0]?.distanceM ?? 0) + SAME_GROUND_M;
-    const group = near.filter(({distanceM}) => distanceM <= limitM);
-    return group.length > 0 ? [group.map(({edge}) => edge)] : [];
+    return near.length > 0 ? [sameGround(near)] : [];
   });
 }

@@ -1,4 +1,4 @@
-import {DAY_MS} from '../resort/localTime';
+import {DAY_MS, HOUR_MS} from '../rules/durations';
 import {isSamePiste} from './legs';
 import {runsAt} from './liftHours';
 import {ownerOf, slopeOf} from './network';
@@ -6,8 +6,8 @@ import {allows, type Rules} from './rules';
 import type {Stretch} from './stretch';
 import {CLOSED, REPORTED} from './traits';
 import type {Leg, RouteWarning} from './types';
+import {groundAt, STEPS_M} from './walks';
 
-const HOUR_MS = 3_600_000;
 /** From late afternoon until morning, a lift whose hours are unknown may well have stopped. */
 const LATE = {from: 16 * HOUR_MS, until: 7 * HOUR_MS};
 
@@ -20,11 +20,21 @@ export function warningsFor(
 ): RouteWarning[] {
   const onNetwork = stretches.filter(({edge}) => edge >= 0);
   return [
-    ...barredStart(rules, onNetwork),
+    ...barredStart(rules, [...walkOff(rules, stretches[0]!), ...onNetwork]),
     ...reportedClosed(rules, onNetwork),
     ...liftTimes(rules, legs, departAt),
     ...doubtfulPistes(legs),
   ];
+}
+
+/** A first walk of more than a few steps from a barred piste, as a stretch of that piste. */
+function walkOff(rules: Rules, first: Stretch): Stretch[] {
+  if (first.edge >= 0 || first.lengthM <= STEPS_M) return [];
+  const ground = groundAt(rules.network, first.geometry[0]!);
+  const [edge] = ground;
+  return edge === undefined || ground.some(way => allows(rules, way))
+    ? []
+    : [{...first, edge}];
 }
 
 function barredStart(rules: Rules, stretches: Stretch[]): RouteWarning[] {
