@@ -1,4 +1,4 @@
-import {realDataFolder} from '../../../testing/realPackages';
+import {practicePackage, realDataFolder} from '../../../testing/realPackages';
 import {runCli} from '../../../testing/runCli';
 import {LANDMARKS} from '../../importer/practice/landmarks';
 
@@ -24,6 +24,9 @@ test('lists one category by distance, or by time', async () => {
   expect(new Set(nearest.map(row => row.category))).toEqual(
     new Set(['toilet']),
   );
+  expect(Object.keys(nearest[0]).join()).toBe(
+    'id,name,category,distanceM,etaMin',
+  );
   const distances = nearest.map(row => row.distanceM);
   expect(distances).toEqual(ascending(distances));
 
@@ -40,11 +43,13 @@ test('lists one category by distance, or by time', async () => {
 });
 
 test('each row’s time is that of `route` to its coordinates', async () => {
+  const {pois} = practicePackage();
   for (const row of await json('nearby')) {
+    const poi = pois.find(({id}) => id === row.id);
     const {stdout} = await ask(
       'route',
       '--to',
-      `${row.lat},${row.lng}`,
+      `${poi.lat},${poi.lng}`,
       '--json',
     );
     expect(row.etaMin).toBe(stdout ? JSON.parse(stdout).etaMin : null);
@@ -55,4 +60,21 @@ test('the table names unnamed places by a landmark, and says what is out of reac
   const {stdout} = await ask('nearby');
   expect(stdout).toMatch(/^\((top|foot|mid-station) of .+\) +toilet/m);
   expect(stdout).toMatch(/Vallon Perdu .* \d+ min, but needs a black$/m);
+});
+
+test('swapped coordinates give the remedy, and no list', async () => {
+  const {exitCode, stdout, stderr} = await ask(
+    'nearby',
+    '--from',
+    '6.25,44.81',
+  );
+  expect({exitCode, stdout}).toEqual({exitCode: 3, stdout: ''});
+  expect(stderr).toContain('Latitude comes first: try 44.81,6.25');
+});
+
+test('at night it warns that the lifts may not be running', async () => {
+  expect((await ask('nearby')).stderr).toBe('');
+  expect((await ask('nearby', '--at', '23:00')).stderr).toContain(
+    'It is 23:00',
+  );
 });

@@ -1,6 +1,9 @@
 import type {Command} from 'commander';
 import type {NearbyOrder, NearbyRow} from '../../shared/nearby/types';
+import {localClock, localMinutes} from '../../shared/resort/localTime';
 import {POI_CATEGORIES, type PoiCategory} from '../../shared/resort/vocabulary';
+import {isLate} from '../../shared/routing/liftHours';
+import {MINUTE_MS} from '../../shared/rules/durations';
 import {
   conditionsFrom,
   type SkierOptions,
@@ -9,9 +12,11 @@ import {
 import {
   briefRefusal,
   describeLandmark,
+  describeOutside,
   formatDistance,
 } from '../routing/wording';
-import {formatTable, print, printJson} from '../support/output';
+import {CommandError, EXIT_CODE} from '../support/errors';
+import {formatTable, note, print, printJson} from '../support/output';
 import {choiceOption} from '../support/parsers';
 import {dataFolderOf} from '../support/paths';
 
@@ -43,10 +48,22 @@ export function addNearbyCommand(program: Command): void {
       const {from, category, order} = options;
       const request = {from, category, ...conditionsFrom(pkg, options)};
       const rows = orderRows(listNearby(pkg, request), order);
+      if (rows.length > 0 && rows.every(startsOutside)) {
+        const problem = describeOutside('start', from, pkg.resort);
+        throw new CommandError(problem, EXIT_CODE.noRoute);
+      }
 
+      const {timezone} = pkg.resort;
+      const clockMs = localMinutes(timezone, request.departAt) * MINUTE_MS;
+      if (isLate(clockMs) && rows.some(({trip}) => trip?.liftCount)) {
+        note(
+          `warning: It is ${localClock(timezone, request.departAt)} at the resort. Lifts whose hours are unknown count as open, but may not be running.`,
+        );
+      }
       if (options.json) return printJson(rows.map(rowJson));
       if (rows.length === 0) {
-        return print(`The map of ${pkg.resort.name} has none recorded.`);
+        const kind = category ? ` of the category ${category}` : '';
+        return print(`The map of ${pkg.resort.name} records no place${kind}.`);
       }
       const cells = rows.map(row => {
         const {poi, distanceM, riseM} = row;
@@ -63,18 +80,13 @@ export function addNearbyCommand(program: Command): void {
     });
 }
 
-function rowJson({poi, distanceM, trip, refusal}: NearbyRow) {
-  const {id, name, category, lat, lng} = poi;
-  return {
-    id,
-    name,
-    category,
-    distanceM: Math.round(distanceM),
-    etaMin: trip?.etaMin ?? null,
-    lat,
-    lng,
-    reason: refusal?.reason ?? null,
-  };
+function rowJson({poi: {id, name, category}, distanceM, trip}: NearbyRow) {
+  const etaMin = trip?.etaMin ?? null;
+  return {id, name, category, distanceM: Math.round(distanceM), etaMin};
+}
+
+function startsOutside({refusal}: NearbyRow): boolean {
+  return refusal?.reason === 'outside_area' && refusal.end === 'start';
 }
 
 function describeTrip({trip, refusal}: NearbyRow): string {

@@ -33,7 +33,8 @@ test('prints JSON whose legs add up', async () => {
     'Beginner',
     '--json',
   );
-  const {distanceM, etaMin, legs} = JSON.parse(stdout);
+  const {distanceM, etaMin, legs, ...rest} = JSON.parse(stdout);
+  expect(rest).toEqual({});
   const total = key => legs.reduce((sum, leg) => sum + leg[key], 0);
   expect(total('lengthM')).toBeCloseTo(distanceM, 0);
   expect(Math.round(total('seconds') / 60)).toBe(etaMin);
@@ -64,7 +65,8 @@ test.each([
     ['--avoid-drag-lifts'],
     /No route without the .* drag lift/,
   ],
-  ['48.85,2.35', [], /destination is outside this ski area/],
+  ['48.85,2.35', [], /destination is outside this ski area.*around 44\.8/],
+  ['6.25,44.81', [], /Latitude comes first: try 44\.81,6\.25/],
 ])('exits with 3 and the reason: %s %j', async (to, more, reason) => {
   const {exitCode, stdout, stderr} = await route(
     at('village'),
@@ -86,6 +88,11 @@ test('planning only gives the route, with a warning apart from it', async () => 
   );
   expect(exitCode).toBe(0);
   expect(stderr).toMatch(/warning: .* runs only from 09:00/);
+});
+
+test('at night, a lift with unknown hours brings a warning with the time', async () => {
+  const {stderr} = await route(at('village'), at('plateau'), '--at', '23:00');
+  expect(stderr).toMatch(/gondola at 23:0\d.*may not be running/);
 });
 
 test('a time that is none is a usage error', async () => {

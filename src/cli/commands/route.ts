@@ -35,13 +35,18 @@ export function addRouteCommand(program: Command): void {
         const request = {from, to, ...conditionsFrom(pkg, options)};
         const {route, refusal} = planRoute(pkg, request);
         if (refusal) {
-          throw new CommandError(describeRefusal(refusal), EXIT_CODE.noRoute);
+          const ends = {start: from, destination: to};
+          throw new CommandError(
+            describeRefusal(refusal, pkg.resort, ends),
+            EXIT_CODE.noRoute,
+          );
         }
 
-        const warnings = route.warnings.map(describeWarning);
-        if (options.json) printJson({...routeJson(route), warnings});
+        if (options.json) printJson(routeJson(route));
         else print(routeText(route));
-        warnings.forEach(warning => note(`warning: ${warning}`));
+        for (const warning of route.warnings) {
+          note(`warning: ${describeWarning(warning, pkg.resort)}`);
+        }
       },
     );
 }

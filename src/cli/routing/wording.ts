@@ -1,10 +1,14 @@
+import {bboxContains} from '../../shared/geo/measure';
+import type {LatLng} from '../../shared/geo/types';
 import type {Landmark} from '../../shared/nearby/landmark';
-import type {Lift, Slope} from '../../shared/resort/model';
+import {localClock} from '../../shared/resort/localTime';
+import type {Lift, ResortInfo, Slope} from '../../shared/resort/model';
 import type {LiftType} from '../../shared/resort/vocabulary';
 import type {
   Leg,
   LiftLeg,
   Refusal,
+  RouteEnd,
   RouteWarning,
   SlopeOrLift,
 } from '../../shared/routing/types';
@@ -65,7 +69,10 @@ export function describeStep(step: Leg): string {
   }
 }
 
-export function describeWarning(warning: RouteWarning): string {
+export function describeWarning(
+  warning: RouteWarning,
+  {timezone}: ResortInfo,
+): string {
   switch (warning.type) {
     case 'starts_too_hard':
       return `You start on ${slopeName(warning.slope)}, above your maximum, for ${formatDistance(warning.lengthM)}.`;
@@ -76,7 +83,7 @@ export function describeWarning(warning: RouteWarning): string {
     case 'outside_hours':
       return `Mind that ${liftName(warning.lift)} runs only ${hoursOf(warning.lift)}.`;
     case 'late_lift':
-      return `You reach ${liftName(warning.lift)} late, and its hours are unknown.`;
+      return `You reach ${liftName(warning.lift)} at ${localClock(timezone, warning.reachedAt)}. Its hours are unknown, and it may not be running.`;
     case 'ski_route':
       return `The route takes ${slopeName(warning.slope)}, a ski route that may not be groomed or patrolled.`;
     case 'estimated_grade':
@@ -84,7 +91,11 @@ export function describeWarning(warning: RouteWarning): string {
   }
 }
 
-export function describeRefusal(refusal: Refusal): string {
+export function describeRefusal(
+  refusal: Refusal,
+  resort: ResortInfo,
+  ends: Record<RouteEnd, LatLng>,
+): string {
   switch (refusal.reason) {
     case 'too_hard':
       return `No route at your level: ${slopeName(refusal.slope)} is in the way${refusal.closure ? `, as ${targetName(refusal.closure)} is closed` : ''}. With --max ${refusal.needed} it takes ${refusal.etaMin} min.`;
@@ -97,10 +108,21 @@ export function describeRefusal(refusal: Refusal): string {
     case 'not_connected':
       return 'No route: these places are not connected by mapped pistes and lifts.';
     case 'outside_area':
-      return `No route: the ${refusal.end} is outside this ski area.`;
+      return `No route: ${describeOutside(refusal.end, ends[refusal.end], resort)}`;
     case 'too_far':
       return `No route: the ${refusal.end} is ${briefRefusal(refusal)}.`;
   }
+}
+
+export function describeOutside(
+  end: RouteEnd,
+  {lat, lng}: LatLng,
+  {name, bbox, centre}: ResortInfo,
+): string {
+  const hint = bboxContains(bbox, {lat: lng, lng: lat})
+    ? `Latitude comes first: try ${lng},${lat}`
+    : `${name} lies around ${centre.lat.toFixed(3)},${centre.lng.toFixed(3)}`;
+  return `the ${end} is outside this ski area. ${hint}.`;
 }
 
 /** For a row of a table. */

@@ -1,8 +1,13 @@
 import {clockMinutes} from '../resort/localTime';
-import {DAY_MS, MINUTE_MS} from '../rules/durations';
 import type {Lift} from '../resort/model';
+import {DAY_MS, HOUR_MS, MINUTE_MS} from '../rules/durations';
 
 // Times here are milliseconds since midnight on the resort's clocks.
+
+/** From late afternoon until morning, a lift whose hours are unknown may well have stopped. */
+export function isLate(clock: number): boolean {
+  return clock > 16 * HOUR_MS || clock < 7 * HOUR_MS;
+}
 
 function hoursOf({opensAt, closesAt}: Lift): {opens: number; closes: number} {
   return {

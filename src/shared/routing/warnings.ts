@@ -1,15 +1,12 @@
-import {DAY_MS, HOUR_MS} from '../rules/durations';
+import {DAY_MS} from '../rules/durations';
 import {isSamePiste} from './legs';
-import {runsAt} from './liftHours';
+import {isLate, runsAt} from './liftHours';
 import {ownerOf, slopeOf} from './network';
 import {allows, type Rules} from './rules';
 import type {Stretch} from './stretch';
 import {CLOSED, REPORTED} from './traits';
 import type {Leg, RouteWarning} from './types';
 import {groundAt, STEPS_M} from './walks';
-
-/** From late afternoon until morning, a lift whose hours are unknown may well have stopped. */
-const LATE = {from: 16 * HOUR_MS, until: 7 * HOUR_MS};
 
 /** The gravest first. */
 export function warningsFor(
@@ -77,10 +74,8 @@ function liftTimes(
     if (leg.kind === 'lift' && !leg.isUnderWay) {
       const {lift} = leg;
       const clock = (rules.clockMs + elapsedMs) % DAY_MS;
-      const isLate =
-        !lift.closesAt && (clock > LATE.from || clock < LATE.until);
       const type = runsAt(lift, clock)
-        ? isLate && 'late_lift'
+        ? !lift.closesAt && isLate(clock) && 'late_lift'
         : 'outside_hours';
       if (type && !firstByType.has(type)) {
         firstByType.set(type, {type, lift, reachedAt: departAt + elapsedMs});
