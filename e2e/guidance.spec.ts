@@ -39,6 +39,10 @@ test('acceptance check 3: 60 m off the route, it is recomputed and a new instruc
     await expect
       .poll(() => spoken.at(-1))
       .toMatch(/ now\. Take 1 Chamois, blue\.$/);
+    await press(page, 'Notifications', 'radio');
+    await expect(
+      page.getByRole('radio', {name: 'Notifications'}),
+    ).toBeChecked();
     await press(page, 'Stop guidance');
     await expect(page.getByRole('button', {name: 'Nearby'})).toBeVisible();
   });

@@ -6,7 +6,7 @@ import type {
   Way,
 } from '../../shared/guidance/types';
 import type {ResortInfo} from '../../shared/resort/model';
-import type {Leg, LiftLeg, SlopeLeg} from '../../shared/routing/types';
+import type {Leg, LiftLeg, SlopeLeg, Turn} from '../../shared/routing/types';
 import {refusalWords} from './refusalWords';
 import {targetTitle} from './routeWords';
 import {liftKind, slopeTitle} from './skiWords';
@@ -94,7 +94,9 @@ const m = defineMessages({
 });
 
 /** What the skier does at a cue, as the messages and icons select it. */
-export function moveOf(cue: Cue) {
+export type Move = Turn | 'alight' | 'finish' | 'finish_on_lift';
+
+export function moveOf(cue: Cue): Move {
   if (cue.action === 'finish')
     return cue.isOnLift ? 'finish_on_lift' : 'finish';
   return cue.action === 'alight' ? 'alight' : cue.turn;

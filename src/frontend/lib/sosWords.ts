@@ -47,7 +47,10 @@ export function placeLines(
   pkg: ResortPackage,
   spot: Position,
 ): string[] {
-  const on = whereAmI(pkg, spot);
+  const found = whereAmI(pkg, spot);
+  const isUnnamed =
+    found?.kind === 'slope' && !found.slope.name && !found.slope.ref;
+  const on = isUnnamed ? null : found;
   const isRepeat =
     on?.kind === 'slope' && landmarkOf(pkg, spot)?.relation === 'beside';
   const place = !isRepeat && whereaboutsOf(intl, pkg, spot);

@@ -31,7 +31,6 @@ const TripSchema = v.object({
   aliveAt: v.number(),
   told: v.array(v.string()),
 });
-export type SavedTrip = v.InferOutput<typeof TripSchema>;
 
 const Schema = v.object({
   trip: v.nullable(TripSchema),

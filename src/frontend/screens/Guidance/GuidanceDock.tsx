@@ -4,11 +4,13 @@ import {StyleSheet, View} from 'react-native';
 import {outlookOf} from '../../../shared/guidance/outlook';
 import type {GuidanceState} from '../../../shared/guidance/types';
 import {useRuntime} from '../../contexts/RuntimeContext';
+import {useIsLargeText} from '../../hooks/useIsLargeText';
 import {usePreferences} from '../../hooks/usePreferences';
 import {formatDistance, formatMinutes} from '../../lib/format';
 import {stepTitle} from '../../lib/routeWords';
 import {space} from '../../lib/theme';
 import {ChipChoice} from '../../sharedComponents/Chip';
+import {IconButton} from '../../sharedComponents/IconButton';
 import {PillButton} from '../../sharedComponents/PillButton';
 import {StepMark} from '../../sharedComponents/StepMark';
 import {Txt} from '../../sharedComponents/Txt';
@@ -17,10 +19,21 @@ const m = defineMessages({
   mode: {id: 'guidance.mode', defaultMessage: 'How to give instructions'},
   audio: {id: 'guidance.audio', defaultMessage: 'Audio'},
   notification: {id: 'guidance.notification', defaultMessage: 'Notifications'},
+  switchMode: {
+    id: 'guidance.switchMode',
+    defaultMessage:
+      '{mode, select, audio {Audio is on. Switch to notifications} other {Notifications are on. Switch to audio}}',
+  },
   stop: {id: 'guidance.stop', defaultMessage: 'Stop'},
   stopName: {id: 'guidance.stopName', defaultMessage: 'Stop guidance'},
   done: {id: 'guidance.done', defaultMessage: 'Done'},
 });
+
+const MODES = ['audio', 'notification'] as const;
+const MODE_ICONS = {
+  audio: 'volume-high',
+  notification: 'bell-outline',
+} as const;
 
 export function GuidanceDock({
   progress,
@@ -31,6 +44,9 @@ export function GuidanceDock({
   const {formatMessage} = intl;
   const {guidance, preferences} = useRuntime();
   const {guidanceMode} = usePreferences();
+  const isLarge = useIsLargeText();
+  const choose = (mode: typeof guidanceMode): void =>
+    preferences.change({guidanceMode: mode});
   if (progress.hasArrived) {
     return <PillButton label={formatMessage(m.done)} onPress={guidance.stop} />;
   }
@@ -59,27 +75,36 @@ export function GuidanceDock({
             </>
           )}
         </View>
+        {isLarge && (
+          // Chips of this size would leave no room for the map.
+          <IconButton
+            icon={MODE_ICONS[guidanceMode]}
+            label={formatMessage(m.switchMode, {mode: guidanceMode})}
+            onPress={() =>
+              choose(guidanceMode === 'audio' ? 'notification' : 'audio')
+            }
+          />
+        )}
         <PillButton
           variant="outlined"
-          icon="close"
+          icon={isLarge ? undefined : 'close'}
           label={formatMessage(m.stop)}
           accessibleName={formatMessage(m.stopName)}
           onPress={guidance.stop}
         />
       </View>
-      <ChipChoice
-        label={formatMessage(m.mode)}
-        value={guidanceMode}
-        onChange={mode => preferences.change({guidanceMode: mode})}
-        options={[
-          {value: 'audio', icon: 'volume-high', label: formatMessage(m.audio)},
-          {
-            value: 'notification',
-            icon: 'bell-outline',
-            label: formatMessage(m.notification),
-          },
-        ]}
-      />
+      {!isLarge && (
+        <ChipChoice
+          label={formatMessage(m.mode)}
+          value={guidanceMode}
+          onChange={choose}
+          options={MODES.map(value => ({
+            value,
+            icon: MODE_ICONS[value],
+            label: formatMessage(m[value]),
+          }))}
+        />
+      )}
     </>
   );
 }

@@ -44,11 +44,11 @@ async function guideInPocket({
   guidanceMode = 'notification',
   from = blueStart,
   to = {kind: 'point', ...hamlet},
-  prepare = async _runtime => {},
+  prepare = null,
 } = {}) {
   const runtime = await openResort({at: from, mounted: false});
   const {guidance, planning, preferences, resorts} = runtime;
-  await prepare(runtime);
+  await prepare?.(runtime);
   preferences.change({guidanceMode});
   const {pkg} = resorts.store.getState();
   const {route} = planRoute(pkg, {...planning.conditions(), from, to});
@@ -107,7 +107,7 @@ describe('on screen', () => {
 
     await launchApp();
     await press(/^Back to guidance/);
-    await press('Notifications', 'radio');
+    await press(/Switch to notifications/);
     expect(screen.queryByText('Guidance in your pocket')).toBeNull();
     await press('Stop guidance');
     await expectStopped();
@@ -122,7 +122,7 @@ describe('on screen', () => {
     pocket.always.isGranted = true;
     await goHomeTo(aboveFork(300), {at: blueStart});
     await press('Start guidance');
-    await press('Notifications', 'radio');
+    await press(/Switch to notifications/);
     await screen.findByText(/^Notifications are off/);
 
     passTime(1000);

@@ -1,6 +1,6 @@
 import {defineMessages, type IntlShape} from 'react-intl';
 import type {Cue} from '../../../shared/guidance/types';
-import {moveOf} from '../../lib/guidanceWords';
+import {moveOf, type Move} from '../../lib/guidanceWords';
 import type {IconName} from '../../sharedComponents/Icon';
 
 const m = defineMessages({
@@ -11,7 +11,7 @@ const m = defineMessages({
   },
 });
 
-const ICONS: Record<ReturnType<typeof moveOf>, IconName> = {
+const ICONS: Record<Move, IconName> = {
   straight: 'arrow-up',
   keep_left: 'arrow-top-left',
   keep_right: 'arrow-top-right',

@@ -34,7 +34,7 @@ export function AlertDetails({alert, onRoute}: Props): ReactElement {
     <>
       <View>
         {alertLines(intl, alert, setting).map(line => (
-          <Txt key={line} selectable>
+          <Txt key={line} selectable maxFontSizeMultiplier={1.4}>
             {line}
           </Txt>
         ))}

@@ -56,7 +56,7 @@ const styles = StyleSheet.create({
     position: 'absolute',
     left: space.m,
     right: space.m,
-    maxHeight: '60%',
+    maxHeight: '75%',
     gap: 0,
     paddingTop: space.xs,
     borderWidth: 2,

@@ -2,7 +2,6 @@ import type {ReactElement} from 'react';
 import {defineMessages, useIntl} from 'react-intl';
 import {useStore} from 'zustand';
 import {useRuntime} from '../../contexts/RuntimeContext';
-import {useUser} from '../../hooks/useAccount';
 import {Banner} from '../../sharedComponents/Banner';
 
 const m = defineMessages({
@@ -31,15 +30,23 @@ const m = defineMessages({
 /** What has become of the alert to friends. Nothing for someone who has none. */
 export function FriendsNote(): ReactElement | null {
   const {formatMessage} = useIntl();
-  const user = useUser();
-  const alerted = useStore(useRuntime().sos.store, state => state.alerted);
-  if (!user || alerted === 0) return null;
+  const {sos, account, social} = useRuntime();
+  const {user, lapsed} = useStore(account.session);
+  const outcome = useStore(sos.store, state => state.alerted);
+  const hasNoFriends = useStore(
+    social.friends.store,
+    ({friends, updatedAt}) => updatedAt !== null && friends.length === 0,
+  );
+  // With a lapsed sign-in the server takes the SOS as a guest's, and tells nobody.
+  const alerted = lapsed && !(Number(outcome) > 0) ? 'refused' : outcome;
+  const isMoot = alerted === 0 || (alerted === 'waiting' && hasNoFriends);
+  if (isMoot || (!user && !lapsed)) return null;
   const isOut = typeof alerted === 'number';
   const sentences = [
     isOut
       ? formatMessage(m.alerted, {count: alerted})
       : formatMessage(m[alerted]),
-    user.sharingPaused && alerted !== 'refused' && formatMessage(m.paused),
+    user?.sharingPaused && alerted !== 'refused' && formatMessage(m.paused),
   ];
   return (
     <Banner

@@ -159,6 +159,16 @@ describe('calling for help', () => {
   });
 });
 
+test('someone whose sign-in has lapsed is told that friends were not alerted', async () => {
+  const {ana} = await friends();
+  const {account} = await openResort({at: hamlet});
+  account.begin({...ana, token: 'x'.repeat(43)});
+  await waitFor(() => expect(account.session.getState().lapsed).not.toBeNull());
+  await raiseByScreenReader();
+  await screen.findByText(/^Your friends could not be alerted/);
+  expect(device.openedUrls).toEqual(['tel:112']);
+});
+
 describe('a friend’s SOS', () => {
   const sosBy = ({token}, body = {}) =>
     server.must('POST', '/sos', {
