@@ -1,15 +1,8 @@
-import AxeBuilder from '@axe-core/playwright';
 import {inks} from '../src/frontend/lib/mapTheme';
 import {aboveFork, LANDMARKS} from '../src/importer/practice/landmarks';
 import {expect, moveTo, openResort, press, test} from './support/app';
+import {expectAccessible} from './support/axe';
 import {dotPoint, longPress, mapDrawn, pixelsOf} from './support/map';
-
-async function expectAccessible(page) {
-  const {violations} = await new AxeBuilder({page}).analyze();
-  expect(
-    violations.filter(({impact}) => ['serious', 'critical'].includes(impact)),
-  ).toEqual([]);
-}
 
 test('tap, search, filters and a live status change', async ({
   page,

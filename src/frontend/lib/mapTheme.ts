@@ -17,7 +17,7 @@ export const mapColours = {
   plate: 'rgba(255, 255, 255, 0.82)',
   goodFix: '#4CD964',
   poorFix: '#FFC21A',
-  snow: '#EEF3FA',
+  snow: '#EBF1F9',
   plain: '#D6E4F4',
   shade: '#7C9ACB',
   sunlight: '#FFFFFF',

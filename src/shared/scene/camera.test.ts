@@ -4,7 +4,7 @@ import {sketchResort, spotAt} from '../../../testing/sketchResort';
 import {distanceM} from '../geo/measure';
 import {terrainHeightAt} from '../package/terrain';
 import {frameCamera, projectionOf} from './camera';
-import {outlookDeg} from './outlook';
+import {facingDeg, outlookDeg} from './outlook';
 import {plainHeightM, reliefTile} from './relief';
 
 const angles = fc.record({bearingDeg: fc.nat(359), pitchDeg: fc.nat(50)});
@@ -63,6 +63,13 @@ test('the map faces the mountain', () => {
   });
   expect(outlookDeg(facingNorth)).toBe(180);
   expect(outlookDeg(sketchResort({points: {}}))).toBe(0);
+  const valley = sketchResort({
+    points: {},
+    ground: east => 1000 + Math.abs(east) / 4,
+  });
+  expect(
+    [-2000, 0, 2000].map(east => facingDeg(valley, spotAt(east, 0))),
+  ).toEqual([270, 0, 90]);
 });
 
 describe('relief', () => {

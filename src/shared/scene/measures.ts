@@ -1,7 +1,7 @@
 import {rulerAt} from '../geo/measure';
 import type {Bbox, Line} from '../geo/types';
 import {courseDeg, gapM, type Scale} from '../routing/lines';
-import type {Anchor} from './types';
+import type {Anchor, Trail} from './types';
 
 export function scaleAt(lat: number): Scale {
   const ruler = rulerAt(lat);
@@ -66,4 +66,20 @@ export function anchorsAlong(
     passedM += stepM;
   }
   return anchors;
+}
+
+const anchorCache = new WeakMap<Trail, Anchor[][]>();
+
+/** Anchors about `everyM` apart. The counts are powers of two, so that they hold through a small zoom. */
+export function anchorsOf(trail: Trail, everyM: number): Anchor[] {
+  const level = Math.max(0, Math.round(Math.log2(trail.lengthM / everyM)));
+  let levels = anchorCache.get(trail);
+  if (!levels) anchorCache.set(trail, (levels = []));
+  const {line, lengthM, bbox} = trail;
+  return (levels[level] ??= anchorsAlong(
+    scaleAt(bbox[1]),
+    line,
+    lengthM,
+    2 ** level,
+  ));
 }

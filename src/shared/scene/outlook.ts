@@ -1,14 +1,15 @@
 import {vertexSpot} from '../geo/measure';
 import type {LatLng, Spot} from '../geo/types';
+import {terrainHeightAt} from '../package/terrain';
 import type {ResortPackage} from '../resort/model';
 import {RADIANS} from './camera';
 import {scaleAt} from './measures';
 import {runsOf} from './runs';
 
 const BEARING_STEP_DEG = 15;
-const PORTRAIT_ASPECT = 1.9;
+const PORTRAIT_ASPECT = 2.2;
 /** How much looking at the slopes' faces counts against filling the screen. */
-const FACING_WEIGHT = 1.2;
+const FACING_WEIGHT = 1;
 
 /** The share of the area's width, on either side, that counts as its edge. */
 const EDGE_SHARE = 0.2;
@@ -67,6 +68,23 @@ function findOutlook(pkg: ResortPackage): number {
     if (merit > best.merit) best = {bearingDeg, merit};
   }
   return best.bearingDeg;
+}
+
+const FACING_REACH_M = 500;
+const LEAST_RISE_M = 40;
+
+/** The same for one place: straight up the mountainside that it lies on. */
+export function facingDeg(pkg: ResortPackage, {lat, lng}: LatLng): number {
+  const {kx, ky} = scaleAt(lat);
+  const heightAt = (east: number, north: number): number =>
+    terrainHeightAt(pkg.terrain, {
+      lng: lng + (east * FACING_REACH_M) / kx,
+      lat: lat + (north * FACING_REACH_M) / ky,
+    });
+  const east = heightAt(1, 0) - heightAt(-1, 0);
+  const north = heightAt(0, 1) - heightAt(0, -1);
+  if (Math.hypot(east, north) < LEAST_RISE_M) return outlookDeg(pkg);
+  return Math.round(Math.atan2(east, north) / RADIANS + 360) % 360;
 }
 
 /** For a place near the left or right edge of the area in that view, tells which way its middle lies. */

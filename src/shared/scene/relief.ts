@@ -1,8 +1,8 @@
 import type {Terrain} from '../resort/model';
 import {scaleAt} from './measures';
 
-/** Beyond the data the ground sinks to a plain over this distance, so that it ends in no cliff. */
-const SKIRT_M = 5000;
+/** Beyond the data the ground sinks to a plain within this distance, so that it ends in no cliff. */
+const SKIRT_M = 10_000;
 
 export interface TileAddress {
   z: number;
@@ -16,6 +16,8 @@ interface Taps {
   weights: number[];
   /** How far beyond the data it lies. */
   beyondM: number;
+  /** From 0 to 1, in waves of a few kilometres. */
+  swell: number;
 }
 
 /** Outside the grid the heights are mirrored, which continues the ground with no step. */
@@ -34,6 +36,10 @@ function tapsAt(position: number, count: number, cellM: number): Taps {
       t ** 3 / 6,
     ],
     beyondM: Math.max(0, -position, position - last) * cellM,
+    swell:
+      0.5 +
+      0.3 * Math.sin((position * cellM) / 1300) +
+      0.2 * Math.sin((position * cellM) / 530),
   };
 }
 
@@ -84,8 +90,11 @@ export function reliefTile(
       }
     });
     for (let column = 0; column < size; column++) {
-      const {indexes, weights, beyondM} = across[column]!;
-      const out = Math.sqrt(beyondM ** 2 + down.beyondM ** 2) / SKIRT_M;
+      const {indexes, weights, beyondM, swell} = across[column]!;
+      // A skirt of even width would show the data's box as a table.
+      const haste = 1 + 0.6 * (swell + down.swell);
+      const out =
+        (haste * Math.sqrt(beyondM ** 2 + down.beyondM ** 2)) / SKIRT_M;
       if (out >= 1) continue;
       let heightM = 0;
       for (let tap = 0; tap < 4; tap++) {

@@ -8,16 +8,9 @@ import {
   type Viewport,
 } from './camera';
 import {Crowd} from './crowd';
-import {anchorsAlong, bboxesMeet, scaleAt} from './measures';
-import type {
-  Anchor,
-  Ink,
-  MapFeature,
-  Mark,
-  Scene,
-  SceneSymbol,
-  Trail,
-} from './types';
+import {footprint, LABEL, labelWidth, shortened} from './labels';
+import {anchorsOf, bboxesMeet} from './measures';
+import type {Ink, MapFeature, Mark, Scene, SceneSymbol, Trail} from './types';
 import {detailZoom, metresPerPoint} from './zooms';
 
 export interface Icon extends LatLng {
@@ -58,58 +51,8 @@ const RADII: Record<Mark['kind'], number> = {
 const MINOR_KINDS: ReadonlySet<Mark['kind']> = new Set(['grade', 'station']);
 /** The share of the markers that may be in use after each step, so that no kind starves the rest. */
 const SHARES = {majors: 0.55, names: 0.7, grades: 0.78, stations: 0.86};
-export const LABEL = {height: 18, drop: 16, lift: 4, longest: 26} as const;
 const ARROW_EVERY = 130;
 const NAME_PLACES = 5;
-
-/** Wide enough for any ordinary name at the map's text size. */
-export function labelWidth(text: string): number {
-  const longest = Math.max(...text.split('\n').map(({length}) => length));
-  return longest * (text === text.toUpperCase() ? 8.4 : 7.2) + 12;
-}
-
-export function shortened(text: string): string {
-  return text
-    .split('\n')
-    .map(line =>
-      line.length > LABEL.longest
-        ? `${line.slice(0, LABEL.longest - 1).trimEnd()}…`
-        : line,
-    )
-    .join('\n');
-}
-
-/** Discs that cover a label of this width, turned about a point and set `below` it. */
-function footprint(
-  {x, y}: Point,
-  width: number,
-  turnDeg: number,
-  below: number,
-): Point[] {
-  const cos = Math.cos(turnDeg * RADIANS);
-  const sin = Math.sin(turnDeg * RADIANS);
-  const count = Math.ceil(width / LABEL.height);
-  return Array.from({length: count}, (_, i) => {
-    const along = (i - (count - 1) / 2) * (width / count);
-    return {x: x + along * cos - below * sin, y: y + along * sin + below * cos};
-  });
-}
-
-const anchorCache = new WeakMap<Trail, Anchor[][]>();
-
-/** Anchors about `everyM` apart. The counts are powers of two, so that they hold through a small zoom. */
-function anchorsOf(trail: Trail, everyM: number): Anchor[] {
-  const level = Math.max(0, Math.round(Math.log2(trail.lengthM / everyM)));
-  let levels = anchorCache.get(trail);
-  if (!levels) anchorCache.set(trail, (levels = []));
-  const {line, lengthM, bbox} = trail;
-  return (levels[level] ??= anchorsAlong(
-    scaleAt(bbox[1]),
-    line,
-    lengthM,
-    2 ** level,
-  ));
-}
 
 /** What to mount of a scene's marks, names and arrows: at most `budget` markers, of which no two overlap. */
 export function symbolsInView(

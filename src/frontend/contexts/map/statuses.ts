@@ -2,7 +2,7 @@ import * as v from 'valibot';
 import {createStore, type StoreApi} from 'zustand';
 import {ResortStatus} from '../../../shared/contracts/resorts';
 import type {StatusById} from '../../../shared/resort/model';
-import {statusesNow} from '../../../shared/rules/officialStatus';
+import {mergeStatus, statusesNow} from '../../../shared/rules/officialStatus';
 import type {Account} from '../account/createAccount';
 import type {Core} from '../core/createCore';
 
@@ -97,8 +97,10 @@ export function createStatuses(
     const status = await api
       .call('getStatus', {params: {id}})
       .catch(() => null);
+    if (!status) return;
     // A change that was pushed meanwhile is newer than this answer.
-    if (status && pushes === pushesBefore) keep(status);
+    const pushed = pushes !== pushesBefore && cache.getState().byResort[id];
+    keep(pushed ? mergeStatus(status, pushed) : status);
   }
 
   cache.subscribe(publish);
@@ -110,7 +112,7 @@ export function createStatuses(
   realtime.on('status:changed', status => {
     if (status.resortId !== openId()) return;
     pushes += 1;
-    keep(status);
+    keep(mergeStatus(cache.getState().byResort[status.resortId], status));
   });
   return store;
 }

@@ -14,6 +14,7 @@ import {Txt} from '../../sharedComponents/Txt';
 import {ResumeBar} from '../Guidance/ResumeBar';
 import {GpsAdvice} from './GpsAdvice';
 import {GpsPill} from './GpsPill';
+import {StaleStatus} from './StaleStatus';
 import {useGps} from './useGps';
 
 const m = defineMessages({
@@ -101,6 +102,7 @@ export function MapHeader({
       <View style={styles.row}>
         <View style={styles.pills}>
           {gps.isKnown && !hasCard && <GpsPill gps={gps} onPress={onDetails} />}
+          <StaleStatus />
           <FocusChip />
         </View>
         {tools}

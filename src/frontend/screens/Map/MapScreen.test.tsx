@@ -234,6 +234,7 @@ test('status changes live, is kept with its age while offline, and “open” la
     w102: 'closed',
     w107: 'unknown',
   });
+  await screen.findByText('Lift status from 1 day ago');
   await press('Layers and legend');
   await screen.findByText(
     /Status updated 1 day ago\sOffline – status last checked 1 day ago/,

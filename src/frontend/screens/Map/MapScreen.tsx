@@ -28,6 +28,9 @@ const m = defineMessages({
   chosenPoint: {id: 'map.chosenPoint', defaultMessage: 'Chosen point'},
 });
 
+/** The resort's name, the tools and the buttons, one above the other. Under a tall card the tools give way. */
+const ROOM_FOR_TOOLS = 390;
+
 export function MapScreen(props: TabProps<'Map'>): ReactElement {
   const {resort} = useResort();
   return <HomeMap key={resort.id} {...props} />;
@@ -45,6 +48,7 @@ function HomeMap({navigation, route}: TabProps<'Map'>): ReactElement {
   const {rig, follow, setFollow, isSkierHere, remember} = useHomeCamera();
   const [topic, setTopic] = useState<Topic | null>(null);
   const [sheetHeight, setSheetHeight] = useState(0);
+  const [height, setHeight] = useState(Infinity);
   const [cardsHeight, setCardsHeight] = useState(0);
 
   const featurePins = useMapPins();
@@ -96,9 +100,14 @@ function HomeMap({navigation, route}: TabProps<'Map'>): ReactElement {
   // The layers lie over a dimmed map, which may stay as it is.
   const isBesideSheet =
     topic !== null && topic.kind !== 'layers' && sheetHeight > 0;
+  const hasRoomForTools = height - insets.top - cardsHeight >= ROOM_FOR_TOOLS;
   const top = insets.top + size.header + (isBesideSheet ? 0 : cardsHeight);
   return (
-    <View style={styles.screen}>
+    <View
+      style={styles.screen}
+      onLayout={({nativeEvent: {layout}}) =>
+        layout.height > 0 && setHeight(layout.height)
+      }>
       <SteeredMap
         rig={rig}
         pins={pins}
@@ -121,11 +130,13 @@ function HomeMap({navigation, route}: TabProps<'Map'>): ReactElement {
         <View style={[styles.passive, isBesideSheet && styles.hidden]}>
           <MapHeader
             tools={
-              <MapTools
-                rig={rig}
-                onLayers={() => setTopic({kind: 'layers'})}
-                onTurn={() => follow === 'heading' && setFollow('position')}
-              />
+              hasRoomForTools && (
+                <MapTools
+                  rig={rig}
+                  onLayers={() => setTopic({kind: 'layers'})}
+                  onTurn={() => follow === 'heading' && setFollow('position')}
+                />
+              )
             }
             onDetails={() => setTopic({kind: 'gps'})}
             onPretend={followPretence}

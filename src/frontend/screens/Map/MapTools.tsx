@@ -42,7 +42,9 @@ function Compass({rig, onTurn}: Omit<Props, 'onLayers'>): ReactElement {
       aria-label={formatMessage(isNorthUp ? m.mountain : m.north)}
       onPress={() => {
         onTurn();
-        rig.moveTo({bearingDeg: isNorthUp ? rig.outlookDeg : 0});
+        rig.moveTo({
+          bearingDeg: isNorthUp ? rig.facingDeg(rig.store.getState()) : 0,
+        });
       }}
       style={styles.tool}>
       <View style={{transform: [{rotate: `${-bearingDeg}deg`}]}}>

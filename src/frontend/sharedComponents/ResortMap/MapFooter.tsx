@@ -48,13 +48,19 @@ interface Props {
   rig: CameraRig;
   credits: readonly string[];
   bottom: number;
+  hasScale: boolean;
 }
 
 /** The scale and the credits, just above whatever covers the map's bottom. */
-export function MapFooter({rig, credits, bottom}: Props): ReactElement {
+export function MapFooter({
+  rig,
+  credits,
+  bottom,
+  hasScale,
+}: Props): ReactElement {
   return (
     <View style={[styles.footer, {bottom}]}>
-      <ScaleBar rig={rig} />
+      {hasScale && <ScaleBar rig={rig} />}
       <Txt tone="muted" maxFontSizeMultiplier={1} style={styles.credits}>
         {credits.join(' · ')}
       </Txt>

@@ -19,10 +19,13 @@ import type {Camera} from '../../../shared/scene/camera';
 import type {Scene} from '../../../shared/scene/types';
 import {ZOOM} from '../../../shared/scene/zooms';
 import {useStableCallback} from '../../hooks/useStableCallback';
-import {mapStyle, TAPPABLE_LAYERS, type SourceName} from './browser/mapStyle';
+import type {SourceName} from './browser/expressions';
+import {mapStyle} from './browser/mapStyle';
+import {canDraw, NoGraphics} from './browser/NoGraphics';
 import {PinMarker, SkierMarkers} from './browser/PageMarkers';
 import {serveRelief} from './browser/reliefProtocol';
 import {namesOf, toGeoJson} from './browser/sceneSources';
+import {TAPPABLE_LAYERS} from './browser/symbolLayers';
 import {addSprites} from './browser/symbolSprites';
 import {listenToTouches} from './browser/touches';
 import type {SurfaceProps, SurfaceTraits} from './types';
@@ -117,6 +120,7 @@ export function MapSurface({
   );
 
   useLayoutEffect(() => {
+    if (!canDraw()) return;
     const relief = serveRelief(pkg);
     const fresh = new MapLibre({
       container: container.current!,
@@ -182,6 +186,7 @@ export function MapSurface({
   useSource(map, 'names', scene);
   useSource(map, 'overlay', overlay);
 
+  if (!canDraw()) return <NoGraphics />;
   return (
     <div ref={container} data-testid="map" aria-busy={!isDrawn} style={FILL}>
       {map &&

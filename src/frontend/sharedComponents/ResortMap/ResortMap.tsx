@@ -172,7 +172,13 @@ export function SteeredMap({
         )}
         onPinPress={useStableCallback(pin => handlers.onPinPress?.(pin))}
       />
-      <MapFooter rig={rig} credits={pkg.credits} bottom={viewport.bottom} />
+      <MapFooter
+        rig={rig}
+        credits={pkg.credits}
+        bottom={viewport.bottom}
+        // A framed route comes with its length, and may start in the scale's corner.
+        hasScale={legs.length === 0 || follow !== null}
+      />
     </View>
   );
 }

@@ -8,14 +8,15 @@ import {
   type Camera,
   type Viewport,
 } from '../../../shared/scene/camera';
-import {outlineOf, outlookDeg} from '../../../shared/scene/outlook';
+import {facingDeg, outlineOf, outlookDeg} from '../../../shared/scene/outlook';
 import {ZOOM} from '../../../shared/scene/zooms';
 import type {SurfaceHandle, SurfaceTraits} from './types';
 
 const FLIGHT_MS = 700;
 const MARGIN = {x: 36, y: 44};
 /** The whole area fills the width, between the Map tab's pill and its buttons. */
-const AREA_MARGIN = {x: 16, shareOfHeight: 0.1};
+const AREA_MARGIN = {x: 16, y: 84, shareOfHeight: 0.15};
+export const OVERVIEW_BELOW_ZOOM = ZOOM.valley + 1;
 const CLOSEST_FRAME = ZOOM.piste + 0.7;
 
 /** Where the camera should be, worked out afresh if the room for it changes. */
@@ -25,8 +26,8 @@ type Aim = (from: Camera) => Partial<Camera>;
 export interface CameraRig {
   /** Where the camera is now, which is also how the compass and the scale follow it. */
   store: StoreApi<Camera>;
-  /** The bearing that faces the mountain. */
-  outlookDeg: number;
+  /** The bearing that faces the mountain: the slope at that place when close, else the area. */
+  facingDeg(view: LatLng & {zoom: number}): number;
   moveTo(changes: Partial<Camera>, durationMs?: number): void;
   /** Shows all of these places. */
   frame(places: readonly LatLng[], durationMs?: number): void;
@@ -88,7 +89,8 @@ export function createCameraRig({
 
   return {
     store,
-    outlookDeg: bearingDeg,
+    facingDeg: view =>
+      view.zoom < OVERVIEW_BELOW_ZOOM ? bearingDeg : facingDeg(pkg, view),
     moveTo: (changes, durationMs) => steer(() => changes, durationMs),
     frame(places, durationMs) {
       if (places.length > 0) steer(framing(places), durationMs);
@@ -96,7 +98,10 @@ export function createCameraRig({
     frameArea(durationMs) {
       steer(from => {
         const {height, top, bottom} = viewport;
-        const y = (height - top - bottom) * AREA_MARGIN.shareOfHeight;
+        const y = Math.min(
+          AREA_MARGIN.y,
+          (height - top - bottom) * AREA_MARGIN.shareOfHeight,
+        );
         return framing(outlineOf(pkg), {x: AREA_MARGIN.x, y})({
           ...from,
           bearingDeg,

@@ -23,7 +23,8 @@ export function useCameraRig(start?: Partial<Camera>): CameraRig {
     const {fix} = position.store.getState();
     if (start) created.moveTo(start);
     else if (fix && bboxContains(pkg.resort.bbox, fix)) {
-      created.moveTo({lat: fix.lat, lng: fix.lng, zoom: FOLLOW_ZOOM.position});
+      const view = {lat: fix.lat, lng: fix.lng, zoom: FOLLOW_ZOOM.position};
+      created.moveTo({...view, bearingDeg: created.facingDeg(view)});
     } else created.frameArea();
     return created;
   });

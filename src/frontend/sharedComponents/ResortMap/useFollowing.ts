@@ -5,7 +5,7 @@ import type {Camera} from '../../../shared/scene/camera';
 import {ZOOM} from '../../../shared/scene/zooms';
 import {headingOf} from '../../contexts/position/gpsState';
 import {useRuntime} from '../../contexts/RuntimeContext';
-import type {CameraRig} from './cameraRig';
+import {OVERVIEW_BELOW_ZOOM, type CameraRig} from './cameraRig';
 import type {FollowMode} from './types';
 
 export const FOLLOW_ZOOM: Record<FollowMode, number> = {
@@ -42,9 +42,13 @@ export function useFollowing(
         return;
       }
       const changes: Partial<Camera> = {lat, lng};
+      if (!last) {
+        const from = rig.store.getState().zoom;
+        const zoom = (changes.zoom = Math.max(from, FOLLOW_ZOOM[mode]));
+        if (from < OVERVIEW_BELOW_ZOOM)
+          changes.bearingDeg = rig.facingDeg({lat, lng, zoom});
+      }
       if (bearingDeg !== null) changes.bearingDeg = bearingDeg;
-      if (!last)
-        changes.zoom = Math.max(rig.store.getState().zoom, FOLLOW_ZOOM[mode]);
       last = {lat, lng, bearingDeg};
       rig.moveTo(changes);
     };

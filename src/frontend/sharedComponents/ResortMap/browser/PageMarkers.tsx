@@ -9,7 +9,7 @@ import {
 } from 'react';
 import {createPortal} from 'react-dom';
 import type {LatLng} from '../../../../shared/geo/types';
-import {shortened} from '../../../../shared/scene/symbolsInView';
+import {shortened} from '../../../../shared/scene/labels';
 import {metresPerPoint} from '../../../../shared/scene/zooms';
 import {artUri, SYMBOL_ART} from '../../../images/symbolArt';
 import type {SymbolName} from '../../../images/symbolName';
@@ -139,7 +139,7 @@ export function PinMarker({map, pin, onPress}: PinProps): ReactElement {
       lat={lat}
       lng={lng}
       options={{anchor: 'bottom', offset: [0, 2]}}
-      layer={2}>
+      layer={look === 'sos' ? 4 : 2}>
       <button
         type="button"
         aria-label={name}
@@ -178,7 +178,8 @@ const styles = {
     padding: '0 6px',
     borderRadius: 9,
     font: `12px/18px ${HEADING_FONT}`,
-    whiteSpace: 'nowrap',
+    whiteSpace: 'pre',
+    textAlign: 'center',
     color: colours.text,
     background: colours.ground,
     boxShadow: shadows.floating,

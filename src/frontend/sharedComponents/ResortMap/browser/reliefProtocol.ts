@@ -11,8 +11,8 @@ import {addGrain, GRAIN_ZOOM} from './snowGrain';
 import {paintSnow} from './snowPaint';
 
 const TILE_SIZE = 256;
-/** From the left and a little ahead, when the map faces the mountain. */
-const SUN_FROM_OUTLOOK_DEG = -80;
+/** From over the left shoulder of someone who faces the mountain, so that the slopes in view are lit. */
+const SUN_FROM_OUTLOOK_DEG = -108;
 
 /** In the Terrarium encoding: metres above −32,768 in red and green, and their fraction in blue. */
 function encodeHeights(heights: Float32Array): ImageData {
@@ -61,7 +61,7 @@ export function serveRelief(pkg: ResortPackage): ServedRelief {
       sunDeg,
       pixelM,
       plainM,
-      boost: 0.8 + 0.25 * (GRAIN_ZOOM - address.z),
+      boost: 0.75 + 0.3 * (GRAIN_ZOOM - address.z),
     });
   });
   const tiles = (id: number, maxzoom: number) => ({

@@ -87,6 +87,8 @@ export function addGrain(
   const level = Math.min(Math.log2(SIDE), GRAIN_ZOOM - z);
   const grain = grainAt(level);
   const side = SIDE >> level;
+  // From afar it would be a speckle that hides the real valleys.
+  const strength = 1 / (1 + 0.3 * level);
   const across = Math.sqrt(heights.length);
   const wrap = (tile: number, pixel: number): number =>
     (tile * (across - 2) + pixel - 1) & (side - 1);
@@ -97,7 +99,7 @@ export function addGrain(
         0,
         Math.min(1, (heights[i]! - plainM) / FULL_GRAIN_M),
       );
-      heights[i]! += grain[first + wrap(x, column)]! * share;
+      heights[i]! += grain[first + wrap(x, column)]! * share * strength;
     }
   }
 }

@@ -14,9 +14,9 @@ const SHADE = rgb(mapColours.shade);
 const SUNLIGHT = rgb(mapColours.sunlight);
 
 /** Over this height the plain's haze gives way to snow. */
-const HAZE_M = 800;
+const HAZE_M = 550;
 /** Deeper shadows would swallow the blue pistes. */
-const DEEPEST_SHADE = 0.62;
+const DEEPEST_SHADE = 0.7;
 
 export interface Lighting {
   /** Where the sun stands, clockwise from north. */
@@ -51,7 +51,7 @@ export function paintSnow(
       const strength = Math.abs(turn) / Math.sqrt(turn * turn + 0.3);
       const tint = turn > 0 ? SHADE : SUNLIGHT;
       const share =
-        turn > 0 ? strength * DEEPEST_SHADE : Math.min(1, strength * 2);
+        turn > 0 ? strength * DEEPEST_SHADE : Math.min(1, strength * 1.25);
       const snow = Math.max(0, Math.min(1, (heights[i]! - plainM) / HAZE_M));
       for (let part = 0; part < 3; part++) {
         const ground = PLAIN[part]! + (SNOW[part]! - PLAIN[part]!) * snow;

@@ -1,7 +1,7 @@
 import {Fragment, memo, useMemo, type ReactElement} from 'react';
 import type {Camera} from '../../../../shared/scene/camera';
 import {sceneInView} from '../../../../shared/scene/sceneInView';
-import {shortened} from '../../../../shared/scene/symbolsInView';
+import {shortened} from '../../../../shared/scene/labels';
 import type {SurfaceProps} from '../types';
 import {MARKER_ORDER} from './google';
 import {IconMarker, type MarkerTap} from './IconMarker';
@@ -67,7 +67,7 @@ export const SceneLayers = memo(function SceneLayers({
               id={id}
               symbol={`pin_${look}`}
               name={name}
-              zIndex={MARKER_ORDER.pin}
+              zIndex={look === 'sos' ? MARKER_ORDER.sos : MARKER_ORDER.pin}
             />
             {isLabelled && label && (
               <TextMarker

@@ -2,11 +2,8 @@ import {memo, useEffect, useState, type ReactElement} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {Marker} from 'react-native-maps';
 import type {Difficulty} from '../../../../shared/resort/vocabulary';
-import {
-  LABEL,
-  labelWidth,
-  type Label,
-} from '../../../../shared/scene/symbolsInView';
+import {LABEL, labelWidth} from '../../../../shared/scene/labels';
+import type {Label} from '../../../../shared/scene/symbolsInView';
 import {inks, mapColours, textInk} from '../../../lib/mapTheme';
 import {colours} from '../../../lib/theme';
 import {Txt} from '../../Txt';

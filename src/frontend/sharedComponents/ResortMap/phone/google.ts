@@ -60,4 +60,5 @@ export const MARKER_ORDER = {
   pin: 4,
   heading: 5,
   skier: 6,
+  sos: 7,
 } as const;

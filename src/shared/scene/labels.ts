@@ -1,0 +1,37 @@
+import {RADIANS, type Point} from './camera';
+
+/** In points, but for `longest`, which counts characters. */
+export const LABEL = {height: 18, drop: 16, lift: 4, longest: 26} as const;
+
+/** Wide enough for any ordinary name at the map's text size. */
+export function labelWidth(text: string): number {
+  const longest = Math.max(...text.split('\n').map(({length}) => length));
+  return longest * (text === text.toUpperCase() ? 8.4 : 7.2) + 12;
+}
+
+export function shortened(text: string): string {
+  return text
+    .split('\n')
+    .map(line =>
+      line.length > LABEL.longest
+        ? `${line.slice(0, LABEL.longest - 1).trimEnd()}…`
+        : line,
+    )
+    .join('\n');
+}
+
+/** Discs that cover a label of this width, turned about a point and set `below` it. */
+export function footprint(
+  {x, y}: Point,
+  width: number,
+  turnDeg: number,
+  below: number,
+): Point[] {
+  const cos = Math.cos(turnDeg * RADIANS);
+  const sin = Math.sin(turnDeg * RADIANS);
+  const count = Math.ceil(width / LABEL.height);
+  return Array.from({length: count}, (_, i) => {
+    const along = (i - (count - 1) / 2) * (width / count);
+    return {x: x + along * cos - below * sin, y: y + along * sin + below * cos};
+  });
+}
