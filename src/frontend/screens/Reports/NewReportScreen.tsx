@@ -14,8 +14,8 @@ import {useSubmission} from '../../hooks/useSubmission';
 import type {StackProps} from '../../Navigation/params';
 import {LeaveGuard} from '../../sharedComponents/LeaveGuard';
 import {Page} from '../../sharedComponents/Page';
-import {SignInPrompt} from '../../sharedComponents/SignInPrompt';
 import {SubmitDock} from '../../sharedComponents/SubmitDock';
+import {GuestPage} from './GuestPage';
 import {PostingRules} from './PostingRules';
 import {ReportFields, ReportForm} from './ReportFields';
 import {reportWords} from './reportWords';
@@ -74,16 +74,7 @@ export function NewReportScreen({
   }
 
   function step(): ReactElement {
-    if (!user)
-      return (
-        <Page title={title} layout="rows">
-          <SignInPrompt
-            icon="bullhorn"
-            title={formatMessage(reportWords.guestTitle)}
-            text={formatMessage(reportWords.guestText)}
-          />
-        </Page>
-      );
+    if (!user) return <GuestPage title={title} />;
     if (!user.rulesAccepted) return <PostingRules />;
     if (!target || isChoosing)
       return (

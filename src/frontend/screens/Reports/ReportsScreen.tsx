@@ -14,9 +14,9 @@ import {NotLoaded} from '../../sharedComponents/NotLoaded';
 import {OfflineNote} from '../../sharedComponents/OfflineNote';
 import {Page} from '../../sharedComponents/Page';
 import {PillButton} from '../../sharedComponents/PillButton';
-import {SignInPrompt} from '../../sharedComponents/SignInPrompt';
 import {FeedFilter, type Kind} from './FeedFilter';
 import {FlagSheet} from './FlagSheet';
+import {GuestPage} from './GuestPage';
 import {ReportItem} from './ReportItem';
 import {reportWords} from './reportWords';
 import {TargetChooser} from './TargetChooser';
@@ -56,16 +56,7 @@ export function ReportsScreen({
   if (flaggingId !== null && !flagging) setFlaggingId(null);
   const title = formatMessage(m.title);
 
-  if (!user)
-    return (
-      <Page title={title} layout="rows">
-        <SignInPrompt
-          icon="bullhorn"
-          title={formatMessage(reportWords.guestTitle)}
-          text={formatMessage(reportWords.guestText)}
-        />
-      </Page>
-    );
+  if (!user) return <GuestPage title={title} />;
   if (isChoosing)
     return (
       <TargetChooser

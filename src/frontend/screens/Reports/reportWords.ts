@@ -15,15 +15,6 @@ export const conditionNames = defineMessages<Condition>({
 
 export const reportWords = defineMessages({
   newReport: {id: 'reports.new', defaultMessage: 'New report'},
-  guestTitle: {
-    id: 'reports.guestTitle',
-    defaultMessage: 'Know before you go down',
-  },
-  guestText: {
-    id: 'reports.guestText',
-    defaultMessage:
-      'With an account you can read and post reports of ice, powder, queues and closures.',
-  },
   unknownTarget: {
     id: 'reports.unknownTarget',
     defaultMessage: 'Not on your map',
