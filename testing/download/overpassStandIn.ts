@@ -69,19 +69,19 @@ export function elementsOfOsmium({features}: FeatureCollection): Element[] {
       };
     }
     if (geometry.type !== 'MultiPolygon') throw new Error(geometry.type);
-    const outers = geometry.coordinates.map(([outer]) => outer.map(node));
+    const rings = geometry.coordinates.flatMap(polygon =>
+      polygon.map((ring, i) => ({
+        role: i === 0 ? 'outer' : 'inner',
+        geometry: ring.map(node),
+      })),
+    );
     if (number % 2 === 0)
-      return {type: 'way', id: number / 2, geometry: outers[0], tags};
+      return {type: 'way', id: number / 2, geometry: rings[0].geometry, tags};
     return {
       type: 'relation',
       id: (number - 1) / 2,
       tags: {...tags, type: 'multipolygon'},
-      members: outers.map(geometry => ({
-        type: 'way',
-        ref: nextMember++,
-        role: 'outer',
-        geometry,
-      })),
+      members: rings.map(ring => ({type: 'way', ref: nextMember++, ...ring})),
     };
   });
   // Osmium writes a closed way both as a line and as an area.

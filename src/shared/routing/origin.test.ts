@@ -11,6 +11,7 @@ const points = {
   fork: [500, 1000, 1200],
   lower: [500, 0, 1000],
   far: [1500, 500, 1100],
+  round: [2500, 1400, 1200],
 };
 const [FOOT, MID, TOP] = [0, 1000, 2000].map(north => spotAt(0, north));
 const moving = (spot, headingDeg, speedMps = 4) => ({
@@ -112,7 +113,9 @@ describe('on a barred piste', () => {
   });
 
   test('an easier piste is taken at the first fork, so a higher maximum is no slower', () => {
-    const pkg = hill(black, {Middling: {via: 'bend far', difficulty: 'red'}});
+    const pkg = hill(black, {
+      Middling: {via: 'bend round far', difficulty: 'red'},
+    });
     const [blue, red] = ['blue', 'red'].map(
       maxDifficulty => plan(pkg, ON_WALL, FOOT, {maxDifficulty}).route,
     );

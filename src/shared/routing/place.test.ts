@@ -163,11 +163,12 @@ describe('a walk never stands in for a piste', () => {
       });
 
     test('by cutting its bend from the station', () => {
-      const pkg = withWall('top a b foot', {
-        a: [-100, 2100, 1398],
-        b: [-100, 1900, 1390],
+      const pkg = withWall('top a b c foot', {
+        a: [0, 2150, 1399],
+        b: [-95, 2150, 1398],
+        c: [-95, 1900, 1392],
       });
-      const {refusal} = plan(pkg, FOOT, spotAt(-100, 1990));
+      const {refusal} = plan(pkg, FOOT, spotAt(-95, 2000));
       expect(refusal.reason).toBe(reason);
     });
 

@@ -86,13 +86,17 @@ export function replacesPiste(rules: Rules, walk: Walk): boolean {
 /** The edges of the piste that a point is on. None at a station, which is reached by lift. */
 export function groundAt(network: Network, point: Vertex): number[] {
   const spot = vertexSpot(point);
-  return isAtStation(network, point)
+  return hasStation(network, point, STEPS_M)
     ? []
     : sameGround(network.ground.within(spot, ON_PISTE_M));
 }
 
-function isAtStation({stations}: Network, point: Vertex): boolean {
-  return stations.within(vertexSpot(point), STEPS_M).length > 0;
+function hasStation(
+  {stations}: Network,
+  point: Vertex,
+  withinM: number,
+): boolean {
+  return stations.within(vertexSpot(point), withinM).length > 0;
 }
 
 function sameGround(nearestFirst: Projection[]): number[] {
@@ -113,7 +117,7 @@ function pistesAtEnds(network: Network, {from, to, lengthM}: Walk): number[][] {
     !descends &&
     -dropM <= DESCENT_M &&
     lengthM <= FORECOURT_M &&
-    (isAtStation(network, from) || poiAt(network, vertexSpot(to)));
+    (hasStation(network, to, FORECOURT_M) || poiAt(network, vertexSpot(to)));
   if (isAcrossForecourt) return [];
   return (descends ? [to, from] : [to])
     .map(end => groundAt(network, end))
@@ -122,7 +126,7 @@ function pistesAtEnds(network: Network, {from, to, lengthM}: Walk): number[][] {
 
 /**
  * A walk does a piste's work where it goes downhill near one, even across its
- * bends, or where it runs right along one, up or down. Crossing a forecourt
+ * bends, or where it runs right along one or climbs it. Crossing a forecourt
  * does not count, nor does walking back up the piste that one stands on.
  */
 function pistesAlong(network: Network, {from, to, lengthM}: Walk): number[][] {
@@ -132,8 +136,9 @@ function pistesAlong(network: Network, {from, to, lengthM}: Walk): number[][] {
   const descends = dropM > DESCENT_M;
   const course = courseDeg(scale, from, to);
   const radiusM = descends ? Math.max(ALONGSIDE_M, lengthM / 4) : ALONGSIDE_M;
-  const isRetreat = (refId: string) =>
-    groundAt(network, from).some(edge => edges[edge]!.refId === refId);
+  const climbsInto = (refId: string) =>
+    -dropM > DESCENT_M &&
+    groundAt(network, from).every(edge => edges[edge]!.refId !== refId);
 
   return QUARTERS.flatMap(share => {
     const near = pistesNear(
@@ -150,7 +155,7 @@ function pistesAlong(network: Network, {from, to, lengthM}: Walk): number[][] {
       );
       return (
         angle < ALONGSIDE_DEG ||
-        (angle > 180 - ALONGSIDE_DEG && !isRetreat(refId))
+        (angle > 180 - ALONGSIDE_DEG && climbsInto(refId))
       );
     });
     return near.length > 0 ? [sameGround(near)] : [];

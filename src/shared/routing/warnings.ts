@@ -1,7 +1,8 @@
+import {vertexSpot} from '../geo/measure';
 import {DAY_MS} from '../rules/durations';
 import {isSamePiste} from './legs';
 import {isLate, runsAt} from './liftHours';
-import {ownerOf, slopeOf} from './network';
+import {ownerOf, poiAt, slopeOf} from './network';
 import {allows, type Rules} from './rules';
 import type {Stretch} from './stretch';
 import {CLOSED, REPORTED} from './traits';
@@ -27,7 +28,10 @@ export function warningsFor(
 /** A first walk of more than a few steps from a barred piste, as a stretch of that piste. */
 function walkOff(rules: Rules, first: Stretch): Stretch[] {
   if (first.edge >= 0 || first.lengthM <= STEPS_M) return [];
-  const ground = groundAt(rules.network, first.geometry[0]!);
+  const start = first.geometry[0]!;
+  // A building stands beside the piste, not on it.
+  if (poiAt(rules.network, vertexSpot(start))) return [];
+  const ground = groundAt(rules.network, start);
   const [edge] = ground;
   return edge === undefined || ground.some(way => allows(rules, way))
     ? []
