@@ -4,7 +4,7 @@ process.env.SKI_GUIDE_SERVER_URL ??= 'https://ski.example';
 module.exports = {
   entry: [
     'index.web.ts',
-    'src/**/*.web.{ts,tsx}',
+    'src/**/*.{web,android}.{ts,tsx}',
     'web/offlineWorker.ts',
     'expo-config-plugins/*.js',
     'bench/*.bench.ts',
