@@ -1,5 +1,6 @@
 import {sketchResort, spotAt, winterDayAt} from '../../../testing/sketchResort';
 import {listNearby, orderRows, quickestRow} from './listNearby';
+import {tiePlaces} from './tiedPlaces';
 
 const toilet = at => ({at, category: 'toilet'});
 const pkg = sketchResort({
@@ -120,4 +121,17 @@ describe('the way back', () => {
   test('can wait for a lift to open', () => {
     expect(hasWayBack('Below', {departAt: winterDayAt('08:00')})).toBe(true);
   });
+});
+
+test('places tied ahead of time give the same list', () => {
+  const prepared = structuredClone(pkg);
+  expect([...tiePlaces(prepared)]).toHaveLength(1);
+  const request = {
+    from: spotAt(500, 1000),
+    level: 'beginner',
+    departAt: winterDayAt('10:00'),
+  };
+  expect(listNearby(prepared, request)).toEqual(
+    listNearby(structuredClone(pkg), request),
+  );
 });

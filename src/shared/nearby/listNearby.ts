@@ -1,19 +1,18 @@
 import type {Vertex} from '../geo/types';
 import type {Poi, ResortPackage} from '../resort/model';
 import {courseDeg, gapM} from '../routing/lines';
-import {type Network, networkOf} from '../routing/network';
+import {networkOf} from '../routing/network';
 import {footholdOf, originOf} from '../routing/origin';
 import {etaMinutes} from '../routing/pace';
-import {type Place, placeOf} from '../routing/place';
+import {placeOf} from '../routing/place';
 import type {Arrival, Reach} from '../routing/Reach';
 import {rulesFor} from '../routing/rules';
 import {type Tally, tallyOf, withEdge} from '../routing/tally';
 import {hardestIn, REPORTED} from '../routing/traits';
 import {Trips} from '../routing/Trips';
+import {tiedPlace} from './tiedPlaces';
 import type {NearbyOrder, NearbyRequest, NearbyRow} from './types';
 import {wayBackTo} from './wayBack';
-
-const placesByNetwork = new WeakMap<Network, Map<Poi, Place>>();
 
 /** Every place with its trip or the reason against one, nearest first. */
 export function listNearby(
@@ -33,12 +32,8 @@ export function listNearby(
   const heightM = (origin.rides[0] ?? origin.place).point[2];
   const here: Vertex = [from.lng, from.lat, heightM];
 
-  const places = placesByNetwork.get(network) ?? new Map<Poi, Place>();
-  placesByNetwork.set(network, places);
-
   const rowOf = (poi: Poi): NearbyRow => {
-    let place = places.get(poi);
-    if (!place) places.set(poi, (place = placeOf(network, poi)));
+    const place = tiedPlace(network, poi);
     const distanceM = gapM(network.scale, here, place.point);
     const bearingDeg = courseDeg(network.scale, here, place.point);
     const riseM = place.point[2] - heightM;
