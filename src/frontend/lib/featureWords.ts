@@ -35,7 +35,7 @@ export function featureKind(intl: IntlShape, feature: MapFeature): string {
   );
 }
 
-/** Where a route to a feature ends: at a place, a lift's foot or a piste's top, or else at its point nearest to `near`. */
+/** Where a route to a feature ends: at a place, a lift's foot or a piste's top, or else at its point or station nearest to `near`. */
 export function featureEnd(
   intl: IntlShape,
   pkg: ResortPackage,
@@ -43,7 +43,13 @@ export function featureEnd(
   near?: LatLng,
 ): RouteEnd {
   if (feature.kind === 'poi') return poiEnd(intl, pkg, feature.poi);
-  const spots = featureLine(pkg, feature).map(vertexSpot);
+  const spots = featureLine(pkg, feature)
+    .filter(
+      (_, i, {length}) =>
+        feature.kind === 'slope' ||
+        [0, ...feature.lift.midStations, length - 1].includes(i),
+    )
+    .map(vertexSpot);
   if (near) spots.sort((a, b) => distanceM(a, near) - distanceM(b, near));
   const {id} = feature.kind === 'lift' ? feature.lift : feature.slope;
   return {

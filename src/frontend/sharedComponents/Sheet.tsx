@@ -56,7 +56,10 @@ export function Sheet({
   );
 
   return (
-    <View accessibilityViewIsModal={!passThrough} style={styles.layer}>
+    <View
+      accessibilityViewIsModal={!passThrough}
+      onAccessibilityEscape={onClose}
+      style={styles.layer}>
       {!passThrough && (
         <Pressable
           aria-hidden

@@ -50,14 +50,17 @@ interface Props {
   onCameraRest?: (camera: Camera) => void;
 }
 
+/** Any steeper, and ridges hide parts of a route. */
+const ROUTE_PITCH_DEG = 25;
+
 const NO_LEGS: Leg[] = [];
 const NO_PINS: MapPin[] = [];
 
-/** A map under another screen keeps what it has until it is seen again. */
-const Surface = memo(
-  MapSurface,
-  (before: SurfaceProps, now: SurfaceProps) =>
-    (!before.isAwake && !now.isAwake) || shallow(before, now),
+/** A map under another screen keeps what it has until it is seen again, except a pin that has gone: its owner may have been erased. */
+const Surface = memo(MapSurface, (before: SurfaceProps, now: SurfaceProps) =>
+  before.isAwake || now.isAwake
+    ? shallow(before, now)
+    : before.pins.every(({id}) => now.pins.some(pin => pin.id === id)),
 );
 
 /** The open resort with the skier on it, filling its parent. */
@@ -122,14 +125,14 @@ export function SteeredMap({
   );
   const [initialCamera] = useState(() => {
     rig.resize(viewport);
-    if (!follow) rig.frame(framed);
+    if (!follow) rig.frame(framed, ROUTE_PITCH_DEG);
     return rig.store.getState();
   });
   useEffect(() => {
     if (isAwake) rig.resize(viewport);
   }, [rig, viewport, isAwake]);
   const frameUnlessFollowing = useStableCallback(
-    () => follow || rig.frame(framed),
+    () => follow || rig.frame(framed, ROUTE_PITCH_DEG),
   );
   useEffect(() => void frameUnlessFollowing(), [framed, frameUnlessFollowing]);
   useFollowing(rig, isAwake ? follow : null, pkg.resort.bbox);

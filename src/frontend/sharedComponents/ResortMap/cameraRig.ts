@@ -28,11 +28,11 @@ export interface CameraRig {
   store: StoreApi<Camera>;
   /** The bearing that faces the mountain: the slope at that place when close, else the area. */
   facingDeg(view: LatLng & {zoom: number}): number;
-  moveTo(changes: Partial<Camera>, durationMs?: number): void;
+  moveTo(changes: Partial<Camera>): void;
   /** Shows all of these places. */
-  frame(places: readonly LatLng[], durationMs?: number): void;
+  frame(places: readonly LatLng[], mostPitchDeg?: number): void;
   /** Shows the whole area, facing the mountain. */
-  frameArea(durationMs?: number): void;
+  frameArea(): void;
   tilt(isTilted: boolean): void;
   attach(surface: SurfaceHandle | null): void;
   resize(viewport: Viewport): void;
@@ -91,11 +91,17 @@ export function createCameraRig({
     store,
     facingDeg: view =>
       view.zoom < OVERVIEW_BELOW_ZOOM ? bearingDeg : facingDeg(pkg, view),
-    moveTo: (changes, durationMs) => steer(() => changes, durationMs),
-    frame(places, durationMs) {
-      if (places.length > 0) steer(framing(places), durationMs);
+    moveTo: changes => steer(() => changes),
+    frame(places, mostPitchDeg = 90) {
+      if (places.length === 0) return;
+      steer(from =>
+        framing(places)({
+          ...from,
+          pitchDeg: Math.min(from.pitchDeg, mostPitchDeg),
+        }),
+      );
     },
-    frameArea(durationMs) {
+    frameArea() {
       steer(from => {
         const {height, top, bottom} = viewport;
         const y = Math.min(
@@ -106,7 +112,7 @@ export function createCameraRig({
           ...from,
           bearingDeg,
         });
-      }, durationMs);
+      });
     },
     tilt: isTilted => steer(() => ({pitchDeg: isTilted ? tiltDeg : 0})),
     attach(next) {
