@@ -4,22 +4,18 @@ import {EXPORT_FILE_NAME, type DataExport} from './dataExportTypes';
 
 export function createDataExport(): DataExport {
   const file = new File(Paths.cache, EXPORT_FILE_NAME);
-  const discard = (): void => {
-    if (file.exists) file.delete();
-  };
   return {
-    discard,
     async offer(json) {
-      try {
-        file.create({overwrite: true});
-        file.write(json);
-        await shareAsync(file.uri, {
-          mimeType: 'application/json',
-          UTI: 'public.json',
-        });
-      } finally {
-        discard();
-      }
+      file.create({overwrite: true});
+      file.write(json);
+      // Android answers once an app is chosen, which may read the file much later. So it stays.
+      await shareAsync(file.uri, {
+        mimeType: 'application/json',
+        UTI: 'public.json',
+      });
+    },
+    discard() {
+      if (file.exists) file.delete();
     },
   };
 }

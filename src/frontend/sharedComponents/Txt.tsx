@@ -1,5 +1,10 @@
-import type {ReactElement} from 'react';
-import {Text, type TextProps, type TextStyle} from 'react-native';
+import {useEffect, type ReactElement} from 'react';
+import {
+  AccessibilityInfo,
+  Text,
+  type TextProps,
+  type TextStyle,
+} from 'react-native';
 import {TEXT_SCALE} from '../lib/textScale';
 import {colours, typeScale} from '../lib/theme';
 
@@ -24,6 +29,12 @@ export function Txt({
   style,
   ...props
 }: Props): ReactElement {
+  // Only a browser reads out an alert by itself.
+  const alert = props.role === 'alert' && props.children;
+  useEffect(() => {
+    if (typeof alert === 'string')
+      AccessibilityInfo.announceForAccessibility(alert);
+  }, [alert]);
   const maxGrowth = maxFontSizeMultiplier ?? 2;
   const font = fontStyle(variant, maxGrowth);
   return (

@@ -1,9 +1,2 @@
-// Records what the share sheet could read at the moment when it opened.
-jest.mock('expo-sharing', () => {
-  const {device} = require('../device');
-  return {
-    shareAsync: jest.fn(async uri =>
-      Buffer.from(device.files.get(uri)).toString(),
-    ),
-  };
-});
+// As on Android, the share sheet answers before the chosen app has read the file.
+jest.mock('expo-sharing', () => ({shareAsync: jest.fn(async () => {})}));

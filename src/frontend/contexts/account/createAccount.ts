@@ -56,6 +56,7 @@ export function createAccount(core: Core): Account {
   });
   session.onSignIn(() => void queryClient.invalidateQueries());
   session.onSignOut(() => {
+    services.dataExport.discard();
     queryClient.getMutationCache().clear();
     queryClient.removeQueries({predicate: query => !query.getObserversCount()});
     void queryClient.resetQueries();
