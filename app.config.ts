@@ -63,6 +63,7 @@ export default function configure(): ExpoConfig {
         'com.apple.developer.usernotifications.time-sensitive': true,
       },
       infoPlist: {
+        UIBackgroundModes: ['audio'],
         NSAppTransportSecurity: {
           NSAllowsArbitraryLoads: false,
           NSAllowsLocalNetworking: isDevelopment,
@@ -111,7 +112,8 @@ export default function configure(): ExpoConfig {
         {
           microphonePermission: false,
           recordAudioAndroid: false,
-          enableBackgroundPlayback: true,
+          // This would add a media service on Android, which speech does not use and Google Play asks to justify.
+          enableBackgroundPlayback: false,
         },
       ],
       ['expo-secure-store', {faceIDPermission: false}],

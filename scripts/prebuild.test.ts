@@ -79,6 +79,7 @@ describe('a release prebuild', () => {
         'RECEIVE_BOOT_COMPLETED',
       ]),
     );
+    expect(names(false)).not.toContain('FOREGROUND_SERVICE_MEDIA_PLAYBACK');
     expect(names(true)).toEqual(
       expect.arrayContaining([
         'SCHEDULE_EXACT_ALARM',
