@@ -34,7 +34,8 @@ export function Navigation(): ReactElement {
   return (
     <NavigationContainer theme={THEME} documentTitle={{enabled: false}}>
       <Stack.Navigator
-        screenOptions={{headerShown: false}}
+        // From iOS 26 a swipe anywhere would go back, even one that pans a map.
+        screenOptions={{headerShown: false, fullScreenGestureEnabled: false}}
         // A boundary for each screen leaves SOS working whichever one fails.
         screenLayout={({children}) => (
           <ErrorBoundary>{children}</ErrorBoundary>
