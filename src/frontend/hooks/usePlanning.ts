@@ -13,6 +13,7 @@ import type {RouteEnd} from '../lib/routeEnd';
 import {useNow} from './useNow';
 import {usePreferences} from './usePreferences';
 import {useStatuses} from './useStatuses';
+import {useStoreOnScreen} from './useStoreOnScreen';
 
 /** `planning.conditions`, as a value that changes only when one of them does, or the minute. */
 export function useConditions({
@@ -50,7 +51,7 @@ export function useStartingPoint(): {
 } {
   const {planning, position} = useRuntime();
   useFocusEffect(position.hold);
-  const latest = useStore(planning.startingPoint.store);
+  const latest = useStoreOnScreen(planning.startingPoint.store, state => state);
   // A screen that lies under guidance must not plan again at every turn.
   const [shown, setShown] = useState(latest);
   if (useIsFocused() && shown !== latest) setShown(latest);

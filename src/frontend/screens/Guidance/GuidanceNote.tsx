@@ -3,6 +3,7 @@ import {defineMessages, useIntl} from 'react-intl';
 import {useStore} from 'zustand';
 import {useRuntime} from '../../contexts/RuntimeContext';
 import {usePreferences} from '../../hooks/usePreferences';
+import {useStoreOnScreen} from '../../hooks/useStoreOnScreen';
 import {common} from '../../lib/commonMessages';
 import {Banner} from '../../sharedComponents/Banner';
 import {LocationRemedy} from '../../sharedComponents/LocationRemedy';
@@ -32,7 +33,10 @@ export function GuidanceNote(): ReactElement | null {
   const {guidance, services} = useRuntime();
   const {guidanceMode} = usePreferences();
   const gps = useGps();
-  const {canNotify, isSpeechFailing, progress} = useStore(guidance.store);
+  const {canNotify, isSpeechFailing, progress} = useStoreOnScreen(
+    guidance.store,
+    state => state,
+  );
   const hasFailed = useStore(guidance.tracking.store, state => state.hasFailed);
   const {openSettings} = services.links;
 

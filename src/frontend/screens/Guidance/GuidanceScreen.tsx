@@ -1,9 +1,9 @@
 import {useFocusEffect} from '@react-navigation/native';
 import {useCallback, type ReactElement} from 'react';
 import {defineMessages, useIntl} from 'react-intl';
-import {useStore} from 'zustand';
 import {useRuntime} from '../../contexts/RuntimeContext';
 import {useResort} from '../../hooks/useResort';
+import {useStoreOnScreen} from '../../hooks/useStoreOnScreen';
 import {endTitle} from '../../lib/placeWords';
 import type {StackProps} from '../../Navigation/params';
 import {Page} from '../../sharedComponents/Page';
@@ -23,7 +23,7 @@ export function GuidanceScreen({
   const intl = useIntl();
   const pkg = useResort();
   const {guidance} = useRuntime();
-  const {to, progress} = useStore(guidance.store);
+  const {to, progress} = useStoreOnScreen(guidance.store, state => state);
   // Guidance goes on, and the map has a bar that leads back to it.
   const toMap = useCallback(
     () => navigation.popTo('Home', {screen: 'Map'}),

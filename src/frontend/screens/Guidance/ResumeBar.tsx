@@ -2,9 +2,9 @@ import {useNavigation} from '@react-navigation/native';
 import type {ReactElement} from 'react';
 import {defineMessages, useIntl} from 'react-intl';
 import {StyleSheet, View} from 'react-native';
-import {useStore} from 'zustand';
 import {useRuntime} from '../../contexts/RuntimeContext';
 import {useResort} from '../../hooks/useResort';
+import {useStoreOnScreen} from '../../hooks/useStoreOnScreen';
 import {stepTitle} from '../../lib/routeWords';
 import {colours, radius, shadows, size, space} from '../../lib/theme';
 import {Icon} from '../../sharedComponents/Icon';
@@ -21,7 +21,7 @@ export function ResumeBar(): ReactElement | null {
   const intl = useIntl();
   const navigation = useNavigation();
   const {resort} = useResort();
-  const progress = useStore(useRuntime().guidance.store, state =>
+  const progress = useStoreOnScreen(useRuntime().guidance.store, state =>
     state.isRunning ? state.progress : null,
   );
   if (!progress) return null;
