@@ -18,7 +18,11 @@ async function extractEnglish(): Promise<Catalogue> {
     .filter(file => /(?<!\.test|\.d)\.tsx?$/.test(file))
     .map(file => join('src/frontend', file));
   return JSON.parse(
-    await extract(files, {format: 'simple', throws: true}),
+    await extract(files, {
+      format: 'simple',
+      throws: true,
+      preserveWhitespace: true,
+    }),
   ) as Catalogue;
 }
 

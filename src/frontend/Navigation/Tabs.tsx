@@ -1,6 +1,7 @@
 import {createBottomTabNavigator} from '@react-navigation/bottom-tabs';
 import type {ReactElement} from 'react';
 import {defineMessages, useIntl} from 'react-intl';
+import {useWindowDimensions} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {useRequests} from '../hooks/useFriends';
 import {colours} from '../lib/theme';
@@ -37,6 +38,9 @@ export function Tabs(): ReactElement {
   const {formatMessage} = useIntl();
   const requests = useRequests('incoming').length;
   const {bottom} = useSafeAreaInsets();
+  const {width} = useWindowDimensions();
+  // A label may use its tab's padding too, as "Meldungen" must on a small phone.
+  const labelStyle = {minWidth: width / Object.keys(names).length};
   return (
     <Tab.Navigator
       screenOptions={({route: {name}}) => ({
@@ -52,10 +56,12 @@ export function Tabs(): ReactElement {
         ),
         tabBarLabel: ({focused, children}) => (
           <Txt
+            centred
             variant="tinyLabel"
             tone={focused ? 'actionText' : 'muted'}
             maxFontSizeMultiplier={1}
-            numberOfLines={1}>
+            numberOfLines={1}
+            style={labelStyle}>
             {children}
           </Txt>
         ),
