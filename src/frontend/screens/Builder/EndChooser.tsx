@@ -116,6 +116,7 @@ export function EndChooser({
         />
       </View>
       <FlatList
+        tabIndex={0}
         data={found}
         keyExtractor={item => String(all.indexOf(item))}
         keyboardShouldPersistTaps="handled"

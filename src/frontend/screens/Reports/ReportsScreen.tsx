@@ -101,6 +101,7 @@ export function ReportsScreen({
         }>
         <OfflineNote of={social.reports} />
         <FlatList<WaitingReport | ShownReport>
+          tabIndex={0}
           data={shown}
           keyExtractor={({id}) => id}
           renderItem={({item}) =>

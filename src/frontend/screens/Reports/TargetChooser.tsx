@@ -149,6 +149,7 @@ export function TargetChooser({
         />
       </View>
       <FlatList
+        tabIndex={0}
         data={found}
         keyExtractor={({target}) => target.id}
         keyboardShouldPersistTaps="handled"

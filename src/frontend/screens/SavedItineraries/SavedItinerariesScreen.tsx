@@ -60,6 +60,7 @@ export function SavedItinerariesScreen({
           />
         }>
         <FlatList
+          tabIndex={0}
           data={[...saved].reverse()}
           initialNumToRender={6}
           windowSize={3}
