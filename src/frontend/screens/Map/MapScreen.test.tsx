@@ -311,7 +311,7 @@ test('a development build offers a pretend position, which can be moved and ende
       at: courchevel,
     });
     await screen.findByLabelText('Your position');
-    await fireEvent(screen.getByLabelText(/^Map of /), 'layout', {
+    await fireEvent(screen.getByLabelText(/^Map of /).parent, 'layout', {
       nativeEvent: {layout: {width: 390, height: 780}},
     });
     // The browser is given this whole scene.

@@ -10,6 +10,7 @@ import {featureLine} from '../../../shared/scene/overlayScene';
 import {useRuntime} from '../../contexts/RuntimeContext';
 import {useResort} from '../../hooks/useResort';
 import {useStableCallback} from '../../hooks/useStableCallback';
+import {useTiedPlaces} from '../../hooks/useTiedPlaces';
 import type {RouteEnd} from '../../lib/routeEnd';
 import {size, space} from '../../lib/theme';
 import type {TabProps} from '../../Navigation/params';
@@ -50,6 +51,8 @@ function HomeMap({navigation, route}: TabProps<'Map'>): ReactElement {
   const [sheetHeight, setSheetHeight] = useState(0);
   const [height, setHeight] = useState(Infinity);
   const [cardsHeight, setCardsHeight] = useState(0);
+
+  useTiedPlaces();
 
   const featurePins = useMapPins();
   const spot = topic && 'spot' in topic ? topic.spot : null;
