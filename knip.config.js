@@ -2,15 +2,20 @@
 process.env.SKI_GUIDE_SERVER_URL ??= 'https://ski.example';
 
 module.exports = {
+  // Files that a bundler, a test runner or a child process loads by name.
   entry: [
     'index.web.ts',
     'src/**/*.{web,android}.{ts,tsx}',
     'web/offlineWorker.ts',
     'expo-config-plugins/*.js',
     'bench/*.bench.ts',
+    'bench/support/bareRelay.ts',
     'testing/server/standInProcess.ts',
     'testing/phone/mocks/*.ts',
   ],
-  playwright: {entry: ['e2e/*.spec.ts']},
+  drizzle: {config: 'src/backend/database/drizzle.config.ts'},
+  playwright: {config: 'playwright.config.mts', entry: ['e2e/*.spec.ts']},
+  // The font is named by its path, in app.config.ts and web/frame.css.
+  ignoreDependencies: ['@expo-google-fonts/rubik'],
   ignoreExportsUsedInFile: true,
 };
