@@ -1,18 +1,12 @@
 import * as v from 'valibot';
+import {ResortInfoSchema} from '../package/manifest';
 import {STATUSES} from '../resort/vocabulary';
 import {TARGET_TYPES} from '../rules/reports';
 import {Instant} from './primitives';
 
 /** A `ResortInfo`, with the package that the server offers for it. */
 export const Resort = v.object({
-  id: v.string(),
-  name: v.string(),
-  country: v.string(),
-  secondCountry: v.nullable(v.string()),
-  bbox: v.tuple([v.number(), v.number(), v.number(), v.number()]),
-  centre: v.object({lat: v.number(), lng: v.number()}),
-  timezone: v.string(),
-  isPractice: v.boolean(),
+  ...ResortInfoSchema.entries,
   /** Zero until the area is imported. */
   packageVersion: v.number(),
   package: v.nullable(
