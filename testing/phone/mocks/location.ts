@@ -23,11 +23,17 @@ jest.mock('expo-location', () => {
     };
   }
 
-  function subscribe(event, listener) {
+  // As on iOS, an error ends a watch.
+  function subscribe(event, listener, onError) {
     if (!isGranted())
       throw new Error('Not authorized to use location services');
-    system.on(event, listener);
-    return {remove: () => system.off(event, listener)};
+    const remove = () => system.off(event, listener).off('locationError', fail);
+    function fail() {
+      remove();
+      onError?.('Unavailable');
+    }
+    system.on(event, listener).on('locationError', fail);
+    return {remove};
   }
 
   return {
@@ -42,8 +48,9 @@ jest.mock('expo-location', () => {
     },
     hasServicesEnabledAsync: async () => device.location.servicesOn,
     getLastKnownPositionAsync: async () => device.location.lastKnown,
-    watchPositionAsync: async (_, listener) => subscribe('reading', listener),
-    watchHeadingAsync: async listener => subscribe('heading', listener),
+    watchPositionAsync: async (_, ...handlers) =>
+      subscribe('reading', ...handlers),
+    watchHeadingAsync: async (...handlers) => subscribe('heading', ...handlers),
     ...require('../backgroundLocation').backgroundLocationApi,
   };
 });

@@ -1,5 +1,6 @@
 import * as Location from 'expo-location';
 import {Platform} from 'react-native';
+import {keepWatching} from './keepWatching';
 import {toFix} from './toFix';
 import type {LocationPermission, LocationService} from './types';
 
@@ -36,26 +37,30 @@ export function createLocationService(): LocationService {
       const reading = await Location.getLastKnownPositionAsync();
       return reading && toFix(reading, datum);
     },
-    async watch(onFix, onTrouble) {
-      const subscription = await Location.watchPositionAsync(
-        {
-          accuracy: Location.Accuracy.Highest,
-          timeInterval: 1000,
-          distanceInterval: 0,
-          mayShowUserSettingsDialog: false,
-        },
-        reading => onFix(toFix(reading, datum)),
-        onTrouble,
-      );
-      return () => subscription.remove();
-    },
-    async watchHeading(onHeading) {
-      const subscription = await Location.watchHeadingAsync(
-        // True north is -1 until there is a fix.
-        ({trueHeading, magHeading}) =>
-          onHeading(trueHeading >= 0 ? trueHeading : magHeading),
-      );
-      return () => subscription.remove();
-    },
+    watch: (onFix, onTrouble) =>
+      keepWatching(onError =>
+        Location.watchPositionAsync(
+          {
+            accuracy: Location.Accuracy.Highest,
+            timeInterval: 1000,
+            distanceInterval: 0,
+            mayShowUserSettingsDialog: false,
+          },
+          reading => onFix(toFix(reading, datum)),
+          () => {
+            onError();
+            onTrouble();
+          },
+        ),
+      ),
+    watchHeading: onHeading =>
+      keepWatching(onError =>
+        Location.watchHeadingAsync(
+          // True north is -1 until there is a fix.
+          ({trueHeading, magHeading}) =>
+            onHeading(trueHeading >= 0 ? trueHeading : magHeading),
+          onError,
+        ),
+      ),
   };
 }
