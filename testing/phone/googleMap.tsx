@@ -10,8 +10,9 @@ const maps: MapView[] = [];
 
 const overlay = type => props => {
   renders.push(props.identifier ?? props.testID ?? 'trim');
-  // Tests read a marker's picture as `image`, whichever prop the platform takes it from.
-  const image = Platform.OS === 'ios' ? props.icon : props.image;
+  // Tests read a marker's picture as `image`, wherever the platform takes it from. iOS draws only a child.
+  const image =
+    Platform.OS === 'ios' ? props.children?.props.source : props.image;
   return createElement(type, {...props, image});
 };
 

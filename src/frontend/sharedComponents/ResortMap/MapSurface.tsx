@@ -14,6 +14,7 @@ import {isSameView} from '../../../shared/scene/sceneInView';
 import type {MapFeature} from '../../../shared/scene/types';
 import {ZOOM} from '../../../shared/scene/zooms';
 import {useStableCallback} from '../../hooks/useStableCallback';
+import {IS_LOST_WHEN_COVERED} from './phone/dialect';
 import {
   fromCoordinate,
   fromGoogleCamera,
@@ -43,6 +44,7 @@ export function MapSurface({
   pins,
   initialCamera,
   viewport,
+  isAwake,
   onCameraChange,
   onGesture,
   onTap,
@@ -53,12 +55,29 @@ export function MapSurface({
   const [camera, setCamera] = useState(initialCamera);
   const [isReady, setIsReady] = useState(false);
   const [move, setMove] = useState<{to: Camera; duration: number} | null>(null);
-  const track = useRef({camera, readAt: 0, cutAt: 0}).current;
+  const track = useRef({camera, goal: camera, readAt: 0, cutAt: 0}).current;
+
+  const [start, setStart] = useState({key: 0, camera});
+  const [wasAwake, setWasAwake] = useState(isAwake);
+  if (isAwake !== wasAwake) {
+    setWasAwake(isAwake);
+    if (isAwake && IS_LOST_WHEN_COVERED) {
+      setStart({key: start.key + 1, camera: track.goal});
+      setIsReady(false);
+      // A new map takes its padding after its first camera, which that shifts.
+      setMove({to: track.goal, duration: 0});
+    }
+  }
 
   useImperativeHandle(
     ref,
-    () => ({moveTo: (to, duration) => setMove({to, duration})}),
-    [],
+    () => ({
+      moveTo(to, duration) {
+        track.goal = to;
+        setMove({to, duration});
+      },
+    }),
+    [track],
   );
   useEffect(() => {
     if (!move || !isReady) return;
@@ -78,6 +97,7 @@ export function MapSurface({
     const answer = await map.current?.getCamera().catch(() => null);
     if (!answer) return;
     track.camera = fromGoogleCamera(answer);
+    if (isAtRest) track.goal = track.camera;
     onCameraChange(track.camera, isAtRest);
     if (!isAtRest && now - track.cutAt < RECUT_EVERY_MS) return;
     track.cutAt = now;
@@ -97,6 +117,7 @@ export function MapSurface({
 
   return (
     <MapView
+      key={start.key}
       ref={map}
       accessibilityLabel={name}
       style={StyleSheet.absoluteFill}
@@ -104,7 +125,7 @@ export function MapSurface({
       mapType="terrain"
       userInterfaceStyle="light"
       customMapStyle={SNOW_STYLE}
-      initialCamera={toGoogleCamera(initialCamera)}
+      initialCamera={toGoogleCamera(start.camera)}
       minZoomLevel={ZOOM.least + GOOGLE_ZOOM_OFFSET}
       maxZoomLevel={ZOOM.most + GOOGLE_ZOOM_OFFSET}
       mapPadding={mapPadding}

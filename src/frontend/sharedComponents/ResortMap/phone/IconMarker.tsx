@@ -1,11 +1,10 @@
 import {memo, type ReactElement} from 'react';
-import {Marker} from 'react-native-maps';
 import type {LatLng} from '../../../../shared/geo/types';
 import type {MapFeature} from '../../../../shared/scene/types';
 import {SYMBOL_IMAGES} from '../../../images/symbolImages';
 import type {SymbolName} from '../../../images/symbolName';
-import {markerPicture} from './dialect';
 import {toCoordinate} from './google';
+import {PictureMarker} from './PictureMarker';
 
 const CENTRE = {x: 0.5, y: 0.5};
 const TIP = {x: 0.5, y: 0.96};
@@ -38,17 +37,17 @@ export const IconMarker = memo(function IconMarker({
   onTap,
 }: Props): ReactElement {
   return (
-    <Marker
+    <PictureMarker
+      key={symbol}
       identifier={id}
       accessible={name !== undefined}
       accessibilityRole={name === undefined ? undefined : 'button'}
       accessibilityLabel={name}
       coordinate={toCoordinate({lat, lng})}
-      {...markerPicture(SYMBOL_IMAGES[symbol])}
+      picture={SYMBOL_IMAGES[symbol]}
       anchor={symbol.startsWith('pin_') ? TIP : CENTRE}
       flat={courseDeg !== undefined}
       rotation={courseDeg ?? 0}
-      tracksViewChanges={false}
       zIndex={zIndex}
       stopPropagation
       onPress={() => onTap({lat, lng}, feature)}

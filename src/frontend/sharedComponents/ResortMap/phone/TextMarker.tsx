@@ -1,6 +1,5 @@
-import {memo, useEffect, useState, type ReactElement} from 'react';
+import {memo, type ReactElement} from 'react';
 import {StyleSheet, View} from 'react-native';
-import {Marker} from 'react-native-maps';
 import type {Difficulty} from '../../../../shared/resort/vocabulary';
 import {LABEL, labelWidth} from '../../../../shared/scene/labels';
 import type {Label} from '../../../../shared/scene/symbolsInView';
@@ -9,9 +8,7 @@ import {colours} from '../../../lib/theme';
 import {Txt} from '../../Txt';
 import {MARKER_ORDER, toCoordinate} from './google';
 import type {MarkerTap} from './IconMarker';
-
-/** Long enough for the view to be laid out and copied into the map. */
-const SETTLE_MS = 400;
+import {ViewMarker} from './ViewMarker';
 
 const SHAPES: Partial<Record<Label['ink'], string>> = {
   green: '●',
@@ -28,7 +25,7 @@ interface Props extends Omit<Label, 'key'> {
 }
 
 /**
- * Words on the map. The view is copied once, so a change of text or colour needs a new key.
+ * Words on the map. A change of text or colour needs a new key.
  * Its size is stated outright, since the New Architecture clips markers that it has to measure.
  */
 export const TextMarker = memo(function TextMarker({
@@ -43,12 +40,6 @@ export const TextMarker = memo(function TextMarker({
   feature,
   onTap,
 }: Props): ReactElement {
-  const [isSettled, setIsSettled] = useState(false);
-  useEffect(() => {
-    const timer = setTimeout(() => setIsSettled(true), SETTLE_MS);
-    return () => clearTimeout(timer);
-  }, []);
-
   const isSign = kind === 'sign';
   const shown = isSign ? `${SHAPES[ink]} ${text}` : text;
   const rows = shown.split('\n').length;
@@ -58,12 +49,11 @@ export const TextMarker = memo(function TextMarker({
     height: rows * LABEL.height + gap,
   };
   return (
-    <Marker
+    <ViewMarker
       identifier={id}
       coordinate={toCoordinate({lat, lng})}
       anchor={{x: 0.5, y: {name: 1, caption: 0, sign: 0.5}[kind]}}
       rotation={turnDeg}
-      tracksViewChanges={!isSettled}
       zIndex={MARKER_ORDER.label}
       style={size}
       stopPropagation
@@ -86,7 +76,7 @@ export const TextMarker = memo(function TextMarker({
           {shown}
         </Txt>
       </View>
-    </Marker>
+    </ViewMarker>
   );
 });
 

@@ -1,5 +1,3 @@
-import type {MapMarkerProps} from 'react-native-maps';
-
 // Where react-native-maps differs between the phones. This is iOS; Android has a twin.
 
 /** One point in the unit of dashes, which here is metres. */
@@ -7,9 +5,5 @@ export function dashUnit(metresPerPoint: number): number {
   return metresPerPoint;
 }
 
-/** `image` would go through a view, which is not copied again when the picture changes. */
-export function markerPicture(
-  source: number,
-): Pick<MapMarkerProps, 'icon' | 'image'> {
-  return {icon: source};
-}
+/** A map that another screen covers stays as it is. */
+export const IS_LOST_WHEN_COVERED = false;
