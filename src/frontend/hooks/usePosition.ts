@@ -1,7 +1,7 @@
 import {useFocusEffect} from '@react-navigation/native';
-import {useStore} from 'zustand';
 import type {PositionState} from '../contexts/position/position';
 import {useRuntime} from '../contexts/RuntimeContext';
+import {useStoreOnScreen} from './useStoreOnScreen';
 
 /** Part of the position's state, with the watcher running while the screen is in front. */
 export function usePosition<Part>(
@@ -9,5 +9,5 @@ export function usePosition<Part>(
 ): Part {
   const {position} = useRuntime();
   useFocusEffect(position.hold);
-  return useStore(position.store, select);
+  return useStoreOnScreen(position.store, select);
 }

@@ -1,6 +1,7 @@
 import {screen, waitFor} from '@testing-library/react-native';
 import {deliverInBackground} from '../../../../testing/phone/backgroundLocation';
 import {device, moveTo, setAppState} from '../../../../testing/phone/device';
+import {mapCamera, renders} from '../../../../testing/phone/googleMap';
 import {
   launchApp,
   openResort,
@@ -115,6 +116,31 @@ describe('on screen', () => {
     expect(
       screen.queryByRole('button', {name: /^Back to guidance/}),
     ).toBeNull();
+  });
+
+  test('draws nothing while the phone is locked, and catches up when it is unlocked', async () => {
+    pocket.always.isGranted = true;
+    await goHomeTo(hamlet, {at: blueStart});
+    await press('Start guidance');
+    await screen.findByText(/^500\sm$/);
+    await waitFor(() => expect(pocket.tasks.size).toBe(1));
+    const settle = () => new Promise(resolve => setTimeout(resolve, 500));
+    setAppState('background');
+    await settle();
+
+    const camera = mapCamera();
+    renders.length = 0;
+    await skiInPocket(490, 300);
+    await settle();
+    expect(renders).toEqual([]);
+    expect(mapCamera()).toBe(camera);
+    expect(screen.getByText(/^500\sm$/)).toBeOnTheScreen();
+
+    setAppState('active');
+    await screen.findByText(/^300\sm$/);
+    await waitFor(() =>
+      expect(mapCamera().center.latitude).toBe(aboveFork(300).lat),
+    );
   });
 
   test('says when notifications are refused or the fix is weak, and shows the arrival', async () => {

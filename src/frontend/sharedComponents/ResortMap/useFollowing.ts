@@ -22,14 +22,15 @@ export function useFollowing(
   mode: FollowMode | null,
   bbox: Bbox,
 ): void {
-  const {position} = useRuntime();
+  const {position, services} = useRuntime();
+  const {lifecycle} = services;
   useEffect(() => {
     if (!mode) return;
     let last: {lat: number; lng: number; bearingDeg: number | null} | null =
       null;
     const follow = (): void => {
       const {fix} = position.store.getState();
-      if (!fix || !bboxContains(bbox, fix)) return;
+      if (!fix || !bboxContains(bbox, fix) || !lifecycle.isForeground()) return;
       const {lat, lng} = fix;
       const bearingDeg =
         mode === 'heading'
@@ -56,7 +57,8 @@ export function useFollowing(
     const stops = [
       position.store.subscribe(follow),
       position.compass.subscribe(follow),
+      lifecycle.onForegroundChange(follow),
     ];
     return () => stops.forEach(stop => stop());
-  }, [rig, mode, bbox, position]);
+  }, [rig, mode, bbox, position, lifecycle]);
 }
