@@ -96,7 +96,7 @@ const labels = defineMessages({
   accepted: {id: 'dataLabel.accepted', defaultMessage: 'Accepted'},
   blockedAccount: {id: 'dataLabel.blockedAccount', defaultMessage: 'Blocked account'},
   numberGivenPhone: {id: 'dataLabel.numberGivenPhone', defaultMessage: 'Number given by your phone'},
-  slopeOrLift: {id: 'dataLabel.slopeOrLift', defaultMessage: 'Slope or lift'},
+  slopeOrLift: {id: 'dataLabel.slopeOrLift', defaultMessage: 'Piste or lift'},
   whichOne: {id: 'dataLabel.whichOne', defaultMessage: 'Which one'},
   condition: {id: 'dataLabel.condition', defaultMessage: 'Condition'},
   comment: {id: 'dataLabel.comment', defaultMessage: 'Comment'},

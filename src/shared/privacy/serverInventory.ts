@@ -89,7 +89,7 @@ export const SERVER_INVENTORY = {
       clientId: plain('Number given by your phone', 'linking'),
       authorId: userId,
       resortId: plain('Ski area', 'community'),
-      targetType: plain('Slope or lift', 'community'),
+      targetType: plain('Piste or lift', 'community'),
       targetId: plain('Which one', 'community'),
       condition: plain('Condition', 'community'),
       comment: plain('Comment', 'community'),

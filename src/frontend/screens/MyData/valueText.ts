@@ -35,7 +35,7 @@ const codes = defineMessages({
   accepted: {id: 'dataValue.accepted', defaultMessage: 'Accepted'},
   declined: {id: 'dataValue.declined', defaultMessage: 'Declined'},
   removed: {id: 'dataValue.removed', defaultMessage: 'Ended'},
-  slope: {id: 'dataValue.slope', defaultMessage: 'Slope'},
+  slope: {id: 'dataValue.slope', defaultMessage: 'Piste'},
   lift: {id: 'dataValue.lift', defaultMessage: 'Lift'},
   confirm: {id: 'dataValue.confirm', defaultMessage: 'Confirmation'},
   flag: {id: 'dataValue.flag', defaultMessage: 'Flag'},

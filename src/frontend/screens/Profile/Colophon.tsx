@@ -8,7 +8,7 @@ import {Txt} from '../../sharedComponents/Txt';
 
 const m = defineMessages({
   version: {id: 'colophon.version', defaultMessage: 'Ski Guide {version}'},
-  dataDate: {id: 'colophon.dataDate', defaultMessage: 'Map data of {date}'},
+  dataDate: {id: 'colophon.dataDate', defaultMessage: 'Map data from {date}'},
 });
 
 /** The app's version, and whom the open resort's data is from. */

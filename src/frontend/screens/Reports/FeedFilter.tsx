@@ -12,11 +12,11 @@ import {TargetMark} from './TargetMark';
 const m = defineMessages({
   label: {id: 'feedFilter.label', defaultMessage: 'Reports to show'},
   all: {id: 'feedFilter.all', defaultMessage: 'All'},
-  slope: {id: 'feedFilter.slopes', defaultMessage: 'Slopes'},
+  slope: {id: 'feedFilter.slopes', defaultMessage: 'Pistes'},
   lift: {id: 'feedFilter.lifts', defaultMessage: 'Lifts'},
   search: {
     id: 'feedFilter.search',
-    defaultMessage: 'Filter by one slope or lift',
+    defaultMessage: 'Filter by one piste or lift',
   },
 });
 

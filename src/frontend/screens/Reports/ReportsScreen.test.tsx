@@ -142,7 +142,7 @@ test('a piste in two pieces is one in the filter, on the map and in the closed w
   await untilListed(['1 Chamois', 'Crêtes', '1 Chamois']);
   await press('Lifts', 'radio');
   await untilListed(['Crêtes']);
-  await press('Filter by one slope or lift');
+  await press('Filter by one piste or lift');
   await choose('chamois', /Chamois.*2 reports/);
   await untilListed(['1 Chamois', '1 Chamois']);
   await press('All', 'radio');

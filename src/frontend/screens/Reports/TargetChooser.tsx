@@ -23,7 +23,7 @@ import {titleOf} from './reportWords';
 import {TargetMark} from './TargetMark';
 
 const m = defineMessages({
-  title: {id: 'targetChooser.title', defaultMessage: 'Which slope or lift?'},
+  title: {id: 'targetChooser.title', defaultMessage: 'Which piste or lift?'},
   search: {id: 'targetChooser.search', defaultMessage: 'Name or number'},
   piste: {
     id: 'targetChooser.piste',
@@ -34,7 +34,7 @@ const m = defineMessages({
     id: 'targetChooser.reports',
     defaultMessage: '{count, plural, one {# report} other {# reports}}',
   },
-  none: {id: 'targetChooser.none', defaultMessage: 'No slope or lift matches'},
+  none: {id: 'targetChooser.none', defaultMessage: 'No piste or lift matches'},
   hint: {
     id: 'targetChooser.hint',
     defaultMessage: 'Try part of its name, or the number on its sign.',

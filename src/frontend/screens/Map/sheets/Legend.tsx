@@ -16,7 +16,7 @@ import {MapSymbol} from '../../../sharedComponents/MapSymbol';
 import {Txt} from '../../../sharedComponents/Txt';
 
 const m = defineMessages({
-  slopes: {id: 'legend.slopes', defaultMessage: 'Slopes'},
+  slopes: {id: 'legend.slopes', defaultMessage: 'Pistes'},
   lifts: {id: 'legend.lifts', defaultMessage: 'Lifts'},
   yours: {id: 'legend.yours', defaultMessage: 'You and others'},
   skiRoute: {id: 'legend.skiRoute', defaultMessage: 'Ski route'},
