@@ -17,6 +17,7 @@ interface Props {
   text: string;
   tone?: BannerTone;
   icon?: IconName;
+  maxGrowth?: number;
   /** Buttons that remedy it, under the text. */
   children?: ReactNode;
   style?: StyleProp<ViewStyle>;
@@ -26,6 +27,7 @@ export function Banner({
   text,
   tone = 'info',
   icon,
+  maxGrowth,
   children,
   style,
 }: Props): ReactElement {
@@ -38,6 +40,7 @@ export function Banner({
           role={tone === 'danger' ? 'alert' : undefined}
           aria-live="polite"
           tone={look.ink}
+          maxFontSizeMultiplier={maxGrowth}
           style={styles.text}>
           {text}
         </Txt>

@@ -27,6 +27,9 @@ const m = defineMessages({
   },
 });
 
+/** Any larger, and it hides the skier on a small phone's map. */
+const LOOK = {tone: 'warning', maxGrowth: 1.25} as const;
+
 /** The one thing that most stands in the way of guidance, if any. */
 export function GuidanceNote(): ReactElement | null {
   const {formatMessage} = useIntl();
@@ -42,14 +45,14 @@ export function GuidanceNote(): ReactElement | null {
 
   if (!['good', 'pretend', 'far'].includes(gps.state)) {
     return (
-      <Banner tone="warning" icon="crosshairs-question" text={gps.headline}>
+      <Banner {...LOOK} icon="crosshairs-question" text={gps.headline}>
         <LocationRemedy />
       </Banner>
     );
   }
   if (guidanceMode === 'notification' && !canNotify) {
     return (
-      <Banner tone="warning" text={formatMessage(m.noNotifications)}>
+      <Banner {...LOOK} text={formatMessage(m.noNotifications)}>
         {openSettings && (
           <PillButton
             compact
@@ -71,7 +74,7 @@ export function GuidanceNote(): ReactElement | null {
     (needsScreen && m.screenOnly);
   return message ? (
     <Banner
-      tone="warning"
+      {...LOOK}
       text={formatMessage(message, {canNotify: String(canNotify)})}
     />
   ) : null;

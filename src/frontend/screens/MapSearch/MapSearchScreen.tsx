@@ -82,6 +82,7 @@ export function MapSearchScreen({
         />
       </View>
       <FlatList
+        tabIndex={0}
         data={results}
         renderItem={renderResult}
         keyboardShouldPersistTaps="handled"
