@@ -45,7 +45,7 @@ test('tap, search, filters and a live status change', async ({
   await press(page, 'Close');
   await expect.poll(() => pixelsOf(page, inks.red)).toBeGreaterThan(200);
   await press(page, 'Layers and legend');
-  await press(page, 'Fade slopes above my level', 'switch');
+  await press(page, 'Fade pistes above my level', 'switch');
   await expectAccessible(page);
   await press(page, 'Close');
   await expect.poll(() => pixelsOf(page, inks.red)).toBe(0);

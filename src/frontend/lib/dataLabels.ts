@@ -130,7 +130,7 @@ const labels = defineMessages({
   kindGuidance: {id: 'dataLabel.kindGuidance', defaultMessage: 'Kind of guidance'},
   chosenLanguage: {id: 'dataLabel.chosenLanguage', defaultMessage: 'Chosen language'},
   tiltedView: {id: 'dataLabel.tiltedView', defaultMessage: 'Tilted view'},
-  harderSlopesFaded: {id: 'dataLabel.harderSlopesFaded', defaultMessage: 'Harder slopes faded'},
+  harderSlopesFaded: {id: 'dataLabel.harderSlopesFaded', defaultMessage: 'Harder pistes faded'},
   offpisteRunsShown: {id: 'dataLabel.offpisteRunsShown', defaultMessage: 'Off-piste runs shown'},
   reportsShown: {id: 'dataLabel.reportsShown', defaultMessage: 'Reports shown'},
   kindsPlaceShown: {id: 'dataLabel.kindsPlaceShown', defaultMessage: 'Kinds of place shown'},

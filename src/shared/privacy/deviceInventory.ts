@@ -54,7 +54,7 @@ export const DEVICE_INVENTORY: Record<string, DeviceCategory> = {
     label: 'Map settings', retention: 'phone', store: 'mapLayers',
     fields: {
       isTilted: plain('Tilted view', 'settings'),
-      fadesHarderSlopes: plain('Harder slopes faded', 'settings'),
+      fadesHarderSlopes: plain('Harder pistes faded', 'settings'),
       showsOffPiste: plain('Off-piste runs shown', 'settings'),
       showsReports: plain('Reports shown', 'settings'),
       categories: plain('Kinds of place shown', 'settings'),

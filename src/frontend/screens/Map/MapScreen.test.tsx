@@ -206,7 +206,7 @@ test('layers fade and hide, and dashes are in each platform’s own unit', async
   const before = places();
 
   await press('Layers and legend');
-  await press('Fade slopes above my level', 'switch');
+  await press('Fade pistes above my level', 'switch');
   await press('Off-piste runs', 'switch');
   for (const name of ['Toilets', 'Restaurant', 'First aid', 'Viewpoint'])
     await press(name, 'checkbox');

@@ -26,7 +26,7 @@ import {useStatusAge} from './StatusLine';
 
 const m = defineMessages({
   title: {id: 'layers.title', defaultMessage: 'Layers and legend'},
-  fade: {id: 'layers.fade', defaultMessage: 'Fade slopes above my level'},
+  fade: {id: 'layers.fade', defaultMessage: 'Fade pistes above my level'},
   fadeDetail: {
     id: 'layers.fadeDetail',
     defaultMessage:
