@@ -120,7 +120,7 @@ test('every screen fits a small phone and is accessible in German at 200% text',
   await tap('common.continue');
 
   const ana = await server.must('POST', '/auth/login', {body: account});
-  const [ben, cleo] = await registerSkiers(server, 'Benedikt', 'Cleo');
+  const [ben, cleo] = await registerSkiers(server, 'Maximilian', 'Cleo');
   await server.befriend(ana, ben);
   await ben.moveTo(LANDMARKS.belvedere);
   await ben.report(CHAMOIS, 'icy');

@@ -1,5 +1,6 @@
 import type {ReactElement, ReactNode} from 'react';
 import {StyleSheet, View} from 'react-native';
+import {useIsLargeText} from '../hooks/useIsLargeText';
 import {colours, space} from '../lib/theme';
 import {Icon, type IconName} from './Icon';
 import {Tappable} from './Tappable';
@@ -30,6 +31,8 @@ export function Row({
   tone = 'text',
   onPress,
 }: Props): ReactElement {
+  const mayWrap = useIsLargeText() && Boolean(trailing);
+  const mainStyle = [styles.main, mayWrap && styles.wideMain];
   const content = (
     <>
       {leading ?? (icon && <Icon name={icon} colour={colours[tone]} />)}
@@ -50,13 +53,13 @@ export function Row({
     </>
   );
   return (
-    <View style={styles.row}>
+    <View style={[styles.row, mayWrap && styles.wrapping]}>
       {onPress ? (
-        <Tappable onPress={() => onPress()} style={styles.main}>
+        <Tappable onPress={() => onPress()} style={mainStyle}>
           {content}
         </Tappable>
       ) : (
-        <View style={styles.main}>{content}</View>
+        <View style={mainStyle}>{content}</View>
       )}
       {trailing}
     </View>
@@ -80,5 +83,13 @@ const styles = StyleSheet.create({
     gap: space.l,
     paddingVertical: space.m,
   },
+  // In large text, a wide button goes under the words, or it would break them.
+  wrapping: {
+    flexWrap: 'wrap',
+    justifyContent: 'flex-end',
+    rowGap: 0,
+    paddingBottom: space.s,
+  },
+  wideMain: {minWidth: '70%'},
   words: {flex: 1, gap: 2},
 });
