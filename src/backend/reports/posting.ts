@@ -1,5 +1,5 @@
 import {randomUUID} from 'node:crypto';
-import {and, desc, eq, gt, lt} from 'drizzle-orm';
+import {and, desc, eq, gt, inArray, lt} from 'drizzle-orm';
 import type {FeedReport, NewReport} from '../../shared/contracts/reports';
 import {momentOnLocalDay} from '../../shared/resort/localTime';
 import {
@@ -32,7 +32,12 @@ async function earlierAttempt(
 }
 
 /** Looks both ways in time, since a queued post may be older than one already here. */
-async function refuseIfTooSoon(tx: Database, row: NewRow, now: Date) {
+async function refuseIfTooSoon(
+  tx: Database,
+  row: NewRow,
+  pieceIds: string[],
+  now: Date,
+) {
   const [neighbour] = await tx
     .select({createdAt: reports.createdAt})
     .from(reports)
@@ -41,7 +46,7 @@ async function refuseIfTooSoon(tx: Database, row: NewRow, now: Date) {
         eq(reports.authorId, row.authorId),
         eq(reports.resortId, row.resortId),
         eq(reports.targetType, row.targetType),
-        eq(reports.targetId, row.targetId),
+        inArray(reports.targetId, pieceIds),
         gt(reports.createdAt, before(row.createdAt, REPORT_INTERVAL_MS)),
         lt(reports.createdAt, before(row.createdAt, -REPORT_INTERVAL_MS)),
       ),
@@ -90,7 +95,7 @@ export async function postReport(
     const earlierId = await earlierAttempt(tx, authorId, post.clientId);
     if (earlierId) return earlierId;
     if (row.expiresAt <= now()) throw new Refusal('report_expired');
-    await refuseIfTooSoon(tx, row, now());
+    await refuseIfTooSoon(tx, row, target.pieceIds, now());
     await spend(limits.reportsByUser, authorId);
     await tx.insert(reports).values(row);
     return row.id;

@@ -7,6 +7,7 @@ import {
   PRACTICE,
   serverPerTest,
 } from '../../../testing/server/harness';
+import {decodePackage, encodePackage} from '../../shared/package/codec';
 import {HOUR_MS, MINUTE_MS} from '../../shared/rules/durations';
 
 const server = serverPerTest();
@@ -111,6 +112,33 @@ describe('posting', () => {
     server.clock.advance(MINUTE_MS);
     const newest = await server.post(author, TIMED_LIFT);
     expect((await feedOf(other))[0].id).toBe(newest.id);
+  });
+
+  it('counts all the pieces of a piste as one', async () => {
+    const {library} = server.context;
+    const {packageVersion} = library.find('practice');
+    const pkg = decodePackage(
+      await library.readPackage('practice', packageVersion),
+    );
+    // Myrtilles forks off Chamois, and becomes a piece of it.
+    const slopes = pkg.slopes.map(slope =>
+      slope.id === 'w2' ? {...slope, name: 'Chamois', ref: '1'} : slope,
+    );
+    vi.spyOn(library, 'readPackage').mockResolvedValue(
+      encodePackage({...pkg, slopes}),
+    );
+
+    const author = await server.skier();
+    await server.post(author, {targetId: 'w2'});
+    expect((await tryPost(author, {targetId: 'w1'})).code).toBe(
+      'report_too_soon',
+    );
+    await server.post(author, {targetId: 'w3'});
+    server.clock.advance(30 * MINUTE_MS);
+    await server.post(author, {targetId: 'w1'});
+    expect((await tryPost(author, {targetId: 'w2'})).code).toBe(
+      'report_too_soon',
+    );
   });
 
   it('counts a queued post from when it was written', async () => {

@@ -21,6 +21,7 @@ const lift = (id, name, lat) => ({
 });
 
 const TARGETS = targetsIn({
+  resort: {centre: {lat: 45, lng: 6}},
   slopes: [
     // The middle piece comes last, and joins the other two.
     slope('w1', 'Combe Saulire', 45, '7'),

@@ -1,5 +1,6 @@
 import type {Line} from '../../shared/geo/types';
 import type {Lift, ResortPackage, Slope} from '../../shared/resort/model';
+import {reportTargetsOf} from '../../shared/resort/reportTargets';
 import type {Status} from '../../shared/resort/vocabulary';
 import type {TargetType} from '../../shared/rules/reports';
 import {foldText} from '../../shared/text/fold';
@@ -8,6 +9,8 @@ import {foldText} from '../../shared/text/fold';
 export interface Target {
   type: TargetType;
   id: string;
+  /** Every piece of the same piste, this one included. A lift has one. */
+  pieceIds: string[];
   name: string;
   /** Its name, number and both together, as `foldText` gives them. */
   aliases: string[];
@@ -31,17 +34,20 @@ function common({id, name, ref, status, geometry}: Slope | Lift) {
   };
 }
 
-export function targetsIn({slopes, lifts}: ResortPackage): Target[] {
+export function targetsIn(pkg: ResortPackage): Target[] {
+  const {byPieceId} = reportTargetsOf(pkg);
   return [
-    ...lifts.map(lift => ({
+    ...pkg.lifts.map(lift => ({
       ...common(lift),
       type: 'lift' as const,
+      pieceIds: [lift.id],
       sort: lift.type,
       closesAt: lift.closesAt,
     })),
-    ...slopes.map(slope => ({
+    ...pkg.slopes.map(slope => ({
       ...common(slope),
       type: 'slope' as const,
+      pieceIds: byPieceId.get(slope.id)?.pieceIds ?? [slope.id],
       sort: slope.difficulty,
       closesAt: null,
     })),
