@@ -10,10 +10,11 @@ import {
   describe,
   expect,
 } from 'vitest';
+import {userIdOf} from '../../src/backend/accounts/erasureKeys';
 import {openSession} from '../../src/backend/accounts/sessions';
 import {users} from '../../src/backend/accounts/tables';
 import {ALL_ENDPOINTS} from '../../src/backend/http/mountEndpoints';
-import {newReadableCode} from '../../src/backend/secrets';
+import {newReadableCode, newToken} from '../../src/backend/secrets';
 import {LANDMARKS} from '../../src/importer/practice/landmarks';
 import {fillPath} from '../../src/shared/contracts/endpoint';
 import {ApiError, ERRORS} from '../../src/shared/contracts/errors';
@@ -95,10 +96,11 @@ export function withHelpers(server) {
   /** A signed-in user with no password, which spares the test the hashing. */
   async function skier(displayName = 'Skier') {
     const {db, clock} = server;
+    const erasureKey = newToken();
     const [user] = await db
       .insert(users)
       .values({
-        id: randomUUID(),
+        id: userIdOf(erasureKey),
         username: `skier-${randomUUID().slice(0, 13)}`,
         displayName,
         level: 'intermediate',
@@ -108,7 +110,11 @@ export function withHelpers(server) {
         createdAt: clock.now(),
       })
       .returning();
-    return {...(await openSession(db, user.id, clock.now())), user};
+    return {
+      token: await openSession(db, user.id, clock.now()),
+      erasureKey,
+      user,
+    };
   }
 
   return {

@@ -9,29 +9,19 @@ import type {Database} from '../database/types';
 import {spend} from '../limits';
 import {Refusal} from '../Refusal';
 import {hashSecret, newToken} from '../secrets';
-import {erasureKeys, sessions} from './tables';
+import {sessions} from './tables';
 
 /** A session last renewed at this moment or earlier has expired. */
 function sessionCutoff(now: Date): Date {
   return before(now, RETENTIONS.sign_in.days * DAY_MS);
 }
 
-export async function issueErasureKey(
-  db: Database,
-  userId: string,
-): Promise<string> {
-  const erasureKey = newToken();
-  await db
-    .insert(erasureKeys)
-    .values({userId, keyHash: hashSecret(erasureKey)});
-  return erasureKey;
-}
-
+/** Gives the new token. */
 export async function openSession(
   tx: Database,
   userId: string,
   now: Date,
-): Promise<{token: string; erasureKey: string}> {
+): Promise<string> {
   const token = newToken();
   await tx.insert(sessions).values({
     id: randomUUID(),
@@ -39,7 +29,7 @@ export async function openSession(
     tokenHash: hashSecret(token),
     renewedAt: now,
   });
-  return {token, erasureKey: await issueErasureKey(tx, userId)};
+  return token;
 }
 
 const sessionByToken = preparedOnce(db =>

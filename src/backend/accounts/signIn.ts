@@ -1,4 +1,3 @@
-import {randomUUID} from 'node:crypto';
 import {hash as hashPassword, verify} from '@node-rs/argon2';
 import {and, eq} from 'drizzle-orm';
 import type {
@@ -17,10 +16,11 @@ import {inTransaction} from '../database/transaction';
 import type {Database} from '../database/types';
 import {spend} from '../limits';
 import {Refusal} from '../Refusal';
-import {hashSecret, newReadableCode} from '../secrets';
+import {hashSecret, newReadableCode, newToken} from '../secrets';
+import {lockErasureKey, unlockErasureKey} from './erasureKeys';
 import {limitGuesses} from './guessing';
 import {openSession} from './sessions';
-import {sessions, users} from './tables';
+import {erasureKeys, sessions, users} from './tables';
 import {lockUsers, toUser, type UserRow} from './users';
 
 /** The library's defaults are Argon2id with 19 MiB and two passes, as OWASP advises. */
@@ -28,6 +28,7 @@ async function newSecrets(password: string) {
   const code = newReadableCode(RECOVERY_CODE_LENGTH);
   return {
     recoveryCode: code.replace(/(.{4})(?=.)/g, '$1-'),
+    secrets: {password, recoveryCode: code},
     hashes: {
       passwordHash: await hashPassword(password),
       recoveryCodeHash: hashSecret(code),
@@ -49,14 +50,16 @@ export async function register(
   address: string,
 ): Promise<FirstSignIn> {
   await spend(limits.registrationsByAddress, address);
-  const {recoveryCode, hashes} = await newSecrets(password);
+  const {recoveryCode, secrets, hashes} = await newSecrets(password);
+  const erasureKey = newToken();
+  const lockedKey = await lockErasureKey(erasureKey, secrets);
   return inTransaction(db, async tx => {
     // Goes round again only if the invite code was taken.
     for (;;) {
       const [row] = await tx
         .insert(users)
         .values({
-          id: randomUUID(),
+          id: lockedKey.userId,
           ...profile,
           ...hashes,
           inviteCode: newReadableCode(INVITE_CODE_LENGTH),
@@ -65,8 +68,9 @@ export async function register(
         .onConflictDoNothing()
         .returning();
       if (row) {
-        const session = await openSession(tx, row.id, now());
-        return {...session, user: toUser(row), recoveryCode};
+        await tx.insert(erasureKeys).values(lockedKey);
+        const token = await openSession(tx, row.id, now());
+        return {token, erasureKey, user: toUser(row), recoveryCode};
       }
       if (await userNamed(tx, profile.username)) {
         throw new Refusal('username_taken', {field: 'username'});
@@ -79,7 +83,7 @@ export async function checkPassword(
   {db, limits}: Context,
   {username, password}: Credentials,
   address: string,
-): Promise<UserRow> {
+): Promise<{user: UserRow; erasureKey: string}> {
   const guess = {secret: 'password', username, address} as const;
   const user = await limitGuesses(limits, guess, async () => {
     const row = await userNamed(db, username);
@@ -90,7 +94,8 @@ export async function checkPassword(
   });
   if (!user) throw new Refusal('wrong_credentials');
   await spend(limits.signInsByUser, user.id);
-  return user;
+  const erasureKey = await unlockErasureKey(db, user.id, 'password', password);
+  return {user, erasureKey};
 }
 
 export async function signIn(
@@ -99,14 +104,15 @@ export async function signIn(
   address: string,
 ): Promise<SignIn> {
   const {db, now} = context;
-  const {id, passwordHash} = await checkPassword(context, credentials, address);
+  const {user, erasureKey} = await checkPassword(context, credentials, address);
   return inTransaction(db, async tx => {
-    const {me} = await lockUsers(tx, id);
+    const {me} = await lockUsers(tx, user.id);
     // A recovery may have changed the password since it was checked.
-    if (me.passwordHash !== passwordHash) {
+    if (me.passwordHash !== user.passwordHash) {
       throw new Refusal('wrong_credentials');
     }
-    return {...(await openSession(tx, id, now())), user: toUser(me)};
+    const token = await openSession(tx, me.id, now());
+    return {token, erasureKey, user: toUser(me)};
   });
 }
 
@@ -117,7 +123,7 @@ export async function recover(
 ): Promise<FirstSignIn> {
   const guess = {secret: 'recovery', username, address} as const;
   const recovered = await limitGuesses(limits, guess, async () => {
-    const {recoveryCode, hashes} = await newSecrets(password);
+    const {recoveryCode, secrets, hashes} = await newSecrets(password);
     return inTransaction(db, async tx => {
       const [row] = await tx
         .update(users)
@@ -130,12 +136,25 @@ export async function recover(
         )
         .returning();
       if (!row) return null;
+      const erasureKey = await unlockErasureKey(
+        tx,
+        row.id,
+        'recoveryCode',
+        givenCode,
+      );
+      await tx
+        .update(erasureKeys)
+        .set(await lockErasureKey(erasureKey, secrets))
+        .where(eq(erasureKeys.userId, row.id));
       const ended = await tx
         .delete(sessions)
         .where(eq(sessions.userId, row.id))
         .returning({id: sessions.id});
-      const session = await openSession(tx, row.id, now());
-      return {ended, answer: {...session, user: toUser(row), recoveryCode}};
+      const token = await openSession(tx, row.id, now());
+      return {
+        ended,
+        answer: {token, erasureKey, user: toUser(row), recoveryCode},
+      };
     });
   });
   if (!recovered) throw new Refusal('wrong_recovery_code');

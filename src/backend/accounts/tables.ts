@@ -38,9 +38,9 @@ export const sessions = pgTable(
   table => [index().on(table.userId)],
 );
 
-/** Only hashes are stored, so each sign-in gets a key of its own. */
-export const erasureKeys = pgTable(
-  'erasure_keys',
-  {keyHash: text().primaryKey(), userId: userReference().notNull()},
-  table => [index().on(table.userId)],
-);
+/** An account's one key, locked by each secret that can sign in. */
+export const erasureKeys = pgTable('erasure_keys', {
+  userId: userReference().primaryKey(),
+  lockedByPassword: text().notNull(),
+  lockedByRecoveryCode: text().notNull(),
+});

@@ -1,6 +1,7 @@
 CREATE TABLE "erasure_keys" (
-	"key_hash" text PRIMARY KEY NOT NULL,
-	"user_id" uuid NOT NULL
+	"user_id" uuid PRIMARY KEY NOT NULL,
+	"locked_by_password" text NOT NULL,
+	"locked_by_recovery_code" text NOT NULL
 );
 --> statement-breakpoint
 CREATE TABLE "sessions" (
@@ -165,7 +166,6 @@ ALTER TABLE "departure_points" ADD CONSTRAINT "departure_points_user_id_users_id
 ALTER TABLE "itineraries" ADD CONSTRAINT "itineraries_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "removals" ADD CONSTRAINT "removals_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "sos_events" ADD CONSTRAINT "sos_events_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
-CREATE INDEX "erasure_keys_user_id_index" ON "erasure_keys" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "sessions_user_id_index" ON "sessions" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "users_id_hash" ON "users" USING btree (sha256(uuid_send("id")));--> statement-breakpoint
 CREATE INDEX "feedback_user_id_index" ON "feedback" USING btree ("user_id");--> statement-breakpoint

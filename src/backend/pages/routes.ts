@@ -2,7 +2,6 @@ import type {FastifyInstance, FastifyReply} from 'fastify';
 import * as v from 'valibot';
 import {Credentials} from '../../shared/contracts/accounts';
 import {Erasure} from '../../shared/contracts/privacy';
-import {issueErasureKey} from '../accounts/sessions';
 import {checkPassword} from '../accounts/signIn';
 import type {Context} from '../context';
 import {refuse} from '../http/outcomes';
@@ -36,10 +35,9 @@ export function mountPages(pages: FastifyInstance, context: Context): void {
   pages.post('/delete-account', async ({body, ip}, reply) => {
     const typed = v.safeParse(Credentials, body);
     if (!typed.success) throw new Refusal('wrong_credentials');
-    const {id, displayName} = await checkPassword(context, typed.output, ip);
-    const erasureKey = await issueErasureKey(context.db, id);
-    const myData = await exportData(context, id);
-    return send(reply, confirmationPage(displayName, myData, erasureKey));
+    const {user, erasureKey} = await checkPassword(context, typed.output, ip);
+    const myData = await exportData(context, user.id);
+    return send(reply, confirmationPage(user.displayName, myData, erasureKey));
   });
 
   pages.post('/delete-account/confirm', async ({body}, reply) => {

@@ -32,6 +32,26 @@ onBothDatabases('account deletion', server => {
     return work().finally(() => query(server.db, 'drop function fail cascade'));
   }
 
+  /** Copies every table, and gives a function that restores the copy. */
+  async function backUp() {
+    const names = new Set([
+      'users',
+      'reports',
+      ...(await tableNames(server.db)),
+    ]);
+    await query(server.db, 'create schema backup');
+    for (const name of names) {
+      await query(server.db, `create table backup.${name} as table ${name}`);
+    }
+    return async () => {
+      for (const name of names) await query(server.db, `delete from ${name}`);
+      for (const name of names) {
+        await query(server.db, `insert into ${name} table backup.${name}`);
+      }
+      await query(server.db, 'drop schema backup cascade');
+    };
+  }
+
   it('leaves no marker in any table or log, and changes nobody else’s data', async () => {
     const {marked, friend, report, markersIn} = await markedAccount(server);
     const socket = await server.listen(marked);
@@ -174,8 +194,8 @@ onBothDatabases('account deletion', server => {
       const [leaver, stayer] = await server.skiers(2);
       await erase(leaver);
       const answers = await Promise.all(
-        [leaver.user.id, stayer.user.id, randomUUID()].map(userId =>
-          server.ask('wasErased', null, {body: {userId}}),
+        [leaver.erasureKey, stayer.erasureKey, 'unknown'].map(erasureKey =>
+          server.ask('wasErased', null, {body: {erasureKey}}),
         ),
       );
       expect(answers.map(({isErased}) => isErased)).toEqual([
@@ -183,6 +203,19 @@ onBothDatabases('account deletion', server => {
         false,
         false,
       ]);
+    });
+
+    it('tells nothing, and erases nothing, for someone who knows only the id', async () => {
+      const [leaver, stayer] = await server.skiers(2);
+      await erase(leaver);
+      for (const {user} of [leaver, stayer]) {
+        const body = {userId: user.id, erasureKey: user.id};
+        expect(await server.ask('wasErased', null, {body})).toEqual({
+          isErased: false,
+        });
+        expect(await erase(body)).toMatchObject({status: 'gone'});
+      }
+      expect((await tables()).users).toHaveLength(1);
     });
 
     it('lets the erasure key do nothing else', async () => {
@@ -291,24 +324,12 @@ onBothDatabases('account deletion', server => {
 
     it('brings nobody back with a restored backup', async () => {
       const {marked, friend, markersIn} = await markedAccount(server);
-      const names = new Set([
-        'users',
-        'reports',
-        ...(await tableNames(server.db)),
-      ]);
-      await query(server.db, 'create schema backup');
-      for (const name of names) {
-        await query(server.db, `create table backup.${name} as table ${name}`);
-      }
+      const restore = await backUp();
       await server.ask('deleteMe', marked);
       server.clock.advance(29 * DAY_MS);
       await server.upkeep();
 
-      for (const name of names) await query(server.db, `delete from ${name}`);
-      for (const name of names) {
-        await query(server.db, `insert into ${name} table backup.${name}`);
-      }
-      await query(server.db, 'drop schema backup cascade');
+      await restore();
       expect(markersIn(await tables())).toContain(marked.user.id);
       await server.restart();
 
@@ -317,6 +338,28 @@ onBothDatabases('account deletion', server => {
       });
       expect(markersIn(await server.dump())).toEqual([]);
       expect((await server.ask('getMe', friend)).id).toBe(friend.user.id);
+    });
+
+    it('honours a key from a sign-in or a recovery that a restored backup predates', async () => {
+      const {username, recoveryCode, erasureKey, ...first} =
+        await server.register();
+      const restore = await backUp();
+      const password = 'a newer password';
+      const enter = (name, secret) =>
+        server.ask(name, null, {body: {username, password, ...secret}});
+      const signedIn = await enter('login', {password: first.password});
+      const recovered = await enter('recover', {recoveryCode});
+      const later = [
+        signedIn,
+        recovered,
+        await enter('login'),
+        await enter('recover', {recoveryCode: recovered.recoveryCode}),
+      ];
+      await restore();
+
+      expect(await erase(signedIn)).toMatchObject({status: 'erased'});
+      expect((await tables()).users).toEqual([]);
+      for (const each of later) expect(each.erasureKey).toBe(erasureKey);
     });
 
     it('forgets the hash once no backup can hold the account', async () => {

@@ -2,7 +2,8 @@ import {and, eq, sql} from 'drizzle-orm';
 import type {DataCounts, ErasureReceipt} from '../../shared/contracts/privacy';
 import {byCategory} from '../../shared/privacy/serverInventory';
 import {DAY_MS} from '../../shared/rules/durations';
-import {erasureKeys, users} from '../accounts/tables';
+import {userIdOf} from '../accounts/erasureKeys';
+import {users} from '../accounts/tables';
 import type {Context} from '../context';
 import {inTransaction} from '../database/transaction';
 import type {Database} from '../database/types';
@@ -10,7 +11,6 @@ import {friendships} from '../friends/tables';
 import {involves, otherThan} from '../friends/ties';
 import {isLive} from '../reports/feed';
 import {reports} from '../reports/tables';
-import {hashSecret} from '../secrets';
 import {countData} from './myData';
 
 function receipt(
@@ -74,22 +74,19 @@ export async function eraseAccount(
   return receipt(context, erased.counts);
 }
 
-export async function eraseByKey(
+export function eraseByKey(
   context: Context,
   erasureKey: string,
 ): Promise<ErasureReceipt> {
-  const [key] = await context.db
-    .select()
-    .from(erasureKeys)
-    .where(eq(erasureKeys.keyHash, hashSecret(erasureKey)));
-  return key ? eraseAccount(context, key.userId) : receipt(context);
+  return eraseAccount(context, userIdOf(erasureKey));
 }
 
 /** An account that is merely missing, as after a restore, does not count: a phone wipes itself on this answer. */
 export async function wasErased(
   {db, ledger}: Context,
-  userId: string,
+  erasureKey: string,
 ): Promise<boolean> {
+  const userId = userIdOf(erasureKey);
   if (await db.$count(users, eq(users.id, userId))) return false;
   return ledger.has(userId);
 }

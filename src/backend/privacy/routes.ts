@@ -11,6 +11,6 @@ export const privacyRoutes = {
   erase: (context, {body}) => eraseByKey(context, body.erasureKey),
   wasErased: async (context, {body, address}) => {
     await spend(context.limits.erasureChecksByAddress, address);
-    return {isErased: await wasErased(context, body.userId)};
+    return {isErased: await wasErased(context, body.erasureKey)};
   },
 } satisfies Partial<Handlers>;

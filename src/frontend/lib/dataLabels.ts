@@ -42,7 +42,6 @@ export const retentionTexts = defineMessages<Retention>({
 const labels = defineMessages({
   account: {id: 'dataLabel.account', defaultMessage: 'Account'},
   signins: {id: 'dataLabel.signins', defaultMessage: 'Sign-ins'},
-  deletionKeys: {id: 'dataLabel.deletionKeys', defaultMessage: 'Deletion keys'},
   latestPosition: {id: 'dataLabel.latestPosition', defaultMessage: 'Latest position'},
   friendsRequests: {id: 'dataLabel.friendsRequests', defaultMessage: 'Friends and requests'},
   peopleBlocked: {id: 'dataLabel.peopleBlocked', defaultMessage: 'People you blocked'},
@@ -83,6 +82,8 @@ const labels = defineMessages({
   renewedSigninToken: {id: 'dataLabel.renewedSigninToken', defaultMessage: 'Renewed sign-in token'},
   lastRenewed: {id: 'dataLabel.lastRenewed', defaultMessage: 'Last renewed'},
   deletionKey: {id: 'dataLabel.deletionKey', defaultMessage: 'Deletion key'},
+  lockedByPassword: {id: 'dataLabel.lockedByPassword', defaultMessage: 'Copy locked by your password'},
+  lockedByRecoveryCode: {id: 'dataLabel.lockedByRecoveryCode', defaultMessage: 'Copy locked by your recovery code'},
   skiArea: {id: 'dataLabel.skiArea', defaultMessage: 'Ski area'},
   latitude: {id: 'dataLabel.latitude', defaultMessage: 'Latitude'},
   longitude: {id: 'dataLabel.longitude', defaultMessage: 'Longitude'},

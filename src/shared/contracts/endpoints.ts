@@ -91,8 +91,8 @@ export const ENDPOINTS = {
     summary: 'The same deletion, by erasure key. An unknown key answers "gone"',
   },
   wasErased: {
-    method: 'POST', path: '/erasures/check', auth: 'none', body: ByUser, status: 200, answer: v.object({isErased: v.boolean()}),
-    summary: 'Whether an account was deleted lately, so that a phone that was offline then can wipe itself',
+    method: 'POST', path: '/erasures/check', auth: 'none', body: Erasure, status: 200, answer: v.object({isErased: v.boolean()}),
+    summary: 'Whether the key’s account was deleted lately, so that a phone that was offline then can wipe itself',
   },
 
   listResorts: {

@@ -50,9 +50,16 @@ export const SERVER_INVENTORY = {
     },
   },
   erasureKeys: {
-    label: 'Deletion keys',
+    label: 'Deletion key',
     retention: 'account',
-    fields: {userId, keyHash: secret('Deletion key', 'erasure')},
+    fields: {
+      userId,
+      lockedByPassword: secret('Copy locked by your password', 'erasure'),
+      lockedByRecoveryCode: secret(
+        'Copy locked by your recovery code',
+        'erasure',
+      ),
+    },
   },
   position: {
     label: 'Latest position',

@@ -87,10 +87,10 @@ export function createErasure(
 
   const lapseRetrier = createRetrier(core, checkLapse);
   function checkLapse(): void {
-    const userId = session.store.getState().lapsed?.id;
-    if (userId === undefined) return;
+    const erasureKey = secrets.get('erasureKey');
+    if (!session.store.getState().lapsed || erasureKey === null) return;
     // Through the session, so that an answer counts for nothing once someone has signed in.
-    session.call('wasErased', {body: {userId}}).then(({isErased}) => {
+    session.call('wasErased', {body: {erasureKey}}).then(({isErased}) => {
       lapseRetrier.rest();
       if (isErased) wipe({kind: 'elsewhere'});
     }, lapseRetrier.later);
