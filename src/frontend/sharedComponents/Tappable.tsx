@@ -6,6 +6,7 @@ import {
   type StyleProp,
   type ViewStyle,
 } from 'react-native';
+import {isSecondTap} from '../lib/secondTap';
 import {PRESSED_OPACITY, size} from '../lib/theme';
 
 interface Props extends Omit<PressableProps, 'style'> {
@@ -13,11 +14,13 @@ interface Props extends Omit<PressableProps, 'style'> {
 }
 
 /** The base of every control: large enough for a thumb, and visibly pressed. */
-export function Tappable({style, ...props}: Props): ReactElement {
+export function Tappable({style, onPress, ...props}: Props): ReactElement {
   return (
     <Pressable
       role="button"
       {...props}
+      // A gloved finger often taps twice, and by then another control may lie under it.
+      onPress={event => isSecondTap(event) || onPress?.(event)}
       style={({pressed}) => [styles.target, style, pressed && styles.pressed]}
     />
   );
