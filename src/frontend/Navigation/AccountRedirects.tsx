@@ -2,13 +2,14 @@ import {NavigationContainerRefContext} from '@react-navigation/native';
 import {useContext, useEffect} from 'react';
 import {useRuntime} from '../contexts/RuntimeContext';
 
-/** Shows the receipt after an erasure, and sign-in once a sign-in has lapsed. Neither covers the SOS screen. */
+/** Shows the receipt after an erasure, sign-in once a sign-in has lapsed, and at launch a recovery code not yet saved. None covers the SOS screen. */
 export function AccountRedirects(): null {
   const navigation = useContext(NavigationContainerRefContext);
   const {account} = useRuntime();
 
   useEffect(() => {
     let isSignInDue = false;
+    let isCodeDue = true;
 
     function redirect(): void {
       if (!navigation?.isReady()) return;
@@ -23,6 +24,10 @@ export function AccountRedirects(): null {
       } else if (isSignInDue && top !== 'Guidance') {
         isSignInDue = false;
         navigation.navigate('SignIn');
+      } else if (isCodeDue) {
+        isCodeDue = false;
+        if (account.recovery.getState().code)
+          navigation.navigate('RecoveryCode');
       }
     }
 

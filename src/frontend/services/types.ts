@@ -20,7 +20,8 @@ export interface KeyValueStorage {
   changeKey(): void;
 }
 
-export type SecretName = 'storageKey' | 'token' | 'erasureKey' | 'owedErasures';
+export type SecretName =
+  'storageKey' | 'token' | 'erasureKey' | 'owedErasures' | 'recoveryCode';
 
 export interface Secrets {
   get(name: SecretName): string | null;

@@ -112,6 +112,7 @@ export const DEVICE_INVENTORY: Record<string, DeviceCategory> = {
     fields: {
       token: secret('Sign-in token', 'sign_in'),
       erasureKey: secret('Deletion key', 'erasure'),
+      recoveryCode: secret('Recovery code', 'sign_in'),
     },
   },
   owedErasures: {

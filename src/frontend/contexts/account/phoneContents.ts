@@ -23,6 +23,7 @@ export function phoneContents(
     keychain: {
       token: session.token(),
       erasureKey: secrets.get('erasureKey'),
+      recoveryCode: secrets.get('recoveryCode'),
       owedErasures: owedErasureKeys(secrets).map(key => ({key})),
     },
   };

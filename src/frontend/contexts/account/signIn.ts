@@ -11,7 +11,7 @@ import type {Erasure} from './erasure';
 import type {Session} from './session';
 
 export interface SignInActions {
-  /** Held in memory only, until the user has noted it. */
+  /** Kept in the keychain until the user has noted it, since the app may be ended while they do. */
   recovery: StoreApi<{code: string | null}>;
   register(body: Registration): Promise<void>;
   signIn(body: Credentials): Promise<void>;
@@ -21,12 +21,19 @@ export interface SignInActions {
 }
 
 export function createSignInActions(
-  {services: {api}}: Core,
+  {services: {api, secrets}}: Core,
   session: Session,
   erasure: Erasure,
 ): SignInActions {
-  const recovery = createStore<{code: string | null}>(() => ({code: null}));
-  session.onSignOut(() => recovery.setState({code: null}));
+  const recovery = createStore(() => ({code: secrets.get('recoveryCode')}));
+  recovery.subscribe(({code}) =>
+    code === null
+      ? void secrets.remove('recoveryCode')
+      : secrets.set('recoveryCode', code),
+  );
+  const forgetCode = (): void => recovery.setState({code: null});
+  session.onSignOut(forgetCode);
+  if (session.token() === null) forgetCode();
 
   async function enter(
     ask: () => Promise<SignIn | FirstSignIn>,

@@ -40,7 +40,7 @@ async function exported(button = 'Export as a file') {
 
 test('register, see the recovery code once, sign out, and recover with it', async () => {
   await server.register('Other', {username: 'taken'});
-  const runtime = await openProfile(null, {level: 'advanced'});
+  await openProfile(null, {level: 'advanced'});
   await press('Create account');
   await type('Display name', 'Anaïs');
   await type('User name', 'Taken');
@@ -54,13 +54,14 @@ test('register, see the recovery code once, sign out, and recover with it', asyn
   await press('Create account');
 
   const code = (await screen.findByText(/^(\w{4}-){4}\w{4}$/)).props.children;
-  expect(phoneDump(runtime)).not.toContain(code);
-  await press('Back');
-  await screen.findByText('Leave this screen?');
-  await press('Cancel');
+  // The system may end the app while the code is being written down.
+  const runtime = await launchApp();
+  await screen.findByText(code);
   await press('I have saved this code', 'checkbox');
   await press('Continue');
+  await press('Profile');
   await screen.findByText('anais');
+  expect(phoneDump(runtime)).not.toContain(code);
   expect(runtime.account.recovery.getState().code).toBeNull();
   const token = device.secrets.get('token');
   expect((await server.must('GET', '/me', {token})).level).toBe('advanced');

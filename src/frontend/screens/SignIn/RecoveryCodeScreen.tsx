@@ -1,4 +1,4 @@
-import {useEffect, useState, type ReactElement} from 'react';
+import {useState, type ReactElement} from 'react';
 import {defineMessages, useIntl} from 'react-intl';
 import {StyleSheet} from 'react-native';
 import {useStore} from 'zustand';
@@ -8,7 +8,6 @@ import {common} from '../../lib/commonMessages';
 import {colours} from '../../lib/theme';
 import type {StackProps} from '../../Navigation/params';
 import {Card} from '../../sharedComponents/Card';
-import {LeaveGuard} from '../../sharedComponents/LeaveGuard';
 import {Page} from '../../sharedComponents/Page';
 import {PillButton} from '../../sharedComponents/PillButton';
 import {Toggle} from '../../sharedComponents/Toggle';
@@ -24,7 +23,7 @@ const m = defineMessages({
   owner: {id: 'recoveryCode.owner', defaultMessage: 'For {username}'},
   once: {
     id: 'recoveryCode.once',
-    defaultMessage: 'This code will not be shown again.',
+    defaultMessage: 'Once you continue, this code will not be shown again.',
   },
   noted: {id: 'recoveryCode.noted', defaultMessage: 'I have saved this code'},
 });
@@ -37,40 +36,39 @@ export function RecoveryCodeScreen({
   const code = useStore(recovery, state => state.code);
   const username = useUser()?.username;
   const [isNoted, setIsNoted] = useState(false);
-  useEffect(() => () => recovery.setState({code: null}), [recovery]);
 
   return (
-    <>
-      <Page
-        title={formatMessage(m.title)}
-        dock={
-          <>
-            <Toggle
-              role="checkbox"
-              label={formatMessage(m.noted)}
-              value={isNoted}
-              onChange={setIsNoted}
-            />
-            <PillButton
-              label={formatMessage(common.continue)}
-              disabled={!isNoted}
-              onPress={navigation.goBack}
-            />
-          </>
-        }>
-        <Card style={styles.card}>
-          <Txt tone="muted" centred>
-            {formatMessage(m.owner, {username})}
-          </Txt>
-          <Txt variant="subheading" tone="brand" centred selectable>
-            {code}
-          </Txt>
-        </Card>
-        <Txt>{formatMessage(m.text)}</Txt>
-        <Txt variant="label">{formatMessage(m.once)}</Txt>
-      </Page>
-      <LeaveGuard when={!isNoted} text={formatMessage(m.once)} />
-    </>
+    <Page
+      title={formatMessage(m.title)}
+      dock={
+        <>
+          <Toggle
+            role="checkbox"
+            label={formatMessage(m.noted)}
+            value={isNoted}
+            onChange={setIsNoted}
+          />
+          <PillButton
+            label={formatMessage(common.continue)}
+            disabled={!isNoted}
+            onPress={() => {
+              recovery.setState({code: null});
+              navigation.goBack();
+            }}
+          />
+        </>
+      }>
+      <Card style={styles.card}>
+        <Txt tone="muted" centred>
+          {formatMessage(m.owner, {username})}
+        </Txt>
+        <Txt variant="subheading" tone="brand" centred selectable>
+          {code}
+        </Txt>
+      </Card>
+      <Txt>{formatMessage(m.text)}</Txt>
+      <Txt variant="label">{formatMessage(m.once)}</Txt>
+    </Page>
   );
 }
 
