@@ -30,7 +30,6 @@ const m = defineMessages({
     id: 'sos.on',
     defaultMessage: '{kind, select, lift {Lift: {name}} other {Piste: {name}}}',
   },
-  landmark: {id: 'sos.landmark', defaultMessage: 'Close by: {place}'},
   noPosition: {
     id: 'sosAlert.noPosition',
     defaultMessage: 'Their position is not known.',
@@ -58,7 +57,7 @@ export function placeLines(
     ...(on
       ? [intl.formatMessage(m.on, {kind: on.kind, name: targetTitle(intl, on)})]
       : []),
-    ...(place ? [intl.formatMessage(m.landmark, {place})] : []),
+    ...(place ? [place] : []),
   ];
 }
 

@@ -40,6 +40,17 @@ async function friends() {
 }
 
 describe('calling for help', () => {
+  test('a fix with no altitude takes the piste’s, and none away from the pistes', async () => {
+    const at = {...blueStart, altitudeM: null};
+    const {sos} = await openResort({at});
+    await waitFor(() => expect(sos.whereabouts().fix).not.toBeNull());
+    expect(
+      Math.abs(sos.whereabouts().fix.altitudeM - blueStart.altitudeM),
+    ).toBeLessThan(3);
+    moveTo({...LANDMARKS.offRoute, altitudeM: null, at: Date.now() + 1});
+    expect(sos.whereabouts().fix.altitudeM).toBeNull();
+  });
+
   test('acceptance check 10: signed out and offline, a hold opens the dialler with 112, and the SMS has the coordinates', async () => {
     await openResort({at: blueStart});
     await server.stopAnswering('hang');
