@@ -29,6 +29,10 @@ const m = defineMessages({
     id: 'guidance.expired',
     defaultMessage: 'Guidance has been on for {hours} hours, and has stopped.',
   },
+  leftResort: {
+    id: 'guidance.leftResort',
+    defaultMessage: 'Guidance has stopped, as its ski area is no longer open.',
+  },
   friendGone: {
     id: 'guidance.friendGone',
     defaultMessage:
@@ -191,7 +195,12 @@ export function createGuidance(
     isShown => isShown && store.getState().isRunning && recheckNotifications(),
   );
   resorts.store.subscribe(({pkg}, before) => {
-    if (before.pkg && pkg?.resort.id !== before.pkg.resort.id) stop();
+    if (!before.pkg || pkg?.resort.id === before.pkg.resort.id) return;
+    if (store.getState().isRunning) {
+      const {intl} = language.store.getState();
+      needs.notices.show(intl.formatMessage(m.leftResort), 'warning');
+    }
+    stop();
   });
 
   // A route to a friend holds their name and position, which go when they do.

@@ -67,6 +67,22 @@ const expectStopped = () =>
   });
 
 describe('on screen', () => {
+  test('the Map tab draws the route while guidance runs', async () => {
+    const {guidance, planning, resorts} = await openResort({at: blueStart});
+    const to = {kind: 'point', ...hamlet};
+    const {route} = planRoute(resorts.store.getState().pkg, {
+      ...planning.conditions(),
+      from: blueStart,
+      to,
+    });
+    guidance.start({route, to, options: {}});
+    await screen.findByLabelText('End of the route');
+    guidance.stop();
+    await waitFor(() =>
+      expect(screen.queryByLabelText('End of the route')).toBeNull(),
+    );
+  });
+
   test('acceptance check 3: 60 m off the route for 12 s recomputes it, and a new instruction is spoken', async () => {
     const {guidance} = await goHomeTo(hamlet, {at: blueStart});
     expect(pocket.tasks.size).toBe(0);

@@ -32,6 +32,9 @@ const m = defineMessages({
 /** The resort's name, the tools and the buttons, one above the other. Under a tall card the tools give way. */
 const ROOM_FOR_TOOLS = 390;
 
+/** The skier steers this map, so a new route must not move it. */
+const OWN_FRAMING: LatLng[] = [];
+
 export function MapScreen(props: TabProps<'Map'>): ReactElement {
   const {resort} = useResort();
   return <HomeMap key={resort.id} {...props} />;
@@ -45,6 +48,11 @@ function HomeMap({navigation, route}: TabProps<'Map'>): ReactElement {
   const onlyCategory = useStore(
     useRuntime().map.focus,
     state => state.category,
+  );
+  const guidedRoute = useStore(
+    useRuntime().guidance.store,
+    ({isRunning, progress}) =>
+      isRunning ? progress?.course?.route : undefined,
   );
   const {rig, follow, setFollow, isSkierHere, remember} = useHomeCamera();
   const [topic, setTopic] = useState<Topic | null>(null);
@@ -114,6 +122,8 @@ function HomeMap({navigation, route}: TabProps<'Map'>): ReactElement {
       <SteeredMap
         rig={rig}
         pins={pins}
+        route={guidedRoute}
+        frame={OWN_FRAMING}
         selection={featureOf(topic)}
         onlyCategory={onlyCategory}
         follow={follow}
