@@ -2,6 +2,7 @@ import {useMemo} from 'react';
 import {useIntl} from 'react-intl';
 import {createSearch} from '../../shared/scene/search';
 import type {MapFeature} from '../../shared/scene/types';
+import {useRuntime} from '../contexts/RuntimeContext';
 import {featureKind} from '../lib/featureWords';
 import {useResort} from './useResort';
 
@@ -13,5 +14,10 @@ export function useFeatureSearch(query: string): MapFeature[] {
     () => createSearch(pkg, feature => featureKind(intl, feature)),
     [pkg, intl],
   );
-  return useMemo(() => search(query), [search, query]);
+  const {position} = useRuntime();
+  // The position is read once for each query, so that rows do not move under a finger.
+  return useMemo(
+    () => search(query, position.store.getState().fix),
+    [search, query, position],
+  );
 }

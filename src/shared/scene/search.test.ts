@@ -1,4 +1,4 @@
-import {sketchResort} from '../../../testing/sketchResort';
+import {sketchResort, spotAt} from '../../../testing/sketchResort';
 import {createSearch} from './search';
 
 const pkg = sketchResort({
@@ -40,4 +40,13 @@ test.each([
   ['zzz', []],
 ])('“%s” finds %j', (query, ids) => {
   expect(search(query).map(feature => feature[feature.kind].id)).toEqual(ids);
+});
+
+test('equal matches come nearest first', () => {
+  const found = search('cretes', spotAt(4000, 900));
+  expect(found.map(({slope}) => slope.id)).toEqual([
+    'namesake',
+    'upper',
+    'longer',
+  ]);
 });

@@ -1,4 +1,5 @@
 import {distanceM, vertexSpot} from '../geo/measure';
+import type {LatLng} from '../geo/types';
 import type {ResortPackage} from '../resort/model';
 import {foldText, wordMatcher} from '../text/fold';
 import {runsOf, type Run} from './runs';
@@ -9,6 +10,7 @@ const SAME_PISTE_M = 1500;
 
 interface Entry {
   feature: MapFeature;
+  spot: LatLng;
   name: string;
   number: string;
   /** Everything that it can be found by. */
@@ -38,17 +40,18 @@ function distinctRuns(pkg: ResortPackage): Run[] {
 }
 
 /**
- * Returns a search of lifts, pistes and places by name or number, best match first.
+ * Returns a search of lifts, pistes and places by name or number, best match first, then nearest first.
  * `kindOf` gives a feature's kind in the user's language, so that "toilets" finds unnamed ones.
  */
 export function createSearch(
   pkg: ResortPackage,
   kindOf: (feature: MapFeature) => string,
-): (query: string) => MapFeature[] {
+): (query: string, from?: LatLng | null) => MapFeature[] {
   function entry(
     feature: MapFeature,
     title: string,
     ref: string | null,
+    spot: LatLng,
   ): Entry {
     const name = foldText(title);
     const number = foldText(ref ?? '');
@@ -58,17 +61,29 @@ export function createSearch(
       number.replace(/ /g, ''),
       foldText(kindOf(feature)),
     ];
-    return {feature, name, number: words[2]!, words: words.join(' ')};
+    return {feature, spot, name, number: words[2]!, words: words.join(' ')};
   }
   const entries = [
     ...distinctRuns(pkg).map(({slopes: [slope]}) =>
-      entry({kind: 'slope', slope}, slope.name, slope.ref),
+      entry(
+        {kind: 'slope', slope},
+        slope.name,
+        slope.ref,
+        vertexSpot(slope.geometry[0]!),
+      ),
     ),
-    ...pkg.lifts.map(lift => entry({kind: 'lift', lift}, lift.name, lift.ref)),
-    ...pkg.pois.map(poi => entry({kind: 'poi', poi}, poi.name, null)),
+    ...pkg.lifts.map(lift =>
+      entry(
+        {kind: 'lift', lift},
+        lift.name,
+        lift.ref,
+        vertexSpot(lift.geometry[0]!),
+      ),
+    ),
+    ...pkg.pois.map(poi => entry({kind: 'poi', poi}, poi.name, null, poi)),
   ];
 
-  return query => {
+  return (query, from) => {
     const folded = foldText(query);
     if (!folded) return [];
     const matches = wordMatcher(query);
@@ -84,8 +99,12 @@ export function createSearch(
       ].indexOf(true);
     return entries
       .filter(({words}) => matches(words))
-      .map(found => ({feature: found.feature, rank: rankOf(found)}))
-      .sort((a, b) => a.rank - b.rank)
+      .map(found => ({
+        feature: found.feature,
+        rank: rankOf(found),
+        awayM: from ? distanceM(from, found.spot) : 0,
+      }))
+      .sort((a, b) => a.rank - b.rank || a.awayM - b.awayM)
       .map(({feature}) => feature);
   };
 }
