@@ -7,6 +7,7 @@ export const common = defineMessages({
   rename: {id: 'common.rename', defaultMessage: 'Rename'},
   retry: {id: 'common.retry', defaultMessage: 'Try again'},
   continue: {id: 'common.continue', defaultMessage: 'Continue'},
+  away: {id: 'common.away', defaultMessage: '{distance} away'},
   route: {id: 'common.route', defaultMessage: 'Route'},
   openSettings: {id: 'common.openSettings', defaultMessage: 'Open Settings'},
 });

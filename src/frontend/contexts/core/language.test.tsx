@@ -30,9 +30,9 @@ describe('the choice of language', () => {
     [['fr-CA'], 'fr'],
     [['it'], 'it'],
     [['es-419'], 'es'],
-    [['en-US', 'de-DE'], 'en'],
+    [['en-US', 'de-DE'], 'en-GB'],
     [['ca-ES', 'es-ES'], 'es'],
-    [['nl-NL'], 'en'],
+    [['nl-NL'], 'en-GB'],
   ])('a device set to %j gets %s', async (locales, expected) => {
     jest
       .spyOn(jest.requireMock('expo-localization'), 'getLocales')

@@ -28,6 +28,9 @@ const CATALOGUES: Record<LanguageCode, Record<string, string>> = {
   es,
 };
 
+/** Bare `en` would write dates the American way. */
+const ENGLISH = 'en-GB';
+
 export interface Language {
   /** Null follows the device. */
   choice: StoreApi<{chosen: LanguageCode | null}>;
@@ -53,9 +56,12 @@ export function createLanguage(
   });
   const cache = createIntlCache();
   const current = (): {intl: IntlShape} => {
-    const locale = choice.getState().chosen ?? deviceLanguage(deviceLocales());
-    const messages = CATALOGUES[locale];
-    return {intl: createIntl({locale, defaultLocale: 'en', messages}, cache)};
+    const code = choice.getState().chosen ?? deviceLanguage(deviceLocales());
+    const locale = code === 'en' ? ENGLISH : code;
+    const messages = CATALOGUES[code];
+    return {
+      intl: createIntl({locale, defaultLocale: ENGLISH, messages}, cache),
+    };
   };
   const store = createStore(current);
   choice.subscribe(() => store.setState(current()));

@@ -24,7 +24,7 @@ const m = defineMessages({
   nearPlace: {id: 'where.nearPlace', defaultMessage: '{place}, {height}'},
   offPistes: {
     id: 'where.offPistes',
-    defaultMessage: 'Away from the pistes, {height}',
+    defaultMessage: 'Off the pistes, altitude {height}',
   },
   accuracy: {id: 'gps.accuracy', defaultMessage: '±{distance}'},
 });

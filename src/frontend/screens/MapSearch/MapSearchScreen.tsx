@@ -6,6 +6,7 @@ import type {MapFeature} from '../../../shared/scene/types';
 import {useRuntime} from '../../contexts/RuntimeContext';
 import {useFeatureSearch} from '../../hooks/useFeatureSearch';
 import {useResort} from '../../hooks/useResort';
+import {common} from '../../lib/commonMessages';
 import {featureEnd, featureKind} from '../../lib/featureWords';
 import {formatDistance, formatMetres} from '../../lib/format';
 import {space} from '../../lib/theme';
@@ -30,7 +31,6 @@ const m = defineMessages({
     id: 'mapSearch.nothingText',
     defaultMessage: 'Try a part of the name, or the number on the sign.',
   },
-  away: {id: 'mapSearch.away', defaultMessage: '{distance} away'},
 });
 
 export function MapSearchScreen({
@@ -52,7 +52,7 @@ export function MapSearchScreen({
       show.altitudeM != null && formatMetres(intl, show.altitudeM),
       fix &&
         bboxContains(pkg.resort.bbox, fix) &&
-        formatMessage(m.away, {
+        formatMessage(common.away, {
           distance: formatDistance(intl, distanceM(fix, show)),
         }),
     ];

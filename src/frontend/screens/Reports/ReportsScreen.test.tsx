@@ -108,7 +108,7 @@ test('the form lists the nearest first, and keeps only a condition that fits the
   await openFeed(ana, {at: LANDMARKS.blueStart});
   await press('New report');
   await until(() =>
-    expect(screen.getAllByText(/ · \d+ m$/)[0]).toHaveTextContent(
+    expect(screen.getAllByText(/ · \d+ m away$/)[0]).toHaveTextContent(
       'Blue piste · 0 m',
     ),
   );

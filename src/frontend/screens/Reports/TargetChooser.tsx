@@ -12,6 +12,7 @@ import {foldText, wordMatcher} from '../../../shared/text/fold';
 import {usePosition} from '../../hooks/usePosition';
 import {useReports} from '../../hooks/useReports';
 import {useResort} from '../../hooks/useResort';
+import {common} from '../../lib/commonMessages';
 import {formatDistance} from '../../lib/format';
 import {liftKind, liftTypeNames} from '../../lib/skiWords';
 import {space} from '../../lib/theme';
@@ -132,7 +133,10 @@ export function TargetChooser({
     const count = counts.get(target);
     return [
       kind,
-      awayM !== null && formatDistance(intl, awayM),
+      awayM !== null &&
+        intl.formatMessage(common.away, {
+          distance: formatDistance(intl, awayM),
+        }),
       count && intl.formatMessage(m.reports, {count}),
     ]
       .filter(Boolean)

@@ -21,7 +21,6 @@ import {villagesOf} from './arrangeResorts';
 
 const m = defineMessages({
   here: {id: 'resortRow.here', defaultMessage: 'You are here'},
-  away: {id: 'resortRow.away', defaultMessage: '{distance} away'},
   size: {id: 'resortRow.size', defaultMessage: '{kilobytes, number} kB'},
   practice: {
     id: 'resortRow.practice',
@@ -93,7 +92,7 @@ export function ResortRow({
     awayM === 0 && formatMessage(m.here),
     awayM &&
       !resort.isPractice &&
-      formatMessage(m.away, {distance: formatDistance(intl, awayM)}),
+      formatMessage(common.away, {distance: formatDistance(intl, awayM)}),
     !stored &&
       offered &&
       formatMessage(m.size, {kilobytes: Math.ceil(offered.sizeBytes / 1000)}),

@@ -13,10 +13,16 @@ import {PillButton} from '../../../sharedComponents/PillButton';
 import {Remark} from '../../../sharedComponents/Remark';
 import {Tappable} from '../../../sharedComponents/Tappable';
 import {TripLine} from '../../../sharedComponents/TripLine';
+import {Txt} from '../../../sharedComponents/Txt';
 import {conditionNames} from '../../Reports/reportWords';
 
 const m = defineMessages({
   report: {id: 'mapSheet.report', defaultMessage: 'Report'},
+  way: {
+    id: 'mapSheet.way',
+    defaultMessage:
+      '{kind, select, lift {Your way to its foot} other {Your way to its top}}',
+  },
   reported: {
     id: 'mapSheet.reported',
     defaultMessage: 'Skiers report: {conditions}',
@@ -56,7 +62,12 @@ export function LineActions({feature}: {feature: SlopeOrLift}): ReactElement {
           />
         </Tappable>
       )}
-      <TripLine to={to} />
+      <View>
+        <Txt variant="smallLabel" tone="muted">
+          {intl.formatMessage(m.way, {kind: feature.kind})}
+        </Txt>
+        <TripLine to={to} />
+      </View>
       <View style={styles.buttons}>
         <PillButton
           icon="directions"
