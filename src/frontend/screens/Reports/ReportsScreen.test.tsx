@@ -109,7 +109,7 @@ test('the form lists the nearest first, and keeps only a condition that fits the
   await press('New report');
   await until(() =>
     expect(screen.getAllByText(/ · \d+ m away$/)[0]).toHaveTextContent(
-      'Blue piste · 0 m',
+      'Blue piste · 0 m away',
     ),
   );
   await press(/Chamois/);
