@@ -7,7 +7,7 @@ import type {
 } from '../../shared/guidance/types';
 import type {ResortInfo} from '../../shared/resort/model';
 import type {Leg, LiftLeg, SlopeLeg, Turn} from '../../shared/routing/types';
-import {refusalWords} from './refusalWords';
+import {stuckReason} from './refusalWords';
 import {targetTitle} from './routeWords';
 import {liftKind, slopeTitle} from './skiWords';
 import {warningText} from './warningWords';
@@ -188,7 +188,7 @@ export function eventSentences(
         ),
       ];
     case 'no_route': {
-      const {title: reason} = refusalWords(intl, event.refusal, resort.name);
+      const reason = stuckReason(intl, event.refusal, resort.name);
       return [
         intl.formatMessage(m.noRoute),
         intl.formatMessage(m.keepsTrying, {reason}),

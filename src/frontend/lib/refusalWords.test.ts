@@ -1,5 +1,5 @@
 import {createIntl} from 'react-intl';
-import {briefRefusal, refusalWords} from './refusalWords';
+import {briefRefusal, refusalWords, stuckReason} from './refusalWords';
 import {warningText} from './warningWords';
 
 const intl = createIntl({
@@ -29,6 +29,21 @@ test.each([
 ])('refusal %#', (refusal, ...expected) => {
   const {title, text} = refusalWords(intl, refusal, 'Laax');
   expect([title, text, briefRefusal(intl, refusal)].map(plain)).toEqual(expected);
+});
+
+test('guidance with no route names what is shut', () => {
+  const reasons = [
+    {reason: 'closed', target: {kind: 'lift', lift}},
+    {reason: 'closed', target: {kind: 'slope', slope}},
+    {reason: 'lift_hours', lift, etaMin: 9},
+    {...tooHard, slope},
+  ].map(refusal => plain(stuckReason(intl, refusal, 'Laax')));
+  expect(reasons).toEqual([
+    'Lift closed: Hirli',
+    'Piste closed: 29 Kelle',
+    'Lift not running: Hirli',
+    'No route at your level',
+  ]);
 });
 
 test('only the end where the skier stands is "you"', () => {

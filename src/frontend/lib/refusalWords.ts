@@ -184,3 +184,14 @@ export function refusalWords(
 export function briefRefusal(intl: IntlShape, refusal: Refusal): string {
   return intl.formatMessage(briefs[refusal.reason], valuesOf(intl, refusal));
 }
+
+/** Why guidance has no route. It names what is shut, which may be far ahead and not underfoot. */
+export function stuckReason(
+  intl: IntlShape,
+  refusal: Refusal,
+  resort: string,
+): string {
+  return refusal.reason === 'closed' || refusal.reason === 'lift_hours'
+    ? briefRefusal(intl, refusal)
+    : refusalWords(intl, refusal, resort).title;
+}

@@ -150,6 +150,18 @@ describe('instructions', () => {
     expect(currentNews(me.events, me.state)).toEqual([]);
   });
 
+  test.each([
+    ['the route starts there', BASE],
+    ['a piste leads there', HUT],
+  ])('a lift is still to board at its entry when %s', (_, from) => {
+    const me = skier(from, ground(300, 2200));
+    me.stay([300, 0], 3);
+    me.stay([300, 15], 10);
+    expect(outlookOf(me.state).toBoard.lift.name).toBe('Chair');
+    me.go([300, 15], [300, 50], 5);
+    expect(outlookOf(me.state).toBoard).toBeNull();
+  });
+
   test('the outlook counts down, and drops the wait once the ride has begun', () => {
     const me = skier(BASE, ground(300, 2200));
     expect(outlookOf(me.state).remainingS).toBeCloseTo(180 + 2200 / 4, -1);

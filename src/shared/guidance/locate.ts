@@ -102,12 +102,14 @@ function locateAboard(
   return hasLanded ? null : alongM;
 }
 
+/** Whether someone this far along is still where the lift is boarded. */
+export function isAtEntry(ride: LiftLeg, alongM: number): boolean {
+  return alongM - ride.startM < PLATFORM_M && !ride.isUnderWay;
+}
+
 function isAtStation(ride: LiftLeg, alongM: number): boolean {
-  const riddenM = alongM - ride.startM;
-  return (
-    (riddenM < PLATFORM_M && !ride.isUnderWay) ||
-    riddenM > ride.lengthM - PLATFORM_M
-  );
+  const leftM = ride.startM + ride.lengthM - alongM;
+  return isAtEntry(ride, alongM) || leftM < PLATFORM_M;
 }
 
 function movesWith(segment: Segment, {headingDeg, speedMps}: Motion): boolean {

@@ -1,12 +1,15 @@
 import {rideMs} from '../routing/pace';
-import type {Leg} from '../routing/types';
+import type {Leg, LiftLeg} from '../routing/types';
 import {SECOND_MS} from '../rules/durations';
 import {nextCue} from './instructions';
+import {isAtEntry} from './locate';
 import type {Cue, GuidanceState} from './types';
 
 export interface Outlook {
   /** The step that the skier is on. */
   step: Leg;
+  /** The lift at whose entry they stand, once the cue that led to it is behind. */
+  toBoard: LiftLeg | null;
   cue: Cue;
   toCueM: number;
   remainingM: number;
@@ -20,8 +23,12 @@ export function outlookOf({course, alongM}: GuidanceState): Outlook | null {
   const cue = nextCue(course, alongM);
   const shareLeft = ({startM, lengthM}: Leg): number =>
     Math.min(1, Math.max(0, (startM + lengthM - alongM) / (lengthM || 1)));
+  const step = steps.filter(({startM}) => startM <= alongM).at(-1)!;
+  const isBoarding =
+    step.kind === 'lift' && isAtEntry(step, alongM) && cue.atM > alongM;
   return {
-    step: steps.filter(({startM}) => startM <= alongM).at(-1)!,
+    step,
+    toBoard: isBoarding ? step : null,
     cue,
     toCueM: Math.max(0, cue.atM - alongM),
     remainingM: Math.max(0, distanceM - alongM),

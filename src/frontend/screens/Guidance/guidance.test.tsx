@@ -9,10 +9,15 @@ import {
   serverForTests,
   startRuntime,
 } from '../../../../testing/phone/launchApp';
-import {goHomeTo, setClock} from '../../../../testing/phone/planning';
+import {
+  goHomeTo,
+  setClock,
+  setStatus,
+} from '../../../../testing/phone/planning';
 import {pocket} from '../../../../testing/phone/pocket';
 import {recordingNotifier} from '../../../../testing/phone/recordingNotifier';
 import {aboveFork, LANDMARKS} from '../../../importer/practice/landmarks';
+import {vertexSpot} from '../../../shared/geo/measure';
 import {routePointAt} from '../../../shared/guidance/routePoint';
 import {planRoute} from '../../../shared/routing/planRoute';
 import {createNotifier} from '../../services/notifier/notifier';
@@ -132,6 +137,32 @@ describe('on screen', () => {
     expect(
       screen.queryByRole('button', {name: /^Back to guidance/}),
     ).toBeNull();
+  });
+
+  test('at a lift’s entry the card says to take it, and names it when it closes', async () => {
+    pocket.always.isGranted = true;
+    const {closedLiftTop} = LANDMARKS;
+    await setStatus(server, 'Vieux Sapin', 'open');
+    const {resorts} = await goHomeTo(closedLiftTop, {at: hamlet});
+    const {lifts} = resorts.store.getState().pkg;
+    const [foot] = lifts.find(({name}) => name === 'Vieux Sapin').geometry;
+    passTime(600_000);
+    moveTo(vertexSpot(foot));
+    await press('Start guidance');
+    await screen.findByText('Take the lift');
+    expect(screen.queryByText(/^Get off/)).toBeNull();
+
+    await setStatus(server, 'Vieux Sapin', 'closed');
+    await waitFor(() => {
+      passTime(11_000);
+      moveTo(blueStart);
+      screen.getByText('Lift closed: Vieux Sapin. Still trying.');
+    });
+    await waitFor(() =>
+      expect(pocket.spoken.at(-1)).toBe(
+        'No route from here. Lift closed: Vieux Sapin. Guidance keeps trying.',
+      ),
+    );
   });
 
   test('draws nothing while the phone is locked, and catches up when it is unlocked', async () => {

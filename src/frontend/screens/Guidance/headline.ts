@@ -3,7 +3,9 @@ import {outlookOf} from '../../../shared/guidance/outlook';
 import type {GuidanceState, TurnCue} from '../../../shared/guidance/types';
 import type {Leg} from '../../../shared/routing/types';
 import {formatDistance} from '../../lib/format';
-import {refusalWords} from '../../lib/refusalWords';
+import {LIFT_ICONS} from '../../lib/mapIcons';
+import {stuckReason} from '../../lib/refusalWords';
+import {liftKind} from '../../lib/skiWords';
 import type {IconName} from '../../sharedComponents/Icon';
 import {moveIcon, moveText} from './moves';
 
@@ -16,6 +18,7 @@ const m = defineMessages({
   },
   waiting: {id: 'guidance.waiting', defaultMessage: 'Waiting for GPS'},
   now: {id: 'guidance.now', defaultMessage: 'Now'},
+  board: {id: 'guidance.board', defaultMessage: 'Take the lift'},
 });
 
 const NOW_M = 10;
@@ -47,11 +50,11 @@ export function headlineOf(
     return {...plain, icon: 'flag-checkered', title, tone: 'success'};
   }
   if (progress.stuck) {
-    const {title} = refusalWords(intl, progress.stuck.refusal, resortName);
+    const reason = stuckReason(intl, progress.stuck.refusal, resortName);
     return {
       icon: 'map-marker-question',
       title: intl.formatMessage(m.noRoute),
-      text: intl.formatMessage(m.keepsTrying, {reason: title}),
+      text: intl.formatMessage(m.keepsTrying, {reason}),
       next: null,
       tone: 'warning',
     };
@@ -61,7 +64,16 @@ export function headlineOf(
     const title = intl.formatMessage(m.waiting);
     return {...plain, icon: 'crosshairs-question', title, tone: 'brand'};
   }
-  const {cue, toCueM} = outlook;
+  const {cue, toCueM, toBoard} = outlook;
+  if (toBoard) {
+    return {
+      icon: LIFT_ICONS[liftKind(toBoard.lift)],
+      title: intl.formatMessage(m.now),
+      text: intl.formatMessage(m.board),
+      next: toBoard,
+      tone: 'brand',
+    };
+  }
   return {
     icon: moveIcon(cue),
     title:
