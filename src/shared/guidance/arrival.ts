@@ -1,7 +1,7 @@
 import type {Fix, LatLng} from '../geo/types';
 import type {Scale} from '../routing/lines';
 
-const ARRIVAL_M = 25;
+export const ARRIVAL_M = 25;
 /** Two fixes further apart than this may have gone round the destination. */
 const STRAIGHT_M = 80;
 

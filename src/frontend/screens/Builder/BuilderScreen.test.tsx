@@ -1,5 +1,6 @@
-import {fireEvent, screen} from '@testing-library/react-native';
+import {fireEvent, screen, waitFor} from '@testing-library/react-native';
 import {moveTo} from '../../../../testing/phone/device';
+import {mapCamera} from '../../../../testing/phone/googleMap';
 import {
   launchApp,
   openResort,
@@ -136,6 +137,27 @@ describe('the builder', () => {
     await server.must('DELETE', '/me', {token: ben.token});
     await see('Your friend’s position is no longer known.');
     expect(screen.queryByText(/Ben/)).toBeNull();
+  });
+
+  test('someone at the destination is told so, until they leave it', async () => {
+    await goHomeTo(aboveFork(300), {at: aboveFork(320)});
+    await see('You are already there');
+    expect(screen.queryByRole('button', {name: 'Start guidance'})).toBeNull();
+    moveTo(aboveFork(350));
+    await screen.findByRole('button', {name: 'Start guidance'});
+  });
+
+  test('the map holds still as the skier moves, but follows a jump', async () => {
+    const settle = () => new Promise(resolve => setTimeout(resolve, 200));
+    await goHomeTo(hamlet, {at: aboveFork(100)});
+    await see('2 Myrtilles');
+    await settle();
+    const camera = mapCamera();
+    moveTo(aboveFork(300));
+    await settle();
+    expect(mapCamera()).toBe(camera);
+    moveTo(CREST);
+    await waitFor(() => expect(mapCamera().zoom).toBeLessThan(camera.zoom));
   });
 
   test('Start guidance hands the route over', async () => {

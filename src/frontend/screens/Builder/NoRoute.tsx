@@ -1,9 +1,11 @@
 import type {ReactElement} from 'react';
-import {useIntl} from 'react-intl';
+import {defineMessages, useIntl} from 'react-intl';
 import {StyleSheet, View} from 'react-native';
+import {ARRIVAL_M} from '../../../shared/guidance/arrival';
 import type {Difficulty} from '../../../shared/resort/vocabulary';
 import type {Refusal} from '../../../shared/routing/types';
 import {useResort} from '../../hooks/useResort';
+import {formatDistance} from '../../lib/format';
 import {refusalWords} from '../../lib/refusalWords';
 import {colours, space} from '../../lib/theme';
 import {Icon} from '../../sharedComponents/Icon';
@@ -13,23 +15,49 @@ import {useNoPositionWords, type End} from './ends';
 import {GreensNote} from './GreensNote';
 import type {PanelState} from './RoutePanel';
 
+const m = defineMessages({
+  needless: {
+    id: 'builder.needless',
+    defaultMessage:
+      '{isSkier, select, true {You are already there} other {No route is needed}}',
+  },
+  needlessText: {
+    id: 'builder.needlessText',
+    defaultMessage: 'The start is within {distance} of the destination.',
+  },
+});
+
 interface Props {
-  /** Without one, it is the position that is missing. */
+  /** Without one, the route is needless or the position is missing. */
   refusal: Refusal | undefined;
+  isNeedless: boolean;
   ends: {from: End; to: End};
   maximum: Difficulty;
   panel: PanelState;
 }
 
-export function NoRoute({refusal, ends, maximum, panel}: Props): ReactElement {
+export function NoRoute({
+  refusal,
+  isNeedless,
+  ends,
+  maximum,
+  panel,
+}: Props): ReactElement {
   const intl = useIntl();
   const {name} = useResort().resort;
   const noPosition = useNoPositionWords();
   const otherwise = ends.to === 'here' ? 'destination' : null;
   const skierAt = ends.from === 'here' ? 'start' : otherwise;
+  const needless = {
+    title: intl.formatMessage(m.needless, {isSkier: String(skierAt !== null)}),
+    text: intl.formatMessage(m.needlessText, {
+      distance: formatDistance(intl, ARRIVAL_M),
+    }),
+  };
+  const unrefused = isNeedless ? needless : noPosition;
   const {title, text} = refusal
     ? refusalWords(intl, refusal, name, skierAt)
-    : noPosition;
+    : unrefused;
   return (
     <>
       <Tappable

@@ -19,6 +19,7 @@ import {Cautions} from './Cautions';
 import {easedBy, optionsOf, withEnds, withMaximum, type Draft} from './draft';
 import {endWords, type End} from './ends';
 import {EndsHeader} from './EndsHeader';
+import {isThere} from './isThere';
 import {MaximumChoice} from './MaximumChoice';
 import {NoRoute} from './NoRoute';
 import {remedyFor, type Choice, type Remedy} from './remedy';
@@ -65,7 +66,9 @@ export function PlanView({
 
   const from = ends.from === 'here' ? here : ends.from;
   const to = ends.to === 'here' ? here : ends.to;
-  const trip = useTrip(from, to, conditions);
+  const planned = useTrip(from, to, conditions);
+  const isNeedless = !!from && !!to && isThere(from, to, planned?.route);
+  const trip = isNeedless ? null : planned;
   const route = trip?.route;
   const titleOf = (end: End): string =>
     end === 'here' ? formatMessage(endWords.here) : endTitle(intl, pkg, end);
@@ -154,6 +157,7 @@ export function PlanView({
               ) : (
                 <NoRoute
                   refusal={trip?.refusal}
+                  isNeedless={isNeedless}
                   ends={ends}
                   panel={panel}
                   maximum={conditions.maxDifficulty}
@@ -172,7 +176,9 @@ export function PlanView({
                   }
                 />
               )}
-              {route && ends.from === 'here' && <PositionNote />}
+              {(route || isNeedless) && ends.from === 'here' && (
+                <PositionNote />
+              )}
             </>
           )}>
           <View style={styles.option}>

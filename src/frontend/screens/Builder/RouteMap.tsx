@@ -1,6 +1,6 @@
 import {useMemo, useState, type ReactElement} from 'react';
 import {defineMessages, useIntl} from 'react-intl';
-import {bboxContains, vertexSpot} from '../../../shared/geo/measure';
+import {bboxContains, distanceM, vertexSpot} from '../../../shared/geo/measure';
 import type {LatLng, Spot} from '../../../shared/geo/types';
 import type {
   Refusal,
@@ -17,6 +17,9 @@ const names = defineMessages({
   destination: {id: 'builder.destinationPin', defaultMessage: 'Destination'},
 });
 
+/** An end that has moved this far may have left the picture. */
+const REFRAME_M = 300;
+
 interface Props {
   draft: Draft;
   from: Spot | null;
@@ -30,6 +33,9 @@ function obstacleOf(refusal: Refusal): SlopeOrLift | null {
   if ('slope' in refusal) return {kind: 'slope', slope: refusal.slope};
   return 'lift' in refusal ? {kind: 'lift', lift: refusal.lift} : null;
 }
+
+const hasLeft = (was: LatLng | null, now: LatLng | null): boolean =>
+  was !== null && now !== null && distanceM(was, now) > REFRAME_M;
 
 /** The route, or else its two ends and what stands between them. */
 export function RouteMap({
@@ -61,15 +67,13 @@ export function RouteMap({
       : [from, to].flatMap(end => (end && bboxContains(bbox, end) ? end : []));
     return points.length > 0 ? points : undefined;
   };
-  // The camera moves for a new question, not each time that the skier or the clock does.
+  // The camera moves for a new question or an end far from where it was, not with each fix or minute.
   const shape = [!route, !from, coveredHeight].join();
-  const [framed, setFramed] = useState(() => ({
-    draft,
-    shape,
-    points: pointsInView(),
-  }));
-  if (framed.draft !== draft || framed.shape !== shape) {
-    setFramed({draft, shape, points: pointsInView()});
+  const framing = () => ({draft, shape, from, to, points: pointsInView()});
+  const [framed, setFramed] = useState(framing);
+  const hasMoved = hasLeft(framed.from, from) || hasLeft(framed.to, to);
+  if (framed.draft !== draft || framed.shape !== shape || hasMoved) {
+    setFramed(framing());
   }
 
   return (
