@@ -15,6 +15,7 @@ import {layPistes, ringAsArea, toSlope} from './pistes';
 import {Plane} from './Plane';
 import {addShortLinks} from './shortLinks';
 import {addTowWalks} from './towWalks';
+import {addTransfers} from './transfers';
 
 export type {NetworkNote};
 
@@ -51,10 +52,13 @@ export function buildNetwork(model: SourceModel): Network {
 
   const ground = new Ground(mesh, runs);
   const walkNotes = addCheckedWalks(mesh, ground, model.links);
+  const firstUnchecked = mesh.steps.length;
   addShortLinks(mesh, ground, tracks);
   addTowWalks(mesh, ground, lifts);
   addAreaJoins(mesh, ground, tracks);
   addLongLinks(mesh, ground);
+  // A checked walk that is one-way is meant to be.
+  addTransfers(mesh, ground, new Set(mesh.steps.slice(firstUnchecked)));
 
   // Slopes take on the junctions, so that their edges are slices of them.
   for (const {slope, nodes} of tracks) {

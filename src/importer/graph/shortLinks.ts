@@ -16,7 +16,7 @@ import {
 import {cheapestWays} from './search';
 
 const LOOSE_END_REACH_M = 35;
-const STATION_REACH_M = 80;
+export const STATION_REACH_M = 80;
 export const NEXT_STATION_REACH_M = 150;
 /** A link goes this much further to land on a junction, rather than make a new one. */
 const JUNCTION_PULL_M = 12;

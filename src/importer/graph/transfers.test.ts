@@ -1,0 +1,35 @@
+import {
+  lift,
+  run,
+  sketch,
+  walk,
+  type Point,
+} from '../../../testing/network/sketch';
+
+describe('transfers between lifts', () => {
+  const summit: Point = [0, 2000, 1600];
+  const west: Point = [0, 0, 1000];
+  const onFoot = {closed: ['west', 'east']};
+
+  it('walks out of a station by the one-way link that leads into it', () => {
+    const east: Point = [0, -165, 995];
+    const net = sketch(
+      lift('west', 'gondola', [west, summit]),
+      lift('east', 'gondola', [east, [0, -2000, 1600]]),
+      run('home', 'blue', [summit, [-900, -15, 1150], [-5, -15, 1001]]),
+    );
+    expect(net.leads(west, east, onFoot)).toBe(true);
+    expect(Math.max(...net.links.map(link => link.lengthM))).toBeLessThan(151);
+  });
+
+  it('does not walk back along a checked walk that is one-way', () => {
+    const east: Point = [250, 0, 1000];
+    const net = sketch(
+      lift('west', 'gondola', [west, summit]),
+      lift('east', 'gondola', [east, summit]),
+      walk('escalator', [east, west], false),
+    );
+    expect(net.leads(east, west, onFoot)).toBe(true);
+    expect(net.leads(west, east, onFoot)).toBe(false);
+  });
+});
