@@ -147,6 +147,6 @@ export function briefRefusal(refusal: Refusal): string {
 
 export function describeLandmark(landmark: Landmark): string {
   const relation = landmark.relation.replace('mid_', 'mid-').replace('_', ' ');
-  if (landmark.relation === 'near') return `${relation} ${landmark.poi.name}`;
+  if ('poi' in landmark) return `${relation} ${landmark.poi.name}`;
   return `${relation} ${signName('lift' in landmark ? landmark.lift : landmark.slope)}`;
 }

@@ -28,8 +28,8 @@ function landmarkValues(
   landmark: Landmark,
 ): Record<string, string> {
   const {relation} = landmark;
-  if (relation === 'near') return {relation, landmark: landmark.poi.name};
-  return relation === 'beside'
+  if ('poi' in landmark) return {relation, landmark: landmark.poi.name};
+  return 'slope' in landmark
     ? {relation, landmark: slopeTitle(intl, landmark.slope)}
     : {relation, landmark: liftTitle(intl, landmark.lift)};
 }

@@ -1,5 +1,5 @@
 import {defineMessages, type IntlShape} from 'react-intl';
-import type {Leg, SlopeOrLift} from '../../shared/routing/types';
+import type {Leg, Route, SlopeOrLift} from '../../shared/routing/types';
 import {formatDistance} from './format';
 import {liftKind, liftTitle, liftTypeNames, slopeTitle} from './skiWords';
 
@@ -35,12 +35,16 @@ const m = defineMessages({
     defaultMessage:
       '{getOffAt, select, top {{type} to the top} bottom {{type} down to the bottom} other {{type} to a later station}}. {stations, plural, one {Stay on at the mid-station.} other {Stay on at # stations.}}',
   },
+  longWalk: {id: 'trip.walk', defaultMessage: '{length} on foot'},
   lifts: {
     id: 'trip.lifts',
     defaultMessage:
       '{count, plural, =0 {No lift} one {# lift} other {# lifts}}',
   },
 });
+
+/** In ski boots, this much is worth knowing beforehand. */
+const LONG_WALK_M = 250;
 
 export function targetTitle(intl: IntlShape, target: SlopeOrLift): string {
   return target.kind === 'slope'
@@ -80,4 +84,14 @@ export function stepDetail(intl: IntlShape, step: Leg): string {
       return intl.formatMessage(message, {type, getOffAt, stations});
     }
   }
+}
+
+/** "630 m on foot", or null where there is little walking. */
+export function longWalkText(intl: IntlShape, {legs}: Route): string | null {
+  const walkM = legs
+    .filter(({kind}) => kind === 'walk')
+    .reduce((sum, {lengthM}) => sum + lengthM, 0);
+  return walkM >= LONG_WALK_M
+    ? intl.formatMessage(m.longWalk, {length: formatDistance(intl, walkM)})
+    : null;
 }

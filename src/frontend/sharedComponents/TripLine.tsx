@@ -5,6 +5,7 @@ import type {Spot} from '../../shared/geo/types';
 import {useConditions, useStartingPoint} from '../hooks/usePlanning';
 import {useResort} from '../hooks/useResort';
 import {useTrip} from '../hooks/useTrip';
+import {longWalkText} from '../lib/routeWords';
 import {space} from '../lib/theme';
 import {noWayBackText, warningText} from '../lib/warningWords';
 import {Remark} from './Remark';
@@ -19,6 +20,7 @@ export function TripLine({to}: {to: Spot}): ReactElement | null {
   if (!trip) return null;
   if (trip.refusal) return <OutOfReach refusal={trip.refusal} />;
 
+  const walk = longWalkText(intl, trip.route);
   const cautions = [
     ...trip.route.warnings
       .filter(({type}) => type === 'reported_closed')
@@ -28,6 +30,7 @@ export function TripLine({to}: {to: Spot}): ReactElement | null {
   return (
     <View style={styles.lines}>
       <TripFigures trip={trip.route} />
+      {walk && <Remark icon="walk" text={walk} />}
       {[...new Set(cautions)].map(text => (
         <Remark key={text} tone="warning" icon="alert" text={text} />
       ))}

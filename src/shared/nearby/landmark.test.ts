@@ -22,6 +22,7 @@ test.each([
   [[30, 2000], {relation: 'top_of', lift: {id: 'Sunnegga'}}],
   [[30, 1000], {relation: 'mid_station_of', lift: {id: 'Sunnegga'}}],
   [[50, 0], {relation: 'foot_of', lift: {id: 'Sunnegga'}}],
+  [[-160, 0], {relation: 'near', lift: {id: 'Sunnegga'}}],
   [[420, 1500], {relation: 'beside', slope: {id: 'Combe'}}],
   [[2100, 0], {relation: 'near', poi: {id: 'Chalet'}}],
 ])('describes a place at %j', (point, landmark) => {

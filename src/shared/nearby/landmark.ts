@@ -10,11 +10,17 @@ import {
   slopeOf,
 } from '../routing/network';
 
+interface Station {
+  relation: 'top_of' | 'foot_of' | 'mid_station_of';
+  lift: Lift;
+}
+
 /** What to call a place that has no name, as in "Toilets, top of Sunnegga". */
 export type Landmark =
-  | {relation: 'top_of' | 'foot_of' | 'mid_station_of'; lift: Lift}
+  | Station
   | {relation: 'beside'; slope: Slope}
-  | {relation: 'near'; poi: Poi};
+  | {relation: 'near'; poi: Poi}
+  | {relation: 'near'; lift: Lift};
 
 /** Stations come first, as every piste map shows them. */
 const FINDERS: [
@@ -24,7 +30,7 @@ const FINDERS: [
   [stationNear, 120],
   [namedPlaceNear, 60],
   [pisteNear, 60],
-  [stationNear, 250],
+  [liftNear, 250],
   [namedPlaceNear, 250],
   [pisteNear, 150],
 ];
@@ -48,7 +54,7 @@ function stationNear(
   network: Network,
   spot: LatLng,
   radiusM: number,
-): Landmark | null {
+): Station | null {
   const stations = network.stations
     .within(spot, radiusM)
     .map(({edge, point}) => ({lift: liftOf(network, edge), point}))
@@ -71,6 +77,16 @@ function stationNear(
       : a,
   );
   return {relation, lift};
+}
+
+/** Too far from a station to be called by its name, and perhaps off the pistes that serve it. */
+function liftNear(
+  network: Network,
+  spot: LatLng,
+  radiusM: number,
+): Landmark | null {
+  const station = stationNear(network, spot, radiusM);
+  return station && {relation: 'near', lift: station.lift};
 }
 
 function namedPlaceNear(

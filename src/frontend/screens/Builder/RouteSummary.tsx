@@ -9,7 +9,7 @@ import {
   formatMetres,
   formatMinutes,
 } from '../../lib/format';
-import {liftCountText} from '../../lib/routeWords';
+import {liftCountText, longWalkText} from '../../lib/routeWords';
 import {difficultyNames} from '../../lib/skiWords';
 import {colours, space} from '../../lib/theme';
 import {Icon} from '../../sharedComponents/Icon';
@@ -21,13 +21,9 @@ import type {PanelState} from './RoutePanel';
 const m = defineMessages({
   arrive: {id: 'builder.arrive', defaultMessage: 'Arrive {time}'},
   descent: {id: 'builder.descent', defaultMessage: '{height} down'},
-  walk: {id: 'builder.walk', defaultMessage: '{length} on foot'},
   steps: {id: 'builder.steps', defaultMessage: 'Steps'},
   map: {id: 'builder.map', defaultMessage: 'Map'},
 });
-
-/** In ski boots, this much is worth knowing beforehand. */
-const LONG_WALK_M = 250;
 
 interface Props {
   route: Route;
@@ -40,9 +36,7 @@ export function RouteSummary({route, panel}: Props): ReactElement {
   const {formatMessage} = intl;
   const {timezone} = useResort().resort;
   const {hardest} = route;
-  const walkM = route.legs
-    .filter(({kind}) => kind === 'walk')
-    .reduce((sum, {lengthM}) => sum + lengthM, 0);
+  const walk = longWalkText(intl, route);
   const figures = [
     {text: formatDistance(intl, route.distanceM)},
     {
@@ -54,14 +48,7 @@ export function RouteSummary({route, panel}: Props): ReactElement {
     ...(hardest
       ? [{text: formatMessage(difficultyNames[hardest]), difficulty: hardest}]
       : []),
-    ...(walkM >= LONG_WALK_M
-      ? [
-          {
-            text: formatMessage(m.walk, {length: formatDistance(intl, walkM)}),
-            icon: 'walk' as const,
-          },
-        ]
-      : []),
+    ...(walk ? [{text: walk, icon: 'walk' as const}] : []),
   ];
   return (
     <Tappable aria-expanded={panel.isOpen} onPress={panel.toggle}>

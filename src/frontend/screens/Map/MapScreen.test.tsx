@@ -179,6 +179,8 @@ test('a tap opens a slope, a lift or a place, and a long press offers a route', 
   marker('lift:w101').onPress();
   await sheet('Téléski du Lac');
 
+  await longPressMap(aboveFork(350, -280));
+  await screen.findByText(/^\d+\sm on foot$/);
   await longPressMap(LANDMARKS.hamlet);
   expect(screen.queryByText('Pretend I am here')).toBeNull();
   await press('Route here');
