@@ -4,12 +4,13 @@ import type {
   NavigatorScreenParams,
 } from '@react-navigation/native';
 import type {NativeStackScreenProps} from '@react-navigation/native-stack';
+import type {LatLng} from '../../shared/geo/types';
 import type {PoiCategory} from '../../shared/resort/vocabulary';
 import type {RouteEnd} from '../lib/routeEnd';
 
 export type TabParams = {
-  /** `show` flies there and opens its sheet. */
-  Map: {show?: RouteEnd} | undefined;
+  /** `show` flies there and opens its sheet. `frame` brings these points into view. */
+  Map: {show?: RouteEnd; frame?: LatLng[]} | undefined;
   Friends: undefined;
   Reports: {targetId?: string} | undefined;
   SkiRoom: undefined;

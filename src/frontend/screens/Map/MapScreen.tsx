@@ -98,6 +98,17 @@ function HomeMap({navigation, route}: TabProps<'Map'>): ReactElement {
     if (wanted && isFocused) show(wanted);
   }, [wanted, isFocused, show]);
 
+  const frame = useStableCallback((points: LatLng[]) => {
+    setFollow(null);
+    setTopic(null);
+    rig.frameClear(points);
+    navigation.setParams({frame: undefined});
+  });
+  const toFrame = route.params?.frame;
+  useEffect(() => {
+    if (toFrame && isFocused) frame(toFrame);
+  }, [toFrame, isFocused, frame]);
+
   function locate(): void {
     if (!isSkierHere) setTopic({kind: 'gps'});
     else setFollow(follow === 'position' ? 'heading' : 'position');

@@ -5,6 +5,7 @@ import {
   within,
 } from '@testing-library/react-native';
 import {device, moveTo} from '../../../../testing/phone/device';
+import {dragMap, drawn, mapCamera} from '../../../../testing/phone/googleMap';
 import {
   openResort,
   press,
@@ -58,6 +59,26 @@ test('acceptance check 12: toilets are sorted by distance, and Route opens the b
   expect(screen.getByRole('button', {name: /Arrive/})).toHaveTextContent(
     new RegExp(`^${time}Arrive 10:\\d\\d`),
   );
+});
+
+test('showing the list on the map brings the nearest places into view', async () => {
+  const {resorts} = await openResort({at: blueStart});
+  await dragMap({...blueStart, zoom: 17});
+  await press('Nearby');
+  await press(/^Toilets/, 'radio');
+  await press('Show these on the map');
+
+  const nearest = resorts.store
+    .getState()
+    .pkg.pois.filter(({category}) => category === 'toilet')
+    .sort((a, b) => distanceM(blueStart, a) - distanceM(blueStart, b))
+    .slice(0, 3);
+  await waitFor(() =>
+    expect(drawn('Marker').map(({coordinate}) => coordinate.latitude)).toEqual(
+      expect.arrayContaining(nearest.map(({lat}) => lat)),
+    ),
+  );
+  expect(mapCamera().zoom).toBeLessThan(17);
 });
 
 test('the quickest place is called out above the nearest, and leads the other order', async () => {

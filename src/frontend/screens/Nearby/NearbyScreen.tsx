@@ -29,6 +29,7 @@ import {EndChooser} from '../Builder/EndChooser';
 import {endWords, useNoPositionWords} from '../Builder/ends';
 import {CategoryChips} from './CategoryChips';
 import {ListBar} from './ListBar';
+import {nearestView} from './nearestView';
 import {NoPlaces} from './NoPlaces';
 import {PlaceList} from './PlaceList';
 import {PlaceSheet} from './PlaceSheet';
@@ -94,7 +95,8 @@ export function NearbyScreen({
 
   const isInside = here && bboxContains(pkg.resort.bbox, here);
   const from = chosen ?? (isInside ? here : null);
-  const isEmpty = !places.some(poi => !category || poi.category === category);
+  const listed = places.filter(poi => !category || poi.category === category);
+  const isEmpty = listed.length === 0;
   const outside = {reason: 'outside_area', end: 'start'} as const;
 
   return (
@@ -110,7 +112,12 @@ export function NearbyScreen({
           onOrder={setOrder}
           query={query}
           onQuery={setQuery}
-          onMap={() => navigation.popTo('Home', {screen: 'Map'})}
+          onMap={() =>
+            navigation.popTo('Home', {
+              screen: 'Map',
+              params: isEmpty ? undefined : {frame: nearestView(listed, from)},
+            })
+          }
         />
         {from && !isEmpty ? (
           readHours && (

@@ -16,6 +16,8 @@ const FLIGHT_MS = 700;
 const MARGIN = {x: 36, y: 44};
 /** The whole area fills the width, between the Map tab's pill and its buttons. */
 const AREA_MARGIN = {x: 16, y: 84, shareOfHeight: 0.15};
+/** Clears that tab's pill, filter chip, tools and buttons. */
+const CONTROLS_MARGIN = {x: 80, y: 136, shareOfHeight: 0.27};
 export const OVERVIEW_BELOW_ZOOM = ZOOM.valley + 1;
 const CLOSEST_FRAME = ZOOM.piste + 0.7;
 
@@ -31,6 +33,8 @@ export interface CameraRig {
   moveTo(changes: Partial<Camera>): void;
   /** Shows all of these places. */
   frame(places: readonly LatLng[], mostPitchDeg?: number): void;
+  /** Shows these places where the Map tab's controls hide none of them. */
+  frameClear(places: readonly LatLng[]): void;
   /** Shows the whole area, facing the mountain. */
   frameArea(): void;
   tilt(isTilted: boolean): void;
@@ -87,6 +91,12 @@ export function createCameraRig({
           : undefined,
       });
 
+  /** A low map keeps most of its height for what is shown. */
+  function fitted({x, y, shareOfHeight}: typeof AREA_MARGIN): typeof MARGIN {
+    const {height, top, bottom} = viewport;
+    return {x, y: Math.min(y, (height - top - bottom) * shareOfHeight)};
+  }
+
   return {
     store,
     facingDeg: view =>
@@ -101,19 +111,12 @@ export function createCameraRig({
         }),
       );
     },
-    frameArea() {
-      steer(from => {
-        const {height, top, bottom} = viewport;
-        const y = Math.min(
-          AREA_MARGIN.y,
-          (height - top - bottom) * AREA_MARGIN.shareOfHeight,
-        );
-        return framing(outlineOf(pkg), {x: AREA_MARGIN.x, y})({
-          ...from,
-          bearingDeg,
-        });
-      });
-    },
+    frameClear: places =>
+      steer(from => framing(places, fitted(CONTROLS_MARGIN))(from)),
+    frameArea: () =>
+      steer(from =>
+        framing(outlineOf(pkg), fitted(AREA_MARGIN))({...from, bearingDeg}),
+      ),
     tilt: isTilted => steer(() => ({pitchDeg: isTilted ? tiltDeg : 0})),
     attach(next) {
       surface = next;
