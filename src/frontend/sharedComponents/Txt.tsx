@@ -44,6 +44,8 @@ export function Txt({
       style={[
         font,
         {color: colours[tone], lineHeight: (font.fontSize ?? 0) * 1.3},
+        // As on a phone, one long word is cut short. A browser would widen the row for it.
+        props.numberOfLines !== undefined && {minWidth: 0},
         centred && {textAlign: 'center'},
         style,
       ]}
