@@ -59,7 +59,7 @@ test('register, see the recovery code once, sign out, and recover with it', asyn
   await screen.findByText(code);
   await press('I have saved this code', 'checkbox');
   await press('Continue');
-  await press('Profile');
+  await fireEvent.press(await screen.findByLabelText('Profile'));
   await screen.findByText('anais');
   expect(phoneDump(runtime)).not.toContain(code);
   expect(runtime.account.recovery.getState().code).toBeNull();
