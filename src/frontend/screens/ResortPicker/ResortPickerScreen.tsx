@@ -91,6 +91,7 @@ export function ResortPickerScreen(): ReactElement {
           />
         </View>
         <SectionList
+          tabIndex={0}
           sections={sections}
           initialNumToRender={50}
           keyboardShouldPersistTaps="handled"
