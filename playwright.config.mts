@@ -1,6 +1,6 @@
 import {availableParallelism} from 'node:os';
 import {defineConfig} from '@playwright/test';
-import {findChromium} from './scripts/launch/findChromium.mjs';
+import {launchOptions} from './scripts/launch/chromium.mjs';
 
 export default defineConfig({
   testDir: 'e2e',
@@ -19,9 +19,6 @@ export default defineConfig({
     reducedMotion: 'reduce',
     actionTimeout: 30_000,
     screenshot: 'only-on-failure',
-    launchOptions: {
-      executablePath: findChromium(),
-      args: ['--use-angle=swiftshader', '--enable-unsafe-swiftshader'],
-    },
+    launchOptions: launchOptions(),
   },
 });

@@ -1,4 +1,4 @@
-import {findChromium} from './launch/findChromium.mjs';
+import {findChromium} from './launch/chromium.mjs';
 import {
   announce,
   build,

@@ -13,3 +13,11 @@ export function findChromium() {
     )
   );
 }
+
+/** With these flags WebGL works on a machine with no graphics card. */
+export function launchOptions() {
+  return {
+    executablePath: findChromium(),
+    args: ['--use-angle=swiftshader', '--enable-unsafe-swiftshader'],
+  };
+}
