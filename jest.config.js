@@ -1,4 +1,5 @@
 const {readdirSync} = require('node:fs');
+const {availableParallelism} = require('node:os');
 
 const SHIPPED_AS_MODULES = [
   'react-native',
@@ -45,4 +46,6 @@ const project = platform => ({
 module.exports = {
   projects: [project('ios'), project('android')],
   testTimeout: 90_000,
+  // The default would leave one of two cores idle.
+  maxWorkers: Math.max(2, availableParallelism() - 1),
 };

@@ -10,6 +10,7 @@ export default defineConfig({
     globalSetup: ['testing/warmPackages.ts'],
     setupFiles: ['testing/seedProperties.ts'],
     globals: true,
+    maxWorkers: '100%',
     testTimeout: 60_000,
     hookTimeout: 120_000,
   },
