@@ -1,4 +1,5 @@
 import {defineMessages, type IntlShape} from 'react-intl';
+import {MINUTE_MS} from '../../shared/rules/durations';
 
 const m = defineMessages({
   metres: {id: 'format.metres', defaultMessage: '{metres, number}\u00a0m'},
@@ -41,7 +42,7 @@ export function formatMinutes(intl: IntlShape, exact: number): string {
 }
 
 export function formatAge(intl: IntlShape, ageMs: number): string {
-  const minutes = Math.floor(ageMs / 60_000);
+  const minutes = Math.floor(ageMs / MINUTE_MS);
   const hours = Math.floor(minutes / 60);
   if (minutes < 1) return intl.formatMessage(m.justNow);
   if (hours < 1) return intl.formatMessage(m.minutesAgo, {minutes});

@@ -1,6 +1,7 @@
 import type {Fix} from '../geo/types';
 import {turnDeg} from '../routing/lines';
 import type {LiftLeg} from '../routing/types';
+import {CARPET_MPS} from '../routing/whereAmI';
 import {segmentAt, type Course, type Segment} from './course';
 import {MOVING_MPS, type Motion} from './motion';
 
@@ -12,7 +13,6 @@ const PLATFORM_M = 30;
 const BEHIND_M = 200;
 const AHEAD_M = 300;
 const ALONG_CABLE_DEG = 45;
-const CARPET_MPS = 0.4;
 const FORESIGHT_S = [4, 8];
 
 // Where a route doubles back, these tip the choice, as metres of distance.

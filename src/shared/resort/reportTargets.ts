@@ -3,10 +3,7 @@ import type {LatLng, Line} from '../geo/types';
 import type {ResortPackage} from './model';
 import type {SlopeOrLift} from '../routing/types';
 import {foldText} from '../text/fold';
-import {runsOf, type Run} from '../scene/runs';
-
-/** Namesakes further apart than this are different pistes, in different valleys or sectors. */
-const SAME_PISTE_M = 1500;
+import {runsOf, SAME_PISTE_M, type Run} from '../scene/runs';
 
 /** What a skier reports on: a lift, or a whole piste however the map data cuts it. */
 export interface ReportTarget {

@@ -1,3 +1,4 @@
+import {rulerAt} from '../geo/measure';
 import type {Line, Vertex} from '../geo/types';
 
 // A position on a line is a vertex's index, plus a share of the segment that follows it.
@@ -6,6 +7,14 @@ import type {Line, Vertex} from '../geo/types';
 export interface Scale {
   kx: number;
   ky: number;
+}
+
+export function scaleAt(lat: number): Scale {
+  const ruler = rulerAt(lat);
+  return {
+    kx: ruler.distance([0, 0], [1, 0]),
+    ky: ruler.distance([0, 0], [0, 1]),
+  };
 }
 
 export function pointAt(line: Line, position: number): Vertex {

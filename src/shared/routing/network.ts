@@ -1,10 +1,9 @@
-import {rulerAt} from '../geo/measure';
 import type {LatLng} from '../geo/types';
 import type {GraphEdge, Lift, Poi, ResortPackage, Slope} from '../resort/model';
 import type {Level} from '../resort/vocabulary';
 import {EdgeIndex, type Projection} from './edgeIndex';
 import {buildGraph, findHeart, type Graph, type Heart} from './graph';
-import type {Scale} from './lines';
+import {scaleAt, type Scale} from './lines';
 import {edgeMs} from './pace';
 import {traitsOf} from './traits';
 import type {SlopeOrLift} from './types';
@@ -62,11 +61,7 @@ function buildNetwork(pkg: ResortPackage): Network {
     } else ground.push(index);
   });
 
-  const ruler = rulerAt(pkg.resort.centre.lat);
-  const scale = {
-    kx: ruler.distance([0, 0], [1, 0]),
-    ky: ruler.distance([0, 0], [0, 1]),
-  };
+  const scale = scaleAt(pkg.resort.centre.lat);
   const lineOf = (edge: number) => edges[edge]!.geometry;
   const ends = [0, -1].flatMap(end => rides.map(ride => lineOf(ride).at(end)!));
   return {

@@ -14,7 +14,7 @@ const CLEAR_OF_PISTES_M = 40;
 const SAME_COURSE_DEG = 25;
 /** Slower is standing or walking, and faster is no lift. */
 const RIDE_MPS = {least: 1.5, most: 14};
-const CARPET_MPS = 0.4;
+export const CARPET_MPS = 0.4;
 const ALOFT_M = 45;
 /** This near a lift's ends, the skier may as well be queueing or off it. */
 const PLATFORM_M = 15;

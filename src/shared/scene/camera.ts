@@ -1,5 +1,6 @@
 import type {Bbox, LatLng} from '../geo/types';
-import {lineBbox, scaleAt} from './measures';
+import {scaleAt} from '../routing/lines';
+import {lineBbox} from './measures';
 import {metresPerPoint, ZOOM} from './zooms';
 
 export interface Camera extends LatLng {

@@ -1,8 +1,8 @@
 import {vertexSpot} from '../geo/measure';
 import type {Vertex} from '../geo/types';
 import type {Lift, ResortPackage, StatusById} from '../resort/model';
-import {gapM, pointBeyond, type Scale} from '../routing/lines';
-import {lineBbox, lineLengthM, scaleAt} from './measures';
+import {gapM, pointBeyond, type Scale, scaleAt} from '../routing/lines';
+import {lineBbox, lineLengthM} from './measures';
 import {inwardSide} from './outlook';
 import {statusOf} from './runs';
 import type {Mark, Scene} from './types';

@@ -1,15 +1,6 @@
-import {rulerAt} from '../geo/measure';
 import type {Bbox, Line} from '../geo/types';
-import {courseDeg, gapM, type Scale} from '../routing/lines';
+import {courseDeg, gapM, scaleAt, type Scale} from '../routing/lines';
 import type {Anchor, Trail} from './types';
-
-export function scaleAt(lat: number): Scale {
-  const ruler = rulerAt(lat);
-  return {
-    kx: ruler.distance([0, lat], [1, lat]),
-    ky: ruler.distance([0, lat], [0, lat + 1]),
-  };
-}
 
 export function lineLengthM(scale: Scale, line: Line): number {
   let lengthM = 0;

@@ -1,6 +1,5 @@
 import type {Line} from '../geo/types';
-import {gapM} from '../routing/lines';
-import {scaleAt} from './measures';
+import {gapM, scaleAt} from '../routing/lines';
 
 export type ProfilePoint = [alongM: number, heightM: number];
 

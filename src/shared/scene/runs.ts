@@ -1,7 +1,11 @@
 import type {Bbox, Line, Vertex} from '../geo/types';
 import type {ResortPackage, Slope, StatusById} from '../resort/model';
 import type {Status} from '../resort/vocabulary';
-import {joinLines, lineBbox, lineLengthM, scaleAt} from './measures';
+import {scaleAt} from '../routing/lines';
+import {joinLines, lineBbox, lineLengthM} from './measures';
+
+/** Namesakes further apart than this are different pistes, in different valleys or sectors. */
+export const SAME_PISTE_M = 1500;
 
 /** A piste as a skier knows it. Map data cuts one into many slopes, which are joined again here. */
 export interface Run {

@@ -2,11 +2,8 @@ import {distanceM, vertexSpot} from '../geo/measure';
 import type {LatLng} from '../geo/types';
 import type {ResortPackage} from '../resort/model';
 import {foldText, wordMatcher} from '../text/fold';
-import {runsOf, type Run} from './runs';
+import {runsOf, SAME_PISTE_M, type Run} from './runs';
 import type {MapFeature} from './types';
-
-/** Pieces of one name and colour this near to each other are one piste. */
-const SAME_PISTE_M = 1500;
 
 interface Entry {
   feature: MapFeature;

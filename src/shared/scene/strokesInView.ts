@@ -1,7 +1,8 @@
 import simplify from 'simplify-js';
 import type {Line} from '../geo/types';
 import {groundInView, projectionOf, type Camera, type Viewport} from './camera';
-import {bboxesMeet, scaleAt} from './measures';
+import {scaleAt} from '../routing/lines';
+import {bboxesMeet} from './measures';
 import type {Pen, Stroke} from './types';
 import {detailZoom, ZOOM} from './zooms';
 

@@ -8,13 +8,14 @@ import {useStatuses} from '../../hooks/useStatuses';
 import {formatAge} from '../../lib/format';
 import {colours, radius, shadows, space} from '../../lib/theme';
 import {Remark} from '../../sharedComponents/Remark';
+import {MINUTE_MS} from '../../../shared/rules/durations';
 
 const m = defineMessages({
   stale: {id: 'map.staleStatus', defaultMessage: 'Lift status from {age}'},
 });
 
 /** A tunnel or a gully is not worth a warning. */
-const STALE_AFTER_MS = 5 * 60_000;
+const STALE_AFTER_MS = 5 * MINUTE_MS;
 
 /** Warns that a lift shown as open may have closed since the server was last heard. */
 export function StaleStatus(): ReactElement | null {
@@ -22,7 +23,7 @@ export function StaleStatus(): ReactElement | null {
   const {account, services} = useRuntime();
   const {updatedAt, checkedAt} = useStatuses();
   const isLive = useStore(account.realtime.store, state => state.isConnected);
-  useNow(60_000);
+  useNow(MINUTE_MS);
   if (isLive || updatedAt === null || checkedAt === null) return null;
   const ageMs = services.api.serverNow() - checkedAt;
   if (ageMs < STALE_AFTER_MS) return null;

@@ -6,6 +6,7 @@ import {useNow} from '../../hooks/useNow';
 import {useResort} from '../../hooks/useResort';
 import {useWatchedPosition} from '../../hooks/useWatchedPosition';
 import {gpsHeadline} from './gpsWords';
+import {MINUTE_MS} from '../../../shared/rules/durations';
 
 export interface Gps extends PositionState {
   state: GpsState;
@@ -17,7 +18,7 @@ export function useGps(): Gps {
   const pkg = useResort();
   const position = useWatchedPosition();
   const {fix} = position;
-  const now = useNow(60_000);
+  const now = useNow(MINUTE_MS);
   const state = gpsStateOf(position, pkg.resort.bbox, now);
   // Only an old fix's words depend on the time.
   const at = state === 'old' ? now : 0;

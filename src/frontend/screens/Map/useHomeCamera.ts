@@ -2,6 +2,7 @@ import {useRef, useState} from 'react';
 import {useStore} from 'zustand';
 import {bboxContains} from '../../../shared/geo/measure';
 import type {Camera} from '../../../shared/scene/camera';
+import {MINUTE_MS} from '../../../shared/rules/durations';
 import {useRuntime} from '../../contexts/RuntimeContext';
 import {useResort} from '../../hooks/useResort';
 import type {CameraRig} from '../../sharedComponents/ResortMap/cameraRig';
@@ -9,9 +10,9 @@ import type {FollowMode} from '../../sharedComponents/ResortMap/types';
 import {useCameraRig} from '../../sharedComponents/ResortMap/useCameraRig';
 
 /** After this long, the skier would rather see themselves than what they last looked at. */
-const STILL_LOOKING_MS = 30 * 60_000;
+const STILL_LOOKING_MS = 30 * MINUTE_MS;
 /** Following moves the camera every second, which is not worth a write each time. */
-const SAVE_WHILE_FOLLOWING_MS = 60_000;
+const SAVE_WHILE_FOLLOWING_MS = MINUTE_MS;
 
 interface HomeCamera {
   rig: CameraRig;

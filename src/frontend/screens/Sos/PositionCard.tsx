@@ -2,6 +2,7 @@ import type {ReactElement} from 'react';
 import {defineMessages, useIntl} from 'react-intl';
 import {useStore} from 'zustand';
 import {isLastKnown} from '../../../shared/sos/message';
+import {MINUTE_MS} from '../../../shared/rules/durations';
 import {useRuntime} from '../../contexts/RuntimeContext';
 import type {Whereabouts} from '../../contexts/sos/whereabouts';
 import {formatAge, formatMetres} from '../../lib/format';
@@ -90,7 +91,7 @@ export function PositionCard({
           tone="warning"
           icon="clock-alert-outline"
           text={formatMessage(m.lastKnown, {
-            isRecent: String(ageMs < 60_000),
+            isRecent: String(ageMs < MINUTE_MS),
             age: formatAge(intl, ageMs),
           })}
         />

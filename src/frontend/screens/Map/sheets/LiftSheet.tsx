@@ -4,6 +4,7 @@ import type {Lift} from '../../../../shared/resort/model';
 import {rideMs} from '../../../../shared/routing/pace';
 import {factsOf} from '../../../../shared/scene/profile';
 import {statusOf} from '../../../../shared/scene/runs';
+import {MINUTE_MS} from '../../../../shared/rules/durations';
 import {useStatuses} from '../../../hooks/useStatuses';
 import {featureKind} from '../../../lib/featureWords';
 import {formatDistance, formatMetres, formatMinutes} from '../../../lib/format';
@@ -58,7 +59,7 @@ export function LiftSheet({feature, onClose}: Props): ReactElement {
       <Figures
         figures={[
           [m.rise, formatMetres(intl, highestM - lowestM)],
-          [m.ride, formatMinutes(intl, rideMs(lengthM) / 60_000)],
+          [m.ride, formatMinutes(intl, rideMs(lengthM) / MINUTE_MS)],
           [m.length, formatDistance(intl, lengthM)],
           [m.top, formatMetres(intl, highestM)],
         ]}

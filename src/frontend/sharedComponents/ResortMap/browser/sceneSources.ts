@@ -1,6 +1,7 @@
 import type {Feature, FeatureCollection, Geometry} from 'geojson';
 import type {Line} from '../../../../shared/geo/types';
-import {anchorsAlong, scaleAt} from '../../../../shared/scene/measures';
+import {scaleAt} from '../../../../shared/routing/lines';
+import {anchorsAlong} from '../../../../shared/scene/measures';
 import type {Scene, Trail} from '../../../../shared/scene/types';
 import {inks, textInk} from '../../../lib/mapTheme';
 
