@@ -2,7 +2,7 @@ import './web/frame.css';
 import {createElement} from 'react';
 import {createRoot} from 'react-dom/client';
 import {App} from './src/frontend/App';
-import {createRuntime} from './src/frontend/contexts/createRuntime';
+import {createRuntime} from './src/frontend/runtime/createRuntime';
 import {createServices} from './src/frontend/services/createServices';
 
 const runtime = createRuntime(createServices());

@@ -1,5 +1,5 @@
 import {LANDMARKS} from '../src/importer/practice/landmarks';
-import {HOUR_MS, MINUTE_MS} from '../src/shared/rules/durations';
+import {HOUR_MS, MINUTE_MS} from '../src/shared/time/durations';
 import {registerSkiers} from '../testing/social';
 import {deleteAccount, signIn} from './support/account';
 import {expect, openResort, press, test as base} from './support/app';

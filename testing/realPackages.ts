@@ -29,6 +29,7 @@ const IMPORTER_SOURCE = [
   'src/shared/package',
   'src/shared/resort',
   'src/shared/text',
+  'src/shared/time',
 ];
 
 const RESORT_DATA = join(REAL_DATA, 'resort-data');

@@ -4,7 +4,7 @@ import {beginGuidance, guide} from '../src/shared/guidance/guide';
 import type {
   GuidanceEvent,
   GuidanceState,
-  Outcome,
+  GuidanceUpdate,
 } from '../src/shared/guidance/types';
 import type {ResortPackage} from '../src/shared/resort/model';
 import {planRoute} from '../src/shared/routing/planRoute';
@@ -51,8 +51,10 @@ export function routeBeside(pkg: ResortPackage, fixes: Fix[]) {
 export function replay(
   pkg: ResortPackage,
   {route, fixes}: {route: Route; fixes: Fix[]},
-  around: (handle: () => Outcome, before: GuidanceState) => Outcome = handle =>
-    handle(),
+  around: (
+    handle: () => GuidanceUpdate,
+    before: GuidanceState,
+  ) => GuidanceUpdate = handle => handle(),
 ) {
   let {state} = beginGuidance(pkg, route, fixes.at(-1)!);
   const turns = state.course!.cues.slice(0, -1);

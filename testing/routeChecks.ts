@@ -1,13 +1,13 @@
 import type {Spot} from '../src/shared/geo/types';
 import type {ResortPackage} from '../src/shared/resort/model';
 import {planRoute} from '../src/shared/routing/planRoute';
-import type {Leg, Position, RouteRequest} from '../src/shared/routing/types';
+import type {Leg, SkierSpot, RouteRequest} from '../src/shared/routing/types';
 import {winterDayAt} from './sketchResort';
 
 /** Plans for a beginner who sets off at ten, unless told otherwise. */
 export function plan(
   pkg: ResortPackage,
-  from: Position,
+  from: SkierSpot,
   to: Spot,
   more: Partial<RouteRequest> = {},
 ) {

@@ -7,7 +7,7 @@ import {
   outcomes,
   PRACTICE,
 } from '../../testing/server/harness';
-import {HOUR_MS} from '../shared/rules/durations';
+import {HOUR_MS} from '../shared/time/durations';
 import {friendships} from './friends/tables';
 
 const times = (count, make) => Promise.all(Array.from({length: count}, make));

@@ -1,5 +1,5 @@
 import {RateLimiterMemory, RateLimiterRes} from 'rate-limiter-flexible';
-import {Refusal} from './Refusal';
+import {RequestRefused} from './RequestRefused';
 
 const MINUTE_S = 60;
 const HOUR_S = 3600;
@@ -36,8 +36,8 @@ export function createLimits(): Limits {
   ) as Limits;
 }
 
-export function tooMany({msBeforeNext}: RateLimiterRes): Refusal {
-  return new Refusal('rate_limited', {
+export function tooMany({msBeforeNext}: RateLimiterRes): RequestRefused {
+  return new RequestRefused('rate_limited', {
     retryAfterS: Math.max(1, Math.ceil(msBeforeNext / 1000)),
   });
 }

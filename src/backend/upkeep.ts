@@ -1,4 +1,4 @@
-import {MINUTE_MS} from '../shared/rules/durations';
+import {MINUTE_MS} from '../shared/time/durations';
 import type {Context} from './context';
 import {faultOf} from './log';
 import {replayLedger} from './privacy/erasure';

@@ -1,6 +1,6 @@
 import * as v from 'valibot';
 import {INPUT_PROBLEMS, type InputProblem} from '../shared/contracts/inputs';
-import {Refusal} from './Refusal';
+import {RequestRefused} from './RequestRefused';
 
 const MAX_MESSAGE_LENGTH = 200;
 
@@ -13,7 +13,7 @@ export function validate<Schema extends v.GenericSchema>(
   const [issue] = result.issues;
   const field = v.getDotPath(issue) ?? undefined;
   const message = describe(issue).slice(0, MAX_MESSAGE_LENGTH);
-  throw new Refusal('invalid_input', {
+  throw new RequestRefused('invalid_input', {
     field,
     message: field ? `${field}: ${message}` : message,
   });

@@ -6,7 +6,7 @@ import {StyleSheet} from 'react-native';
 import {GestureHandlerRootView} from 'react-native-gesture-handler';
 import {SafeAreaProvider} from 'react-native-safe-area-context';
 import {useStore} from 'zustand';
-import type {Runtime} from './contexts/createRuntime';
+import type {Runtime} from './runtime/createRuntime';
 import {RuntimeContext} from './contexts/RuntimeContext';
 import {colours} from './lib/theme';
 import {Navigation} from './Navigation/Navigation';

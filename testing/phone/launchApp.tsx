@@ -1,6 +1,6 @@
 import {fireEvent, render, screen} from '@testing-library/react-native';
 import {App} from '../../src/frontend/App';
-import {createRuntime} from '../../src/frontend/contexts/createRuntime';
+import {createRuntime} from '../../src/frontend/runtime/createRuntime';
 import {createServices} from '../../src/frontend/services/createServices';
 import {startStandIn} from '../server/standIn.cjs';
 import {device, moveTo} from './device';

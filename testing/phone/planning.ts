@@ -1,5 +1,5 @@
 import {fireEvent, screen} from '@testing-library/react-native';
-import {momentOnLocalDay} from '../../src/shared/resort/localTime';
+import {momentOnLocalDay} from '../../src/shared/time/localTime';
 import {openResort, press} from './launchApp';
 
 /** Sets the phone's clock to a time of day in the practice area. It keeps ticking. */

@@ -1,5 +1,5 @@
 import {outcomes, serverPerTest} from '../../../testing/server/harness';
-import {DAY_MS} from '../../shared/rules/durations';
+import {DAY_MS} from '../../shared/time/durations';
 
 const server = serverPerTest();
 

@@ -2,7 +2,7 @@ import {createCipheriv, createDecipheriv, hkdfSync} from 'node:crypto';
 import {hashRaw} from '@node-rs/argon2';
 import {eq} from 'drizzle-orm';
 import type {Database} from '../database/types';
-import {Refusal} from '../Refusal';
+import {RequestRefused} from '../RequestRefused';
 import {hashSecret} from '../secrets';
 import {erasureKeys} from './tables';
 
@@ -78,13 +78,13 @@ export async function unlockErasureKey(
     })
     .from(erasureKeys)
     .where(eq(erasureKeys.userId, userId));
-  if (!row) throw new Refusal('wrong_credentials');
+  if (!row) throw new RequestRefused('wrong_credentials');
   const key = await wrappingKey(lock, secret, userId);
   const decipher = createDecipheriv(WRAP, key, WRAP_IV);
   try {
     const opened = decipher.update(row[lock], 'base64url');
     return Buffer.concat([opened, decipher.final()]).toString('base64url');
   } catch {
-    throw new Refusal('wrong_credentials');
+    throw new RequestRefused('wrong_credentials');
   }
 }

@@ -1,13 +1,13 @@
 import {randomUUID} from 'node:crypto';
 import {and, eq, gt, or, sql} from 'drizzle-orm';
 import {RETENTIONS} from '../../shared/privacy/terms';
-import {DAY_MS} from '../../shared/rules/durations';
+import {DAY_MS} from '../../shared/time/durations';
 import {before, type Caller, type Context} from '../context';
 import {CUTOFF, preparedOnce} from '../database/prepared';
 import {SQL_STATE, sqlStateOf} from '../database/sqlState';
 import type {Database} from '../database/types';
 import {spend} from '../limits';
-import {Refusal} from '../Refusal';
+import {RequestRefused} from '../RequestRefused';
 import {hashSecret, newToken} from '../secrets';
 import {sessions} from './tables';
 
@@ -50,11 +50,11 @@ export async function authenticate(
   {db, now, limits}: Context,
   token: unknown,
 ): Promise<Caller> {
-  if (typeof token !== 'string') throw new Refusal('unauthorized');
+  if (typeof token !== 'string') throw new RequestRefused('unauthorized');
   const hash = hashSecret(token);
   const [session] = await sessionByToken(db).execute({hash});
   if (!session || session.renewedAt <= sessionCutoff(now())) {
-    throw new Refusal('unauthorized');
+    throw new RequestRefused('unauthorized');
   }
   if (session.nextTokenHash === hash) {
     await db
@@ -119,5 +119,5 @@ export async function explainLostRace(
 ): Promise<unknown> {
   if (sqlStateOf(error) !== SQL_STATE.foreignKeyViolation) return error;
   const live = caller && (await liveSessionIds(context, [caller.sessionId]));
-  return new Refusal(live?.size ? 'not_found' : 'unauthorized');
+  return new RequestRefused(live?.size ? 'not_found' : 'unauthorized');
 }

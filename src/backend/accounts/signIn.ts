@@ -15,7 +15,7 @@ import type {Context} from '../context';
 import {inTransaction} from '../database/transaction';
 import type {Database} from '../database/types';
 import {spend} from '../limits';
-import {Refusal} from '../Refusal';
+import {RequestRefused} from '../RequestRefused';
 import {hashSecret, newReadableCode, newToken} from '../secrets';
 import {lockErasureKey, unlockErasureKey} from './erasureKeys';
 import {limitGuesses} from './guessing';
@@ -73,7 +73,7 @@ export async function register(
         return {token, erasureKey, user: toUser(row), recoveryCode};
       }
       if (await userNamed(tx, profile.username)) {
-        throw new Refusal('username_taken', {field: 'username'});
+        throw new RequestRefused('username_taken', {field: 'username'});
       }
     }
   });
@@ -92,7 +92,7 @@ export async function checkPassword(
     await hashPassword(password);
     return null;
   });
-  if (!user) throw new Refusal('wrong_credentials');
+  if (!user) throw new RequestRefused('wrong_credentials');
   await spend(limits.signInsByUser, user.id);
   const erasureKey = await unlockErasureKey(db, user.id, 'password', password);
   return {user, erasureKey};
@@ -109,7 +109,7 @@ export async function signIn(
     const {me} = await lockUsers(tx, user.id);
     // A recovery may have changed the password since it was checked.
     if (me.passwordHash !== user.passwordHash) {
-      throw new Refusal('wrong_credentials');
+      throw new RequestRefused('wrong_credentials');
     }
     const token = await openSession(tx, me.id, now());
     return {token, erasureKey, user: toUser(me)};
@@ -157,7 +157,7 @@ export async function recover(
       };
     });
   });
-  if (!recovered) throw new Refusal('wrong_recovery_code');
+  if (!recovered) throw new RequestRefused('wrong_recovery_code');
   for (const {id} of recovered.ended) hub.endSession(id, 'signed_out');
   return recovered.answer;
 }

@@ -1,14 +1,14 @@
 import {asc, eq, inArray} from 'drizzle-orm';
 import type {User} from '../../shared/contracts/accounts';
 import type {Database} from '../database/types';
-import {Refusal} from '../Refusal';
+import {RequestRefused} from '../RequestRefused';
 import {users} from './tables';
 
 export type UserRow = typeof users.$inferSelect;
 
 /** A missing row means that the account was deleted while its request was under way. */
 export function toUser(row: UserRow | undefined): User {
-  if (!row) throw new Refusal('unauthorized');
+  if (!row) throw new RequestRefused('unauthorized');
   return {
     id: row.id,
     username: row.username,
@@ -43,7 +43,7 @@ export async function lockUsers(
     .for('no key update');
   const me = rows.find(({id}) => id === callerId);
   const other = rows.find(({id}) => id === otherId);
-  if (!me) throw new Refusal('unauthorized');
-  if (!other) throw new Refusal('not_found');
+  if (!me) throw new RequestRefused('unauthorized');
+  if (!other) throw new RequestRefused('not_found');
   return {me, other};
 }

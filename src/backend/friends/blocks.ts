@@ -3,7 +3,7 @@ import type {Person} from '../../shared/contracts/friends';
 import {users} from '../accounts/tables';
 import type {Context} from '../context';
 import {preparedOnce, USER_ID} from '../database/prepared';
-import {Refusal} from '../Refusal';
+import {RequestRefused} from '../RequestRefused';
 import {separate} from './requests';
 import {blocks} from './tables';
 
@@ -29,12 +29,14 @@ export async function block(
   blockedId: string,
 ): Promise<void> {
   if (userId === blockedId) {
-    throw new Refusal('invalid_input', {message: 'You cannot block yourself.'});
+    throw new RequestRefused('invalid_input', {
+      message: 'You cannot block yourself.',
+    });
   }
   await separate(context, userId, blockedId, async tx => {
     await tx.insert(blocks).values({userId, blockedId}).onConflictDoNothing();
     if ((await tx.$count(blocks, eq(blocks.userId, userId))) > MAX_BLOCKS) {
-      throw new Refusal('limit_reached');
+      throw new RequestRefused('limit_reached');
     }
   });
   context.hub.setBlocked(userId, blockedId, true);

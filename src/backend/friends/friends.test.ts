@@ -5,7 +5,7 @@ import {
   outcomes,
   serverPerTest,
 } from '../../../testing/server/harness';
-import {DAY_MS, MINUTE_MS} from '../../shared/rules/durations';
+import {DAY_MS, MINUTE_MS} from '../../shared/time/durations';
 import {friendPresence} from '../../shared/rules/friends';
 
 const server = serverPerTest();

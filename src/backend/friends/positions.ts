@@ -9,7 +9,7 @@ import {
 import {sessions, users} from '../accounts/tables';
 import {before, type Caller, type Context} from '../context';
 import {preparedOnce, USER_ID} from '../database/prepared';
-import {Refusal} from '../Refusal';
+import {RequestRefused} from '../RequestRefused';
 import {toPosition} from './friendList';
 import {friendships, positions} from './tables';
 import {isFriendshipOf, otherThan} from './ties';
@@ -64,14 +64,14 @@ export async function sharePosition(
   const {lat, lng, altitudeM, accuracyM, ageMs} = update;
   const at = before(now(), ageMs);
   const [audience] = await audienceOf(db).execute({...caller});
-  if (!audience) throw new Refusal('unauthorized');
+  if (!audience) throw new RequestRefused('unauthorized');
 
   const {sharingPaused, friendIds} = audience;
   const resorts = library.list();
   const refusal =
     sharerRefusal({sharingPaused, hasFriends: friendIds.length > 0}) ??
     fixRefusal(update, resorts);
-  if (refusal) throw new Refusal(refusal);
+  if (refusal) throw new RequestRefused(refusal);
   const resort = resortAt(resorts, update, update.resortId);
   if (!resort || ageMs >= WHEREABOUTS_LIFE_MS) return;
 

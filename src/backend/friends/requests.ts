@@ -12,7 +12,7 @@ import type {Context} from '../context';
 import {inTransaction} from '../database/transaction';
 import type {Database} from '../database/types';
 import {spend} from '../limits';
-import {Refusal} from '../Refusal';
+import {RequestRefused} from '../RequestRefused';
 import {announceToFriends, friendsOf, toRequest} from './friendList';
 import {blocks, friendships} from './tables';
 import {isFriendshipOf, isPair, requestCutoff} from './ties';
@@ -27,9 +27,9 @@ async function holderOf(
     .select({id: users.id})
     .from(users)
     .where(eq(users.inviteCode, inviteCode));
-  if (!holder) throw new Refusal('unknown_invite_code');
+  if (!holder) throw new RequestRefused('unknown_invite_code');
   await limits.wrongInviteCodesByUser.reward(askerId);
-  if (holder.id === askerId) throw new Refusal('own_invite_code');
+  if (holder.id === askerId) throw new RequestRefused('own_invite_code');
   return holder.id;
 }
 
@@ -40,17 +40,17 @@ async function refuseIfBlocked(tx: Database, myId: string, otherId: string) {
     .from(blocks)
     .where(and(inArray(blocks.userId, pair), inArray(blocks.blockedId, pair)));
   if (found.some(({userId}) => userId === myId)) {
-    throw new Refusal('person_blocked');
+    throw new RequestRefused('person_blocked');
   }
   // Someone who was blocked is not told so.
-  if (found.length > 0) throw new Refusal('unknown_invite_code');
+  if (found.length > 0) throw new RequestRefused('unknown_invite_code');
 }
 
 async function refuseIfFull(tx: Database, myId: string, otherId: string) {
   const isFull = async (userId: string) =>
     (await tx.$count(friendships, isFriendshipOf(userId))) >= MAX_FRIENDS;
-  if (await isFull(myId)) throw new Refusal('friend_limit');
-  if (await isFull(otherId)) throw new Refusal('their_friend_limit');
+  if (await isFull(myId)) throw new RequestRefused('friend_limit');
+  if (await isFull(otherId)) throw new RequestRefused('their_friend_limit');
 }
 
 /** Where two people stand. Read it under `lockUsers`. */
@@ -93,12 +93,13 @@ export async function sendRequest(
   const otherId = await holderOf(context, inviteCode, myId);
   await spend(limits.friendRequestsByUser, myId);
 
-  type Outcome = SentRequest & {news?: FriendRequest};
-  const {id, state, news} = await inTransaction<Outcome>(db, async tx => {
+  type StoredRequest = SentRequest & {news?: FriendRequest};
+  const {id, state, news} = await inTransaction<StoredRequest>(db, async tx => {
     const {me} = await lockUsers(tx, myId, otherId);
     await refuseIfBlocked(tx, myId, otherId);
     const old = await standing(tx, myId, otherId, now());
-    if (old?.row.state === 'accepted') throw new Refusal('already_friends');
+    if (old?.row.state === 'accepted')
+      throw new RequestRefused('already_friends');
     await refuseIfFull(tx, myId, otherId);
 
     if (old?.isOpen && old.row.userA === myId) {
@@ -139,16 +140,16 @@ export async function acceptRequest(
     .select()
     .from(friendships)
     .where(isAddressedTo(myId, requestId));
-  if (!request) throw new Refusal('not_found');
+  if (!request) throw new RequestRefused('not_found');
   const askerId = request.userA;
 
   await inTransaction(db, async tx => {
     await lockUsers(tx, myId, askerId);
     const current = await standing(tx, myId, askerId, now());
-    if (current?.row.id !== requestId) throw new Refusal('not_found');
+    if (current?.row.id !== requestId) throw new RequestRefused('not_found');
     if (current.row.state === 'accepted') return;
-    if (current.row.state !== 'pending') throw new Refusal('not_found');
-    if (!current.isOpen) throw new Refusal('request_expired');
+    if (current.row.state !== 'pending') throw new RequestRefused('not_found');
+    if (!current.isOpen) throw new RequestRefused('request_expired');
     await refuseIfFull(tx, myId, askerId);
     await markAccepted(tx, requestId, now());
   });
@@ -156,7 +157,7 @@ export async function acceptRequest(
   await introduce(context, myId, askerId);
   const friends = await friendsOf(context, myId);
   const friend = friends.find(({userId}) => userId === askerId);
-  if (!friend) throw new Refusal('not_found');
+  if (!friend) throw new RequestRefused('not_found');
   return friend;
 }
 
@@ -184,7 +185,7 @@ export async function declineRequest(
       .returning();
     return row;
   });
-  if (!declined) throw new Refusal('not_found');
+  if (!declined) throw new RequestRefused('not_found');
   part(context, myId, declined.userA);
 }
 

@@ -7,7 +7,7 @@ import {feedbackRoutes} from '../feedback/routes';
 import {friendRoutes} from '../friends/routes';
 import {mountPages} from '../pages/routes';
 import {privacyRoutes} from '../privacy/routes';
-import {Refusal} from '../Refusal';
+import {RequestRefused} from '../RequestRefused';
 import {reportRoutes} from '../reports/routes';
 import {resortRoutes} from '../resorts/routes';
 import {savedRoutes} from '../saved/routes';
@@ -32,7 +32,7 @@ const HANDLERS: Handlers = {
   ...feedbackRoutes,
   health: async ({db}) => {
     await db.execute(sql`select 1`).catch(() => {
-      throw new Refusal('unavailable');
+      throw new RequestRefused('unavailable');
     });
     return {status: 'ok'};
   },

@@ -5,7 +5,7 @@ import {ENDPOINTS} from '../../shared/contracts/endpoints';
 import {authenticate, explainLostRace} from '../accounts/sessions';
 import type {Caller, Context} from '../context';
 import {spend} from '../limits';
-import {Refusal} from '../Refusal';
+import {RequestRefused} from '../RequestRefused';
 import {isSameSecret} from '../secrets';
 import {validate} from '../validate';
 import type {Handlers} from './handlers';
@@ -74,7 +74,7 @@ async function admit(
     auth === 'operator' &&
     !(token && operatorToken && isSameSecret(token, operatorToken))
   ) {
-    throw new Refusal('unauthorized', {
+    throw new RequestRefused('unauthorized', {
       message: 'The operator token is missing or wrong.',
     });
   }

@@ -2,24 +2,28 @@ import type {FastifyInstance, FastifyReply} from 'fastify';
 import {SERVER_TIME_HEADER} from '../../shared/contracts/endpoint';
 import type {Context} from '../context';
 import {faultOf, type LogEntry} from '../log';
-import {Refusal} from '../Refusal';
+import {RequestRefused} from '../RequestRefused';
 
 const failures = new WeakMap<FastifyReply, Pick<LogEntry, 'code' | 'fault'>>();
 
 /** Fastify's own errors and unexpected ones quote the request or the query, so their text is dropped. */
-function refusalFor(error: unknown): Refusal {
-  if (error instanceof Refusal) return error;
+function refusalFor(error: unknown): RequestRefused {
+  if (error instanceof RequestRefused) return error;
   const {statusCode = 500} = Object(error) as {statusCode?: number};
-  if (statusCode === 413) return new Refusal('too_large');
-  if (statusCode === 403 || statusCode === 404) return new Refusal('not_found');
-  if (statusCode >= 500) return new Refusal('internal');
-  return new Refusal('invalid_input', {
+  if (statusCode === 413) return new RequestRefused('too_large');
+  if (statusCode === 403 || statusCode === 404)
+    return new RequestRefused('not_found');
+  if (statusCode >= 500) return new RequestRefused('internal');
+  return new RequestRefused('invalid_input', {
     message: 'The address or the JSON body is malformed.',
   });
 }
 
 /** Sets the reply's status for an error, notes it for the log, and gives what the caller may be told. */
-export function refuse(reply: FastifyReply, error: unknown): Refusal['answer'] {
+export function refuse(
+  reply: FastifyReply,
+  error: unknown,
+): RequestRefused['answer'] {
   const {status, answer} = refusalFor(error);
   failures.set(reply, {
     code: answer.code,

@@ -2,7 +2,7 @@ import {existsSync} from 'node:fs';
 import {join} from 'node:path';
 import fastifyStatic from '@fastify/static';
 import type {FastifyInstance} from 'fastify';
-import {Refusal} from '../Refusal';
+import {RequestRefused} from '../RequestRefused';
 
 /** The build puts a hash of the content in the names of chunks and assets. */
 const HASHED_NAME = /-[A-Z2-7]{8}\.\w+(\.br|\.gz)?$/;
@@ -30,9 +30,9 @@ export async function serveWebApp(
   app.setNotFoundHandler((request, reply) => {
     const wantsPage =
       request.method === 'GET' && request.headers.accept?.includes('text/html');
-    if (!wantsPage) throw new Refusal('not_found');
+    if (!wantsPage) throw new RequestRefused('not_found');
     if (isBuilt) return reply.sendFile('index.html');
-    throw new Refusal('not_found', {
+    throw new RequestRefused('not_found', {
       message: 'The browser app is not built. Run "npm start" to build it.',
     });
   });

@@ -8,7 +8,7 @@ import {refuse} from '../http/outcomes';
 import {spend} from '../limits';
 import {eraseByKey} from '../privacy/erasure';
 import {about, exportData} from '../privacy/myData';
-import {Refusal} from '../Refusal';
+import {RequestRefused} from '../RequestRefused';
 import {validate} from '../validate';
 import {confirmationPage, receiptPage, signInPage} from './deletionPages';
 import type {Html} from './html';
@@ -34,7 +34,7 @@ export function mountPages(pages: FastifyInstance, context: Context): void {
 
   pages.post('/delete-account', async ({body, ip}, reply) => {
     const typed = v.safeParse(Credentials, body);
-    if (!typed.success) throw new Refusal('wrong_credentials');
+    if (!typed.success) throw new RequestRefused('wrong_credentials');
     const {user, erasureKey} = await checkPassword(context, typed.output, ip);
     const myData = await exportData(context, user.id);
     return send(reply, confirmationPage(user.displayName, myData, erasureKey));

@@ -10,7 +10,7 @@ import {
   PRACTICE,
 } from '../../../testing/server/harness';
 import {markedAccount} from '../../../testing/server/markedAccount';
-import {DAY_MS} from '../../shared/rules/durations';
+import {DAY_MS} from '../../shared/time/durations';
 
 onBothDatabases('account deletion', server => {
   const tables = async () => (await server.dump()).tables;

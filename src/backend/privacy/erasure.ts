@@ -1,7 +1,7 @@
 import {and, eq, sql} from 'drizzle-orm';
 import type {DataCounts, ErasureReceipt} from '../../shared/contracts/privacy';
 import {byCategory} from '../../shared/privacy/serverInventory';
-import {DAY_MS} from '../../shared/rules/durations';
+import {DAY_MS} from '../../shared/time/durations';
 import {userIdOf} from '../accounts/erasureKeys';
 import {users} from '../accounts/tables';
 import type {Context} from '../context';

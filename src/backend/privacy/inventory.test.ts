@@ -13,7 +13,7 @@ import {
   SERVER_INVENTORY,
 } from '../../shared/privacy/serverInventory';
 import {RETENTIONS, SECRET_PLACEHOLDER} from '../../shared/privacy/terms';
-import {DAY_MS} from '../../shared/rules/durations';
+import {DAY_MS} from '../../shared/time/durations';
 import {HOLDINGS} from './holdings';
 import {countData} from './myData';
 

@@ -13,7 +13,7 @@ import {
 import {users} from '../accounts/tables';
 import type {Context} from '../context';
 import type {Database} from '../database/types';
-import {Refusal} from '../Refusal';
+import {RequestRefused} from '../RequestRefused';
 import {HOLDINGS, ownedBy} from './holdings';
 
 type Row = Record<string, unknown>;
@@ -35,7 +35,7 @@ export async function countData(
     )
     .from(users)
     .where(eq(users.id, userId));
-  if (!counts) throw new Refusal('unauthorized');
+  if (!counts) throw new RequestRefused('unauthorized');
   return counts;
 }
 
@@ -66,6 +66,6 @@ export async function exportData(
     },
     {isolationLevel: 'repeatable read', accessMode: 'read only'},
   );
-  if (data.account.length === 0) throw new Refusal('unauthorized');
+  if (data.account.length === 0) throw new RequestRefused('unauthorized');
   return {...about(context), exportedAt: context.now().toISOString(), data};
 }

@@ -3,7 +3,7 @@ import {
   SERVER_INVENTORY,
 } from '../../shared/privacy/serverInventory';
 import {RETENTIONS} from '../../shared/privacy/terms';
-import {DAY_MS} from '../../shared/rules/durations';
+import {DAY_MS} from '../../shared/time/durations';
 import {before, type Context} from '../context';
 import {HOLDINGS} from './holdings';
 

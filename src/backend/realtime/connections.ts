@@ -18,7 +18,7 @@ import {friendsOf, requestsOf} from '../friends/friendList';
 import {sharePosition} from '../friends/positions';
 import {spend} from '../limits';
 import {faultOf} from '../log';
-import {Refusal} from '../Refusal';
+import {RequestRefused} from '../RequestRefused';
 import {postReport} from '../reports/posting';
 import {vote} from '../reports/voting';
 import {alertsFor} from '../sos/alerts';
@@ -27,10 +27,14 @@ import {ROOM} from './rooms';
 
 const MAX_SOCKETS_PER_USER = 20;
 
-function refusalFor({log}: Context, source: string, error: unknown): Refusal {
-  if (error instanceof Refusal) return error;
+function refusalFor(
+  {log}: Context,
+  source: string,
+  error: unknown,
+): RequestRefused {
+  if (error instanceof RequestRefused) return error;
   log({source: `socket ${source}`, code: 'internal', fault: faultOf(error)});
-  return new Refusal('internal');
+  return new RequestRefused('internal');
 }
 
 /** Every event is limited and validated here, and acknowledged if the client asks. */
@@ -120,7 +124,7 @@ function welcome(context: Context, socket: Socket): void {
 
   async function ifSignedIn<T>(write: () => Promise<T>): Promise<T> {
     await closeRevokedSockets(context, [socket]);
-    if (!socket.connected) throw new Refusal('unauthorized');
+    if (!socket.connected) throw new RequestRefused('unauthorized');
     return write();
   }
   listen(context, socket, 'position:update', update =>
@@ -147,7 +151,7 @@ export function acceptSockets(context: Context): void {
       const caller = await authenticate(context, socket.handshake.auth.token);
       const open = io.sockets.adapter.rooms.get(ROOM.user(caller.userId));
       if ((open?.size ?? 0) >= MAX_SOCKETS_PER_USER) {
-        throw new Refusal('rate_limited');
+        throw new RequestRefused('rate_limited');
       }
       socket.data.caller = caller;
       next();

@@ -4,7 +4,7 @@ import {LONGEST_LIFE_MS} from '../../shared/rules/reports';
 import {users} from '../accounts/tables';
 import {before, type Context} from '../context';
 import {blocks} from '../friends/tables';
-import {Refusal} from '../Refusal';
+import {RequestRefused} from '../RequestRefused';
 import {reports, votes} from './tables';
 
 const MAX_LISTED = 1000;
@@ -67,7 +67,7 @@ export async function findReport(
   viewerId: string | null,
 ): Promise<FeedReport> {
   const [report] = await selectReports(context, viewerId, eq(reports.id, id));
-  if (!report) throw new Refusal('not_found');
+  if (!report) throw new RequestRefused('not_found');
   return report;
 }
 

@@ -1,7 +1,7 @@
 import {randomUUID} from 'node:crypto';
 import {and, desc, eq, gt, inArray, lt} from 'drizzle-orm';
 import type {FeedReport, NewReport} from '../../shared/contracts/reports';
-import {momentOnLocalDay} from '../../shared/resort/localTime';
+import {momentOnLocalDay} from '../../shared/time/localTime';
 import {
   LONGEST_LIFE_MS,
   newReportLife,
@@ -12,7 +12,7 @@ import {before, type Context} from '../context';
 import {inTransaction} from '../database/transaction';
 import type {Database} from '../database/types';
 import {spend} from '../limits';
-import {Refusal} from '../Refusal';
+import {RequestRefused} from '../RequestRefused';
 import {announceReport, findReport, withoutHiddenComment} from './feed';
 import {reports} from './tables';
 
@@ -55,7 +55,7 @@ async function refuseIfTooSoon(
     .limit(1);
   if (!neighbour) return;
   const waitMs = +neighbour.createdAt + REPORT_INTERVAL_MS - +now;
-  throw new Refusal('report_too_soon', {
+  throw new RequestRefused('report_too_soon', {
     retryAfterS: Math.max(1, Math.ceil(waitMs / 1000)),
   });
 }
@@ -71,7 +71,7 @@ export async function postReport(
   const target = (await library.targetsOf(resortId)).find(
     ({type, id}) => type === post.targetType && id === post.targetId,
   );
-  if (!target) throw new Refusal('unknown_target');
+  if (!target) throw new RequestRefused('unknown_target');
 
   const createdAt = before(now(), Math.min(ageMs, LONGEST_LIFE_MS));
   const {expiresAt, latestExpiry} = newReportLife(
@@ -94,7 +94,7 @@ export async function postReport(
     await lockUsers(tx, authorId);
     const earlierId = await earlierAttempt(tx, authorId, post.clientId);
     if (earlierId) return earlierId;
-    if (row.expiresAt <= now()) throw new Refusal('report_expired');
+    if (row.expiresAt <= now()) throw new RequestRefused('report_expired');
     await refuseIfTooSoon(tx, row, target.pieceIds, now());
     await spend(limits.reportsByUser, authorId);
     await tx.insert(reports).values(row);

@@ -8,7 +8,7 @@ import {
   serverPerTest,
 } from '../../../testing/server/harness';
 import {decodePackage, encodePackage} from '../../shared/package/codec';
-import {HOUR_MS, MINUTE_MS} from '../../shared/rules/durations';
+import {HOUR_MS, MINUTE_MS} from '../../shared/time/durations';
 
 const server = serverPerTest();
 

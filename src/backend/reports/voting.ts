@@ -4,7 +4,7 @@ import {confirmedExpiry, FLAGS_TO_HIDE} from '../../shared/rules/reports';
 import type {Context} from '../context';
 import {inTransaction} from '../database/transaction';
 import type {Database} from '../database/types';
-import {Refusal} from '../Refusal';
+import {RequestRefused} from '../RequestRefused';
 import {
   announceReport,
   findReport,
@@ -50,8 +50,8 @@ export async function vote(
       .from(reports)
       .where(isThisReport)
       .for('no key update');
-    if (!row) throw new Refusal('not_found');
-    if (row.authorId === userId) throw new Refusal('own_report');
+    if (!row) throw new RequestRefused('not_found');
+    if (row.authorId === userId) throw new RequestRefused('own_report');
     if (row.isHidden) return false;
 
     const added = await tx
@@ -60,7 +60,7 @@ export async function vote(
       .onConflictDoNothing()
       .returning();
     if (added.length === 0) return false;
-    if (row.expiresAt <= now()) throw new Refusal('report_expired');
+    if (row.expiresAt <= now()) throw new RequestRefused('report_expired');
     const effect = await effectOf(tx, kind, row);
     await tx.update(reports).set(effect).where(isThisReport);
     return true;

@@ -12,7 +12,7 @@ import {
 } from '../../shared/package/manifest';
 import {CATALOGUE} from '../../shared/resort/catalogue';
 import {faultOf, type Log} from '../log';
-import {Refusal} from '../Refusal';
+import {RequestRefused} from '../RequestRefused';
 import {targetsIn, type Target} from './targets';
 
 /** An import changes the folder's time and shows at once; a file copied over another shows after this long. */
@@ -45,7 +45,7 @@ export class ResortLibrary {
 
   find(resortId: string): Resort {
     const resort = this.list().find(({id}) => id === resortId);
-    if (!resort) throw new Refusal('unknown_resort');
+    if (!resort) throw new RequestRefused('unknown_resort');
     return resort;
   }
 
@@ -57,13 +57,13 @@ export class ResortLibrary {
     } catch (error) {
       if ((error as NodeJS.ErrnoException).code !== 'ENOENT') throw error;
       const isOld = version > 0 && version < packageVersion;
-      throw new Refusal(isOld ? 'package_outdated' : 'no_package');
+      throw new RequestRefused(isOld ? 'package_outdated' : 'no_package');
     }
   }
 
   async targetsOf(resortId: string): Promise<Target[]> {
     const {package: offered, packageVersion} = this.find(resortId);
-    if (!offered) throw new Refusal('no_package');
+    if (!offered) throw new RequestRefused('no_package');
     const known = this.targets.get(resortId);
     if (known?.sha256 === offered.sha256) return known.all;
     const bytes = await this.readPackage(resortId, packageVersion);

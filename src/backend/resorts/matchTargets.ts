@@ -2,7 +2,7 @@ import type {StatusChange} from '../../shared/contracts/admin';
 import {rulerAt} from '../../shared/geo/measure';
 import type {Status} from '../../shared/resort/vocabulary';
 import {foldText, wordMatcher} from '../../shared/text/fold';
-import {Refusal} from '../Refusal';
+import {RequestRefused} from '../RequestRefused';
 import type {Target} from './targets';
 
 /** Pieces of one name that come this close are one piste. Farther apart, they are namesakes. */
@@ -102,5 +102,5 @@ export function matchTargets(
     ...(unlisted > 0 ? [`And ${unlisted} more.`] : []),
     'Nothing was changed.',
   ];
-  throw new Refusal('unknown_target', {message: lines.join('\n')});
+  throw new RequestRefused('unknown_target', {message: lines.join('\n')});
 }

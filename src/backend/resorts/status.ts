@@ -1,7 +1,7 @@
 import {asc, eq, sql} from 'drizzle-orm';
 import type {StatusChange, TargetStatus} from '../../shared/contracts/admin';
 import type {ResortStatus} from '../../shared/contracts/resorts';
-import {momentOnLocalDay} from '../../shared/resort/localTime';
+import {momentOnLocalDay} from '../../shared/time/localTime';
 import type {Status} from '../../shared/resort/vocabulary';
 import {statusesNow, statusNow} from '../../shared/rules/officialStatus';
 import type {Context} from '../context';

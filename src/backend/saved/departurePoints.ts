@@ -5,7 +5,7 @@ import {lockUsers} from '../accounts/users';
 import type {Context} from '../context';
 import {inTransaction} from '../database/transaction';
 import type {Database} from '../database/types';
-import {Refusal} from '../Refusal';
+import {RequestRefused} from '../RequestRefused';
 import {recordRemoval, refuseIfRemoved} from './removals';
 import {departurePoints as table} from './tables';
 
@@ -46,7 +46,7 @@ export async function savePoint(
     await lockUsers(tx, userId);
     await refuseIfRemoved(tx, userId, 'point', point.id);
     const old = await pointsOf(tx, userId);
-    if (!hasRoomFor(old, point)) throw new Refusal('ski_room_full');
+    if (!hasRoomFor(old, point)) throw new RequestRefused('ski_room_full');
     const next = withPoint(old, point);
     await storeChanges(tx, {userId, createdAt: now()}, old, next);
     return next.find(({id}) => id === point.id) ?? point;

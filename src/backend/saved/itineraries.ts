@@ -5,7 +5,7 @@ import {lockUsers} from '../accounts/users';
 import {before, type Context} from '../context';
 import {inTransaction} from '../database/transaction';
 import type {Database} from '../database/types';
-import {Refusal} from '../Refusal';
+import {RequestRefused} from '../RequestRefused';
 import {recordRemoval, refuseIfRemoved} from './removals';
 import {itineraries as table} from './tables';
 
@@ -43,7 +43,7 @@ export async function saveItinerary(
     await refuseIfRemoved(tx, userId, 'itinerary', route.id);
     const others = and(eq(table.userId, userId), ne(table.id, route.id));
     if ((await tx.$count(table, others)) >= MAX_SAVED_ITINERARIES) {
-      throw new Refusal('limit_reached');
+      throw new RequestRefused('limit_reached');
     }
     const [row] = await tx
       .insert(table)

@@ -1,6 +1,6 @@
 import {and, desc, eq, inArray} from 'drizzle-orm';
 import type {Database} from '../database/types';
-import {Refusal} from '../Refusal';
+import {RequestRefused} from '../RequestRefused';
 import {removals} from './tables';
 
 /** Far above a lifetime of real use; past it, the oldest are forgotten. */
@@ -30,7 +30,7 @@ export async function refuseIfRemoved(
   id: string,
 ): Promise<void> {
   const isRemoved = and(ofUser(userId, kind), eq(removals.id, id));
-  if (await tx.$count(removals, isRemoved)) throw new Refusal('deleted');
+  if (await tx.$count(removals, isRemoved)) throw new RequestRefused('deleted');
 }
 
 /** Also for an id that the server has not seen: its upload may still be on the way. */

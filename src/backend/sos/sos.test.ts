@@ -6,7 +6,7 @@ import {
   OPERATOR,
   serverPerTest,
 } from '../../../testing/server/harness';
-import {DAY_MS, HOUR_MS, MINUTE_MS} from '../../shared/rules/durations';
+import {DAY_MS, HOUR_MS, MINUTE_MS} from '../../shared/time/durations';
 
 const server = serverPerTest();
 

@@ -1,6 +1,6 @@
 import {InvalidArgumentError, type Command} from 'commander';
 import type {DownloadWatch} from '../../importer/download/downloadResorts';
-import {HOUR_MS} from '../../shared/rules/durations';
+import {HOUR_MS} from '../../shared/time/durations';
 import {CommandError} from '../support/errors';
 import {note, print, showPassing} from '../support/output';
 import {integerParser, parseAddress} from '../support/parsers';

@@ -1,9 +1,9 @@
 import type {Command} from 'commander';
 import type {NearbyOrder, NearbyRow} from '../../shared/nearby/types';
-import {localClock, localMinutes} from '../../shared/resort/localTime';
+import {localClock, localMinutes} from '../../shared/time/localTime';
 import {POI_CATEGORIES, type PoiCategory} from '../../shared/resort/vocabulary';
-import {isLate} from '../../shared/routing/liftHours';
-import {MINUTE_MS} from '../../shared/rules/durations';
+import {isLate} from '../../shared/routing/network/liftHours';
+import {MINUTE_MS} from '../../shared/time/durations';
 import {
   conditionsFrom,
   type SkierOptions,

@@ -1,6 +1,6 @@
 import {type Command, InvalidArgumentError} from 'commander';
 import type {LatLng} from '../../shared/geo/types';
-import {momentOnLocalDay} from '../../shared/resort/localTime';
+import {momentOnLocalDay} from '../../shared/time/localTime';
 import type {ResortPackage} from '../../shared/resort/model';
 import {
   DIFFICULTIES,

@@ -1,14 +1,14 @@
 import {bboxContains} from '../../shared/geo/measure';
 import type {LatLng} from '../../shared/geo/types';
 import type {Landmark} from '../../shared/nearby/landmark';
-import {localClock} from '../../shared/resort/localTime';
+import {localClock} from '../../shared/time/localTime';
 import type {Lift, ResortInfo, Slope} from '../../shared/resort/model';
 import type {LiftType} from '../../shared/resort/vocabulary';
 import type {
   Leg,
   LiftLeg,
-  Refusal,
-  RouteEnd,
+  RouteRefusal,
+  WhichEnd,
   RouteWarning,
   SlopeOrLift,
 } from '../../shared/routing/types';
@@ -92,9 +92,9 @@ export function describeWarning(
 }
 
 export function describeRefusal(
-  refusal: Refusal,
+  refusal: RouteRefusal,
   resort: ResortInfo,
-  ends: Record<RouteEnd, LatLng>,
+  ends: Record<WhichEnd, LatLng>,
 ): string {
   switch (refusal.reason) {
     case 'too_hard':
@@ -115,7 +115,7 @@ export function describeRefusal(
 }
 
 export function describeOutside(
-  end: RouteEnd,
+  end: WhichEnd,
   {lat, lng}: LatLng,
   {name, bbox, centre}: ResortInfo,
 ): string {
@@ -126,7 +126,7 @@ export function describeOutside(
 }
 
 /** For a row of a table. */
-export function briefRefusal(refusal: Refusal): string {
+export function briefRefusal(refusal: RouteRefusal): string {
   switch (refusal.reason) {
     case 'too_hard':
       return `${refusal.etaMin} min, but needs a ${refusal.needed}`;

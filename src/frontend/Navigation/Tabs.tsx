@@ -6,7 +6,7 @@ import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {useRequests} from '../hooks/useFriends';
 import {colours} from '../lib/theme';
 import {FriendsScreen} from '../screens/Friends/FriendsScreen';
-import {MapScreen} from '../screens/Map/MapScreen';
+import {SkiMapScreen} from '../screens/Map/SkiMapScreen';
 import {ProfileScreen} from '../screens/Profile/ProfileScreen';
 import {ReportsScreen} from '../screens/Reports/ReportsScreen';
 import {SkiRoomScreen} from '../screens/SkiRoom/SkiRoomScreen';
@@ -66,7 +66,7 @@ export function Tabs(): ReactElement {
           </Txt>
         ),
       })}>
-      <Tab.Screen name="Map" component={MapScreen} />
+      <Tab.Screen name="Map" component={SkiMapScreen} />
       <Tab.Screen
         name="Friends"
         component={FriendsScreen}

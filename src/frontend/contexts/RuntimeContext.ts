@@ -1,6 +1,6 @@
 import {createContext, useContext} from 'react';
 import type {Services} from '../services/createServices';
-import type {Runtime} from './createRuntime';
+import type {Runtime} from '../runtime/createRuntime';
 
 export const RuntimeContext = createContext<Runtime | null>(null);
 

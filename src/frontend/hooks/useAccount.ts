@@ -5,7 +5,7 @@ import {
   entriesOf,
   type OutboxEntry,
   type WriteName,
-} from '../contexts/account/outboxEntry';
+} from '../runtime/account/outboxEntry';
 import {useRuntime} from '../contexts/RuntimeContext';
 
 /** Null for a guest. */

@@ -3,7 +3,7 @@ import {useIntl} from 'react-intl';
 import {createSearch} from '../../shared/scene/search';
 import type {MapFeature} from '../../shared/scene/types';
 import {useRuntime} from '../contexts/RuntimeContext';
-import {featureKind} from '../lib/featureWords';
+import {featureKind} from '../wording/featureWords';
 import {useResort} from './useResort';
 
 /** The open resort's pistes, lifts and places that match a query, best first. It needs no network. */

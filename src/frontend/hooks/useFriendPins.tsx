@@ -1,9 +1,9 @@
 import {useMemo} from 'react';
 import {defineMessages, useIntl} from 'react-intl';
 import {friendPresence} from '../../shared/rules/friends';
-import {formatAge} from '../lib/format';
+import {formatAge} from '../wording/format';
 import {FriendSheet} from '../screens/Friends/FriendSheet';
-import {presenceText} from '../screens/Friends/friendWords';
+import {presenceText} from '../wording/friendWords';
 import type {MapPin} from '../sharedComponents/ResortMap/types';
 import {useFriendEnds, useFriends} from './useFriends';
 import {useServerNow} from './useServerNow';

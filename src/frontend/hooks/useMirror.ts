@@ -1,8 +1,8 @@
 import {useFocusEffect} from '@react-navigation/native';
 import {useCallback} from 'react';
 import {useStore} from 'zustand';
-import {MINUTE_MS} from '../../shared/rules/durations';
-import type {Dated, Mirror} from '../contexts/social/mirror';
+import {MINUTE_MS} from '../../shared/time/durations';
+import type {Dated, Mirror} from '../runtime/social/mirror';
 import {useServices} from '../contexts/RuntimeContext';
 
 /**

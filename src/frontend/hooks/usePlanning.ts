@@ -2,12 +2,12 @@ import {useFocusEffect, useIsFocused} from '@react-navigation/native';
 import {useMemo, useState} from 'react';
 import {useStore} from 'zustand';
 import type {Fix} from '../../shared/geo/types';
-import {MINUTE_MS} from '../../shared/rules/durations';
+import {MINUTE_MS} from '../../shared/time/durations';
 import {
   conditionsFor,
   type FullConditions,
   type RouteOptions,
-} from '../contexts/planning/conditions';
+} from '../runtime/planning/conditions';
 import {useRuntime} from '../contexts/RuntimeContext';
 import type {RouteEnd} from '../lib/routeEnd';
 import {useNow} from './useNow';

@@ -1,5 +1,5 @@
 import {useFocusEffect} from '@react-navigation/native';
-import type {PositionState} from '../contexts/position/position';
+import type {PositionState} from '../runtime/position/position';
 import {useRuntime} from '../contexts/RuntimeContext';
 import {useStoreOnScreen} from './useStoreOnScreen';
 

@@ -1,5 +1,5 @@
 import {useStore} from 'zustand';
-import type {PreferencesState} from '../contexts/core/preferences';
+import type {PreferencesState} from '../runtime/core/preferences';
 import {useRuntime} from '../contexts/RuntimeContext';
 
 export function usePreferences(): PreferencesState {

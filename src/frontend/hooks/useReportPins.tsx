@@ -1,7 +1,7 @@
 import {useMemo} from 'react';
 import {useIntl} from 'react-intl';
 import {pinSpot, type ReportTarget} from '../../shared/resort/reportTargets';
-import {headline} from '../screens/Reports/reportWords';
+import {headline} from '../wording/reportWords';
 import {TargetReportsSheet} from '../screens/Reports/TargetReportsSheet';
 import type {MapPin} from '../sharedComponents/ResortMap/types';
 import {useReports, type ShownReport} from './useReports';

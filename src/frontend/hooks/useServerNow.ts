@@ -1,5 +1,5 @@
 import {useStore} from 'zustand';
-import {SECOND_MS} from '../../shared/rules/durations';
+import {SECOND_MS} from '../../shared/time/durations';
 import {useRuntime} from '../contexts/RuntimeContext';
 import {useNow} from './useNow';
 

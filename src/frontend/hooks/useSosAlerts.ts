@@ -2,7 +2,7 @@ import {useStore} from 'zustand';
 import {useShallow} from 'zustand/shallow';
 import {WHEREABOUTS_LIFE_MS} from '../../shared/rules/friends';
 import {useRuntime} from '../contexts/RuntimeContext';
-import type {KeptAlert} from '../contexts/sos/friendAlerts';
+import type {KeptAlert} from '../runtime/sos/friendAlerts';
 
 /** Each friend's latest SOS of the last day. */
 export function useSosAlerts(): KeptAlert[] {

@@ -1,6 +1,6 @@
 import {useMemo} from 'react';
 import {useIntl} from 'react-intl';
-import {alertTitle} from '../lib/sosWords';
+import {alertTitle} from '../wording/sosWords';
 import {AlertDetails} from '../screens/Sos/AlertDetails';
 import type {MapPin} from '../sharedComponents/ResortMap/types';
 import {Sheet} from '../sharedComponents/Sheet';

@@ -1,5 +1,5 @@
 import {useStore} from 'zustand';
-import type {Statuses} from '../contexts/map/statuses';
+import type {Statuses} from '../runtime/map/statuses';
 import {useRuntime} from '../contexts/RuntimeContext';
 
 export function useStatuses(): Statuses {

@@ -2,7 +2,7 @@ import {useNavigation} from '@react-navigation/native';
 import {useEffect, useEffectEvent, useState} from 'react';
 import type {FieldPath, FieldValues, UseFormReturn} from 'react-hook-form';
 import {useIntl} from 'react-intl';
-import {failureText} from '../lib/failureText';
+import {failureText} from '../wording/failureText';
 import {failureCode, type FailureCode} from '../services/api/ApiFailure';
 
 interface Options<Values extends FieldValues, Output> {

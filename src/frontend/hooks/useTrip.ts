@@ -4,8 +4,8 @@ import {homeInReach, returnRefusal} from '../../shared/nearby/returnTrip';
 import {planRoute} from '../../shared/routing/planRoute';
 import type {
   Conditions,
-  Position,
-  Refusal,
+  SkierSpot,
+  RouteRefusal,
   RouteResult,
 } from '../../shared/routing/types';
 import type {RouteEnd} from '../lib/routeEnd';
@@ -15,14 +15,14 @@ import {useHome} from './useSaved';
 export interface NoWayBack {
   /** Null where it is the start that cannot be regained. */
   home: RouteEnd | null;
-  refusal: Refusal;
+  refusal: RouteRefusal;
 }
 
 export type Trip = RouteResult & {noWayBack: NoWayBack | null};
 
 /** The route between two ends and whether there is a way back, or null while an end is missing. */
 export function useTrip(
-  from: Position | null,
+  from: SkierSpot | null,
   to: (Spot & Partial<Pick<RouteEnd, 'kind'>>) | null,
   conditions: Conditions,
 ): Trip | null {

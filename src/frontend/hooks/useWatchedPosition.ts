@@ -1,7 +1,7 @@
 import {useIsFocused} from '@react-navigation/native';
 import {useEffect, useReducer} from 'react';
-import {FRESH_FIX_MS} from '../contexts/position/gpsState';
-import type {PositionState} from '../contexts/position/position';
+import {FRESH_FIX_MS} from '../runtime/position/gpsState';
+import type {PositionState} from '../runtime/position/position';
 import {useRuntime} from '../contexts/RuntimeContext';
 
 /**

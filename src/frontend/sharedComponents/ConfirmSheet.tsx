@@ -1,6 +1,6 @@
 import type {ReactElement} from 'react';
 import {useIntl} from 'react-intl';
-import {common} from '../lib/commonMessages';
+import {common} from '../wording/commonMessages';
 import {PillButton} from './PillButton';
 import {Sheet} from './Sheet';
 import {Txt} from './Txt';

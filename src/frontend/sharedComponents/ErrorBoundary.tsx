@@ -1,7 +1,7 @@
 import {Component, type ReactElement, type ReactNode} from 'react';
 import {defineMessages, useIntl} from 'react-intl';
 import {ScrollView, StyleSheet} from 'react-native';
-import {common} from '../lib/commonMessages';
+import {common} from '../wording/commonMessages';
 import {EmptyState} from './EmptyState';
 import {PillButton} from './PillButton';
 

@@ -4,7 +4,7 @@ import {statusOf} from '../../shared/scene/runs';
 import type {MapFeature} from '../../shared/scene/types';
 import {useStatuses} from '../hooks/useStatuses';
 import {inks} from '../lib/mapTheme';
-import {liftKind} from '../lib/skiWords';
+import {liftKind} from '../wording/skiWords';
 import {DifficultyMark} from './DifficultyMark';
 import {Icon} from './Icon';
 import {MapSymbol} from './MapSymbol';

@@ -4,7 +4,7 @@ import {StyleSheet, View} from 'react-native';
 import Svg, {G, Path} from 'react-native-svg';
 import type {Line} from '../../shared/geo/types';
 import {profileOf, type ProfilePoint} from '../../shared/scene/profile';
-import {formatDistance, formatMetres} from '../lib/format';
+import {formatDistance, formatMetres} from '../wording/format';
 import {space} from '../lib/theme';
 import {Txt} from './Txt';
 

@@ -9,7 +9,7 @@ import {
   LENGTHS,
   PointName,
 } from '../../shared/contracts/inputs';
-import {common} from '../lib/commonMessages';
+import {common} from '../wording/commonMessages';
 import {inputRules} from '../lib/inputRules';
 import {ConfirmSheet} from './ConfirmSheet';
 import {FormField} from './FormField';

@@ -1,7 +1,7 @@
 import type {ReactElement} from 'react';
 import {defineMessages, useIntl} from 'react-intl';
 import {ActivityIndicator, StyleSheet} from 'react-native';
-import {common} from '../lib/commonMessages';
+import {common} from '../wording/commonMessages';
 import {colours, space} from '../lib/theme';
 import {EmptyState} from './EmptyState';
 import {PillButton} from './PillButton';

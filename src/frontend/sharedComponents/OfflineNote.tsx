@@ -2,9 +2,9 @@ import type {ReactElement} from 'react';
 import {defineMessages, useIntl} from 'react-intl';
 import {StyleSheet} from 'react-native';
 import {useStore} from 'zustand';
-import type {Dated, Mirror} from '../contexts/social/mirror';
+import type {Dated, Mirror} from '../runtime/social/mirror';
 import {useNow} from '../hooks/useNow';
-import {formatClock} from '../lib/format';
+import {formatClock} from '../wording/format';
 import {space} from '../lib/theme';
 import {Banner} from './Banner';
 

@@ -16,7 +16,7 @@ import {KeyboardAvoidingView, ScrollView, StyleSheet, View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {useServices} from '../contexts/RuntimeContext';
 import {colours, size, space} from '../lib/theme';
-import {IconButton} from './IconButton';
+import {GlyphButton} from './GlyphButton';
 import {Txt} from './Txt';
 
 const m = defineMessages({
@@ -66,7 +66,7 @@ export function Page({
     <KeyboardAvoidingView behavior="padding" style={styles.page}>
       <View style={[styles.header, {marginTop: insets.top}]}>
         {hasBack && (
-          <IconButton
+          <GlyphButton
             icon="arrow-left"
             label={formatMessage(m.back)}
             onPress={onBack ?? navigation.goBack}

@@ -1,10 +1,10 @@
 import type {ReactElement} from 'react';
 import {defineMessages, useIntl} from 'react-intl';
 import {isWeakFix} from '../../shared/geo/fixQuality';
-import {MINUTE_MS} from '../../shared/rules/durations';
+import {MINUTE_MS} from '../../shared/time/durations';
 import {useNow} from '../hooks/useNow';
 import {usePosition} from '../hooks/usePosition';
-import {formatAge} from '../lib/format';
+import {formatAge} from '../wording/format';
 import {Banner} from './Banner';
 
 const m = defineMessages({

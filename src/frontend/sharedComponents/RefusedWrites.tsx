@@ -1,10 +1,10 @@
 import type {ReactElement} from 'react';
 import {defineMessages, useIntl} from 'react-intl';
 import type {StyleProp, ViewStyle} from 'react-native';
-import type {OutboxEntry, WriteName} from '../contexts/account/outboxEntry';
+import type {OutboxEntry, WriteName} from '../runtime/account/outboxEntry';
 import {useRuntime} from '../contexts/RuntimeContext';
 import {useOutbox} from '../hooks/useAccount';
-import {refusalText} from '../lib/failureText';
+import {refusalText} from '../wording/failureText';
 import {Banner} from './Banner';
 import {PillButton} from './PillButton';
 

@@ -1,7 +1,7 @@
 import {useState, type ReactElement, type ReactNode} from 'react';
 import {defineMessages, useIntl} from 'react-intl';
 import {StyleSheet, View} from 'react-native';
-import {common} from '../lib/commonMessages';
+import {common} from '../wording/commonMessages';
 import {space} from '../lib/theme';
 import {ConfirmSheet} from './ConfirmSheet';
 import {NameSheet} from './NameSheet';

@@ -3,7 +3,7 @@ import {defineMessages, useIntl} from 'react-intl';
 import {StyleSheet, TextInput, View} from 'react-native';
 import {colours, radius, size, space} from '../lib/theme';
 import {Icon} from './Icon';
-import {IconButton} from './IconButton';
+import {GlyphButton} from './GlyphButton';
 import {fontStyle} from './Txt';
 
 const m = defineMessages({
@@ -41,7 +41,7 @@ export function SearchField({
         style={[fontStyle('body'), styles.input]}
       />
       {value !== '' && (
-        <IconButton
+        <GlyphButton
           icon="close-circle"
           colour={colours.muted}
           label={formatMessage(m.clear)}

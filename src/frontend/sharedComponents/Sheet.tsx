@@ -14,7 +14,7 @@ import {Pressable, StyleSheet, View, type ViewProps} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {useServices} from '../contexts/RuntimeContext';
 import {colours, radius, shadows, size, space} from '../lib/theme';
-import {IconButton} from './IconButton';
+import {GlyphButton} from './GlyphButton';
 import {Txt} from './Txt';
 
 const m = defineMessages({
@@ -95,7 +95,7 @@ export function Sheet({
                 style={styles.title}>
                 {title}
               </Txt>
-              <IconButton
+              <GlyphButton
                 icon="close"
                 label={formatMessage(m.close)}
                 onPress={onClose}

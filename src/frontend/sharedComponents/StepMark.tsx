@@ -1,7 +1,7 @@
 import type {ReactElement} from 'react';
 import type {Leg} from '../../shared/routing/types';
 import {LIFT_ICONS} from '../lib/mapIcons';
-import {liftKind} from '../lib/skiWords';
+import {liftKind} from '../wording/skiWords';
 import {DifficultyMark} from './DifficultyMark';
 import {Icon} from './Icon';
 

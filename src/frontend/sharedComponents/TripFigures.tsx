@@ -1,11 +1,11 @@
 import type {ReactElement} from 'react';
 import {defineMessages, useIntl} from 'react-intl';
 import {StyleSheet, View} from 'react-native';
-import type {Refusal, Route} from '../../shared/routing/types';
-import {formatMinutes} from '../lib/format';
-import {briefRefusal} from '../lib/refusalWords';
-import {liftCountText} from '../lib/routeWords';
-import {difficultyNames} from '../lib/skiWords';
+import type {RouteRefusal, Route} from '../../shared/routing/types';
+import {formatMinutes} from '../wording/format';
+import {briefRefusal} from '../wording/refusalWords';
+import {liftCountText} from '../wording/routeWords';
+import {difficultyNames} from '../wording/skiWords';
 import {space} from '../lib/theme';
 import {Remark} from './Remark';
 import {Txt} from './Txt';
@@ -43,7 +43,7 @@ export function TripFigures({trip}: Props): ReactElement {
 }
 
 /** In place of the figures, why there are none. */
-export function OutOfReach({refusal}: {refusal: Refusal}): ReactElement {
+export function OutOfReach({refusal}: {refusal: RouteRefusal}): ReactElement {
   const intl = useIntl();
   return (
     <Remark

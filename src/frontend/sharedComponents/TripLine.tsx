@@ -5,9 +5,9 @@ import type {Spot} from '../../shared/geo/types';
 import {useConditions, useStartingPoint} from '../hooks/usePlanning';
 import {useResort} from '../hooks/useResort';
 import {useTrip} from '../hooks/useTrip';
-import {longWalkText} from '../lib/routeWords';
+import {longWalkText} from '../wording/routeWords';
 import {space} from '../lib/theme';
-import {noWayBackText, warningText} from '../lib/warningWords';
+import {noWayBackText, warningText} from '../wording/warningWords';
 import {Remark} from './Remark';
 import {OutOfReach, TripFigures} from './TripFigures';
 

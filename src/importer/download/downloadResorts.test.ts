@@ -17,7 +17,7 @@ import {
 } from '../../../testing/download/mapServer';
 import {bboxContains} from '../../shared/geo/measure';
 import {CATALOGUE} from '../../shared/resort/catalogue';
-import {DAY_MS} from '../../shared/rules/durations';
+import {DAY_MS} from '../../shared/time/durations';
 import {downloadResorts} from './downloadResorts';
 
 const FLAT_TILE = Buffer.alloc(1201 * 1201 * 2, 7);

@@ -2,7 +2,7 @@ import type {Bbox} from '../../shared/geo/types';
 import {insideTest} from '../normalise/extent';
 import {isLift} from '../normalise/lifts';
 import {categoriesOf} from '../places/categories';
-import type {MapData, MapFeature} from '../read/mapData';
+import type {MapData, SourceFeature} from '../read/mapData';
 import type {RawVertex} from '../sourceModel';
 
 /** Mapping seldom removes much. A larger loss is a server that holds only part of the data. */
@@ -31,7 +31,7 @@ export function tally({features, date}: MapData, bbox: Bbox): Tally {
   };
 }
 
-function isPiste({tags, relationIds}: MapFeature): boolean {
+function isPiste({tags, relationIds}: SourceFeature): boolean {
   return tags['piste:type'] !== undefined || relationIds.length > 0;
 }
 

@@ -9,7 +9,7 @@ interface Part {
   isLandmark: boolean;
 }
 
-type Way = 'next' | 'previous';
+type Direction = 'next' | 'previous';
 
 /** Says quickly whether a link would join what is otherwise separate, while links are added. */
 export class Parts {
@@ -40,7 +40,7 @@ export class Parts {
   }
 
   /** Whether nothing leads on from the node's part (or, for `previous`, to it). */
-  isDeadEnd(node: MeshNode, way: Way): boolean {
+  isDeadEnd(node: MeshNode, way: Direction): boolean {
     return this.partOf(node)[way].size === 0;
   }
 
@@ -68,7 +68,7 @@ export class Parts {
   }
 }
 
-function nearestLandmarks(start: Part, way: Way): Part[] {
+function nearestLandmarks(start: Part, way: Direction): Part[] {
   return [
     ...reachable(start, part => (part.isLandmark ? [] : part[way])),
   ].filter(part => part.isLandmark);
@@ -77,8 +77,16 @@ function nearestLandmarks(start: Part, way: Way): Part[] {
 /** Searches from both ends, always on the cheaper side, so the main part is seldom entered. */
 function leads(start: Part, end: Part): boolean {
   if (start === end) return true;
-  const forward = {seen: new Set([start]), open: [start], way: 'next' as Way};
-  const backward = {seen: new Set([end]), open: [end], way: 'previous' as Way};
+  const forward = {
+    seen: new Set([start]),
+    open: [start],
+    way: 'next' as Direction,
+  };
+  const backward = {
+    seen: new Set([end]),
+    open: [end],
+    way: 'previous' as Direction,
+  };
   for (;;) {
     const [ahead, behind] = [forward.open.at(-1), backward.open.at(-1)];
     if (!ahead || !behind) return false;

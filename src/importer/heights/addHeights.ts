@@ -4,7 +4,7 @@ import type {PoiCategory} from '../../shared/resort/vocabulary';
 import {isLift} from '../normalise/lifts';
 import type {Normalised} from '../normalise/normalise';
 import {densified, padded} from '../rawGeometry';
-import type {MapFeature} from '../read/mapData';
+import type {SourceFeature} from '../read/mapData';
 import {SourceError} from '../read/sourceError';
 import {tileNameAt, type TileSampler} from '../read/srtm';
 import type {
@@ -106,7 +106,7 @@ function hasHeight(at: RawVertex): at is Vertex {
 }
 
 /** A piste lies on the ground between its vertices too. A cable does not. */
-function knownHeights(feature: MapFeature): Vertex[] {
+function knownHeights(feature: SourceFeature): Vertex[] {
   return feature.parts
     .filter(line => line.some(hasHeight))
     .flatMap(line => (isLift(feature) ? line : densified(line, PISTE_STEP_M)))

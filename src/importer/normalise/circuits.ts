@@ -1,4 +1,4 @@
-import type {MapFeature} from '../read/mapData';
+import type {SourceFeature} from '../read/mapData';
 import {segmentKeys} from '../read/vertices';
 import {isLift} from './lifts';
 
@@ -9,15 +9,15 @@ const LIFTS_IN_A_CIRCUIT = 2;
 const PISTES_IN_A_CIRCUIT = 10;
 
 export interface Route {
-  members: MapFeature[];
+  members: SourceFeature[];
   /** A tour over many pistes and lifts, such as the Sellaronda. */
   isCircuit: boolean;
 }
 
 export function findRoutes(
-  features: readonly MapFeature[],
+  features: readonly SourceFeature[],
 ): Map<string, Route> {
-  const liftBySegment = new Map<string, MapFeature>();
+  const liftBySegment = new Map<string, SourceFeature>();
   const routes = new Map<string, Route>();
   for (const feature of features) {
     if (feature.shape !== 'line') continue;
@@ -44,6 +44,6 @@ export function findRoutes(
   return routes;
 }
 
-function pisteName({tags}: MapFeature): string | undefined {
+function pisteName({tags}: SourceFeature): string | undefined {
   return tags['piste:name'] ?? (tags.highway ? undefined : tags.name);
 }

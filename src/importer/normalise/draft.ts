@@ -1,11 +1,11 @@
 import {lengthM} from '../rawGeometry';
-import {shortHash, type MapFeature} from '../read/mapData';
+import {shortHash, type SourceFeature} from '../read/mapData';
 import type {Drawn, LeftOut} from '../sourceModel';
 
 /** Records that a feature is left out. Gives an empty list, to be returned in its place. */
 export type LeaveOut = (
   what: LeftOut['what'],
-  feature: Pick<MapFeature, 'id' | 'tags'>,
+  feature: Pick<SourceFeature, 'id' | 'tags'>,
   reason: string,
 ) => never[];
 

@@ -1,7 +1,7 @@
 import {bboxContains} from '../../shared/geo/measure';
 import type {Bbox} from '../../shared/geo/types';
 import {latLngOf, padded} from '../rawGeometry';
-import type {MapFeature} from '../read/mapData';
+import type {SourceFeature} from '../read/mapData';
 import type {RawVertex} from '../sourceModel';
 
 export const OUTSIDE = 'outside the ski area';
@@ -10,7 +10,7 @@ const REACH_FROM_MIDDLE_M = 50_000;
 const OVERHANG_M = 5000;
 
 /** For a resort without a box: all around the middle of its pistes and lifts, which a stray one cannot move. */
-export function reachOf(features: readonly MapFeature[]): Bbox {
+export function reachOf(features: readonly SourceFeature[]): Bbox {
   const starts = features
     .filter(({tags, shape}) => {
       const isSkiing = tags['piste:type'] ?? tags.aerialway;

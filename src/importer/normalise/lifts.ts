@@ -1,7 +1,7 @@
 import type {LiftType} from '../../shared/resort/vocabulary';
 import {PointIndex} from '../PointIndex';
 import {densified} from '../rawGeometry';
-import type {MapFeature, Tags} from '../read/mapData';
+import type {SourceFeature, Tags} from '../read/mapData';
 import type {RawVertex, SourceLift, SourceStation} from '../sourceModel';
 import {isPrivate, isYes, whyKeyIsPrefixed, whyOutOfUse} from './availability';
 import type {LeaveOut} from './draft';
@@ -32,9 +32,9 @@ const RAILWAY_STOPS = ['station', 'halt', 'stop'];
 /** A cable's station is a point of its line. A railway's often stands beside the track. */
 const STATION_REACH_M = {cable: 0.5, railway: 25};
 
-type StationIndex = PointIndex<MapFeature>;
+type StationIndex = PointIndex<SourceFeature>;
 
-export function isLift({tags}: Pick<MapFeature, 'tags'>): boolean {
+export function isLift({tags}: Pick<SourceFeature, 'tags'>): boolean {
   return (
     isOnRails(tags) ||
     (tags.aerialway !== undefined &&
@@ -53,7 +53,7 @@ function isOnRails({railway = '', aerialway, rack, usage}: Tags): boolean {
 }
 
 export function readLifts(
-  features: readonly MapFeature[],
+  features: readonly SourceFeature[],
   leaveOut: LeaveOut,
 ): SourceLift<RawVertex>[] {
   const stops = (isStop: (tags: Tags) => boolean): StationIndex =>

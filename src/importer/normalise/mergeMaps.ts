@@ -1,4 +1,4 @@
-import type {MapData, MapFeature, Tags} from '../read/mapData';
+import type {MapData, SourceFeature, Tags} from '../read/mapData';
 import {spotKey} from '../read/vertices';
 
 const SHAPE_DETAIL = {point: 0, line: 1, area: 2};
@@ -7,7 +7,7 @@ const SHAPE_DETAIL = {point: 0, line: 1, area: 2};
 const CAUTIOUS_TAGS = ['piste:difficulty', 'piste:grooming'];
 
 export interface MergedMap {
-  features: MapFeature[];
+  features: SourceFeature[];
   routes: Map<string, Tags>;
 }
 
@@ -17,8 +17,8 @@ export interface MergedMap {
  * has heights, and takes on the way's other tags.
  */
 export function mergeMaps(maps: readonly MapData[]): MergedMap {
-  const objects = new Map<string, MapFeature>();
-  const digests = new Map<string, MapFeature>();
+  const objects = new Map<string, SourceFeature>();
+  const digests = new Map<string, SourceFeature>();
   // The newest file comes last, so its tags win.
   const byDate = [...maps].sort((a, b) =>
     (a.date ?? '').localeCompare(b.date ?? ''),
@@ -32,7 +32,7 @@ export function mergeMaps(maps: readonly MapData[]): MergedMap {
     }
   }
 
-  const absorbed = new Set<MapFeature>();
+  const absorbed = new Set<SourceFeature>();
   const features = [...digests.values()].map(feature => {
     const ways = (feature.digest?.wayIds ?? [])
       .concat(feature.shape === 'area' ? feature.relationIds : [])
@@ -49,13 +49,13 @@ export function mergeMaps(maps: readonly MapData[]): MergedMap {
 }
 
 /** Several OpenSkiMap features may be cut from one way, so the id alone does not name one. */
-function digestKey({id, tags, parts: [line = []]}: MapFeature): string {
+function digestKey({id, tags, parts: [line = []]}: SourceFeature): string {
   const marks = [line[0]!, line[line.length >> 1]!, line.at(-1)!].map(spotKey);
   return [id, tags['piste:type'], line.length, ...marks].join(' ');
 }
 
-function combined(earlier: MapFeature, later: MapFeature): MapFeature {
-  const detail = ({shape, parts}: MapFeature) =>
+function combined(earlier: SourceFeature, later: SourceFeature): SourceFeature {
+  const detail = ({shape, parts}: SourceFeature) =>
     2 * SHAPE_DETAIL[shape] + Number(parts[0]?.[0]?.[2] !== undefined);
   return {
     ...(detail(earlier) > detail(later) ? earlier : later),
@@ -64,7 +64,10 @@ function combined(earlier: MapFeature, later: MapFeature): MapFeature {
   };
 }
 
-function withTagsOf(feature: MapFeature, ways: MapFeature[]): MapFeature {
+function withTagsOf(
+  feature: SourceFeature,
+  ways: SourceFeature[],
+): SourceFeature {
   if (ways.length === 0) return feature;
   const all = [...ways, feature].map(({tags}) => tags);
   const tags: Record<string, string | undefined> = Object.assign({}, ...all);

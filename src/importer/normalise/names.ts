@@ -1,5 +1,5 @@
 import {foldText} from '../../shared/text/fold';
-import type {MapFeature, Tags} from '../read/mapData';
+import type {SourceFeature, Tags} from '../read/mapData';
 import type {Route} from './circuits';
 
 type Label = 'name' | 'ref';
@@ -46,7 +46,7 @@ export function wayLabels(
 export function digestLabeller(
   routes: ReadonlyMap<string, Route>,
   label: Label,
-): (feature: MapFeature) => string[] {
+): (feature: SourceFeature) => string[] {
   const labelsByRoute = new Map(
     [...routes].map(([id, route]) => [id, routeLabels(route, label)]),
   );

@@ -7,7 +7,7 @@ import type {ResortFacts} from '../operator/resortJson';
 import {rowsInside} from '../operator/rowsInside';
 import {findPlaces} from '../places/findPlaces';
 import {boundsOf, padded} from '../rawGeometry';
-import type {MapFeature} from '../read/mapData';
+import type {SourceFeature} from '../read/mapData';
 import type {Sources} from '../read/readSources';
 import {SourceError} from '../read/sourceError';
 import type {
@@ -31,7 +31,7 @@ export interface Normalised {
   model: SourceModel<RawVertex>;
   places: SourcePlace[];
   /** All that lies in the area, routed or not: any of it may carry heights. */
-  features: MapFeature[];
+  features: SourceFeature[];
   leftOut: LeftOut[];
   /** The operator's rows that were not used. */
   skippedRows: SkippedRow[];

@@ -1,6 +1,6 @@
 import {isHarder} from '../../shared/resort/levels';
 import type {Difficulty} from '../../shared/resort/vocabulary';
-import {valuesOf, type MapFeature, type Tags} from '../read/mapData';
+import {valuesOf, type SourceFeature, type Tags} from '../read/mapData';
 import {isRing} from '../read/vertices';
 import type {RawVertex, SourceRun} from '../sourceModel';
 import {isPrivate, isYes, whyKeyIsPrefixed, whyOutOfUse} from './availability';
@@ -141,7 +141,7 @@ function classify(
 
 /** Nobody skis round a loop, so a closed way is an outline even without `area=yes`. */
 function isArea(
-  {shape, tags, digest}: MapFeature,
+  {shape, tags, digest}: SourceFeature,
   geometry: RawVertex[],
 ): boolean {
   if (digest) return shape === 'area';
@@ -153,7 +153,7 @@ function isTwoWay(tags: Tags, pisteTag: PisteTag): boolean {
   return (pisteTag('piste:oneway')[0] ?? plain) === 'no';
 }
 
-function levelOf({tags, digest}: MapFeature): SourceRun['level'] {
+function levelOf({tags, digest}: SourceFeature): SourceRun['level'] {
   const layer = Number(tags.layer ?? 0);
   if (isYes(tags.tunnel) || layer < 0) return 'tunnel';
   if (isYes(tags.bridge) || layer > 0) return 'bridge';

@@ -6,7 +6,7 @@ import {byId, type LeaveOut} from '../normalise/draft';
 import {OUTSIDE} from '../normalise/extent';
 import {PointIndex} from '../PointIndex';
 import {boundsOf, densified, latLngOf, roundDegrees} from '../rawGeometry';
-import type {MapFeature, Tags} from '../read/mapData';
+import type {SourceFeature, Tags} from '../read/mapData';
 import type {
   RawVertex,
   SourceLift,
@@ -24,7 +24,7 @@ const LINE_STEP_M = 200;
 
 interface PlaceSources {
   bbox: Bbox;
-  features: readonly MapFeature[];
+  features: readonly SourceFeature[];
   /** From the operator's file. These are trusted, and win over the map's. */
   typed: readonly SourcePlace[];
   runs: readonly SourceRun<RawVertex>[];
@@ -52,7 +52,7 @@ export function findPlaces(sources: PlaceSources): SourcePlace[] {
 }
 
 /** An outline stands at the middle of its box, as Overpass has it. */
-function positionOf({shape, parts}: MapFeature): RawVertex {
+function positionOf({shape, parts}: SourceFeature): RawVertex {
   if (shape === 'point') return parts[0]![0]!;
   const {lng, lat} = bboxCentre(boundsOf(parts.flat()));
   return [roundDegrees(lng), roundDegrees(lat)];

@@ -4,7 +4,7 @@ import type {Point} from './ground';
 export type Tags = Readonly<Record<string, string>>;
 
 /** A piste or lift as a mapper would tag it. */
-export interface Way {
+export interface PracticeLine {
   id: number;
   name: string;
   status: Status;
@@ -45,7 +45,7 @@ function piste(
   grade: string | null,
   status: Status,
   through: readonly Point[],
-): Way {
+): PracticeLine {
   const tags = {
     'piste:type': 'downhill',
     'piste:ref': String(ref),
@@ -61,7 +61,7 @@ export const LONG_BLUE = piste(1, 'Chamois', 'easy', 'open', [
 ]);
 
 // prettier-ignore
-export const PISTES: readonly Way[] = [
+export const PISTES: readonly PracticeLine[] = [
   LONG_BLUE,
   piste(2, 'Myrtilles', 'easy', 'open', [AT.fork, [-800, 660], AT.foxEnd, [-1090, 330], [-1270, 130], AT.hamlet]),
   piste(3, 'Marmottes', 'easy', 'open', [AT.belvedere, AT.glacierEnd, [110, 2320], [330, 2150], AT.plateauTop, [300, 1740], AT.plateau]),
@@ -93,7 +93,7 @@ export const PISTES: readonly Way[] = [
 ];
 
 // prettier-ignore
-export const PISTE_AREA: Way = {
+export const PISTE_AREA: PracticeLine = {
   id: 21,
   name: 'Jardin des Neiges',
   status: 'open',
@@ -107,7 +107,7 @@ function lift(
   tags: Tags,
   status: Status,
   through: readonly Point[],
-): Way {
+): PracticeLine {
   return {id, name, status, tags, through};
 }
 
@@ -120,7 +120,7 @@ export const TIMED_LIFT = {
 };
 
 // prettier-ignore
-export const LIFTS: readonly Way[] = [
+export const LIFTS: readonly PracticeLine[] = [
   TIMED_LIFT,
   lift(102, 'Belvédère', {aerialway: 'gondola'}, 'open', [[10, 25], [268, 1565], [-170, 2698]]),
   lift(103, 'Aiguille', {aerialway: 'cable_car'}, 'open', [[-150, 2705], [120, 3700]]),

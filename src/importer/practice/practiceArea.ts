@@ -9,7 +9,7 @@ import {
   PISTES,
   TIMED_LIFT,
   type Tags,
-  type Way,
+  type PracticeLine,
 } from './layout';
 import {PLACES} from './places';
 import {practiceRelief} from './relief';
@@ -33,13 +33,14 @@ function feature(
 }
 
 function wayFeature(
-  {id, name, tags}: Way,
+  {id, name, tags}: PracticeLine,
   geometry: LineString | Polygon,
 ): Feature {
   return feature(`way/${id}`, {...tags, name}, geometry);
 }
 
-const outline = ({through}: Way) => curveThrough(through).map(toVertex);
+const outline = ({through}: PracticeLine) =>
+  curveThrough(through).map(toVertex);
 
 function features(): Feature[] {
   const midStations = LIFTS.flatMap(({through}) =>

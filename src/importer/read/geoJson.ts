@@ -9,7 +9,7 @@ import {
   shortHash,
   skipIfOdd,
   type MapData,
-  type MapFeature,
+  type SourceFeature,
 } from './mapData';
 import {
   isOpenSkiMap,
@@ -28,7 +28,7 @@ const LOWEST_BARE_ID = 100_000;
 /** Reads features from OpenSkiMap, and features whose properties are OSM tags. */
 export function readGeoJson(features: readonly unknown[]): MapData {
   const data = emptyMapData();
-  const ways = new Map<string, MapFeature>();
+  const ways = new Map<string, SourceFeature>();
   for (const entry of features) {
     const feature = isRecord(entry) ? entry : {};
     const properties = isRecord(feature.properties) ? feature.properties : {};
@@ -47,7 +47,7 @@ export function readGeoJson(features: readonly unknown[]): MapData {
         ? openSkiMapLinks(properties)
         : {relationIds: readMemberships(properties, data)};
       const id = osmId ?? `x${shortHash([drawn.parts, tags.name])}`;
-      const read: MapFeature = {id, tags, ...drawn, ...links};
+      const read: SourceFeature = {id, tags, ...drawn, ...links};
       const isWay = !isDigest && drawn.shape === 'line';
       const earlier = isWay && ways.get(id);
       if (earlier) return addPieces(earlier, read);
@@ -59,7 +59,7 @@ export function readGeoJson(features: readonly unknown[]): MapData {
 }
 
 /** A way may come twice in one file: repeated, or cut into pieces by clipping. */
-function addPieces(way: MapFeature, again: MapFeature): void {
+function addPieces(way: SourceFeature, again: SourceFeature): void {
   const traced = new Set(way.parts.flatMap(segmentKeys));
   const isNew = (part: RawVertex[]) =>
     !segmentKeys(part).some(key => traced.has(key));
@@ -95,7 +95,7 @@ function readMemberships(properties: Json, data: MapData): string[] {
 function readGeometry({
   type,
   coordinates,
-}: Json): Pick<MapFeature, 'shape' | 'parts' | 'holes'> {
+}: Json): Pick<SourceFeature, 'shape' | 'parts' | 'holes'> {
   const ring = (positions: unknown) => closed(readLine(positions));
   const outerRing = (rings: unknown) => ring(listOf(rings)[0]);
   const innerRings = (rings: unknown) => listOf(rings).slice(1).map(ring);
@@ -137,14 +137,14 @@ function closed(ring: RawVertex[]): RawVertex[] {
  * Those ways become its members, and only its other stretches stay.
  */
 function withRoutesResolved(data: MapData): MapData {
-  const isRouteLine = ({id, tags, shape, digest}: MapFeature) =>
+  const isRouteLine = ({id, tags, shape, digest}: SourceFeature) =>
     !digest && shape === 'line' && id.startsWith('r') && isRoute(tags);
   const routeLines = data.features.filter(isRouteLine);
   if (routeLines.length === 0) return data;
 
   const features = data.features.filter(feature => !isRouteLine(feature));
-  const wayBySegment = new Map<string, MapFeature>();
-  const index = (way: MapFeature) => {
+  const wayBySegment = new Map<string, SourceFeature>();
+  const index = (way: SourceFeature) => {
     for (const key of way.parts.flatMap(segmentKeys))
       wayBySegment.set(key, way);
   };
@@ -160,7 +160,7 @@ function withRoutesResolved(data: MapData): MapData {
         let end = start;
         while (end < ways.length && !ways[end]) end++;
         const line = part.slice(start, end + 1);
-        const stretch: MapFeature = {
+        const stretch: SourceFeature = {
           id: `${id}-${shortHash(line)}`,
           tags: {},
           shape: 'line',

@@ -5,7 +5,7 @@ import {SourceError} from './sourceError';
 export type Tags = Readonly<Partial<Record<string, string>>>;
 
 /** A node, way or multipolygon, from whichever format. */
-export interface MapFeature {
+export interface SourceFeature {
   /** Such as `w123`. */
   id: string;
   tags: Tags;
@@ -22,7 +22,7 @@ export interface MapFeature {
 
 /** What one map file holds. */
 export interface MapData {
-  features: MapFeature[];
+  features: SourceFeature[];
   /** The tags of route relations, by id. */
   routes: Map<string, Tags>;
   unreadable: LeftOut[];

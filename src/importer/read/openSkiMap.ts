@@ -4,7 +4,7 @@ import {
   listOf,
   readTags,
   tidyText,
-  type MapFeature,
+  type SourceFeature,
   type Tags,
 } from './mapData';
 import {readOsmId} from './osmId';
@@ -58,7 +58,7 @@ function joinedNames(name: unknown): string | undefined {
 
 export function openSkiMapLinks(
   properties: Properties,
-): Pick<MapFeature, 'relationIds' | 'digest'> {
+): Pick<SourceFeature, 'relationIds' | 'digest'> {
   return {
     relationIds: sourceIds(properties, 'r'),
     digest: {

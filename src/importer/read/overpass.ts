@@ -8,14 +8,14 @@ import {
   readTags,
   skipIfOdd,
   type MapData,
-  type MapFeature,
+  type SourceFeature,
 } from './mapData';
 import {readOsmId} from './osmId';
 import {SourceError} from './sourceError';
 import {isRing, isSameSpot, readLine, readVertex} from './vertices';
 
 type Element = Record<string, unknown>;
-type Geometry = Pick<MapFeature, 'shape' | 'parts' | 'holes'>;
+type Geometry = Pick<SourceFeature, 'shape' | 'parts' | 'holes'>;
 type ElementsById = ReadonlyMap<string, Element>;
 
 /** Reads an Overpass answer whose ways come with `geometry`, `center` or a list of nodes. */

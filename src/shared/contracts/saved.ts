@@ -30,12 +30,12 @@ export const DeparturePoint = v.object({
 });
 export type DeparturePoint = v.InferOutput<typeof DeparturePoint>;
 
-const RouteEnd = v.object({...place, altitudeM: Altitude});
+const SavedEnd = v.object({...place, altitudeM: Altitude});
 
 const route = {
   resortId: Key,
-  startLatLng: RouteEnd,
-  endLatLng: RouteEnd,
+  startLatLng: SavedEnd,
+  endLatLng: SavedEnd,
   maxDifficulty: v.picklist(DIFFICULTIES),
   edgeIds: v.pipe(v.array(Key), v.maxLength(MAX_EDGES)),
   distanceM: Amount,

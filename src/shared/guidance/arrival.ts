@@ -1,5 +1,5 @@
 import type {Fix, LatLng} from '../geo/types';
-import type {Scale} from '../routing/lines';
+import type {Scale} from '../geo/lines';
 
 export const ARRIVAL_M = 25;
 /** Two fixes further apart than this may have gone round the destination. */

@@ -1,8 +1,8 @@
 import type {Vertex} from '../geo/types';
 import type {StatusById} from '../resort/model';
-import {courseDeg, gapM, type Scale} from '../routing/lines';
+import {courseDeg, gapM, type Scale} from '../geo/lines';
 import type {Leg, LiftLeg, Route} from '../routing/types';
-import type {Cue, Way} from './types';
+import type {Cue, StepToFollow} from './types';
 
 /** A straight piece of the route, in metres east and north. */
 export interface Segment {
@@ -55,7 +55,7 @@ function segmentsOf(leg: Leg, scale: Scale): Segment[] {
   });
 }
 
-export function wayAt({steps}: Route, stepIndex: number): Way {
+export function wayAt({steps}: Route, stepIndex: number): StepToFollow {
   return {step: steps[stepIndex]!, following: steps[stepIndex + 1] ?? null};
 }
 

@@ -2,9 +2,9 @@
 import {isWeakFix} from '../geo/fixQuality';
 import type {Fix, Spot} from '../geo/types';
 import type {ResortPackage} from '../resort/model';
-import {networkOf} from '../routing/network';
+import {networkOf} from '../routing/network/network';
 import type {Route} from '../routing/types';
-import {SECOND_MS} from '../rules/durations';
+import {SECOND_MS} from '../time/durations';
 import {hasReached} from './arrival';
 import {awaitRoute} from './awaitRoute';
 import {courseOf, isClosedAhead, wayAt, type Course} from './course';
@@ -13,7 +13,7 @@ import {isComingBack, locate, rideAt, type Sighting} from './locate';
 import {apartM, extendTrail, GAP_MS, motionOf} from './motion';
 import {reroute} from './reroute';
 import {strayRideOf} from './strayRide';
-import type {GuidanceState, Outcome, Surroundings} from './types';
+import type {GuidanceState, GuidanceUpdate, Surroundings} from './types';
 
 const OFF_ROUTE_MS = 10 * SECOND_MS;
 /** Someone who is about to be back on the route is given until then. */
@@ -26,7 +26,7 @@ export function beginGuidance(
   pkg: ResortPackage,
   route: Route,
   to: Spot,
-): Outcome {
+): GuidanceUpdate {
   const course = courseOf(route, networkOf(pkg).scale);
   return {
     state: {...awaitRoute(to), course},
@@ -46,7 +46,7 @@ export function guide(
   before: GuidanceState,
   fix: Fix,
   surroundings: Surroundings,
-): Outcome {
+): GuidanceUpdate {
   const previous = before.trail.at(-1);
   if (before.hasArrived || isWeakFix(fix) || fix.at === previous?.at) {
     return {state: before, events: []};

@@ -1,5 +1,5 @@
 import type {Course} from './course';
-import type {Cue, Instruction, Outcome, Stage} from './types';
+import type {Cue, Instruction, GuidanceUpdate, Stage} from './types';
 
 const FAR_M = 100;
 const NEAR_M = 20;
@@ -53,7 +53,10 @@ function dueInstruction(
 }
 
 /** Adds the instruction that is due, if any. `strideM` is how far the skier goes from one fix to the next. */
-export function instruct({state, events}: Outcome, strideM: number): Outcome {
+export function instruct(
+  {state, events}: GuidanceUpdate,
+  strideM: number,
+): GuidanceUpdate {
   const {course, alongM} = state;
   const due = course && dueInstruction(course, alongM, strideM, state.told);
   if (!due) return {state, events};

@@ -1,7 +1,7 @@
 import type {Fix} from '../geo/types';
-import {turnDeg} from '../routing/lines';
+import {turnDeg} from '../geo/lines';
 import type {LiftLeg} from '../routing/types';
-import {CARPET_MPS} from '../routing/whereAmI';
+import {CARPET_MPS} from '../routing/network/whereAmI';
 import {segmentAt, type Course, type Segment} from './course';
 import {MOVING_MPS, type Motion} from './motion';
 

@@ -1,6 +1,6 @@
 import type {Fix} from '../geo/types';
-import {courseDeg, gapM, type Scale} from '../routing/lines';
-import {SECOND_MS} from '../rules/durations';
+import {courseDeg, gapM, type Scale} from '../geo/lines';
+import {SECOND_MS} from '../time/durations';
 
 /** Fixes further apart than this say nothing about what happened between them. */
 export const GAP_MS = 15 * SECOND_MS;

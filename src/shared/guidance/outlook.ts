@@ -1,6 +1,6 @@
-import {rideMs} from '../routing/pace';
+import {rideMs} from '../routing/network/pace';
 import type {Leg, LiftLeg} from '../routing/types';
-import {SECOND_MS} from '../rules/durations';
+import {SECOND_MS} from '../time/durations';
 import {nextCue} from './instructions';
 import {isAtEntry} from './locate';
 import type {Cue, GuidanceState} from './types';

@@ -1,16 +1,16 @@
 import {bearingDeg} from '../geo/measure';
 import type {Fix} from '../geo/types';
-import {turnDeg} from '../routing/lines';
-import {networkOf} from '../routing/network';
+import {turnDeg} from '../geo/lines';
+import {networkOf} from '../routing/network/network';
 import {planRoute} from '../routing/planRoute';
 import type {Route, RouteWarning} from '../routing/types';
-import {SECOND_MS} from '../rules/durations';
+import {SECOND_MS} from '../time/durations';
 import {awaitRoute} from './awaitRoute';
 import {courseOf, wayAt, type Course} from './course';
 import {instruct, stillTold} from './instructions';
 import {MOVING_MPS} from './motion';
 import {routePointAt} from './routePoint';
-import type {GuidanceState, Outcome, Surroundings} from './types';
+import type {GuidanceState, GuidanceUpdate, Surroundings} from './types';
 
 /** Someone who crosses open ground is rerouted again and again, and needs no telling each time. */
 const QUIET_MS = 60 * SECOND_MS;
@@ -23,7 +23,7 @@ export function reroute(
   fix: Fix,
   why: 'strayed' | 'closure',
   {pkg, conditions}: Surroundings,
-): Outcome {
+): GuidanceUpdate {
   const {to, stuck, reroutedAt} = state;
   const {route, refusal} = planRoute(pkg, {...conditions, from: fix, to});
   if (refusal) {

@@ -1,6 +1,6 @@
 import {vertexSpot} from '../geo/measure';
 import type {Spot} from '../geo/types';
-import {pointBeyond} from '../routing/lines';
+import {pointBeyond} from '../geo/lines';
 import type {Leg} from '../routing/types';
 import {segmentAt, type Course} from './course';
 

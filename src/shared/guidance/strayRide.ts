@@ -1,7 +1,7 @@
 import type {Fix} from '../geo/types';
 import type {ResortPackage} from '../resort/model';
-import {networkOf} from '../routing/network';
-import {ridesUnderWay} from '../routing/whereAmI';
+import {networkOf} from '../routing/network/network';
+import {ridesUnderWay} from '../routing/network/whereAmI';
 import type {Motion} from './motion';
 import type {GuidanceState} from './types';
 

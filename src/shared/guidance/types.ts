@@ -4,7 +4,7 @@ import type {
   Conditions,
   Junction,
   Leg,
-  Refusal,
+  RouteRefusal,
   RouteWarning,
   Turn,
 } from '../routing/types';
@@ -18,7 +18,7 @@ export interface Surroundings {
 }
 
 /** A step to follow. A walk is described by where it leads. */
-export interface Way {
+export interface StepToFollow {
   step: Leg;
   /** Null when the step ends at the destination. */
   following: Leg | null;
@@ -31,7 +31,7 @@ interface CuePlace {
   atM: number;
 }
 
-export interface TurnCue extends CuePlace, Way {
+export interface TurnCue extends CuePlace, StepToFollow {
   action: Junction['action'];
   turn: Turn;
 }
@@ -60,12 +60,12 @@ export type GuidanceEvent =
   | {
       type: 'route';
       why: 'start' | 'strayed' | 'closure';
-      way: Way;
+      way: StepToFollow;
       /** Where the route sets off, for someone who is moving some other way. */
       side: 'left' | 'right' | 'behind' | null;
       warnings: RouteWarning[];
     }
-  | {type: 'no_route'; refusal: Refusal}
+  | {type: 'no_route'; refusal: RouteRefusal}
   | {type: 'rejoined'}
   | {type: 'arrived'};
 
@@ -84,14 +84,14 @@ export interface GuidanceState {
   /** How long they have been off the route, or null while on it. */
   offMs: number | null;
   /** Why there is no route from here, and when that was last tried. */
-  stuck: {refusal: Refusal; triedAt: number} | null;
+  stuck: {refusal: RouteRefusal; triedAt: number} | null;
   /** The latest instructions given, as `stage:key`. */
   told: string[];
   reroutedAt: number | null;
   hasArrived: boolean;
 }
 
-export interface Outcome {
+export interface GuidanceUpdate {
   state: GuidanceState;
   events: GuidanceEvent[];
 }

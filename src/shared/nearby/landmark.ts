@@ -1,14 +1,14 @@
 import {distanceM} from '../geo/measure';
 import type {LatLng} from '../geo/types';
 import type {Lift, Poi, ResortPackage, Slope} from '../resort/model';
-import {gapM} from '../routing/lines';
+import {gapM} from '../geo/lines';
 import {
   liftOf,
   type Network,
   networkOf,
   pistesNear,
   slopeOf,
-} from '../routing/network';
+} from '../routing/network/network';
 
 interface Station {
   relation: 'top_of' | 'foot_of' | 'mid_station_of';

@@ -1,7 +1,7 @@
 import type OpeningHours from 'opening_hours';
-import {momentOfWallTime, zoneOffsetMs} from '../resort/localTime';
+import {momentOfWallTime, zoneOffsetMs} from '../time/localTime';
 import type {Poi, ResortInfo} from '../resort/model';
-import {DAY_MS, MINUTE_MS} from '../rules/durations';
+import {DAY_MS, MINUTE_MS} from '../time/durations';
 
 export interface OpenState {
   isOpen: boolean;

@@ -4,7 +4,7 @@ import {seeded, spotsIn} from '../../../testing/sampleSpots';
 import {winterDayAt} from '../../../testing/sketchResort';
 import {vertexSpot} from '../geo/measure';
 import {LEVELS} from '../resort/vocabulary';
-import {networkOf, pistesNear} from '../routing/network';
+import {networkOf, pistesNear} from '../routing/network/network';
 import {planRoute} from '../routing/planRoute';
 import {listNearby} from './listNearby';
 import {returnRefusal} from './returnTrip';
@@ -74,7 +74,7 @@ describe
 
     test('an expert reaches nearly every place by the main network’s pistes', () => {
       const network = networkOf(pkg);
-      const {reachedFrom, leadsTo} = network.heart;
+      const {reachedFrom, leadsTo} = network.mainNetwork;
       const isMain = edge =>
         reachedFrom[network.tail[edge]] && leadsTo[network.head[edge]];
       const lift = pkg.edges.find(

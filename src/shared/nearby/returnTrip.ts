@@ -1,15 +1,15 @@
 import type {Spot} from '../geo/types';
 import type {ResortPackage} from '../resort/model';
-import {networkOf} from '../routing/network';
-import {footholdOf, originOf} from '../routing/origin';
-import {placeOf} from '../routing/place';
+import {networkOf} from '../routing/network/network';
+import {footholdOf, originOf} from '../routing/ends/origin';
+import {placeOf} from '../routing/ends/place';
 import {planRoute} from '../routing/planRoute';
-import {rulesFor} from '../routing/rules';
+import {rulesFor} from '../routing/search/rules';
 import {Trips} from '../routing/Trips';
 import type {
   Conditions,
-  Position,
-  Refusal,
+  SkierSpot,
+  RouteRefusal,
   Route,
   RouteRequest,
 } from '../routing/types';
@@ -21,7 +21,7 @@ import {wayBackTo} from './wayBack';
  */
 export function homeInReach<Home extends Spot>(
   pkg: ResortPackage,
-  request: Conditions & {from: Position},
+  request: Conditions & {from: SkierSpot},
   home: Home | null,
 ): Home | null {
   return home && planRoute(pkg, {...request, to: home}).route ? home : null;
@@ -33,7 +33,7 @@ export function returnRefusal(
   request: RouteRequest,
   route: Route,
   home: Spot | null,
-): Refusal | null {
+): RouteRefusal | null {
   const network = networkOf(pkg);
   const rules = rulesFor(network, request);
   const {lat, lng, altitudeM} = request.to;

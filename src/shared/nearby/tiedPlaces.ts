@@ -1,6 +1,6 @@
 import type {Poi, ResortPackage} from '../resort/model';
-import {networkOf, type Network} from '../routing/network';
-import {placeOf, type Place} from '../routing/place';
+import {networkOf, type Network} from '../routing/network/network';
+import {placeOf, type Place} from '../routing/ends/place';
 
 const PLACES_PER_STEP = 25;
 

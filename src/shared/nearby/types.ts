@@ -1,13 +1,13 @@
 import type {Spot} from '../geo/types';
 import type {Poi} from '../resort/model';
 import type {Difficulty, PoiCategory} from '../resort/vocabulary';
-import type {Conditions, Position, Refusal} from '../routing/types';
+import type {Conditions, SkierSpot, RouteRefusal} from '../routing/types';
 
 /** By straight-line distance, or by time with places out of reach last. */
 export type NearbyOrder = 'nearest' | 'quickest';
 
 export interface NearbyRequest extends Conditions {
-  from: Position;
+  from: SkierSpot;
   /** Where the skier must get back to. By default, `from`. */
   home?: Spot;
   category?: PoiCategory;
@@ -34,4 +34,4 @@ export type NearbyRow = {
   bearingDeg: number;
   /** Positive when the place is above the skier. */
   riseM: number;
-} & ({trip: NearbyTrip; refusal: null} | {trip: null; refusal: Refusal});
+} & ({trip: NearbyTrip; refusal: null} | {trip: null; refusal: RouteRefusal});

@@ -1,9 +1,9 @@
-import {canLeaveBy, outwardMs} from '../routing/access';
-import type {Place} from '../routing/place';
+import {canLeaveBy, outwardMs} from '../routing/ends/access';
+import type {Place} from '../routing/ends/place';
 import {approachesTo} from '../routing/Reach';
-import type {Rules} from '../routing/rules';
-import {HORIZON_MS, search} from '../routing/search';
-import {shortcutBetween} from '../routing/shortcuts';
+import type {Rules} from '../routing/search/rules';
+import {HORIZON_MS, search} from '../routing/search/search';
+import {shortcutBetween} from '../routing/ends/shortcuts';
 
 /** Returns a test of whether a skier who reaches a place after so long can still get home. */
 export function wayBackTo(

@@ -1,20 +1,26 @@
 import {difficultyRank} from '../resort/levels';
 import {DIFFICULTIES} from '../resort/vocabulary';
-import {liftOf, ownerOf, slopeOf} from './network';
+import {liftOf, ownerOf, slopeOf} from './network/network';
 import {obstacleOn} from './obstacle';
-import type {Origin} from './origin';
-import {etaMinutes} from './pace';
-import {type Place, whyOutOfReach} from './place';
+import type {Origin} from './ends/origin';
+import {etaMinutes} from './network/pace';
+import {type Place, whyOutOfReach} from './ends/place';
 import {Reach} from './Reach';
-import type {Rules} from './rules';
-import {CLOSED, colourTrait, DRAG, hardestIn, HAS_HOURS} from './traits';
-import type {Refusal, SlopeOrLift} from './types';
+import type {Rules} from './search/rules';
+import {
+  CLOSED,
+  colourTrait,
+  DRAG,
+  hardestIn,
+  HAS_HOURS,
+} from './network/traits';
+import type {RouteRefusal, SlopeOrLift} from './types';
 
 /** In the order in which they are lifted to explain a refusal: the lightest remedy first. */
 const BARS = [HAS_HOURS, DRAG, ...DIFFICULTIES.map(colourTrait), CLOSED];
 
 /** A way that opens once a bar is lifted, and the edge that was barred. */
-interface Way {
+interface BarredRoute {
   obstacle: number;
   ms: number;
 }
@@ -33,7 +39,7 @@ export class Trips {
   }
 
   /** Why `reach` has no arrival at a place. */
-  refusalFor(place: Place): Refusal {
+  refusalFor(place: Place): RouteRefusal {
     const {rules, origin} = this.reach;
     const {network} = rules;
     if (origin.place.accesses.length === 0) {
@@ -55,7 +61,11 @@ export class Trips {
     return {reason: 'not_connected'};
   }
 
-  private refusalOf(bar: number, {obstacle, ms}: Way, place: Place): Refusal {
+  private refusalOf(
+    bar: number,
+    {obstacle, ms}: BarredRoute,
+    place: Place,
+  ): RouteRefusal {
     const {network, maxDifficulty} = this.reach.rules;
     const etaMin = etaMinutes(ms);
     const needed = hardestIn(bar);
@@ -82,7 +92,11 @@ export class Trips {
     return way ? ownerOf(this.reach.rules.network, way.obstacle) : null;
   }
 
-  private wayWithout(bar: number, stricter: Reach, place: Place): Way | null {
+  private wayWithout(
+    bar: number,
+    stricter: Reach,
+    place: Place,
+  ): BarredRoute | null {
     const eased = this.without(bar, stricter);
     const arrival = eased.arrivalAt(place);
     if (!arrival) return null;

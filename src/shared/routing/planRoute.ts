@@ -1,17 +1,17 @@
 import type {ResortPackage} from '../resort/model';
-import {junctionsOf} from './junctions';
-import {legsOf, stepsOf} from './legs';
-import {networkOf} from './network';
-import {originOf} from './origin';
-import {etaMinutes} from './pace';
-import {placeOf} from './place';
-import {type Rules, rulesFor} from './rules';
-import {type Stretch, totalMs} from './stretch';
-import {tallyOf} from './tally';
-import {hardestIn} from './traits';
+import {junctionsOf} from './describe/junctions';
+import {legsOf, stepsOf} from './describe/legs';
+import {networkOf} from './network/network';
+import {originOf} from './ends/origin';
+import {etaMinutes} from './network/pace';
+import {placeOf} from './ends/place';
+import {type Rules, rulesFor} from './search/rules';
+import {type Stretch, totalMs} from './ends/stretch';
+import {tallyOf} from './describe/tally';
+import {hardestIn} from './network/traits';
 import {Trips} from './Trips';
 import type {Route, RouteRequest, RouteResult} from './types';
-import {warningsFor} from './warnings';
+import {warningsFor} from './describe/warnings';
 
 /** The quickest route that the conditions allow, or the reason why there is none. */
 export function planRoute(

@@ -3,7 +3,7 @@ import {join} from 'node:path';
 import {hasRealData, REAL_DATA} from '../../../testing/realData';
 import {realPackage} from '../../../testing/realPackages';
 import {bearingDeg, distanceM} from '../geo/measure';
-import {whereAmI} from './whereAmI';
+import {whereAmI} from './network/whereAmI';
 
 /** About half a minute of fixes. */
 const WINDOW = 8;

@@ -12,7 +12,7 @@ import {seeded, spotsIn} from '../../../testing/sampleSpots';
 import {distanceM, vertexSpot} from '../geo/measure';
 import {isHarder} from '../resort/levels';
 import {DIFFICULTIES, LEVELS} from '../resort/vocabulary';
-import {networkOf} from './network';
+import {networkOf} from './network/network';
 
 const ends = ({geometry}) => [geometry[0], geometry.at(-1)].map(vertexSpot);
 const sum = values => values.reduce((total, value) => total + value, 0);

@@ -3,7 +3,7 @@ import type {Lift, Slope, StatusById} from '../resort/model';
 import type {Difficulty, Level} from '../resort/vocabulary';
 
 /** A map point, a POI or a whole `Fix`, whose motion shows whether the skier is on a lift. */
-export type Position = Spot &
+export type SkierSpot = Spot &
   Partial<Pick<Fix, 'accuracyM' | 'headingDeg' | 'speedMps'>>;
 
 /** Who skis, and when. Routes and the nearby list take the same. */
@@ -22,7 +22,7 @@ export interface Conditions {
 }
 
 export interface RouteRequest extends Conditions {
-  from: Position;
+  from: SkierSpot;
   to: Spot;
 }
 
@@ -115,9 +115,9 @@ export interface Route {
   warnings: RouteWarning[];
 }
 
-export type RouteEnd = 'start' | 'destination';
+export type WhichEnd = 'start' | 'destination';
 
-export type Refusal =
+export type RouteRefusal =
   /** `next` is one colour up. `needed` is the easiest colour that gives a route, which takes `etaMin`. */
   | {
       reason: 'too_hard';
@@ -134,9 +134,10 @@ export type Refusal =
   /** The remedy is to allow drag lifts. */
   | {reason: 'drag_lift'; lift: Lift; etaMin: number}
   | {reason: 'not_connected'}
-  | {reason: 'outside_area'; end: RouteEnd}
+  | {reason: 'outside_area'; end: WhichEnd}
   /** No piste or station is within a walk: they are too far, or else too far above or below. */
-  | {reason: 'too_far'; end: RouteEnd; distanceM: number; isTooSteep: boolean};
+  | {reason: 'too_far'; end: WhichEnd; distanceM: number; isTooSteep: boolean};
 
 export type RouteResult =
-  {route: Route; refusal?: undefined} | {route?: undefined; refusal: Refusal};
+  | {route: Route; refusal?: undefined}
+  | {route?: undefined; refusal: RouteRefusal};

@@ -1,4 +1,4 @@
-import {DAY_MS, MINUTE_MS} from './durations';
+import {DAY_MS, MINUTE_MS} from '../time/durations';
 
 export const MAX_FRIENDS = 50;
 export const REQUEST_LIFE_MS = 7 * DAY_MS;

@@ -2,7 +2,7 @@ import {isWeakFix} from '../geo/fixQuality';
 import {bboxContains} from '../geo/measure';
 import type {Fix, LatLng} from '../geo/types';
 import type {ResortInfo} from '../resort/model';
-import {SECOND_MS} from './durations';
+import {SECOND_MS} from '../time/durations';
 
 export const UPLOAD_INTERVAL_MS = {
   foreground: 15 * SECOND_MS,

@@ -1,4 +1,4 @@
-import {HOUR_MS, MINUTE_MS} from './durations';
+import {HOUR_MS, MINUTE_MS} from '../time/durations';
 
 export const TARGET_TYPES = ['slope', 'lift'] as const;
 export type TargetType = (typeof TARGET_TYPES)[number];

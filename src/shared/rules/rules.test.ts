@@ -1,6 +1,6 @@
 import fc from 'fast-check';
 import {ageOfWrite, clockOffsetMs} from './clocks';
-import {DAY_MS, HOUR_MS, MINUTE_MS} from './durations';
+import {DAY_MS, HOUR_MS, MINUTE_MS} from '../time/durations';
 import {friendPresence} from './friends';
 import {mergeStatus, statusesNow} from './officialStatus';
 import {isUploadDue, resortAt} from './positionSharing';

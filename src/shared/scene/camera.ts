@@ -1,5 +1,5 @@
 import type {Bbox, LatLng} from '../geo/types';
-import {scaleAt} from '../routing/lines';
+import {scaleAt} from '../geo/lines';
 import {lineBbox} from './measures';
 import {metresPerPoint, ZOOM} from './zooms';
 

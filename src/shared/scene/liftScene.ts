@@ -1,7 +1,7 @@
 import {vertexSpot} from '../geo/measure';
 import type {Vertex} from '../geo/types';
 import type {Lift, ResortPackage, StatusById} from '../resort/model';
-import {gapM, pointBeyond, type Scale, scaleAt} from '../routing/lines';
+import {gapM, pointBeyond, type Scale, scaleAt} from '../geo/lines';
 import {lineBbox, lineLengthM} from './measures';
 import {inwardSide} from './outlook';
 import {statusOf} from './runs';

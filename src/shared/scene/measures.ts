@@ -1,5 +1,5 @@
 import type {Bbox, Line} from '../geo/types';
-import {courseDeg, gapM, scaleAt, type Scale} from '../routing/lines';
+import {courseDeg, gapM, scaleAt, type Scale} from '../geo/lines';
 import type {Anchor, Trail} from './types';
 
 export function lineLengthM(scale: Scale, line: Line): number {

@@ -3,7 +3,7 @@ import type {LatLng, Spot} from '../geo/types';
 import {terrainHeightAt} from '../package/terrain';
 import type {ResortPackage} from '../resort/model';
 import {RADIANS} from './camera';
-import {scaleAt} from '../routing/lines';
+import {scaleAt} from '../geo/lines';
 import {runsOf} from './runs';
 
 const BEARING_STEP_DEG = 15;

@@ -1,5 +1,5 @@
 import type {Line} from '../geo/types';
-import {gapM, scaleAt} from '../routing/lines';
+import {gapM, scaleAt} from '../geo/lines';
 
 export type ProfilePoint = [alongM: number, heightM: number];
 

@@ -1,5 +1,5 @@
 import type {Terrain} from '../resort/model';
-import {scaleAt} from '../routing/lines';
+import {scaleAt} from '../geo/lines';
 
 /** Beyond the data the ground sinks to a plain within this distance, so that it ends in no cliff. */
 const SKIRT_M = 10_000;

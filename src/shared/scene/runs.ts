@@ -1,7 +1,7 @@
 import type {Bbox, Line, Vertex} from '../geo/types';
 import type {ResortPackage, Slope, StatusById} from '../resort/model';
 import type {Status} from '../resort/vocabulary';
-import {scaleAt} from '../routing/lines';
+import {scaleAt} from '../geo/lines';
 import {joinLines, lineBbox, lineLengthM} from './measures';
 
 /** Namesakes further apart than this are different pistes, in different valleys or sectors. */

@@ -1,6 +1,6 @@
 import {bboxContains, distanceM} from '../geo/measure';
 import type {LatLng} from '../geo/types';
-import {turnDeg} from '../routing/lines';
+import {turnDeg} from '../geo/lines';
 import {groundInView, projectionOf, type Camera, type Viewport} from './camera';
 import {strokesInView, type StrokeInView} from './strokesInView';
 import {symbolsInView, type SymbolsInView} from './symbolsInView';

@@ -1,8 +1,8 @@
 import {isHarder} from '../resort/levels';
 import type {ResortPackage, Slope, StatusById} from '../resort/model';
 import type {Difficulty} from '../resort/vocabulary';
-import type {Scale} from '../routing/lines';
-import {scaleAt} from '../routing/lines';
+import type {Scale} from '../geo/lines';
+import {scaleAt} from '../geo/lines';
 import {anchorsAlong, joinLines, lineBbox, lineLengthM} from './measures';
 import {runsOf, statusOf, type Run} from './runs';
 import type {Ink, Pen, Scene} from './types';

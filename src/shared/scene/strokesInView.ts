@@ -1,7 +1,7 @@
 import simplify from 'simplify-js';
 import type {Line} from '../geo/types';
 import {groundInView, projectionOf, type Camera, type Viewport} from './camera';
-import {scaleAt} from '../routing/lines';
+import {scaleAt} from '../geo/lines';
 import {bboxesMeet} from './measures';
 import type {Pen, Stroke} from './types';
 import {detailZoom, ZOOM} from './zooms';

@@ -1,5 +1,5 @@
 import type {Fix} from '../geo/types';
-import {HOUR_MS, MINUTE_MS, SECOND_MS} from '../rules/durations';
+import {HOUR_MS, MINUTE_MS, SECOND_MS} from '../time/durations';
 
 /** An older position is only the last known one, and is given with its age. */
 const CURRENT_MS = 30 * SECOND_MS;

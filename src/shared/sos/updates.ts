@@ -1,6 +1,6 @@
 import {distanceM} from '../geo/measure';
 import type {Fix} from '../geo/types';
-import {MINUTE_MS} from '../rules/durations';
+import {MINUTE_MS} from '../time/durations';
 import {isLastKnown} from './message';
 
 const MOVED_M = 25;

@@ -2,7 +2,7 @@ import type {ReactElement} from 'react';
 import {defineMessages, useIntl} from 'react-intl';
 import {StyleSheet, View} from 'react-native';
 import {useIsLargeText} from '../../hooks/useIsLargeText';
-import {common} from '../../lib/commonMessages';
+import {common} from '../../wording/commonMessages';
 import {colours, space} from '../../lib/theme';
 import {Icon, type IconName} from '../../sharedComponents/Icon';
 import {PillButton} from '../../sharedComponents/PillButton';

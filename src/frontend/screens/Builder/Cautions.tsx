@@ -5,9 +5,9 @@ import type {Itinerary} from '../../../shared/contracts/saved';
 import type {Route} from '../../../shared/routing/types';
 import {useResort} from '../../hooks/useResort';
 import type {NoWayBack} from '../../hooks/useTrip';
-import {formatDistance} from '../../lib/format';
+import {formatDistance} from '../../wording/format';
 import {colours, radius, space} from '../../lib/theme';
-import {noWayBackText, warningText} from '../../lib/warningWords';
+import {noWayBackText, warningText} from '../../wording/warningWords';
 import {Remark} from '../../sharedComponents/Remark';
 
 const m = defineMessages({

@@ -6,7 +6,7 @@ import type {Spot} from '../../../shared/geo/types';
 import {wordMatcher} from '../../../shared/text/fold';
 import {useStartingPoint} from '../../hooks/usePlanning';
 import {useResort} from '../../hooks/useResort';
-import {formatDistance, formatMetres} from '../../lib/format';
+import {formatDistance, formatMetres} from '../../wording/format';
 import {space} from '../../lib/theme';
 import {Banner} from '../../sharedComponents/Banner';
 import {EmptyState} from '../../sharedComponents/EmptyState';

@@ -3,7 +3,7 @@ import {defineMessages, useIntl} from 'react-intl';
 import {StyleSheet, View} from 'react-native';
 import {colours, radius, size, space} from '../../lib/theme';
 import {Icon, type IconName} from '../../sharedComponents/Icon';
-import {IconButton} from '../../sharedComponents/IconButton';
+import {GlyphButton} from '../../sharedComponents/GlyphButton';
 import {Tappable} from '../../sharedComponents/Tappable';
 import {Txt} from '../../sharedComponents/Txt';
 
@@ -56,7 +56,7 @@ export function EndsHeader({
 
   return (
     <View style={styles.header}>
-      <IconButton
+      <GlyphButton
         icon="arrow-left"
         label={formatMessage(m.back)}
         onPress={onBack}
@@ -66,7 +66,7 @@ export function EndsHeader({
         {field('start', start, 'circle-slice-8')}
         {field('destination', destination, 'flag-checkered')}
       </View>
-      <IconButton
+      <GlyphButton
         icon="swap-vertical"
         label={formatMessage(m.swap)}
         onPress={onSwap}

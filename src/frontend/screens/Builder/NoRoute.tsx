@@ -3,10 +3,10 @@ import {defineMessages, useIntl} from 'react-intl';
 import {StyleSheet, View} from 'react-native';
 import {ARRIVAL_M} from '../../../shared/guidance/arrival';
 import type {Difficulty} from '../../../shared/resort/vocabulary';
-import type {Refusal} from '../../../shared/routing/types';
+import type {RouteRefusal} from '../../../shared/routing/types';
 import {useResort} from '../../hooks/useResort';
-import {formatDistance} from '../../lib/format';
-import {refusalWords} from '../../lib/refusalWords';
+import {formatDistance} from '../../wording/format';
+import {refusalWords} from '../../wording/refusalWords';
 import {colours, space} from '../../lib/theme';
 import {Icon} from '../../sharedComponents/Icon';
 import {Tappable} from '../../sharedComponents/Tappable';
@@ -29,7 +29,7 @@ const m = defineMessages({
 
 interface Props {
   /** Without one, the route is needless or the position is missing. */
-  refusal: Refusal | undefined;
+  refusal: RouteRefusal | undefined;
   isNeedless: boolean;
   ends: {from: End; to: End};
   maximum: Difficulty;

@@ -4,7 +4,7 @@ import {foldText, wordMatcher} from '../../../shared/text/fold';
 import {useFriendEnds} from '../../hooks/useFriends';
 import {useNow} from '../../hooks/useNow';
 import {pointEnd, useDeparturePoints} from '../../hooks/useSaved';
-import {formatAge} from '../../lib/format';
+import {formatAge} from '../../wording/format';
 import type {RouteEnd} from '../../lib/routeEnd';
 import {Row} from '../../sharedComponents/Row';
 import {SectionTitle} from '../../sharedComponents/SectionTitle';

@@ -3,7 +3,7 @@ import {defineMessages, useIntl} from 'react-intl';
 import {bboxContains, distanceM, vertexSpot} from '../../../shared/geo/measure';
 import type {LatLng, Spot} from '../../../shared/geo/types';
 import type {
-  Refusal,
+  RouteRefusal,
   RouteResult,
   SlopeOrLift,
 } from '../../../shared/routing/types';
@@ -28,7 +28,7 @@ interface Props {
   coveredHeight: number;
 }
 
-function obstacleOf(refusal: Refusal): SlopeOrLift | null {
+function obstacleOf(refusal: RouteRefusal): SlopeOrLift | null {
   if ('target' in refusal) return refusal.target;
   if ('slope' in refusal) return {kind: 'slope', slope: refusal.slope};
   return 'lift' in refusal ? {kind: 'lift', lift: refusal.lift} : null;

@@ -8,9 +8,9 @@ import {
   formatDistance,
   formatMetres,
   formatMinutes,
-} from '../../lib/format';
-import {liftCountText, longWalkText} from '../../lib/routeWords';
-import {difficultyNames} from '../../lib/skiWords';
+} from '../../wording/format';
+import {liftCountText, longWalkText} from '../../wording/routeWords';
+import {difficultyNames} from '../../wording/skiWords';
 import {colours, space} from '../../lib/theme';
 import {Icon} from '../../sharedComponents/Icon';
 import {Remark} from '../../sharedComponents/Remark';

@@ -2,7 +2,7 @@ import type {ReactElement} from 'react';
 import {defineMessages, useIntl} from 'react-intl';
 import type {Itinerary} from '../../../shared/contracts/saved';
 import {MAX_SAVED_ITINERARIES} from '../../../shared/rules/skiRoom';
-import type {Plan} from '../../contexts/planning/itineraries';
+import type {Plan} from '../../runtime/planning/itineraries';
 import {useRuntime} from '../../contexts/RuntimeContext';
 import {useResort} from '../../hooks/useResort';
 import {NameSheet} from '../../sharedComponents/NameSheet';

@@ -1,8 +1,8 @@
 import type {ReactElement} from 'react';
 import {defineMessages, useIntl} from 'react-intl';
-import {MINUTE_MS} from '../../../shared/rules/durations';
+import {MINUTE_MS} from '../../../shared/time/durations';
 import {useNow} from '../../hooks/useNow';
-import {formatAge} from '../../lib/format';
+import {formatAge} from '../../wording/format';
 import {Remark} from '../../sharedComponents/Remark';
 import type {End} from './ends';
 

@@ -1,5 +1,5 @@
 import type {Difficulty} from '../../../shared/resort/vocabulary';
-import type {RouteOptions} from '../../contexts/planning/conditions';
+import type {RouteOptions} from '../../runtime/planning/conditions';
 import type {End} from './ends';
 
 /** What the skier has asked the builder for. */

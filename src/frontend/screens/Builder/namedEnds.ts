@@ -4,9 +4,9 @@ import type {LatLng} from '../../../shared/geo/types';
 import type {ResortPackage} from '../../../shared/resort/model';
 import {foldText} from '../../../shared/text/fold';
 import {CATEGORY_ICONS, LIFT_ICONS} from '../../lib/mapIcons';
-import {landmarkTitle, poiEnd} from '../../lib/placeWords';
+import {landmarkTitle, poiEnd} from '../../wording/placeWords';
 import type {RouteEnd} from '../../lib/routeEnd';
-import {categoryNames, liftKind, liftTypeNames} from '../../lib/skiWords';
+import {categoryNames, liftKind, liftTypeNames} from '../../wording/skiWords';
 import type {IconName} from '../../sharedComponents/Icon';
 
 export interface NamedEnd {

@@ -1,6 +1,6 @@
 import {defineMessages, type IntlShape} from 'react-intl';
-import type {Refusal} from '../../../shared/routing/types';
-import type {RouteOptions} from '../../contexts/planning/conditions';
+import type {RouteRefusal} from '../../../shared/routing/types';
+import type {RouteOptions} from '../../runtime/planning/conditions';
 import {endWords} from './ends';
 
 const m = defineMessages({
@@ -33,7 +33,7 @@ export type Remedy = {label: string} & (
 );
 
 /** The one thing to do about a refusal. */
-export function remedyFor(intl: IntlShape, refusal: Refusal): Remedy {
+export function remedyFor(intl: IntlShape, refusal: RouteRefusal): Remedy {
   const {formatMessage} = intl;
   switch (refusal.reason) {
     case 'too_hard':

@@ -3,7 +3,7 @@ import type {Itinerary} from '../../../shared/contracts/saved';
 import type {LatLng} from '../../../shared/geo/types';
 import {useResort} from '../../hooks/useResort';
 import {pointEnd, useDeparturePoints} from '../../hooks/useSaved';
-import {poiEnd} from '../../lib/placeWords';
+import {poiEnd} from '../../wording/placeWords';
 import type {RouteEnd} from '../../lib/routeEnd';
 
 /** An itinerary keeps only coordinates, so its ends take the names of what lies there now. */

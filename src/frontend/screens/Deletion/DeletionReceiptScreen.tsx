@@ -3,7 +3,7 @@ import {defineMessages, useIntl} from 'react-intl';
 import {useStore} from 'zustand';
 import type {ErasureReceipt} from '../../../shared/contracts/privacy';
 import {SERVER_INVENTORY} from '../../../shared/privacy/serverInventory';
-import type {Outcome} from '../../contexts/account/erasure';
+import type {ErasureProgress} from '../../runtime/account/erasure';
 import {useRuntime} from '../../contexts/RuntimeContext';
 import type {StackProps} from '../../Navigation/params';
 import {Banner} from '../../sharedComponents/Banner';
@@ -12,12 +12,12 @@ import type {IconName} from '../../sharedComponents/Icon';
 import {Page} from '../../sharedComponents/Page';
 import {PillButton} from '../../sharedComponents/PillButton';
 import {Txt} from '../../sharedComponents/Txt';
-import {formatMoment} from '../MyData/valueText';
-import {privacyWords} from '../Privacy/privacyWords';
+import {formatMoment} from '../../wording/valueText';
+import {privacyWords} from '../../wording/privacyWords';
 import {OwedErasure} from './OwedErasure';
 import {Tally} from './Tally';
 
-const headlines = defineMessages<Outcome['kind']>({
+const headlines = defineMessages<ErasureProgress['kind']>({
   telling: {id: 'receipt.telling', defaultMessage: 'Deleting your account…'},
   owed: {id: 'receipt.owed', defaultMessage: 'Deletion is not finished yet'},
   erased: {id: 'receipt.erased', defaultMessage: 'Your account is deleted'},
@@ -28,7 +28,7 @@ const headlines = defineMessages<Outcome['kind']>({
   phoneOnly: {id: 'receipt.phoneOnly', defaultMessage: 'Your data is erased'},
 });
 
-const ICONS: Record<Outcome['kind'], IconName> = {
+const ICONS: Record<ErasureProgress['kind'], IconName> = {
   telling: 'timer-sand',
   owed: 'cloud-clock-outline',
   erased: 'check-bold',

@@ -3,7 +3,7 @@ import {defineMessages, useIntl} from 'react-intl';
 import {StyleSheet, View} from 'react-native';
 import {useRuntime} from '../../contexts/RuntimeContext';
 import {useHasAccount} from '../../hooks/useAccount';
-import {common} from '../../lib/commonMessages';
+import {common} from '../../wording/commonMessages';
 import {colours, space} from '../../lib/theme';
 import {Icon} from '../../sharedComponents/Icon';
 import {PillButton} from '../../sharedComponents/PillButton';

@@ -9,7 +9,7 @@ import {useDataCounts} from '../../hooks/server/privacy';
 import {useHasAccount} from '../../hooks/useAccount';
 import {colours} from '../../lib/theme';
 import {Banner} from '../../sharedComponents/Banner';
-import {privacyWords} from '../Privacy/privacyWords';
+import {privacyWords} from '../../wording/privacyWords';
 import {Tally} from './Tally';
 
 const m = defineMessages({

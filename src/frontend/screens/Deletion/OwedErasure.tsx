@@ -3,7 +3,7 @@ import type {ReactElement} from 'react';
 import {defineMessages, useIntl} from 'react-intl';
 import type {StyleProp, ViewStyle} from 'react-native';
 import {useRuntime} from '../../contexts/RuntimeContext';
-import {common} from '../../lib/commonMessages';
+import {common} from '../../wording/commonMessages';
 import {Banner} from '../../sharedComponents/Banner';
 import {PillButton} from '../../sharedComponents/PillButton';
 

@@ -2,7 +2,7 @@ import type {ReactElement} from 'react';
 import {useIntl} from 'react-intl';
 import {StyleSheet, View} from 'react-native';
 import type {PersonalCategory} from '../../../shared/privacy/terms';
-import {dataLabel} from '../../lib/dataLabels';
+import {dataLabel} from '../../wording/dataLabels';
 import {colours, radius, space} from '../../lib/theme';
 import {Txt} from '../../sharedComponents/Txt';
 

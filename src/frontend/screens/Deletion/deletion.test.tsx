@@ -22,7 +22,7 @@ import {openTab} from '../../../../testing/phone/planning';
 import {LANDMARKS} from '../../../importer/practice/landmarks';
 import {deviceData} from '../../../shared/privacy/deviceData';
 import {planRoute} from '../../../shared/routing/planRoute';
-import {DAY_MS} from '../../../shared/rules/durations';
+import {DAY_MS} from '../../../shared/time/durations';
 import {createApi} from '../../services/api/api';
 import {createKeyValueStorage} from '../../services/keyValueStorage';
 import {createSecrets} from '../../services/secrets';

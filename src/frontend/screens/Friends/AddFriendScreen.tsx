@@ -12,7 +12,7 @@ import {FormField} from '../../sharedComponents/FormField';
 import {LeaveGuard} from '../../sharedComponents/LeaveGuard';
 import {Page} from '../../sharedComponents/Page';
 import {SubmitDock} from '../../sharedComponents/SubmitDock';
-import {friendWords} from './friendWords';
+import {friendWords} from '../../wording/friendWords';
 import {InviteCard} from './InviteCard';
 
 const m = defineMessages({

@@ -10,7 +10,7 @@ import {PillButton} from '../../sharedComponents/PillButton';
 import {Remark} from '../../sharedComponents/Remark';
 import {Row} from '../../sharedComponents/Row';
 import {Avatar} from './Avatar';
-import {friendWords, presenceText} from './friendWords';
+import {friendWords, presenceText} from '../../wording/friendWords';
 
 const m = defineMessages({
   elsewhere: {id: 'friends.elsewhere', defaultMessage: 'In another ski area'},

@@ -7,7 +7,7 @@ import {useRuntime} from '../../contexts/RuntimeContext';
 import {useFriendEnd} from '../../hooks/useFriends';
 import {useResort} from '../../hooks/useResort';
 import {useServerNow} from '../../hooks/useServerNow';
-import {whereaboutsOf} from '../../lib/placeWords';
+import {whereaboutsOf} from '../../wording/placeWords';
 import {ConfirmSheet} from '../../sharedComponents/ConfirmSheet';
 import {PillButton} from '../../sharedComponents/PillButton';
 import {Remark} from '../../sharedComponents/Remark';
@@ -15,7 +15,7 @@ import {Sheet} from '../../sharedComponents/Sheet';
 import {TripLine} from '../../sharedComponents/TripLine';
 import {Txt} from '../../sharedComponents/Txt';
 import {Avatar} from './Avatar';
-import {friendWords, presenceText} from './friendWords';
+import {friendWords, presenceText} from '../../wording/friendWords';
 
 const m = defineMessages({
   show: {id: 'friendSheet.show', defaultMessage: 'Show on the map'},

@@ -17,7 +17,7 @@ import {
 } from '../../../../testing/phone/social';
 import {registerSkiers} from '../../../../testing/social';
 import {LANDMARKS} from '../../../importer/practice/landmarks';
-import {MINUTE_MS} from '../../../shared/rules/durations';
+import {MINUTE_MS} from '../../../shared/time/durations';
 import {SYMBOL_IMAGES} from '../../images/symbolImages';
 
 const server = serverForTests();

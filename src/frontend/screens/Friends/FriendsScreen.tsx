@@ -20,7 +20,7 @@ import {SignInPrompt} from '../../sharedComponents/SignInPrompt';
 import {BlockSheet, blockWords} from '../BlockedPeople/BlockSheet';
 import {FriendRows} from './FriendRows';
 import {FriendSheet} from './FriendSheet';
-import {friendWords} from './friendWords';
+import {friendWords} from '../../wording/friendWords';
 import {spacedCode} from './InviteCard';
 import {IncomingRequests, OutgoingRequests} from './Requests';
 import {SharingSwitch} from './SharingSwitch';

@@ -5,7 +5,7 @@ import {StyleSheet, View} from 'react-native';
 import type {FriendRequest} from '../../../shared/contracts/friends';
 import {useRuntime} from '../../contexts/RuntimeContext';
 import {useRequests} from '../../hooks/useFriends';
-import {failureText, refusalText} from '../../lib/failureText';
+import {failureText, refusalText} from '../../wording/failureText';
 import {space} from '../../lib/theme';
 import {failureCode} from '../../services/api/ApiFailure';
 import {Banner} from '../../sharedComponents/Banner';

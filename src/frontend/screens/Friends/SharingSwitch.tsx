@@ -6,7 +6,7 @@ import type {User} from '../../../shared/contracts/accounts';
 import {fixRefusal, sharerRefusal} from '../../../shared/rules/positionSharing';
 import {useRuntime} from '../../contexts/RuntimeContext';
 import {useFriends} from '../../hooks/useFriends';
-import {common} from '../../lib/commonMessages';
+import {common} from '../../wording/commonMessages';
 import {colours, space} from '../../lib/theme';
 import {PillButton} from '../../sharedComponents/PillButton';
 import {Toggle} from '../../sharedComponents/Toggle';

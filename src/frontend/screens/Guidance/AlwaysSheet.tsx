@@ -2,7 +2,7 @@ import type {ReactElement} from 'react';
 import {defineMessages, useIntl} from 'react-intl';
 import {useStore} from 'zustand';
 import {useRuntime} from '../../contexts/RuntimeContext';
-import {common} from '../../lib/commonMessages';
+import {common} from '../../wording/commonMessages';
 import {PillButton} from '../../sharedComponents/PillButton';
 import {Sheet} from '../../sharedComponents/Sheet';
 import {Txt} from '../../sharedComponents/Txt';

@@ -6,11 +6,11 @@ import type {GuidanceState} from '../../../shared/guidance/types';
 import {useRuntime} from '../../contexts/RuntimeContext';
 import {useIsLargeText} from '../../hooks/useIsLargeText';
 import {usePreferences} from '../../hooks/usePreferences';
-import {formatDistance, formatMinutes} from '../../lib/format';
-import {stepTitle} from '../../lib/routeWords';
+import {formatDistance, formatMinutes} from '../../wording/format';
+import {stepTitle} from '../../wording/routeWords';
 import {space} from '../../lib/theme';
 import {ChipChoice} from '../../sharedComponents/Chip';
-import {IconButton} from '../../sharedComponents/IconButton';
+import {GlyphButton} from '../../sharedComponents/GlyphButton';
 import {PillButton} from '../../sharedComponents/PillButton';
 import {StepMark} from '../../sharedComponents/StepMark';
 import {Txt} from '../../sharedComponents/Txt';
@@ -77,7 +77,7 @@ export function GuidanceDock({
         </View>
         {isLarge && (
           // Chips of this size would leave no room for the map.
-          <IconButton
+          <GlyphButton
             icon={MODE_ICONS[guidanceMode]}
             label={formatMessage(m.switchMode, {mode: guidanceMode})}
             onPress={() =>

@@ -7,7 +7,7 @@ import {routePointAt} from '../../../shared/guidance/routePoint';
 import type {GuidanceState} from '../../../shared/guidance/types';
 import {useRuntime} from '../../contexts/RuntimeContext';
 import {space} from '../../lib/theme';
-import {IconButton} from '../../sharedComponents/IconButton';
+import {GlyphButton} from '../../sharedComponents/GlyphButton';
 import {PillButton} from '../../sharedComponents/PillButton';
 import {ResortMap} from '../../sharedComponents/ResortMap/ResortMap';
 import type {MapPin} from '../../sharedComponents/ResortMap/types';
@@ -63,7 +63,7 @@ export function GuidanceMap({
       )}
       <View style={styles.tools}>
         {canFollow && !wantsToFollow && (
-          <IconButton
+          <GlyphButton
             floating
             icon="crosshairs-gps"
             label={formatMessage(m.recentre)}

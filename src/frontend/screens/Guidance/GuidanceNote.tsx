@@ -4,7 +4,7 @@ import {useStore} from 'zustand';
 import {useRuntime} from '../../contexts/RuntimeContext';
 import {usePreferences} from '../../hooks/usePreferences';
 import {useStoreOnScreen} from '../../hooks/useStoreOnScreen';
-import {common} from '../../lib/commonMessages';
+import {common} from '../../wording/commonMessages';
 import {Banner} from '../../sharedComponents/Banner';
 import {LocationRemedy} from '../../sharedComponents/LocationRemedy';
 import {PillButton} from '../../sharedComponents/PillButton';

@@ -4,7 +4,7 @@ import {defineMessages, useIntl} from 'react-intl';
 import {useRuntime} from '../../contexts/RuntimeContext';
 import {useResort} from '../../hooks/useResort';
 import {useStoreOnScreen} from '../../hooks/useStoreOnScreen';
-import {endTitle} from '../../lib/placeWords';
+import {endTitle} from '../../wording/placeWords';
 import type {StackProps} from '../../Navigation/params';
 import {Page} from '../../sharedComponents/Page';
 import {AlwaysSheet} from './AlwaysSheet';

@@ -1,7 +1,7 @@
 import type {ReactElement} from 'react';
 import {useIntl} from 'react-intl';
 import {StyleSheet, View} from 'react-native';
-import {stepDetail, stepTitle} from '../../lib/routeWords';
+import {stepDetail, stepTitle} from '../../wording/routeWords';
 import {colours, space} from '../../lib/theme';
 import {Icon} from '../../sharedComponents/Icon';
 import {StepMark} from '../../sharedComponents/StepMark';

@@ -5,7 +5,7 @@ import {StyleSheet, View} from 'react-native';
 import {useRuntime} from '../../contexts/RuntimeContext';
 import {useResort} from '../../hooks/useResort';
 import {useStoreOnScreen} from '../../hooks/useStoreOnScreen';
-import {stepTitle} from '../../lib/routeWords';
+import {stepTitle} from '../../wording/routeWords';
 import {colours, radius, shadows, size, space} from '../../lib/theme';
 import {Icon} from '../../sharedComponents/Icon';
 import {Tappable} from '../../sharedComponents/Tappable';

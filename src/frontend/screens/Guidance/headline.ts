@@ -2,10 +2,10 @@ import {defineMessages, type IntlShape} from 'react-intl';
 import {outlookOf} from '../../../shared/guidance/outlook';
 import type {GuidanceState, TurnCue} from '../../../shared/guidance/types';
 import type {Leg} from '../../../shared/routing/types';
-import {formatDistance} from '../../lib/format';
+import {formatDistance} from '../../wording/format';
 import {LIFT_ICONS} from '../../lib/mapIcons';
-import {stuckReason} from '../../lib/refusalWords';
-import {liftKind} from '../../lib/skiWords';
+import {stuckReason} from '../../wording/refusalWords';
+import {liftKind} from '../../wording/skiWords';
 import type {IconName} from '../../sharedComponents/Icon';
 import {moveIcon, moveText} from './moves';
 

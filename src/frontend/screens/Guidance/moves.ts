@@ -1,6 +1,6 @@
 import {defineMessages, type IntlShape} from 'react-intl';
 import type {Cue} from '../../../shared/guidance/types';
-import {moveOf, type Move} from '../../lib/guidanceWords';
+import {moveOf, type Move} from '../../wording/guidanceWords';
 import type {IconName} from '../../sharedComponents/Icon';
 
 const m = defineMessages({

@@ -1,13 +1,13 @@
 import type {ReactElement} from 'react';
 import {defineMessages, useIntl} from 'react-intl';
 import {StyleSheet, View} from 'react-native';
-import type {GpsState} from '../../contexts/position/gpsState';
+import type {GpsState} from '../../runtime/position/gpsState';
 import {mapColours} from '../../lib/mapTheme';
 import {colours, shadows, space} from '../../lib/theme';
 import {Icon, type IconName} from '../../sharedComponents/Icon';
 import {Tappable} from '../../sharedComponents/Tappable';
 import {Txt} from '../../sharedComponents/Txt';
-import {accuracyText} from './gpsWords';
+import {accuracyText} from '../../wording/gpsWords';
 import type {Gps} from './useGps';
 
 const m = defineMessages({

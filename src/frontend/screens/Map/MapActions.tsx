@@ -4,7 +4,7 @@ import {defineMessages, useIntl} from 'react-intl';
 import {StyleSheet, View} from 'react-native';
 import {colours, shadows, space} from '../../lib/theme';
 import type {IconName} from '../../sharedComponents/Icon';
-import {IconButton} from '../../sharedComponents/IconButton';
+import {GlyphButton} from '../../sharedComponents/GlyphButton';
 import {PillButton} from '../../sharedComponents/PillButton';
 import type {FollowMode} from '../../sharedComponents/ResortMap/types';
 
@@ -37,7 +37,7 @@ export function MapActions({follow, onLocate}: Props): ReactElement {
   const navigation = useNavigation();
   return (
     <View style={styles.actions}>
-      <IconButton
+      <GlyphButton
         floating
         icon={LOCATE_ICONS[follow ?? 'free']}
         colour={follow ? colours.action : colours.text}
@@ -51,7 +51,7 @@ export function MapActions({follow, onLocate}: Props): ReactElement {
           onPress={() => navigation.navigate('Nearby')}
           style={styles.nearby}
         />
-        <IconButton
+        <GlyphButton
           floating
           icon="directions"
           colour={colours.action}

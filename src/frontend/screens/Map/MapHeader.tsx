@@ -2,12 +2,12 @@ import {useState, type ReactElement, type ReactNode} from 'react';
 import {defineMessages, useIntl} from 'react-intl';
 import {StyleSheet, View} from 'react-native';
 import {useStore} from 'zustand';
-import type {GpsState} from '../../contexts/position/gpsState';
+import type {GpsState} from '../../runtime/position/gpsState';
 import {useRuntime} from '../../contexts/RuntimeContext';
-import {categoryNames} from '../../lib/skiWords';
+import {categoryNames} from '../../wording/skiWords';
 import {colours, radius, shadows, space} from '../../lib/theme';
 import {Icon} from '../../sharedComponents/Icon';
-import {IconButton} from '../../sharedComponents/IconButton';
+import {GlyphButton} from '../../sharedComponents/GlyphButton';
 import {MapSymbol} from '../../sharedComponents/MapSymbol';
 import {Tappable} from '../../sharedComponents/Tappable';
 import {Txt} from '../../sharedComponents/Txt';
@@ -89,7 +89,7 @@ export function MapHeader({
               {gps.headline}
             </Txt>
             <GpsAdvice gps={gps} onPretend={onPretend} />
-            <IconButton
+            <GlyphButton
               icon="close"
               colour={colours.muted}
               label={formatMessage(m.dismiss)}

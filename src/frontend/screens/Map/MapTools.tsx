@@ -5,7 +5,7 @@ import Svg, {Path} from 'react-native-svg';
 import {useStore} from 'zustand';
 import {useRuntime} from '../../contexts/RuntimeContext';
 import {colours, radius, shadows} from '../../lib/theme';
-import {IconButton} from '../../sharedComponents/IconButton';
+import {GlyphButton} from '../../sharedComponents/GlyphButton';
 import type {CameraRig} from '../../sharedComponents/ResortMap/cameraRig';
 import {Tappable} from '../../sharedComponents/Tappable';
 import {Txt} from '../../sharedComponents/Txt';
@@ -73,7 +73,7 @@ export function MapTools({rig, onLayers, onTurn}: Props): ReactElement {
   );
   return (
     <View style={styles.capsule}>
-      <IconButton
+      <GlyphButton
         icon="layers-outline"
         label={formatMessage(m.layers)}
         onPress={onLayers}

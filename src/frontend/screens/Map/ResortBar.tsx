@@ -5,7 +5,7 @@ import {StyleSheet, View} from 'react-native';
 import {useResort} from '../../hooks/useResort';
 import {colours, radius, shadows, size, space} from '../../lib/theme';
 import {Icon} from '../../sharedComponents/Icon';
-import {IconButton} from '../../sharedComponents/IconButton';
+import {GlyphButton} from '../../sharedComponents/GlyphButton';
 import {Tappable} from '../../sharedComponents/Tappable';
 import {Txt} from '../../sharedComponents/Txt';
 
@@ -38,7 +38,7 @@ export function ResortBar(): ReactElement {
         <Icon name="chevron-down" size={22} colour={colours.brand} />
       </Tappable>
       <View style={styles.rule} />
-      <IconButton
+      <GlyphButton
         icon="magnify"
         label={formatMessage(m.search)}
         onPress={() => navigation.navigate('MapSearch')}

@@ -5,10 +5,10 @@ import {useStore} from 'zustand';
 import {useRuntime} from '../../contexts/RuntimeContext';
 import {useNow} from '../../hooks/useNow';
 import {useStatuses} from '../../hooks/useStatuses';
-import {formatAge} from '../../lib/format';
+import {formatAge} from '../../wording/format';
 import {colours, radius, shadows, space} from '../../lib/theme';
 import {Remark} from '../../sharedComponents/Remark';
-import {MINUTE_MS} from '../../../shared/rules/durations';
+import {MINUTE_MS} from '../../../shared/time/durations';
 
 const m = defineMessages({
   stale: {id: 'map.staleStatus', defaultMessage: 'Lift status from {age}'},

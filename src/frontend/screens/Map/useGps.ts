@@ -1,12 +1,12 @@
 import {useMemo} from 'react';
 import {useIntl} from 'react-intl';
-import {gpsStateOf, type GpsState} from '../../contexts/position/gpsState';
-import type {PositionState} from '../../contexts/position/position';
+import {gpsStateOf, type GpsState} from '../../runtime/position/gpsState';
+import type {PositionState} from '../../runtime/position/position';
 import {useNow} from '../../hooks/useNow';
 import {useResort} from '../../hooks/useResort';
 import {useWatchedPosition} from '../../hooks/useWatchedPosition';
-import {gpsHeadline} from './gpsWords';
-import {MINUTE_MS} from '../../../shared/rules/durations';
+import {gpsHeadline} from '../../wording/gpsWords';
+import {MINUTE_MS} from '../../../shared/time/durations';
 
 export interface Gps extends PositionState {
   state: GpsState;

@@ -2,7 +2,7 @@ import {useRef, useState} from 'react';
 import {useStore} from 'zustand';
 import {bboxContains} from '../../../shared/geo/measure';
 import type {Camera} from '../../../shared/scene/camera';
-import {MINUTE_MS} from '../../../shared/rules/durations';
+import {MINUTE_MS} from '../../../shared/time/durations';
 import {useRuntime} from '../../contexts/RuntimeContext';
 import {useResort} from '../../hooks/useResort';
 import type {CameraRig} from '../../sharedComponents/ResortMap/cameraRig';

@@ -4,7 +4,7 @@ import {defineMessages, useIntl} from 'react-intl';
 import {exportDocument} from '../../../shared/privacy/exportDocument';
 import {useRuntime} from '../../contexts/RuntimeContext';
 import {useHasAccount} from '../../hooks/useAccount';
-import {failureText} from '../../lib/failureText';
+import {failureText} from '../../wording/failureText';
 import {ApiFailure} from '../../services/api/ApiFailure';
 import {Banner} from '../../sharedComponents/Banner';
 import {PillButton} from '../../sharedComponents/PillButton';

@@ -5,12 +5,12 @@ import {useStore} from 'zustand';
 import type {DataRecord} from '../../../shared/privacy/deviceData';
 import type {PersonalCategory} from '../../../shared/privacy/terms';
 import {useRuntime} from '../../contexts/RuntimeContext';
-import {dataLabel} from '../../lib/dataLabels';
+import {dataLabel} from '../../wording/dataLabels';
 import {space} from '../../lib/theme';
 import {Card} from '../../sharedComponents/Card';
 import {PillButton} from '../../sharedComponents/PillButton';
 import {Txt} from '../../sharedComponents/Txt';
-import {valueText} from './valueText';
+import {valueText} from '../../wording/valueText';
 
 const m = defineMessages({
   more: {

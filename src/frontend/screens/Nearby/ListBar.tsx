@@ -2,9 +2,9 @@ import type {ReactElement} from 'react';
 import {defineMessages, useIntl} from 'react-intl';
 import {StyleSheet, View} from 'react-native';
 import type {NearbyOrder} from '../../../shared/nearby/types';
-import {common} from '../../lib/commonMessages';
+import {common} from '../../wording/commonMessages';
 import {colours, size, space} from '../../lib/theme';
-import {IconButton} from '../../sharedComponents/IconButton';
+import {GlyphButton} from '../../sharedComponents/GlyphButton';
 import {SearchField} from '../../sharedComponents/SearchField';
 import {Tappable} from '../../sharedComponents/Tappable';
 import {Txt} from '../../sharedComponents/Txt';
@@ -79,12 +79,12 @@ export function ListBar({
           </Tappable>
         ))}
       </View>
-      <IconButton
+      <GlyphButton
         icon="magnify"
         label={formatMessage(m.search)}
         onPress={() => onQuery('')}
       />
-      <IconButton
+      <GlyphButton
         icon="map-outline"
         label={formatMessage(m.map)}
         onPress={onMap}

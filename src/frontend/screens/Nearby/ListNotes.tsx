@@ -3,10 +3,10 @@ import {defineMessages, useIntl} from 'react-intl';
 import {StyleSheet} from 'react-native';
 import type {NearbyRow} from '../../../shared/nearby/types';
 import type {PoiCategory} from '../../../shared/resort/vocabulary';
-import type {Position} from '../../../shared/routing/types';
-import type {FullConditions} from '../../contexts/planning/conditions';
+import type {SkierSpot} from '../../../shared/routing/types';
+import type {FullConditions} from '../../runtime/planning/conditions';
 import {useResort} from '../../hooks/useResort';
-import {refusalWords} from '../../lib/refusalWords';
+import {refusalWords} from '../../wording/refusalWords';
 import {space} from '../../lib/theme';
 import {Banner} from '../../sharedComponents/Banner';
 import {PillButton} from '../../sharedComponents/PillButton';
@@ -29,7 +29,7 @@ export function isStartAtFault({refusal}: NearbyRow): boolean {
 interface Props {
   rows: NearbyRow[];
   category: PoiCategory | null;
-  request: FullConditions & {from: Position};
+  request: FullConditions & {from: SkierSpot};
   onChooseStart: () => void;
 }
 

@@ -1,9 +1,9 @@
 import type {ReactElement} from 'react';
 import {defineMessages, useIntl} from 'react-intl';
 import type {Poi} from '../../../shared/resort/model';
-import {DAY_MS} from '../../../shared/rules/durations';
+import {DAY_MS} from '../../../shared/time/durations';
 import {useResort} from '../../hooks/useResort';
-import {formatClock} from '../../lib/format';
+import {formatClock} from '../../wording/format';
 import {Remark} from '../../sharedComponents/Remark';
 import {useOpeningHours} from './useOpeningHours';
 

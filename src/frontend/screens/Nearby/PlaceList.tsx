@@ -12,8 +12,8 @@ import {homeInReach} from '../../../shared/nearby/returnTrip';
 import type {NearbyOrder, NearbyRow} from '../../../shared/nearby/types';
 import type {Poi} from '../../../shared/resort/model';
 import type {PoiCategory} from '../../../shared/resort/vocabulary';
-import {SECOND_MS} from '../../../shared/rules/durations';
-import type {Position} from '../../../shared/routing/types';
+import {SECOND_MS} from '../../../shared/time/durations';
+import type {SkierSpot} from '../../../shared/routing/types';
 import {useConditions} from '../../hooks/usePlanning';
 import {useResort} from '../../hooks/useResort';
 import {useHome} from '../../hooks/useSaved';
@@ -35,7 +35,7 @@ const m = defineMessages({
 });
 
 interface Props {
-  from: Position;
+  from: SkierSpot;
   category: PoiCategory | null;
   /** The places that match the search. */
   matches: ReadonlySet<Poi>;

@@ -2,7 +2,7 @@ import {useNavigation} from '@react-navigation/native';
 import {useState, type ReactElement} from 'react';
 import {defineMessages, useIntl} from 'react-intl';
 import {useRuntime} from '../../contexts/RuntimeContext';
-import {common} from '../../lib/commonMessages';
+import {common} from '../../wording/commonMessages';
 import {IconLine} from '../../sharedComponents/IconLine';
 import {LevelChoice} from '../../sharedComponents/LevelChoice';
 import {Page} from '../../sharedComponents/Page';

@@ -2,7 +2,11 @@ import {useState, type ReactElement, type ReactNode} from 'react';
 import {defineMessages, useIntl} from 'react-intl';
 import {StyleSheet, View} from 'react-native';
 import type {PersonalCategory} from '../../../shared/privacy/terms';
-import {dataLabel, purposeTexts, retentionTexts} from '../../lib/dataLabels';
+import {
+  dataLabel,
+  purposeTexts,
+  retentionTexts,
+} from '../../wording/dataLabels';
 import {colours, space} from '../../lib/theme';
 import {Icon} from '../../sharedComponents/Icon';
 import {Tappable} from '../../sharedComponents/Tappable';

@@ -12,7 +12,7 @@ import {Page} from '../../sharedComponents/Page';
 import {SectionTitle} from '../../sharedComponents/SectionTitle';
 import {Txt} from '../../sharedComponents/Txt';
 import {CategoryRow} from './CategoryRow';
-import {hostingText, privacyWords} from './privacyWords';
+import {hostingText, privacyWords} from '../../wording/privacyWords';
 
 const m = defineMessages({
   lead: {id: 'privacy.lead', defaultMessage: 'Only what the app needs'},

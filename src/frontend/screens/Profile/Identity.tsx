@@ -4,7 +4,7 @@ import {StyleSheet, View} from 'react-native';
 import {useHasAccount, useUser} from '../../hooks/useAccount';
 import {colours, space} from '../../lib/theme';
 import {Icon} from '../../sharedComponents/Icon';
-import {IconButton} from '../../sharedComponents/IconButton';
+import {GlyphButton} from '../../sharedComponents/GlyphButton';
 import {SignInButtons, signInWords} from '../../sharedComponents/SignInPrompt';
 import {Txt} from '../../sharedComponents/Txt';
 
@@ -45,7 +45,7 @@ export function Identity({onRename}: {onRename: () => void}): ReactElement {
           </Txt>
         </View>
         {user && (
-          <IconButton
+          <GlyphButton
             icon="pencil-outline"
             label={formatMessage(m.rename)}
             onPress={onRename}

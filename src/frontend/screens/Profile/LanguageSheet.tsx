@@ -7,7 +7,7 @@ import {
   LANGUAGE_NAMES,
   LANGUAGES,
   type LanguageCode,
-} from '../../contexts/core/language';
+} from '../../runtime/core/language';
 import {useRuntime} from '../../contexts/RuntimeContext';
 import {colours, radius, size} from '../../lib/theme';
 import {Sheet} from '../../sharedComponents/Sheet';

@@ -5,8 +5,8 @@ import type {ReportTarget} from '../../../shared/resort/reportTargets';
 import type {TargetType} from '../../../shared/rules/reports';
 import {colours, space} from '../../lib/theme';
 import {ChipChoice} from '../../sharedComponents/Chip';
-import {IconButton} from '../../sharedComponents/IconButton';
-import {titleOf} from './reportWords';
+import {GlyphButton} from '../../sharedComponents/GlyphButton';
+import {titleOf} from '../../wording/reportWords';
 import {TargetMark} from './TargetMark';
 
 const m = defineMessages({
@@ -59,7 +59,7 @@ export function FeedFilter({
           onChange={value => (value === 'one' ? onSearch() : onKind(value))}
         />
       </View>
-      <IconButton
+      <GlyphButton
         icon="magnify"
         label={intl.formatMessage(m.search)}
         onPress={onSearch}

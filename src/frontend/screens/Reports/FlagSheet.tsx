@@ -7,7 +7,7 @@ import {PillButton} from '../../sharedComponents/PillButton';
 import {Sheet} from '../../sharedComponents/Sheet';
 import {Txt} from '../../sharedComponents/Txt';
 import {BlockSheet, blockWords} from '../BlockedPeople/BlockSheet';
-import {headline} from './reportWords';
+import {headline} from '../../wording/reportWords';
 
 const m = defineMessages({
   text: {

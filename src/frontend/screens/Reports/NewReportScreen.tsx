@@ -18,7 +18,7 @@ import {SubmitDock} from '../../sharedComponents/SubmitDock';
 import {GuestPage} from './GuestPage';
 import {PostingRules} from './PostingRules';
 import {ReportFields, ReportForm} from './ReportFields';
-import {reportWords} from './reportWords';
+import {reportWords} from '../../wording/reportWords';
 import {TargetChooser} from './TargetChooser';
 
 const m = defineMessages({

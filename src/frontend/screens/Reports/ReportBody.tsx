@@ -5,13 +5,13 @@ import {StyleSheet, View} from 'react-native';
 import type {ReportTarget} from '../../../shared/resort/reportTargets';
 import type {Condition} from '../../../shared/rules/reports';
 import {useResort} from '../../hooks/useResort';
-import {featureEnd} from '../../lib/featureWords';
+import {featureEnd} from '../../wording/featureWords';
 import {CONDITION_ICONS} from '../../lib/mapIcons';
 import {colours, space} from '../../lib/theme';
 import {Icon} from '../../sharedComponents/Icon';
 import {Tappable} from '../../sharedComponents/Tappable';
 import {Txt} from '../../sharedComponents/Txt';
-import {conditionNames, titleOf} from './reportWords';
+import {conditionNames, titleOf} from '../../wording/reportWords';
 import {TargetMark} from './TargetMark';
 
 const m = defineMessages({

@@ -14,7 +14,7 @@ import {FormField} from '../../sharedComponents/FormField';
 import {PillButton} from '../../sharedComponents/PillButton';
 import {Row} from '../../sharedComponents/Row';
 import {Txt} from '../../sharedComponents/Txt';
-import {conditionNames, titleOf} from './reportWords';
+import {conditionNames, titleOf} from '../../wording/reportWords';
 import {kindOf} from './TargetChooser';
 import {TargetMark} from './TargetMark';
 

@@ -4,13 +4,13 @@ import {StyleSheet, View} from 'react-native';
 import {useRuntime} from '../../contexts/RuntimeContext';
 import {useUser} from '../../hooks/useAccount';
 import type {ShownReport} from '../../hooks/useReports';
-import {formatAge} from '../../lib/format';
+import {formatAge} from '../../wording/format';
 import {space} from '../../lib/theme';
 import {PillButton} from '../../sharedComponents/PillButton';
 import {Remark} from '../../sharedComponents/Remark';
 import {Txt} from '../../sharedComponents/Txt';
 import {ReportBody} from './ReportBody';
-import {headline} from './reportWords';
+import {headline} from '../../wording/reportWords';
 
 const m = defineMessages({
   byline: {

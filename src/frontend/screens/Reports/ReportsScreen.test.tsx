@@ -15,7 +15,7 @@ import {
 } from '../../../../testing/phone/social';
 import {CHAMOIS, CRETES, registerSkiers} from '../../../../testing/social';
 import {LANDMARKS} from '../../../importer/practice/landmarks';
-import {HOUR_MS, MINUTE_MS} from '../../../shared/rules/durations';
+import {HOUR_MS, MINUTE_MS} from '../../../shared/time/durations';
 
 const server = serverForTests();
 const TOO_SOON = /once every 30 minutes/;

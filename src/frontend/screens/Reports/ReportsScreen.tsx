@@ -18,7 +18,7 @@ import {FeedFilter, type Kind} from './FeedFilter';
 import {FlagSheet} from './FlagSheet';
 import {GuestPage} from './GuestPage';
 import {ReportItem} from './ReportItem';
-import {reportWords} from './reportWords';
+import {reportWords} from '../../wording/reportWords';
 import {TargetChooser} from './TargetChooser';
 import {
   LateRefusals,

@@ -12,15 +12,15 @@ import {foldText, wordMatcher} from '../../../shared/text/fold';
 import {usePosition} from '../../hooks/usePosition';
 import {useReports} from '../../hooks/useReports';
 import {useResort} from '../../hooks/useResort';
-import {common} from '../../lib/commonMessages';
-import {formatDistance} from '../../lib/format';
-import {liftKind, liftTypeNames} from '../../lib/skiWords';
+import {common} from '../../wording/commonMessages';
+import {formatDistance} from '../../wording/format';
+import {liftKind, liftTypeNames} from '../../wording/skiWords';
 import {space} from '../../lib/theme';
 import {EmptyState} from '../../sharedComponents/EmptyState';
 import {Page} from '../../sharedComponents/Page';
 import {Row} from '../../sharedComponents/Row';
 import {SearchField} from '../../sharedComponents/SearchField';
-import {titleOf} from './reportWords';
+import {titleOf} from '../../wording/reportWords';
 import {TargetMark} from './TargetMark';
 
 const m = defineMessages({

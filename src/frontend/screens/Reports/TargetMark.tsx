@@ -1,7 +1,7 @@
 import type {ReactElement} from 'react';
 import type {ReportTarget} from '../../../shared/resort/reportTargets';
 import {LIFT_ICONS} from '../../lib/mapIcons';
-import {liftKind} from '../../lib/skiWords';
+import {liftKind} from '../../wording/skiWords';
 import {DifficultyMark} from '../../sharedComponents/DifficultyMark';
 import {Icon} from '../../sharedComponents/Icon';
 

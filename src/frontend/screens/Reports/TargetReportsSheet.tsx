@@ -8,7 +8,7 @@ import {PillButton} from '../../sharedComponents/PillButton';
 import {Sheet} from '../../sharedComponents/Sheet';
 import {FlagSheet} from './FlagSheet';
 import {ReportItem} from './ReportItem';
-import {reportWords, titleOf} from './reportWords';
+import {reportWords, titleOf} from '../../wording/reportWords';
 import {TargetMark} from './TargetMark';
 
 const m = defineMessages({

@@ -6,7 +6,7 @@ import {
   type ReportTarget,
 } from '../../../shared/resort/reportTargets';
 import {REPORT_INTERVAL_MS} from '../../../shared/rules/reports';
-import type {OutboxEntry} from '../../contexts/account/outboxEntry';
+import type {OutboxEntry} from '../../runtime/account/outboxEntry';
 import {useRuntime} from '../../contexts/RuntimeContext';
 import {useOutbox, useUser} from '../../hooks/useAccount';
 import {useReports} from '../../hooks/useReports';
@@ -16,7 +16,7 @@ import {RefusedWrites} from '../../sharedComponents/RefusedWrites';
 import {Remark} from '../../sharedComponents/Remark';
 import {blockWords} from '../BlockedPeople/BlockSheet';
 import {ReportBody} from './ReportBody';
-import {headline} from './reportWords';
+import {headline} from '../../wording/reportWords';
 
 const m = defineMessages({
   waiting: {

@@ -7,7 +7,7 @@ import type {Resort} from '../../../shared/contracts/resorts';
 import {useRuntime} from '../../contexts/RuntimeContext';
 import {useResortList} from '../../hooks/server/resorts';
 import {usePosition} from '../../hooks/usePosition';
-import {common} from '../../lib/commonMessages';
+import {common} from '../../wording/commonMessages';
 import {space} from '../../lib/theme';
 import {Banner} from '../../sharedComponents/Banner';
 import {ConfirmSheet} from '../../sharedComponents/ConfirmSheet';

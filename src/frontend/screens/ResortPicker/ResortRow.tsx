@@ -6,14 +6,14 @@ import {useStore} from 'zustand';
 import type {Resort} from '../../../shared/contracts/resorts';
 import {distanceToBboxM} from '../../../shared/geo/measure';
 import type {LatLng} from '../../../shared/geo/types';
-import type {PackageProblem} from '../../contexts/resorts/resorts';
+import type {PackageProblem} from '../../runtime/resorts/resorts';
 import {useRuntime} from '../../contexts/RuntimeContext';
-import {common} from '../../lib/commonMessages';
-import {formatDistance} from '../../lib/format';
+import {common} from '../../wording/commonMessages';
+import {formatDistance} from '../../wording/format';
 import {colours, space} from '../../lib/theme';
 import {Banner} from '../../sharedComponents/Banner';
 import {Icon} from '../../sharedComponents/Icon';
-import {IconButton} from '../../sharedComponents/IconButton';
+import {GlyphButton} from '../../sharedComponents/GlyphButton';
 import {PillButton} from '../../sharedComponents/PillButton';
 import {Row} from '../../sharedComponents/Row';
 import {Txt} from '../../sharedComponents/Txt';
@@ -120,7 +120,7 @@ export function ResortRow({
                   onPress={onUpdate}
                 />
               )}
-              <IconButton
+              <GlyphButton
                 icon="delete-outline"
                 colour={colours.muted}
                 label={formatMessage(m.remove, {name})}

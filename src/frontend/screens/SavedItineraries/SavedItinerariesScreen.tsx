@@ -8,10 +8,10 @@ import {useRuntime} from '../../contexts/RuntimeContext';
 import {useConditions} from '../../hooks/usePlanning';
 import {useResort} from '../../hooks/useResort';
 import {useItineraries} from '../../hooks/useSaved';
-import {endTitle} from '../../lib/placeWords';
+import {endTitle} from '../../wording/placeWords';
 import type {StackProps} from '../../Navigation/params';
 import {EmptyState} from '../../sharedComponents/EmptyState';
-import {IconButton} from '../../sharedComponents/IconButton';
+import {GlyphButton} from '../../sharedComponents/GlyphButton';
 import {Page} from '../../sharedComponents/Page';
 import {PillButton} from '../../sharedComponents/PillButton';
 import {Row} from '../../sharedComponents/Row';
@@ -127,7 +127,7 @@ function ItineraryRow({
         destination: endTitle(intl, pkg, to),
       })}
       trailing={
-        <IconButton
+        <GlyphButton
           icon="dots-vertical"
           label={intl.formatMessage(m.edit, {name})}
           onPress={onEdit}

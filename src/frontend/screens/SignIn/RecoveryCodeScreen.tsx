@@ -4,7 +4,7 @@ import {StyleSheet} from 'react-native';
 import {useStore} from 'zustand';
 import {useRuntime} from '../../contexts/RuntimeContext';
 import {useUser} from '../../hooks/useAccount';
-import {common} from '../../lib/commonMessages';
+import {common} from '../../wording/commonMessages';
 import {colours} from '../../lib/theme';
 import type {StackProps} from '../../Navigation/params';
 import {Card} from '../../sharedComponents/Card';

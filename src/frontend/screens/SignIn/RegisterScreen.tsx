@@ -12,7 +12,7 @@ import {Page} from '../../sharedComponents/Page';
 import {PillButton} from '../../sharedComponents/PillButton';
 import {signInWords} from '../../sharedComponents/SignInPrompt';
 import {SubmitDock} from '../../sharedComponents/SubmitDock';
-import {privacyWords} from '../Privacy/privacyWords';
+import {privacyWords} from '../../wording/privacyWords';
 import {DisplayNameField, PasswordField, UsernameField} from './fields';
 
 const m = defineMessages({

@@ -2,11 +2,11 @@ import {useMemo, type ReactElement} from 'react';
 import {defineMessages, useIntl} from 'react-intl';
 import {MAX_POINTS_PER_RESORT} from '../../../shared/rules/skiRoom';
 import {planRoute} from '../../../shared/routing/planRoute';
-import type {Position} from '../../../shared/routing/types';
+import type {SkierSpot} from '../../../shared/routing/types';
 import {useRuntime} from '../../contexts/RuntimeContext';
 import {useResort} from '../../hooks/useResort';
 import {useDeparturePoints} from '../../hooks/useSaved';
-import {whereaboutsOf} from '../../lib/placeWords';
+import {whereaboutsOf} from '../../wording/placeWords';
 import {Banner} from '../../sharedComponents/Banner';
 import {NameSheet} from '../../sharedComponents/NameSheet';
 import {PositionNote} from '../../sharedComponents/PositionNote';
@@ -30,7 +30,7 @@ const m = defineMessages({
 });
 
 interface Props {
-  spot: Position & {name?: string};
+  spot: SkierSpot & {name?: string};
   onClose: () => void;
 }
 

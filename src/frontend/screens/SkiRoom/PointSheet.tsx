@@ -4,7 +4,7 @@ import {defineMessages, useIntl} from 'react-intl';
 import type {DeparturePoint} from '../../../shared/contracts/saved';
 import {useRuntime} from '../../contexts/RuntimeContext';
 import {pointEnd} from '../../hooks/useSaved';
-import {common} from '../../lib/commonMessages';
+import {common} from '../../wording/commonMessages';
 import {Icon} from '../../sharedComponents/Icon';
 import {PillButton} from '../../sharedComponents/PillButton';
 import {SavedItemSheet} from '../../sharedComponents/SavedItemSheet';

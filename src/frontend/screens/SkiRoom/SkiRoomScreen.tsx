@@ -1,7 +1,7 @@
 import {useFocusEffect} from '@react-navigation/native';
 import {useCallback, useState, type ReactElement} from 'react';
 import {defineMessages, useIntl} from 'react-intl';
-import type {Position} from '../../../shared/routing/types';
+import type {SkierSpot} from '../../../shared/routing/types';
 import {useRuntime} from '../../contexts/RuntimeContext';
 import {usePosition} from '../../hooks/usePosition';
 import {useResort} from '../../hooks/useResort';
@@ -10,7 +10,7 @@ import {
   useHome,
   useItineraries,
 } from '../../hooks/useSaved';
-import {whereaboutsOf} from '../../lib/placeWords';
+import {whereaboutsOf} from '../../wording/placeWords';
 import {colours} from '../../lib/theme';
 import type {TabProps} from '../../Navigation/params';
 import {EmptyState} from '../../sharedComponents/EmptyState';
@@ -62,7 +62,7 @@ export function SkiRoomScreen({navigation}: TabProps<'SkiRoom'>): ReactElement {
   const count = useItineraries().length;
   const hasFix = usePosition(({fix}) => fix !== null);
   const [isPicking, setIsPicking] = useState(false);
-  const [added, setAdded] = useState<Position | null>(null);
+  const [added, setAdded] = useState<SkierSpot | null>(null);
   const [openedId, setOpenedId] = useState<string | null>(null);
   const opened = points.find(({id}) => id === openedId);
   useFocusEffect(useCallback(() => void planning.skiRoom.sync(), [planning]));

@@ -6,7 +6,7 @@ import type {SosAlert} from '../../../shared/contracts/sos';
 import {bboxContains} from '../../../shared/geo/measure';
 import {useRuntime} from '../../contexts/RuntimeContext';
 import {useNow} from '../../hooks/useNow';
-import {alertLines} from '../../lib/sosWords';
+import {alertLines} from '../../wording/sosWords';
 import {PillButton} from '../../sharedComponents/PillButton';
 import {Txt} from '../../sharedComponents/Txt';
 

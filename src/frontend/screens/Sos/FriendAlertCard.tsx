@@ -3,11 +3,11 @@ import {defineMessages, useIntl} from 'react-intl';
 import {AccessibilityInfo, ScrollView, StyleSheet, View} from 'react-native';
 import {useRuntime} from '../../contexts/RuntimeContext';
 import {useSosAlerts} from '../../hooks/useSosAlerts';
-import {alertTitle} from '../../lib/sosWords';
+import {alertTitle} from '../../wording/sosWords';
 import {colours, shadows, space} from '../../lib/theme';
 import {Card} from '../../sharedComponents/Card';
 import {Icon} from '../../sharedComponents/Icon';
-import {IconButton} from '../../sharedComponents/IconButton';
+import {GlyphButton} from '../../sharedComponents/GlyphButton';
 import {Txt} from '../../sharedComponents/Txt';
 import {AlertDetails} from './AlertDetails';
 
@@ -38,7 +38,7 @@ export function FriendAlertCard({top}: {top: number}): ReactElement | null {
           style={styles.title}>
           {title}
         </Txt>
-        <IconButton
+        <GlyphButton
           icon="close"
           label={intl.formatMessage(m.close)}
           onPress={markSeen}

@@ -10,7 +10,7 @@ import {
 } from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {useRuntime} from '../../contexts/RuntimeContext';
-import {common} from '../../lib/commonMessages';
+import {common} from '../../wording/commonMessages';
 import {colours, shadows, size, space} from '../../lib/theme';
 import {Card} from '../../sharedComponents/Card';
 import {PillButton} from '../../sharedComponents/PillButton';

@@ -11,7 +11,7 @@ import type {Sockets} from './types';
 const TIMEOUT_MS = 10_000;
 const EVENTS = Object.keys(SERVER_EVENTS) as ServerEvent[];
 
-const Refusal = v.object({data: ApiError});
+const HandshakeError = v.object({data: ApiError});
 const Reply = v.variant('ok', [
   v.object({ok: v.literal(true), data: v.optional(v.unknown())}),
   v.object({ok: v.literal(false), error: ApiError}),
@@ -46,7 +46,7 @@ export function createSockets(serverUrl: string): Sockets {
         });
         channel.on('disconnect', () => end());
         channel.on('connect_error', error => {
-          const refusal = v.safeParse(Refusal, error);
+          const refusal = v.safeParse(HandshakeError, error);
           end(refusal.success ? refusal.output.data.code : undefined);
         });
       }

@@ -3,7 +3,7 @@ import {defineMessages, useIntl} from 'react-intl';
 import {StyleSheet, View} from 'react-native';
 import {useStore} from 'zustand';
 import {metresPerPoint} from '../../../shared/scene/zooms';
-import {formatDistance} from '../../lib/format';
+import {formatDistance} from '../../wording/format';
 import {mapColours} from '../../lib/mapTheme';
 import {colours, space} from '../../lib/theme';
 import {Txt} from '../Txt';

@@ -6,7 +6,7 @@ import {terrainHeightAt} from '../../../shared/package/terrain';
 import type {MapFeature} from '../../../shared/scene/types';
 import {ZOOM} from '../../../shared/scene/zooms';
 import {useResort} from '../../hooks/useResort';
-import {featureEnd} from '../../lib/featureWords';
+import {featureEnd} from '../../wording/featureWords';
 import type {RouteEnd} from '../../lib/routeEnd';
 import {MapSymbol} from '../MapSymbol';
 import {Page} from '../Page';

@@ -3,7 +3,7 @@ import {bboxContains} from '../../../shared/geo/measure';
 import type {Bbox} from '../../../shared/geo/types';
 import type {Camera} from '../../../shared/scene/camera';
 import {ZOOM} from '../../../shared/scene/zooms';
-import {headingOf} from '../../contexts/position/gpsState';
+import {headingOf} from '../../runtime/position/gpsState';
 import {useRuntime} from '../../contexts/RuntimeContext';
 import {OVERVIEW_BELOW_ZOOM, type CameraRig} from './cameraRig';
 import type {FollowMode} from './types';

@@ -7,9 +7,9 @@ import type {ResortPackage} from '../../../shared/resort/model';
 import type {PoiCategory} from '../../../shared/resort/vocabulary';
 import {buildScene} from '../../../shared/scene/buildScene';
 import type {Scene} from '../../../shared/scene/types';
-import {usualMaximum} from '../../contexts/core/preferences';
+import {usualMaximum} from '../../runtime/core/preferences';
 import {useRuntime} from '../../contexts/RuntimeContext';
-import {formatMetres} from '../../lib/format';
+import {formatMetres} from '../../wording/format';
 
 interface Built {
   inputs: unknown[];

@@ -1,6 +1,6 @@
 import {defineMessages, useIntl} from 'react-intl';
 import type {Fix} from '../../../shared/geo/types';
-import {headingOf, isOldFix} from '../../contexts/position/gpsState';
+import {headingOf, isOldFix} from '../../runtime/position/gpsState';
 import {useWatchedPosition} from '../../hooks/useWatchedPosition';
 
 const m = defineMessages({

@@ -1,10 +1,10 @@
 import type {ReactElement} from 'react';
 import {defineMessages, useIntl} from 'react-intl';
-import {formatMetres} from '../../../lib/format';
+import {formatMetres} from '../../../wording/format';
 import {Sheet} from '../../../sharedComponents/Sheet';
 import {Txt} from '../../../sharedComponents/Txt';
 import {GpsAdvice} from '../GpsAdvice';
-import {accuracyText} from '../gpsWords';
+import {accuracyText} from '../../../wording/gpsWords';
 import {useGps} from '../useGps';
 import {Figures} from './Figures';
 

@@ -7,12 +7,12 @@ import {
   type PoiCategory,
 } from '../../../../shared/resort/vocabulary';
 import {statusOf} from '../../../../shared/scene/runs';
-import {usualMaximum} from '../../../contexts/core/preferences';
+import {usualMaximum} from '../../../runtime/core/preferences';
 import {useRuntime} from '../../../contexts/RuntimeContext';
 import {usePreferences} from '../../../hooks/usePreferences';
 import {useResort} from '../../../hooks/useResort';
 import {useStatuses} from '../../../hooks/useStatuses';
-import {categoryNames} from '../../../lib/skiWords';
+import {categoryNames} from '../../../wording/skiWords';
 import {space} from '../../../lib/theme';
 import {Banner} from '../../../sharedComponents/Banner';
 import {Chip} from '../../../sharedComponents/Chip';

@@ -10,7 +10,7 @@ import {
   difficultyNames,
   liftTypeNames,
   statusNames,
-} from '../../../lib/skiWords';
+} from '../../../wording/skiWords';
 import {space} from '../../../lib/theme';
 import {MapSymbol} from '../../../sharedComponents/MapSymbol';
 import {Txt} from '../../../sharedComponents/Txt';

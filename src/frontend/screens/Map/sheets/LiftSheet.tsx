@@ -1,14 +1,18 @@
 import type {ReactElement} from 'react';
 import {defineMessages, useIntl} from 'react-intl';
 import type {Lift} from '../../../../shared/resort/model';
-import {rideMs} from '../../../../shared/routing/pace';
+import {rideMs} from '../../../../shared/routing/network/pace';
 import {factsOf} from '../../../../shared/scene/profile';
 import {statusOf} from '../../../../shared/scene/runs';
-import {MINUTE_MS} from '../../../../shared/rules/durations';
+import {MINUTE_MS} from '../../../../shared/time/durations';
 import {useStatuses} from '../../../hooks/useStatuses';
-import {featureKind} from '../../../lib/featureWords';
-import {formatDistance, formatMetres, formatMinutes} from '../../../lib/format';
-import {liftTitle} from '../../../lib/skiWords';
+import {featureKind} from '../../../wording/featureWords';
+import {
+  formatDistance,
+  formatMetres,
+  formatMinutes,
+} from '../../../wording/format';
+import {liftTitle} from '../../../wording/skiWords';
 import {FeatureMark} from '../../../sharedComponents/FeatureMark';
 import {Remark} from '../../../sharedComponents/Remark';
 import {Sheet} from '../../../sharedComponents/Sheet';

@@ -5,8 +5,8 @@ import {StyleSheet, View} from 'react-native';
 import type {SlopeOrLift} from '../../../../shared/routing/types';
 import {useReports} from '../../../hooks/useReports';
 import {useResort} from '../../../hooks/useResort';
-import {common} from '../../../lib/commonMessages';
-import {featureEnd} from '../../../lib/featureWords';
+import {common} from '../../../wording/commonMessages';
+import {featureEnd} from '../../../wording/featureWords';
 import {CONDITION_ICONS} from '../../../lib/mapIcons';
 import {space} from '../../../lib/theme';
 import {PillButton} from '../../../sharedComponents/PillButton';
@@ -14,7 +14,7 @@ import {Remark} from '../../../sharedComponents/Remark';
 import {Tappable} from '../../../sharedComponents/Tappable';
 import {TripLine} from '../../../sharedComponents/TripLine';
 import {Txt} from '../../../sharedComponents/Txt';
-import {conditionNames} from '../../Reports/reportWords';
+import {conditionNames} from '../../../wording/reportWords';
 
 const m = defineMessages({
   report: {id: 'mapSheet.report', defaultMessage: 'Report'},

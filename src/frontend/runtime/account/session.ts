@@ -1,0 +1,150 @@
+import EventEmitter from 'eventemitter3';
+import * as v from 'valibot';
+import type {StoreApi} from 'zustand';
+import {User, type SignIn} from '../../../shared/contracts/accounts';
+import type {Answer, CallInput} from '../../../shared/contracts/endpoint';
+import {
+  ENDPOINTS,
+  type EndpointName,
+  type Endpoints,
+} from '../../../shared/contracts/endpoints';
+import {ApiFailure, failureCode} from '../../services/api/ApiFailure';
+import type {Unsubscribe} from '../../services/types';
+import type {Core} from '../core/createCore';
+
+const SessionSchema = v.object({
+  user: v.nullable(User),
+  /** Whose sign-in the server stopped accepting. What they saved waits for their return. */
+  lapsed: v.nullable(v.pick(User, ['id', 'username'])),
+  renewedAt: v.nullable(v.number()),
+});
+export type SessionState = v.InferOutput<typeof SessionSchema>;
+
+const NOBODY: SessionState = {user: null, lapsed: null, renewedAt: null};
+
+/**
+ * `lapsed`: the same person is expected back. `left`: they signed out, or
+ * someone else signed in. `erased`: the phone is being wiped, even a guest's.
+ */
+export type SignOutReason = 'lapsed' | 'left' | 'erased';
+
+export type Call = <Name extends EndpointName>(
+  name: Name,
+  input: CallInput<Endpoints[Name]>,
+) => Promise<Answer<Endpoints[Name]>>;
+
+export interface Session {
+  store: StoreApi<SessionState>;
+  token(): string | null;
+  call: Call;
+  begin(signIn: SignIn): void;
+  end(reason: SignOutReason): Promise<void>;
+  /** Takes the server's word that this token is no longer valid. */
+  refuse(token: string | null): void;
+  renew(token: string): void;
+  onSignIn(listener: (user: User) => void): Unsubscribe;
+  onSignOut(listener: (reason: SignOutReason) => void): Unsubscribe;
+}
+
+const signInLost = (): ApiFailure =>
+  new ApiFailure({code: 'unauthorized', message: 'Not signed in.'});
+
+export function createSession({services, stores}: Core): Session {
+  const {api, secrets} = services;
+  const store = stores.open<SessionState>({
+    key: 'session',
+    version: 1,
+    schema: SessionSchema,
+    initial: NOBODY,
+  });
+  const events = new EventEmitter<{in: [User]; out: [SignOutReason]}>();
+  let token = store.getState().user ? secrets.get('token') : null;
+  /** Rises whenever the person changes, which makes the calls under way void. */
+  let signInCount = 0;
+
+  async function end(reason: SignOutReason): Promise<void> {
+    const {user} = store.getState();
+    signInCount += 1;
+    token = null;
+    const lapsed =
+      reason === 'lapsed' && user
+        ? {id: user.id, username: user.username}
+        : null;
+    store.setState({...NOBODY, lapsed});
+    // Someone whose sign-in has lapsed can still delete their account.
+    const removing = Promise.allSettled([
+      secrets.remove('token'),
+      !lapsed && secrets.remove('erasureKey'),
+    ]);
+    // Each on its own, so that one feature's fault leaves no other running.
+    await Promise.all([
+      removing,
+      ...events.listeners('out').map(async listener => listener(reason)),
+    ]);
+  }
+
+  function refuse(refused: string | null): void {
+    if (refused !== null && refused === token) void end('lapsed');
+  }
+
+  function renew(renewed: string): void {
+    secrets.set('token', renewed);
+    token = renewed;
+    store.setState({renewedAt: Date.now()});
+  }
+
+  const call: Call = async (name, input) => {
+    const {auth} = ENDPOINTS[name];
+    const [signInCountAtCall, used] = [
+      signInCount,
+      auth === 'none' ? null : token,
+    ];
+    if (auth === 'user' && used === null) throw signInLost();
+    try {
+      const answer = await api.call(name, input, used);
+      if (signInCount === signInCountAtCall) return answer;
+    } catch (error) {
+      if (signInCount !== signInCountAtCall) throw signInLost();
+      if (failureCode(error) !== 'unauthorized') throw error;
+      // The token was renewed while this call was on its way.
+      if (used !== null && used !== token) return call(name, input);
+      refuse(used);
+    }
+    throw signInLost();
+  };
+
+  // The iOS keychain outlives an uninstall, so it may hold what an earlier install left.
+  const {user, lapsed} = store.getState();
+  if (user && token === null) void end('lapsed');
+  if (!user && !lapsed && (secrets.get('token') ?? secrets.get('erasureKey')))
+    void end('left');
+
+  return {
+    store,
+    token: () => token,
+    call,
+    end,
+    refuse,
+    renew,
+    begin(signIn) {
+      const before = store.getState().user ?? store.getState().lapsed;
+      if (before && before.id !== signIn.user.id) {
+        store.setState(NOBODY);
+        events.emit('out', 'left');
+      }
+      signInCount += 1;
+      secrets.set('erasureKey', signIn.erasureKey);
+      renew(signIn.token);
+      store.setState({user: signIn.user, lapsed: null});
+      events.emit('in', signIn.user);
+    },
+    onSignIn(listener) {
+      events.on('in', listener);
+      return () => void events.off('in', listener);
+    },
+    onSignOut(listener) {
+      events.on('out', listener);
+      return () => void events.off('out', listener);
+    },
+  };
+}

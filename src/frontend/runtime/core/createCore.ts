@@ -1,0 +1,52 @@
+import {QueryClient} from '@tanstack/react-query';
+import type {Services} from '../../services/createServices';
+import {createPosition, type PositionTracker} from '../position/position';
+import {createResorts, type Resorts} from '../resorts/resorts';
+import {createDeviceStores, type DeviceStores} from './deviceStores';
+import {createLanguage, type Language} from './language';
+import {createNotices, type Notices} from './notices';
+import {createOnboarding, type Onboarding} from './onboarding';
+import {createPreferences, type Preferences} from './preferences';
+
+/** What every feature builds on. */
+export interface Core {
+  services: Services;
+  stores: DeviceStores;
+  queryClient: QueryClient;
+  language: Language;
+  notices: Notices;
+  onboarding: Onboarding;
+  preferences: Preferences;
+  position: PositionTracker;
+  resorts: Resorts;
+}
+
+function createQueryClient({lifecycle}: Services): QueryClient {
+  // On a mountain the only test of a connection is to try it, and a failure is shown at once.
+  const options = {networkMode: 'always', retry: false} as const;
+  const queryClient = new QueryClient({
+    defaultOptions: {
+      queries: {...options, refetchOnWindowFocus: false},
+      mutations: options,
+    },
+  });
+  const refresh = (): void => void queryClient.invalidateQueries();
+  lifecycle.onReconnect(refresh);
+  lifecycle.onForegroundChange(isForeground => isForeground && refresh());
+  return queryClient;
+}
+
+export function createCore(services: Services): Core {
+  const stores = createDeviceStores(services.storage);
+  return {
+    services,
+    stores,
+    queryClient: createQueryClient(services),
+    language: createLanguage(stores, services.config.locales),
+    notices: createNotices(),
+    onboarding: createOnboarding(stores),
+    preferences: createPreferences(stores),
+    position: createPosition(services),
+    resorts: createResorts(services, stores),
+  };
+}

@@ -1,0 +1,190 @@
+import {defineMessages} from 'react-intl';
+import * as v from 'valibot';
+import {ERRORS} from '../../../shared/contracts/errors';
+import {
+  FeedReport,
+  type NewReport,
+  type Report,
+} from '../../../shared/contracts/reports';
+import {isReportLive, REPORT_INTERVAL_MS} from '../../../shared/rules/reports';
+import {ApiFailure} from '../../services/api/ApiFailure';
+import {createMirror, keepOnly, type Mirror, type SocialNeeds} from './mirror';
+import {unsentRemovals} from './unsentRemovals';
+
+const m = defineMessages({
+  refusedLate: {
+    id: 'reports.refusedLate',
+    defaultMessage:
+      'A report that you wrote earlier was not posted. See Reports.',
+  },
+});
+
+const ReportsSchema = v.object({
+  reports: v.array(FeedReport),
+  updatedAt: v.nullable(v.number()),
+});
+export type ReportsState = v.InferOutput<typeof ReportsSchema>;
+
+const NONE: ReportsState = {reports: [], updatedAt: null};
+
+export type ReportDraft = Omit<NewReport, 'clientId' | 'ageMs'>;
+
+export interface Reports extends Pick<
+  Mirror<ReportsState>,
+  'store' | 'link' | 'refresh'
+> {
+  /** Rejects with an `ApiFailure` if it is refused now. A later refusal stays in the outbox. */
+  post(resortId: string, draft: ReportDraft): Promise<'sent' | 'waiting'>;
+  confirm(reportId: string): void;
+  flag(reportId: string): void;
+  /** Drops someone's reports from the phone only. */
+  forgetAuthor(userId: string): void;
+}
+
+const dropping =
+  (isDropped: (report: Report) => boolean) =>
+  ({reports}: ReportsState) => ({
+    reports: keepOnly(reports, each => !isDropped(each)),
+  });
+
+/** An event does not say how this user voted, so what is known of that stays. */
+const withReport =
+  (report: Report) =>
+  ({reports}: ReportsState) => ({
+    reports: reports.some(({id}) => id === report.id)
+      ? reports.map(each =>
+          each.id === report.id ? {...each, ...report} : each,
+        )
+      : [{confirmedByMe: false, flaggedByMe: false, ...report}, ...reports],
+  });
+
+/** An event may have overtaken the answer to a vote, so nothing that it says is undone. */
+const withVote =
+  (answer: FeedReport) =>
+  ({reports}: ReportsState) => ({
+    reports: reports.map(each => {
+      if (each.id !== answer.id) return each;
+      const {confirmedByMe, flaggedByMe} = answer;
+      const newer = each.confirmations > answer.confirmations ? each : answer;
+      return {...newer, confirmedByMe, flaggedByMe};
+    }),
+  });
+
+/** The live reports of the open resort, and of no other: a copy that is not kept up would keep erased ones. */
+export function createReports(needs: SocialNeeds): Reports {
+  const {account, clock, stores, resorts, notices, language, services} = needs;
+  const {outbox, realtime} = account;
+  const openId = (): string | null => resorts.library.getState().currentId;
+  const {store, link, refresh, edit, hear, clear} = createMirror<ReportsState>(
+    needs,
+    {
+      store: stores.open({
+        key: 'reports',
+        version: 1,
+        schema: ReportsSchema,
+        initial: NONE,
+      }),
+      empty: NONE,
+      fetch() {
+        const id = openId();
+        if (id === null) return null;
+        return account
+          .call('listReports', {params: {id}})
+          .then(reports => ({reports}));
+      },
+      tidy(state) {
+        const blocked = unsentRemovals(outbox, 'block');
+        return dropping(
+          report =>
+            report.resortId !== openId() ||
+            !isReportLive(report, clock.now()) ||
+            blocked.includes(report.authorId),
+        )(state);
+      },
+    },
+  );
+  const forgetAuthor = (userId: string): void =>
+    edit(dropping(({authorId}) => authorId === userId));
+  /** The posts whose form is still open, and will show a refusal itself. */
+  const watched = new Set<string | undefined>();
+
+  resorts.library.subscribe(({currentId}, before) => {
+    if (currentId === before.currentId) return;
+    clear();
+    void refresh();
+  });
+  realtime.on('report:changed', report => hear(withReport(report)));
+  realtime.on('report:gone', ({ids}) =>
+    hear(dropping(({id}) => ids.includes(id))),
+  );
+
+  outbox.onOutcome('postReport', ({answer}, {input}) => {
+    if (answer) edit(withReport(answer));
+    else if (!watched.has(input.body.clientId))
+      notices.show(
+        language.store.getState().intl.formatMessage(m.refusedLate),
+        'warning',
+      );
+  });
+  for (const write of ['confirmReport', 'flagReport'] as const) {
+    outbox.onOutcome(write, ({answer, refusal}, entry) => {
+      if (answer) return edit(withVote(answer));
+      if (refusal !== 'not_found' && refusal !== 'report_expired') return;
+      edit(dropping(({id}) => id === entry.input.params.id));
+      // The report has gone, which is all that a flag asks.
+      if (write === 'flagReport') outbox.dismiss(entry.id);
+    });
+  }
+  outbox.onOutcome('block', ({refusal}, {input}) => {
+    if (refusal === null) forgetAuthor(input.params.userId);
+    else void refresh();
+  });
+  outbox.onOutcome('unblock', () => void refresh());
+
+  /** Spares someone with no signal a refusal that would come much later. */
+  function isKnownToBeTooSoon(resortId: string, targetId: string): boolean {
+    const queuedAges = outbox
+      .entries('postReport')
+      .filter(
+        ({input: {params, body}, refusal}) =>
+          !refusal && params.id === resortId && body.targetId === targetId,
+      )
+      .map(({writtenAt}) => Date.now() - writtenAt);
+    const myId = account.session.getState().user?.id;
+    const postedAges = (
+      link.getState().isOffline ? store.getState().reports : []
+    )
+      .filter(
+        report => report.authorId === myId && report.targetId === targetId,
+      )
+      .map(({createdAt}) => clock.now() - Date.parse(createdAt));
+    return [...queuedAges, ...postedAges].some(
+      ageMs => Math.abs(ageMs) < REPORT_INTERVAL_MS,
+    );
+  }
+
+  return {
+    store,
+    link,
+    refresh,
+    forgetAuthor,
+    async post(resortId, draft) {
+      if (isKnownToBeTooSoon(resortId, draft.targetId))
+        throw new ApiFailure({
+          code: 'report_too_soon',
+          message: ERRORS.report_too_soon[1],
+        });
+      const clientId = services.cryptography.uuid();
+      watched.add(clientId);
+      return outbox
+        .submit('postReport', {
+          params: {id: resortId},
+          body: {...draft, clientId},
+        })
+        .finally(() => watched.delete(clientId));
+    },
+    confirm: id =>
+      outbox.enqueue('confirmReport', {params: {id}}, `confirm:${id}`),
+    flag: id => outbox.enqueue('flagReport', {params: {id}}, `flag:${id}`),
+  };
+}

@@ -1,0 +1,326 @@
+import {
+  phoneDump,
+  until,
+  untilConnected,
+} from '../../../../testing/phone/accounts';
+import {
+  moveTo,
+  readingAt,
+  setAppState,
+  system,
+} from '../../../../testing/phone/device';
+import {
+  serverForTests,
+  startRuntime,
+} from '../../../../testing/phone/launchApp';
+import {memorySockets} from '../../../../testing/phone/memorySockets';
+import {quitApp} from '../../../../testing/phone/process';
+import {recordingNotifier} from '../../../../testing/phone/recordingNotifier';
+import {
+  loseSignal,
+  openSignedIn,
+  regainSignal,
+  restorePhoneClock,
+  shiftPhoneClock,
+} from '../../../../testing/phone/social';
+import {CHAMOIS, CRETES, registerSkiers} from '../../../../testing/social';
+import {LANDMARKS} from '../../../importer/practice/landmarks';
+import {
+  DAY_MS,
+  HOUR_MS,
+  MINUTE_MS,
+  SECOND_MS,
+} from '../../../shared/time/durations';
+import {toFix} from '../../services/location/toFix';
+
+const server = serverForTests();
+const {village, hamlet, plateau} = LANDMARKS;
+afterEach(restorePhoneClock);
+
+const friendsOn = app => app.social.friends.store.getState().friends;
+const reportsOn = app => app.social.reports.store.getState().reports;
+const untilWatching = isWatching =>
+  until(() => expect(system.listenerCount('reading')).toBe(Number(isWatching)));
+const nextTurn = () => new Promise(resolve => setImmediate(resolve));
+
+describe('uploads', () => {
+  /** Ana in the village, with Ben as her friend and her first position sent. */
+  async function sharing() {
+    const [ana, ben] = await registerSkiers(server, 'Ana', 'Ben');
+    await server.befriend(ana, ben);
+    const sockets = memorySockets();
+    const sent = [];
+    sockets.admit(ana.token);
+    sockets.heard.on('position:update', update => sent.push(update));
+    const app = await openSignedIn(ana, {
+      at: village,
+      mounted: false,
+      services: {sockets},
+    });
+    await until(() => expect(sent).toHaveLength(1));
+    await untilWatching(true);
+    return {app, ana, ben, sockets, sent};
+  }
+
+  async function fixAfter(seconds, movement) {
+    shiftPhoneClock(seconds * SECOND_MS);
+    moveTo(movement);
+    await nextTurn();
+  }
+
+  test('go every 15 s in use, also for a skier who stands still', async () => {
+    const {sent} = await sharing();
+    const counts = [];
+    for (let step = 0; step < 4; step++) {
+      await fixAfter(8, village);
+      counts.push(sent.length);
+    }
+    expect(counts).toEqual([1, 2, 2, 3]);
+    expect(sent[2]).toMatchObject({
+      lat: village.lat,
+      accuracyM: 5,
+      resortId: 'practice',
+    });
+  });
+
+  test('the last fix before the device falls silent goes in its turn', async () => {
+    const {sent} = await sharing();
+    await fixAfter(14, hamlet);
+    await until(() =>
+      expect(sent.map(({lat}) => lat)).toEqual([village.lat, hamlet.lat]),
+    );
+  });
+
+  test('never go with weak GPS, outside every ski area, or from long ago', async () => {
+    const {sent} = await sharing();
+    await fixAfter(20, {...hamlet, accuracyM: 51});
+    await fixAfter(20, {lat: 48.85, lng: 2.35});
+    await fixAfter(3600, {...hamlet, at: Date.now() + SECOND_MS});
+    expect(sent).toHaveLength(1);
+    await fixAfter(1, {lat: 46.84, lng: 9.22, accuracyM: 50});
+    expect(sent[1].resortId).toBe('laax');
+  });
+
+  test('in the background only guidance’s fixes go, the last of a batch, every 60 s', async () => {
+    const {app, ben, sockets, sent} = await sharing();
+    async function batchAfter(seconds, ...places) {
+      shiftPhoneClock(seconds * SECOND_MS);
+      for (const [index, place] of places.entries()) {
+        const at = Date.now() - places.length + index;
+        app.position.receive(
+          toFix(readingAt({...place, at}, false), 'seaLevel'),
+        );
+      }
+      await nextTurn();
+    }
+    setAppState('background');
+    await untilWatching(false);
+    await batchAfter(40, hamlet);
+    await fixAfter(25, hamlet);
+    expect(sent).toHaveLength(1);
+    await batchAfter(1, hamlet, plateau);
+    expect(sent.map(({lat}) => lat)).toEqual([village.lat, plateau.lat]);
+
+    // With no socket, a background task calls the server instead.
+    sockets.open = () => ({close() {}, emit: async () => null});
+    sockets.cut();
+    await batchAfter(61, hamlet);
+    await until(async () =>
+      expect((await ben.friends())[0].position?.lat).toBe(hamlet.lat),
+    );
+  });
+
+  test('a pause stops them and the GPS at once, and nothing from it goes later', async () => {
+    const {app, sent} = await sharing();
+    app.account.changeProfile({sharingPaused: true});
+    await fixAfter(20, hamlet);
+    await untilWatching(false);
+    shiftPhoneClock(MINUTE_MS);
+    app.account.changeProfile({sharingPaused: false});
+    await app.account.outbox.flush();
+    await untilWatching(true);
+    expect(sent).toHaveLength(1);
+    await fixAfter(1, plateau);
+    await until(() =>
+      expect(sent.map(({lat}) => lat)).toEqual([village.lat, plateau.lat]),
+    );
+  });
+
+  test('none goes until the server knows of a removal, or after the last friend has gone', async () => {
+    const {app, ana, ben, sent} = await sharing();
+    const [cleo] = await registerSkiers(server, 'Cleo');
+    await server.befriend(ana, cleo);
+    await app.social.friends.refresh();
+    await server.stopAnswering('refuse');
+    app.social.friends.remove(ben.id);
+    await fixAfter(20, hamlet);
+    expect(sent).toHaveLength(1);
+    await regainSignal(server);
+    await until(() => expect(sent).toHaveLength(2));
+    expect(await ben.friends()).toEqual([]);
+
+    app.social.block(cleo.id);
+    await untilWatching(false);
+  });
+
+  test.each([
+    ['the phone’s', () => Date.now()],
+    ['the satellites’', () => Date.now() + 3 * HOUR_MS],
+  ])(
+    'a phone three hours slow is seen as live, with fixes on %s time',
+    async (_, stamp) => {
+      const [ana, ben] = await registerSkiers(server, 'Ana', 'Ben');
+      shiftPhoneClock(-3 * HOUR_MS);
+      await openSignedIn(ana, {at: {...village, at: stamp()}, mounted: false});
+      await untilWatching(false);
+      await server.befriend(ana, ben);
+      await until(async () =>
+        expect((await ben.friends())[0].position).not.toBeNull(),
+      );
+      restorePhoneClock();
+      const [{position}] = await ben.friends();
+      expect(Math.abs(Date.now() - Date.parse(position.at))).toBeLessThan(
+        10 * MINUTE_MS,
+      );
+    },
+  );
+});
+
+test('a request is notified once, across restarts, and taken down when it goes', async () => {
+  const [ana, ben, cleo] = await registerSkiers(server, 'Ana', 'Ben', 'Cleo');
+  const notifier = recordingNotifier();
+  await notifier.registerDevice();
+  await openSignedIn(ana, {mounted: false, services: {notifier}});
+  await ben.ask(ana);
+  await until(() => expect(notifier.notified).toHaveLength(1));
+
+  await server.stopAnswering('refuse');
+  await cleo.ask(ana);
+  await server.resumeAnswering();
+  const app = await startRuntime({notifier});
+  await untilConnected(app);
+  await app.social.friends.refresh();
+  expect(notifier.notified.map(({body}) => body.split(' ')[0])).toEqual([
+    'Ben',
+    'Cleo',
+  ]);
+
+  await ben.send('DELETE', '/me');
+  await until(() => expect(notifier.tray.size).toBe(1));
+  await app.account.signOut();
+  expect(notifier.tray.size).toBe(0);
+  expect(phoneDump(app)).not.toContain('Cleo');
+});
+
+test('someone deleted while the phone was offline leaves it on the next connection', async () => {
+  const [ana, ben] = await registerSkiers(server, 'Ana', 'Benedikt');
+  await server.befriend(ana, ben);
+  await ben.moveTo(hamlet);
+  await ben.report(CRETES, 'closed', 'Wind on the ridge');
+  const app = await openSignedIn(ana, {mounted: false});
+  const traces = () =>
+    [ben.id, 'Benedikt', 'Wind on'].filter(trace =>
+      phoneDump(app).includes(trace),
+    );
+  await loseSignal(server, app);
+  await ben.send('DELETE', '/me');
+  expect(traces()).toHaveLength(3);
+  expect(app.social.reportedClosed.getState().ids).toEqual([CRETES.targetId]);
+
+  await regainSignal(server);
+  await until(() => expect(traces()).toEqual([]));
+  expect(app.social.reportedClosed.getState().ids).toEqual([]);
+});
+
+test('an answer that was on its way does not bring back someone who has gone', async () => {
+  const [ana, ben] = await registerSkiers(server, 'Ana', 'Ben');
+  await server.befriend(ana, ben);
+  const sockets = memorySockets();
+  sockets.admit(ana.token);
+  const app = await openSignedIn(ana, {mounted: false, services: {sockets}});
+  const refreshing = app.social.friends.refresh();
+  sockets.send('friend:gone', {userId: ben.id});
+  await refreshing;
+  const at = new Date().toISOString();
+  sockets.send('friend:position', {
+    ...village,
+    userId: ben.id,
+    accuracyM: 5,
+    resortId: 'practice',
+    at,
+  });
+  expect(friendsOn(app)).toEqual([]);
+  expect(phoneDump(app)).not.toContain(ben.id);
+});
+
+test('a new friend’s position is kept though it overtakes the news of the friendship', async () => {
+  const [ana, ben] = await registerSkiers(server, 'Ana', 'Ben');
+  const sockets = memorySockets();
+  sockets.admit(ana.token);
+  const app = await openSignedIn(ana, {mounted: false, services: {sockets}});
+  await server.befriend(ana, ben);
+  const [unseen] = await ana.friends();
+  await ben.moveTo(hamlet);
+  const [seen] = await ana.friends();
+
+  sockets.send('friend:position', seen.position);
+  await until(() => expect(friendsOn(app)).toEqual([seen]));
+  sockets.send('friend:changed', unseen);
+  expect(friendsOn(app)).toEqual([seen]);
+});
+
+test('a change of the phone’s clock while the app is open is noticed', async () => {
+  const [ana] = await registerSkiers(server, 'Ana');
+  const intervals = jest.spyOn(globalThis, 'setInterval');
+  const {social} = await openSignedIn(ana, {mounted: false});
+  shiftPhoneClock(-HOUR_MS);
+  for (const [tick] of intervals.mock.calls) tick();
+  await until(() =>
+    expect(social.clock.store.getState().offsetMs / HOUR_MS).toBeCloseTo(1, 1),
+  );
+  await quitApp();
+  intervals.mockRestore();
+});
+
+test('a friend who pauses right after the friendship begins stays where they were seen', async () => {
+  const [ana, ben] = await registerSkiers(server, 'Ana', 'Ben');
+  const app = await openSignedIn(ana, {mounted: false});
+  await server.befriend(ana, ben);
+  await ben.moveTo(hamlet, MINUTE_MS);
+  await until(() => expect(friendsOn(app)[0]?.position).toBeTruthy());
+  await ben.send('PATCH', '/me', {sharingPaused: true});
+  await app.social.friends.refresh();
+  await until(() =>
+    expect(friendsOn(app)).toMatchObject([
+      {sharingPaused: true, position: {lat: hamlet.lat}},
+    ]),
+  );
+});
+
+test('offline, copies age by the server’s clock though the phone’s is a day fast', async () => {
+  const [ana, ben, cleo] = await registerSkiers(server, 'Ana', 'Ben', 'Cleo');
+  await server.befriend(ana, ben);
+  await Promise.all([
+    ben.moveTo(hamlet),
+    ben.report(CHAMOIS, 'closed'),
+    cleo.ask(ana),
+  ]);
+  shiftPhoneClock(DAY_MS);
+  await openSignedIn(ana, {mounted: false});
+  await server.stopAnswering('refuse');
+
+  async function keptAfter(ms) {
+    shiftPhoneClock(ms);
+    const app = await startRuntime();
+    return [
+      app.planning.conditions().reportedClosedIds.length,
+      reportsOn(app).length,
+      friendsOn(app).filter(({position}) => position).length,
+      app.social.friends.store.getState().requests.length,
+    ];
+  }
+  expect(await keptAfter(5 * HOUR_MS)).toEqual([1, 1, 1, 1]);
+  expect(await keptAfter(2 * HOUR_MS)).toEqual([0, 0, 1, 1]);
+  expect(await keptAfter(18 * HOUR_MS)).toEqual([0, 0, 0, 1]);
+  expect(await keptAfter(6 * DAY_MS)).toEqual([0, 0, 0, 0]);
+});

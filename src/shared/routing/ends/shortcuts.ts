@@ -1,0 +1,65 @@
+import {type Access, canArriveBy, canLeaveBy} from './access';
+import {gapM} from '../../geo/lines';
+import type {Network} from '../network/network';
+import type {Place} from './place';
+import type {Rules} from '../search/rules';
+import {partStretch, type Stretch, totalMs, walkStretch} from './stretch';
+import {
+  isEvenGround,
+  isWalkable,
+  replacesPiste,
+  type Walk,
+  walkBetween,
+} from './walks';
+
+const NEXT_DOOR_M = 150;
+
+/** The quickest way between two places that passes no node: on foot, or down the edge that both are on. */
+export function shortcutBetween(
+  rules: Rules,
+  from: Place,
+  to: Place,
+): Stretch[] | null {
+  const walk = directWalk(rules.network, from, to);
+  let best = walk && !replacesPiste(rules, walk) ? [walkStretch(walk)] : null;
+
+  for (const start of from.accesses) {
+    if (start.edge < 0) continue;
+    for (const end of to.accesses) {
+      if (end.edge !== start.edge || !isOpenBetween(rules, start, end))
+        continue;
+      const stretches = [
+        walkStretch(start.outward),
+        partStretch(rules, start.edge, start.position, end.position),
+        walkStretch(end.inward),
+      ];
+      if (!best || totalMs(stretches) < totalMs(best)) best = stretches;
+    }
+  }
+  return best;
+}
+
+function isOpenBetween(rules: Rules, start: Access, end: Access): boolean {
+  return (
+    start.position < end.position &&
+    canLeaveBy(rules, start) &&
+    canArriveBy(rules, end)
+  );
+}
+
+/** A long walk suits a village. From the middle of a piste it would be a traverse over open mountain. */
+export function directWalk(
+  network: Network,
+  from: Place,
+  to: Place,
+): Walk | null {
+  if (from.offNetworkM + to.offNetworkM === Infinity) return null;
+  const lengthM = gapM(network.scale, from.point, to.point);
+  if (!isWalkable(lengthM, to.point[2] - from.point[2])) return null;
+  const isSensible =
+    lengthM <= NEXT_DOOR_M + 3 * (from.offNetworkM + to.offNetworkM) ||
+    ((from.isVillage || to.isVillage) && !from.isMidPiste && !to.isMidPiste);
+  return isSensible && isEvenGround(network, from.point, to.point)
+    ? walkBetween(network, from.point, to.point, 0)
+    : null;
+}

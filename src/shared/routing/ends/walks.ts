@@ -1,0 +1,163 @@
+import {vertexSpot} from '../../geo/measure';
+import type {Vertex} from '../../geo/types';
+import {terrainHeightAt} from '../../package/terrain';
+import type {Projection} from '../network/edgeIndex';
+import {ON_PISTE_M} from '../network/groundHeight';
+import {courseAt, courseDeg, gapM, pointAt, turnDeg} from '../../geo/lines';
+import {type Network, pistesNear, poiAt} from '../network/network';
+import {walkMs} from '../network/pace';
+import {allows, type Rules} from '../search/rules';
+
+export const MAX_WALK_M = 1000;
+
+/** Points closer than this differ only by rounding. */
+export const NO_DISTANCE_M = 1;
+
+/** A few steps, which cannot replace a piste. */
+export const STEPS_M = 30;
+/** The reach of a building's forecourt, within which a level walk is nobody's piste. */
+const FORECOURT_M = 80;
+const LEVEL_DROP_M = 3;
+const DESCENT_M = 8;
+const ALONGSIDE_M = 20;
+const ALONGSIDE_DEG = 40;
+/** Pistes this close together share their ground. */
+const SAME_GROUND_M = 10;
+/** The terrain's grid says nothing about a shorter walk. */
+const TERRAIN_FROM_M = 150;
+/** Where along a walk its ground is sampled. */
+const QUARTERS = [0.25, 0.5, 0.75];
+
+/** A first or last walk, off the network. */
+export interface Walk {
+  from: Vertex;
+  to: Vertex;
+  lengthM: number;
+  ms: number;
+  /** At its ends and at points along it, the piste edges whose work it does. Found when first asked for. */
+  pistes: number[][] | undefined;
+}
+
+export function isWalkable(lengthM: number, riseM: number): boolean {
+  return lengthM <= MAX_WALK_M && Math.abs(riseM) <= 15 + lengthM / 10;
+}
+
+/** `unavoidableM` is the distance to the network, which is walked whatever the route. */
+export function walkBetween(
+  network: Network,
+  from: Vertex,
+  to: Vertex,
+  unavoidableM: number,
+): Walk {
+  const lengthM = gapM(network.scale, from, to);
+  const pistes = lengthM <= unavoidableM + STEPS_M ? [] : undefined;
+  const ms = lengthM < NO_DISTANCE_M ? 0 : walkMs(lengthM);
+  return {from, to, lengthM, ms, pistes};
+}
+
+/** False where a ridge or a gorge lies between two points, however well their heights match. */
+export function isEvenGround(network: Network, a: Vertex, b: Vertex): boolean {
+  const lengthM = gapM(network.scale, a, b);
+  if (lengthM < TERRAIN_FROM_M) return true;
+  const heightAt = (share: number) =>
+    terrainHeightAt(network.pkg.terrain, {
+      lng: a[0] + (b[0] - a[0]) * share,
+      lat: a[1] + (b[1] - a[1]) * share,
+    });
+  const start = heightAt(0);
+  const end = heightAt(1);
+  return QUARTERS.every(share =>
+    isWalkable(lengthM / 2, heightAt(share) - start - (end - start) * share),
+  );
+}
+
+/** Whether a walk would stand in for a piste that is closed or too hard. */
+export function replacesPiste(rules: Rules, walk: Walk): boolean {
+  const pistes = (walk.pistes ??= [
+    ...pistesAtEnds(rules.network, walk),
+    ...pistesAlong(rules.network, walk),
+  ]);
+  return (
+    pistes.length > 0 &&
+    pistes.some(group => !group.some(edge => allows(rules, edge)))
+  );
+}
+
+/** The edges of the piste that a point is on. None at a station, which is reached by lift. */
+export function groundAt(network: Network, point: Vertex): number[] {
+  const spot = vertexSpot(point);
+  return hasStation(network, point, STEPS_M)
+    ? []
+    : sameGround(network.ground.within(spot, ON_PISTE_M));
+}
+
+function hasStation(
+  {stations}: Network,
+  point: Vertex,
+  withinM: number,
+): boolean {
+  return stations.within(vertexSpot(point), withinM).length > 0;
+}
+
+function sameGround(nearestFirst: Projection[]): number[] {
+  const limitM = (nearestFirst[0]?.distanceM ?? 0) + SAME_GROUND_M;
+  return nearestFirst
+    .filter(({distanceM}) => distanceM <= limitM)
+    .map(({edge}) => edge);
+}
+
+/**
+ * A walk does a piste's work when it ends on one, from whichever side, or goes
+ * down from one. To step off a piste sideways or back uphill does not.
+ */
+function pistesAtEnds(network: Network, {from, to, lengthM}: Walk): number[][] {
+  const dropM = from[2] - to[2];
+  const descends = dropM > LEVEL_DROP_M;
+  const isAcrossForecourt =
+    !descends &&
+    -dropM <= DESCENT_M &&
+    lengthM <= FORECOURT_M &&
+    (hasStation(network, to, FORECOURT_M) || poiAt(network, vertexSpot(to)));
+  if (isAcrossForecourt) return [];
+  return (descends ? [to, from] : [to])
+    .map(end => groundAt(network, end))
+    .filter(group => group.length > 0);
+}
+
+/**
+ * A walk does a piste's work where it goes downhill near one, even across its
+ * bends, or where it runs right along one or climbs it. Crossing a forecourt
+ * does not count, nor does walking back up the piste that one stands on.
+ */
+function pistesAlong(network: Network, {from, to, lengthM}: Walk): number[][] {
+  const {scale, edges} = network;
+  const dropM = from[2] - to[2];
+  if (dropM <= LEVEL_DROP_M && lengthM <= FORECOURT_M) return [];
+  const descends = dropM > DESCENT_M;
+  const course = courseDeg(scale, from, to);
+  const radiusM = descends ? Math.max(ALONGSIDE_M, lengthM / 4) : ALONGSIDE_M;
+  const climbsInto = (refId: string) =>
+    -dropM > DESCENT_M &&
+    groundAt(network, from).every(edge => edges[edge]!.refId !== refId);
+
+  return QUARTERS.flatMap(share => {
+    const near = pistesNear(
+      network,
+      vertexSpot(pointAt([from, to], share)),
+      radiusM,
+    ).filter(({edge, position}) => {
+      const {geometry, refId} = edges[edge]!;
+      // Beyond a piste's end, the ground is no longer the piste's.
+      if (position === 0 || position === geometry.length - 1) return false;
+      if (descends) return true;
+      const angle = Math.abs(
+        turnDeg(course, courseAt(scale, geometry, position)),
+      );
+      return (
+        angle < ALONGSIDE_DEG ||
+        (angle > 180 - ALONGSIDE_DEG && climbsInto(refId))
+      );
+    });
+    return near.length > 0 ? [sameGround(near)] : [];
+  });
+}
