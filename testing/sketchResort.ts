@@ -2,6 +2,7 @@ import {rulerAt} from '../src/shared/geo/measure';
 import type {Bbox, Line, Vertex} from '../src/shared/geo/types';
 import type {
   GraphEdge,
+  Landmark,
   Lift,
   Poi,
   ResortPackage,
@@ -24,6 +25,7 @@ interface Sketch {
   /** Each is walked both ways, and covers the ground of the piste `on`. */
   links?: {via: string; on?: string}[];
   pois?: Record<string, Partial<Poi> & {at: Point}>;
+  landmarks?: Record<string, Partial<Landmark> & {at: Point}>;
   /** By default the ground rises one metre in five to the north. */
   ground?: (east: number, north: number) => number;
 }
@@ -74,7 +76,14 @@ export function sketchResort(sketch: Sketch): ResortPackage {
     ([id, {via, ...fields}]) => {
       const names = via.split(' ');
       const slope: Slope = {
-        ...{id, resortId, name: id, ref: null, status: 'unknown'},
+        ...{
+          id,
+          resortId,
+          name: id,
+          otherNames: [],
+          ref: null,
+          status: 'unknown',
+        },
         ...{difficulty: 'blue', isEstimated: false, isTwoWay: false},
         ...{kind: 'piste', shape: 'line', geometry: lineVia(names), ...fields},
       };
@@ -89,7 +98,14 @@ export function sketchResort(sketch: Sketch): ResortPackage {
     ([id, {via, ridesDown, ...fields}]) => {
       const names = via.split(' ');
       const lift: Lift = {
-        ...{id, resortId, name: id, ref: null, status: 'unknown'},
+        ...{
+          id,
+          resortId,
+          name: id,
+          otherNames: [],
+          ref: null,
+          status: 'unknown',
+        },
         ...{type: 'chair', isFunicular: false, opensAt: null, closesAt: null},
         midStations: names.slice(2).map((_, i) => i + 1),
         geometry: lineVia(names),
@@ -114,9 +130,16 @@ export function sketchResort(sketch: Sketch): ResortPackage {
 
   const pois = Object.entries(sketch.pois ?? {}).map(
     ([id, {at, ...fields}]): Poi => ({
-      ...{id, resortId, name: id, category: 'restaurant'},
+      ...{id, resortId, name: id, otherNames: [], category: 'restaurant'},
       ...{...spotAt(at[0], at[1]), altitudeM: at[2], isInsideVenue: false},
       ...{openingHours: null, phone: null, website: null, ...fields},
+    }),
+  );
+
+  const landmarks = Object.entries(sketch.landmarks ?? {}).map(
+    ([id, {at, ...fields}], rank): Landmark => ({
+      ...{id, name: id, otherNames: [], kind: 'village', rank},
+      ...{...spotAt(at[0], at[1]), altitudeM: at[2], ...fields},
     }),
   );
 
@@ -132,7 +155,7 @@ export function sketchResort(sketch: Sketch): ResortPackage {
       ...{bbox, centre: {lng: ORIGIN[0], lat: ORIGIN[1]}},
       ...{timezone: 'Europe/Zurich', isPractice: true},
     },
-    ...{slopes, lifts, pois, edges},
+    ...{slopes, lifts, pois, landmarks, edges},
     terrain: {bbox, columns: GRID, rows: GRID, heights},
     ...{credits: [], notice: '', dataDate: null},
   };

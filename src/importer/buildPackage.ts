@@ -40,6 +40,7 @@ export function buildPackage(
       slopes,
       lifts,
       pois,
+      landmarks: [],
       edges,
       terrain,
       ...creditsFor(facts, sources),

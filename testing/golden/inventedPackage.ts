@@ -9,8 +9,8 @@ const cycle = <T>(values: readonly T[], i: number) =>
   values[i % values.length]!;
 const STATUSES = ['open', 'closed', 'unknown'] as const;
 
-/** What `format-1.skp` holds: every field, and every value of every choice. Neither may change. */
-export const INVENTED_PACKAGE: ResortPackage = {
+/** What `format-1.skp` opens as: every field of that format, and every value of every choice. Later fields have their fallbacks. */
+export const FORMAT_1_PACKAGE: ResortPackage = {
   resort: {
     id: resortId,
     name: 'Val d’Essai',
@@ -25,6 +25,7 @@ export const INVENTED_PACKAGE: ResortPackage = {
     id: `way/${i}`,
     resortId,
     name: cycle(['Écureuil ⛷', ''], i),
+    otherNames: [],
     ref: cycle([null, '7a', ''], i),
     difficulty,
     isEstimated: i === 1,
@@ -39,6 +40,7 @@ export const INVENTED_PACKAGE: ResortPackage = {
       id: `way/1${i}`,
       resortId,
       name: `Lift ${i}`,
+      otherNames: [],
       ref: cycle(['A', null], i),
       type,
       isFunicular: type === 'cable',
@@ -64,6 +66,7 @@ export const INVENTED_PACKAGE: ResortPackage = {
     resortId,
     category,
     name: `Hütte ${i}`,
+    otherNames: [],
     lat: 46.050001,
     lng: 7.02,
     altitudeM: 2000 + i,
@@ -72,6 +75,7 @@ export const INVENTED_PACKAGE: ResortPackage = {
     phone: cycle(['+33 1 00 00 00 00', null], i),
     website: cycle([null, null, 'https://example.org/'], i),
   })),
+  landmarks: [],
   edges: ([null, 'green', 'blue', 'red', 'black'] as const).map(
     (difficulty, i) => ({
       id: `e${i}`,
@@ -102,4 +106,33 @@ export const INVENTED_PACKAGE: ResortPackage = {
   credits: ['© Nobody', 'Invented'],
   notice: 'Invented for tests.',
   dataDate: '2027-01-06',
+};
+
+const otherNames = (i: number) => ['Eichhörnchen', 'Scoiattolo'].slice(i % 3);
+
+/** The same with every field of the present format in use. */
+export const INVENTED_PACKAGE: ResortPackage = {
+  ...FORMAT_1_PACKAGE,
+  slopes: FORMAT_1_PACKAGE.slopes.map((slope, i) => ({
+    ...slope,
+    otherNames: otherNames(i),
+  })),
+  lifts: FORMAT_1_PACKAGE.lifts.map((lift, i) => ({
+    ...lift,
+    otherNames: otherNames(i),
+  })),
+  pois: FORMAT_1_PACKAGE.pois.map((poi, i) => ({
+    ...poi,
+    otherNames: otherNames(i),
+  })),
+  landmarks: (['village', 'peak', 'pass'] as const).map((kind, i) => ({
+    id: `node/2${i}`,
+    kind,
+    name: `Sankt Probe ${i}`,
+    otherNames: otherNames(i),
+    lat: 46.060001,
+    lng: 7.03,
+    altitudeM: 1200 + 1000 * i,
+    rank: i,
+  })),
 };

@@ -55,6 +55,7 @@ export function planLift(
       id,
       resortId,
       name,
+      otherNames: [],
       ref,
       type,
       isFunicular,

@@ -36,6 +36,7 @@ export function toSlope(run: SourceRun, resortId: string, plane: Plane): Slope {
     id,
     resortId,
     name,
+    otherNames: [],
     ref,
     difficulty: grade ?? estimateGrade(run, plane),
     isEstimated: grade === null,

@@ -119,5 +119,10 @@ function toPoi(place: SourcePlace, resortId: string, ground: Ground): Poi {
   const given = place.altitudeM ?? onGround;
   const isSlip =
     Math.abs(given - onGround) > MAX_TAG_ERROR_M && ground.isMeasured(at);
-  return {...place, resortId, altitudeM: Math.round(isSlip ? onGround : given)};
+  return {
+    ...place,
+    otherNames: [],
+    resortId,
+    altitudeM: Math.round(isSlip ? onGround : given),
+  };
 }

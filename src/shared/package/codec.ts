@@ -29,12 +29,14 @@ export function encodePackage(pkg: ResortPackage): Uint8Array {
  * Lines share their vertices, so treat the result as read-only. The terrain is decoded on first use.
  */
 export function decodePackage(bytes: Uint8Array): ResortPackage {
-  const [strings, vertices, records, terrain, extra] = unpackSections(bytes);
+  const {format, sections} = unpackSections(bytes);
+  const [strings, vertices, records, terrain, extra] = sections;
   if (!strings || !vertices || !records || !terrain || extra) {
     throw corrupt('it does not have four sections');
   }
   const numbers = new VarintReader(records());
   const source = {
+    format,
     numbers,
     strings: parseStrings(strings()),
     vertices: new VertexPoolReader(new VarintReader(vertices())),

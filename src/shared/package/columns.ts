@@ -11,6 +11,8 @@ export interface Sink {
 }
 
 interface Source {
+  /** The format that the bytes were written in. */
+  format: number;
   numbers: VarintReader;
   strings: readonly string[];
   vertices: VertexPoolReader;
@@ -109,6 +111,12 @@ export function nullable<T>(column: Column<T>): Column<T | null> {
   };
 }
 
+/** For lists that nobody changes. */
+export function readonlyList<T>(column: Column<T>): Column<readonly T[]> {
+  const {write, read} = list(column);
+  return {write: (sink, lists) => write(sink, lists as T[][]), read};
+}
+
 export function list<T>(column: Column<T>): Column<T[]> {
   return {
     write(sink, lists) {
@@ -125,6 +133,21 @@ export function list<T>(column: Column<T>): Column<T[]> {
       let end = 0;
       return lengths.map(length => items.slice(end, (end += length)));
     },
+  };
+}
+
+/** A field that earlier formats lack. Their records all share `fallback`. */
+export function since<T>(
+  format: number,
+  column: Column<T>,
+  fallback: T,
+): Column<T> {
+  return {
+    write: column.write,
+    read: (source, count) =>
+      source.format < format
+        ? new Array<T>(count).fill(fallback)
+        : column.read(source, count),
   };
 }
 

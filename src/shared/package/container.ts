@@ -1,7 +1,7 @@
 import {deflateSync, inflateSync} from 'fflate';
 import {corrupt, PackageError} from './PackageError';
 
-export const PACKAGE_FORMAT_VERSION = 1;
+export const PACKAGE_FORMAT_VERSION = 2;
 
 /** About a hundred times the largest ski area. */
 export const MAX_PACKAGE_BYTES = 32 * 1024 * 1024;
@@ -48,7 +48,10 @@ export function packSections(sections: Uint8Array[]): Uint8Array {
   return bytes;
 }
 
-export function unpackSections(bytes: Uint8Array): Section[] {
+export function unpackSections(bytes: Uint8Array): {
+  format: number;
+  sections: Section[];
+} {
   checkSize(bytes.length);
   const view = new DataView(bytes.buffer, bytes.byteOffset, bytes.length);
   if (bytes.length < HEADER_BYTES || view.getUint32(0) !== MAGIC) {
@@ -74,7 +77,7 @@ export function unpackSections(bytes: Uint8Array): Section[] {
     sections.push(() => inflate(bytes.subarray(start, end), rawLength));
     offset = end;
   }
-  return sections;
+  return {format: version, sections};
 }
 
 function inflate(deflated: Uint8Array, rawLength: number): Uint8Array {

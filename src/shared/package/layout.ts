@@ -1,6 +1,7 @@
 import type {Bbox} from '../geo/types';
 import type {
   GraphEdge,
+  Landmark,
   Lift,
   Poi,
   ResortInfo,
@@ -10,6 +11,7 @@ import type {
 } from '../resort/model';
 import {
   DIFFICULTIES,
+  LANDMARK_KINDS,
   LIFT_TYPES,
   POI_CATEGORIES,
   STATUSES,
@@ -24,15 +26,18 @@ import {
   list,
   nullable,
   oneOf,
+  readonlyList,
   record,
+  since,
   text,
 } from './columns';
 
-// This file is the format: any change of a field, its column or their order
-// needs a new format version, and a reader for the old one.
+// This file is the format, and reads every earlier one. A new field is one
+// line, `since(format, column, fallback)`. Released fields keep their order.
 
 const optionalText = nullable(text);
 const status = oneOf(STATUSES);
+const otherNames = since(2, readonlyList(text), []);
 
 const corners = record<Record<0 | 1 | 2 | 3, number>>({
   0: exact,
@@ -62,6 +67,7 @@ const slope = record<Slope>({
   id: text,
   resortId: text,
   name: text,
+  otherNames,
   ref: optionalText,
   difficulty: oneOf(DIFFICULTIES),
   isEstimated: flag,
@@ -76,6 +82,7 @@ const lift = record<Lift>({
   id: text,
   resortId: text,
   name: text,
+  otherNames,
   ref: optionalText,
   type: oneOf(LIFT_TYPES),
   isFunicular: flag,
@@ -91,6 +98,7 @@ const poi = record<Poi>({
   resortId: text,
   category: oneOf(POI_CATEGORIES),
   name: text,
+  otherNames,
   lat: decimal(6),
   lng: decimal(6),
   altitudeM: integer,
@@ -98,6 +106,17 @@ const poi = record<Poi>({
   openingHours: optionalText,
   phone: optionalText,
   website: optionalText,
+});
+
+const landmark = record<Landmark>({
+  id: text,
+  kind: oneOf(LANDMARK_KINDS),
+  name: text,
+  otherNames,
+  lat: decimal(6),
+  lng: decimal(6),
+  altitudeM: integer,
+  rank: integer,
 });
 
 const edge = record<GraphEdge>({
@@ -123,6 +142,7 @@ export const tables = record<Tables>({
   slopes: list(slope),
   lifts: list(lift),
   pois: list(poi),
+  landmarks: since(2, list(landmark), []),
   edges: list(edge),
   terrain: record({bbox, columns: integer, rows: integer}),
   credits: list(text),

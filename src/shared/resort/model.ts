@@ -1,5 +1,11 @@
 import type {Bbox, LatLng, Line} from '../geo/types';
-import type {Difficulty, LiftType, PoiCategory, Status} from './vocabulary';
+import type {
+  Difficulty,
+  LandmarkKind,
+  LiftType,
+  PoiCategory,
+  Status,
+} from './vocabulary';
 
 export interface ResortInfo {
   id: string;
@@ -19,6 +25,8 @@ export interface Slope {
   resortId: string;
   /** Empty when the piste has no name. */
   name: string;
+  /** Translations, old names and other spellings, by which it is also found. */
+  otherNames: readonly string[];
   /** The number on the piste's signs. */
   ref: string | null;
   difficulty: Difficulty;
@@ -37,6 +45,7 @@ export interface Lift {
   id: string;
   resortId: string;
   name: string;
+  otherNames: readonly string[];
   ref: string | null;
   type: LiftType;
   /** A funicular or mountain railway, whose type is `cable`. */
@@ -77,6 +86,7 @@ export interface Poi extends LatLng {
   category: PoiCategory;
   /** Empty when the place has no name. */
   name: string;
+  otherNames: readonly string[];
   altitudeM: number;
   /** Toilets that belong to another place, such as a restaurant, whose name they bear. */
   isInsideVenue: boolean;
@@ -85,6 +95,18 @@ export interface Poi extends LatLng {
   phone: string | null;
   /** Always http or https. */
   website: string | null;
+}
+
+/** A village, peak or pass: what skiers find their way by. */
+export interface Landmark extends LatLng {
+  id: string;
+  kind: LandmarkKind;
+  /** Never empty, and in one language. */
+  name: string;
+  otherNames: readonly string[];
+  altitudeM: number;
+  /** Its place among the area's landmarks of its kind. The one that matters most to skiers has 0. */
+  rank: number;
 }
 
 /** Heights in metres on a grid whose outer samples lie on the box, row by row from the north-west. */
@@ -100,6 +122,7 @@ export interface ResortPackage {
   slopes: Slope[];
   lifts: Lift[];
   pois: Poi[];
+  landmarks: Landmark[];
   edges: GraphEdge[];
   terrain: Terrain;
   /** Short lines for the map's corner, such as "© OpenStreetMap contributors". */

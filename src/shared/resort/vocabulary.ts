@@ -35,3 +35,6 @@ export const POI_CATEGORIES = [
   'parking',
 ] as const;
 export type PoiCategory = (typeof POI_CATEGORIES)[number];
+
+export const LANDMARK_KINDS = ['village', 'peak', 'pass'] as const;
+export type LandmarkKind = (typeof LANDMARK_KINDS)[number];
