@@ -1,3 +1,4 @@
+import {readdirSync} from 'node:fs';
 import js from '@eslint/js';
 import query from '@tanstack/eslint-plugin-query';
 import {createTypeScriptImportResolver} from 'eslint-import-resolver-typescript';
@@ -34,6 +35,49 @@ const zone = (target, ...from) => ({
   target: `./src/${target}`,
   from: [...from.map(folder => `./src/${folder}`), './testing'],
 });
+
+/** Under each root, a folder may import only from those listed before it. */
+const FOLDER_ORDER = {
+  frontend: [
+    'types',
+    'lib',
+    'images',
+    'services',
+    'wording',
+    'runtime',
+    'contexts',
+    'hooks',
+    'sharedComponents',
+    'screens',
+    'Navigation',
+  ],
+};
+
+const foldersIn = path =>
+  readdirSync(`${import.meta.dirname}/src/${path}`, {withFileTypes: true})
+    .filter(entry => entry.isDirectory())
+    .map(({name}) => name);
+
+const oneWayZones = Object.entries(FOLDER_ORDER).flatMap(([root, order]) => {
+  const unlisted = foldersIn(root).find(folder => !order.includes(folder));
+  if (unlisted) throw new Error(`FOLDER_ORDER lacks src/${root}/${unlisted}.`);
+  return order.flatMap((folder, rank) =>
+    order.slice(rank + 1).map(later => ({
+      target: `./src/${root}/${folder}`,
+      from: `./src/${root}/${later}`,
+      // Whatever navigates needs the types of the screens' parameters.
+      except: later === 'Navigation' ? ['./params.ts'] : [],
+      message: `${later} builds on ${folder}, never the other way round.`,
+    })),
+  );
+});
+
+const screenZones = foldersIn('frontend/screens').map(screen => ({
+  target: `./src/frontend/screens/${screen}`,
+  from: './src/frontend/screens',
+  except: [`./${screen}`],
+  message: 'A part that two screens use belongs in sharedComponents.',
+}));
 
 export default typescript.config(
   {
@@ -77,6 +121,8 @@ export default typescript.config(
             zone('backend', 'frontend', 'importer', 'cli'),
             zone('importer', 'frontend', 'backend', 'cli'),
             zone('cli', 'frontend'),
+            ...oneWayZones,
+            ...screenZones,
           ],
         },
       ],

@@ -2,7 +2,7 @@
 import {readFileSync, readdirSync, writeFileSync} from 'node:fs';
 import {join} from 'node:path';
 import {extract} from '@formatjs/cli-lib';
-import {LANGUAGES} from '../src/frontend/runtime/core/language';
+import {LANGUAGES} from '../src/frontend/wording/languages';
 import {
   translationProblems,
   withoutStale,

@@ -1,11 +1,8 @@
 import {useMemo} from 'react';
 import {useStore} from 'zustand';
 import type {User} from '../../shared/contracts/accounts';
-import {
-  entriesOf,
-  type OutboxEntry,
-  type WriteName,
-} from '../runtime/account/outboxEntry';
+import {entriesOf, type OutboxEntry} from '../runtime/account/outboxEntry';
+import type {WriteName} from '../../shared/contracts/queuedWrites';
 import {useRuntime} from '../contexts/RuntimeContext';
 
 /** Null for a guest. */

@@ -1,6 +1,6 @@
 import type {LiftType, PoiCategory} from '../../shared/resort/vocabulary';
 import type {Condition} from '../../shared/rules/reports';
-import type {IconName} from '../sharedComponents/Icon';
+import type {IconName} from './iconName';
 
 export const CATEGORY_ICONS: Record<PoiCategory, IconName> = {
   toilet: 'human-male-female',

@@ -1,8 +1,9 @@
-import type {ComponentProps, ReactElement} from 'react';
+import type {ReactElement} from 'react';
+import type {IconName} from '../lib/iconName';
 import {colours} from '../lib/theme';
 import {Glyph} from './Glyph';
 
-export type IconName = ComponentProps<typeof Glyph>['name'];
+export type {IconName};
 
 interface Props {
   name: IconName;

@@ -7,7 +7,7 @@ import {useRuntime} from '../contexts/RuntimeContext';
 import {usePreferences} from '../hooks/usePreferences';
 import {levelNames} from '../wording/skiWords';
 import {colours, radius, space} from '../lib/theme';
-import {DifficultyMark} from './DifficultyMark';
+import {DifficultyMark} from './marks/DifficultyMark';
 import {Icon} from './Icon';
 import {Tappable} from './Tappable';
 import {Toggle} from './Toggle';

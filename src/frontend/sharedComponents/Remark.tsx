@@ -3,7 +3,7 @@ import {StyleSheet, View} from 'react-native';
 import type {Difficulty} from '../../shared/resort/vocabulary';
 import {useTextGrowth} from '../hooks/useIsLargeText';
 import {colours, space} from '../lib/theme';
-import {DifficultyMark} from './DifficultyMark';
+import {DifficultyMark} from './marks/DifficultyMark';
 import {Icon, type IconName} from './Icon';
 import {Txt} from './Txt';
 

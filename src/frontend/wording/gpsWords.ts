@@ -4,7 +4,7 @@ import type {Fix} from '../../shared/geo/types';
 import {terrainHeightAt} from '../../shared/package/terrain';
 import type {ResortPackage} from '../../shared/resort/model';
 import {whereAmI} from '../../shared/routing/network/whereAmI';
-import type {GpsState} from '../runtime/position/gpsState';
+import type {GpsState} from '../lib/gpsStates';
 import {formatAge, formatDistance, formatMetres} from './format';
 import {whereaboutsOf} from './placeWords';
 import {liftTitle, slopeTitle} from './skiWords';

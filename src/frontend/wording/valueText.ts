@@ -4,13 +4,13 @@ import {
   type MessageDescriptor,
 } from 'react-intl';
 import {ERRORS, type ErrorCode} from '../../shared/contracts/errors';
+import type {WriteName} from '../../shared/contracts/queuedWrites';
 import {DEVICE_INVENTORY} from '../../shared/privacy/deviceInventory';
 import type {PersonalField} from '../../shared/privacy/terms';
 import {CATALOGUE} from '../../shared/resort/catalogue';
 import type {ResortPackage} from '../../shared/resort/model';
-import type {WriteName} from '../runtime/account/outboxEntry';
-import {LANGUAGE_NAMES, type LanguageCode} from '../runtime/core/language';
 import {refusalText} from './failureText';
+import {LANGUAGE_NAMES, type LanguageCode} from './languages';
 import {
   categoryNames,
   difficultyNames,

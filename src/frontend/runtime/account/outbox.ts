@@ -4,6 +4,7 @@ import type {Answer} from '../../../shared/contracts/endpoint';
 import {ENDPOINTS, type Endpoints} from '../../../shared/contracts/endpoints';
 import {ERRORS, type ErrorCode} from '../../../shared/contracts/errors';
 import {SECOND_MS} from '../../../shared/time/durations';
+import type {WriteName} from '../../../shared/contracts/queuedWrites';
 import {ApiFailure} from '../../services/api/ApiFailure';
 import type {Unsubscribe} from '../../services/types';
 import type {Core} from '../core/createCore';
@@ -14,7 +15,6 @@ import {
   type OutboxEntry,
   type OutboxState,
   type WriteInput,
-  type WriteName,
 } from './outboxEntry';
 import {createRetrier} from './retrier';
 import type {Session} from './session';

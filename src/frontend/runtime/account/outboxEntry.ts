@@ -2,25 +2,9 @@ import * as v from 'valibot';
 import type {CallInput} from '../../../shared/contracts/endpoint';
 import type {Endpoints} from '../../../shared/contracts/endpoints';
 import {ApiError, type ErrorCode} from '../../../shared/contracts/errors';
+import {WRITES, type WriteName} from '../../../shared/contracts/queuedWrites';
 import {ageOfWrite} from '../../../shared/rules/clocks';
 
-/** The writes that can wait for a connection. Each is safe to send twice. */
-const WRITES = [
-  'postSos',
-  'postReport',
-  'confirmReport',
-  'flagReport',
-  'block',
-  'unblock',
-  'removeFriend',
-  'saveDeparturePoint',
-  'deleteDeparturePoint',
-  'saveItinerary',
-  'deleteItinerary',
-  'updateMe',
-  'postFeedback',
-] as const;
-export type WriteName = (typeof WRITES)[number];
 export type WriteInput<Name extends WriteName> = CallInput<Endpoints[Name]>;
 
 const TELLS_ITS_AGE: WriteName[] = ['postSos', 'postReport', 'saveItinerary'];

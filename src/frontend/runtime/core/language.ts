@@ -5,19 +5,8 @@ import de from '../../../../messages/de.json';
 import es from '../../../../messages/es.json';
 import fr from '../../../../messages/fr.json';
 import it from '../../../../messages/it.json';
+import {LANGUAGES, type LanguageCode} from '../../wording/languages';
 import type {DeviceStores} from './deviceStores';
-
-export const LANGUAGES = ['en', 'fr', 'de', 'it', 'es'] as const;
-export type LanguageCode = (typeof LANGUAGES)[number];
-
-/** Each in its own language, so that anyone can find theirs. */
-export const LANGUAGE_NAMES: Record<LanguageCode, string> = {
-  en: 'English',
-  fr: 'Français',
-  de: 'Deutsch',
-  it: 'Italiano',
-  es: 'Español',
-};
 
 // English stands beside the components.
 const CATALOGUES: Record<LanguageCode, Record<string, string>> = {

@@ -1,6 +1,7 @@
 import {isWeakFix} from '../../../shared/geo/fixQuality';
 import {bboxContains} from '../../../shared/geo/measure';
 import type {Bbox, Fix} from '../../../shared/geo/types';
+import type {GpsState} from '../../lib/gpsStates';
 import type {PositionState} from './position';
 
 /** A skier covers some 300 m in this time. */
@@ -11,17 +12,6 @@ const COURSE_FROM_MPS = 1.5;
 
 /** Browsers do not say when they blur the position on purpose, but no real fix is this poor. */
 const APPROXIMATE_FROM_M = 1000;
-
-export type GpsState =
-  | 'pretend'
-  | 'not_allowed'
-  | 'services_off'
-  | 'approximate'
-  | 'searching'
-  | 'old'
-  | 'far'
-  | 'weak'
-  | 'good';
 
 export function isOldFix({at}: Fix, now: number): boolean {
   return now - at > FRESH_FIX_MS;

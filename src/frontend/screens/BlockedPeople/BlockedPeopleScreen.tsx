@@ -6,12 +6,12 @@ import {useBlockedPeople} from '../../hooks/server/blocks';
 import {useOutbox} from '../../hooks/useAccount';
 import {space} from '../../lib/theme';
 import {EmptyState} from '../../sharedComponents/EmptyState';
-import {NotLoaded} from '../../sharedComponents/NotLoaded';
+import {NotLoaded} from '../../sharedComponents/account/NotLoaded';
 import {Page} from '../../sharedComponents/Page';
 import {PillButton} from '../../sharedComponents/PillButton';
-import {RefusedWrites} from '../../sharedComponents/RefusedWrites';
+import {RefusedWrites} from '../../sharedComponents/account/RefusedWrites';
 import {Row} from '../../sharedComponents/Row';
-import {blockWords} from './BlockSheet';
+import {blockWords} from '../../sharedComponents/friends/BlockSheet';
 
 const m = defineMessages({
   none: {id: 'blocked.none', defaultMessage: 'Nobody is blocked'},

@@ -8,11 +8,10 @@ import {useResort} from '../../hooks/useResort';
 import {useItineraries} from '../../hooks/useSaved';
 import type {StackParams, StackProps} from '../../Navigation/params';
 import {withEnds, type Draft} from './draft';
-import {EndChooser} from './EndChooser';
-import type {End} from './ends';
+import {EndChooser} from '../../sharedComponents/routes/EndChooser';
+import type {Choice, End} from '../../sharedComponents/routes/ends';
 import {PlanView} from './PlanView';
-import type {Choice} from './remedy';
-import {useEndsOf} from './useEndsOf';
+import {useEndsOf} from '../../hooks/useEndsOf';
 import {useLatestEnd} from './useLatestEnd';
 
 const m = defineMessages({

@@ -3,7 +3,7 @@ import {defineMessages, useIntl} from 'react-intl';
 import {StyleSheet, View} from 'react-native';
 import {DIFFICULTIES, type Difficulty} from '../../../shared/resort/vocabulary';
 import {colours, radius, space} from '../../lib/theme';
-import {DifficultyMark} from '../../sharedComponents/DifficultyMark';
+import {DifficultyMark} from '../../sharedComponents/marks/DifficultyMark';
 import {limitNames} from '../../sharedComponents/LevelChoice';
 import {Tappable} from '../../sharedComponents/Tappable';
 import {Txt} from '../../sharedComponents/Txt';

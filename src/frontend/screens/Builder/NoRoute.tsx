@@ -11,8 +11,8 @@ import {colours, space} from '../../lib/theme';
 import {Icon} from '../../sharedComponents/Icon';
 import {Tappable} from '../../sharedComponents/Tappable';
 import {Txt} from '../../sharedComponents/Txt';
-import {useNoPositionWords, type End} from './ends';
-import {GreensNote} from './GreensNote';
+import {useNoPositionWords, type End} from '../../sharedComponents/routes/ends';
+import {GreensNote} from '../../sharedComponents/routes/GreensNote';
 import type {PanelState} from './RoutePanel';
 
 const m = defineMessages({

@@ -12,17 +12,21 @@ import {useItineraries} from '../../hooks/useSaved';
 import {useTrip} from '../../hooks/useTrip';
 import {endTitle} from '../../wording/placeWords';
 import {colours, space} from '../../lib/theme';
-import {PositionNote} from '../../sharedComponents/PositionNote';
+import {PositionNote} from '../../sharedComponents/gps/PositionNote';
 import {Toggle} from '../../sharedComponents/Toggle';
 import {BuilderDock} from './BuilderDock';
 import {Cautions} from './Cautions';
 import {easedBy, optionsOf, withEnds, withMaximum, type Draft} from './draft';
-import {endWords, type End} from './ends';
+import {
+  type Choice,
+  endWords,
+  type End,
+} from '../../sharedComponents/routes/ends';
 import {EndsHeader} from './EndsHeader';
 import {isThere} from './isThere';
 import {MaximumChoice} from './MaximumChoice';
 import {NoRoute} from './NoRoute';
-import {remedyFor, type Choice, type Remedy} from './remedy';
+import {remedyFor, type Remedy} from './remedy';
 import {RouteMap} from './RouteMap';
 import {RoutePanel} from './RoutePanel';
 import {RouteSteps} from './RouteSteps';

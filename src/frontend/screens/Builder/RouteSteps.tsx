@@ -6,9 +6,9 @@ import {formatMinutes} from '../../wording/format';
 import {mapColours} from '../../lib/mapTheme';
 import {stepDetail, stepTitle} from '../../wording/routeWords';
 import {colours, pisteColours, space} from '../../lib/theme';
-import {HeightProfile} from '../../sharedComponents/HeightProfile';
+import {HeightProfile} from '../../sharedComponents/routes/HeightProfile';
 import {Icon} from '../../sharedComponents/Icon';
-import {StepMark} from '../../sharedComponents/StepMark';
+import {StepMark} from '../../sharedComponents/marks/StepMark';
 import {Txt} from '../../sharedComponents/Txt';
 
 function colourOf(leg: Leg): string {

@@ -5,7 +5,7 @@ import {MAX_SAVED_ITINERARIES} from '../../../shared/rules/skiRoom';
 import type {Plan} from '../../runtime/planning/itineraries';
 import {useRuntime} from '../../contexts/RuntimeContext';
 import {useResort} from '../../hooks/useResort';
-import {NameSheet} from '../../sharedComponents/NameSheet';
+import {NameSheet} from '../../sharedComponents/forms/NameSheet';
 
 const m = defineMessages({
   title: {id: 'builder.saveTitle', defaultMessage: 'Save itinerary'},

@@ -4,7 +4,7 @@ import {MINUTE_MS} from '../../../shared/time/durations';
 import {useNow} from '../../hooks/useNow';
 import {formatAge} from '../../wording/format';
 import {Remark} from '../../sharedComponents/Remark';
-import type {End} from './ends';
+import type {End} from '../../sharedComponents/routes/ends';
 
 const m = defineMessages({
   seen: {id: 'builder.seen', defaultMessage: '{name} was there {age}.'},

@@ -1,6 +1,6 @@
 import type {Difficulty} from '../../../shared/resort/vocabulary';
 import type {RouteOptions} from '../../runtime/planning/conditions';
-import type {End} from './ends';
+import type {End} from '../../sharedComponents/routes/ends';
 
 /** What the skier has asked the builder for. */
 export interface Draft {

@@ -1,7 +1,7 @@
 import {defineMessages, type IntlShape} from 'react-intl';
 import type {RouteRefusal} from '../../../shared/routing/types';
 import type {RouteOptions} from '../../runtime/planning/conditions';
-import {endWords} from './ends';
+import {endWords, type Choice} from '../../sharedComponents/routes/ends';
 
 const m = defineMessages({
   raise: {
@@ -21,12 +21,6 @@ const m = defineMessages({
       '{end, select, start {Move the start} other {Move the destination}}',
   },
 });
-
-export interface Choice {
-  end: 'start' | 'destination';
-  /** Goes straight to the map. */
-  isOnMap?: boolean;
-}
 
 export type Remedy = {label: string} & (
   {ease: RouteOptions} | {choose: Choice}

@@ -14,8 +14,8 @@ import {PillButton} from '../../sharedComponents/PillButton';
 import {Txt} from '../../sharedComponents/Txt';
 import {formatMoment} from '../../wording/valueText';
 import {privacyWords} from '../../wording/privacyWords';
-import {OwedErasure} from './OwedErasure';
-import {Tally} from './Tally';
+import {OwedErasure} from '../../sharedComponents/privacy/OwedErasure';
+import {Tally} from '../../sharedComponents/privacy/Tally';
 
 const headlines = defineMessages<ErasureProgress['kind']>({
   telling: {id: 'receipt.telling', defaultMessage: 'Deleting your account…'},

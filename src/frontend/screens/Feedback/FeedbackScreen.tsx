@@ -1,7 +1,7 @@
 import {valibotResolver} from '@hookform/resolvers/valibot';
 import type {ReactElement} from 'react';
 import {useForm} from 'react-hook-form';
-import {defineMessages, useIntl} from 'react-intl';
+import {useIntl} from 'react-intl';
 import * as v from 'valibot';
 import {NewFeedback} from '../../../shared/contracts/feedback';
 import {LENGTHS} from '../../../shared/contracts/inputs';
@@ -10,36 +10,12 @@ import {useUser} from '../../hooks/useAccount';
 import {useSubmission} from '../../hooks/useSubmission';
 import {inputRules} from '../../lib/inputRules';
 import type {StackProps} from '../../Navigation/params';
-import {FormField} from '../../sharedComponents/FormField';
-import {LeaveGuard} from '../../sharedComponents/LeaveGuard';
+import {FormField} from '../../sharedComponents/forms/FormField';
+import {LeaveGuard} from '../../sharedComponents/forms/LeaveGuard';
 import {Page} from '../../sharedComponents/Page';
-import {SubmitDock} from '../../sharedComponents/SubmitDock';
+import {SubmitDock} from '../../sharedComponents/forms/SubmitDock';
 import {Txt} from '../../sharedComponents/Txt';
-
-export const feedbackWords = defineMessages({
-  title: {id: 'feedback.title', defaultMessage: 'Send feedback'},
-  label: {id: 'feedback.label', defaultMessage: 'Your message'},
-  placeholder: {
-    id: 'feedback.placeholder',
-    defaultMessage: 'A missing piste, a wrong turn, an idea…',
-  },
-  asUser: {
-    id: 'feedback.asUser',
-    defaultMessage:
-      'It goes to our team with your account and the app’s version.',
-  },
-  asGuest: {
-    id: 'feedback.asGuest',
-    defaultMessage:
-      'It goes to our team with the app’s version, and nothing that says who you are.',
-  },
-  send: {id: 'feedback.send', defaultMessage: 'Send'},
-  sent: {id: 'feedback.sent', defaultMessage: 'Thank you. We have it.'},
-  waiting: {
-    id: 'feedback.waiting',
-    defaultMessage: 'Saved. It will be sent when there is a connection.',
-  },
-});
+import {feedbackWords} from '../../wording/feedbackWords';
 
 const Form = v.pick(NewFeedback, ['text']);
 

@@ -8,10 +8,10 @@ import {useRuntime} from '../../contexts/RuntimeContext';
 import {useUser} from '../../hooks/useAccount';
 import {useSubmission} from '../../hooks/useSubmission';
 import type {StackProps} from '../../Navigation/params';
-import {FormField} from '../../sharedComponents/FormField';
-import {LeaveGuard} from '../../sharedComponents/LeaveGuard';
+import {FormField} from '../../sharedComponents/forms/FormField';
+import {LeaveGuard} from '../../sharedComponents/forms/LeaveGuard';
 import {Page} from '../../sharedComponents/Page';
-import {SubmitDock} from '../../sharedComponents/SubmitDock';
+import {SubmitDock} from '../../sharedComponents/forms/SubmitDock';
 import {friendWords} from '../../wording/friendWords';
 import {InviteCard} from './InviteCard';
 

@@ -9,7 +9,7 @@ import {useServerNow} from '../../hooks/useServerNow';
 import {PillButton} from '../../sharedComponents/PillButton';
 import {Remark} from '../../sharedComponents/Remark';
 import {Row} from '../../sharedComponents/Row';
-import {Avatar} from './Avatar';
+import {Avatar} from '../../sharedComponents/friends/Avatar';
 import {friendWords, presenceText} from '../../wording/friendWords';
 
 const m = defineMessages({

@@ -9,17 +9,20 @@ import {useMirror} from '../../hooks/useMirror';
 import {space} from '../../lib/theme';
 import type {TabProps} from '../../Navigation/params';
 import {EmptyState} from '../../sharedComponents/EmptyState';
-import {NotLoaded} from '../../sharedComponents/NotLoaded';
-import {OfflineNote} from '../../sharedComponents/OfflineNote';
+import {NotLoaded} from '../../sharedComponents/account/NotLoaded';
+import {OfflineNote} from '../../sharedComponents/account/OfflineNote';
 import {Page} from '../../sharedComponents/Page';
 import {PillButton} from '../../sharedComponents/PillButton';
-import {RefusedWrites} from '../../sharedComponents/RefusedWrites';
+import {RefusedWrites} from '../../sharedComponents/account/RefusedWrites';
 import {Row} from '../../sharedComponents/Row';
 import {SectionTitle} from '../../sharedComponents/SectionTitle';
-import {SignInPrompt} from '../../sharedComponents/SignInPrompt';
-import {BlockSheet, blockWords} from '../BlockedPeople/BlockSheet';
+import {SignInPrompt} from '../../sharedComponents/account/SignInPrompt';
+import {
+  BlockSheet,
+  blockWords,
+} from '../../sharedComponents/friends/BlockSheet';
 import {FriendRows} from './FriendRows';
-import {FriendSheet} from './FriendSheet';
+import {FriendSheet} from '../../sharedComponents/friends/FriendSheet';
 import {friendWords} from '../../wording/friendWords';
 import {spacedCode} from './InviteCard';
 import {IncomingRequests, OutgoingRequests} from './Requests';

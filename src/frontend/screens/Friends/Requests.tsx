@@ -12,7 +12,7 @@ import {Banner} from '../../sharedComponents/Banner';
 import {PillButton} from '../../sharedComponents/PillButton';
 import {Row} from '../../sharedComponents/Row';
 import {SectionTitle} from '../../sharedComponents/SectionTitle';
-import {blockWords} from '../BlockedPeople/BlockSheet';
+import {blockWords} from '../../sharedComponents/friends/BlockSheet';
 
 const m = defineMessages({
   incoming: {id: 'requests.incoming', defaultMessage: 'Requests'},

@@ -12,7 +12,7 @@ import {space} from '../../lib/theme';
 import {ChipChoice} from '../../sharedComponents/Chip';
 import {GlyphButton} from '../../sharedComponents/GlyphButton';
 import {PillButton} from '../../sharedComponents/PillButton';
-import {StepMark} from '../../sharedComponents/StepMark';
+import {StepMark} from '../../sharedComponents/marks/StepMark';
 import {Txt} from '../../sharedComponents/Txt';
 
 const m = defineMessages({

@@ -11,8 +11,8 @@ import {GlyphButton} from '../../sharedComponents/GlyphButton';
 import {PillButton} from '../../sharedComponents/PillButton';
 import {ResortMap} from '../../sharedComponents/ResortMap/ResortMap';
 import type {MapPin} from '../../sharedComponents/ResortMap/types';
-import {mayPretend} from '../Map/GpsAdvice';
-import {useGps} from '../Map/useGps';
+import {mayPretend} from '../../sharedComponents/gps/GpsAdvice';
+import {useGps} from '../../hooks/useGps';
 import {GuidanceNote} from './GuidanceNote';
 
 const m = defineMessages({

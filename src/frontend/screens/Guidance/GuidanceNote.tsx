@@ -6,9 +6,9 @@ import {usePreferences} from '../../hooks/usePreferences';
 import {useStoreOnScreen} from '../../hooks/useStoreOnScreen';
 import {common} from '../../wording/commonMessages';
 import {Banner} from '../../sharedComponents/Banner';
-import {LocationRemedy} from '../../sharedComponents/LocationRemedy';
+import {LocationRemedy} from '../../sharedComponents/gps/LocationRemedy';
 import {PillButton} from '../../sharedComponents/PillButton';
-import {useGps} from '../Map/useGps';
+import {useGps} from '../../hooks/useGps';
 
 const m = defineMessages({
   offRoute: {id: 'guidance.offRoute', defaultMessage: 'You are off the route.'},

@@ -10,7 +10,7 @@ import {Page} from '../../sharedComponents/Page';
 import {AlwaysSheet} from './AlwaysSheet';
 import {GuidanceDock} from './GuidanceDock';
 import {GuidanceMap} from './GuidanceMap';
-import {headlineOf} from './headline';
+import {headlineOf} from '../../sharedComponents/guidance/headline';
 import {InstructionCard} from './InstructionCard';
 
 const m = defineMessages({

@@ -4,9 +4,9 @@ import {StyleSheet, View} from 'react-native';
 import {stepDetail, stepTitle} from '../../wording/routeWords';
 import {colours, space} from '../../lib/theme';
 import {Icon} from '../../sharedComponents/Icon';
-import {StepMark} from '../../sharedComponents/StepMark';
+import {StepMark} from '../../sharedComponents/marks/StepMark';
 import {Txt} from '../../sharedComponents/Txt';
-import type {Headline} from './headline';
+import type {Headline} from '../../sharedComponents/guidance/headline';
 
 /** Its text is large already, and must leave room for the map. */
 const GROWTH = 1.3;

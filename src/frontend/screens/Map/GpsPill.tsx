@@ -1,14 +1,14 @@
 import type {ReactElement} from 'react';
 import {defineMessages, useIntl} from 'react-intl';
 import {StyleSheet, View} from 'react-native';
-import type {GpsState} from '../../runtime/position/gpsState';
+import type {GpsState} from '../../lib/gpsStates';
 import {mapColours} from '../../lib/mapTheme';
 import {colours, shadows, space} from '../../lib/theme';
 import {Icon, type IconName} from '../../sharedComponents/Icon';
 import {Tappable} from '../../sharedComponents/Tappable';
 import {Txt} from '../../sharedComponents/Txt';
 import {accuracyText} from '../../wording/gpsWords';
-import type {Gps} from './useGps';
+import type {Gps} from '../../hooks/useGps';
 
 const m = defineMessages({
   pretend: {id: 'gps.pretend', defaultMessage: 'Pretend position'},

@@ -2,20 +2,20 @@ import {useState, type ReactElement, type ReactNode} from 'react';
 import {defineMessages, useIntl} from 'react-intl';
 import {StyleSheet, View} from 'react-native';
 import {useStore} from 'zustand';
-import type {GpsState} from '../../runtime/position/gpsState';
+import type {GpsState} from '../../lib/gpsStates';
 import {useRuntime} from '../../contexts/RuntimeContext';
 import {categoryNames} from '../../wording/skiWords';
 import {colours, radius, shadows, space} from '../../lib/theme';
 import {Icon} from '../../sharedComponents/Icon';
 import {GlyphButton} from '../../sharedComponents/GlyphButton';
-import {MapSymbol} from '../../sharedComponents/MapSymbol';
+import {MapSymbol} from '../../sharedComponents/marks/MapSymbol';
 import {Tappable} from '../../sharedComponents/Tappable';
 import {Txt} from '../../sharedComponents/Txt';
-import {ResumeBar} from '../Guidance/ResumeBar';
-import {GpsAdvice} from './GpsAdvice';
+import {ResumeBar} from '../../sharedComponents/guidance/ResumeBar';
+import {GpsAdvice} from '../../sharedComponents/gps/GpsAdvice';
 import {GpsPill} from './GpsPill';
 import {StaleStatus} from './StaleStatus';
-import {useGps} from './useGps';
+import {useGps} from '../../hooks/useGps';
 
 const m = defineMessages({
   dismiss: {id: 'map.dismissAdvice', defaultMessage: 'Dismiss'},

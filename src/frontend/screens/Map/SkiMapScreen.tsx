@@ -23,7 +23,7 @@ import {MapTools} from './MapTools';
 import {featureOf, OpenSheet, topicOf, type Topic} from './OpenSheet';
 import {ResortBar} from './ResortBar';
 import {useHomeCamera} from './useHomeCamera';
-import {useMapPins} from './useMapPins';
+import {useMapPins} from './pins/useMapPins';
 
 const m = defineMessages({
   chosenPoint: {id: 'map.chosenPoint', defaultMessage: 'Chosen point'},

@@ -12,7 +12,7 @@ import {formatDistance, formatMetres} from '../../wording/format';
 import {space} from '../../lib/theme';
 import type {StackProps} from '../../Navigation/params';
 import {EmptyState} from '../../sharedComponents/EmptyState';
-import {FeatureMark} from '../../sharedComponents/FeatureMark';
+import {FeatureMark} from '../../sharedComponents/marks/FeatureMark';
 import {Page} from '../../sharedComponents/Page';
 import {Row} from '../../sharedComponents/Row';
 import {SearchField} from '../../sharedComponents/SearchField';

@@ -18,10 +18,13 @@ import {Page} from '../../sharedComponents/Page';
 import {PillButton} from '../../sharedComponents/PillButton';
 import {SectionTitle} from '../../sharedComponents/SectionTitle';
 import {Txt} from '../../sharedComponents/Txt';
-import {DeletionRow, DeletionSheet} from '../Deletion/DeletionSheet';
-import {CategoryRow} from '../Privacy/CategoryRow';
+import {
+  DeletionRow,
+  DeletionSheet,
+} from '../../sharedComponents/privacy/DeletionSheet';
+import {CategoryRow} from '../../sharedComponents/privacy/CategoryRow';
 import {hostingText, privacyWords} from '../../wording/privacyWords';
-import {ExportButton} from './ExportButton';
+import {ExportButton} from '../../sharedComponents/privacy/ExportButton';
 import {Records} from './Records';
 
 const m = defineMessages({

@@ -10,8 +10,8 @@ import {refusalWords} from '../../wording/refusalWords';
 import {space} from '../../lib/theme';
 import {Banner} from '../../sharedComponents/Banner';
 import {PillButton} from '../../sharedComponents/PillButton';
-import {endWords} from '../Builder/ends';
-import {GreensNote} from '../Builder/GreensNote';
+import {endWords} from '../../sharedComponents/routes/ends';
+import {GreensNote} from '../../sharedComponents/routes/GreensNote';
 
 const m = defineMessages({
   emergency: {

@@ -22,18 +22,18 @@ import type {StackProps} from '../../Navigation/params';
 import {EmptyState} from '../../sharedComponents/EmptyState';
 import {Page} from '../../sharedComponents/Page';
 import {PillButton} from '../../sharedComponents/PillButton';
-import {PositionNote} from '../../sharedComponents/PositionNote';
+import {PositionNote} from '../../sharedComponents/gps/PositionNote';
 import {Tappable} from '../../sharedComponents/Tappable';
 import {Txt} from '../../sharedComponents/Txt';
-import {EndChooser} from '../Builder/EndChooser';
-import {endWords, useNoPositionWords} from '../Builder/ends';
+import {EndChooser} from '../../sharedComponents/routes/EndChooser';
+import {endWords, useNoPositionWords} from '../../sharedComponents/routes/ends';
 import {CategoryChips} from './CategoryChips';
 import {ListBar} from './ListBar';
 import {nearestView} from './nearestView';
 import {NoPlaces} from './NoPlaces';
 import {PlaceList} from './PlaceList';
-import {PlaceSheet} from './PlaceSheet';
-import {useOpeningHours} from './useOpeningHours';
+import {PlaceSheet} from '../../sharedComponents/places/PlaceSheet';
+import {useOpeningHours} from '../../hooks/useOpeningHours';
 
 const m = defineMessages({
   title: {id: 'nearby.title', defaultMessage: 'Nearby'},

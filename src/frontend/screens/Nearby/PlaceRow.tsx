@@ -11,13 +11,16 @@ import {formatDistance, formatMetres} from '../../wording/format';
 import {placeTitle} from '../../wording/placeWords';
 import {colours, size, space} from '../../lib/theme';
 import {Icon} from '../../sharedComponents/Icon';
-import {MapSymbol} from '../../sharedComponents/MapSymbol';
+import {MapSymbol} from '../../sharedComponents/marks/MapSymbol';
 import {Remark} from '../../sharedComponents/Remark';
 import {Tappable} from '../../sharedComponents/Tappable';
-import {OutOfReach, TripFigures} from '../../sharedComponents/TripFigures';
+import {
+  OutOfReach,
+  TripFigures,
+} from '../../sharedComponents/routes/TripFigures';
 import {Txt} from '../../sharedComponents/Txt';
 import {isStartAtFault} from './ListNotes';
-import {OpenState} from './OpenState';
+import {OpenState} from '../../sharedComponents/places/OpenState';
 
 const m = defineMessages({
   where: {

@@ -11,7 +11,7 @@ import {IconLine} from '../../sharedComponents/IconLine';
 import {Page} from '../../sharedComponents/Page';
 import {SectionTitle} from '../../sharedComponents/SectionTitle';
 import {Txt} from '../../sharedComponents/Txt';
-import {CategoryRow} from './CategoryRow';
+import {CategoryRow} from '../../sharedComponents/privacy/CategoryRow';
 import {hostingText, privacyWords} from '../../wording/privacyWords';
 
 const m = defineMessages({

@@ -5,7 +5,10 @@ import {useHasAccount, useUser} from '../../hooks/useAccount';
 import {colours, space} from '../../lib/theme';
 import {Icon} from '../../sharedComponents/Icon';
 import {GlyphButton} from '../../sharedComponents/GlyphButton';
-import {SignInButtons, signInWords} from '../../sharedComponents/SignInPrompt';
+import {
+  SignInButtons,
+  signInWords,
+} from '../../sharedComponents/account/SignInPrompt';
 import {Txt} from '../../sharedComponents/Txt';
 
 const m = defineMessages({

@@ -7,7 +7,7 @@ import {
   LANGUAGE_NAMES,
   LANGUAGES,
   type LanguageCode,
-} from '../../runtime/core/language';
+} from '../../wording/languages';
 import {useRuntime} from '../../contexts/RuntimeContext';
 import {colours, radius, size} from '../../lib/theme';
 import {Sheet} from '../../sharedComponents/Sheet';

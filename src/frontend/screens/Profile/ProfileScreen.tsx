@@ -2,24 +2,27 @@ import {useNavigation} from '@react-navigation/native';
 import {useState, type ReactElement} from 'react';
 import {defineMessages, useIntl} from 'react-intl';
 import {useStore} from 'zustand';
-import {LANGUAGE_NAMES} from '../../runtime/core/language';
+import {LANGUAGE_NAMES} from '../../wording/languages';
 import {usualMaximum} from '../../runtime/core/preferences';
 import {useRuntime} from '../../contexts/RuntimeContext';
 import {useUser} from '../../hooks/useAccount';
 import {usePreferences} from '../../hooks/usePreferences';
 import {useResort} from '../../hooks/useResort';
 import {levelNames} from '../../wording/skiWords';
-import {DifficultyMark} from '../../sharedComponents/DifficultyMark';
+import {DifficultyMark} from '../../sharedComponents/marks/DifficultyMark';
 import {LevelChoice, limitNames} from '../../sharedComponents/LevelChoice';
-import {NameSheet} from '../../sharedComponents/NameSheet';
+import {NameSheet} from '../../sharedComponents/forms/NameSheet';
 import {Page} from '../../sharedComponents/Page';
 import {Row} from '../../sharedComponents/Row';
 import {SectionTitle} from '../../sharedComponents/SectionTitle';
 import {Sheet} from '../../sharedComponents/Sheet';
-import {DeletionRow, DeletionSheet} from '../Deletion/DeletionSheet';
-import {feedbackWords} from '../Feedback/FeedbackScreen';
+import {
+  DeletionRow,
+  DeletionSheet,
+} from '../../sharedComponents/privacy/DeletionSheet';
+import {feedbackWords} from '../../wording/feedbackWords';
 import {privacyWords} from '../../wording/privacyWords';
-import {fieldWords} from '../SignIn/fields';
+import {fieldWords} from '../../sharedComponents/account/fields';
 import {Colophon} from './Colophon';
 import {Identity} from './Identity';
 import {LanguageSheet, languageWords} from './LanguageSheet';

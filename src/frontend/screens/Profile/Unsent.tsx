@@ -4,8 +4,8 @@ import {StyleSheet} from 'react-native';
 import {useStore} from 'zustand';
 import {useRuntime} from '../../contexts/RuntimeContext';
 import {space} from '../../lib/theme';
-import {RefusedWrites} from '../../sharedComponents/RefusedWrites';
-import {OwedErasure} from '../Deletion/OwedErasure';
+import {RefusedWrites} from '../../sharedComponents/account/RefusedWrites';
+import {OwedErasure} from '../../sharedComponents/privacy/OwedErasure';
 
 const m = defineMessages({
   feedback: {

@@ -7,7 +7,7 @@ import {colours, space} from '../../lib/theme';
 import {ChipChoice} from '../../sharedComponents/Chip';
 import {GlyphButton} from '../../sharedComponents/GlyphButton';
 import {titleOf} from '../../wording/reportWords';
-import {TargetMark} from './TargetMark';
+import {TargetMark} from '../../sharedComponents/reports/TargetMark';
 
 const m = defineMessages({
   label: {id: 'feedFilter.label', defaultMessage: 'Reports to show'},

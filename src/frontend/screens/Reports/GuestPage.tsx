@@ -1,7 +1,7 @@
 import type {ReactElement} from 'react';
 import {defineMessages, useIntl} from 'react-intl';
 import {Page} from '../../sharedComponents/Page';
-import {SignInPrompt} from '../../sharedComponents/SignInPrompt';
+import {SignInPrompt} from '../../sharedComponents/account/SignInPrompt';
 
 const m = defineMessages({
   title: {id: 'reports.guestTitle', defaultMessage: 'Know before you go down'},

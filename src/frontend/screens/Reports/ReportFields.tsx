@@ -10,13 +10,13 @@ import {CONDITIONS_FOR} from '../../../shared/rules/reports';
 import {CONDITION_ICONS} from '../../lib/mapIcons';
 import {space} from '../../lib/theme';
 import {ChipChoice} from '../../sharedComponents/Chip';
-import {FormField} from '../../sharedComponents/FormField';
+import {FormField} from '../../sharedComponents/forms/FormField';
 import {PillButton} from '../../sharedComponents/PillButton';
 import {Row} from '../../sharedComponents/Row';
 import {Txt} from '../../sharedComponents/Txt';
 import {conditionNames, titleOf} from '../../wording/reportWords';
 import {kindOf} from './TargetChooser';
-import {TargetMark} from './TargetMark';
+import {TargetMark} from '../../sharedComponents/reports/TargetMark';
 
 const m = defineMessages({
   change: {id: 'reportForm.change', defaultMessage: 'Change'},

@@ -10,14 +10,14 @@ import {useResort} from '../../hooks/useResort';
 import {useServerNow} from '../../hooks/useServerNow';
 import type {TabProps} from '../../Navigation/params';
 import {EmptyState} from '../../sharedComponents/EmptyState';
-import {NotLoaded} from '../../sharedComponents/NotLoaded';
-import {OfflineNote} from '../../sharedComponents/OfflineNote';
+import {NotLoaded} from '../../sharedComponents/account/NotLoaded';
+import {OfflineNote} from '../../sharedComponents/account/OfflineNote';
 import {Page} from '../../sharedComponents/Page';
 import {PillButton} from '../../sharedComponents/PillButton';
 import {FeedFilter, type Kind} from './FeedFilter';
-import {FlagSheet} from './FlagSheet';
+import {FlagSheet} from '../../sharedComponents/reports/FlagSheet';
 import {GuestPage} from './GuestPage';
-import {ReportItem} from './ReportItem';
+import {ReportItem} from '../../sharedComponents/reports/ReportItem';
 import {reportWords} from '../../wording/reportWords';
 import {TargetChooser} from './TargetChooser';
 import {

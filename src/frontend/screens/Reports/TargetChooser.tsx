@@ -21,7 +21,7 @@ import {Page} from '../../sharedComponents/Page';
 import {Row} from '../../sharedComponents/Row';
 import {SearchField} from '../../sharedComponents/SearchField';
 import {titleOf} from '../../wording/reportWords';
-import {TargetMark} from './TargetMark';
+import {TargetMark} from '../../sharedComponents/reports/TargetMark';
 
 const m = defineMessages({
   title: {id: 'targetChooser.title', defaultMessage: 'Which piste or lift?'},

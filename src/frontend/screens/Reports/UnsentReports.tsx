@@ -12,10 +12,10 @@ import {useOutbox, useUser} from '../../hooks/useAccount';
 import {useReports} from '../../hooks/useReports';
 import {useResort} from '../../hooks/useResort';
 import {space} from '../../lib/theme';
-import {RefusedWrites} from '../../sharedComponents/RefusedWrites';
+import {RefusedWrites} from '../../sharedComponents/account/RefusedWrites';
 import {Remark} from '../../sharedComponents/Remark';
-import {blockWords} from '../BlockedPeople/BlockSheet';
-import {ReportBody} from './ReportBody';
+import {blockWords} from '../../sharedComponents/friends/BlockSheet';
+import {ReportBody} from '../../sharedComponents/reports/ReportBody';
 import {headline} from '../../wording/reportWords';
 
 const m = defineMessages({

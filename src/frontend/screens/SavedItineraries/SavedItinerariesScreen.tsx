@@ -15,10 +15,13 @@ import {GlyphButton} from '../../sharedComponents/GlyphButton';
 import {Page} from '../../sharedComponents/Page';
 import {PillButton} from '../../sharedComponents/PillButton';
 import {Row} from '../../sharedComponents/Row';
-import {SavedItemSheet} from '../../sharedComponents/SavedItemSheet';
-import {OutOfReach, TripFigures} from '../../sharedComponents/TripFigures';
-import {useEndsOf} from '../Builder/useEndsOf';
-import {OnlyOnPhone} from '../SkiRoom/OnlyOnPhone';
+import {SavedItemSheet} from '../../sharedComponents/saved/SavedItemSheet';
+import {
+  OutOfReach,
+  TripFigures,
+} from '../../sharedComponents/routes/TripFigures';
+import {useEndsOf} from '../../hooks/useEndsOf';
+import {OnlyOnPhone} from '../../sharedComponents/saved/OnlyOnPhone';
 
 const m = defineMessages({
   title: {id: 'itineraries.title', defaultMessage: 'Saved itineraries'},

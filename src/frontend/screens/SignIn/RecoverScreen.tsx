@@ -8,12 +8,15 @@ import {useRuntime} from '../../contexts/RuntimeContext';
 import {useSubmission} from '../../hooks/useSubmission';
 import {inputRules} from '../../lib/inputRules';
 import type {StackProps} from '../../Navigation/params';
-import {FormField} from '../../sharedComponents/FormField';
-import {LeaveGuard} from '../../sharedComponents/LeaveGuard';
+import {FormField} from '../../sharedComponents/forms/FormField';
+import {LeaveGuard} from '../../sharedComponents/forms/LeaveGuard';
 import {Page} from '../../sharedComponents/Page';
-import {SubmitDock} from '../../sharedComponents/SubmitDock';
+import {SubmitDock} from '../../sharedComponents/forms/SubmitDock';
 import {Txt} from '../../sharedComponents/Txt';
-import {PasswordField, UsernameField} from './fields';
+import {
+  PasswordField,
+  UsernameField,
+} from '../../sharedComponents/account/fields';
 
 const m = defineMessages({
   title: {id: 'recover.title', defaultMessage: 'Recover account'},

@@ -7,13 +7,17 @@ import {useRuntime} from '../../contexts/RuntimeContext';
 import {usePreferences} from '../../hooks/usePreferences';
 import {useSubmission} from '../../hooks/useSubmission';
 import type {StackProps} from '../../Navigation/params';
-import {LeaveGuard} from '../../sharedComponents/LeaveGuard';
+import {LeaveGuard} from '../../sharedComponents/forms/LeaveGuard';
 import {Page} from '../../sharedComponents/Page';
 import {PillButton} from '../../sharedComponents/PillButton';
-import {signInWords} from '../../sharedComponents/SignInPrompt';
-import {SubmitDock} from '../../sharedComponents/SubmitDock';
+import {signInWords} from '../../sharedComponents/account/SignInPrompt';
+import {SubmitDock} from '../../sharedComponents/forms/SubmitDock';
 import {privacyWords} from '../../wording/privacyWords';
-import {DisplayNameField, PasswordField, UsernameField} from './fields';
+import {
+  DisplayNameField,
+  PasswordField,
+  UsernameField,
+} from '../../sharedComponents/account/fields';
 
 const m = defineMessages({
   usernameHint: {

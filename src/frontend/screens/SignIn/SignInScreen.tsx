@@ -9,9 +9,12 @@ import type {StackProps} from '../../Navigation/params';
 import {Banner} from '../../sharedComponents/Banner';
 import {Page} from '../../sharedComponents/Page';
 import {PillButton} from '../../sharedComponents/PillButton';
-import {signInWords} from '../../sharedComponents/SignInPrompt';
-import {SubmitDock} from '../../sharedComponents/SubmitDock';
-import {PasswordField, UsernameField} from './fields';
+import {signInWords} from '../../sharedComponents/account/SignInPrompt';
+import {SubmitDock} from '../../sharedComponents/forms/SubmitDock';
+import {
+  PasswordField,
+  UsernameField,
+} from '../../sharedComponents/account/fields';
 
 const m = defineMessages({
   forgot: {id: 'signIn.forgot', defaultMessage: 'Forgot your password?'},

@@ -21,9 +21,9 @@ import {Remark} from '../../sharedComponents/Remark';
 import {MapPointPicker} from '../../sharedComponents/ResortMap/MapPointPicker';
 import {Row} from '../../sharedComponents/Row';
 import {SectionTitle} from '../../sharedComponents/SectionTitle';
-import {NewPointSheet} from './NewPointSheet';
-import {OnlyOnPhone} from './OnlyOnPhone';
-import {PointSheet} from './PointSheet';
+import {NewPointSheet} from '../../sharedComponents/saved/NewPointSheet';
+import {OnlyOnPhone} from '../../sharedComponents/saved/OnlyOnPhone';
+import {PointSheet} from '../../sharedComponents/saved/PointSheet';
 
 const m = defineMessages({
   title: {id: 'skiRoom.title', defaultMessage: 'Ski room'},

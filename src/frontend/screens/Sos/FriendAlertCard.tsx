@@ -9,7 +9,7 @@ import {Card} from '../../sharedComponents/Card';
 import {Icon} from '../../sharedComponents/Icon';
 import {GlyphButton} from '../../sharedComponents/GlyphButton';
 import {Txt} from '../../sharedComponents/Txt';
-import {AlertDetails} from './AlertDetails';
+import {AlertDetails} from '../../sharedComponents/sos/AlertDetails';
 
 const m = defineMessages({
   close: {id: 'sosAlert.close', defaultMessage: 'Close this alert'},

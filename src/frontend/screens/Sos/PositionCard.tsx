@@ -9,7 +9,7 @@ import {formatAge, formatMetres} from '../../wording/format';
 import {coordinatesText, placeLines} from '../../wording/sosWords';
 import {Banner} from '../../sharedComponents/Banner';
 import {Card} from '../../sharedComponents/Card';
-import {LocationRemedy} from '../../sharedComponents/LocationRemedy';
+import {LocationRemedy} from '../../sharedComponents/gps/LocationRemedy';
 import {Txt} from '../../sharedComponents/Txt';
 
 const m = defineMessages({

@@ -8,7 +8,7 @@ import {ZOOM} from '../../../shared/scene/zooms';
 import {useResort} from '../../hooks/useResort';
 import {featureEnd} from '../../wording/featureWords';
 import type {RouteEnd} from '../../lib/routeEnd';
-import {MapSymbol} from '../MapSymbol';
+import {MapSymbol} from '../marks/MapSymbol';
 import {Page} from '../Page';
 import {PillButton} from '../PillButton';
 import {Txt} from '../Txt';

@@ -3,9 +3,9 @@ import {defineMessages, useIntl} from 'react-intl';
 import {formatMetres} from '../../../wording/format';
 import {Sheet} from '../../../sharedComponents/Sheet';
 import {Txt} from '../../../sharedComponents/Txt';
-import {GpsAdvice} from '../GpsAdvice';
+import {GpsAdvice} from '../../../sharedComponents/gps/GpsAdvice';
 import {accuracyText} from '../../../wording/gpsWords';
-import {useGps} from '../useGps';
+import {useGps} from '../../../hooks/useGps';
 import {Figures} from './Figures';
 
 const m = defineMessages({

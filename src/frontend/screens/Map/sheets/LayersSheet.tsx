@@ -16,7 +16,7 @@ import {categoryNames} from '../../../wording/skiWords';
 import {space} from '../../../lib/theme';
 import {Banner} from '../../../sharedComponents/Banner';
 import {Chip} from '../../../sharedComponents/Chip';
-import {MapSymbol} from '../../../sharedComponents/MapSymbol';
+import {MapSymbol} from '../../../sharedComponents/marks/MapSymbol';
 import {PillButton} from '../../../sharedComponents/PillButton';
 import {Sheet} from '../../../sharedComponents/Sheet';
 import {Toggle} from '../../../sharedComponents/Toggle';

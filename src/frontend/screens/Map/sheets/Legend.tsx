@@ -12,7 +12,7 @@ import {
   statusNames,
 } from '../../../wording/skiWords';
 import {space} from '../../../lib/theme';
-import {MapSymbol} from '../../../sharedComponents/MapSymbol';
+import {MapSymbol} from '../../../sharedComponents/marks/MapSymbol';
 import {Txt} from '../../../sharedComponents/Txt';
 
 const m = defineMessages({

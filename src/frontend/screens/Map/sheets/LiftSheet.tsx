@@ -13,7 +13,7 @@ import {
   formatMinutes,
 } from '../../../wording/format';
 import {liftTitle} from '../../../wording/skiWords';
-import {FeatureMark} from '../../../sharedComponents/FeatureMark';
+import {FeatureMark} from '../../../sharedComponents/marks/FeatureMark';
 import {Remark} from '../../../sharedComponents/Remark';
 import {Sheet} from '../../../sharedComponents/Sheet';
 import {Figures} from './Figures';

@@ -12,7 +12,7 @@ import {space} from '../../../lib/theme';
 import {PillButton} from '../../../sharedComponents/PillButton';
 import {Remark} from '../../../sharedComponents/Remark';
 import {Tappable} from '../../../sharedComponents/Tappable';
-import {TripLine} from '../../../sharedComponents/TripLine';
+import {TripLine} from '../../../sharedComponents/routes/TripLine';
 import {Txt} from '../../../sharedComponents/Txt';
 import {conditionNames} from '../../../wording/reportWords';
 

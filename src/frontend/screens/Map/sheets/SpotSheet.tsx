@@ -9,12 +9,12 @@ import {useResort} from '../../../hooks/useResort';
 import {formatMetres} from '../../../wording/format';
 import {endTitle} from '../../../wording/placeWords';
 import type {RouteEnd} from '../../../lib/routeEnd';
-import {MapSymbol} from '../../../sharedComponents/MapSymbol';
+import {MapSymbol} from '../../../sharedComponents/marks/MapSymbol';
 import {PillButton} from '../../../sharedComponents/PillButton';
 import {Remark} from '../../../sharedComponents/Remark';
 import {Sheet} from '../../../sharedComponents/Sheet';
-import {TripLine} from '../../../sharedComponents/TripLine';
-import {mayPretend} from '../GpsAdvice';
+import {TripLine} from '../../../sharedComponents/routes/TripLine';
+import {mayPretend} from '../../../sharedComponents/gps/GpsAdvice';
 
 const m = defineMessages({
   routeHere: {id: 'spotSheet.routeHere', defaultMessage: 'Route here'},

@@ -1,0 +1,104 @@
+import {useNavigation} from '@react-navigation/native';
+import {useState, type ReactElement} from 'react';
+import {defineMessages, useIntl} from 'react-intl';
+import type {Friend} from '../../../shared/contracts/friends';
+import {friendPresence} from '../../../shared/rules/friends';
+import {useRuntime} from '../../contexts/RuntimeContext';
+import {useFriendEnd} from '../../hooks/useFriends';
+import {useResort} from '../../hooks/useResort';
+import {useServerNow} from '../../hooks/useServerNow';
+import {whereaboutsOf} from '../../wording/placeWords';
+import {ConfirmSheet} from '../ConfirmSheet';
+import {PillButton} from '../PillButton';
+import {Remark} from '../Remark';
+import {Sheet} from '../Sheet';
+import {TripLine} from '../routes/TripLine';
+import {Txt} from '../Txt';
+import {Avatar} from './Avatar';
+import {friendWords, presenceText} from '../../wording/friendWords';
+
+const m = defineMessages({
+  show: {id: 'friendSheet.show', defaultMessage: 'Show on the map'},
+  remove: {id: 'friendSheet.remove', defaultMessage: 'Remove friend'},
+  removeTitle: {
+    id: 'friendSheet.removeTitle',
+    defaultMessage: 'Remove {name}?',
+  },
+  removeText: {
+    id: 'friendSheet.removeText',
+    defaultMessage:
+      'You will no longer see each other’s positions or get each other’s SOS alerts.',
+  },
+});
+
+interface Props {
+  friend: Friend;
+  isOnMap?: boolean;
+  onClose: () => void;
+}
+
+export function FriendSheet({friend, isOnMap, onClose}: Props): ReactElement {
+  const intl = useIntl();
+  const {formatMessage} = intl;
+  const navigation = useNavigation();
+  const {friends} = useRuntime().social;
+  const pkg = useResort();
+  const [isRemoving, setIsRemoving] = useState(false);
+  const presence = friendPresence(friend, useServerNow());
+  const end = useFriendEnd(friend);
+  const place = end && whereaboutsOf(intl, pkg, end);
+
+  if (isRemoving)
+    return (
+      <ConfirmSheet
+        title={formatMessage(m.removeTitle, {name: friend.displayName})}
+        text={formatMessage(m.removeText)}
+        confirmLabel={formatMessage(m.remove)}
+        onConfirm={() => {
+          onClose();
+          friends.remove(friend.userId);
+        }}
+        onClose={onClose}
+      />
+    );
+
+  return (
+    <Sheet
+      title={friend.displayName}
+      leading={<Avatar presence={presence} />}
+      passThrough={isOnMap}
+      onClose={onClose}>
+      <Txt>{presenceText(intl, presence)}</Txt>
+      {place ? <Remark icon="map-marker" text={place} /> : null}
+      {end && <TripLine to={end} />}
+      {end && (
+        <PillButton
+          icon="directions"
+          label={formatMessage(friendWords.join)}
+          onPress={() => {
+            onClose();
+            navigation.navigate('Builder', {to: end});
+          }}
+        />
+      )}
+      {end && !isOnMap && (
+        <PillButton
+          variant="outlined"
+          icon="map-outline"
+          label={formatMessage(m.show)}
+          onPress={() => {
+            onClose();
+            navigation.navigate('Home', {screen: 'Map', params: {show: end}});
+          }}
+        />
+      )}
+      {!isOnMap && (
+        <PillButton
+          variant="text"
+          label={formatMessage(m.remove)}
+          onPress={() => setIsRemoving(true)}
+        />
+      )}
+    </Sheet>
+  );
+}

@@ -1,0 +1,69 @@
+import type {ReactElement} from 'react';
+import {defineMessages, useIntl} from 'react-intl';
+import {ActivityIndicator} from 'react-native';
+import {deviceData} from '../../../shared/privacy/deviceData';
+import {DEVICE_INVENTORY} from '../../../shared/privacy/deviceInventory';
+import {SERVER_INVENTORY} from '../../../shared/privacy/serverInventory';
+import {useRuntime} from '../../contexts/RuntimeContext';
+import {useDataCounts} from '../../hooks/server/privacy';
+import {useHasAccount} from '../../hooks/useAccount';
+import {colours} from '../../lib/theme';
+import {Banner} from '../Banner';
+import {privacyWords} from '../../wording/privacyWords';
+import {Tally} from './Tally';
+
+const m = defineMessages({
+  counting: {id: 'deletion.counting', defaultMessage: 'Counting your data'},
+  offline: {
+    id: 'deletion.offline',
+    defaultMessage:
+      'Our server cannot be reached. This phone is wiped now, and the server erases the rest when the app next has a connection.',
+  },
+  lapsed: {
+    id: 'deletion.lapsed',
+    defaultMessage:
+      'You are signed out, so your data on our server cannot be counted. It is erased all the same.',
+  },
+});
+
+/** Nobody would miss these, so only the receipt lists them. */
+const BOOKKEEPING = {account: 0, sessions: 0, erasureKeys: 0, removals: 0};
+
+/** Counts what the person has made and a deletion would take. */
+export function Losses(): ReactElement {
+  const {formatMessage} = useIntl();
+  const hasAccount = useHasAccount();
+  const {data, isError, isEnabled, isLoading} = useDataCounts();
+  const onServer = isError ? undefined : data;
+  const phone = deviceData(useRuntime().account.phoneContents());
+  // Points and itineraries are either counted on the server already, or waiting in the outbox.
+  const onPhone =
+    onServer || isLoading ? ['outbox'] : ['skiRoom', 'itineraries', 'outbox'];
+
+  return (
+    <>
+      {hasAccount && !isEnabled && <Banner text={formatMessage(m.lapsed)} />}
+      {isError && <Banner tone="warning" text={formatMessage(m.offline)} />}
+      {isLoading && (
+        <ActivityIndicator
+          aria-label={formatMessage(m.counting)}
+          color={colours.action}
+        />
+      )}
+      {onServer && (
+        <Tally
+          title={formatMessage(privacyWords.onServer)}
+          inventory={SERVER_INVENTORY}
+          counts={{...onServer, ...BOOKKEEPING}}
+        />
+      )}
+      <Tally
+        title={formatMessage(privacyWords.onPhone)}
+        inventory={DEVICE_INVENTORY}
+        counts={Object.fromEntries(
+          onPhone.map(name => [name, phone[name]?.length ?? 0]),
+        )}
+      />
+    </>
+  );
+}

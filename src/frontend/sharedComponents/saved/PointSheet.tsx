@@ -1,0 +1,60 @@
+import {useNavigation} from '@react-navigation/native';
+import {useMemo, type ReactElement} from 'react';
+import {defineMessages, useIntl} from 'react-intl';
+import type {DeparturePoint} from '../../../shared/contracts/saved';
+import {useRuntime} from '../../contexts/RuntimeContext';
+import {pointEnd} from '../../hooks/useSaved';
+import {common} from '../../wording/commonMessages';
+import {Icon} from '../Icon';
+import {PillButton} from '../PillButton';
+import {SavedItemSheet} from './SavedItemSheet';
+import {TripLine} from '../routes/TripLine';
+
+const m = defineMessages({
+  makeDefault: {id: 'pointSheet.makeDefault', defaultMessage: 'Make default'},
+});
+
+interface Props {
+  point: DeparturePoint;
+  onClose: () => void;
+}
+
+export function PointSheet({point, onClose}: Props): ReactElement {
+  const {formatMessage} = useIntl();
+  const navigation = useNavigation();
+  const {skiRoom} = useRuntime().planning;
+  const {id, name, isDefault} = point;
+  const to = useMemo(() => pointEnd(point), [point]);
+
+  return (
+    <SavedItemSheet
+      name={name}
+      kind="pointName"
+      leading={<Icon name={isDefault ? 'home' : 'map-marker'} size={28} />}
+      onRename={newName => skiRoom.rename(id, newName)}
+      onDelete={() => skiRoom.remove(id)}
+      onClose={onClose}>
+      <TripLine to={to} />
+      <PillButton
+        icon="directions"
+        label={formatMessage(common.route)}
+        onPress={() => {
+          onClose();
+          navigation.navigate('Builder', {to});
+        }}
+      />
+      {!isDefault && (
+        <PillButton
+          compact
+          variant="outlined"
+          icon="home-outline"
+          label={formatMessage(m.makeDefault)}
+          onPress={() => {
+            skiRoom.makeDefault(id);
+            onClose();
+          }}
+        />
+      )}
+    </SavedItemSheet>
+  );
+}

@@ -1,0 +1,17 @@
+/** The writes that can wait for a connection. Each is safe to send twice. */
+export const WRITES = [
+  'postSos',
+  'postReport',
+  'confirmReport',
+  'flagReport',
+  'block',
+  'unblock',
+  'removeFriend',
+  'saveDeparturePoint',
+  'deleteDeparturePoint',
+  'saveItinerary',
+  'deleteItinerary',
+  'updateMe',
+  'postFeedback',
+] as const;
+export type WriteName = (typeof WRITES)[number];
