@@ -6,7 +6,8 @@ import {
   realManifest,
   realPackage,
 } from '../../testing/realPackages';
-import {bboxContains, distanceM} from '../shared/geo/measure';
+import {bboxContains} from '../shared/geo/bbox';
+import {distanceM} from '../shared/geo/measure';
 import {terrainHeightAt} from '../shared/package/terrain';
 import {normalise} from './normalise/normalise';
 import {readResortFacts} from './operator/resortJson';

@@ -1,4 +1,4 @@
-import type {LatLng, Vertex} from '../shared/geo/types';
+import type {LatLng, LngLat, Vertex} from '../shared/geo/types';
 import type {
   Difficulty,
   LiftType,
@@ -6,7 +6,7 @@ import type {
 } from '../shared/resort/vocabulary';
 
 /** A point as a source gives it, rounded to 6 decimals. Its height may be missing. */
-export type RawVertex = [lng: number, lat: number, heightM?: number];
+export type RawVertex = LngLat;
 
 /**
  * A piste's line, or the outline of a piste area. Everything that follows from

@@ -1,5 +1,5 @@
-import {groupBy, pairs} from '../../src/importer/graph/lines';
 import {cheapestWays, reachable} from '../../src/importer/graph/search';
+import {groupBy, pairs} from '../../src/importer/lists';
 import {distanceM, vertexSpot} from '../../src/shared/geo/measure';
 import type {Vertex} from '../../src/shared/geo/types';
 import type {GraphEdge, ResortPackage} from '../../src/shared/resort/model';

@@ -1,6 +1,6 @@
+import {groupBy} from '../../importer/lists';
 import type {LatLng} from '../../shared/geo/types';
 import {DIFFICULTIES, POI_CATEGORIES} from '../../shared/resort/vocabulary';
-import {groupBy} from '../../importer/graph/lines';
 import type {Assessment} from '../../importer/quality/assessPackage';
 import {formatTable} from '../support/output';
 

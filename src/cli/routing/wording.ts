@@ -1,4 +1,4 @@
-import {bboxContains} from '../../shared/geo/measure';
+import {bboxContains} from '../../shared/geo/bbox';
 import type {LatLng} from '../../shared/geo/types';
 import type {Landmark} from '../../shared/nearby/landmark';
 import {localClock} from '../../shared/time/localTime';

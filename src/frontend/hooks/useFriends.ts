@@ -1,7 +1,7 @@
 import {useMemo} from 'react';
 import {useStore} from 'zustand';
 import type {Friend, FriendRequest} from '../../shared/contracts/friends';
-import {bboxContains} from '../../shared/geo/measure';
+import {bboxContains} from '../../shared/geo/bbox';
 import type {ResortInfo} from '../../shared/resort/model';
 import {useRuntime} from '../contexts/RuntimeContext';
 import type {RouteEnd} from '../lib/routeEnd';

@@ -1,5 +1,5 @@
 import {defineMessages, type IntlShape} from 'react-intl';
-import {distanceToBboxM} from '../../shared/geo/measure';
+import {distanceToBboxM} from '../../shared/geo/bbox';
 import type {Fix} from '../../shared/geo/types';
 import {terrainHeightAt} from '../../shared/package/terrain';
 import type {ResortPackage} from '../../shared/resort/model';

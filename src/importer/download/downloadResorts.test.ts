@@ -15,7 +15,7 @@ import {
   reply,
   startMapServer,
 } from '../../../testing/download/mapServer';
-import {bboxContains} from '../../shared/geo/measure';
+import {bboxContains} from '../../shared/geo/bbox';
 import {CATALOGUE} from '../../shared/resort/catalogue';
 import {DAY_MS} from '../../shared/time/durations';
 import {downloadResorts} from './downloadResorts';

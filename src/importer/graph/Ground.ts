@@ -1,10 +1,14 @@
+import {gapM} from '../../shared/geo/lines';
+import {nearestOnLine} from '../../shared/geo/nearest';
+import {pointsBetween} from '../../shared/geo/rounding';
+import {ringContains} from '../../shared/geo/shapes';
+import {SpatialIndex} from '../../shared/geo/SpatialIndex';
 import type {Line, Vertex} from '../../shared/geo/types';
 import {difficultyRank} from '../../shared/resort/levels';
 import type {Slope} from '../../shared/resort/model';
+import {groupBy, least, pairs} from '../lists';
 import type {RawVertex, SourceRun} from '../sourceModel';
-import {groupBy, least, pairs, ringContains} from './lines';
 import type {Mesh, MeshNode, Track} from './Mesh';
-import {SpatialIndex} from './SpatialIndex';
 
 /** A run's line stands for the ground this far to either side. */
 const HALF_WIDTH_M = 15;
@@ -30,11 +34,11 @@ export class Ground {
   ) {
     const slopes = runs.map(({slope}) => slope);
     this.holes = new Map(runs.map(({run, slope}) => [slope, run.holes]));
-    this.nodes = new SpatialIndex(mesh.plane, mesh.nodes, node => [node.at]);
+    this.nodes = new SpatialIndex(mesh.nodes, node => [node.at], mesh.scale);
     this.unrouted = new SpatialIndex(
-      mesh.plane,
       slopes.filter(slope => !isRouted(slope)),
       slope => slope.geometry,
+      mesh.scale,
     );
   }
 
@@ -44,7 +48,7 @@ export class Ground {
       .near([at], reachM)
       .filter(
         node =>
-          this.mesh.plane.distance(at, node.at) <= reachM &&
+          gapM(this.mesh.scale, at, node.at) <= reachM &&
           (node.isJunction || node.tracks.some(isInTheOpen)),
       );
   }
@@ -73,14 +77,15 @@ export class Ground {
   ): boolean {
     return (
       (shape === 'area' && ringContains(geometry, at)) ||
-      (reachM > 0 && this.mesh.plane.passesWithin(geometry, at, reachM))
+      (reachM > 0 &&
+        nearestOnLine(this.mesh.scale, geometry, at, reachM) !== null)
     );
   }
 
   /** The run whose ground makes up most of the line, if runs make up over half of it. */
   runUnder(line: Line): Slope | undefined {
     const samples = pairs(line).flatMap(([a, b]) =>
-      this.mesh.plane.pointsBetween(a, b, SAMPLE_SPACING_M),
+      pointsBetween(this.mesh.scale, a, b, SAMPLE_SPACING_M),
     );
     const under = samples.flatMap(sample => this.runAt(sample) ?? []);
     if (under.length * 2 <= samples.length) return undefined;

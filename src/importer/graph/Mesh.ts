@@ -1,8 +1,9 @@
+import {gapM, lineLengthM, type Scale} from '../../shared/geo/lines';
+import {placeKey} from '../../shared/geo/rounding';
 import type {Line, Vertex} from '../../shared/geo/types';
 import type {GraphEdge, Slope} from '../../shared/resort/model';
+import {ends} from '../lists';
 import type {SourceRun} from '../sourceModel';
-import {ends, placeKey} from './lines';
-import type {Plane} from './Plane';
 import {reachable} from './search';
 
 /** No sequence of pistes and walks may gain more height than this. */
@@ -51,7 +52,7 @@ export class Mesh {
   readonly steps: Step[] = [];
   private readonly drawnByPlace = new Map<string, MeshNode>();
 
-  constructor(readonly plane: Plane) {}
+  constructor(readonly scale: Scale) {}
 
   /** Everything that is drawn through one place shares its node. */
   drawnNode(at: Vertex): MeshNode {
@@ -84,8 +85,8 @@ export class Mesh {
   ): void {
     const lengthM =
       through.length === 0
-        ? this.plane.distance(from.at, to.at)
-        : this.plane.length([from.at, ...through, to.at]);
+        ? gapM(this.scale, from.at, to.at)
+        : lineLengthM(this.scale, [from.at, ...through, to.at]);
     const step = {from, to, kind, refId, difficulty, lengthM, through};
     this.steps.push(step);
     from.leaving.push(step);

@@ -1,5 +1,9 @@
+import {gapM} from '../../shared/geo/lines';
+import {between, pointsBetween} from '../../shared/geo/rounding';
+import {ringContains} from '../../shared/geo/shapes';
 import {difficultyRank, isHarder} from '../../shared/resort/levels';
 import type {Slope} from '../../shared/resort/model';
+import {least} from '../lists';
 import {
   dropAcross,
   gapAt,
@@ -10,7 +14,6 @@ import {
 } from './gaps';
 import {STEEPEST_GRADIENT} from './grades';
 import type {Ground} from './Ground';
-import {between, least, ringContains} from './lines';
 import {
   HEADINGS,
   isStation,
@@ -108,20 +111,18 @@ function tracksAt(node: MeshNode, heading: Heading): Track[] {
 
 /** No steeper than the area's colour, on its snow, and not down a harder run that the outline takes in. */
 function canCross(
-  {plane}: Mesh,
+  {scale}: Mesh,
   ground: Ground,
   area: Slope,
   gap: Gap,
 ): boolean {
   const [from, to] = [gap.from.at, gap.to.at];
   const isInside = (): boolean =>
-    plane
-      .pointsBetween(from, to, SAMPLE_SPACING_M)
-      .every(
-        at =>
-          Math.min(plane.distance(at, from), plane.distance(at, to)) <=
-            TOUCH_M || ground.isOnSnow(area, at),
-      );
+    pointsBetween(scale, from, to, SAMPLE_SPACING_M).every(
+      at =>
+        Math.min(gapM(scale, at, from), gapM(scale, at, to)) <= TOUCH_M ||
+        ground.isOnSnow(area, at),
+    );
   if (dropAcross(gap) > STEEPEST_GRADIENT[area.difficulty] * gap.lengthM)
     return false;
   if (!ground.isOnSnow(area, between(from, to, 0.5)) || !isInside())
@@ -136,7 +137,7 @@ function canCross(
 
 /** Names and closures are given to lines, so a join belongs to the area's line where it has one. */
 function centreLine(
-  {plane}: Mesh,
+  {scale}: Mesh,
   ground: Ground,
   area: Slope,
   {from, to}: Gap,
@@ -147,5 +148,5 @@ function centreLine(
     .filter(node => ringContains(area.geometry, node.at))
     .flatMap(({at, tracks}) => tracks.map(({slope}) => ({at, slope})))
     .filter(({slope}) => slope.difficulty === area.difficulty);
-  return least(options, ({at}) => plane.distance(at, middle))?.slope;
+  return least(options, ({at}) => gapM(scale, at, middle))?.slope;
 }

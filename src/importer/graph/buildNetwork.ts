@@ -1,3 +1,4 @@
+import {scaleAt} from '../../shared/geo/lines';
 import type {ResortPackage} from '../../shared/resort/model';
 import type {SourceModel} from '../sourceModel';
 import {addAreaJoins} from './areaJoins';
@@ -12,7 +13,6 @@ import {addLongLinks} from './longLinks';
 import {Mesh} from './Mesh';
 import type {NetworkNote} from './notes';
 import {layPistes, ringAsArea, toSlope} from './pistes';
-import {Plane} from './Plane';
 import {addShortLinks} from './shortLinks';
 import {addTowWalks} from './towWalks';
 import {addTransfers} from './transfers';
@@ -29,17 +29,17 @@ export interface Network extends Pick<
 /** Builds the slopes, lifts and routing graph of one resort. The same model always gives the same network. */
 export function buildNetwork(model: SourceModel): Network {
   const {resortId} = model;
-  const plane = new Plane(middleLatitude(model));
-  const mesh = new Mesh(plane);
+  const scale = scaleAt(middleLatitude(model));
+  const mesh = new Mesh(scale);
 
-  const plans = joinLiftPieces(model.lifts, plane).map(lift =>
-    planLift(lift, resortId, plane),
+  const plans = joinLiftPieces(model.lifts, scale).map(lift =>
+    planLift(lift, resortId, scale),
   );
   const lifts = plans.map(({lift}) => lift);
-  const cut = cutCableStretches(model.runs, model.lifts, plane);
-  const runs = shareCrossings(cut.runs.map(ringAsArea), plane).map(run => ({
+  const cut = cutCableStretches(model.runs, model.lifts, scale);
+  const runs = shareCrossings(cut.runs.map(ringAsArea), scale).map(run => ({
     run,
-    slope: toSlope(run, resortId, plane),
+    slope: toSlope(run, resortId, scale),
   }));
   const slopes = runs.map(({slope}) => slope);
 

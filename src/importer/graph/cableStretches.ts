@@ -1,9 +1,11 @@
+import {dropOf, gapM, lineLengthM, type Scale} from '../../shared/geo/lines';
+import {nearestOnLine} from '../../shared/geo/nearest';
+import {pointsBetween} from '../../shared/geo/rounding';
+import {SpatialIndex} from '../../shared/geo/SpatialIndex';
 import type {Line, Vertex} from '../../shared/geo/types';
+import {ends, itemAt, pairs} from '../lists';
 import type {SourceLift, SourceRun} from '../sourceModel';
-import {dropOf, ends, itemAt, pairs} from './lines';
 import {noteOn, type NetworkNote} from './notes';
-import type {Plane} from './Plane';
-import {SpatialIndex} from './SpatialIndex';
 
 /** A piste under a lift strays from it by more than this; a copy of its line does not. */
 const ON_CABLE_M = 1.5;
@@ -24,30 +26,28 @@ interface Span {
 export function cutCableStretches(
   runs: SourceRun[],
   lifts: SourceLift[],
-  plane: Plane,
+  scale: Scale,
 ): {runs: SourceRun[]; notes: NetworkNote[]} {
   const spans = lifts.flatMap(({geometry}): Span[] => {
-    const liftLengthM = plane.length(geometry);
+    const liftLengthM = lineLengthM(scale, geometry);
     return pairs(geometry).map(pylons => ({pylons, liftLengthM}));
   });
-  const index = new SpatialIndex(plane, spans, span => span.pylons);
+  const index = new SpatialIndex(spans, span => span.pylons, scale);
   const spanOver = (point: Vertex): Span | undefined =>
     index
       .near([point], ON_CABLE_M)
-      .find(
-        ({pylons}) => plane.distanceToSegment(point, ...pylons) <= ON_CABLE_M,
-      );
+      .find(({pylons}) => nearestOnLine(scale, pylons, point, ON_CABLE_M));
 
   const notes: NetworkNote[] = [];
   const kept = runs.flatMap(run => {
     if (run.shape === 'area') return [run];
-    if (isUnmappedLift(run, plane)) {
+    if (isUnmappedLift(run, scale)) {
       notes.push(noteOn(run, itemAt(run.geometry, 0), REASON));
       return [];
     }
     const parts: Line[] = [];
     let start = 0;
-    for (const [first, last] of cableRanges(run.geometry, spanOver, plane)) {
+    for (const [first, last] of cableRanges(run.geometry, spanOver, scale)) {
       notes.push(noteOn(run, itemAt(run.geometry, first), REASON));
       parts.push(run.geometry.slice(start, first + 1));
       start = last;
@@ -67,14 +67,14 @@ export function cutCableStretches(
 /** A stretch of a circuit that is drawn dead straight up a mountain is a lift that the data lacks. */
 function isUnmappedLift(
   {isInCircuit, geometry}: SourceRun,
-  plane: Plane,
+  scale: Scale,
 ): boolean {
-  const lengthM = plane.length(geometry);
+  const lengthM = lineLengthM(scale, geometry);
   return (
     isInCircuit &&
     lengthM >= UNMAPPED_LIFT.lengthM &&
     -dropOf(geometry) > UNMAPPED_LIFT.climbM &&
-    plane.distance(...ends(geometry)) >= UNMAPPED_LIFT.straightness * lengthM
+    gapM(scale, ...ends(geometry)) >= UNMAPPED_LIFT.straightness * lengthM
   );
 }
 
@@ -82,19 +82,19 @@ function isUnmappedLift(
 function cableRanges(
   line: Line,
   spanOver: (point: Vertex) => Span | undefined,
-  plane: Plane,
+  scale: Scale,
 ): [first: number, last: number][] {
   const over = line.map(spanOver);
   const followsCable = (i: number): boolean =>
     over[i] !== undefined &&
     over[i + 1] !== undefined &&
-    plane
-      .pointsBetween(itemAt(line, i), itemAt(line, i + 1), 25)
-      .every(spanOver);
+    pointsBetween(scale, itemAt(line, i), itemAt(line, i + 1), 25).every(
+      spanOver,
+    );
 
   const isPylon = (i: number): boolean =>
     over[i]?.pylons.some(
-      end => plane.distance(end, itemAt(line, i)) <= ON_CABLE_M,
+      end => gapM(scale, end, itemAt(line, i)) <= ON_CABLE_M,
     ) ?? false;
 
   const ranges: [number, number][] = [];
@@ -106,7 +106,7 @@ function cableRanges(
       isPylon(first) && isPylon(last) ? PYLON_TO_PYLON_M : Infinity,
       MOST_OF_LIFT * liftLengthM,
     );
-    if (plane.length(line.slice(first, last + 1)) >= enoughM) {
+    if (lineLengthM(scale, line.slice(first, last + 1)) >= enoughM) {
       ranges.push([first, last]);
     }
   }

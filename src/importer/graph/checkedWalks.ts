@@ -1,7 +1,8 @@
+import {gapM, lineLengthM} from '../../shared/geo/lines';
 import type {Vertex} from '../../shared/geo/types';
+import {ends, itemAt, least, reversed} from '../lists';
 import type {SourceLink} from '../sourceModel';
 import type {Ground} from './Ground';
-import {ends, itemAt, least, reversed} from './lines';
 import {isWithinLimits, tryLink} from './linkRules';
 import {isStation, type Mesh, type MeshNode} from './Mesh';
 import {noteOn, type NetworkNote} from './notes';
@@ -20,8 +21,7 @@ export function addCheckedWalks(
     least(
       ground.nodesNear(at, SNAP_M),
       node =>
-        mesh.plane.distance(at, node.at) -
-        (isStation(node) ? STATION_PULL_M : 0),
+        gapM(mesh.scale, at, node.at) - (isStation(node) ? STATION_PULL_M : 0),
     );
 
   return walks.flatMap(walk => {
@@ -40,7 +40,7 @@ export function addCheckedWalks(
       const link = {
         from,
         to,
-        lengthM: mesh.plane.length([from.at, ...through, to.at]),
+        lengthM: lineLengthM(mesh.scale, [from.at, ...through, to.at]),
       };
       if (!isWithinLimits(link))
         return refuse('checked walk is too long, or climbs or drops too far');

@@ -1,9 +1,11 @@
+import {gapM, type Scale} from '../../shared/geo/lines';
+import {between} from '../../shared/geo/rounding';
+import {crossingShare} from '../../shared/geo/shapes';
+import {SpatialIndex} from '../../shared/geo/SpatialIndex';
 import type {Vertex} from '../../shared/geo/types';
+import {itemAt, pairs} from '../lists';
 import type {SourceRun} from '../sourceModel';
 import {isRouted} from './Ground';
-import {between, crossingShare, itemAt, pairs} from './lines';
-import type {Plane} from './Plane';
-import {SpatialIndex} from './SpatialIndex';
 
 interface Segment {
   run: SourceRun;
@@ -12,7 +14,7 @@ interface Segment {
 }
 
 /** Gives pistes a shared point where they cross, if both are known to lie on the ground. */
-export function shareCrossings(runs: SourceRun[], plane: Plane): SourceRun[] {
+export function shareCrossings(runs: SourceRun[], scale: Scale): SourceRun[] {
   const segmentsByRun = new Map(
     runs
       .filter(run => run.level === 'ground' && isRouted(run))
@@ -26,7 +28,7 @@ export function shareCrossings(runs: SourceRun[], plane: Plane): SourceRun[] {
       ]),
   );
   const segments = [...segmentsByRun.values()].flat();
-  const index = new SpatialIndex(plane, segments, segment => segment.ends);
+  const index = new SpatialIndex(segments, segment => segment.ends, scale);
   for (const segment of segments) {
     for (const other of index.near(segment.ends, 0)) {
       if (other.run.id <= segment.run.id) continue;
@@ -42,9 +44,7 @@ export function shareCrossings(runs: SourceRun[], plane: Plane): SourceRun[] {
     const rest = segmentsByRun
       .get(run)
       ?.flatMap(({ends: [a, b], crossings}) => [
-        ...crossings.sort(
-          (p, q) => plane.distance(a, p) - plane.distance(a, q),
-        ),
+        ...crossings.sort((p, q) => gapM(scale, a, p) - gapM(scale, a, q)),
         b,
       ]);
     return rest ? {...run, geometry: [itemAt(run.geometry, 0), ...rest]} : run;

@@ -1,5 +1,5 @@
+import {dropOf, lineLengthM} from '../../shared/geo/lines';
 import type {GraphEdge} from '../../shared/resort/model';
-import {dropOf} from './lines';
 import type {Mesh, MeshNode, Step} from './Mesh';
 
 const toDecimetre = (metres: number): number =>
@@ -31,7 +31,7 @@ export function toEdges(mesh: Mesh, resortId: string): GraphEdge[] {
         toNode: idOf(last.to),
         kind: first.kind,
         refId: first.refId,
-        lengthM: toDecimetre(mesh.plane.length(geometry)),
+        lengthM: toDecimetre(lineLengthM(mesh.scale, geometry)),
         dropM: toDecimetre(dropOf(geometry)),
         difficulty: first.difficulty,
         geometry,

@@ -1,6 +1,7 @@
+import {gapM} from '../../shared/geo/lines';
 import {isHarder} from '../../shared/resort/levels';
 import type {Slope} from '../../shared/resort/model';
-import {ends} from './lines';
+import {ends} from '../lists';
 import {
   HEADINGS,
   opposite,
@@ -31,7 +32,7 @@ export function gapAt(
   heading: Heading,
   other: MeshNode,
 ): Gap {
-  const lengthM = mesh.plane.distance(node.at, other.at);
+  const lengthM = gapM(mesh.scale, node.at, other.at);
   return heading === 'leaving'
     ? {from: node, to: other, lengthM}
     : {from: other, to: node, lengthM};

@@ -1,8 +1,8 @@
+import {gapM, type Scale} from '../../shared/geo/lines';
 import type {Line} from '../../shared/geo/types';
 import type {Difficulty} from '../../shared/resort/vocabulary';
+import {itemAt, pairs} from '../lists';
 import type {SourceRun} from '../sourceModel';
-import {itemAt, pairs} from './lines';
-import type {Plane} from './Plane';
 
 /** Steepness is measured over this length, since heights are too coarse for less. */
 const STRETCH_M = 50;
@@ -18,20 +18,20 @@ export const STEEPEST_GRADIENT: Record<Difficulty, number> = {
 /** Grades a run by its steepest stretch, and never as green. An area's outline stands for its surface. */
 export function estimateGrade(
   {geometry, use}: SourceRun,
-  plane: Plane,
+  scale: Scale,
 ): Difficulty {
-  const gradient = steepestGradient(geometry, plane);
+  const gradient = steepestGradient(geometry, scale);
   // Steepness says nothing of a park's jumps, so beginners are not sent through one.
   if (gradient <= STEEPEST_GRADIENT.blue && use !== 'snow_park') return 'blue';
   return gradient <= STEEPEST_GRADIENT.red ? 'red' : 'black';
 }
 
-function steepestGradient(line: Line, plane: Plane): number {
+function steepestGradient(line: Line, scale: Scale): number {
   let alongM = 0;
   const profile = [
     {alongM, heightM: itemAt(line, 0)[2]},
     ...pairs(line).map(([a, b]) => ({
-      alongM: (alongM += plane.distance(a, b)),
+      alongM: (alongM += gapM(scale, a, b)),
       heightM: b[2],
     })),
   ];

@@ -1,10 +1,11 @@
+import {gapM, lineLengthM, type Scale} from '../../shared/geo/lines';
+import {placeKey} from '../../shared/geo/rounding';
+import {SpatialIndex} from '../../shared/geo/SpatialIndex';
 import type {Line, Vertex} from '../../shared/geo/types';
+import {ends, groupBy, itemAt, least, pairs} from '../lists';
 import type {SourceLift, SourceStation} from '../sourceModel';
 import {SAME_STATION_M} from './lifts';
-import {ends, groupBy, itemAt, least, pairs, placeKey} from './lines';
-import type {Plane} from './Plane';
 import {cheapestWays, reachable, wayTo} from './search';
-import {SpatialIndex} from './SpatialIndex';
 
 /** Rails that end this close belong to one railway: a twin track, or a piece that was lost. */
 const SAME_RAILWAY_M = 10;
@@ -17,14 +18,14 @@ const LEAST_STRAIGHTNESS = 0.7;
  */
 export function joinLiftPieces(
   lifts: SourceLift[],
-  plane: Plane,
+  scale: Scale,
 ): SourceLift[] {
-  const index = new SpatialIndex(plane, lifts, lift => lift.geometry);
+  const index = new SpatialIndex(lifts, lift => lift.geometry, scale);
   const touching = (lift: SourceLift): SourceLift[] =>
     index
       .near(lift.geometry, SAME_RAILWAY_M)
       .filter(
-        other => continues(lift, other, plane) || continues(other, lift, plane),
+        other => continues(lift, other, scale) || continues(other, lift, scale),
       );
 
   const joined = new Set<SourceLift>();
@@ -33,19 +34,19 @@ export function joinLiftPieces(
     const pieces = [...reachable(lift, touching)];
     pieces.forEach(piece => joined.add(piece));
     if (pieces.length === 1) return pieces;
-    const whole = mergePieces(pieces, plane);
-    return lift.isFunicular || leadsOn(whole, pieces, plane) ? [whole] : pieces;
+    const whole = mergePieces(pieces, scale);
+    return lift.isFunicular || leadsOn(whole, pieces, scale) ? [whole] : pieces;
   });
 }
 
 function continues(
   piece: SourceLift,
   other: SourceLift,
-  plane: Plane,
+  scale: Scale,
 ): boolean {
   const endsNear = (vertices: Vertex[], reachM: number): boolean =>
     ends(piece.geometry).some(end =>
-      vertices.some(vertex => plane.distance(end, vertex) <= reachM),
+      vertices.some(vertex => gapM(scale, end, vertex) <= reachM),
     );
   const isNamesake = piece.name === other.name;
   if (piece.isFunicular !== other.isFunicular) return false;
@@ -62,35 +63,35 @@ function continues(
 function leadsOn(
   whole: SourceLift,
   pieces: SourceLift[],
-  plane: Plane,
+  scale: Scale,
 ): boolean {
   const places = new Set(whole.geometry.map(placeKey));
   return (
     pieces.every(({geometry}) =>
       ends(geometry).every(end => places.has(placeKey(end))),
     ) &&
-    plane.distance(...ends(whole.geometry)) >=
-      LEAST_STRAIGHTNESS * plane.length(whole.geometry)
+    gapM(scale, ...ends(whole.geometry)) >=
+      LEAST_STRAIGHTNESS * lineLengthM(scale, whole.geometry)
   );
 }
 
-function mergePieces(pieces: SourceLift[], plane: Plane): SourceLift {
+function mergePieces(pieces: SourceLift[], scale: Scale): SourceLift {
   const longestFirst = [...pieces].sort(
-    (a, b) => plane.length(b.geometry) - plane.length(a.geometry),
+    (a, b) => lineLengthM(scale, b.geometry) - lineLengthM(scale, a.geometry),
   );
   const main =
     longestFirst.find(piece => piece.name) ?? itemAt(longestFirst, 0);
   const timed = longestFirst.find(piece => piece.closesAt) ?? main;
-  const line = throughLine(pieces, plane);
+  const line = throughLine(pieces, scale);
   // The two sides of a passing loop are one-way, though the railway is not.
   const isAgreed = pieces.every(
     piece => piece.taggedDirection === main.taggedDirection,
   );
   return {
     ...main,
-    geometry: asDrawn(line, main.geometry, plane),
+    geometry: asDrawn(line, main.geometry, scale),
     taggedDirection: isAgreed ? main.taggedDirection : null,
-    stations: stationsOf(pieces, plane),
+    stations: stationsOf(pieces, scale),
     opensAt: timed.opensAt,
     closesAt: timed.closesAt,
   };
@@ -100,7 +101,7 @@ function mergePieces(pieces: SourceLift[], plane: Plane): SourceLift {
  * Sections of a cableway meet at a station, mapped or not. A tow or a railway
  * is also cut at every bridge, but one can let go of a tow anywhere.
  */
-function stationsOf(pieces: SourceLift[], plane: Plane): SourceStation[] {
+function stationsOf(pieces: SourceLift[], scale: Scale): SourceStation[] {
   const mapped = pieces.flatMap(piece => piece.stations);
   const joints = pieces
     .filter(piece => !piece.isFunicular)
@@ -113,30 +114,30 @@ function stationsOf(pieces: SourceLift[], plane: Plane): SourceStation[] {
       })),
     )
     .filter(({at}) =>
-      mapped.every(station => plane.distance(at, station.at) > SAME_STATION_M),
+      mapped.every(station => gapM(scale, at, station.at) > SAME_STATION_M),
     );
   return [...mapped, ...joints];
 }
 
-function asDrawn(line: Line, piece: Line, plane: Plane): Line {
+function asDrawn(line: Line, piece: Line, scale: Scale): Line {
   const [first, last] = ends(piece);
   const start = itemAt(line, 0);
-  return plane.distance(start, first) <= plane.distance(start, last)
+  return gapM(scale, start, first) <= gapM(scale, start, last)
     ? line
     : line.reverse();
 }
 
 /** The way between the two ends that lie farthest apart along the rails. */
-function throughLine(pieces: SourceLift[], plane: Plane): Line {
+function throughLine(pieces: SourceLift[], scale: Scale): Line {
   const vertices = pieces.flatMap(piece => piece.geometry);
-  const index = new SpatialIndex(plane, vertices, vertex => [vertex]);
+  const index = new SpatialIndex(vertices, vertex => [vertex], scale);
   const joints = pieces.flatMap(({geometry}) => [
-    ...pairs(geometry).map(([a, b]) => ({a, b, cost: plane.distance(a, b)})),
+    ...pairs(geometry).map(([a, b]) => ({a, b, cost: gapM(scale, a, b)})),
     // A jump costs double, so that rails are preferred where there are any.
     ...ends(geometry).flatMap(a =>
       index
         .near([a], SAME_RAILWAY_M)
-        .map(b => ({a, b, cost: 2 * plane.distance(a, b)})),
+        .map(b => ({a, b, cost: 2 * gapM(scale, a, b)})),
     ),
   ]);
   const leaving = groupBy(

@@ -1,8 +1,10 @@
+import {dropOf, gapM, lineLengthM, type Scale} from '../../shared/geo/lines';
+import {nearestOnLine} from '../../shared/geo/nearest';
+import {between} from '../../shared/geo/rounding';
 import type {Line, Vertex} from '../../shared/geo/types';
 import type {Lift} from '../../shared/resort/model';
+import {ends, itemAt, reversed} from '../lists';
 import type {SourceLift, SourceStation} from '../sourceModel';
-import {between, dropOf, ends, itemAt, least, pairs, reversed} from './lines';
-import type {Plane} from './Plane';
 
 /** Heights cannot tell which way so level a lift runs, so it runs as drawn. */
 const LEVEL = {gradient: 0.02, noiseM: 2, mostM: 15};
@@ -29,12 +31,12 @@ interface Stop {
 export function planLift(
   source: SourceLift,
   resortId: string,
-  plane: Plane,
+  scale: Scale,
 ): LiftPlan {
-  const geometry = isDrawnDownhill(source, plane)
+  const geometry = isDrawnDownhill(source, scale)
     ? reversed(source.geometry)
     : [...source.geometry];
-  const stops = placeStops(geometry, source.stations, plane)
+  const stops = placeStops(geometry, source.stations, scale)
     .map(stop => ({...stop, index: geometry.indexOf(stop.at)}))
     .sort((a, b) => a.index - b.index);
 
@@ -69,12 +71,12 @@ export function planLift(
   };
 }
 
-function isDrawnDownhill(source: SourceLift, plane: Plane): boolean {
+function isDrawnDownhill(source: SourceLift, scale: Scale): boolean {
   const {geometry} = source;
   if (carriesDown(source)) return dropOf(geometry) > 0;
   const levelM = Math.max(
     LEVEL.noiseM,
-    LEVEL.gradient * plane.length(geometry),
+    LEVEL.gradient * lineLengthM(scale, geometry),
   );
   return dropOf(geometry) > Math.min(levelM, LEVEL.mostM);
 }
@@ -88,23 +90,23 @@ function carriesDown({type, taggedDirection}: SourceLift): boolean {
 function placeStops(
   line: Line,
   stations: SourceStation[],
-  plane: Plane,
+  scale: Scale,
 ): Stop[] {
   const termini = ends(line);
   const middle: Stop[] = [];
   for (const station of stations) {
-    if (!isMidStation(station, line, plane)) continue;
+    if (!isMidStation(station, line, scale)) continue;
     const {allowsEntry, allowsExit} = station;
 
     const twin = middle.find(
-      stop => plane.distance(stop.at, station.at) <= SAME_STATION_M,
+      stop => gapM(scale, stop.at, station.at) <= SAME_STATION_M,
     );
     if (twin) {
       twin.allowsEntry &&= allowsEntry ?? true;
       twin.allowsExit &&= allowsExit ?? true;
       continue;
     }
-    const at = vertexBeside(line, station.at, plane);
+    const at = vertexBeside(line, station.at, scale);
     if (!at || termini.includes(at)) continue;
     middle.push({
       at,
@@ -121,10 +123,10 @@ function placeStops(
 function isMidStation(
   {at, allowsEntry, allowsExit}: SourceStation,
   line: Line,
-  plane: Plane,
+  scale: Scale,
 ): boolean {
   const isNear = (vertices: Vertex[], reachM: number): boolean =>
-    vertices.some(vertex => plane.distance(vertex, at) <= reachM);
+    vertices.some(vertex => gapM(scale, vertex, at) <= reachM);
   if (allowsEntry === null && allowsExit === null) {
     // Far from any point of the line, it is the station of a lift that passes below.
     return (
@@ -139,15 +141,15 @@ function isMidStation(
 }
 
 /** The line's vertex nearest to the point, inserted if need be. Null if the line passes far away. */
-function vertexBeside(line: Line, point: Vertex, plane: Plane): Vertex | null {
-  const span = least(pairs(line), ([a, b]) =>
-    plane.distanceToSegment(point, a, b),
-  );
-  if (!span) return null;
-  const foot = between(...span, plane.shareNearest(point, ...span));
-  if (plane.distance(point, foot) > STATION_OFF_LINE_M) return null;
-  const existing = span.find(end => plane.distance(end, foot) <= SAME_VERTEX_M);
+function vertexBeside(line: Line, point: Vertex, scale: Scale): Vertex | null {
+  const nearest = nearestOnLine(scale, line, point);
+  if (!nearest) return null;
+  const index = Math.min(Math.floor(nearest.position), line.length - 2);
+  const span = [itemAt(line, index), itemAt(line, index + 1)] as const;
+  const foot = between(...span, nearest.position - index);
+  if (gapM(scale, point, foot) > STATION_OFF_LINE_M) return null;
+  const existing = span.find(end => gapM(scale, end, foot) <= SAME_VERTEX_M);
   if (existing) return existing;
-  line.splice(line.indexOf(itemAt(span, 1)), 0, foot);
+  line.splice(index + 1, 0, foot);
   return foot;
 }

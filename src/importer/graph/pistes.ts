@@ -1,18 +1,11 @@
+import {dropOf, lineLengthM, type Scale} from '../../shared/geo/lines';
+import {placeKey, pointsBetween} from '../../shared/geo/rounding';
 import type {Line} from '../../shared/geo/types';
 import type {Slope} from '../../shared/resort/model';
+import {ends, groupBy, itemAt, pairs, reversed} from '../lists';
 import type {SourceRun} from '../sourceModel';
 import {estimateGrade} from './grades';
-import {
-  dropOf,
-  ends,
-  groupBy,
-  itemAt,
-  pairs,
-  placeKey,
-  reversed,
-} from './lines';
 import {makesLongClimb, type Mesh, type MeshNode, type Track} from './Mesh';
-import type {Plane} from './Plane';
 
 const NODE_SPACING_M = 20;
 /** A smaller rise within a piste is taken for noise in the heights, or a tunnel. */
@@ -30,7 +23,7 @@ export function ringAsArea(run: SourceRun): SourceRun {
   return placeKey(first) === placeKey(last) ? {...run, shape: 'area'} : run;
 }
 
-export function toSlope(run: SourceRun, resortId: string, plane: Plane): Slope {
+export function toSlope(run: SourceRun, resortId: string, scale: Scale): Slope {
   const {id, name, ref, kind, shape, geometry, grade} = run;
   return {
     id,
@@ -38,7 +31,7 @@ export function toSlope(run: SourceRun, resortId: string, plane: Plane): Slope {
     name,
     otherNames: [],
     ref,
-    difficulty: grade ?? estimateGrade(run, plane),
+    difficulty: grade ?? estimateGrade(run, scale),
     isEstimated: grade === null,
     kind,
     shape,
@@ -68,7 +61,7 @@ export function layPistes(
       const [top, bottom] = ends(leg);
       const line = leg.map(node => node.at);
       return (
-        isEasyUphill(line, run, mesh.plane) && !makesLongClimb(bottom, top)
+        isEasyUphill(line, run, mesh.scale) && !makesLongClimb(bottom, top)
       );
     });
     waysBack.forEach(leg => addLeg(mesh, reversed(leg), track.slope));
@@ -82,7 +75,7 @@ function trackOf(mesh: Mesh, slope: Slope, level: Track['level']): Track {
   const nodes = [itemAt(drawn, 0)];
   for (const [a, b] of pairs(drawn)) {
     if (a === b) continue;
-    for (const at of mesh.plane.pointsBetween(a.at, b.at, NODE_SPACING_M)) {
+    for (const at of pointsBetween(mesh.scale, a.at, b.at, NODE_SPACING_M)) {
       nodes.push(mesh.newNode(at));
     }
     nodes.push(b);
@@ -152,7 +145,7 @@ function turningPoints(heights: number[]): number[] {
   return turns;
 }
 
-function isEasyUphill(line: Line, run: SourceRun, plane: Plane): boolean {
+function isEasyUphill(line: Line, run: SourceRun, scale: Scale): boolean {
   const heights = line.map(vertex => vertex[2]).sort((a, b) => a - b);
   const reliefM = itemAt(heights, -1) - itemAt(heights, 0);
   const limits = [
@@ -164,6 +157,6 @@ function isEasyUphill(line: Line, run: SourceRun, plane: Plane): boolean {
     limit =>
       reliefM <= limit.reliefM &&
       dropOf(line) <=
-        Math.max(HEIGHT_NOISE_M, limit.gradient * plane.length(line)),
+        Math.max(HEIGHT_NOISE_M, limit.gradient * lineLengthM(scale, line)),
   );
 }

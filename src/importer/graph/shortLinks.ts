@@ -1,7 +1,7 @@
 import type {Slope} from '../../shared/resort/model';
+import {ends, groupBy, least} from '../lists';
 import {gapAt, isSkied, looseEnds, shortestFirst, type Gap} from './gaps';
 import type {Ground} from './Ground';
-import {ends, groupBy, least} from './lines';
 import {coveredPiste, isWalkable, tryLink, WALK_GRADIENT} from './linkRules';
 import {
   hasRide,

@@ -1,7 +1,7 @@
 import type {Lift} from '../../shared/resort/model';
+import {ends} from '../lists';
 import {dropAcross, gapAt} from './gaps';
 import type {Ground} from './Ground';
-import {ends} from './lines';
 import {isWithinLimits, tryLink} from './linkRules';
 import {HEADINGS, type Mesh} from './Mesh';
 import {NEXT_STATION_REACH_M} from './shortLinks';

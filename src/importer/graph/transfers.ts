@@ -1,7 +1,7 @@
 import {isHarder} from '../../shared/resort/levels';
+import {pairs} from '../lists';
 import {dropAcross, gapAt, shortestFirst, type Gap} from './gaps';
 import type {Ground} from './Ground';
-import {pairs} from './lines';
 import {isWalkable, LINK_LIMIT, tryLink, WALK_GRADIENT} from './linkRules';
 import {hasRide, isStation, type Mesh, type MeshNode, type Step} from './Mesh';
 import {cheapestWays, reachable, wayTo} from './search';

@@ -1,9 +1,10 @@
+import {paddedBbox} from '../../shared/geo/bbox';
+import {densified} from '../../shared/geo/rounding';
 import type {Vertex} from '../../shared/geo/types';
 import type {Poi, Terrain} from '../../shared/resort/model';
 import type {PoiCategory} from '../../shared/resort/vocabulary';
 import {isLift} from '../normalise/lifts';
 import type {Normalised} from '../normalise/normalise';
-import {densified, padded} from '../rawGeometry';
 import type {SourceFeature} from '../read/mapData';
 import {SourceError} from '../read/sourceError';
 import {tileNameAt, type TileSampler} from '../read/srtm';
@@ -41,7 +42,7 @@ export function addHeights(
   tiles: ReadonlyMap<string, TileSampler>,
 ): WithHeights {
   const ground = modelGround(
-    padded(resort.bbox, TERRAIN_MARGIN_M),
+    paddedBbox(resort.bbox, TERRAIN_MARGIN_M),
     features.flatMap(knownHeights),
     tiles,
     places.filter(place => IN_VILLAGES.includes(place.category)),

@@ -1,7 +1,7 @@
+import {paddedBbox} from '../../shared/geo/bbox';
+import {SpatialIndex} from '../../shared/geo/SpatialIndex';
 import type {Bbox, LatLng, Vertex} from '../../shared/geo/types';
 import type {Terrain} from '../../shared/resort/model';
-import {PointIndex} from '../PointIndex';
-import {padded} from '../rawGeometry';
 import {SourceError} from '../read/sourceError';
 import {tileNameAt, type TileSampler} from '../read/srtm';
 import type {RawVertex} from '../sourceModel';
@@ -65,7 +65,7 @@ export function modelGround(
   const broadly = ([lng, lat]: RawVertex) =>
     (fromTiles(lng, lat) ?? heightOn(surface, lng, lat)) +
     (correction ? heightOn(correction, lng, lat) : 0);
-  const index = new PointIndex(known, at => at);
+  const index = new SpatialIndex(known, at => [at]);
 
   return {
     terrain: {
@@ -77,7 +77,7 @@ export function modelGround(
       ),
     },
     heightAt(at) {
-      const near = index.near(at, LOCAL_REACH_M, LOCAL_POINTS);
+      const near = index.nearest(at, LOCAL_REACH_M, LOCAL_POINTS);
       const [nearest] = near;
       if (!nearest) return broadly(at);
       if (nearest.distanceM === 0) return nearest.item[2];
@@ -92,7 +92,7 @@ export function modelGround(
     isMeasured(at) {
       const [lng, lat] = at;
       if (fromTiles(lng, lat) !== null) return true;
-      const [west, south, east, north] = padded(
+      const [west, south, east, north] = paddedBbox(
         [lng, lat, lng, lat],
         SMALL_VOID_M,
       );

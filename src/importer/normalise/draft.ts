@@ -1,4 +1,4 @@
-import {lengthM} from '../rawGeometry';
+import {lineLengthM, scaleAt} from '../../shared/geo/lines';
 import {shortHash, type SourceFeature} from '../read/mapData';
 import type {Drawn, LeftOut} from '../sourceModel';
 
@@ -31,7 +31,10 @@ export function withUniqueIds<T extends Drawn>(
 ): T[] {
   const taken = new Set(alreadyTaken.map(({id}) => id));
   return items
-    .map(item => ({item, length: lengthM(item.geometry)}))
+    .map(item => ({
+      item,
+      length: lineLengthM(scaleAt(item.geometry[0]![1]), item.geometry),
+    }))
     .sort((a, b) => b.length - a.length)
     .map(({item}) => {
       let {id} = item;

@@ -1,6 +1,6 @@
-import {bboxContains} from '../../shared/geo/measure';
+import {bboxContains, paddedBbox} from '../../shared/geo/bbox';
+import {latLngOf} from '../../shared/geo/measure';
 import type {Bbox} from '../../shared/geo/types';
-import {latLngOf, padded} from '../rawGeometry';
 import type {SourceFeature} from '../read/mapData';
 import type {RawVertex} from '../sourceModel';
 
@@ -20,12 +20,12 @@ export function reachOf(features: readonly SourceFeature[]): Bbox {
   const median = (axis: 0 | 1) =>
     starts.map(at => at[axis]).sort((a, b) => a - b)[starts.length >> 1] ?? 0;
   const [lng, lat] = [median(0), median(1)];
-  return padded([lng, lat, lng, lat], REACH_FROM_MIDDLE_M);
+  return paddedBbox([lng, lat, lng, lat], REACH_FROM_MIDDLE_M);
 }
 
 /** Returns a test of whether a line touches the box and strays no more than a little beyond it. */
 export function insideTest(box: Bbox): (line: readonly RawVertex[]) => boolean {
-  const outer = padded(box, OVERHANG_M);
+  const outer = paddedBbox(box, OVERHANG_M);
   return line =>
     line.some(at => bboxContains(box, latLngOf(at))) &&
     line.every(at => bboxContains(outer, latLngOf(at)));

@@ -1,6 +1,6 @@
+import {densified} from '../../shared/geo/rounding';
+import {SpatialIndex} from '../../shared/geo/SpatialIndex';
 import type {LiftType} from '../../shared/resort/vocabulary';
-import {PointIndex} from '../PointIndex';
-import {densified} from '../rawGeometry';
 import type {SourceFeature, Tags} from '../read/mapData';
 import type {RawVertex, SourceLift, SourceStation} from '../sourceModel';
 import {isPrivate, isYes, whyKeyIsPrefixed, whyOutOfUse} from './availability';
@@ -32,7 +32,7 @@ const RAILWAY_STOPS = ['station', 'halt', 'stop'];
 /** A cable's station is a point of its line. A railway's often stands beside the track. */
 const STATION_REACH_M = {cable: 0.5, railway: 25};
 
-type StationIndex = PointIndex<SourceFeature>;
+type StationIndex = SpatialIndex<SourceFeature>;
 
 export function isLift({tags}: Pick<SourceFeature, 'tags'>): boolean {
   return (
@@ -57,9 +57,9 @@ export function readLifts(
   leaveOut: LeaveOut,
 ): SourceLift<RawVertex>[] {
   const stops = (isStop: (tags: Tags) => boolean): StationIndex =>
-    new PointIndex(
+    new SpatialIndex(
       features.filter(({shape, tags}) => shape === 'point' && isStop(tags)),
-      ({parts}) => parts[0]![0]!,
+      ({parts}) => parts[0]!,
     );
   const stations = {
     cable: stops(tags => tags.aerialway === 'station'),
@@ -125,7 +125,7 @@ function stationsAlong(
   reachM: number,
 ): SourceStation<RawVertex>[] {
   const found = line.flatMap(at =>
-    index.near(at, reachM).map(({item}) => item),
+    index.nearest(at, reachM).map(({item}) => item),
   );
   return [...new Set(found)].map(({tags, parts}) => {
     const access = whyOutOfUse(tags)

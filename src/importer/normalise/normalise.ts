@@ -1,4 +1,4 @@
-import {bboxCentre} from '../../shared/geo/measure';
+import {bboxCentre, lineBbox, paddedBbox} from '../../shared/geo/bbox';
 import type {Bbox} from '../../shared/geo/types';
 import type {ResortInfo} from '../../shared/resort/model';
 import type {SkippedRow} from '../operator/cells';
@@ -6,7 +6,6 @@ import {applyHours} from '../operator/hoursCsv';
 import type {ResortFacts} from '../operator/resortJson';
 import {rowsInside} from '../operator/rowsInside';
 import {findPlaces} from '../places/findPlaces';
-import {boundsOf, padded} from '../rawGeometry';
 import type {SourceFeature} from '../read/mapData';
 import type {Sources} from '../read/readSources';
 import {SourceError} from '../read/sourceError';
@@ -127,7 +126,7 @@ function describe(
 ): ResortInfo {
   const bbox =
     facts.bbox ??
-    padded(boundsOf(lines.flatMap(line => line.geometry)), BOX_MARGIN_M);
+    paddedBbox(lineBbox(lines.flatMap(line => line.geometry)), BOX_MARGIN_M);
   const centre = bboxCentre(bbox);
   return {id, name, country, secondCountry, bbox, centre, timezone, isPractice};
 }

@@ -1,5 +1,5 @@
+import {roundDegrees} from '../../shared/geo/rounding';
 import {readCsvTable, type CsvColumn} from '../../shared/text/csvTable';
-import {roundDegrees} from '../rawGeometry';
 import {SourceError} from '../read/sourceError';
 import {MAX_BYTES, readText, type SourceFile} from '../read/sourceFiles';
 

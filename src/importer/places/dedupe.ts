@@ -1,5 +1,5 @@
+import {SpatialIndex} from '../../shared/geo/SpatialIndex';
 import {foldText} from '../../shared/text/fold';
-import {PointIndex} from '../PointIndex';
 import type {SourcePlace} from '../sourceModel';
 
 /** A point and its building's outline, or the same name typed by the operator. */
@@ -10,11 +10,11 @@ const MAX_NEIGHBOURS = 200;
 
 /** Folds each place into an earlier one that is the same, which takes on the details that it lacked. */
 export function withoutRepeats(places: readonly SourcePlace[]): SourcePlace[] {
-  const index = new PointIndex(places, ({lng, lat}) => [lng, lat]);
+  const index = new SpatialIndex(places, ({lng, lat}) => [[lng, lat]]);
   const kept = new Map<SourcePlace, SourcePlace>();
   for (const place of places) {
     const twin = index
-      .near([place.lng, place.lat], SAME_NAME_M, MAX_NEIGHBOURS)
+      .nearest([place.lng, place.lat], SAME_NAME_M, MAX_NEIGHBOURS)
       .find(({item, distanceM}) => {
         const other = kept.get(item);
         return other && isSame(place, other, distanceM);

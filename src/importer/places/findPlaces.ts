@@ -1,11 +1,12 @@
-import {bboxCentre, distanceToBboxM} from '../../shared/geo/measure';
+import {bboxCentre, distanceToBboxM, lineBbox} from '../../shared/geo/bbox';
+import {latLngOf} from '../../shared/geo/measure';
+import {densified, roundDegrees} from '../../shared/geo/rounding';
+import {SpatialIndex} from '../../shared/geo/SpatialIndex';
 import type {Bbox} from '../../shared/geo/types';
 import type {PoiCategory} from '../../shared/resort/vocabulary';
 import {isPrivate, whyOutOfUse} from '../normalise/availability';
 import {byId, type LeaveOut} from '../normalise/draft';
 import {OUTSIDE} from '../normalise/extent';
-import {PointIndex} from '../PointIndex';
-import {boundsOf, densified, latLngOf, roundDegrees} from '../rawGeometry';
 import type {SourceFeature, Tags} from '../read/mapData';
 import type {
   RawVertex,
@@ -54,7 +55,7 @@ export function findPlaces(sources: PlaceSources): SourcePlace[] {
 /** An outline stands at the middle of its box, as Overpass has it. */
 function positionOf({shape, parts}: SourceFeature): RawVertex {
   if (shape === 'point') return parts[0]![0]!;
-  const {lng, lat} = bboxCentre(boundsOf(parts.flat()));
+  const {lng, lat} = bboxCentre(lineBbox(parts.flat()));
   return [roundDegrees(lng), roundDegrees(lat)];
 }
 
@@ -68,17 +69,17 @@ function distanceTest({
   runs,
   lifts,
 }: PlaceSources): (category: PoiCategory, at: RawVertex) => string | null {
-  const slopes = new PointIndex(
+  const slopes = new SpatialIndex(
     [...runs, ...lifts].flatMap(line => densified(line.geometry, LINE_STEP_M)),
-    at => at,
+    at => [at],
   );
-  const stations = new PointIndex(
+  const stations = new SpatialIndex(
     lifts.flatMap(({geometry, stations}) => [
       geometry[0]!,
       geometry.at(-1)!,
       ...stations.map(station => station.at),
     ]),
-    at => at,
+    at => [at],
   );
   return (category, at) => {
     if (distanceToBboxM(bbox, latLngOf(at)) > NEAR_THE_SLOPES_M) return OUTSIDE;

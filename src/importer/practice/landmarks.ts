@@ -1,6 +1,7 @@
 // Known ground in the practice area, for tests and for trying the app.
 // practiceArea.test.ts holds each promise below to the real importer and router.
-import {bboxCentre, vertexSpot} from '../../shared/geo/measure';
+import {bboxCentre} from '../../shared/geo/bbox';
+import {vertexSpot} from '../../shared/geo/measure';
 import type {LatLng} from '../../shared/geo/types';
 import {PRACTICE_RESORT_ID} from '../../shared/resort/catalogue';
 import type {ResortInfo} from '../../shared/resort/model';

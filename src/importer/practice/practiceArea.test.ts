@@ -1,8 +1,5 @@
-import {
-  bboxContains,
-  distanceM,
-  distanceToBboxM,
-} from '../../shared/geo/measure';
+import {bboxContains, distanceToBboxM} from '../../shared/geo/bbox';
+import {distanceM} from '../../shared/geo/measure';
 import {listNearby} from '../../shared/nearby/listNearby';
 import {decodePackage, encodePackage} from '../../shared/package/codec';
 import {terrainHeightAt} from '../../shared/package/terrain';

@@ -1,4 +1,4 @@
-import Flatbush from 'flatbush';
+import {SpatialIndex} from '../../shared/geo/SpatialIndex';
 import type {Terrain} from '../../shared/resort/model';
 import {smoothHeightM, toBbox, type Point} from './ground';
 
@@ -42,15 +42,13 @@ function cragHeightM([east, north]: Point): number {
 
 /** The smooth mountain where people go, roughened everywhere else. */
 export function practiceRelief(groomed: readonly Point[]): Terrain {
-  const index = new Flatbush(groomed.length);
-  for (const [east, north] of groomed) index.add(east, north);
-  index.finish();
+  const index = new SpatialIndex(groomed, ([x, y]) => [[x, y]], {kx: 1, ky: 1});
 
   const wildness = ([east, north]: Point) => {
-    const nearest = groomed[index.neighbors(east, north, 1, WILD_M)[0] ?? -1];
+    const [nearest] = index.nearest([east, north], WILD_M, 1);
     if (!nearest) return 1;
-    const distance = Math.hypot(nearest[0] - east, nearest[1] - north);
-    const share = Math.max(0, distance - GROOMED_M) / (WILD_M - GROOMED_M);
+    const share =
+      Math.max(0, nearest.distanceM - GROOMED_M) / (WILD_M - GROOMED_M);
     return share * (2 - share);
   };
 

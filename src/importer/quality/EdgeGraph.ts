@@ -1,7 +1,7 @@
 import type {Vertex} from '../../shared/geo/types';
 import type {GraphEdge} from '../../shared/resort/model';
-import {groupBy, itemAt} from '../graph/lines';
 import {strongParts} from '../graph/search';
+import {groupBy, itemAt} from '../lists';
 
 /** Nodes that all lead to one another, and the lifts that can be ridden without leaving them. */
 interface Loop {

@@ -5,7 +5,7 @@ import {
   vertex,
   type Point,
 } from '../../../testing/network/sketch';
-import {latLngOf} from '../rawGeometry';
+import {latLngOf} from '../../shared/geo/measure';
 import {assessPackage} from './assessPackage';
 
 const assess = (...features) =>

@@ -1,3 +1,4 @@
+import {latLngOf} from '../../shared/geo/measure';
 import type {LatLng} from '../../shared/geo/types';
 import {isHarder} from '../../shared/resort/levels';
 import type {ResortPackage} from '../../shared/resort/model';
@@ -8,8 +9,7 @@ import {
   type PoiCategory,
 } from '../../shared/resort/vocabulary';
 import type {ImportReport} from '../buildPackage';
-import {itemAt} from '../graph/lines';
-import {latLngOf} from '../rawGeometry';
+import {itemAt} from '../lists';
 import {EdgeGraph} from './EdgeGraph';
 import {findGaps, type NetworkGap} from './findGaps';
 

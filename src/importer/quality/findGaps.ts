@@ -1,9 +1,9 @@
+import {latLngOf} from '../../shared/geo/measure';
+import {SpatialIndex} from '../../shared/geo/SpatialIndex';
 import type {LatLng, Vertex} from '../../shared/geo/types';
 import type {Lift} from '../../shared/resort/model';
-import {groupBy, itemAt, least} from '../graph/lines';
 import {reachable} from '../graph/search';
-import {PointIndex} from '../PointIndex';
-import {latLngOf} from '../rawGeometry';
+import {groupBy, itemAt, least} from '../lists';
 import type {EdgeGraph} from './EdgeGraph';
 
 /** The narrowest place between the main network and some lifts that it lacks. */
@@ -42,12 +42,12 @@ function gapsOneWay(
       ? ([graph.next, graph.previous, 'fromNode'] as const)
       : ([graph.previous, graph.next, 'toNode'] as const);
   const main = reachable(mainNode, fromMain);
-  const mainPoints = new PointIndex(graph.pointsOn(main), point => point);
+  const mainPoints = new SpatialIndex(graph.pointsOn(main), point => [point]);
   const narrowestFrom = (points: Vertex[]) =>
     least(
       points.flatMap(outer =>
         mainPoints
-          .near(outer, Infinity, 1)
+          .nearest(outer, Infinity, 1)
           .map(({item: inner, distanceM}) => ({inner, outer, distanceM})),
       ),
       gap => gap.distanceM,

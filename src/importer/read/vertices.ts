@@ -1,4 +1,5 @@
-import {lengthM, roundDegrees} from '../rawGeometry';
+import {lineLengthM, scaleAt} from '../../shared/geo/lines';
+import {roundDegrees} from '../../shared/geo/rounding';
 import type {RawVertex} from '../sourceModel';
 import {OddFeature} from './mapData';
 
@@ -32,7 +33,7 @@ export function readLine(positions: unknown): RawVertex[] {
     .map(readVertex)
     .filter((vertex, i, all) => !isSameSpot(vertex, all[i - 1]));
   if (line.length < 2) throw new OddFeature('a line without length');
-  if (lengthM(line) > 1000 * LONGEST_LINE_KM) {
+  if (lineLengthM(scaleAt(line[0]?.[1] ?? 0), line) > 1000 * LONGEST_LINE_KM) {
     throw new OddFeature(`a line longer than ${LONGEST_LINE_KM} km`);
   }
   return line;

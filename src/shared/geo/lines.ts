@@ -1,6 +1,8 @@
 import {rulerAt} from './measure';
-import type {Line, Vertex} from './types';
+import type {LatLng, Line, LngLat, Vertex} from './types';
 
+// Geometry within one ski area, which is small enough to be taken as flat.
+// Distances are map distances: heights play no part in them.
 // A position on a line is a vertex's index, plus a share of the segment that follows it.
 
 /** Metres per degree, the same across one ski area. */
@@ -38,10 +40,23 @@ export function sliceLine(line: Line, from: number, to: number): Line {
   ];
 }
 
-export function gapM({kx, ky}: Scale, a: Vertex, b: Vertex): number {
+export function gapM({kx, ky}: Scale, a: LngLat, b: LngLat): number {
   const x = (b[0] - a[0]) * kx;
   const y = (b[1] - a[1]) * ky;
   return Math.sqrt(x * x + y * y);
+}
+
+export function lineLengthM(scale: Scale, line: readonly LngLat[]): number {
+  let lengthM = 0;
+  for (let i = 1; i < line.length; i++) {
+    lengthM += gapM(scale, line[i - 1]!, line[i]!);
+  }
+  return lengthM;
+}
+
+/** Negative uphill. */
+export function dropOf(line: Line): number {
+  return line[0]![2] - line.at(-1)![2];
 }
 
 /** Clockwise from north, from 0 to 360. */
@@ -88,4 +103,40 @@ export function pointBeyond(
     rest -= lengthM;
   }
   return line[i]!;
+}
+
+/** Lines that follow one another, as one. */
+export function joinLines(lines: readonly Line[]): Line {
+  if (lines.length === 1) return lines[0]!;
+  return lines.flatMap((line, i) => (i === 0 ? line : line.slice(1)));
+}
+
+export interface Anchor extends LatLng {
+  courseDeg: number;
+}
+
+/** The middles of so many equal parts of a line, found in one pass. */
+export function anchorsAlong(
+  scale: Scale,
+  line: Line,
+  lengthM: number,
+  count: number,
+): Anchor[] {
+  const anchors: Anchor[] = [];
+  let passedM = 0;
+  for (let i = 1; i < line.length && anchors.length < count; i++) {
+    const [a, b] = [line[i - 1]!, line[i]!];
+    const stepM = gapM(scale, a, b);
+    for (;;) {
+      const aheadM = ((anchors.length + 0.5) * lengthM) / count - passedM;
+      if (aheadM >= stepM || anchors.length === count) break;
+      anchors.push({
+        lng: a[0] + ((b[0] - a[0]) * aheadM) / stepM,
+        lat: a[1] + ((b[1] - a[1]) * aheadM) / stepM,
+        courseDeg: courseDeg(scale, a, b),
+      });
+    }
+    passedM += stepM;
+  }
+  return anchors;
 }

@@ -1,5 +1,5 @@
 import CheapRuler from 'cheap-ruler';
-import type {Bbox, LatLng, Vertex} from './types';
+import type {LatLng, LngLat, Vertex} from './types';
 
 /** Flat-earth measures in metres, within 0.1% across one ski area. */
 export function rulerAt(lat: number): CheapRuler {
@@ -19,26 +19,8 @@ export function bearingDeg(from: LatLng, to: LatLng): number {
   return (bearing + 360) % 360;
 }
 
-export function bboxContains(
-  [west, south, east, north]: Bbox,
-  {lat, lng}: LatLng,
-): boolean {
-  return lng >= west && lng <= east && lat >= south && lat <= north;
-}
-
-/** Zero inside the box. */
-export function distanceToBboxM(
-  [west, south, east, north]: Bbox,
-  from: LatLng,
-): number {
-  return distanceM(from, {
-    lat: Math.min(north, Math.max(south, from.lat)),
-    lng: Math.min(east, Math.max(west, from.lng)),
-  });
-}
-
-export function bboxCentre([west, south, east, north]: Bbox): LatLng {
-  return {lat: (south + north) / 2, lng: (west + east) / 2};
+export function latLngOf([lng, lat]: LngLat): LatLng {
+  return {lat, lng};
 }
 
 export function vertexSpot([lng, lat, altitudeM]: Vertex): LatLng & {

@@ -20,6 +20,9 @@ export interface Fix extends LatLng {
 
 export type Vertex = [lng: number, lat: number, heightM: number];
 
+/** A vertex that may have no height. */
+export type LngLat = [lng: number, lat: number, heightM?: number];
+
 export type Line = Vertex[];
 
 export type Bbox = [west: number, south: number, east: number, north: number];

@@ -1,5 +1,6 @@
-import type {Fix, LatLng} from '../geo/types';
 import type {Scale} from '../geo/lines';
+import {nearestShare} from '../geo/nearest';
+import type {Fix, LatLng} from '../geo/types';
 
 export const ARRIVAL_M = 25;
 /** Two fixes further apart than this may have gone round the destination. */
@@ -11,11 +12,7 @@ export function hasReached({kx, ky}: Scale, trail: Fix[], to: LatLng): boolean {
   const before = trail.at(-2) ?? now;
   const [east, north] = [(to.lng - now.lng) * kx, (to.lat - now.lat) * ky];
   const [dx, dy] = [(before.lng - now.lng) * kx, (before.lat - now.lat) * ky];
-  const strideM = Math.hypot(dx, dy);
-  const reach =
-    strideM > 0 && strideM <= STRAIGHT_M
-      ? (east * dx + north * dy) / strideM ** 2
-      : 0;
-  const share = Math.min(1, Math.max(0, reach));
+  const isStraight = Math.hypot(dx, dy) <= STRAIGHT_M;
+  const share = isStraight ? nearestShare(east, north, dx, dy) : 0;
   return Math.hypot(east - dx * share, north - dy * share) <= ARRIVAL_M;
 }

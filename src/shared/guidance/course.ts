@@ -10,7 +10,6 @@ export interface Segment {
   y: number;
   dx: number;
   dy: number;
-  squareM: number;
   headingDeg: number;
   startM: number;
   lengthM: number;
@@ -44,7 +43,6 @@ function segmentsOf(leg: Leg, scale: Scale): Segment[] {
       y: a[1] * scale.ky,
       dx: (b[0] - a[0]) * scale.kx,
       dy: (b[1] - a[1]) * scale.ky,
-      squareM: gap * gap || 1,
       headingDeg: courseDeg(scale, a, b),
       startM,
       lengthM: gap * stretch,

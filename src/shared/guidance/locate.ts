@@ -1,5 +1,6 @@
-import type {Fix} from '../geo/types';
 import {turnDeg} from '../geo/lines';
+import {nearestShare} from '../geo/nearest';
+import type {Fix} from '../geo/types';
 import type {LiftLeg} from '../routing/types';
 import {CARPET_MPS} from '../routing/network/whereAmI';
 import {segmentAt, type Course, type Segment} from './course';
@@ -135,8 +136,7 @@ function nearest(
     const segment = segments[i]!;
     const east = x - segment.x;
     const north = y - segment.y;
-    const reach = (east * segment.dx + north * segment.dy) / segment.squareM;
-    const share = reach < 0 ? 0 : reach > 1 ? 1 : reach;
+    const share = nearestShare(east, north, segment.dx, segment.dy);
     const offEast = east - segment.dx * share;
     const offNorth = north - segment.dy * share;
     const squareM = offEast * offEast + offNorth * offNorth;

@@ -1,4 +1,4 @@
-import {bboxCentre} from '../geo/measure';
+import {bboxCentre} from '../geo/bbox';
 import type {Bbox} from '../geo/types';
 import type {ResortInfo} from './model';
 import type {Country} from './vocabulary';

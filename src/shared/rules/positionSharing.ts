@@ -1,5 +1,5 @@
+import {bboxContains} from '../geo/bbox';
 import {isWeakFix} from '../geo/fixQuality';
-import {bboxContains} from '../geo/measure';
 import type {Fix, LatLng} from '../geo/types';
 import type {ResortInfo} from '../resort/model';
 import {SECOND_MS} from '../time/durations';

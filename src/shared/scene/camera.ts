@@ -1,6 +1,6 @@
-import type {Bbox, LatLng} from '../geo/types';
+import {lineBbox} from '../geo/bbox';
 import {scaleAt} from '../geo/lines';
-import {lineBbox} from './measures';
+import type {Bbox, LatLng} from '../geo/types';
 import {metresPerPoint, ZOOM} from './zooms';
 
 export interface Camera extends LatLng {

@@ -1,3 +1,4 @@
+import {nearestShare} from '../geo/nearest';
 import type {LatLng, Line} from '../geo/types';
 import type {Point} from './camera';
 import type {MapFeature, Scene} from './types';
@@ -66,8 +67,7 @@ export function featureAt(
       const y = yOf(a[0], a[1]);
       const dx = xOf(b[0], b[1]) - x;
       const dy = yOf(b[0], b[1]) - y;
-      const along = -(x * dx + y * dy) / (dx * dx + dy * dy) || 0;
-      const share = along < 0 ? 0 : along > 1 ? 1 : along;
+      const share = nearestShare(-x, -y, dx, dy);
       const squared = (x + dx * share) ** 2 + (y + dy * share) ** 2;
       if (squared < least) least = squared;
     }

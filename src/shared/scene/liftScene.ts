@@ -1,8 +1,14 @@
+import {lineBbox} from '../geo/bbox';
+import {
+  gapM,
+  lineLengthM,
+  pointBeyond,
+  scaleAt,
+  type Scale,
+} from '../geo/lines';
 import {vertexSpot} from '../geo/measure';
 import type {Vertex} from '../geo/types';
 import type {Lift, ResortPackage, StatusById} from '../resort/model';
-import {gapM, pointBeyond, type Scale, scaleAt} from '../geo/lines';
-import {lineBbox, lineLengthM} from './measures';
 import {inwardSide} from './outlook';
 import {statusOf} from './runs';
 import type {Mark, Scene} from './types';

@@ -1,8 +1,9 @@
+import {lineBbox} from '../geo/bbox';
+import {joinLines} from '../geo/lines';
 import type {Line} from '../geo/types';
 import type {ResortPackage} from '../resort/model';
 import type {Leg} from '../routing/types';
 import {poiMark} from './buildScene';
-import {joinLines, lineBbox} from './measures';
 import {runOf} from './runs';
 import type {Ink, MapFeature, Pen, Scene, Stroke} from './types';
 

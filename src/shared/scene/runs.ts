@@ -1,8 +1,8 @@
+import {lineBbox} from '../geo/bbox';
+import {joinLines, lineLengthM, scaleAt} from '../geo/lines';
 import type {Bbox, Line, Vertex} from '../geo/types';
 import type {ResortPackage, Slope, StatusById} from '../resort/model';
 import type {Status} from '../resort/vocabulary';
-import {scaleAt} from '../geo/lines';
-import {joinLines, lineBbox, lineLengthM} from './measures';
 
 /** Namesakes further apart than this are different pistes, in different valleys or sectors. */
 export const SAME_PISTE_M = 1500;

@@ -1,6 +1,7 @@
-import {bboxContains, distanceM} from '../geo/measure';
-import type {LatLng} from '../geo/types';
+import {bboxContains} from '../geo/bbox';
 import {turnDeg} from '../geo/lines';
+import {distanceM} from '../geo/measure';
+import type {LatLng} from '../geo/types';
 import {groundInView, projectionOf, type Camera, type Viewport} from './camera';
 import {strokesInView, type StrokeInView} from './strokesInView';
 import {symbolsInView, type SymbolsInView} from './symbolsInView';

@@ -1,9 +1,14 @@
+import {lineBbox} from '../geo/bbox';
+import {
+  anchorsAlong,
+  joinLines,
+  lineLengthM,
+  scaleAt,
+  type Scale,
+} from '../geo/lines';
 import {isHarder} from '../resort/levels';
 import type {ResortPackage, Slope, StatusById} from '../resort/model';
 import type {Difficulty} from '../resort/vocabulary';
-import type {Scale} from '../geo/lines';
-import {scaleAt} from '../geo/lines';
-import {anchorsAlong, joinLines, lineBbox, lineLengthM} from './measures';
 import {runsOf, statusOf, type Run} from './runs';
 import type {Ink, Pen, Scene} from './types';
 import {ZOOM, zoomToSpan} from './zooms';

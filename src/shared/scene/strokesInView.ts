@@ -1,8 +1,8 @@
 import simplify from 'simplify-js';
+import {bboxesMeet} from '../geo/bbox';
+import {scaleAt} from '../geo/lines';
 import type {Line} from '../geo/types';
 import {groundInView, projectionOf, type Camera, type Viewport} from './camera';
-import {scaleAt} from '../geo/lines';
-import {bboxesMeet} from './measures';
 import type {Pen, Stroke} from './types';
 import {detailZoom, ZOOM} from './zooms';
 

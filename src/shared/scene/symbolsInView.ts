@@ -1,3 +1,4 @@
+import {bboxesMeet} from '../geo/bbox';
 import type {LatLng} from '../geo/types';
 import {
   groundInView,
@@ -9,7 +10,7 @@ import {
 } from './camera';
 import {Crowd} from './crowd';
 import {footprint, LABEL, labelWidth, shortened} from './labels';
-import {anchorsOf, bboxesMeet} from './measures';
+import {anchorsOf} from './trailAnchors';
 import type {Ink, MapFeature, Mark, Scene, SceneSymbol, Trail} from './types';
 import {detailZoom, metresPerPoint} from './zooms';
 

@@ -63,10 +63,6 @@ export interface Mark extends LatLng {
 }
 
 /** A point on a line, with the line's course there. */
-export interface Anchor extends LatLng {
-  courseDeg: number;
-}
-
 /** A name or direction arrows, set along a line wherever there is room. */
 export interface Trail {
   key: string;

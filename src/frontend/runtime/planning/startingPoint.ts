@@ -1,6 +1,7 @@
 import {createStore, type StoreApi} from 'zustand';
+import {bboxContains} from '../../../shared/geo/bbox';
 import {isWeakFix} from '../../../shared/geo/fixQuality';
-import {bboxContains, distanceM} from '../../../shared/geo/measure';
+import {distanceM} from '../../../shared/geo/measure';
 import type {Fix} from '../../../shared/geo/types';
 import type {ResortPackage} from '../../../shared/resort/model';
 import {whereAmI} from '../../../shared/routing/network/whereAmI';

@@ -1,5 +1,5 @@
+import {bboxContains} from '../../../shared/geo/bbox';
 import {isWeakFix} from '../../../shared/geo/fixQuality';
-import {bboxContains} from '../../../shared/geo/measure';
 import type {Bbox, Fix} from '../../../shared/geo/types';
 import type {GpsState} from '../../lib/gpsStates';
 import type {PositionState} from './position';

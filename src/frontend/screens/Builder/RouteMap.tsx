@@ -1,6 +1,7 @@
 import {useMemo, useState, type ReactElement} from 'react';
 import {defineMessages, useIntl} from 'react-intl';
-import {bboxContains, distanceM, vertexSpot} from '../../../shared/geo/measure';
+import {bboxContains} from '../../../shared/geo/bbox';
+import {distanceM, vertexSpot} from '../../../shared/geo/measure';
 import type {LatLng, Spot} from '../../../shared/geo/types';
 import type {
   RouteRefusal,

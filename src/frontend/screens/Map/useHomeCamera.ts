@@ -1,6 +1,6 @@
 import {useRef, useState} from 'react';
 import {useStore} from 'zustand';
-import {bboxContains} from '../../../shared/geo/measure';
+import {bboxContains} from '../../../shared/geo/bbox';
 import type {Camera} from '../../../shared/scene/camera';
 import {MINUTE_MS} from '../../../shared/time/durations';
 import {useRuntime} from '../../contexts/RuntimeContext';

@@ -1,7 +1,8 @@
 import {useState, type ReactElement} from 'react';
 import {defineMessages, useIntl} from 'react-intl';
 import {FlatList, StyleSheet, View} from 'react-native';
-import {distanceM, bboxContains} from '../../../shared/geo/measure';
+import {bboxContains} from '../../../shared/geo/bbox';
+import {distanceM} from '../../../shared/geo/measure';
 import type {MapFeature} from '../../../shared/scene/types';
 import {useRuntime} from '../../contexts/RuntimeContext';
 import {useFeatureSearch} from '../../hooks/useFeatureSearch';

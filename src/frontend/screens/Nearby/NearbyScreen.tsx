@@ -8,7 +8,7 @@ import {
 import {defineMessages, useIntl} from 'react-intl';
 import {Keyboard, ScrollView, StyleSheet, View} from 'react-native';
 import {useStore} from 'zustand';
-import {bboxContains} from '../../../shared/geo/measure';
+import {bboxContains} from '../../../shared/geo/bbox';
 import type {NearbyOrder} from '../../../shared/nearby/types';
 import type {Poi} from '../../../shared/resort/model';
 import {foldText, wordMatcher} from '../../../shared/text/fold';

@@ -4,7 +4,7 @@ import {StyleSheet, View} from 'react-native';
 import {Bar} from 'react-native-progress';
 import {useStore} from 'zustand';
 import type {Resort} from '../../../shared/contracts/resorts';
-import {distanceToBboxM} from '../../../shared/geo/measure';
+import {distanceToBboxM} from '../../../shared/geo/bbox';
 import type {LatLng} from '../../../shared/geo/types';
 import type {PackageProblem} from '../../runtime/resorts/resorts';
 import {useRuntime} from '../../contexts/RuntimeContext';

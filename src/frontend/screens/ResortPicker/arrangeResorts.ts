@@ -1,6 +1,7 @@
 import {defineMessages, type IntlShape} from 'react-intl';
 import type {Resort} from '../../../shared/contracts/resorts';
-import {distanceM, distanceToBboxM} from '../../../shared/geo/measure';
+import {distanceToBboxM} from '../../../shared/geo/bbox';
+import {distanceM} from '../../../shared/geo/measure';
 import type {LatLng} from '../../../shared/geo/types';
 import {COUNTRIES, type Country} from '../../../shared/resort/vocabulary';
 import {foldText, wordMatcher} from '../../../shared/text/fold';

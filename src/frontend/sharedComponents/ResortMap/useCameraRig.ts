@@ -1,6 +1,6 @@
 import {useState} from 'react';
 import {useWindowDimensions} from 'react-native';
-import {bboxContains} from '../../../shared/geo/measure';
+import {bboxContains} from '../../../shared/geo/bbox';
 import type {Camera} from '../../../shared/scene/camera';
 import {useRuntime} from '../../contexts/RuntimeContext';
 import {useResort} from '../../hooks/useResort';

@@ -1,5 +1,5 @@
 import {useEffect} from 'react';
-import {bboxContains} from '../../../shared/geo/measure';
+import {bboxContains} from '../../../shared/geo/bbox';
 import type {Bbox} from '../../../shared/geo/types';
 import type {Camera} from '../../../shared/scene/camera';
 import {ZOOM} from '../../../shared/scene/zooms';

@@ -1,7 +1,8 @@
 import {useMemo, useState, type ReactElement} from 'react';
 import {defineMessages, useIntl} from 'react-intl';
 import {FlatList, StyleSheet, View} from 'react-native';
-import {bboxContains, distanceM} from '../../../shared/geo/measure';
+import {bboxContains} from '../../../shared/geo/bbox';
+import {distanceM} from '../../../shared/geo/measure';
 import type {Spot} from '../../../shared/geo/types';
 import {wordMatcher} from '../../../shared/text/fold';
 import {useStartingPoint} from '../../hooks/usePlanning';

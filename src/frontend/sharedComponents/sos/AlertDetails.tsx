@@ -3,7 +3,7 @@ import type {ReactElement} from 'react';
 import {defineMessages, useIntl} from 'react-intl';
 import {View} from 'react-native';
 import type {SosAlert} from '../../../shared/contracts/sos';
-import {bboxContains} from '../../../shared/geo/measure';
+import {bboxContains} from '../../../shared/geo/bbox';
 import {useRuntime} from '../../contexts/RuntimeContext';
 import {useNow} from '../../hooks/useNow';
 import {alertLines} from '../../wording/sosWords';

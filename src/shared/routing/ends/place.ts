@@ -1,4 +1,5 @@
-import {bboxContains, vertexSpot} from '../../geo/measure';
+import {bboxContains} from '../../geo/bbox';
+import {vertexSpot} from '../../geo/measure';
 import type {Vertex} from '../../geo/types';
 import {type Access, accessesAt} from './access';
 import type {Filter, Projection} from '../network/edgeIndex';

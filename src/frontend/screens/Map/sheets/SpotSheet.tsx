@@ -2,7 +2,7 @@ import {useNavigation} from '@react-navigation/native';
 import type {ReactElement} from 'react';
 import {defineMessages, useIntl} from 'react-intl';
 import {useStore} from 'zustand';
-import {bboxContains} from '../../../../shared/geo/measure';
+import {bboxContains} from '../../../../shared/geo/bbox';
 import {gpsStateOf} from '../../../runtime/position/gpsState';
 import {useRuntime} from '../../../contexts/RuntimeContext';
 import {useResort} from '../../../hooks/useResort';

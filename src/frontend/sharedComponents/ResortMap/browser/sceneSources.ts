@@ -1,7 +1,6 @@
 import type {Feature, FeatureCollection, Geometry} from 'geojson';
+import {anchorsAlong, scaleAt} from '../../../../shared/geo/lines';
 import type {Line} from '../../../../shared/geo/types';
-import {scaleAt} from '../../../../shared/geo/lines';
-import {anchorsAlong} from '../../../../shared/scene/measures';
 import type {Scene, Trail} from '../../../../shared/scene/types';
 import {inks, textInk} from '../../../lib/mapTheme';
 

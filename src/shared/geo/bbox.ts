@@ -1,0 +1,47 @@
+import {distanceM, rulerAt} from './measure';
+import {roundDegrees} from './rounding';
+import type {Bbox, LatLng, LngLat} from './types';
+
+export function lineBbox(line: readonly LngLat[]): Bbox {
+  let [west, south, east, north] = [180, 90, -180, -90];
+  for (let i = 0; i < line.length; i++) {
+    const lng = line[i]![0];
+    const lat = line[i]![1];
+    if (lng < west) west = lng;
+    if (lng > east) east = lng;
+    if (lat < south) south = lat;
+    if (lat > north) north = lat;
+  }
+  return [west, south, east, north];
+}
+
+export function bboxesMeet(a: Bbox, b: Bbox): boolean {
+  return a[0] <= b[2] && a[2] >= b[0] && a[1] <= b[3] && a[3] >= b[1];
+}
+
+export function paddedBbox(box: Bbox, marginM: number): Bbox {
+  const ruler = rulerAt((box[1] + box[3]) / 2);
+  return ruler.bufferBBox(box, marginM).map(roundDegrees) as Bbox;
+}
+
+export function bboxContains(
+  [west, south, east, north]: Bbox,
+  {lat, lng}: LatLng,
+): boolean {
+  return lng >= west && lng <= east && lat >= south && lat <= north;
+}
+
+/** Zero inside the box. */
+export function distanceToBboxM(
+  [west, south, east, north]: Bbox,
+  from: LatLng,
+): number {
+  return distanceM(from, {
+    lat: Math.min(north, Math.max(south, from.lat)),
+    lng: Math.min(east, Math.max(west, from.lng)),
+  });
+}
+
+export function bboxCentre([west, south, east, north]: Bbox): LatLng {
+  return {lat: (south + north) / 2, lng: (west + east) / 2};
+}
