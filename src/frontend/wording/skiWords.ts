@@ -1,9 +1,9 @@
 import {defineMessages, type IntlShape} from 'react-intl';
-import type {Lift, Slope} from '../../shared/resort/model';
+import type {Lift} from '../../shared/resort/model';
+import * as titles from '../../shared/resort/titles';
 import type {
   Difficulty,
   Level,
-  LiftType,
   PoiCategory,
   Status,
 } from '../../shared/resort/vocabulary';
@@ -38,7 +38,7 @@ export const categoryNames = defineMessages<PoiCategory>({
   parking: {id: 'category.parking', defaultMessage: 'Parking'},
 });
 
-export const liftTypeNames = defineMessages<LiftType | 'funicular'>({
+export const liftTypeNames = defineMessages<titles.LiftKind>({
   chair: {id: 'liftType.chair', defaultMessage: 'Chairlift'},
   gondola: {id: 'liftType.gondola', defaultMessage: 'Gondola'},
   drag: {id: 'liftType.drag', defaultMessage: 'Drag lift'},
@@ -52,31 +52,20 @@ const m = defineMessages({
   unnamedPiste: {id: 'piste.unnamed', defaultMessage: 'Unnamed piste'},
 });
 
-export function liftKind({
-  type,
-  isFunicular,
-}: Pick<Lift, 'type' | 'isFunicular'>): LiftType | 'funicular' {
-  return isFunicular ? 'funicular' : type;
+export function titleWords({formatMessage}: IntlShape): titles.TitleWords {
+  return {
+    numberedPiste: number => formatMessage(m.numberedPiste, {number}),
+    unnamedPiste: () => formatMessage(m.unnamedPiste),
+    liftKind: kind => formatMessage(liftTypeNames[kind]),
+  };
 }
 
-/** Its name, else its type and number. */
 export function liftTitle(intl: IntlShape, lift: Lift): string {
-  if (lift.name) return lift.name;
-  const type = intl.formatMessage(liftTypeNames[liftKind(lift)]);
-  return lift.ref ? `${type} ${lift.ref}` : type;
+  return titles.liftTitle(lift, titleWords(intl));
 }
 
-/** Its number and name, as the signs give them. */
-export function slopeTitle(
-  intl: IntlShape,
-  {name, ref}: Pick<Slope, 'name' | 'ref'>,
-): string {
-  if (name && name !== ref) {
-    return ref && !name.split(/[\s()]+/).includes(ref)
-      ? `${ref} ${name}`
-      : name;
-  }
-  return ref
-    ? intl.formatMessage(m.numberedPiste, {number: ref})
-    : intl.formatMessage(m.unnamedPiste);
+export function slopeTitle(intl: IntlShape, piste: titles.Signed): string {
+  return titles.pisteTitle(piste, titleWords(intl));
 }
+
+export {liftKind} from '../../shared/resort/titles';
