@@ -36,8 +36,51 @@ const zone = (target, ...from) => ({
   from: [...from.map(folder => `./src/${folder}`), './testing'],
 });
 
-/** Under each root, a folder may import only from those listed before it. */
+/** Under each root, a folder or file may import only from those listed before it. */
 const FOLDER_ORDER = {
+  shared: [
+    'time',
+    'text',
+    'geo',
+    'resort',
+    'package',
+    'rules',
+    'sos',
+    'privacy',
+    'contracts',
+    'routing',
+    'nearby',
+    'guidance',
+    'scene',
+  ],
+  'shared/routing': [
+    'types.ts',
+    'network',
+    'search',
+    'ends',
+    'trips',
+    'describe',
+    'planRoute.ts',
+  ],
+  importer: [
+    'lists.ts',
+    'sourceModel.ts',
+    'read',
+    'select',
+    'operator',
+    'readSources.ts',
+    'places',
+    'landmarks',
+    'normalise',
+    'heights',
+    'graph',
+    'practice',
+    'buildPackage.ts',
+    'quality',
+    'download',
+    'packageStore.ts',
+    'importResorts.ts',
+  ],
   frontend: [
     'types',
     'lib',

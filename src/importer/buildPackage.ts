@@ -1,3 +1,6 @@
+// Builds one resort's package in stages: read, normalise, heights, graph.
+// The same files always give the same package.
+
 import type {ResortPackage} from '../shared/resort/model';
 import {creditsFor} from './credits';
 import {buildNetwork, type NetworkNote} from './graph/buildNetwork';
@@ -5,7 +8,7 @@ import {addHeights} from './heights/addHeights';
 import {normalise} from './normalise/normalise';
 import type {ResortFacts} from './operator/resortJson';
 import {practiceArea} from './practice/practiceArea';
-import {readSources} from './read/readSources';
+import {readSources} from './readSources';
 import {fileInMemory, type SourceFile} from './read/sourceFiles';
 import type {LeftOut} from './sourceModel';
 

@@ -1,6 +1,6 @@
 import type {ResortPackage} from '../shared/resort/model';
 import type {ResortFacts} from './operator/resortJson';
-import type {Sources} from './read/readSources';
+import type {Sources} from './readSources';
 
 /** The sources of the public tiles in SRTM format, for Europe. */
 const TERRAIN_CREDIT = 'Terrain: Copernicus EU-DEM, DGM Österreich, USGS';

@@ -11,7 +11,7 @@ import {distanceM} from '../shared/geo/measure';
 import {terrainHeightAt} from '../shared/package/terrain';
 import {normalise} from './normalise/normalise';
 import {readResortFacts} from './operator/resortJson';
-import {readSources} from './read/readSources';
+import {readSources} from './readSources';
 import {listSourceFiles} from './read/sourceFiles';
 
 function normalised(id, ...folders) {

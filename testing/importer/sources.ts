@@ -5,7 +5,7 @@ import {onTestFinished} from 'vitest';
 import {addHeights} from '../../src/importer/heights/addHeights';
 import {normalise} from '../../src/importer/normalise/normalise';
 import {readResortFacts} from '../../src/importer/operator/resortJson';
-import {readSources} from '../../src/importer/read/readSources';
+import {readSources} from '../../src/importer/readSources';
 
 /** Invented source files, drawn in metres east and north of a spot in tile N45E006. */
 

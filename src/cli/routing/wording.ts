@@ -1,17 +1,21 @@
 import {bboxContains} from '../../shared/geo/bbox';
 import type {LatLng} from '../../shared/geo/types';
 import type {Landmark} from '../../shared/nearby/landmark';
-import {localClock} from '../../shared/time/localTime';
-import type {Lift, ResortInfo, Slope} from '../../shared/resort/model';
-import type {LiftType} from '../../shared/resort/vocabulary';
+import type {
+  Lift,
+  ResortInfo,
+  Slope,
+  SlopeOrLift,
+} from '../../shared/resort/model';
 import type {
   Leg,
   LiftLeg,
   RouteRefusal,
-  WhichEnd,
   RouteWarning,
-  SlopeOrLift,
+  WhichEnd,
 } from '../../shared/routing/types';
+import {localClock} from '../../shared/time/localTime';
+import type {LiftType} from '../../shared/resort/vocabulary';
 
 const LIFT_WORDS: Record<LiftType, string> = {
   chair: 'chairlift',

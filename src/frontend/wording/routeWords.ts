@@ -1,5 +1,6 @@
 import {defineMessages, type IntlShape} from 'react-intl';
-import type {Leg, Route, SlopeOrLift} from '../../shared/routing/types';
+import type {SlopeOrLift} from '../../shared/resort/model';
+import type {Leg, Route} from '../../shared/routing/types';
 import {formatDistance} from './format';
 import {liftKind, liftTitle, liftTypeNames, slopeTitle} from './skiWords';
 

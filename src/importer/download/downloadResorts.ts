@@ -1,3 +1,5 @@
+// Fills the resorts' source folders from the servers that the operator names.
+
 import {existsSync, readdirSync} from 'node:fs';
 import {join} from 'node:path';
 import type {Bbox} from '../../shared/geo/types';

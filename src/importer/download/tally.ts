@@ -1,5 +1,5 @@
 import type {Bbox} from '../../shared/geo/types';
-import {insideTest} from '../normalise/extent';
+import {insideTest} from '../select/extent';
 import {isLift} from '../normalise/lifts';
 import {categoriesOf} from '../places/categories';
 import type {MapData, SourceFeature} from '../read/mapData';

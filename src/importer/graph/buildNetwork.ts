@@ -1,3 +1,5 @@
+// Joins pistes and lifts into the directed graph that routes follow. docs/network.md has the rules.
+
 import {scaleAt} from '../../shared/geo/lines';
 import type {ResortPackage} from '../../shared/resort/model';
 import type {SourceModel} from '../sourceModel';

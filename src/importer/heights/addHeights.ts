@@ -1,3 +1,5 @@
+// Gives every vertex and place a height, and the resort its terrain, from tiles or 3D coordinates.
+
 import {paddedBbox} from '../../shared/geo/bbox';
 import {densified} from '../../shared/geo/rounding';
 import type {Vertex} from '../../shared/geo/types';

@@ -3,8 +3,13 @@ import {SpatialIndex} from '../../shared/geo/SpatialIndex';
 import type {LiftType} from '../../shared/resort/vocabulary';
 import type {SourceFeature, Tags} from '../read/mapData';
 import type {RawVertex, SourceLift, SourceStation} from '../sourceModel';
-import {isPrivate, isYes, whyKeyIsPrefixed, whyOutOfUse} from './availability';
-import type {LeaveOut} from './draft';
+import {
+  isPrivate,
+  isYes,
+  whyKeyIsPrefixed,
+  whyOutOfUse,
+} from '../select/availability';
+import type {LeaveOut} from '../select/draft';
 import {plainHours} from './liftHours';
 import {splitJoined} from './names';
 

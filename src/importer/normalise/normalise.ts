@@ -1,3 +1,5 @@
+// Decides from tags what is a piste, a lift or a place, and merges the files into one model.
+
 import {bboxCentre, lineBbox, paddedBbox} from '../../shared/geo/bbox';
 import type {Bbox} from '../../shared/geo/types';
 import type {ResortInfo} from '../../shared/resort/model';
@@ -7,7 +9,7 @@ import type {ResortFacts} from '../operator/resortJson';
 import {rowsInside} from '../operator/rowsInside';
 import {findPlaces} from '../places/findPlaces';
 import type {SourceFeature} from '../read/mapData';
-import type {Sources} from '../read/readSources';
+import type {Sources} from '../readSources';
 import {SourceError} from '../read/sourceError';
 import type {
   Drawn,
@@ -16,8 +18,8 @@ import type {
   SourceModel,
   SourcePlace,
 } from '../sourceModel';
-import {leavingOutInto, withUniqueIds, type LeaveOut} from './draft';
-import {OUTSIDE, insideTest, reachOf} from './extent';
+import {leavingOutInto, withUniqueIds, type LeaveOut} from '../select/draft';
+import {OUTSIDE, insideTest, reachOf} from '../select/extent';
 import {readLifts} from './lifts';
 import {mergeMaps, type MergedMap} from './mergeMaps';
 import {hasOsmId, withoutRetraced} from './repeats';

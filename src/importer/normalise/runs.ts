@@ -3,9 +3,14 @@ import type {Difficulty} from '../../shared/resort/vocabulary';
 import {valuesOf, type SourceFeature, type Tags} from '../read/mapData';
 import {isRing} from '../read/vertices';
 import type {RawVertex, SourceRun} from '../sourceModel';
-import {isPrivate, isYes, whyKeyIsPrefixed, whyOutOfUse} from './availability';
+import {
+  isPrivate,
+  isYes,
+  whyKeyIsPrefixed,
+  whyOutOfUse,
+} from '../select/availability';
 import {findRoutes} from './circuits';
-import type {LeaveOut} from './draft';
+import type {LeaveOut} from '../select/draft';
 import {isLift} from './lifts';
 import type {MergedMap} from './mergeMaps';
 import {digestLabeller, namesASkiRoute, wayLabels} from './names';

@@ -1,3 +1,5 @@
+// Reads what a resort's operator writes: resort.json and the CSV tables. This file reads their cells.
+
 import {roundDegrees} from '../../shared/geo/rounding';
 import {readCsvTable, type CsvColumn} from '../../shared/text/csvTable';
 import {SourceError} from '../read/sourceError';

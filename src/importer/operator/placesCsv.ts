@@ -1,6 +1,6 @@
 import {POI_CATEGORIES, type PoiCategory} from '../../shared/resort/vocabulary';
 import {foldText} from '../../shared/text/fold';
-import {readPhone, readWebsite} from '../places/contact';
+import {readPhone, readWebsite} from '../read/contact';
 import {shortHash, tidyText} from '../read/mapData';
 import type {SourceFile} from '../read/sourceFiles';
 import type {SourcePlace} from '../sourceModel';

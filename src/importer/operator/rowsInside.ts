@@ -1,5 +1,5 @@
 import type {Bbox} from '../../shared/geo/types';
-import {OUTSIDE, insideTest} from '../normalise/extent';
+import {OUTSIDE, insideTest} from '../select/extent';
 import {SourceError} from '../read/sourceError';
 import type {RawVertex} from '../sourceModel';
 import type {OperatorTable, SkippedRow} from './cells';

@@ -8,7 +8,7 @@ import {
   prepareMap,
   square,
 } from '../../../testing/importer/sources';
-import {readPhone, readWebsite} from './contact';
+import {readPhone, readWebsite} from '../read/contact';
 
 const categoriesOf = tags =>
   prepareMap(node(1, tags)).pois.map(poi => poi.category);

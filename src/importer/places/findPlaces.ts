@@ -1,12 +1,14 @@
+// Finds the points of interest among the map's features and the operator's rows.
+
 import {bboxCentre, distanceToBboxM, lineBbox} from '../../shared/geo/bbox';
 import {latLngOf} from '../../shared/geo/measure';
 import {densified, roundDegrees} from '../../shared/geo/rounding';
 import {SpatialIndex} from '../../shared/geo/SpatialIndex';
 import type {Bbox} from '../../shared/geo/types';
 import type {PoiCategory} from '../../shared/resort/vocabulary';
-import {isPrivate, whyOutOfUse} from '../normalise/availability';
-import {byId, type LeaveOut} from '../normalise/draft';
-import {OUTSIDE} from '../normalise/extent';
+import {isPrivate, whyOutOfUse} from '../select/availability';
+import {byId, type LeaveOut} from '../select/draft';
+import {OUTSIDE} from '../select/extent';
 import type {SourceFeature, Tags} from '../read/mapData';
 import type {
   RawVertex,
@@ -15,7 +17,7 @@ import type {
   SourceRun,
 } from '../sourceModel';
 import {categoriesOf, whyUnsuitable} from './categories';
-import {readPhone, readWebsite} from './contact';
+import {readPhone, readWebsite} from '../read/contact';
 import {withoutRepeats} from './dedupe';
 
 /** The longest walk that a route may end with. */

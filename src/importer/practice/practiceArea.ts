@@ -1,3 +1,5 @@
+// An invented ski area, written as source files, so that the app can be tried with no map data.
+
 import type {Feature, LineString, Point as GeoPoint, Polygon} from 'geojson';
 import type {ResortInfo, StatusById, Terrain} from '../../shared/resort/model';
 import {curveThrough} from './curve';

@@ -1,3 +1,5 @@
+// What `check` and `export` show of a finished package: its gaps, dead ends and counts.
+
 import {latLngOf} from '../../shared/geo/measure';
 import type {LatLng} from '../../shared/geo/types';
 import {isHarder} from '../../shared/resort/levels';

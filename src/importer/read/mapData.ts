@@ -1,3 +1,5 @@
+// Reads each source format into features with OSM tags, or terrain. It judges nothing.
+
 import {createHash} from 'node:crypto';
 import type {LeftOut, RawVertex, SourceStation} from '../sourceModel';
 import {SourceError} from './sourceError';

@@ -1,3 +1,6 @@
+// What the app and the server say to each other. This table gives the server's routes,
+// /openapi.json and the app's typed client; the files beside it hold the schemas.
+
 import * as v from 'valibot';
 import {
   Credentials,

@@ -1,8 +1,9 @@
+// Geometry within one ski area, which is small enough to be taken as flat.
+// Distances are map distances: heights play no part in them.
+
 import {rulerAt} from './measure';
 import type {LatLng, Line, LngLat, Vertex} from './types';
 
-// Geometry within one ski area, which is small enough to be taken as flat.
-// Distances are map distances: heights play no part in them.
 // A position on a line is a vertex's index, plus a share of the segment that follows it.
 
 /** Metres per degree, the same across one ski area. */

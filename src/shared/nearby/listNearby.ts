@@ -1,3 +1,6 @@
+// The places around a skier, each with the trip to it and the way home from it.
+// One search serves the whole list. docs/routing.md has the rules.
+
 import type {Vertex} from '../geo/types';
 import type {Poi, ResortPackage} from '../resort/model';
 import {courseDeg, gapM} from '../geo/lines';
@@ -5,11 +8,11 @@ import {networkOf} from '../routing/network/network';
 import {footholdOf, originOf} from '../routing/ends/origin';
 import {etaMinutes} from '../routing/network/pace';
 import {placeOf} from '../routing/ends/place';
-import type {Arrival, Reach} from '../routing/Reach';
+import type {Arrival, Reach} from '../routing/trips/Reach';
 import {rulesFor} from '../routing/search/rules';
 import {type Tally, tallyOf, withEdge} from '../routing/describe/tally';
 import {hardestIn, REPORTED} from '../routing/network/traits';
-import {Trips} from '../routing/Trips';
+import {Trips} from '../routing/trips/Trips';
 import {tiedPlace} from './tiedPlaces';
 import type {NearbyOrder, NearbyRequest, NearbyRow} from './types';
 import {wayBackTo} from './wayBack';

@@ -5,7 +5,7 @@ import {footholdOf, originOf} from '../routing/ends/origin';
 import {placeOf} from '../routing/ends/place';
 import {planRoute} from '../routing/planRoute';
 import {rulesFor} from '../routing/search/rules';
-import {Trips} from '../routing/Trips';
+import {Trips} from '../routing/trips/Trips';
 import type {
   Conditions,
   SkierSpot,

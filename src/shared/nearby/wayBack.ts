@@ -1,6 +1,6 @@
 import {canLeaveBy, outwardMs} from '../routing/ends/access';
 import type {Place} from '../routing/ends/place';
-import {approachesTo} from '../routing/Reach';
+import {approachesTo} from '../routing/trips/Reach';
 import type {Rules} from '../routing/search/rules';
 import {HORIZON_MS, search} from '../routing/search/search';
 import {shortcutBetween} from '../routing/ends/shortcuts';

@@ -1,3 +1,5 @@
+// A ski area as one compact, versioned file, and back. docs/package-format.md gives the layout.
+
 import {strFromU8, strToU8} from 'fflate';
 import type {ResortPackage} from '../resort/model';
 import type {Sink} from './columns';

@@ -1,3 +1,6 @@
+// What is stored about a person, why, and for how long. The inventories beside this file
+// list every field, and so decide what "My data" shows and what deletion erases.
+
 /** Why a field is held, in English. The app translates by key. */
 export const PURPOSES = {
   sign_in: 'To sign you in and keep others out',

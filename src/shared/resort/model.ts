@@ -1,3 +1,5 @@
+// What a ski area consists of. A package holds one, and everything else is derived from it.
+
 import type {Bbox, LatLng, Line} from '../geo/types';
 import type {
   Difficulty,
@@ -64,6 +66,9 @@ export interface Lift {
  * One directed step of the network. A lift has an edge for each whole ride
  * (from an entry to an exit), so staying on at a mid-station costs one wait.
  */
+export type SlopeOrLift =
+  {kind: 'slope'; slope: Slope} | {kind: 'lift'; lift: Lift};
+
 export interface GraphEdge {
   id: string;
   resortId: string;

@@ -1,9 +1,8 @@
 import {rulerAt} from '../geo/measure';
 import type {LatLng, Line} from '../geo/types';
-import type {ResortPackage} from './model';
-import type {SlopeOrLift} from '../routing/types';
 import {foldText} from '../text/fold';
 import {runsOf, SAME_PISTE_M, type Run} from '../scene/runs';
+import type {ResortPackage, SlopeOrLift} from './model';
 
 /** What a skier reports on: a lift, or a whole piste however the map data cuts it. */
 export interface ReportTarget {

@@ -1,3 +1,6 @@
+// Plans a route: ties its two ends to the network, searches between them, and describes
+// the result as data with no sentences. docs/routing.md has the rules.
+
 import type {ResortPackage} from '../resort/model';
 import {junctionsOf} from './describe/junctions';
 import {legsOf, stepsOf} from './describe/legs';
@@ -9,7 +12,7 @@ import {type Rules, rulesFor} from './search/rules';
 import {type Stretch, totalMs} from './ends/stretch';
 import {tallyOf} from './describe/tally';
 import {hardestIn} from './network/traits';
-import {Trips} from './Trips';
+import {Trips} from './trips/Trips';
 import type {Route, RouteRequest, RouteResult} from './types';
 import {warningsFor} from './describe/warnings';
 

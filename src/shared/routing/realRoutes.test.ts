@@ -43,6 +43,18 @@ function conditionsIn(pkg) {
     }));
 }
 
+/** Asserts a property that returns the route it checked, and fails if there never was one. */
+function assertOnRoutes(trips, numRuns, check) {
+  let found = 0;
+  fc.assert(
+    fc.property(trips, trip => {
+      if (check(trip)) found++;
+    }),
+    {numRuns},
+  );
+  expect(found, 'trips that had a route').toBeGreaterThan(0);
+}
+
 describe.skipIf(!hasRealData)('on real ski areas', () => {
   beforeAll(() => void realDataFolder());
 
@@ -81,26 +93,24 @@ describe.skipIf(!hasRealData)('on real ski areas', () => {
     });
 
     test('no route uses a barred edge, but to leave one that it says it starts on', () => {
-      fc.assert(
-        fc.property(trips, ([from, to, {conditions, isAllowed}]) => {
-          const {route} = plan(pkg, from, to, conditions);
-          const edges = (route?.edgeIds ?? []).map(edgeId =>
-            edgeById.get(edgeId),
-          );
-          const isExcused =
-            route && (route.legs[0].isUnderWay || startsBarred(route));
-          const firstChosen = edges.findIndex(
-            edge => edge.kind !== 'link' && isAllowed(edge),
-          );
-          const chosen = !isExcused
-            ? edges
-            : firstChosen < 0
-              ? []
-              : edges.slice(firstChosen);
-          expect(chosen.filter(edge => !isAllowed(edge))).toEqual([]);
-        }),
-        {numRuns: 60},
-      );
+      assertOnRoutes(trips, 60, ([from, to, {conditions, isAllowed}]) => {
+        const {route} = plan(pkg, from, to, conditions);
+        const edges = (route?.edgeIds ?? []).map(edgeId =>
+          edgeById.get(edgeId),
+        );
+        const isExcused =
+          route && (route.legs[0].isUnderWay || startsBarred(route));
+        const firstChosen = edges.findIndex(
+          edge => edge.kind !== 'link' && isAllowed(edge),
+        );
+        const chosen = !isExcused
+          ? edges
+          : firstChosen < 0
+            ? []
+            : edges.slice(firstChosen);
+        expect(chosen.filter(edge => !isAllowed(edge))).toEqual([]);
+        return route;
+      });
     });
 
     test('nobody is walked to the middle of a barred piste', () => {
@@ -131,72 +141,66 @@ describe.skipIf(!hasRealData)('on real ski areas', () => {
     });
 
     test('legs and steps join end to end, add up, and keep walks within their limits', () => {
-      fc.assert(
-        fc.property(trips, ([from, to, {conditions}]) => {
-          const {route} = plan(pkg, from, to, conditions);
-          if (!route) return;
-          for (const legs of [route.legs, route.steps]) {
-            const joints = legs.flatMap(ends);
-            const gaps = legs
-              .slice(1)
-              .map((_, i) => distanceM(joints[2 * i + 1], joints[2 * i + 2]));
-            expect(Math.max(0, ...gaps)).toBeLessThan(0.01);
-            expect(distanceM(from, joints[0])).toBeLessThan(
-              legs[0].isUnderWay ? 21 : 1.1,
-            );
-            expect(distanceM(to, joints.at(-1))).toBeLessThan(1.1);
-            expect(sum(legs.map(leg => leg.seconds))).toBeCloseTo(
-              route.seconds,
-            );
-            expect(sum(legs.map(leg => leg.lengthM))).toBeCloseTo(
-              route.distanceM,
-            );
-          }
-          for (const {lengthM, dropM} of route.legs.filter(
-            leg => leg.isOffNetwork,
-          )) {
-            expect(lengthM).toBeLessThanOrEqual(1001);
-            expect(Math.abs(dropM)).toBeLessThanOrEqual(16 + lengthM / 10);
-          }
-          const strays = route.junctions.filter(({atM, stepIndex}) => {
-            const {startM, lengthM} = route.steps[stepIndex];
-            return atM < startM - 0.02 || atM > startM + lengthM;
-          });
-          expect(strays).toEqual([]);
-        }),
-        {numRuns: 60},
-      );
+      assertOnRoutes(trips, 60, ([from, to, {conditions}]) => {
+        const {route} = plan(pkg, from, to, conditions);
+        if (!route) return;
+        for (const legs of [route.legs, route.steps]) {
+          const joints = legs.flatMap(ends);
+          const gaps = legs
+            .slice(1)
+            .map((_, i) => distanceM(joints[2 * i + 1], joints[2 * i + 2]));
+          expect(Math.max(0, ...gaps)).toBeLessThan(0.01);
+          expect(distanceM(from, joints[0])).toBeLessThan(
+            legs[0].isUnderWay ? 21 : 1.1,
+          );
+          expect(distanceM(to, joints.at(-1))).toBeLessThan(1.1);
+          expect(sum(legs.map(leg => leg.seconds))).toBeCloseTo(route.seconds);
+          expect(sum(legs.map(leg => leg.lengthM))).toBeCloseTo(
+            route.distanceM,
+          );
+        }
+        for (const {lengthM, dropM} of route.legs.filter(
+          leg => leg.isOffNetwork,
+        )) {
+          expect(lengthM).toBeLessThanOrEqual(1001);
+          expect(Math.abs(dropM)).toBeLessThanOrEqual(16 + lengthM / 10);
+        }
+        const strays = route.junctions.filter(({atM, stepIndex}) => {
+          const {startM, lengthM} = route.steps[stepIndex];
+          return atM < startM - 0.02 || atM > startM + lengthM;
+        });
+        expect(strays).toEqual([]);
+        return route;
+      });
     });
 
     test('a higher maximum is never slower, and a refusal names the first that works', () => {
-      fc.assert(
-        fc.property(trips, ([spot, to, {conditions}]) => {
-          // A fix may start on a closed piste too.
-          const from = {...spot, accuracyM: 8};
-          const results = DIFFICULTIES.map(maxDifficulty =>
-            plan(pkg, from, to, {
-              ...conditions,
-              maxDifficulty,
-              avoidDragLifts: false,
-            }),
-          );
-          results.slice(0, -1).forEach(({route, refusal}, rank) => {
-            if (route) {
-              expect(results[rank + 1].route.seconds).toBeLessThanOrEqual(
-                route.seconds,
-              );
-            }
-            if (!refusal) return;
-            const works = results.findIndex(
-              (result, i) => i > rank && result.route,
+      assertOnRoutes(trips, 30, ([spot, to, {conditions}]) => {
+        // A fix may start on a closed piste too.
+        const from = {...spot, accuracyM: 8};
+        const results = DIFFICULTIES.map(maxDifficulty =>
+          plan(pkg, from, to, {
+            ...conditions,
+            maxDifficulty,
+            avoidDragLifts: false,
+          }),
+        );
+        results.slice(0, -1).forEach(({route, refusal}, rank) => {
+          if (route) {
+            expect(results[rank + 1].route.seconds).toBeLessThanOrEqual(
+              route.seconds,
             );
-            expect(refusal.needed).toBe(DIFFICULTIES[works]);
-            expect(refusal.slope?.difficulty).toBe(refusal.needed);
-            expect(refusal.etaMin).toBe(results[works]?.route.etaMin);
-          });
-        }),
-        {numRuns: 30},
-      );
+          }
+          if (!refusal) return;
+          const works = results.findIndex(
+            (result, i) => i > rank && result.route,
+          );
+          expect(refusal.needed).toBe(DIFFICULTIES[works]);
+          expect(refusal.slope?.difficulty).toBe(refusal.needed);
+          expect(refusal.etaMin).toBe(results[works]?.route.etaMin);
+        });
+        return results.at(-2).route;
+      });
     });
   });
 

@@ -1,5 +1,5 @@
 import type {Fix, LatLng, Line, Spot, Vertex} from '../geo/types';
-import type {Lift, Slope, StatusById} from '../resort/model';
+import type {Lift, Slope, SlopeOrLift, StatusById} from '../resort/model';
 import type {Difficulty, Level} from '../resort/vocabulary';
 
 /** A map point, a POI or a whole `Fix`, whose motion shows whether the skier is on a lift. */
@@ -25,9 +25,6 @@ export interface RouteRequest extends Conditions {
   from: SkierSpot;
   to: Spot;
 }
-
-export type SlopeOrLift =
-  {kind: 'slope'; slope: Slope} | {kind: 'lift'; lift: Lift};
 
 interface LegMeasures {
   /** Starts where the leg before it ends. */

@@ -1,3 +1,5 @@
+// Rules that the app and the server must apply alike, a file per feature. These are for reports.
+
 import {HOUR_MS, MINUTE_MS} from '../time/durations';
 
 export const TARGET_TYPES = ['slope', 'lift'] as const;

@@ -1,3 +1,5 @@
+// What the map draws, as plain data. The phones' renderer and the browser's only paint it.
+
 import type {Poi, ResortPackage} from '../resort/model';
 import type {PoiCategory} from '../resort/vocabulary';
 import {liftScene, type LiftChoices} from './liftScene';

@@ -1,12 +1,11 @@
 import type {Bbox, LatLng, Line} from '../geo/types';
-import type {Poi} from '../resort/model';
+import type {Poi, SlopeOrLift} from '../resort/model';
 import type {
   Difficulty,
   LiftType,
   PoiCategory,
   Status,
 } from '../resort/vocabulary';
-import type {SlopeOrLift} from '../routing/types';
 
 export type MapFeature = SlopeOrLift | {kind: 'poi'; poi: Poi};
 

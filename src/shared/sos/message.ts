@@ -1,3 +1,5 @@
+// What an SOS says, to which numbers, and when friends get a newer position.
+
 import type {Fix} from '../geo/types';
 import {HOUR_MS, MINUTE_MS, SECOND_MS} from '../time/durations';
 

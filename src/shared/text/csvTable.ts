@@ -1,3 +1,5 @@
+// Text as people type and save it. This file reads a table, whatever its separator or headings.
+
 import Papa from 'papaparse';
 import {foldText} from './fold';
 

@@ -1,3 +1,5 @@
+// A resort's clocks: moments as local times, and back. Nothing here reads the present time.
+
 import {DAY_MS, MINUTE_MS} from './durations';
 
 /** Every zone changes its offset on a quarter of an hour. */

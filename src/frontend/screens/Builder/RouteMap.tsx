@@ -3,11 +3,8 @@ import {defineMessages, useIntl} from 'react-intl';
 import {bboxContains} from '../../../shared/geo/bbox';
 import {distanceM, vertexSpot} from '../../../shared/geo/measure';
 import type {LatLng, Spot} from '../../../shared/geo/types';
-import type {
-  RouteRefusal,
-  RouteResult,
-  SlopeOrLift,
-} from '../../../shared/routing/types';
+import type {SlopeOrLift} from '../../../shared/resort/model';
+import type {RouteRefusal, RouteResult} from '../../../shared/routing/types';
 import {useResort} from '../../hooks/useResort';
 import {ResortMap} from '../../sharedComponents/ResortMap/ResortMap';
 import type {MapPin} from '../../sharedComponents/ResortMap/types';

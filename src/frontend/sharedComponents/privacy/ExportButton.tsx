@@ -1,7 +1,7 @@
 import {useMutation} from '@tanstack/react-query';
 import type {ReactElement} from 'react';
 import {defineMessages, useIntl} from 'react-intl';
-import {exportDocument} from '../../../shared/privacy/exportDocument';
+import {exportDocument} from '../../../shared/contracts/exportDocument';
 import {useRuntime} from '../../contexts/RuntimeContext';
 import {useHasAccount} from '../../hooks/useAccount';
 import {failureText} from '../../wording/failureText';

@@ -1,3 +1,5 @@
+// Turns the edges of a trip into what a skier is told: legs, steps, junctions and warnings.
+
 import type {Vertex} from '../../geo/types';
 import {isHarder} from '../../resort/levels';
 import type {Lift, Slope} from '../../resort/model';

@@ -1,3 +1,5 @@
+// A route's ends: how a point on the map joins the network, and which walks are allowed.
+
 import {bboxContains} from '../../geo/bbox';
 import {vertexSpot} from '../../geo/measure';
 import type {Vertex} from '../../geo/types';

@@ -1,3 +1,6 @@
+// A package's graph, laid out once for searching and for finding what lies near a point.
+// Nothing here depends on who skis, or when.
+
 import type {LatLng} from '../../geo/types';
 import type {
   GraphEdge,
@@ -5,6 +8,7 @@ import type {
   Poi,
   ResortPackage,
   Slope,
+  SlopeOrLift,
 } from '../../resort/model';
 import type {Level} from '../../resort/vocabulary';
 import {EdgeIndex, type Projection} from './edgeIndex';
@@ -17,7 +21,6 @@ import {
 import {scaleAt, type Scale} from '../../geo/lines';
 import {edgeMs} from './pace';
 import {traitsOf} from './traits';
-import type {SlopeOrLift} from '../types';
 
 /** A package's graph, laid out for searching. Edges go by their index in the package. */
 export interface Network extends Graph {

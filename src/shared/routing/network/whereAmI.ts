@@ -1,11 +1,11 @@
 import {vertexSpot} from '../../geo/measure';
 import {terrainHeightAt} from '../../package/terrain';
-import type {ResortPackage} from '../../resort/model';
+import type {ResortPackage, SlopeOrLift} from '../../resort/model';
+import type {SkierSpot} from '../types';
 import type {Projection} from './edgeIndex';
 import {misfitM, ON_PISTE_M} from './groundHeight';
 import {courseAt, turnDeg} from '../../geo/lines';
 import {type Network, networkOf, ownerOf, pistesNear, poiAt} from './network';
-import type {SkierSpot, SlopeOrLift} from '../types';
 
 const CABLE_M = 20;
 /** With no motion to go by, only a point on the line itself, away from any piste, is on the lift. */

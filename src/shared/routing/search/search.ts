@@ -1,3 +1,5 @@
+// The quickest times between nodes, under one skier's rules. It knows nothing of map positions.
+
 import {HOUR_MS} from '../../time/durations';
 import {CalendarQueue} from './CalendarQueue';
 import {msUntilClosing, runsAt} from '../network/liftHours';

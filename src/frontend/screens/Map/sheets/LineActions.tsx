@@ -2,7 +2,7 @@ import {useNavigation} from '@react-navigation/native';
 import {useMemo, type ReactElement} from 'react';
 import {defineMessages, useIntl} from 'react-intl';
 import {StyleSheet, View} from 'react-native';
-import type {SlopeOrLift} from '../../../../shared/routing/types';
+import type {SlopeOrLift} from '../../../../shared/resort/model';
 import {useReports} from '../../../hooks/useReports';
 import {useResort} from '../../../hooks/useResort';
 import {common} from '../../../wording/commonMessages';

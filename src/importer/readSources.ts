@@ -1,15 +1,20 @@
-import type {OperatorTable} from '../operator/cells';
-import {readHoursCsv, type LiftHours} from '../operator/hoursCsv';
-import {readLinksCsv} from '../operator/linksCsv';
-import {readPlacesCsv} from '../operator/placesCsv';
-import {RESORT_FILE} from '../operator/resortJson';
-import type {RawVertex, SourceLink, SourcePlace} from '../sourceModel';
-import {readGeoJson} from './geoJson';
-import {isRecord, type MapData} from './mapData';
-import {readOverpass} from './overpass';
-import {SourceError, inFile} from './sourceError';
-import {MAX_BYTES, plainName, readJson, type SourceFile} from './sourceFiles';
-import {readTile, tileNameOfFile, type TileSampler} from './srtm';
+import type {OperatorTable} from './operator/cells';
+import {readHoursCsv, type LiftHours} from './operator/hoursCsv';
+import {readLinksCsv} from './operator/linksCsv';
+import {readPlacesCsv} from './operator/placesCsv';
+import {RESORT_FILE} from './operator/resortJson';
+import type {RawVertex, SourceLink, SourcePlace} from './sourceModel';
+import {readGeoJson} from './read/geoJson';
+import {isRecord, type MapData} from './read/mapData';
+import {readOverpass} from './read/overpass';
+import {SourceError, inFile} from './read/sourceError';
+import {
+  MAX_BYTES,
+  plainName,
+  readJson,
+  type SourceFile,
+} from './read/sourceFiles';
+import {readTile, tileNameOfFile, type TileSampler} from './read/srtm';
 
 /** Everything in a resort's folder, read but not yet judged. */
 export interface Sources {

@@ -1,8 +1,8 @@
-import type {MyData} from '../contracts/privacy';
-import {deviceData, type DeviceContents} from './deviceData';
-import {DEVICE_INVENTORY} from './deviceInventory';
-import {SERVER_INVENTORY} from './serverInventory';
-import {PURPOSES, RETENTIONS, type PersonalCategory} from './terms';
+import type {MyData} from './privacy';
+import {deviceData, type DeviceContents} from '../privacy/deviceData';
+import {DEVICE_INVENTORY} from '../privacy/deviceInventory';
+import {SERVER_INVENTORY} from '../privacy/serverInventory';
+import {PURPOSES, RETENTIONS, type PersonalCategory} from '../privacy/terms';
 
 function explain(inventory: Record<string, PersonalCategory>): object {
   return Object.fromEntries(

@@ -1,16 +1,16 @@
-import {type Access, canArriveBy, inwardMs} from './ends/access';
-import {type Departure, departuresFrom, type Origin} from './ends/origin';
-import type {Place} from './ends/place';
-import type {Rules} from './search/rules';
-import {search, type Seed, type Tree, UNREACHED} from './search/search';
-import {shortcutBetween} from './ends/shortcuts';
+import {type Access, canArriveBy, inwardMs} from '../ends/access';
+import {type Departure, departuresFrom, type Origin} from '../ends/origin';
+import type {Place} from '../ends/place';
+import type {Rules} from '../search/rules';
+import {search, type Seed, type Tree, UNREACHED} from '../search/search';
+import {shortcutBetween} from '../ends/shortcuts';
 import {
   edgeStretch,
   partStretch,
   type Stretch,
   totalMs,
   walkStretch,
-} from './ends/stretch';
+} from '../ends/stretch';
 
 /** The quickest way to a place: through the search's tree to an access, or by a shortcut. */
 export type Arrival =

@@ -1,3 +1,5 @@
+// Decides which features are left out, whatever their kind, and records why.
+
 import type {Tags} from '../read/mapData';
 
 const LIFECYCLES = [

@@ -1,20 +1,23 @@
-import {difficultyRank} from '../resort/levels';
-import {DIFFICULTIES} from '../resort/vocabulary';
-import {liftOf, ownerOf, slopeOf} from './network/network';
+// Joins ends and searches into trips from one origin, and finds out why a trip is impossible.
+
+import {difficultyRank} from '../../resort/levels';
+import type {SlopeOrLift} from '../../resort/model';
+import {DIFFICULTIES} from '../../resort/vocabulary';
+import {liftOf, ownerOf, slopeOf} from '../network/network';
+import type {RouteRefusal} from '../types';
 import {obstacleOn} from './obstacle';
-import type {Origin} from './ends/origin';
-import {etaMinutes} from './network/pace';
-import {type Place, whyOutOfReach} from './ends/place';
+import type {Origin} from '../ends/origin';
+import {etaMinutes} from '../network/pace';
+import {type Place, whyOutOfReach} from '../ends/place';
 import {Reach} from './Reach';
-import type {Rules} from './search/rules';
+import type {Rules} from '../search/rules';
 import {
   CLOSED,
   colourTrait,
   DRAG,
   hardestIn,
   HAS_HOURS,
-} from './network/traits';
-import type {RouteRefusal, SlopeOrLift} from './types';
+} from '../network/traits';
 
 /** In the order in which they are lifted to explain a refusal: the lightest remedy first. */
 const BARS = [HAS_HOURS, DRAG, ...DIFFICULTIES.map(colourTrait), CLOSED];

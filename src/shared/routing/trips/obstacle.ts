@@ -1,8 +1,8 @@
-import type {Place} from './ends/place';
+import type {Place} from '../ends/place';
 import type {Arrival, Reach} from './Reach';
-import {UNREACHED} from './search/search';
-import {directWalk} from './ends/shortcuts';
-import {replacesPiste} from './ends/walks';
+import {UNREACHED} from '../search/search';
+import {directWalk} from '../ends/shortcuts';
+import {replacesPiste} from '../ends/walks';
 
 /**
  * The edge that keeps the stricter rules from an arrival that the eased ones
