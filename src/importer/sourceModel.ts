@@ -17,6 +17,7 @@ export interface SourceRun<V = Vertex> {
   id: string;
   /** Empty when there is none. Never the name of a circuit. */
   name: string;
+  otherNames: readonly string[];
   ref: string | null;
   /** Off-piste runs are drawn but never routed. A ski route's grade is black. */
   kind: 'piste' | 'ski_route' | 'off_piste';
@@ -50,6 +51,7 @@ export interface SourceStation<V = Vertex> {
 export interface SourceLift<V = Vertex> {
   id: string;
   name: string;
+  otherNames: readonly string[];
   ref: string | null;
   type: LiftType;
   /** A funicular or mountain railway, which may come in many pieces. */
@@ -78,6 +80,7 @@ export interface SourcePlace extends LatLng {
   id: string;
   category: PoiCategory;
   name: string;
+  otherNames: readonly string[];
   /** From the source. The heights stage fills in the rest. */
   altitudeM: number | null;
   isInsideVenue: boolean;

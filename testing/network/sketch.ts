@@ -27,6 +27,7 @@ export function run(
   return {
     id,
     name: id,
+    otherNames: [],
     ref: null,
     kind: 'piste',
     use: 'downhill',
@@ -59,6 +60,7 @@ export function lift(
   return {
     id,
     name: id,
+    otherNames: [],
     ref: null,
     type,
     isFunicular: false,

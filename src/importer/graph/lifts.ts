@@ -57,7 +57,7 @@ export function planLift(
       id,
       resortId,
       name,
-      otherNames: [],
+      otherNames: source.otherNames,
       ref,
       type,
       isFunicular,

@@ -29,7 +29,7 @@ export function toSlope(run: SourceRun, resortId: string, scale: Scale): Slope {
     id,
     resortId,
     name,
-    otherNames: [],
+    otherNames: run.otherNames,
     ref,
     difficulty: grade ?? estimateGrade(run, scale),
     isEstimated: grade === null,

@@ -124,7 +124,6 @@ function toPoi(place: SourcePlace, resortId: string, ground: Ground): Poi {
     Math.abs(given - onGround) > MAX_TAG_ERROR_M && ground.isMeasured(at);
   return {
     ...place,
-    otherNames: [],
     resortId,
     altitudeM: Math.round(isSlip ? onGround : given),
   };

@@ -2,6 +2,7 @@ import {densified} from '../../shared/geo/rounding';
 import {SpatialIndex} from '../../shared/geo/SpatialIndex';
 import type {LiftType} from '../../shared/resort/vocabulary';
 import type {SourceFeature, Tags} from '../read/mapData';
+import {inOneLanguage, namesInTags} from '../read/nameTags';
 import type {RawVertex, SourceLift, SourceStation} from '../sourceModel';
 import {
   isPrivate,
@@ -89,7 +90,9 @@ export function readLifts(
     const kind = isFunicular ? 'railway' : 'cable';
     return parts.map(geometry => ({
       id,
-      name: (digest ? splitJoined(tags.name)[0] : tags.name) ?? '',
+      ...inOneLanguage(
+        namesInTags(tags).flatMap(name => (digest ? splitJoined(name) : name)),
+      ),
       ref: tags.ref ?? null,
       type,
       isFunicular,

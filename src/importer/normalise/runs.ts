@@ -1,6 +1,7 @@
 import {isHarder} from '../../shared/resort/levels';
 import type {Difficulty} from '../../shared/resort/vocabulary';
 import {valuesOf, type SourceFeature, type Tags} from '../read/mapData';
+import {namesInTags, titleAndOthers} from '../read/nameTags';
 import {isRing} from '../read/vertices';
 import type {RawVertex, SourceRun} from '../sourceModel';
 import {
@@ -75,7 +76,11 @@ export function readRuns(map: MergedMap, leaveOut: LeaveOut): DraftRun[] {
     const pisteTag = pisteTagReader(tags, inherited);
     return feature.parts.map(geometry => ({
       id,
-      name: names.find(namesASkiRoute) ?? names[0] ?? '',
+      ...titleAndOthers([
+        ...names.filter(namesASkiRoute),
+        ...names,
+        ...[tags, ...inherited].flatMap(translationsIn),
+      ]),
       ref: refs[0] ?? null,
       ...classify(pisteTag, names),
       use,
@@ -89,6 +94,11 @@ export function readRuns(map: MergedMap, leaveOut: LeaveOut): DraftRun[] {
       isFromOpenSkiMap: digest !== undefined,
     }));
   });
+}
+
+/** `name` is read with more care, as it may be a circuit's. */
+function translationsIn(tags: Tags): string[] {
+  return namesInTags({...tags, name: undefined});
 }
 
 function useOf(tags: Tags): SourceRun['use'] | undefined {

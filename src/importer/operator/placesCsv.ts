@@ -40,6 +40,7 @@ export function readPlacesCsv(file: SourceFile): OperatorTable<SourcePlace> {
       id: `o${shortHash([category, lat, lng, foldText(cells.name)])}`,
       category,
       name: tidyText(cells.name),
+      otherNames: [],
       lat,
       lng,
       altitudeM: null,

@@ -1,5 +1,7 @@
 import {SpatialIndex} from '../../shared/geo/SpatialIndex';
 import {foldText} from '../../shared/text/fold';
+import {nameKey} from '../../shared/text/names';
+import {titleAndOthers} from '../read/nameTags';
 import type {SourcePlace} from '../sourceModel';
 
 /** A point and its building's outline, or the same name typed by the operator. */
@@ -32,9 +34,8 @@ function isSame(a: SourcePlace, b: SourcePlace, distanceM: number): boolean {
 
 /** "Hotel Alpina" and "Alpina" are one place. */
 function bareName(name: string): string {
-  const folded = foldText(name);
-  const bare = folded.replace(/\b(hotel|restaurant|ristorante)\b| /g, '');
-  return bare || folded;
+  const bare = foldText(name).replace(/\b(hotel|restaurant|ristorante)\b/g, '');
+  return nameKey(bare) || nameKey(name);
 }
 
 function completed(place: SourcePlace, twin: SourcePlace): SourcePlace {
@@ -43,7 +44,9 @@ function completed(place: SourcePlace, twin: SourcePlace): SourcePlace {
     ...place,
     // An OSM id outlives the operator's correction of a name or position.
     id: isTyped && !twin.id.startsWith('o') ? twin.id : place.id,
-    name: place.name || twin.name,
+    ...titleAndOthers(
+      [place, twin].flatMap(each => [each.name, ...each.otherNames]),
+    ),
     isInsideVenue: place.name ? place.isInsideVenue : twin.isInsideVenue,
     altitudeM: place.altitudeM ?? twin.altitudeM,
     openingHours: place.openingHours ?? twin.openingHours,

@@ -10,6 +10,7 @@ import {isPrivate, whyOutOfUse} from '../select/availability';
 import {byId, type LeaveOut} from '../select/draft';
 import {OUTSIDE} from '../select/extent';
 import type {SourceFeature, Tags} from '../read/mapData';
+import {inOneLanguage, namesInTags} from '../read/nameTags';
 import type {
   RawVertex,
   SourceLift,
@@ -104,7 +105,7 @@ function toPlace(
   return {
     id,
     category,
-    name: tags.name ?? '',
+    ...inOneLanguage(namesInTags(tags)),
     lat,
     lng,
     altitudeM: height ?? (tagged ? Number(tagged) : null),
