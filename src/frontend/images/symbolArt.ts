@@ -1,4 +1,5 @@
 import * as mdi from '@mdi/js';
+import {CATEGORIES} from '../../shared/resort/categories';
 import {
   DIFFICULTIES,
   POI_CATEGORIES,
@@ -9,7 +10,7 @@ import {
   type Status,
 } from '../../shared/resort/vocabulary';
 import {CONDITIONS, type Condition} from '../../shared/rules/reports';
-import {categoryColours, inks, mapColours} from '../lib/mapTheme';
+import {inks, mapColours} from '../lib/mapTheme';
 import {colours} from '../lib/theme';
 import type {SymbolName} from './symbolName';
 
@@ -172,7 +173,7 @@ export const SYMBOL_ART = Object.fromEntries([
     art(
       30,
       30,
-      rimmed(disc(15, 15, 12), categoryColours[category]) +
+      rimmed(disc(15, 15, 12), CATEGORIES[category].colour) +
         placed(filled(CATEGORY_PATHS[category], WHITE), 15, 15, 15.5),
     ),
   ]),

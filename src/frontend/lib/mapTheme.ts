@@ -1,4 +1,3 @@
-import type {PoiCategory} from '../../shared/resort/vocabulary';
 import type {Ink, Pen} from '../../shared/scene/types';
 import {ZOOM} from '../../shared/scene/zooms';
 import {colours, pisteColours} from './theme';
@@ -24,16 +23,6 @@ export const mapColours = {
   sky: '#8FBDF0',
   haze: '#DCE9F8',
 } as const;
-
-export const categoryColours: Record<PoiCategory, string> = {
-  toilet: '#007C91',
-  restaurant: '#C85200',
-  first_aid: colours.danger,
-  viewpoint: '#55741B',
-  lift_pass: '#8A6400',
-  hotel: '#7A4A8C',
-  parking: '#3B4FA3',
-};
 
 export const inks: Record<Ink, string> = {
   ...pisteColours,

@@ -1,5 +1,5 @@
 import {runQuery} from '../../../testing/download/overpassStandIn';
-import {PLACE_TAGS} from '../places/categories';
+import {CATEGORIES} from '../../shared/resort/categories';
 import {overpassQuery} from './query';
 
 const INSIDE = {lat: 45.5, lon: 6.2};
@@ -16,8 +16,8 @@ const relation = tags => ({
 const brought = (...elements) => runQuery(QUERY, elements).elements;
 
 it('brings every kind of place, as a point or an outline, also from a list of values', () => {
-  const places = Object.values(PLACE_TAGS)
-    .flatMap(Object.entries)
+  const places = Object.values(CATEGORIES)
+    .flatMap(({tags}) => Object.entries(tags))
     .flatMap(([key, values]) =>
       values.flatMap(value => [
         node({[key]: value}),

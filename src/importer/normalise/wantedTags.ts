@@ -1,4 +1,4 @@
-import {PLACE_TAGS} from '../places/categories';
+import {CATEGORIES} from '../../shared/resort/categories';
 
 /** A download needs every OSM object that has one of these keys, with one of its values. */
 export const WANTED_TAGS: Record<string, readonly string[] | 'any'> = {
@@ -12,7 +12,7 @@ export const WANTED_TAGS: Record<string, readonly string[] | 'any'> = {
 
 function placeTags(): Record<string, string[]> {
   const wanted: Record<string, string[]> = {};
-  for (const [key, values] of Object.values(PLACE_TAGS).flatMap(tags =>
+  for (const [key, values] of Object.values(CATEGORIES).flatMap(({tags}) =>
     Object.entries(tags),
   )) {
     (wanted[key] ??= []).push(...values);

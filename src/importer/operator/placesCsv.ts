@@ -1,3 +1,4 @@
+import {CATEGORIES} from '../../shared/resort/categories';
 import {POI_CATEGORIES, type PoiCategory} from '../../shared/resort/vocabulary';
 import {foldText} from '../../shared/text/fold';
 import {readPhone, readWebsite} from '../read/contact';
@@ -19,16 +20,6 @@ const COLUMNS = {
   openingHours: {aliases: ['hours'], isOptional: true},
   phone: {aliases: ['telephone', 'tel'], isOptional: true},
   website: {aliases: ['url', 'web'], isOptional: true},
-};
-
-const CATEGORY_WORDS: Record<PoiCategory, RegExp> = {
-  toilet: /^(toilets?|wc)$/,
-  restaurant: /^(restaurant|cafe|bar)s?$/,
-  first_aid: /^first ?aid$/,
-  viewpoint: /^view ?points?$/,
-  lift_pass: /^((lift|ski) ?pass(es)?|ticket offices?)$/,
-  hotel: /^hotels?$/,
-  parking: /^(parking|car parks?)$/,
 };
 
 export function readPlacesCsv(file: SourceFile): OperatorTable<SourcePlace> {
@@ -54,7 +45,9 @@ export function readPlacesCsv(file: SourceFile): OperatorTable<SourcePlace> {
 
 function readCategory(typed: string): PoiCategory {
   const word = foldText(typed);
-  const category = POI_CATEGORIES.find(key => CATEGORY_WORDS[key].test(word));
+  const category = POI_CATEGORIES.find(key =>
+    CATEGORIES[key].spellings.test(word),
+  );
   if (category) return category;
   throw new BadRow(
     `"${typed}" is not a category; choose from ${POI_CATEGORIES.join(', ')}`,

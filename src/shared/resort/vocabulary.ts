@@ -25,6 +25,7 @@ export type LiftType = (typeof LIFT_TYPES)[number];
 export const STATUSES = ['open', 'closed', 'unknown'] as const;
 export type Status = (typeof STATUSES)[number];
 
+/** In the order of the app's chips. Packages store a position in this list, so add only at its end. */
 export const POI_CATEGORIES = [
   'toilet',
   'restaurant',

@@ -16,11 +16,29 @@ export const CONDITIONS = [
 ] as const;
 export type Condition = (typeof CONDITIONS)[number];
 
-/** The conditions that the form offers for each kind of target. */
-export const CONDITIONS_FOR: Record<TargetType, readonly Condition[]> = {
-  slope: ['powder', 'groomed', 'icy', 'slushy', 'crowded', 'closed'],
-  lift: ['queue_long', 'crowded', 'closed'],
-};
+interface ConditionFacts {
+  /** What it can be reported of. */
+  targets: readonly TargetType[];
+  /** A name in Material Design Icons. */
+  icon: string;
+}
+
+/** In the order in which the form offers them. */
+export const CONDITION_FACTS = {
+  powder: {targets: ['slope'], icon: 'snowflake'},
+  groomed: {targets: ['slope'], icon: 'waves'},
+  icy: {targets: ['slope'], icon: 'snowflake-alert'},
+  slushy: {targets: ['slope'], icon: 'snowflake-melt'},
+  queue_long: {targets: ['lift'], icon: 'human-queue'},
+  crowded: {targets: ['slope', 'lift'], icon: 'account-group'},
+  closed: {targets: ['slope', 'lift'], icon: 'cancel'},
+} as const satisfies Record<Condition, ConditionFacts>;
+
+export function conditionsFor(target: TargetType): Condition[] {
+  return (Object.keys(CONDITION_FACTS) as Condition[]).filter(condition =>
+    CONDITION_FACTS[condition].targets.some(each => each === target),
+  );
+}
 
 export const REPORT_STATES = ['visible', 'hidden', 'expired'] as const;
 export type ReportState = (typeof REPORT_STATES)[number];

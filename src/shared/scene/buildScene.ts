@@ -1,5 +1,6 @@
 // What the map draws, as plain data. The phones' renderer and the browser's only paint it.
 
+import {CATEGORIES} from '../resort/categories';
 import type {Poi, ResortPackage} from '../resort/model';
 import type {PoiCategory} from '../resort/vocabulary';
 import {liftScene, type LiftChoices} from './liftScene';
@@ -13,37 +14,16 @@ export interface SceneChoices extends SlopeChoices, LiftChoices {
   onlyCategory: PoiCategory | null;
 }
 
-const POI_ZOOMS: Record<PoiCategory, number> = {
-  first_aid: ZOOM.valley,
-  toilet: ZOOM.valley,
-  restaurant: ZOOM.valley + 1,
-  viewpoint: ZOOM.valley + 1,
-  lift_pass: ZOOM.sector,
-  parking: ZOOM.sector,
-  hotel: ZOOM.piste,
+/** Where two marks would overlap, the lower wins. A place has its category's precedence. */
+const PRECEDENCE: Record<Mark['kind'], number> = {
+  /** The one category that is shown alone. */
+  poi: 0,
+  lift: 20,
+  cross: 21,
+  summit: 22,
+  grade: 40,
+  station: 41,
 };
-
-/** Who wins where two marks would overlap. */
-const PRECEDENCE: (Mark['kind'] | PoiCategory)[] = [
-  'first_aid',
-  'toilet',
-  'lift',
-  'cross',
-  'summit',
-  'restaurant',
-  'lift_pass',
-  'viewpoint',
-  'parking',
-  'hotel',
-  'grade',
-  'station',
-];
-
-function precedenceOf({kind, feature}: Mark): number {
-  return PRECEDENCE.indexOf(
-    feature.kind === 'poi' ? feature.poi.category : kind,
-  );
-}
 
 export function poiMark(poi: Poi, minZoom: number): Mark {
   return {
@@ -69,13 +49,18 @@ export function buildScene(pkg: ResortPackage, choices: SceneChoices): Scene {
     .filter(({category}) =>
       onlyCategory ? category === onlyCategory : categories.includes(category),
     )
-    .map(poi => poiMark(poi, onlyCategory ? 0 : POI_ZOOMS[poi.category]));
-
-  const tiers: Mark[][] = PRECEDENCE.map(() => []);
-  for (const mark of [...places, ...lifts.marks, ...slopes.marks]) {
-    tiers[onlyCategory && mark.kind === 'poi' ? 0 : precedenceOf(mark)]!.push(
-      mark,
+    .map(poi =>
+      poiMark(poi, onlyCategory ? 0 : ZOOM[CATEGORIES[poi.category].shownFrom]),
     );
+
+  const tiers: Mark[][] = [];
+  for (const mark of [...places, ...lifts.marks, ...slopes.marks]) {
+    const {kind, feature} = mark;
+    const precedence =
+      feature.kind === 'poi' && !onlyCategory
+        ? CATEGORIES[feature.poi.category].precedence
+        : PRECEDENCE[kind];
+    (tiers[precedence] ??= []).push(mark);
   }
   return {
     strokes: [

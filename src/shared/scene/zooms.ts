@@ -3,6 +3,8 @@ export const ZOOM = {
   least: 9,
   /** A valley or two: lift icons, toilets and first aid appear. */
   valley: 11.5,
+  /** One side of a valley: restaurants and viewpoints. */
+  hillside: 12.5,
   /** About 2 km across: every line, with names. */
   sector: 13.3,
   /** About 900 m across: arrows, hotels and the names of places. */

@@ -1,23 +1,19 @@
 import {useRef, type ReactElement} from 'react';
 import {defineMessages, useIntl} from 'react-intl';
 import {ScrollView, StyleSheet, View} from 'react-native';
+import {CATEGORIES} from '../../../shared/resort/categories';
 import type {Poi} from '../../../shared/resort/model';
 import {
   POI_CATEGORIES,
   type PoiCategory,
 } from '../../../shared/resort/vocabulary';
-import {CATEGORY_ICONS} from '../../lib/mapIcons';
 import {space} from '../../lib/theme';
 import {Chip} from '../../sharedComponents/Chip';
+import {categoryCounts} from '../../wording/categoryWords';
 
 const m = defineMessages({
   category: {id: 'nearby.category', defaultMessage: 'Category'},
   all: {id: 'nearby.all', defaultMessage: 'All'},
-  counted: {
-    id: 'nearby.counted',
-    defaultMessage:
-      '{category, select, toilet {Toilets} restaurant {Restaurants} first_aid {First aid} viewpoint {Viewpoints} lift_pass {Lift passes} hotel {Hotels} other {Parking}} {count, number}',
-  },
 });
 
 /** How much of the chip before the chosen one stays in sight, to show that there is more. */
@@ -57,11 +53,10 @@ export function CategoryChips({places, value, onChange}: Props): ReactElement {
               if (category === value) reveal(category, false);
             }}>
             <Chip
-              icon={category ? CATEGORY_ICONS[category] : undefined}
+              icon={category ? CATEGORIES[category].icon : undefined}
               label={
                 category
-                  ? formatMessage(m.counted, {
-                      category,
+                  ? formatMessage(categoryCounts[category], {
                       count: places.filter(poi => poi.category === category)
                         .length,
                     })

@@ -1,17 +1,14 @@
 import type {ReactElement} from 'react';
 import {defineMessages, useIntl} from 'react-intl';
+import {CATEGORIES} from '../../../shared/resort/categories';
 import type {PoiCategory} from '../../../shared/resort/vocabulary';
 import {useResort} from '../../hooks/useResort';
-import {CATEGORY_ICONS} from '../../lib/mapIcons';
 import {EmptyState} from '../../sharedComponents/EmptyState';
 import {PillButton} from '../../sharedComponents/PillButton';
+import {categoryAbsences} from '../../wording/categoryWords';
 
 const m = defineMessages({
-  none: {
-    id: 'nearby.none',
-    defaultMessage:
-      '{category, select, toilet {No toilets recorded} restaurant {No restaurants recorded} first_aid {No first aid recorded} viewpoint {No viewpoints recorded} lift_pass {No ticket offices recorded} hotel {No hotels recorded} parking {No car parks recorded} other {No places recorded}}',
-  },
+  none: {id: 'nearby.noPlaces', defaultMessage: 'No places recorded'},
   noneText: {
     id: 'nearby.noneText',
     defaultMessage:
@@ -52,8 +49,8 @@ export function NoPlaces({category, onCategory}: Props): ReactElement {
   }
   return (
     <EmptyState
-      icon={category ? CATEGORY_ICONS[category] : 'map-marker-off-outline'}
-      title={formatMessage(m.none, {category})}
+      icon={category ? CATEGORIES[category].icon : 'map-marker-off-outline'}
+      title={formatMessage(category ? categoryAbsences[category] : m.none)}
       text={formatMessage(
         category === 'first_aid' ? m.noFirstAidText : m.noneText,
         {resort: resort.name},

@@ -6,7 +6,7 @@ import {
   reportTargetsOf,
   type ReportTarget,
 } from '../../../shared/resort/reportTargets';
-import {CONDITIONS_FOR} from '../../../shared/rules/reports';
+import {conditionsFor} from '../../../shared/rules/reports';
 import {useRuntime} from '../../contexts/RuntimeContext';
 import {useUser} from '../../hooks/useAccount';
 import {useResort} from '../../hooks/useResort';
@@ -68,7 +68,7 @@ export function NewReportScreen({
   function choose({id, feature}: ReportTarget): void {
     setChosenId(id);
     setIsChoosing(false);
-    if (!CONDITIONS_FOR[feature.kind].includes(form.getValues('condition'))) {
+    if (!conditionsFor(feature.kind).includes(form.getValues('condition'))) {
       form.unregister('condition');
     }
   }

@@ -6,8 +6,7 @@ import * as v from 'valibot';
 import {LENGTHS, ReportComment} from '../../../shared/contracts/inputs';
 import {NewReport} from '../../../shared/contracts/reports';
 import type {ReportTarget} from '../../../shared/resort/reportTargets';
-import {CONDITIONS_FOR} from '../../../shared/rules/reports';
-import {CONDITION_ICONS} from '../../lib/mapIcons';
+import {CONDITION_FACTS, conditionsFor} from '../../../shared/rules/reports';
 import {space} from '../../lib/theme';
 import {ChipChoice} from '../../sharedComponents/Chip';
 import {FormField} from '../../sharedComponents/forms/FormField';
@@ -76,10 +75,10 @@ export function ReportFields({
         <Txt variant="label">{formatMessage(m.condition)}</Txt>
         <ChipChoice
           label={formatMessage(m.condition)}
-          options={CONDITIONS_FOR[target.feature.kind].map(value => ({
+          options={conditionsFor(target.feature.kind).map(value => ({
             value,
             label: formatMessage(conditionNames[value]),
-            icon: CONDITION_ICONS[value],
+            icon: CONDITION_FACTS[value].icon,
           }))}
           value={field.value}
           onChange={field.onChange}

@@ -3,10 +3,9 @@ import type {ReactElement, ReactNode} from 'react';
 import {defineMessages, useIntl} from 'react-intl';
 import {StyleSheet, View} from 'react-native';
 import type {ReportTarget} from '../../../shared/resort/reportTargets';
-import type {Condition} from '../../../shared/rules/reports';
+import {CONDITION_FACTS, type Condition} from '../../../shared/rules/reports';
 import {useResort} from '../../hooks/useResort';
 import {featureEnd} from '../../wording/featureWords';
-import {CONDITION_ICONS} from '../../lib/mapIcons';
 import {colours, space} from '../../lib/theme';
 import {Icon} from '../Icon';
 import {Tappable} from '../Tappable';
@@ -65,7 +64,7 @@ export function ReportBody({
       {!isInSheet && <TargetLink target={target} />}
       <View style={styles.named}>
         <Icon
-          name={CONDITION_ICONS[condition]}
+          name={CONDITION_FACTS[condition].icon}
           size={22}
           colour={colours[tone]}
         />

@@ -1,9 +1,10 @@
 import type {IntlShape} from 'react-intl';
+import {CATEGORIES} from '../../../shared/resort/categories';
 import {distanceM, vertexSpot} from '../../../shared/geo/measure';
 import type {LatLng} from '../../../shared/geo/types';
 import type {ResortPackage} from '../../../shared/resort/model';
 import {foldText} from '../../../shared/text/fold';
-import {CATEGORY_ICONS, LIFT_ICONS} from '../../lib/mapIcons';
+import {LIFT_ICONS} from '../../lib/mapIcons';
 import {landmarkTitle, poiEnd} from '../../wording/placeWords';
 import type {RouteEnd} from '../../lib/routeEnd';
 import {categoryNames, liftKind, liftTypeNames} from '../../wording/skiWords';
@@ -26,7 +27,7 @@ export function namedEnds(
 ): NamedEnd[] {
   const places = pkg.pois.map(poi => ({
     end: poiEnd(intl, pkg, poi),
-    icon: CATEGORY_ICONS[poi.category],
+    icon: CATEGORIES[poi.category].icon,
     kind: intl.formatMessage(categoryNames[poi.category]),
   }));
   const stations = pkg.lifts

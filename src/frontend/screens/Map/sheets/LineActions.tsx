@@ -3,11 +3,11 @@ import {useMemo, type ReactElement} from 'react';
 import {defineMessages, useIntl} from 'react-intl';
 import {StyleSheet, View} from 'react-native';
 import type {SlopeOrLift} from '../../../../shared/resort/model';
+import {CONDITION_FACTS} from '../../../../shared/rules/reports';
 import {useReports} from '../../../hooks/useReports';
 import {useResort} from '../../../hooks/useResort';
 import {common} from '../../../wording/commonMessages';
 import {featureEnd} from '../../../wording/featureWords';
-import {CONDITION_ICONS} from '../../../lib/mapIcons';
 import {space} from '../../../lib/theme';
 import {PillButton} from '../../../sharedComponents/PillButton';
 import {Remark} from '../../../sharedComponents/Remark';
@@ -55,7 +55,7 @@ export function LineActions({feature}: {feature: SlopeOrLift}): ReactElement {
           style={styles.reports}>
           <Remark
             tone="warning"
-            icon={CONDITION_ICONS[conditions[0]]}
+            icon={CONDITION_FACTS[conditions[0]].icon}
             text={intl.formatMessage(m.reported, {
               conditions: names.join(', '),
             })}
