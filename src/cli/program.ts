@@ -1,3 +1,5 @@
+// The `ski-guide` command. Each file in commands/ adds one subcommand, which is
+// a thin call into the importer, the server or shared.
 import {Command, CommanderError} from 'commander';
 import {description, version} from '../../package.json';
 import {addAdminCommand} from './commands/admin';

@@ -1,3 +1,5 @@
+// The app's root: it gives the runtime, the language and the gesture and safe-
+// area providers to the navigation.
 import {QueryClientProvider} from '@tanstack/react-query';
 import {StatusBar} from 'expo-status-bar';
 import type {ReactElement} from 'react';

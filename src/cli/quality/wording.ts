@@ -1,3 +1,4 @@
+// Puts the importer's findings on a package into words, for `check`.
 import {groupBy} from '../../importer/lists';
 import type {LatLng} from '../../shared/geo/types';
 import {DIFFICULTIES, POI_CATEGORIES} from '../../shared/resort/vocabulary';

@@ -1,3 +1,5 @@
+// What `route` and `nearby` share: their options here, and their words in
+// wording.ts.
 import {type Command, InvalidArgumentError} from 'commander';
 import type {LatLng} from '../../shared/geo/types';
 import {momentOnLocalDay} from '../../shared/time/localTime';

@@ -1,3 +1,5 @@
+// How commands write: results on stdout, all else on stderr. Beside it are
+// their argument parsers, paths and errors.
 /** Names come from public map data and from users, so none may steer the terminal. */
 function printable(text: string): string {
   return text.replace(/[^\P{Cc}\n\t]/gu, ' ');

@@ -1,3 +1,6 @@
+// Which screen is shown when. One stack lies over the tabs, with the SOS disc
+// and the notices above every screen. params.ts types each screen's parameters,
+// and is all that the other folders may import from here.
 import {DefaultTheme, NavigationContainer} from '@react-navigation/native';
 import type {ReactElement} from 'react';
 import {useStore} from 'zustand';

@@ -1,3 +1,4 @@
+// The app's one React context, through which hooks and views reach the runtime.
 import {createContext, useContext} from 'react';
 import type {Services} from '../services/createServices';
 import type {Runtime} from '../runtime/createRuntime';

@@ -1,3 +1,6 @@
+// hooks/ is how views read the runtime's stores, a file per subject;
+// hooks/server/ has a react-query file per resource. A hook here returns data,
+// never a view.
 import {useStore} from 'zustand';
 import type {ResortPackage} from '../../shared/resort/model';
 import {useRuntime} from '../contexts/RuntimeContext';

@@ -1,3 +1,5 @@
+// Every symbol on the map, drawn in code. The browser draws these as they are;
+// `npm run draw:markers` turns them into the phones' images.
 import * as mdi from '@mdi/js';
 import {CATEGORIES} from '../../shared/resort/categories';
 import {
@@ -13,8 +15,6 @@ import {CONDITIONS, type Condition} from '../../shared/rules/reports';
 import {inks, mapColours} from '../lib/mapTheme';
 import {colours} from '../lib/theme';
 import type {SymbolName} from './symbolName';
-
-// The browser draws these as they are. scripts/drawMapSymbols.ts turns them into the phones' images.
 
 export interface Art {
   width: number;

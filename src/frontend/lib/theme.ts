@@ -1,3 +1,5 @@
+// The app's colours, spacing and type. lib/ is the lowest folder of the app:
+// values, types and small helpers that depend on nothing else in it.
 import type {Difficulty} from '../../shared/resort/vocabulary';
 
 export const colours = {

@@ -1,3 +1,6 @@
+// The app without its screens. It is built once, outside React, so that
+// guidance, sharing and the outbox run with no screen mounted. A feature is
+// given those that it builds on, in the order below.
 import type {Services} from '../services/createServices';
 import {createAccount, type Account} from './account/createAccount';
 import {createCore, type Core} from './core/createCore';
@@ -7,7 +10,6 @@ import {createPlanning, type Planning} from './planning/createPlanning';
 import {createSocial, type Social} from './social/createSocial';
 import {createSos, type Sos} from './sos/createSos';
 
-/** The app without its screens: every store and long-lived process, built once. */
 export interface Runtime extends Core {
   account: Account;
   map: MapStores;

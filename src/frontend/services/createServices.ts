@@ -1,3 +1,6 @@
+// Everything that touches the device or the network, each behind a small
+// interface. A `.web.ts` twin stands in for a service in the browser. Services
+// keep no app state.
 import {createApi, type Api} from './api/api';
 import {readAppConfig} from './appConfig';
 import {createCryptography, type Cryptography} from './cryptography';
@@ -24,7 +27,6 @@ import type {
   Secrets,
 } from './types';
 
-/** Everything that touches the device or the network. */
 export interface Services extends AccountServices, GuidanceServices {
   config: AppConfig;
   api: Api;

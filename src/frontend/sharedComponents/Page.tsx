@@ -1,3 +1,5 @@
+// The frame of a screen. sharedComponents/ holds what more than one screen
+// uses: plain controls at its top, and a folder for each subject.
 import {
   useFocusEffect,
   useNavigation,

@@ -1,3 +1,6 @@
+// Words that many screens use. wording/ turns the model's values into the
+// skier's language, for screens, speech and notifications alike; words that
+// only one component uses stand beside it.
 import {defineMessages} from 'react-intl';
 
 export const common = defineMessages({

@@ -1,3 +1,5 @@
+// Runs a trip: it feeds fixes to the pure rules in shared/guidance, and speaks
+// or notifies what they decide, whether or not a screen is shown.
 import {defineMessages, type MessageDescriptor} from 'react-intl';
 import {createStore, type StoreApi} from 'zustand';
 import type {Fix} from '../../../shared/geo/types';

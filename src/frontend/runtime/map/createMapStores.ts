@@ -1,3 +1,5 @@
+// What the map remembers: its layers, its last view, and the official status of
+// pistes and lifts.
 import * as v from 'valibot';
 import {createStore, type StoreApi} from 'zustand';
 import {

@@ -1,3 +1,5 @@
+// What routes are planned with and kept in: the starting point, the ski room
+// and saved itineraries.
 import type {Account} from '../account/createAccount';
 import type {Core} from '../core/createCore';
 import type {MapStores} from '../map/createMapStores';

@@ -1,3 +1,5 @@
+// Where the skier is. The GPS runs only while something watches it, and all
+// watchers share it.
 import EventEmitter from 'eventemitter3';
 import {createStore, type StoreApi} from 'zustand';
 import type {Fix, Spot} from '../../../shared/geo/types';

@@ -1,3 +1,5 @@
+// Downloads, verifies, stores and opens resort packages. One resort is open at
+// a time.
 import * as v from 'valibot';
 import {createStore, type StoreApi} from 'zustand';
 import {Resort} from '../../../shared/contracts/resorts';

@@ -1,3 +1,5 @@
+// Calling for help, and hearing that a friend has. The call to 112 never waits
+// for a fix, an account or the server.
 import {createStore, type StoreApi} from 'zustand';
 import type {NewSos} from '../../../shared/contracts/sos';
 import type {Fix} from '../../../shared/geo/types';

@@ -1,3 +1,4 @@
+// The people whom the user has blocked, and the way to unblock them.
 import type {ReactElement} from 'react';
 import {defineMessages, useIntl} from 'react-intl';
 import {StyleSheet} from 'react-native';

@@ -1,3 +1,5 @@
+// The itinerary builder: choose two ends and a hardest colour, see the route or
+// why there is none, then start guidance or save it.
 import {useNavigation} from '@react-navigation/native';
 import {useState, type ReactElement} from 'react';
 import {defineMessages, useIntl} from 'react-intl';

@@ -1,3 +1,5 @@
+// What deleting the account erased, on the server and on this phone, and what
+// is still to be erased.
 import {useEffect, type ReactElement} from 'react';
 import {defineMessages, useIntl} from 'react-intl';
 import {useStore} from 'zustand';

@@ -1,3 +1,5 @@
+// A message to the team, with or without an account. Offline, it waits in the
+// outbox.
 import {valibotResolver} from '@hookform/resolvers/valibot';
 import type {ReactElement} from 'react';
 import {useForm} from 'react-hook-form';

@@ -1,3 +1,5 @@
+// The Friends tab: whether one's position is shared, requests, and each friend
+// with a way to join them.
 import {useState, type ReactElement} from 'react';
 import {defineMessages, useIntl} from 'react-intl';
 import {ScrollView, StyleSheet} from 'react-native';

@@ -1,3 +1,5 @@
+// Shows the trip that the runtime is guiding: the next instruction over a map
+// that follows the skier. Leaving it does not stop guidance.
 import {useFocusEffect} from '@react-navigation/native';
 import {useCallback, type ReactElement} from 'react';
 import {defineMessages, useIntl} from 'react-intl';

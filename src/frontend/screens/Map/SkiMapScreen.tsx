@@ -1,3 +1,5 @@
+// The Map tab: the resort with the skier on it. sheets/ says what was tapped,
+// and pins/ adds friends, reports, alerts and the ski room.
 import {useIsFocused} from '@react-navigation/native';
 import {useEffect, useMemo, useState, type ReactElement} from 'react';
 import {defineMessages, useIntl} from 'react-intl';

@@ -1,3 +1,4 @@
+// Finds something in the open resort by name, and shows it on the Map tab.
 import {useState, type ReactElement} from 'react';
 import {defineMessages, useIntl} from 'react-intl';
 import {FlatList, StyleSheet, View} from 'react-native';

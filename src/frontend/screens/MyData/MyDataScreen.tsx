@@ -1,3 +1,5 @@
+// Everything stored about the user, on the server and on this phone, with
+// export and deletion.
 import {useState, type ReactElement} from 'react';
 import {defineMessages, useIntl} from 'react-intl';
 import {ActivityIndicator, StyleSheet, View} from 'react-native';

@@ -1,3 +1,4 @@
+// Places by category, the nearest or quickest first, each with a route to it.
 import {
   useCallback,
   useEffect,

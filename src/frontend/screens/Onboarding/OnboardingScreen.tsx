@@ -1,3 +1,5 @@
+// The first launch: what the app does, what it stores, the skier's level and
+// the location permission.
 import {useNavigation} from '@react-navigation/native';
 import {useState, type ReactElement} from 'react';
 import {defineMessages, useIntl} from 'react-intl';

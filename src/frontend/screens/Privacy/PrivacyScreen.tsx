@@ -1,3 +1,4 @@
+// Which kinds of data the app keeps, why and for how long. It needs no account.
 import type {ReactElement} from 'react';
 import {defineMessages, useIntl} from 'react-intl';
 import {StyleSheet, View} from 'react-native';

@@ -1,3 +1,5 @@
+// The Profile tab: level, language and account, and the way to My data,
+// feedback and deletion.
 import {useNavigation} from '@react-navigation/native';
 import {useState, type ReactElement} from 'react';
 import {defineMessages, useIntl} from 'react-intl';

@@ -1,3 +1,5 @@
+// The Reports tab: the open resort's live reports, newest first, and the way to
+// post one.
 import {useState, type ReactElement} from 'react';
 import {defineMessages, useIntl} from 'react-intl';
 import {FlatList} from 'react-native';

@@ -1,3 +1,5 @@
+// The ski areas by country, the nearest first. Choosing one downloads and opens
+// it.
 import {StackActions, useNavigation} from '@react-navigation/native';
 import {useMemo, useState, type ReactElement} from 'react';
 import {defineMessages, useIntl} from 'react-intl';

@@ -1,3 +1,5 @@
+// The routes that the skier saved in the open resort. Each opens in the
+// builder.
 import {useFocusEffect} from '@react-navigation/native';
 import {useCallback, useMemo, useState, type ReactElement} from 'react';
 import {defineMessages, useIntl} from 'react-intl';

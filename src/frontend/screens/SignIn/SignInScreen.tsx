@@ -1,3 +1,5 @@
+// Signing in. Beside it are registering, and recovering an account with its
+// code.
 import {valibotResolver} from '@hookform/resolvers/valibot';
 import {useState, type ReactElement} from 'react';
 import {useForm} from 'react-hook-form';

@@ -1,3 +1,4 @@
+// The Ski room tab: saved departure points, and one tap home to the default.
 import {useFocusEffect} from '@react-navigation/native';
 import {useCallback, useState, type ReactElement} from 'react';
 import {defineMessages, useIntl} from 'react-intl';

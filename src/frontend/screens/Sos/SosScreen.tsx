@@ -1,3 +1,5 @@
+// What opens behind the dialler once the SOS disc has been held: the position
+// to read out, and other ways to send it.
 import {useEffect, useState, type ReactElement} from 'react';
 import {defineMessages, useIntl} from 'react-intl';
 import {StyleSheet, View} from 'react-native';

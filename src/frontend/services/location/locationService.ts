@@ -1,3 +1,5 @@
+// The phone's GPS and compass, and their permissions, while the app is in
+// front. backgroundLocation.ts keeps fixes coming when it is not.
 import * as Location from 'expo-location';
 import {Platform} from 'react-native';
 import {keepWatching} from './keepWatching';

@@ -1,3 +1,5 @@
+// Hands a call, a text or a share to the phone's own apps. None of them can say
+// that it arrived.
 import {sendSMSAsync} from 'expo-sms';
 import {Share} from 'react-native';
 import {createLinks} from '../links';

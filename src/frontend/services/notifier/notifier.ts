@@ -1,3 +1,5 @@
+// Local notifications, for guidance and friends' alerts. No push service is
+// involved.
 import notifee, {
   AndroidImportance,
   AndroidStyle,

@@ -1,3 +1,4 @@
+// Speaks guidance with the device's own voice.
 import {setAudioModeAsync, setIsAudioActiveAsync} from 'expo-audio';
 import * as Speech from 'expo-speech';
 import type {Voice} from './types';

@@ -1,3 +1,6 @@
+// The map that every screen shares. It builds the scene and drives the camera;
+// MapSurface draws them, with react-native-maps on phones (phone/) and MapLibre
+// in the browser (browser/).
 import {useFocusEffect, useIsFocused} from '@react-navigation/native';
 import {memo, useEffect, useMemo, useState, type ReactElement} from 'react';
 import {defineMessages, useIntl} from 'react-intl';
