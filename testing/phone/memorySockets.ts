@@ -4,7 +4,7 @@ import {CLIENT_EVENTS} from '../../src/shared/contracts/events';
 
 /**
  * The stand-in for the socket: an EventEmitter with the same event names. Pass
- * it as `services: {sockets}`, and play the server with `admit`, `send` and `cut`.
+ * it as `services: {sockets}`, and play the server with `admit`, `send`, `heartbeat` and `cut`.
  * What the app emits comes out of `heard`. It knows the contract but no rules.
  */
 export function memorySockets() {
@@ -17,6 +17,7 @@ export function memorySockets() {
     function close() {
       state = 'closed';
       wire.off('event', deliver).off('cut', end);
+      wire.off('heartbeat', listener.onHeartbeat);
     }
     function end(refusal) {
       close();
@@ -33,6 +34,7 @@ export function memorySockets() {
       if (token !== null && !admitted.has(token)) return end('unauthorized');
       state = 'open';
       wire.on('event', deliver).on('cut', end);
+      wire.on('heartbeat', listener.onHeartbeat);
       listener.onOpen();
       deliver('session:ready', {serverTime: new Date().toISOString()});
     });
@@ -55,6 +57,7 @@ export function memorySockets() {
     heard,
     admit: token => void admitted.add(token),
     send: (event, payload) => void wire.emit('event', event, payload),
+    heartbeat: () => void wire.emit('heartbeat'),
     cut: () => void wire.emit('cut'),
   };
 }

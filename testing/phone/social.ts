@@ -22,8 +22,13 @@ export function shiftPhoneClock(byMs: number) {
   jest.spyOn(Date, 'now').mockImplementation(() => before() + byMs);
 }
 
-export async function loseSignal(server, {social}, how = 'refuse') {
+export async function loseSignal(server, {social, account}, how = 'refuse') {
   await server.stopAnswering(how);
+  await until(() =>
+    expect(account.realtime.store.getState().isConnected).toBe(false),
+  );
+  // This spares the wait before the app's next try.
+  flickerNetwork();
   await until(() =>
     expect(social.reports.link.getState().isOffline).toBe(true),
   );
@@ -31,6 +36,10 @@ export async function loseSignal(server, {social}, how = 'refuse') {
 
 export async function regainSignal(server) {
   await server.resumeAnswering();
+  flickerNetwork();
+}
+
+function flickerNetwork() {
   reportNetwork(false);
   reportNetwork(true);
 }

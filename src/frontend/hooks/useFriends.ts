@@ -36,7 +36,7 @@ function friendEnd(
 
 export function useFriendEnd(friend: Friend): RouteEnd | null {
   const {resort} = useResort();
-  const {offsetMs} = useStore(useRuntime().social.clock.store);
+  const {offsetMs} = useStore(useRuntime().clock.store);
   return useMemo(
     () => friendEnd(friend, resort, offsetMs),
     [friend, resort, offsetMs],
@@ -47,7 +47,7 @@ export function useFriendEnd(friend: Friend): RouteEnd | null {
 export function useFriendEnds(): RouteEnd[] {
   const friends = useFriends();
   const {resort} = useResort();
-  const {offsetMs} = useStore(useRuntime().social.clock.store);
+  const {offsetMs} = useStore(useRuntime().clock.store);
   return useMemo(
     () => friends.flatMap(friend => friendEnd(friend, resort, offsetMs) ?? []),
     [friends, resort, offsetMs],

@@ -2,7 +2,7 @@ import {useFocusEffect} from '@react-navigation/native';
 import {useCallback} from 'react';
 import {useStore} from 'zustand';
 import {MINUTE_MS} from '../../shared/time/durations';
-import type {Dated, Mirror} from '../runtime/social/mirror';
+import type {Dated, Mirror} from '../runtime/account/mirror';
 import {useServices} from '../contexts/RuntimeContext';
 
 /**

@@ -7,6 +7,6 @@ const STEP_MS = 10 * SECOND_MS;
 
 /** The server's clock, which stamps positions and reports. It moves in steps, so that it can be a dependency. */
 export function useServerNow(): number {
-  const {offsetMs} = useStore(useRuntime().social.clock.store);
+  const {offsetMs} = useStore(useRuntime().clock.store);
   return Math.floor((useNow(STEP_MS) + offsetMs) / STEP_MS) * STEP_MS;
 }

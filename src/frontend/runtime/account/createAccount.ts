@@ -3,6 +3,7 @@ import type {StoreApi} from 'zustand';
 import type {DeviceContents} from '../../../shared/privacy/deviceData';
 import type {Core} from '../core/createCore';
 import {createErasure, type Erasure} from './erasure';
+import {createMirror, type Mirror, type MirrorSource} from './mirror';
 import {createOutbox, type Outbox} from './outbox';
 import {phoneContents} from './phoneContents';
 import {createProfile, type Profile} from './profile';
@@ -24,6 +25,7 @@ export interface Account
   session: StoreApi<SessionState>;
   outbox: Outbox;
   realtime: Realtime;
+  mirror<State extends object>(source: MirrorSource<State>): Mirror<State>;
   erasure: Erasure;
   changeProfile: Profile['change'];
   /** Includes secrets and other people's data: `deviceData` gives what may be shown. */
@@ -38,21 +40,17 @@ export function createAccount(core: Core): Account {
     notices.show(language.store.getState().intl.formatMessage(m.erasedLate)),
   );
   const outbox = createOutbox(core, session);
-  const profile = createProfile(core, session, outbox);
   const realtime = createRealtime(core, session);
+  const profile = createProfile(core, session, outbox, realtime);
 
   realtime.onConnect(() => {
     void outbox.flush();
     void erasure.settle();
     erasure.checkLapse();
   });
-  realtime.on('session:ready', () => void profile.refresh());
   realtime.on('session:ended', ({reason}) => {
     if (reason === 'deleted') erasure.afterDeletionElsewhere();
     else session.refuse(session.token());
-  });
-  services.lifecycle.onForegroundChange(isForeground => {
-    if (isForeground && session.token() !== null) void profile.refresh();
   });
   session.onSignIn(() => void queryClient.invalidateQueries());
   session.onSignOut(() => {
@@ -71,6 +69,7 @@ export function createAccount(core: Core): Account {
     onSignOut: session.onSignOut,
     outbox,
     realtime,
+    mirror: source => createMirror(core, session, realtime, source),
     erasure,
     changeProfile: profile.change,
     phoneContents: () => phoneContents(core, session, outbox),

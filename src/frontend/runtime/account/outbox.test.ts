@@ -59,7 +59,7 @@ test('whatever happens, every write arrives, in order, as the person who made it
         return {};
       }
       const services = {
-        api: {call, serverNow: Date.now},
+        api: {call, onServerTime() {}},
         sockets: {open: () => ({close() {}, emit: async () => null})},
       };
 

@@ -1,23 +1,24 @@
 import type {ProfileChange, User} from '../../../shared/contracts/accounts';
 import {DAY_MS} from '../../../shared/time/durations';
 import type {Core} from '../core/createCore';
+import {createMirror, type Edit} from './mirror';
 import type {Outbox} from './outbox';
-import type {Session} from './session';
+import type {Realtime} from './realtime';
+import type {Session, SessionState} from './session';
 
 export interface Profile {
   /** Takes effect on the phone at once, and reaches the server through the outbox. */
   change(changes: ProfileChange): void;
-  /** Fetches the profile, and renews the sign-in about once a day. Never rejects. */
-  refresh(): Promise<void>;
 }
 
 export function createProfile(
-  {preferences}: Core,
+  core: Core,
   session: Session,
   outbox: Outbox,
+  realtime: Realtime,
 ): Profile {
-  let edits = 0;
-  let refreshing: Promise<void> | null = null;
+  const {preferences} = core;
+  let renewing: Promise<void> | null = null;
 
   const unsent = (): ProfileChange =>
     Object.assign(
@@ -28,46 +29,46 @@ export function createProfile(
         .map(({input}) => input.body),
     ) as ProfileChange;
 
-  function adopt(fromServer: User): void {
-    const user = {...fromServer, ...unsent()};
-    session.store.setState({user});
-    preferences.change({level: user.level});
+  const adopt =
+    (fromServer: User): Edit<SessionState> =>
+    () => ({user: {...fromServer, ...unsent()}});
+
+  /** About once a day, and never twice at once: only the later token would work. */
+  async function renewSignIn(): Promise<void> {
+    const {renewedAt} = session.store.getState();
+    if (Math.abs(Date.now() - (renewedAt ?? 0)) <= DAY_MS) return;
+    await (renewing ??= session
+      .call('refresh', {})
+      .then(({token}) => session.renew(token))
+      .finally(() => (renewing = null)));
   }
+
+  // Before the mirror asks, so that its answer has the last word.
+  session.onSignIn(user => edit(adopt(user)));
+  const {edit, refresh} = createMirror(core, session, realtime, {
+    store: session.store,
+    fetch: () =>
+      renewSignIn()
+        .then(() => session.call('getMe', {}))
+        .then(adopt),
+  });
 
   function change(changes: ProfileChange): void {
-    const {user} = session.store.getState();
-    if (!user) return;
-    edits += 1;
+    if (!session.store.getState().user) return;
     outbox.enqueue('updateMe', {body: {...unsent(), ...changes}}, 'profile');
-    session.store.setState({user: {...user, ...changes}});
+    edit(({user}) => ({user: user && {...user, ...changes}}));
   }
 
-  async function fetchProfile(): Promise<void> {
-    const {renewedAt} = session.store.getState();
-    if (Math.abs(Date.now() - (renewedAt ?? 0)) > DAY_MS)
-      session.renew((await session.call('refresh', {})).token);
-    const editsBefore = edits;
-    const user = await session.call('getMe', {});
-    // An answer from before the latest change would undo it, and resume a paused sharing.
-    if (edits === editsBefore) adopt(user);
-  }
-
-  function refresh(): Promise<void> {
-    refreshing ??= fetchProfile()
-      .catch(() => undefined)
-      .finally(() => (refreshing = null));
-    return refreshing;
-  }
-
-  session.onSignIn(adopt);
   outbox.onOutcome('updateMe', ({answer}) => {
-    edits += 1;
-    if (answer) adopt(answer);
+    if (answer) edit(adopt(answer));
     else void refresh();
+  });
+  session.store.subscribe(({user}, before) => {
+    if (user && user !== before.user) preferences.change({level: user.level});
   });
   preferences.store.subscribe(({level}) => {
     if (level !== session.store.getState().user?.level) change({level});
   });
 
-  return {change, refresh};
+  return {change};
 }

@@ -1,19 +1,26 @@
 import EventEmitter from 'eventemitter3';
-import * as v from 'valibot';
 import {createStore, type StoreApi} from 'zustand';
 import {
   SERVER_EVENTS,
   type ServerEvent,
   type ServerPayload,
 } from '../../../shared/contracts/events';
+import {MINUTE_MS} from '../../../shared/time/durations';
+import {parseKnown} from '../../services/api/parseKnown';
 import type {Link} from '../../services/realtime/types';
 import type {Unsubscribe} from '../../services/types';
 import type {Core} from '../core/createCore';
 import {createRetrier} from './retrier';
 import type {Session} from './session';
 
+/** The server gives up on a link that is silent for 45 s. */
+const LONGEST_SILENCE_MS = MINUTE_MS;
+
 export interface Realtime {
-  store: StoreApi<{isConnected: boolean}>;
+  /** A lost link may only mean a change of network. `isUnreachable` says that a new one has failed too. */
+  store: StoreApi<{isConnected: boolean; isUnreachable: boolean}>;
+  /** When the latest link last gave a sign of life, by the phone's clock. */
+  heardAt(): number;
   /** Listeners outlive reconnections and changes of user. */
   on<Event extends ServerEvent>(
     event: Event,
@@ -27,41 +34,48 @@ export interface Realtime {
 
 /** Keeps one link open, as the signed-in user or as a guest, watching the open resort. */
 export function createRealtime(core: Core, session: Session): Realtime {
-  const store = createStore(() => ({isConnected: false}));
+  const store = createStore(() => ({isConnected: false, isUnreachable: false}));
   const events = new EventEmitter();
   const retrier = createRetrier(core, connect);
   const resortId = (): string | undefined =>
     core.resorts.store.getState().pkg?.resort.id;
   let link: Link | null = null;
+  let heardAt = 0;
 
   function watchResort(): void {
     const id = resortId();
     if (id !== undefined) void link?.emit('resort:watch', {resortId: id});
   }
 
-  function disconnect(): void {
+  function disconnect(isUnreachable: boolean): void {
     link?.close();
     link = null;
-    store.setState({isConnected: false});
+    store.setState({isConnected: false, isUnreachable});
   }
 
   function connect(): void {
-    disconnect();
+    disconnect(false);
     const token = session.token();
     if (token === null && resortId() === undefined) return;
     link = core.services.sockets.open(token, {
       onOpen() {
         retrier.rest();
+        heardAt = Date.now();
         watchResort();
         store.setState({isConnected: true});
         events.emit('connect');
       },
+      onHeartbeat() {
+        // One that waited while the phone slept says nothing of the present.
+        if (Date.now() - heardAt > LONGEST_SILENCE_MS) startAfresh();
+        else heardAt = Date.now();
+      },
       onEvent(event, payload) {
-        const checked = v.safeParse(SERVER_EVENTS[event], payload);
+        const checked = parseKnown(SERVER_EVENTS[event], payload);
         if (checked.success) events.emit(event, checked.output);
       },
       onClose(refusal) {
-        disconnect();
+        disconnect(!store.getState().isConnected);
         retrier.later();
         if (refusal === 'unauthorized') session.refuse(token);
       },
@@ -97,6 +111,7 @@ export function createRealtime(core: Core, session: Session): Realtime {
 
   return {
     store,
+    heardAt: () => heardAt,
     on: listen,
     onConnect: listener => listen('connect', listener),
     emit: async (event, payload) => link?.emit(event, payload) ?? null,

@@ -7,11 +7,13 @@ import {createLanguage, type Language} from './language';
 import {createNotices, type Notices} from './notices';
 import {createOnboarding, type Onboarding} from './onboarding';
 import {createPreferences, type Preferences} from './preferences';
+import {createServerClock, type ServerClock} from './serverClock';
 
 /** What every feature builds on. */
 export interface Core {
   services: Services;
   stores: DeviceStores;
+  clock: ServerClock;
   queryClient: QueryClient;
   language: Language;
   notices: Notices;
@@ -41,6 +43,7 @@ export function createCore(services: Services): Core {
   return {
     services,
     stores,
+    clock: createServerClock(stores, services.api),
     queryClient: createQueryClient(services),
     language: createLanguage(stores, services.config.locales),
     notices: createNotices(),

@@ -4,6 +4,7 @@ import {ResortStatus} from '../../../shared/contracts/resorts';
 import type {StatusById} from '../../../shared/resort/model';
 import {mergeStatus, statusesNow} from '../../../shared/rules/officialStatus';
 import type {Account} from '../account/createAccount';
+import type {Edit} from '../account/mirror';
 import type {Core} from '../core/createCore';
 
 const CacheSchema = v.object({
@@ -13,6 +14,9 @@ const CacheSchema = v.object({
   ),
 });
 
+type Cache = v.InferOutput<typeof CacheSchema>;
+type Board = Cache['byResort'][string];
+
 /** Times are epoch milliseconds on the server's clock. */
 export interface Statuses {
   statusById: StatusById;
@@ -20,7 +24,7 @@ export interface Statuses {
   updatedAt: number | null;
   /** The same for each slope or lift that the operator has set. */
   updatedAtById: Readonly<Record<string, number | undefined>>;
-  /** When the server last confirmed all of this. */
+  /** Until when all of this is known to have been current. */
   checkedAt: number | null;
 }
 
@@ -36,10 +40,10 @@ const LONGEST_WAIT_MS = 2 ** 31 - 1;
 
 /** The open resort's official status: cached on the device, fetched on each connection and kept live by the socket. */
 export function createStatuses(
-  {stores, resorts, services: {api, lifecycle}}: Core,
-  {realtime}: Account,
+  {stores, resorts, clock, services: {api}}: Core,
+  account: Account,
 ): StoreApi<Statuses> {
-  const cache = stores.open<v.InferOutput<typeof CacheSchema>>({
+  const cache = stores.open<Cache>({
     key: 'liftStatus',
     version: 1,
     schema: CacheSchema,
@@ -49,14 +53,13 @@ export function createStatuses(
   const openId = (): string | undefined =>
     resorts.store.getState().pkg?.resort.id;
   let lapseTimer: ReturnType<typeof setTimeout> | undefined;
-  let pushes = 0;
 
   function publish(): void {
     clearTimeout(lapseTimer);
     const known = cache.getState().byResort[openId() ?? ''];
     if (!known) return store.setState(NONE);
     const {entries, updatedAt, checkedAt} = known;
-    const now = api.serverNow();
+    const now = clock.now();
     const statusById = statusesNow(entries, now);
     const before = store.getState().statusById;
     store.setState({
@@ -79,40 +82,49 @@ export function createStatuses(
     }
   }
 
-  function keep(status: ResortStatus): void {
-    cache.setState(({byResort}) => ({
-      byResort: {
-        ...byResort,
-        [status.resortId]: {...status, checkedAt: api.serverNow()},
-      },
-    }));
+  /** Edits the open resort's board. `change` may give nothing, to leave it. */
+  function onBoard(change: (known?: Board) => Board | undefined): Edit<Cache> {
+    const id = openId() ?? '';
+    return ({byResort}) => {
+      const board = change(byResort[id]);
+      return board ? {byResort: {...byResort, [id]: board}} : {};
+    };
   }
 
-  async function refresh(): Promise<void> {
-    publish();
-    const id = openId();
-    if (id === undefined) return;
-    const pushesBefore = pushes;
-    // Without the server the cached status stands, with its age.
-    const status = await api
-      .call('getStatus', {params: {id}})
-      .catch(() => null);
-    if (!status) return;
-    // A change that was pushed meanwhile is newer than this answer.
-    const pushed = pushes !== pushesBefore && cache.getState().byResort[id];
-    keep(pushed ? mergeStatus(status, pushed) : status);
-  }
+  const {edit, restart} = account.mirror<Cache>({
+    store: cache,
+    isPublic: true,
+    fetch() {
+      const id = openId();
+      if (id === undefined) return null;
+      return api
+        .call('getStatus', {params: {id}})
+        .then(status => onBoard(() => ({...status, checkedAt: clock.now()})));
+    },
+    stamp(at) {
+      const checkedAt = at + clock.store.getState().offsetMs;
+      return onBoard(known => known && {...known, checkedAt});
+    },
+  });
 
-  cache.subscribe(publish);
+  account.realtime.on('status:changed', news => {
+    if (news.resortId !== openId()) return;
+    edit(
+      onBoard(known =>
+        mergeStatus(known, {
+          checkedAt: known?.checkedAt ?? clock.now(),
+          ...news,
+        }),
+      ),
+    );
+  });
   resorts.store.subscribe(({pkg}, before) => {
-    if (pkg !== before.pkg) void refresh();
+    if (pkg === before.pkg) return;
+    publish();
+    restart();
   });
-  lifecycle.onForegroundChange(isForeground => isForeground && void refresh());
-  realtime.onConnect(() => void refresh());
-  realtime.on('status:changed', status => {
-    if (status.resortId !== openId()) return;
-    pushes += 1;
-    keep(mergeStatus(cache.getState().byResort[status.resortId], status));
-  });
+  cache.subscribe(publish);
+  clock.store.subscribe(publish);
+  publish();
   return store;
 }

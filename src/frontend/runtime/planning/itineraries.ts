@@ -43,17 +43,13 @@ export function createItineraries(
     list: () => needs.account.call('listItineraries', {}),
     save: 'saveItinerary',
     delete: 'deleteItinerary',
+    place: (items, item) =>
+      items.some(({id}) => id === item.id)
+        ? items.map(each => (each.id === item.id ? item : each))
+        : [...items, item],
   });
   const all = (): Itinerary[] => list.store.getState().items;
   const find = (id?: string) => all().find(itinerary => itinerary.id === id);
-
-  function put(itinerary: Itinerary): void {
-    const old = find(itinerary.id);
-    const items = old
-      ? all().map(each => (each === old ? itinerary : each))
-      : [...all(), itinerary];
-    list.put(items, itinerary);
-  }
 
   return {
     store: list.store,
@@ -77,12 +73,12 @@ export function createItineraries(
         savedName: name,
         createdAt: old?.createdAt ?? new Date().toISOString(),
       };
-      put(itinerary);
+      list.put(itinerary);
       return itinerary.id;
     },
     rename(id, savedName) {
       const itinerary = find(id);
-      if (itinerary) put({...itinerary, savedName});
+      if (itinerary) list.put({...itinerary, savedName});
     },
   };
 }

@@ -28,6 +28,7 @@ export function createSkiRoom(needs: Core & {account: Account}): SkiRoom {
     list: () => needs.account.call('listDeparturePoints', {}),
     save: 'saveDeparturePoint',
     delete: 'deleteDeparturePoint',
+    place: withPoint,
     // A default that was chosen here and is not yet sent beats the account's.
     tidy: (points, pending) =>
       pending
@@ -37,14 +38,9 @@ export function createSkiRoom(needs: Core & {account: Account}): SkiRoom {
   const points = (): DeparturePoint[] => list.store.getState().items;
   const find = (id: string) => points().find(point => point.id === id);
 
-  function put(point: DeparturePoint): void {
-    const all = withPoint(points(), point);
-    list.put(all, all.find(({id}) => id === point.id) ?? point);
-  }
-
   function change(id: string, changes: Partial<DeparturePoint>): void {
     const point = find(id);
-    if (point) put({...point, ...changes});
+    if (point) list.put({...point, ...changes});
   }
 
   return {
@@ -53,7 +49,7 @@ export function createSkiRoom(needs: Core & {account: Account}): SkiRoom {
     add(resortId, name, {lat, lng, altitudeM = null}) {
       const id = needs.services.cryptography.uuid();
       if (!hasRoomFor(points(), {id, resortId})) return false;
-      put({id, resortId, name, lat, lng, altitudeM, isDefault: false});
+      list.put({id, resortId, name, lat, lng, altitudeM, isDefault: false});
       return true;
     },
     rename: (id, name) => change(id, {name}),
@@ -65,7 +61,7 @@ export function createSkiRoom(needs: Core & {account: Account}): SkiRoom {
         ({resortId, isDefault}) => isDefault && resortId === removed?.resortId,
       );
       // The server might choose another heir than the one that the skier now sees.
-      if (removed?.isDefault && heir) put(heir);
+      if (removed?.isDefault && heir) list.put(heir);
     },
   };
 }

@@ -3,6 +3,7 @@ import type {StoreApi} from 'zustand';
 import type {DeparturePoint, Itinerary} from '../../../shared/contracts/saved';
 import {mergeSaved} from '../../../shared/rules/sync';
 import type {Account} from '../account/createAccount';
+import type {Edit} from '../account/mirror';
 import type {Core} from '../core/createCore';
 
 type Item = DeparturePoint | Itinerary;
@@ -13,14 +14,16 @@ interface Declaration<T extends Item> {
   list: () => Promise<{items: T[]; deletedIds: string[]}>;
   save: 'saveDeparturePoint' | 'saveItinerary';
   delete: 'deleteDeparturePoint' | 'deleteItinerary';
+  /** Adds an item to the list, or replaces the one with its id. */
+  place(items: T[], item: T): T[];
   /** Restores the list's own rules after a merge. `pending` are the items whose change is still queued. */
   tidy?: (items: T[], pending: T[]) => T[];
 }
 
 export interface SyncedList<T extends Item> {
   store: StoreApi<{items: T[]}>;
-  /** Stores the whole list and queues the changed item for the server. */
-  put(items: T[], changed: T): void;
+  /** Stores a new or changed item, and queues it for the server. */
+  put(item: T): void;
   remove(id: string): void;
   /** Merges with the account's copy. Does nothing for a guest, and never rejects. */
   sync(): Promise<void>;
@@ -31,7 +34,7 @@ export function createSyncedList<T extends Item>(
   {stores, account}: Core & {account: Account},
   declaration: Declaration<T>,
 ): SyncedList<T> {
-  const {key, save, tidy = items => items} = declaration;
+  const {key, save, place, tidy = items => items} = declaration;
   const {outbox} = account;
   const store = stores.open<{items: T[]}>({
     key,
@@ -39,7 +42,6 @@ export function createSyncedList<T extends Item>(
     schema: v.object({items: v.array(declaration.schema)}),
     initial: {items: []},
   });
-  let syncing = Promise.resolve();
 
   function upload(item: T): void {
     outbox.enqueue(
@@ -47,11 +49,6 @@ export function createSyncedList<T extends Item>(
       {params: {id: item.id}, body: item},
       `${key}:${item.id}`,
     );
-  }
-
-  function drop(id: string): void {
-    const kept = store.getState().items.filter(item => item.id !== id);
-    store.setState({items: tidy(kept, [])});
   }
 
   const waitingIds = (name: typeof save | typeof declaration.delete) =>
@@ -67,46 +64,47 @@ export function createSyncedList<T extends Item>(
       return refusal !== null && item.success ? [item.output] : [];
     });
 
-  async function merge(): Promise<void> {
+  async function fetch(): Promise<Edit<{items: T[]}>> {
     await outbox.flush();
-    if (!account.session.getState().user) return;
     // Read before asking: a write that lands meanwhile may be missing from the answer.
-    const {items: local} = store.getState();
     const savedIds = waitingIds(save);
     const deletedIds = waitingIds(declaration.delete);
     const server = await declaration.list();
-    if (store.getState().items !== local) return merge();
-
-    const merged = mergeSaved([...local, ...turnedAway()], server, {
-      savedIds,
-      deletedIds,
-    });
-    const pending = local.filter(({id}) => savedIds.includes(id));
-    const items = tidy(merged.items, pending);
-    store.setState({items});
-    const missing = new Set(merged.toUpload.map(({id}) => id));
-    items.filter(({id}) => missing.has(id)).forEach(upload);
+    return ({items: local}) => {
+      const merged = mergeSaved([...local, ...turnedAway()], server, {
+        savedIds,
+        deletedIds,
+      });
+      const pending = local.filter(({id}) => savedIds.includes(id));
+      const items = tidy(merged.items, pending);
+      const missing = new Set(merged.toUpload.map(({id}) => id));
+      items.filter(({id}) => missing.has(id)).forEach(upload);
+      return {items};
+    };
   }
 
-  // Offline, the next connection tries again.
-  const sync = (): Promise<void> =>
-    (syncing = syncing.then(merge).catch(() => undefined));
+  const {edit, refresh} = account.mirror({store, fetch});
+  const drop = (id: string): void =>
+    edit(({items}) => ({
+      items: tidy(
+        items.filter(item => item.id !== id),
+        [],
+      ),
+    }));
 
   outbox.onOutcome(save, ({refusal}, entry) => {
     if (refusal !== 'deleted') return;
     outbox.dismiss(entry.id);
     drop(entry.input.params.id);
   });
-  account.onSignIn(() => void sync());
-  account.realtime.on('session:ready', () => void sync());
   account.onSignOut(reason => reason !== 'lapsed' && stores.erase([key]));
 
   return {
     store,
-    sync,
-    put(items, changed) {
-      store.setState({items});
-      upload(changed);
+    sync: refresh,
+    put(item) {
+      edit(({items}) => ({items: place(items, item)}));
+      upload(store.getState().items.find(({id}) => id === item.id) ?? item);
     },
     remove(id) {
       outbox.enqueue(declaration.delete, {params: {id}}, `${key}:${id}`);

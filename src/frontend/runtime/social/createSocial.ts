@@ -5,11 +5,9 @@ import {createFriends, type Friends} from './friends';
 import {watchReportedClosed} from './reportedClosed';
 import {createReports, type Reports} from './reports';
 import {alertOfRequests} from './requestAlerts';
-import {createServerClock, type ServerClock} from './serverClock';
 import {createSharing, type Sharing} from './sharing';
 
 export interface Social {
-  clock: ServerClock;
   friends: Friends;
   sharing: Sharing;
   reports: Reports;
@@ -20,15 +18,13 @@ export interface Social {
   unblock(userId: string): void;
 }
 
-export function createSocial(base: Core & {account: Account}): Social {
-  const {outbox} = base.account;
-  const needs = {...base, clock: createServerClock(base)};
+export function createSocial(needs: Core & {account: Account}): Social {
+  const {outbox} = needs.account;
   const friends = createFriends(needs);
   const reports = createReports(needs);
   alertOfRequests(needs, friends.store);
 
   return {
-    clock: needs.clock,
     friends,
     sharing: createSharing(needs, friends.store),
     reports,

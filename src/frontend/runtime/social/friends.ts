@@ -6,7 +6,9 @@ import {
   type SentRequest,
 } from '../../../shared/contracts/friends';
 import {friendPresence} from '../../../shared/rules/friends';
-import {createMirror, keepOnly, type Mirror, type SocialNeeds} from './mirror';
+import type {Account} from '../account/createAccount';
+import {keepOnly, type Mirror} from '../account/mirror';
+import type {Core} from '../core/createCore';
 import {unsentRemovals} from './unsentRemovals';
 
 const FriendsSchema = v.object({
@@ -96,7 +98,7 @@ function withoutExpired(
   };
 }
 
-export function createFriends(needs: SocialNeeds): Friends {
+export function createFriends(needs: Core & {account: Account}): Friends {
   const {account, clock, stores, services} = needs;
   const {outbox, realtime} = account;
   const store = stores.open({
@@ -105,24 +107,26 @@ export function createFriends(needs: SocialNeeds): Friends {
     schema: FriendsSchema,
     initial: NOBODY,
   });
-  const {link, refresh, doubt, edit, hear} = createMirror<FriendsState>(needs, {
-    store,
-    empty: NOBODY,
-    fetch: () =>
-      account
-        .call('listFriends', {})
-        .then(answer => withFrozenDots(answer, store.getState().friends)),
-    tidy(list) {
-      const parting = unsentRemovals(outbox, 'removeFriend', 'block');
-      return withoutExpired(without(...parting)(list), clock.now());
-    },
-  });
+  const {link, refresh, refreshUnlessFetching, edit} =
+    account.mirror<FriendsState>({
+      store,
+      empty: NOBODY,
+      fetch: () =>
+        account
+          .call('listFriends', {})
+          .then(answer => known => withFrozenDots(answer, known.friends)),
+      stamp: updatedAt => () => ({updatedAt}),
+      tidy(list) {
+        const parting = unsentRemovals(outbox, 'removeFriend', 'block');
+        return withoutExpired(without(...parting)(list), clock.now());
+      },
+    });
   const forget = (userId: string): void => edit(without(userId));
 
-  realtime.on('friend:changed', friend => hear(withFriend(friend)));
-  realtime.on('friend:gone', ({userId}) => hear(without(userId)));
+  realtime.on('friend:changed', friend => edit(withFriend(friend)));
+  realtime.on('friend:gone', ({userId}) => edit(without(userId)));
   realtime.on('friend:request', request =>
-    hear(({friends, requests}) => ({
+    edit(({friends, requests}) => ({
       requests: friends.some(({userId}) => userId === request.userId)
         ? requests
         : [
@@ -132,12 +136,12 @@ export function createFriends(needs: SocialNeeds): Friends {
     })),
   );
   realtime.on('friend:position', position => {
-    hear(withPosition(position));
+    edit(withPosition(position));
     // It may have overtaken the news of a friendship.
     if (
       !store.getState().friends.some(({userId}) => userId === position.userId)
     )
-      doubt();
+      refreshUnlessFetching();
   });
   for (const write of ['removeFriend', 'block'] as const) {
     outbox.onOutcome(write, ({refusal}, {input}) => {

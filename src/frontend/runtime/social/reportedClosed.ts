@@ -2,12 +2,12 @@ import {createStore, type StoreApi} from 'zustand';
 import {shallow} from 'zustand/shallow';
 import {reportTargetsOf} from '../../../shared/resort/reportTargets';
 import {reportedClosedIds} from '../../../shared/rules/reports';
-import type {SocialNeeds} from './mirror';
+import type {Core} from '../core/createCore';
 import type {ReportsState} from './reports';
 
 /** Lifts with a live "closed" report, and every piece of such a piste. The array changes only with its content. */
 export function watchReportedClosed(
-  {resorts, clock}: SocialNeeds,
+  {resorts, clock}: Core,
   reports: StoreApi<ReportsState>,
 ): StoreApi<{ids: string[]}> {
   const store = createStore<{ids: string[]}>(() => ({ids: []}));

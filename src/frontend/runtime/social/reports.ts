@@ -8,7 +8,9 @@ import {
 } from '../../../shared/contracts/reports';
 import {isReportLive, REPORT_INTERVAL_MS} from '../../../shared/rules/reports';
 import {ApiFailure} from '../../services/api/ApiFailure';
-import {createMirror, keepOnly, type Mirror, type SocialNeeds} from './mirror';
+import type {Account} from '../account/createAccount';
+import {keepOnly, type Mirror} from '../account/mirror';
+import type {Core} from '../core/createCore';
 import {unsentRemovals} from './unsentRemovals';
 
 const m = defineMessages({
@@ -71,51 +73,47 @@ const withVote =
   });
 
 /** The live reports of the open resort, and of no other: a copy that is not kept up would keep erased ones. */
-export function createReports(needs: SocialNeeds): Reports {
+export function createReports(needs: Core & {account: Account}): Reports {
   const {account, clock, stores, resorts, notices, language, services} = needs;
   const {outbox, realtime} = account;
   const openId = (): string | null => resorts.library.getState().currentId;
-  const {store, link, refresh, edit, hear, clear} = createMirror<ReportsState>(
-    needs,
-    {
-      store: stores.open({
-        key: 'reports',
-        version: 1,
-        schema: ReportsSchema,
-        initial: NONE,
-      }),
-      empty: NONE,
-      fetch() {
-        const id = openId();
-        if (id === null) return null;
-        return account
-          .call('listReports', {params: {id}})
-          .then(reports => ({reports}));
-      },
-      tidy(state) {
-        const blocked = unsentRemovals(outbox, 'block');
-        return dropping(
-          report =>
-            report.resortId !== openId() ||
-            !isReportLive(report, clock.now()) ||
-            blocked.includes(report.authorId),
-        )(state);
-      },
+  const {store, link, refresh, edit, restart} = account.mirror<ReportsState>({
+    store: stores.open({
+      key: 'reports',
+      version: 1,
+      schema: ReportsSchema,
+      initial: NONE,
+    }),
+    empty: NONE,
+    fetch() {
+      const id = openId();
+      if (id === null) return null;
+      return account
+        .call('listReports', {params: {id}})
+        .then(reports => () => ({reports}));
     },
-  );
+    stamp: updatedAt => () => ({updatedAt}),
+    tidy(state) {
+      const blocked = unsentRemovals(outbox, 'block');
+      return dropping(
+        report =>
+          report.resortId !== openId() ||
+          !isReportLive(report, clock.now()) ||
+          blocked.includes(report.authorId),
+      )(state);
+    },
+  });
   const forgetAuthor = (userId: string): void =>
     edit(dropping(({authorId}) => authorId === userId));
   /** The posts whose form is still open, and will show a refusal itself. */
   const watched = new Set<string | undefined>();
 
   resorts.library.subscribe(({currentId}, before) => {
-    if (currentId === before.currentId) return;
-    clear();
-    void refresh();
+    if (currentId !== before.currentId) restart();
   });
-  realtime.on('report:changed', report => hear(withReport(report)));
+  realtime.on('report:changed', report => edit(withReport(report)));
   realtime.on('report:gone', ({ids}) =>
-    hear(dropping(({id}) => ids.includes(id))),
+    edit(dropping(({id}) => ids.includes(id))),
   );
 
   outbox.onOutcome('postReport', ({answer}, {input}) => {

@@ -12,7 +12,8 @@ import {
   UPLOAD_INTERVAL_MS,
 } from '../../../shared/rules/positionSharing';
 import type {Unsubscribe} from '../../services/types';
-import type {SocialNeeds} from './mirror';
+import type {Account} from '../account/createAccount';
+import type {Core} from '../core/createCore';
 import {unsentRemovals} from './unsentRemovals';
 
 export interface Sharing {
@@ -22,7 +23,13 @@ export interface Sharing {
 
 /** Uploads the position for friends. Fixes drive it, since Android pauses timers in the background. */
 export function createSharing(
-  {account, clock, position, resorts, services: {lifecycle}}: SocialNeeds,
+  {
+    account,
+    clock,
+    position,
+    resorts,
+    services: {lifecycle},
+  }: Core & {account: Account},
   friends: StoreApi<FriendList>,
 ): Sharing {
   const {outbox, realtime, session} = account;

@@ -31,6 +31,7 @@ import {
   MINUTE_MS,
   SECOND_MS,
 } from '../../../shared/time/durations';
+import {ApiFailure} from '../../services/api/ApiFailure';
 import {toFix} from '../../services/location/toFix';
 
 const server = serverForTests();
@@ -272,11 +273,11 @@ test('a new friend’s position is kept though it overtakes the news of the frie
 test('a change of the phone’s clock while the app is open is noticed', async () => {
   const [ana] = await registerSkiers(server, 'Ana');
   const intervals = jest.spyOn(globalThis, 'setInterval');
-  const {social} = await openSignedIn(ana, {mounted: false});
+  const {clock} = await openSignedIn(ana, {mounted: false});
   shiftPhoneClock(-HOUR_MS);
   for (const [tick] of intervals.mock.calls) tick();
   await until(() =>
-    expect(social.clock.store.getState().offsetMs / HOUR_MS).toBeCloseTo(1, 1),
+    expect(clock.store.getState().offsetMs / HOUR_MS).toBeCloseTo(1, 1),
   );
   await quitApp();
   intervals.mockRestore();
@@ -323,4 +324,63 @@ test('offline, copies age by the server’s clock though the phone’s is a day 
   expect(await keptAfter(2 * HOUR_MS)).toEqual([0, 0, 1, 1]);
   expect(await keptAfter(18 * HOUR_MS)).toEqual([0, 0, 0, 1]);
   expect(await keptAfter(6 * DAY_MS)).toEqual([0, 0, 0, 0]);
+});
+
+describe('every mirror', () => {
+  /** Lets a test change the server's answers on their way to the app. */
+  function tamperWith(app, name, change) {
+    const {api} = app.services;
+    const {call} = api;
+    api.call = async (...parameters) => {
+      const answer = await call(...parameters);
+      return parameters[0] === name ? change(answer) : answer;
+    };
+  }
+
+  test.each([
+    'getMe',
+    'getStatus',
+    'listFriends',
+    'listReports',
+    'listSosAlerts',
+    'listDeparturePoints',
+    'listItineraries',
+  ])('asks again when %s fails on a live connection', async name => {
+    const [ana] = await registerSkiers(server, 'Ana');
+    const app = await openSignedIn(ana, {mounted: false});
+    let tries = 0;
+    tamperWith(app, name, () => {
+      tries += 1;
+      throw new ApiFailure();
+    });
+    setAppState('active');
+    await until(() => expect(tries).toBeGreaterThan(0));
+    const before = tries;
+    await until(() => {
+      shiftPhoneClock(5 * SECOND_MS);
+      app.position.receive(toFix(readingAt(village, false), 'seaLevel'));
+      expect(tries).toBeGreaterThan(before);
+    });
+  });
+
+  test('is current until the last sign of life, but not through a sleep', async () => {
+    const [ana] = await registerSkiers(server, 'Ana');
+    const sockets = memorySockets();
+    sockets.admit(ana.token);
+    const app = await openSignedIn(ana, {mounted: false, services: {sockets}});
+    const minutesOld = () =>
+      [
+        app.clock.now() - app.map.statuses.getState().checkedAt,
+        Date.now() - app.social.friends.store.getState().updatedAt,
+      ].map(ms => Math.round(Math.abs(ms) / MINUTE_MS));
+    await until(() => expect(minutesOld()).toEqual([0, 0]));
+    await server.stopAnswering('refuse');
+    for (let beat = 0; beat < 15; beat++) {
+      shiftPhoneClock(24 * SECOND_MS);
+      sockets.heartbeat();
+    }
+    shiftPhoneClock(HOUR_MS);
+    sockets.heartbeat();
+    expect(minutesOld()).toEqual([60, 60]);
+  });
 });

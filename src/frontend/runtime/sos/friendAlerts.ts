@@ -8,8 +8,10 @@ import {
   type AlertSetting,
 } from '../../wording/sosWords';
 import type {Account} from '../account/createAccount';
+import {keepOnly} from '../account/mirror';
 import type {Social} from '../social/createSocial';
 import {onFriendGone} from '../social/onFriendGone';
+import {unsentRemovals} from '../social/unsentRemovals';
 import type {Core} from '../core/createCore';
 import {knownResorts} from './whereabouts';
 
@@ -25,11 +27,25 @@ export interface FriendAlerts {
 
 const slotOf = ({userId}: SosAlert): string => `sos:${userId}`;
 
+/** A sender's better position comes under the same id, and is news only if it is their first. */
+const isNews = (alert: SosAlert, known: SosAlert | undefined): boolean =>
+  known?.id !== alert.id || (known.lat === null && alert.lat !== null);
+
+const ofSender = (alerts: KeptAlert[], {userId}: SosAlert) =>
+  alerts.find(each => each.userId === userId);
+
+function withAlert(alerts: KeptAlert[], alert: SosAlert): KeptAlert[] {
+  const known = ofSender(alerts, alert);
+  if (known && known.id !== alert.id && known.at > alert.at) return alerts;
+  const isSeen = !isNews(alert, known) && !!known?.isSeen;
+  return [{...alert, isSeen}, ...alerts.filter(each => each !== known)];
+}
+
 export function createFriendAlerts(
   needs: Core & {account: Account; social: Social},
 ): FriendAlerts {
-  const {services, resorts, language, account} = needs;
-  const {notifier, api, lifecycle} = services;
+  const {services, resorts, language, account, clock} = needs;
+  const {notifier} = services;
   const store = needs.stores.open<{alerts: KeptAlert[]}>({
     key: 'sosAlerts',
     version: 1,
@@ -39,58 +55,57 @@ export function createFriendAlerts(
   const setting = (): AlertSetting => ({
     pkg: resorts.store.getState().pkg,
     resorts: knownResorts(needs),
-    now: api.serverNow(),
+    now: clock.now(),
   });
 
-  function drop(isGone: (alert: KeptAlert) => boolean): void {
-    const {alerts} = store.getState();
-    const gone = alerts.filter(isGone);
-    if (gone.length === 0) return;
-    store.setState({alerts: alerts.filter(alert => !gone.includes(alert))});
-    for (const alert of gone) void notifier.dismiss(slotOf(alert));
-  }
-
-  const dropExpired = (): void =>
-    drop(({at}) => api.serverNow() - Date.parse(at) >= WHEREABOUTS_LIFE_MS);
-
-  // Each connection replays the last day's alerts, and a sender's better position comes under the same id.
-  function receive(alert: SosAlert): void {
-    const {alerts} = store.getState();
-    const known = alerts.find(({userId}) => userId === alert.userId);
-    const isSame = known?.id === alert.id;
-    if (known && !isSame && known.at > alert.at) return;
-    const isNews = !isSame || (known.lat === null && alert.lat !== null);
-    const kept = {...alert, isSeen: !isNews && known.isSeen};
-    store.setState({alerts: [kept, ...alerts.filter(each => each !== known)]});
-    if (!isNews) return;
+  store.subscribe(({alerts}, before) => {
     const {intl} = language.store.getState();
-    const body = alertLines(intl, alert, setting()).join('\n');
-    void notifier.notify(alertTitle(intl, alert), body, slotOf(alert));
-  }
-
-  /** A friend who left while the phone was offline is simply missing from the list. */
-  async function dropUnlisted(): Promise<void> {
-    const ids = store.getState().alerts.map(({id}) => id);
-    if (ids.length === 0) return;
-    const listed = await account.call('listSosAlerts', {});
-    drop(({id}) => ids.includes(id) && listed.every(each => each.id !== id));
-  }
-
-  account.realtime.on('sos:alert', receive);
-  account.realtime.on('session:ready', () => {
-    // The next connection tries again.
-    dropUnlisted().catch(() => undefined);
+    for (const alert of before.alerts) {
+      if (!ofSender(alerts, alert)) void notifier.dismiss(slotOf(alert));
+    }
+    for (const alert of alerts) {
+      if (!isNews(alert, ofSender(before.alerts, alert))) continue;
+      const body = alertLines(intl, alert, setting()).join('\n');
+      void notifier.notify(alertTitle(intl, alert), body, slotOf(alert));
+    }
   });
-  onFriendGone(needs.social, id => drop(({userId}) => userId === id));
-  account.onSignOut(() => drop(() => true));
-  lifecycle.onForegroundChange(dropExpired);
-  dropExpired();
+
+  const {edit} = account.mirror<{alerts: KeptAlert[]}>({
+    store,
+    empty: {alerts: []},
+    fetch: () =>
+      account.call('listSosAlerts', {}).then(listed => ({alerts}) => ({
+        alerts: listed.reduceRight(
+          withAlert,
+          alerts.filter(({id}) => listed.some(each => each.id === id)),
+        ),
+      })),
+    tidy({alerts}) {
+      const removed = unsentRemovals(account.outbox, 'removeFriend', 'block');
+      return {
+        alerts: keepOnly(
+          alerts,
+          ({at, userId}) =>
+            clock.now() - Date.parse(at) < WHEREABOUTS_LIFE_MS &&
+            !removed.includes(userId),
+        ),
+      };
+    },
+  });
+  account.realtime.on('sos:alert', alert =>
+    edit(({alerts}) => ({alerts: withAlert(alerts, alert)})),
+  );
+  onFriendGone(needs.social, id =>
+    edit(({alerts}) => ({
+      alerts: keepOnly(alerts, ({userId}) => userId !== id),
+    })),
+  );
 
   return {
     store,
     setting,
     markSeen: id =>
-      store.setState(({alerts}) => ({
+      edit(({alerts}) => ({
         alerts: alerts.map(alert =>
           alert.userId === id ? {...alert, isSeen: true} : alert,
         ),

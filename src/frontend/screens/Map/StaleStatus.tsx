@@ -20,12 +20,12 @@ const STALE_AFTER_MS = 5 * MINUTE_MS;
 /** Warns that a lift shown as open may have closed since the server was last heard. */
 export function StaleStatus(): ReactElement | null {
   const intl = useIntl();
-  const {account, services} = useRuntime();
+  const {account, clock} = useRuntime();
   const {updatedAt, checkedAt} = useStatuses();
   const isLive = useStore(account.realtime.store, state => state.isConnected);
   useNow(MINUTE_MS);
   if (isLive || updatedAt === null || checkedAt === null) return null;
-  const ageMs = services.api.serverNow() - checkedAt;
+  const ageMs = clock.now() - checkedAt;
   if (ageMs < STALE_AFTER_MS) return null;
   return (
     <View style={styles.plate}>

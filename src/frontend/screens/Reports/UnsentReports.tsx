@@ -52,7 +52,7 @@ export type WaitingReport = Post['input']['body'] & {
 /** The open resort's posts that wait in the outbox, newest first. */
 export function useWaitingReports(): WaitingReport[] {
   const pkg = useResort();
-  const {clock} = useRuntime().social;
+  const {clock} = useRuntime();
   const myId = useUser()?.id;
   const mine = useReports().filter(({authorId}) => authorId === myId);
   /** The server took it, but its answer was lost. */

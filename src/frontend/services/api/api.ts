@@ -15,8 +15,8 @@ import {
 import {ApiError} from '../../../shared/contracts/errors';
 import type {Resort} from '../../../shared/contracts/resorts';
 import {MAX_PACKAGE_BYTES} from '../../../shared/package/container';
-import {clockOffsetMs} from '../../../shared/rules/clocks';
 import {ApiFailure} from './ApiFailure';
+import {parseKnown} from './parseKnown';
 
 const CALL_TIMEOUT_MS = 10_000;
 const DOWNLOAD_TIMEOUT_MS = 120_000;
@@ -32,8 +32,8 @@ export interface Api {
     resort: Resort,
     onBytes: (received: number) => void,
   ): Promise<Uint8Array<ArrayBuffer>>;
-  /** The phone's clock, corrected by the server's latest answer. */
-  serverNow(): number;
+  /** Tells the one listener the server's time at each answer. */
+  onServerTime(listener: (serverTime: string) => void): void;
 }
 
 interface CallParts {
@@ -44,7 +44,7 @@ interface CallParts {
 
 export function createApi(serverUrl: string): Api {
   const http = axios.create({baseURL: serverUrl, validateStatus: null});
-  let offsetMs = 0;
+  let tellTime: ((serverTime: string) => void) | undefined;
 
   async function send(request: AxiosRequestConfig): Promise<AxiosResponse> {
     const response = await http.request(request).catch(() => {
@@ -71,11 +71,11 @@ export function createApi(serverUrl: string): Api {
         },
         timeout: CALL_TIMEOUT_MS,
       });
-      const answer = v.safeParse(endpoint.answer ?? v.unknown(), response.data);
+      const answer = parseKnown(endpoint.answer ?? v.unknown(), response.data);
       const serverTime: unknown = response.headers[SERVER_TIME_HEADER];
       if (!answer.success || typeof serverTime !== 'string')
         throw new ApiFailure();
-      offsetMs = clockOffsetMs(serverTime, Date.now());
+      tellTime?.(serverTime);
       return answer.output as Answer<Endpoints[typeof name]>;
     },
     async downloadPackage({id, packageVersion, package: file}, onBytes) {
@@ -89,6 +89,6 @@ export function createApi(serverUrl: string): Api {
       });
       return new Uint8Array(response.data as ArrayBuffer);
     },
-    serverNow: () => Date.now() + offsetMs,
+    onServerTime: listener => void (tellTime = listener),
   };
 }

@@ -1,6 +1,9 @@
+import * as v from 'valibot';
 import {until} from '../../../../testing/phone/accounts';
 import {serverForTests} from '../../../../testing/phone/launchApp';
 import {memorySockets} from '../../../../testing/phone/memorySockets';
+import {ResortStatus, StatusEntry} from '../../../shared/contracts/resorts';
+import {parseKnown} from '../api/parseKnown';
 import {createSockets} from './sockets';
 
 const server = serverForTests();
@@ -39,6 +42,7 @@ describe.each([
     const log = [];
     const link = sockets.open(token, {
       onOpen: () => log.push('open'),
+      onHeartbeat() {},
       onEvent: (event, {reason}) =>
         log.push(reason ? `${event} ${reason}` : event),
       onClose: refusal => log.push(refusal ? `close ${refusal}` : 'close'),
@@ -96,4 +100,20 @@ describe.each([
     await kept.hears('open', 'close');
     await closed.hears('open');
   });
+});
+
+test('an item that this release does not understand is left out of its list', () => {
+  const known = {
+    targetType: 'lift',
+    targetId: 'w1',
+    status: 'closed',
+    updatedAt: '2027-01-06T08:00:00.000Z',
+    lapsesAt: null,
+  };
+  const entries = [{...known, status: 'on_hold'}, known, null];
+  const board = {resortId: 'laax', updatedAt: null, entries};
+  expect(parseKnown(v.array(StatusEntry), entries).output).toEqual([known]);
+  expect(parseKnown(ResortStatus, board).output.entries).toEqual([known]);
+  for (const broken of [{...board, resortId: 7}, '<html>', null])
+    expect(parseKnown(ResortStatus, broken).success).toBe(false);
 });

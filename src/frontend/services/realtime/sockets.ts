@@ -31,6 +31,7 @@ export function createSockets(serverUrl: string): Sockets {
       const channels = user ? [status, user] : [status];
 
       function close(): void {
+        manager.off('ping');
         for (const channel of channels) channel.off().disconnect();
       }
       function end(refusal?: ErrorCode): void {
@@ -38,6 +39,7 @@ export function createSockets(serverUrl: string): Sockets {
         listener.onClose(refusal);
       }
 
+      manager.on('ping', listener.onHeartbeat);
       for (const channel of channels) {
         for (const event of EVENTS)
           channel.on(event, payload => listener.onEvent(event, payload));

@@ -8,6 +8,8 @@ import type {
 
 export interface LinkListener {
   onOpen(): void;
+  /** The server's sign of life, about every 25 s. */
+  onHeartbeat(): void;
   /** The payload has not been checked yet. */
   onEvent(event: ServerEvent, payload: unknown): void;
   /** Called once, with the server's reason if it refused. Nothing is heard after it. */

@@ -2,7 +2,7 @@ import type {ReactElement} from 'react';
 import {defineMessages, useIntl} from 'react-intl';
 import {StyleSheet} from 'react-native';
 import {useStore} from 'zustand';
-import type {Dated, Mirror} from '../../runtime/social/mirror';
+import type {Dated, Mirror} from '../../runtime/account/mirror';
 import {useNow} from '../../hooks/useNow';
 import {formatClock} from '../../wording/format';
 import {space} from '../../lib/theme';

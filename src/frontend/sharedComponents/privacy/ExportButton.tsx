@@ -27,12 +27,12 @@ const m = defineMessages({
 /** Saves or shares everything as JSON, and never passes off a part as the whole. */
 export function ExportButton({label}: {label: string}): ReactElement {
   const intl = useIntl();
-  const {account, services} = useRuntime();
+  const {account, clock, services} = useRuntime();
   const hasAccount = useHasAccount();
   const {mutate, isPending, error} = useMutation({
     async mutationFn(withServer: boolean) {
       const server = withServer ? await account.call('getMyData', {}) : null;
-      const now = services.api.serverNow();
+      const now = clock.now();
       const document = exportDocument(server, account.phoneContents(), now);
       await services.dataExport.offer(JSON.stringify(document, null, 2));
     },

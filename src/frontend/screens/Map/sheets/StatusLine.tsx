@@ -31,13 +31,12 @@ export function useStatusAge(
   updatedAt: number | null | undefined,
 ): string | null {
   const intl = useIntl();
-  const {account, services} = useRuntime();
+  const {account, clock} = useRuntime();
   const {checkedAt} = useStatuses();
   const isLive = useStore(account.realtime.store, state => state.isConnected);
   useNow();
   if (updatedAt == null || checkedAt === null) return null;
-  const ageOf = (at: number): string =>
-    formatAge(intl, services.api.serverNow() - at);
+  const ageOf = (at: number): string => formatAge(intl, clock.now() - at);
   const updated = intl.formatMessage(m.updated, {age: ageOf(updatedAt)});
   return isLive
     ? updated

@@ -1,0 +1,165 @@
+// A mirror is the phone's saved copy of something on the server. It is fetched on each
+// connection, kept live by events and the user's own edits, and fetched again after a failure.
+import {createStore, type StoreApi} from 'zustand';
+import {shallow} from 'zustand/shallow';
+import {MINUTE_MS, SECOND_MS} from '../../../shared/time/durations';
+import type {Core} from '../core/createCore';
+import type {Realtime} from './realtime';
+import {createRetrier} from './retrier';
+import type {Session} from './session';
+
+const TIDY_EVERY_MS = 10 * SECOND_MS;
+
+/** It may run twice: on the copy, and again on an answer that was on its way. */
+export type Edit<State> = (state: State) => Partial<State>;
+
+export interface Dated {
+  /** Until when the copy is known to have matched the server, by the phone's clock. */
+  updatedAt: number | null;
+}
+
+export interface Mirror<State> {
+  store: StoreApi<State>;
+  link: StoreApi<{isOffline: boolean}>;
+  /** Never rejects. */
+  refresh(): Promise<void>;
+  refreshUnlessFetching(): void;
+  /** Changes the copy, and any answer that is on its way, which may predate the change. */
+  edit(change: Edit<State>): void;
+  /** For a change of subject: answers on their way are ignored, and a new one is fetched. */
+  restart(): void;
+}
+
+export interface MirrorSource<State> {
+  store: StoreApi<State>;
+  /** Gives the edit that brings the copy up to date, which runs once. Null when there is nothing to ask for. */
+  fetch(): Promise<Edit<State>> | null;
+  /** Guests have this copy too. */
+  isPublic?: boolean;
+  /** What a sign-out or a restart leaves. Without it the copy stays. */
+  empty?: State;
+  /** Drops what has expired or is unwanted. A list that loses nothing must stay the same array. */
+  tidy?: Edit<State>;
+  /** Records that the copy matched the server at this moment of the phone's clock. */
+  stamp?(at: number): Edit<State>;
+}
+
+/** The list itself if it loses nothing, so that nothing is saved or drawn again. */
+export function keepOnly<Item>(
+  items: Item[],
+  isKept: (item: Item) => boolean,
+): Item[] {
+  return items.every(isKept) ? items : items.filter(isKept);
+}
+
+export function createMirror<State extends object>(
+  core: Core,
+  session: Session,
+  realtime: Realtime,
+  {store, fetch, isPublic, empty, tidy, stamp}: MirrorSource<State>,
+): Mirror<State> {
+  const {lifecycle} = core.services;
+  const link = createStore(() => ({isOffline: false}));
+  const retrier = createRetrier(core, () => void refresh());
+  /** For each fetch under way, oldest first, the edits made since it left. */
+  let underWay: Edit<State>[][] = [];
+  /** When the last answer came, as long as no event can have been missed since. */
+  let liveSince: number | null = null;
+  const isWanted = (): boolean =>
+    isPublic || session.store.getState().user !== null;
+  const isConnected = (): boolean => realtime.store.getState().isConnected;
+
+  function save(...changes: (Edit<State> | undefined)[]): void {
+    const next = [...changes, tidy].reduce(
+      (state: State, change) => ({...state, ...change?.(state)}),
+      store.getState(),
+    );
+    if (!shallow(next, store.getState())) store.setState(next);
+  }
+
+  function stampIfLive(): void {
+    if (liveSince !== null && realtime.heardAt() > liveSince)
+      save(stamp?.(realtime.heardAt()));
+  }
+
+  function markOffline(isOffline: boolean): void {
+    if (isOffline !== link.getState().isOffline) link.setState({isOffline});
+  }
+
+  async function refresh(): Promise<void> {
+    const wasConnected = isConnected();
+    const fetching = isWanted() && fetch();
+    if (!fetching) return;
+    const edits: Edit<State>[] = [];
+    underWay.push(edits);
+    const answer = await fetching.catch(() => null);
+    const place = underWay.indexOf(edits);
+    // A later fetch has settled first, or the subject has changed.
+    if (place < 0) return;
+    underWay = underWay.slice(place + 1);
+    if (answer) {
+      retrier.rest();
+      liveSince = wasConnected && isConnected() ? Date.now() : null;
+      save(answer, stamp?.(Date.now()), ...edits);
+    } else {
+      stampIfLive();
+      // Otherwise the next connection tries again.
+      if (isConnected()) retrier.later();
+    }
+    markOffline(answer === null);
+  }
+
+  function restart(): void {
+    underWay = [];
+    liveSince = null;
+    retrier.rest();
+    if (empty && !shallow(store.getState(), empty)) store.setState(empty);
+    markOffline(false);
+    void refresh();
+  }
+
+  if (isPublic) realtime.onConnect(() => void refresh());
+  else {
+    realtime.on('session:ready', () => void refresh());
+    session.onSignIn(() => void refresh());
+    session.onSignOut(restart);
+  }
+  realtime.store.subscribe(({isConnected, isUnreachable}) => {
+    if (isConnected) return;
+    stampIfLive();
+    liveSince = null;
+    if (isUnreachable && isWanted()) markOffline(true);
+  });
+  lifecycle.onForegroundChange(isForeground => {
+    // An app in the background may be ended without notice.
+    stampIfLive();
+    save();
+    if (isForeground) void refresh();
+  });
+  let tickedAt = Date.now();
+  setInterval(() => {
+    // The phone slept or its clock was set, and only an answer tells which.
+    const hasJumped = Math.abs(Date.now() - tickedAt) > MINUTE_MS;
+    tickedAt = Date.now();
+    if (hasJumped && lifecycle.isForeground()) void refresh();
+    save();
+  }, TIDY_EVERY_MS);
+
+  // The sign-in may have ended before this was built.
+  if (!isWanted()) restart();
+  save();
+  void refresh();
+
+  return {
+    store,
+    link,
+    refresh,
+    restart,
+    refreshUnlessFetching: () => void (underWay.length === 0 && refresh()),
+    edit(change) {
+      if (empty && !isWanted()) return;
+      for (const edits of underWay) edits.push(change);
+      save(change);
+    },
+  };
+}
