@@ -1,3 +1,5 @@
+// Who is signed in, and their link with the server: the session, the socket,
+// writes that wait for a connection, and the account's deletion.
 import {defineMessages} from 'react-intl';
 import type {StoreApi} from 'zustand';
 import type {DeviceContents} from '../../../shared/privacy/deviceData';

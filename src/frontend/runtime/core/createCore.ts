@@ -1,3 +1,5 @@
+// What needs no account and serves every feature: device stores, language,
+// preferences, the position and the open resort.
 import {QueryClient} from '@tanstack/react-query';
 import type {Services} from '../../services/createServices';
 import {createPosition, type PositionTracker} from '../position/position';

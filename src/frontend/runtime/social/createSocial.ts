@@ -1,3 +1,4 @@
+// Friends, the sharing of one's own position with them, and community reports.
 import type {StoreApi} from 'zustand';
 import type {Account} from '../account/createAccount';
 import type {Core} from '../core/createCore';

@@ -1,3 +1,5 @@
+// The typed client for the server's endpoints. Every failure, from no signal to
+// a refusal, comes out as an ApiFailure.
 import axios, {type AxiosRequestConfig, type AxiosResponse} from 'axios';
 import * as v from 'valibot';
 import {

@@ -1,3 +1,5 @@
+// The Socket.IO connections to the server: one channel for official status and
+// one for the signed-in user.
 import {Manager} from 'socket.io-client';
 import * as v from 'valibot';
 import {ApiError, type ErrorCode} from '../../../shared/contracts/errors';
