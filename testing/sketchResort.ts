@@ -1,5 +1,6 @@
 import {rulerAt} from '../src/shared/geo/measure';
 import type {Bbox, Line, Vertex} from '../src/shared/geo/types';
+import {joinPistes} from '../src/shared/resort/joinPistes';
 import type {
   GraphEdge,
   Landmark,
@@ -84,6 +85,7 @@ export function sketchResort(sketch: Sketch): ResortPackage {
           ref: null,
           status: 'unknown',
         },
+        pisteId: id,
         ...{difficulty: 'blue', isEstimated: false, isTwoWay: false},
         ...{kind: 'piste', shape: 'line', geometry: lineVia(names), ...fields},
       };
@@ -155,7 +157,7 @@ export function sketchResort(sketch: Sketch): ResortPackage {
       ...{bbox, centre: {lng: ORIGIN[0], lat: ORIGIN[1]}},
       ...{timezone: 'Europe/Zurich', isPractice: true},
     },
-    ...{slopes, lifts, pois, landmarks, edges},
+    ...{slopes: joinPistes(slopes), lifts, pois, landmarks, edges},
     terrain: {bbox, columns: GRID, rows: GRID, heights},
     ...{credits: [], notice: '', dataDate: null},
   };

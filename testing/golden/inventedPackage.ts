@@ -24,6 +24,7 @@ export const FORMAT_1_PACKAGE: ResortPackage = {
   slopes: (['green', 'blue', 'red', 'black'] as const).map((difficulty, i) => ({
     id: `way/${i}`,
     resortId,
+    pisteId: `way/${i}`,
     name: cycle(['Écureuil ⛷', ''], i),
     otherNames: [],
     ref: cycle([null, '7a', ''], i),

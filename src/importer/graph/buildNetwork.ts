@@ -1,6 +1,7 @@
 // Joins pistes and lifts into the directed graph that routes follow. docs/network.md has the rules.
 
 import {scaleAt} from '../../shared/geo/lines';
+import {joinPistes} from '../../shared/resort/joinPistes';
 import type {ResortPackage} from '../../shared/resort/model';
 import type {SourceModel} from '../sourceModel';
 import {addAreaJoins} from './areaJoins';
@@ -39,11 +40,11 @@ export function buildNetwork(model: SourceModel): Network {
   );
   const lifts = plans.map(({lift}) => lift);
   const cut = cutCableStretches(model.runs, model.lifts, scale);
-  const runs = shareCrossings(cut.runs.map(ringAsArea), scale).map(run => ({
-    run,
-    slope: toSlope(run, resortId, scale),
-  }));
-  const slopes = runs.map(({slope}) => slope);
+  const sourceRuns = shareCrossings(cut.runs.map(ringAsArea), scale);
+  const slopes = joinPistes(
+    sourceRuns.map(run => toSlope(run, resortId, scale)),
+  );
+  const runs = sourceRuns.map((run, i) => ({run, slope: slopes[i]!}));
 
   const tracks = layPistes(
     mesh,

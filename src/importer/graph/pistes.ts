@@ -28,6 +28,7 @@ export function toSlope(run: SourceRun, resortId: string, scale: Scale): Slope {
   return {
     id,
     resortId,
+    pisteId: id,
     name,
     otherNames: run.otherNames,
     ref,

@@ -117,11 +117,17 @@ function isNeedless(
   own: Slope[],
   slopes: Map<string, Slope>,
 ): boolean {
-  const isOpenWithLink = (refId: string): boolean =>
-    refId === '' ||
-    own.some(
-      piste => piste.id === refId || isSamePiste(piste, slopes.get(refId)),
+  const isOpenWithLink = (refId: string): boolean => {
+    const slope = slopes.get(refId);
+    return (
+      refId === '' ||
+      own.some(
+        ({id, pisteId, difficulty}) =>
+          id === refId ||
+          (pisteId === slope?.pisteId && difficulty === slope.difficulty),
+      )
     );
+  };
   return cheapestWays(
     from,
     node =>
@@ -133,15 +139,4 @@ function isNeedless(
         ]),
     lengthM * DETOUR.factor + DETOUR.extraM,
   ).has(to);
-}
-
-/** One piste is often mapped in several pieces. */
-function isSamePiste(a: Slope, b: Slope | undefined): boolean {
-  const isNamed = a.name !== '' || a.ref !== null;
-  return (
-    isNamed &&
-    a.name === b?.name &&
-    a.ref === b.ref &&
-    a.difficulty === b.difficulty
-  );
 }

@@ -1,6 +1,7 @@
 // A ski area as one compact, versioned file, and back. docs/package-format.md gives the layout.
 
 import {strFromU8, strToU8} from 'fflate';
+import {joinPistes} from '../resort/joinPistes';
 import type {ResortPackage} from '../resort/model';
 import type {Sink} from './columns';
 import {packSections, unpackSections} from './container';
@@ -51,6 +52,7 @@ export function decodePackage(bytes: Uint8Array): ResortPackage {
   let heights: Int16Array | undefined;
   return {
     ...content,
+    slopes: format === 1 ? joinPistes(content.slopes) : content.slopes,
     terrain: {
       bbox: grid.bbox,
       columns: grid.columns,

@@ -66,6 +66,7 @@ const resort = record<ResortInfo>({
 const slope = record<Slope>({
   id: text,
   resortId: text,
+  pisteId: since(2, text, ''),
   name: text,
   otherNames,
   ref: optionalText,

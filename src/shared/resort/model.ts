@@ -22,9 +22,12 @@ export interface ResortInfo {
   isPractice: boolean;
 }
 
+/** One piece of a piste, as map data cuts it. Its names and number are the whole piste's. */
 export interface Slope {
   id: string;
   resortId: string;
+  /** The id of the slope that stands for the whole piste. See `joinPistes`. */
+  pisteId: string;
   /** Empty when the piste has no name. */
   name: string;
   /** Translations, old names and other spellings, by which it is also found. */
@@ -61,6 +64,9 @@ export interface Lift {
   opensAt: string | null;
   closesAt: string | null;
 }
+
+export type SlopeOrLift =
+  {kind: 'slope'; slope: Slope} | {kind: 'lift'; lift: Lift};
 
 /**
  * One directed step of the network. A lift has an edge for each whole ride

@@ -103,11 +103,12 @@ function longestWay(scale: Scale, joints: Joint[]): PistePart[] {
     if (!ways.has(joint)) {
       // Level slopes can form a ring, which ends here.
       ways.set(joint, {lengthM: 0});
-      const choices = joint.onward.map(({to, part}) => {
+      const choices: Way[] = [];
+      for (const {to, part} of joint.onward) {
         const rest = wayFrom(to);
         const ownM = part ? lineLengthM(scale, part.geometry) : 0;
-        return {lengthM: ownM + rest.lengthM, part, rest};
-      });
+        choices.push({lengthM: ownM + rest.lengthM, part, rest});
+      }
       ways.set(joint, longest(choices));
     }
     return ways.get(joint)!;

@@ -48,12 +48,12 @@ const byKey = (items, key) => items.find(item => item.key === key);
 const idOf = feature => feature && feature[feature.kind].id;
 
 test('the pieces of a piste are joined along its longest way down', () => {
-  const ids = runsOf(pkg).all.map(run => run.slopes.map(({id}) => id));
+  const ids = runsOf(pkg).map(run => run.slopes.map(({id}) => id));
   expect(ids).toContainEqual(['upper', 'lower']);
   expect(ids).toContainEqual(['variant']);
-  const facts = factsOf(
+  const facts = factsOf([
     featureLine(pkg, {kind: 'slope', slope: pkg.slopes[0]}),
-  );
+  ]);
   expect(facts).toMatchObject({lowestM: 1000, highestM: 1500});
   expect(facts.lengthM).toBeCloseTo(2000, 0);
   expect(facts.meanGradient).toBeCloseTo(0.25);
@@ -67,7 +67,7 @@ test('level pieces in a ring make one run', () => {
       ['a b', 'b c', 'c a'].map(via => [via, {via, name: 'Loop'}]),
     ),
   });
-  expect(runsOf(ring).all.map(run => run.slopes.length)).toEqual([3]);
+  expect(runsOf(ring).map(run => run.slopes.length)).toEqual([3]);
 });
 
 test('each kind of line has its own pen, and each grade a shape', () => {

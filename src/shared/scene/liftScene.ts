@@ -10,7 +10,7 @@ import {vertexSpot} from '../geo/measure';
 import type {Vertex} from '../geo/types';
 import type {Lift, ResortPackage, StatusById} from '../resort/model';
 import {inwardSide} from './outlook';
-import {statusOf} from './runs';
+import {statusOf} from '../resort/status';
 import type {Mark, Scene} from './types';
 import {ZOOM, zoomToSpan} from './zooms';
 

@@ -21,7 +21,7 @@ export function outlineOf(pkg: ResortPackage): LatLng[] {
   const lines = [
     ...pkg.lifts.map(({geometry}) => geometry),
     ...runsOf(pkg)
-      .all.slice(0, 25)
+      .slice(0, 25)
       .map(({line}) => line),
   ];
   const ends = lines.flatMap(line => [line[0]!, line.at(-1)!]).map(vertexSpot);
@@ -106,7 +106,7 @@ export function inwardSide(
 
 /** A good place to try the app from: near the top of the longest easy piste with a name. */
 export function showcaseSpot(pkg: ResortPackage): Spot {
-  const pistes = runsOf(pkg).all.filter(
+  const pistes = runsOf(pkg).filter(
     ({slopes: [{kind, shape}]}) => kind === 'piste' && shape === 'line',
   );
   const easy = pistes.find(

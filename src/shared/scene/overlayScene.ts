@@ -2,9 +2,10 @@ import {lineBbox} from '../geo/bbox';
 import {joinLines} from '../geo/lines';
 import type {Line} from '../geo/types';
 import type {ResortPackage} from '../resort/model';
+import {pisteOf} from '../resort/pistes';
 import type {Leg} from '../routing/types';
 import {poiMark} from './buildScene';
-import {runOf} from './runs';
+import {runsOf} from './runs';
 import type {Ink, MapFeature, Pen, Scene, Stroke} from './types';
 
 interface Overlay {
@@ -18,14 +19,23 @@ function stroke(key: string, pen: Pen, ink: Ink, line: Line): Stroke {
   return {key, pen, ink, line, bbox: lineBbox(line), minZoom: 0, features: []};
 }
 
-/** The whole of a slope's run or a lift, or a place's one point. */
+/** The points of a whole piste or lift, or a place's one point. */
 export function featureLine(pkg: ResortPackage, feature: MapFeature): Line {
   if (feature.kind === 'lift') return feature.lift.geometry;
   if (feature.kind === 'slope') {
-    return runOf(pkg, feature.slope)?.line ?? feature.slope.geometry;
+    return pisteOf(pkg, feature.slope.id)?.line ?? feature.slope.geometry;
   }
   const {lng, lat, altitudeM} = feature.poi;
   return [[lng, lat, altitudeM]];
+}
+
+function linesOf(pkg: ResortPackage, feature: MapFeature): Line[] {
+  if (feature.kind !== 'slope') return [featureLine(pkg, feature)];
+  const runs = runsOf(pkg).filter(
+    ({slopes: [{pisteId}]}) => pisteId === feature.slope.pisteId,
+  );
+  const lines = runs.filter(({slopes: [{shape}]}) => shape === 'line');
+  return (lines.length > 0 ? lines : runs).map(({line}) => line);
 }
 
 /** The route and the selection, which change more often than the resort under them. */
@@ -36,8 +46,9 @@ export function overlayScene(
   const scene: Scene = {strokes: [], marks: [], trails: []};
   if (selection?.kind === 'poi') scene.marks.push(poiMark(selection.poi, 0));
   else if (selection) {
-    const line = featureLine(pkg, selection);
-    scene.strokes.push(stroke('selection', 'halo', 'selection', line));
+    linesOf(pkg, selection).forEach((line, i) =>
+      scene.strokes.push(stroke(`selection:${i}`, 'halo', 'selection', line)),
+    );
   }
 
   const parts: {pen: Pen; ink: Ink; legs: Leg[]}[] = [];

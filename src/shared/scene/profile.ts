@@ -26,13 +26,23 @@ export interface LineFacts {
   steepestGradient: number;
 }
 
-export function factsOf(line: Line): LineFacts {
-  const profile = profileOf(line);
-  const heights = line.map(vertex => vertex[2]);
+/** Of lines that follow one another. A gap between two adds no length, and has no gradient. */
+export function factsOf(lines: readonly Line[]): LineFacts {
+  const profile: ProfilePoint[] = [];
+  for (const line of lines) {
+    const [startM, heightM] = profile.at(-1) ?? [0, line[0]![2]];
+    const gapDropM = heightM - line[0]![2];
+    for (const [alongM, ownM] of profileOf(line, startM)) {
+      profile.push([alongM, ownM + gapDropM]);
+    }
+  }
+  const heights = lines.flat().map(vertex => vertex[2]);
   const lengthM = profile.at(-1)![0];
   const lowestM = Math.min(...heights);
   const highestM = Math.max(...heights);
-  const meanGradient = lengthM > 0 ? (highestM - lowestM) / lengthM : 0;
+  const closedUp = profile.map(([, heightM]) => heightM);
+  const dropM = Math.max(...closedUp) - Math.min(...closedUp);
+  const meanGradient = lengthM > 0 ? dropM / lengthM : 0;
 
   let steepestGradient = meanGradient;
   let end = 0;

@@ -1,8 +1,9 @@
 import {distanceM, vertexSpot} from '../geo/measure';
 import type {LatLng} from '../geo/types';
 import type {ResortPackage} from '../resort/model';
+import {hasSign} from '../resort/joinPistes';
+import {pistesOf} from '../resort/pistes';
 import {foldText, wordMatcher} from '../text/fold';
-import {runsOf, SAME_PISTE_M, type Run} from './runs';
 import type {MapFeature} from './types';
 
 interface Entry {
@@ -12,28 +13,6 @@ interface Entry {
   number: string;
   /** Everything that it can be found by. */
   words: string;
-}
-
-function isNear(a: Run, b: Run): boolean {
-  const ends = ({line}: Run) => [line[0]!, line.at(-1)!].map(vertexSpot);
-  return ends(a).some(from =>
-    ends(b).some(to => distanceM(from, to) < SAME_PISTE_M),
-  );
-}
-
-function distinctRuns(pkg: ResortPackage): Run[] {
-  const namesakes = new Map<string, Run[]>();
-  const isArea = ({slopes}: Run): number => Number(slopes[0].shape === 'area');
-  return [...runsOf(pkg).all]
-    .sort((a, b) => isArea(a) - isArea(b))
-    .filter(run => {
-      const {name, ref, difficulty} = run.slopes[0];
-      if (!name && !ref) return false;
-      const key = [foldText(name), ref, difficulty].join();
-      const earlier = namesakes.get(key) ?? [];
-      namesakes.set(key, [...earlier, run]);
-      return !earlier.some(other => isNear(run, other));
-    });
 }
 
 /**
@@ -61,14 +40,16 @@ export function createSearch(
     return {feature, spot, name, number: words[2]!, words: words.join(' ')};
   }
   const entries = [
-    ...distinctRuns(pkg).map(({slopes: [slope]}) =>
-      entry(
-        {kind: 'slope', slope},
-        slope.name,
-        slope.ref,
-        vertexSpot(slope.geometry[0]!),
+    ...pistesOf(pkg)
+      .filter(({slope}) => hasSign(slope))
+      .map(({slope}) =>
+        entry(
+          {kind: 'slope', slope},
+          slope.name,
+          slope.ref,
+          vertexSpot(slope.geometry[0]!),
+        ),
       ),
-    ),
     ...pkg.lifts.map(lift =>
       entry(
         {kind: 'lift', lift},

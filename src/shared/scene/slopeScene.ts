@@ -1,15 +1,9 @@
-import {lineBbox} from '../geo/bbox';
-import {
-  anchorsAlong,
-  joinLines,
-  lineLengthM,
-  scaleAt,
-  type Scale,
-} from '../geo/lines';
+import {anchorsAlong, scaleAt, type Scale} from '../geo/lines';
 import {isHarder} from '../resort/levels';
 import type {ResortPackage, Slope, StatusById} from '../resort/model';
 import type {Difficulty} from '../resort/vocabulary';
-import {runsOf, statusOf, type Run} from './runs';
+import {statusOf} from '../resort/status';
+import {runAlong, runsOf, type Run} from './runs';
 import type {Ink, Pen, Scene} from './types';
 import {ZOOM, zoomToSpan} from './zooms';
 
@@ -50,15 +44,7 @@ function stretchesOf(
     else groups.push([slope]);
   }
   if (groups.length === 1) return [run];
-  return groups.map(slopes => {
-    const line = joinLines(slopes.map(({geometry}) => geometry));
-    return {
-      slopes,
-      line,
-      bbox: lineBbox(line),
-      lengthM: lineLengthM(scale, line),
-    };
-  });
+  return groups.map(slopes => runAlong(scale, slopes));
 }
 
 /** Slopes with their grades, numbers, names, arrows and closures, the longest first. */
@@ -137,7 +123,7 @@ export function slopeScene(
     });
   }
 
-  for (const run of runsOf(pkg).all) {
+  for (const run of runsOf(pkg)) {
     if (showsOffPiste || run.slopes[0].kind !== 'off_piste') {
       stretchesOf(run, scale, isClosed).forEach(addStretch);
     }

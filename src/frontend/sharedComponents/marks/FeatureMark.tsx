@@ -1,6 +1,6 @@
 import type {ReactElement} from 'react';
 import {StyleSheet, View} from 'react-native';
-import {statusOf} from '../../../shared/scene/runs';
+import {statusOf} from '../../../shared/resort/status';
 import type {MapFeature} from '../../../shared/scene/types';
 import {useStatuses} from '../../hooks/useStatuses';
 import {inks} from '../../lib/mapTheme';

@@ -1,7 +1,7 @@
 import type {Line} from '../../geo/types';
 import {isHarder} from '../../resort/levels';
 import {edgesAt} from '../network/graph';
-import {isSamePiste} from './legs';
+import {isSameStretch} from './legs';
 import {courseDeg, pointBeyond, turnDeg} from '../../geo/lines';
 import {type Network, slopeOf} from '../network/network';
 import type {Stretch} from '../ends/stretch';
@@ -117,7 +117,7 @@ function branchesAfter(
       return !(
         step.kind === 'slope' &&
         edgesAt(outgoing, head[edge]!).some(next => onRoute.has(next)) &&
-        isSamePiste(slope, step.slope)
+        isSameStretch(slope, step.slope)
       );
     });
 }

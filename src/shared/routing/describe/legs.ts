@@ -1,6 +1,7 @@
 // Turns the edges of a trip into what a skier is told: legs, steps, junctions and warnings.
 
 import type {Vertex} from '../../geo/types';
+import {hasSign} from '../../resort/joinPistes';
 import {isHarder} from '../../resort/levels';
 import type {Lift, Slope} from '../../resort/model';
 import {gapM} from '../../geo/lines';
@@ -31,12 +32,7 @@ export function stepsOf(legs: Leg[]): Leg[] {
     const leg: Leg = carried ? joined(carried, own, own) : own;
     const [before, after] = [steps.at(-1), legs[i + 1]];
     carried = null;
-    if (
-      before &&
-      (isSameWay(before, leg) ||
-        sharesName(before, leg) ||
-        canAbsorb(before, own))
-    ) {
+    if (before && (isSameWay(before, leg) || canAbsorb(before, own))) {
       steps[steps.length - 1] = joined(before, leg, before);
     } else if (after && canAbsorb(after, own)) carried = leg;
     else steps.push(leg);
@@ -44,41 +40,29 @@ export function stepsOf(legs: Leg[]): Leg[] {
   return steps;
 }
 
-export function isSamePiste(a: Slope, b: Slope): boolean {
-  return (
-    a.difficulty === b.difficulty &&
-    a.kind === b.kind &&
-    (a.name || b.name ? a.name === b.name : a.ref === b.ref)
-  );
-}
-
-/** Where two pistes run together, the map joins their names with a slash. */
-function sharesName(a: Leg, b: Leg): boolean {
-  if (a.kind !== 'slope' || b.kind !== 'slope') return false;
-  const namesOf = ({name}: Slope) => name.split('/').map(part => part.trim());
-  return namesOf(a.slope).some(
-    name =>
-      name !== '' &&
-      namesOf(b.slope).includes(name) &&
-      isSamePiste({...a.slope, name}, {...b.slope, name}),
-  );
-}
-
 function canAbsorb(host: Leg, leg: Leg): boolean {
   if (leg.kind === 'lift') return false;
   if (leg.kind === 'walk' || host.kind !== 'slope')
     return leg.lengthM < SCRAP_M.anything;
-  const {name, ref, difficulty} = leg.slope;
+  const {difficulty} = leg.slope;
   return (
-    leg.lengthM < (name || ref ? SCRAP_M.piste : SCRAP_M.unnamedPiste) &&
+    leg.lengthM < (hasSign(leg.slope) ? SCRAP_M.piste : SCRAP_M.unnamedPiste) &&
     leg.lengthM < host.lengthM &&
     !isHarder(difficulty, host.slope.difficulty)
   );
 }
 
+/** One piste in one colour. Pistes without a sign cannot be told apart in words, so they count as one. */
+export function isSameStretch(a: Slope, b: Slope): boolean {
+  return (
+    a.difficulty === b.difficulty &&
+    (a.pisteId === b.pisteId || (a.kind === b.kind && ![a, b].some(hasSign)))
+  );
+}
+
 function isSameWay(a: Leg, b: Leg): boolean {
   return a.kind === 'slope' && b.kind === 'slope'
-    ? isSamePiste(a.slope, b.slope)
+    ? isSameStretch(a.slope, b.slope)
     : a.kind === 'walk' && b.kind === 'walk';
 }
 

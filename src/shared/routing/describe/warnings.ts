@@ -1,6 +1,6 @@
 import {vertexSpot} from '../../geo/measure';
 import {DAY_MS} from '../../time/durations';
-import {isSamePiste} from './legs';
+import {isSameStretch} from './legs';
 import {isLate, runsAt} from '../network/liftHours';
 import {ownerOf, poiAt, slopeOf} from '../network/network';
 import {allows, type Rules} from '../search/rules';
@@ -94,7 +94,9 @@ function doubtfulPistes(legs: Leg[]): RouteWarning[] {
   return legs
     .flatMap(leg => (leg.kind === 'slope' ? [leg.slope] : []))
     .filter(slope => slope.kind === 'ski_route' || slope.isEstimated)
-    .filter((slope, i, all) => all.findIndex(s => isSamePiste(s, slope)) === i)
+    .filter(
+      (slope, i, all) => all.findIndex(s => isSameStretch(s, slope)) === i,
+    )
     .map(slope => ({
       type: slope.kind === 'ski_route' ? 'ski_route' : 'estimated_grade',
       slope,

@@ -6,7 +6,7 @@ import {
   POI_CATEGORIES,
   type PoiCategory,
 } from '../../../../shared/resort/vocabulary';
-import {statusOf} from '../../../../shared/scene/runs';
+import {statusOf} from '../../../../shared/resort/status';
 import {usualMaximum} from '../../../runtime/core/preferences';
 import {useRuntime} from '../../../contexts/RuntimeContext';
 import {usePreferences} from '../../../hooks/usePreferences';

@@ -3,7 +3,7 @@ import {defineMessages, useIntl} from 'react-intl';
 import type {Lift} from '../../../../shared/resort/model';
 import {rideMs} from '../../../../shared/routing/network/pace';
 import {factsOf} from '../../../../shared/scene/profile';
-import {statusOf} from '../../../../shared/scene/runs';
+import {statusOf} from '../../../../shared/resort/status';
 import {MINUTE_MS} from '../../../../shared/time/durations';
 import {useStatuses} from '../../../hooks/useStatuses';
 import {featureKind} from '../../../wording/featureWords';
@@ -41,7 +41,7 @@ export function LiftSheet({feature, onClose}: Props): ReactElement {
   const {statusById} = useStatuses();
   const {lift} = feature;
   const {opensAt, closesAt} = lift;
-  const {lengthM, lowestM, highestM} = factsOf(lift.geometry);
+  const {lengthM, lowestM, highestM} = factsOf([lift.geometry]);
   const hours = closesAt
     ? opensAt
       ? m.hours

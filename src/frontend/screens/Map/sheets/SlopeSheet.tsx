@@ -1,9 +1,10 @@
 import {useMemo, type ReactElement} from 'react';
 import {defineMessages, useIntl} from 'react-intl';
+import {isHarder} from '../../../../shared/resort/levels';
 import type {Slope} from '../../../../shared/resort/model';
-import {featureLine} from '../../../../shared/scene/overlayScene';
+import {Piste, pisteOf} from '../../../../shared/resort/pistes';
+import {statusOf} from '../../../../shared/resort/status';
 import {factsOf} from '../../../../shared/scene/profile';
-import {runOf, statusOf} from '../../../../shared/scene/runs';
 import {useResort} from '../../../hooks/useResort';
 import {useStatuses} from '../../../hooks/useStatuses';
 import {featureKind} from '../../../wording/featureWords';
@@ -32,6 +33,11 @@ const m = defineMessages({
     id: 'slopeSheet.offPiste',
     defaultMessage: 'Not secured or patrolled. Routes never use it.',
   },
+  partlyHarder: {
+    id: 'slopeSheet.partlyHarder',
+    defaultMessage:
+      'Another part of this piste is {colour, select, blue {blue} red {red} other {black}}.',
+  },
   partlyClosed: {
     id: 'slopeSheet.partlyClosed',
     defaultMessage: 'Another part of this piste is closed.',
@@ -43,27 +49,34 @@ interface Props {
   onClose: () => void;
 }
 
-/** The figures are those of the whole run, not of the piece that was tapped. */
+/** The figures are those of the whole piste, not of the piece that was tapped. */
 export function SlopeSheet({feature, onClose}: Props): ReactElement {
   const intl = useIntl();
   const pkg = useResort();
   const {statusById} = useStatuses();
   const {slope} = feature;
   const isOffPiste = slope.kind === 'off_piste';
+  const piste = pisteOf(pkg, slope.id) ?? new Piste(slope);
   const {facts, parts} = useMemo(() => {
-    const geometry = featureLine(pkg, feature);
-    const colour = inks[isOffPiste ? 'off_piste' : feature.slope.difficulty];
-    return {facts: factsOf(geometry), parts: [{geometry, colour}]};
-  }, [pkg, feature, isOffPiste]);
+    const parts = piste.parts.map(({geometry, slope: {kind, difficulty}}) => ({
+      geometry,
+      colour: inks[kind === 'off_piste' ? kind : difficulty],
+    }));
+    const lines = parts.map(({geometry}) => geometry);
+    return {facts: factsOf(lines.length > 0 ? lines : [piste.line]), parts};
+  }, [piste]);
+  const hardest = piste.slopes
+    .filter(({shape}) => shape === 'line')
+    .map(({difficulty}) => difficulty)
+    .reduce((a, b) => (isHarder(b, a) ? b : a), slope.difficulty);
 
   const status = statusOf(slope, statusById);
   const isPartlyClosed =
     status !== 'closed' &&
-    runOf(pkg, slope)?.slopes.some(
-      part => statusOf(part, statusById) === 'closed',
-    );
+    piste.slopes.some(part => statusOf(part, statusById) === 'closed');
   const remarks = [
     isPartlyClosed && m.partlyClosed,
+    hardest !== slope.difficulty && m.partlyHarder,
     isOffPiste ? m.offPiste : slope.isEstimated && m.estimated,
   ];
   const percent = (gradient: number): string =>
@@ -88,11 +101,11 @@ export function SlopeSheet({feature, onClose}: Props): ReactElement {
               key={remark.id}
               tone="warning"
               icon="alert"
-              text={intl.formatMessage(remark)}
+              text={intl.formatMessage(remark, {colour: hardest})}
             />
           ),
       )}
-      {slope.shape === 'area' ? (
+      {parts.length === 0 ? (
         <Figures
           figures={[
             [m.top, formatMetres(intl, facts.highestM)],
