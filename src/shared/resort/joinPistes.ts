@@ -3,6 +3,7 @@ import type {Line} from '../geo/types';
 import {nameKey} from '../text/names';
 import {chainsOf} from './chains';
 import type {Slope} from './model';
+import {isSignNumber} from './titles';
 
 // The one rule for what a piste is. Slopes that share a name or a number are
 // joined, the nearest first, unless that would give a piste two names or two
@@ -106,10 +107,16 @@ function endGapM(scale: Scale, line: Line, other: Line): number {
 function commonSign(a: Sign, b: Sign): Sign | null {
   const differ = (one: string | null, other: string | null) =>
     one && other && one !== other && nameKey(one) !== nameKey(other);
-  const ref = a.ref || b.ref;
+  const [numberA, numberB] = [numberOf(a), numberOf(b)];
+  const ref = numberA || numberB || a.ref || b.ref;
   const [nameA, nameB] = [nameBeside(a.name, ref), nameBeside(b.name, ref)];
-  if (differ(a.ref, b.ref) || differ(nameA, nameB)) return null;
+  if (differ(numberA, numberB) || differ(nameA, nameB)) return null;
   return {name: nameA || !nameB ? a.name || b.name : b.name, ref};
+}
+
+/** A code that no sign shows does not tell two pistes apart. */
+function numberOf({ref}: Sign): string | null {
+  return ref && isSignNumber(ref) ? ref : null;
 }
 
 /** What a name says beyond the number. */

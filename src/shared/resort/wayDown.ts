@@ -62,11 +62,10 @@ function jointsOf(lines: Slope[]): Joint[] {
 
 /** Each loose end leads on to the nearest ground below it, and each loose start is reached from the nearest above. */
 function bridgeGaps(scale: Scale, joints: Joint[]): void {
-  const onwardOf = new Map(joints.map(joint => [joint, [...joint.onward]]));
   const leadsTo = (from: Joint, to: Joint): boolean => {
     const seen = new Set([from]);
     for (const joint of seen) {
-      for (const move of onwardOf.get(joint)!) seen.add(move.to);
+      for (const move of joint.onward) seen.add(move.to);
     }
     return seen.has(to);
   };
