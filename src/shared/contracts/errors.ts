@@ -37,10 +37,11 @@ export const ERRORS = {
 } as const;
 
 export type ErrorCode = keyof typeof ERRORS;
+export const ERROR_CODES = Object.keys(ERRORS) as ErrorCode[];
 
 export const ApiError = v.object({
   // A later server may know more codes than this app does.
-  code: v.fallback(v.picklist(Object.keys(ERRORS) as ErrorCode[]), 'internal'),
+  code: v.fallback(v.picklist(ERROR_CODES), 'internal'),
   message: v.string(),
   /** With `invalid_input`, the field at fault. */
   field: v.optional(v.string()),

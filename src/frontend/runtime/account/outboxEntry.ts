@@ -1,7 +1,7 @@
 import * as v from 'valibot';
 import type {CallInput} from '../../../shared/contracts/endpoint';
 import type {Endpoints} from '../../../shared/contracts/endpoints';
-import {ApiError, type ErrorCode} from '../../../shared/contracts/errors';
+import {ERROR_CODES, type ErrorCode} from '../../../shared/contracts/errors';
 import {WRITES, type WriteName} from '../../../shared/contracts/queuedWrites';
 import {ageOfWrite} from '../../../shared/rules/clocks';
 
@@ -39,7 +39,7 @@ export const OutboxSchema = v.object({
       key: v.nullable(v.string()),
       ownerId: v.nullable(v.string()),
       writtenAt: v.number(),
-      refusal: v.nullable(ApiError.entries.code),
+      refusal: v.nullable(v.fallback(v.picklist(ERROR_CODES), 'internal')),
     }),
   ),
 });

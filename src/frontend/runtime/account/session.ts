@@ -1,7 +1,7 @@
 import EventEmitter from 'eventemitter3';
 import * as v from 'valibot';
 import type {StoreApi} from 'zustand';
-import {User, type SignIn} from '../../../shared/contracts/accounts';
+import type {SignIn, User} from '../../../shared/contracts/accounts';
 import type {Answer, CallInput} from '../../../shared/contracts/endpoint';
 import {
   ENDPOINTS,
@@ -11,11 +11,12 @@ import {
 import {ApiFailure, failureCode} from '../../services/api/ApiFailure';
 import type {Unsubscribe} from '../../services/types';
 import type {Core} from '../core/createCore';
+import {StoredUser} from '../core/storedRecords';
 
 const SessionSchema = v.object({
-  user: v.nullable(User),
+  user: v.nullable(StoredUser),
   /** Whose sign-in the server stopped accepting. What they saved waits for their return. */
-  lapsed: v.nullable(v.pick(User, ['id', 'username'])),
+  lapsed: v.nullable(v.pick(StoredUser, ['id', 'username'])),
   renewedAt: v.nullable(v.number()),
 });
 export type SessionState = v.InferOutput<typeof SessionSchema>;

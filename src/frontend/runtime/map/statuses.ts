@@ -1,17 +1,15 @@
 import * as v from 'valibot';
 import {createStore, type StoreApi} from 'zustand';
-import {ResortStatus} from '../../../shared/contracts/resorts';
+import type {ResortStatus} from '../../../shared/contracts/resorts';
 import type {StatusById} from '../../../shared/resort/model';
 import {mergeStatus, statusesNow} from '../../../shared/rules/officialStatus';
 import type {Account} from '../account/createAccount';
 import type {Edit} from '../account/mirror';
 import type {Core} from '../core/createCore';
+import {StoredResortStatus} from '../core/storedRecords';
 
 const CacheSchema = v.object({
-  byResort: v.record(
-    v.string(),
-    v.object({...ResortStatus.entries, checkedAt: v.number()}),
-  ),
+  byResort: v.record(v.string(), StoredResortStatus),
 });
 
 type Cache = v.InferOutput<typeof CacheSchema>;

@@ -1,5 +1,5 @@
 import type {StoreApi} from 'zustand';
-import {Itinerary} from '../../../shared/contracts/saved';
+import type {Itinerary} from '../../../shared/contracts/saved';
 import {vertexSpot} from '../../../shared/geo/measure';
 import type {Spot} from '../../../shared/geo/types';
 import {MAX_SAVED_ITINERARIES} from '../../../shared/rules/skiRoom';
@@ -7,6 +7,7 @@ import {etaMinutes} from '../../../shared/routing/network/pace';
 import type {Route} from '../../../shared/routing/types';
 import type {Account} from '../account/createAccount';
 import type {Core} from '../core/createCore';
+import {StoredItinerary} from '../core/storedRecords';
 import {createSyncedList} from './syncedList';
 
 export interface Plan {
@@ -39,7 +40,7 @@ export function createItineraries(
 ): Itineraries {
   const list = createSyncedList<Itinerary>(needs, {
     key: 'itineraries',
-    schema: Itinerary,
+    schema: StoredItinerary,
     list: () => needs.account.call('listItineraries', {}),
     save: 'saveItinerary',
     delete: 'deleteItinerary',

@@ -1,5 +1,5 @@
 import type {StoreApi} from 'zustand';
-import {DeparturePoint} from '../../../shared/contracts/saved';
+import type {DeparturePoint} from '../../../shared/contracts/saved';
 import type {Spot} from '../../../shared/geo/types';
 import {
   hasRoomFor,
@@ -8,6 +8,7 @@ import {
 } from '../../../shared/rules/skiRoom';
 import type {Account} from '../account/createAccount';
 import type {Core} from '../core/createCore';
+import {StoredDeparturePoint} from '../core/storedRecords';
 import {createSyncedList} from './syncedList';
 
 export interface SkiRoom {
@@ -24,7 +25,7 @@ export interface SkiRoom {
 export function createSkiRoom(needs: Core & {account: Account}): SkiRoom {
   const list = createSyncedList<DeparturePoint>(needs, {
     key: 'skiRoom',
-    schema: DeparturePoint,
+    schema: StoredDeparturePoint,
     list: () => needs.account.call('listDeparturePoints', {}),
     save: 'saveDeparturePoint',
     delete: 'deleteDeparturePoint',

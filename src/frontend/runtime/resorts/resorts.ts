@@ -2,18 +2,19 @@
 // a time.
 import * as v from 'valibot';
 import {createStore, type StoreApi} from 'zustand';
-import {Resort} from '../../../shared/contracts/resorts';
+import type {Resort} from '../../../shared/contracts/resorts';
 import {decodePackage} from '../../../shared/package/codec';
 import {corrupt, PackageError} from '../../../shared/package/PackageError';
 import type {ResortPackage} from '../../../shared/resort/model';
 import {ApiFailure} from '../../services/api/ApiFailure';
 import type {Services} from '../../services/createServices';
 import type {DeviceStores} from '../core/deviceStores';
+import {StoredResort} from '../core/storedRecords';
 
 const LibrarySchema = v.object({
   currentId: v.nullable(v.string()),
   /** Each as the server described it when it was downloaded. */
-  downloaded: v.record(v.string(), Resort),
+  downloaded: v.record(v.string(), StoredResort),
 });
 type Library = v.InferOutput<typeof LibrarySchema>;
 

@@ -1,18 +1,20 @@
 import * as v from 'valibot';
-import {
+import type {
   FriendList,
-  type Friend,
-  type Position,
-  type SentRequest,
+  Friend,
+  Position,
+  SentRequest,
 } from '../../../shared/contracts/friends';
 import {friendPresence} from '../../../shared/rules/friends';
 import type {Account} from '../account/createAccount';
 import {keepOnly, type Mirror} from '../account/mirror';
 import type {Core} from '../core/createCore';
+import {StoredFriend, StoredFriendRequest} from '../core/storedRecords';
 import {unsentRemovals} from './unsentRemovals';
 
 const FriendsSchema = v.object({
-  ...FriendList.entries,
+  friends: v.array(StoredFriend),
+  requests: v.array(StoredFriendRequest),
   updatedAt: v.nullable(v.number()),
 });
 export type FriendsState = v.InferOutput<typeof FriendsSchema>;

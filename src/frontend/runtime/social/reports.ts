@@ -1,16 +1,17 @@
 import {defineMessages} from 'react-intl';
 import * as v from 'valibot';
 import {ERRORS} from '../../../shared/contracts/errors';
-import {
+import type {
   FeedReport,
-  type NewReport,
-  type Report,
+  NewReport,
+  Report,
 } from '../../../shared/contracts/reports';
 import {isReportLive, REPORT_INTERVAL_MS} from '../../../shared/rules/reports';
 import {ApiFailure} from '../../services/api/ApiFailure';
 import type {Account} from '../account/createAccount';
 import {keepOnly, type Mirror} from '../account/mirror';
 import type {Core} from '../core/createCore';
+import {StoredReport} from '../core/storedRecords';
 import {unsentRemovals} from './unsentRemovals';
 
 const m = defineMessages({
@@ -22,7 +23,7 @@ const m = defineMessages({
 });
 
 const ReportsSchema = v.object({
-  reports: v.array(FeedReport),
+  reports: v.array(StoredReport),
   updatedAt: v.nullable(v.number()),
 });
 export type ReportsState = v.InferOutput<typeof ReportsSchema>;

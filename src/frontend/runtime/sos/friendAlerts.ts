@@ -1,6 +1,6 @@
 import * as v from 'valibot';
 import type {StoreApi} from 'zustand';
-import {SosAlert} from '../../../shared/contracts/sos';
+import type {SosAlert} from '../../../shared/contracts/sos';
 import {WHEREABOUTS_LIFE_MS} from '../../../shared/rules/friends';
 import {
   alertLines,
@@ -13,10 +13,10 @@ import type {Social} from '../social/createSocial';
 import {onFriendGone} from '../social/onFriendGone';
 import {unsentRemovals} from '../social/unsentRemovals';
 import type {Core} from '../core/createCore';
+import {StoredSosAlert} from '../core/storedRecords';
 import {knownResorts} from './whereabouts';
 
-const KeptAlert = v.object({...SosAlert.entries, isSeen: v.boolean()});
-export type KeptAlert = v.InferOutput<typeof KeptAlert>;
+export type KeptAlert = v.InferOutput<typeof StoredSosAlert>;
 
 export interface FriendAlerts {
   /** Each friend's latest alert. */
@@ -49,7 +49,7 @@ export function createFriendAlerts(
   const store = needs.stores.open<{alerts: KeptAlert[]}>({
     key: 'sosAlerts',
     version: 1,
-    schema: v.object({alerts: v.array(KeptAlert)}),
+    schema: v.object({alerts: v.array(StoredSosAlert)}),
     initial: {alerts: []},
   });
   const setting = (): AlertSetting => ({
