@@ -14,9 +14,10 @@ const read = (language: string): Catalogue =>
   JSON.parse(readFileSync(fileOf(language), 'utf8')) as Catalogue;
 
 async function extractEnglish(): Promise<Catalogue> {
-  const files = readdirSync('src/frontend', {recursive: true, encoding: 'utf8'})
+  const files = readdirSync('src', {recursive: true, encoding: 'utf8'})
     .filter(file => /(?<!\.test|\.d)\.tsx?$/.test(file))
-    .map(file => join('src/frontend', file));
+    .map(file => join('src', file))
+    .filter(file => /defaultMessage/.test(readFileSync(file, 'utf8')));
   return JSON.parse(
     await extract(files, {
       format: 'simple',

@@ -1,6 +1,6 @@
 import {randomUUID} from 'node:crypto';
 import {and, eq, gt, or, sql} from 'drizzle-orm';
-import {RETENTIONS} from '../../shared/privacy/terms';
+import {RETENTION_DAYS} from '../../shared/privacy/terms';
 import {DAY_MS} from '../../shared/time/durations';
 import {before, type Caller, type Context} from '../context';
 import {CUTOFF, preparedOnce} from '../database/prepared';
@@ -13,7 +13,7 @@ import {sessions} from './tables';
 
 /** A session last renewed at this moment or earlier has expired. */
 function sessionCutoff(now: Date): Date {
-  return before(now, RETENTIONS.sign_in.days * DAY_MS);
+  return before(now, RETENTION_DAYS.sign_in * DAY_MS);
 }
 
 /** Gives the new token. */

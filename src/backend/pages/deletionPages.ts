@@ -8,6 +8,7 @@ import {
   SERVER_CATEGORIES,
   SERVER_INVENTORY,
 } from '../../shared/privacy/serverInventory';
+import {LABELS} from '../../shared/privacy/words';
 import {html, type Html} from './html';
 import {backupNote, page} from './layout';
 
@@ -15,7 +16,9 @@ function countsTable(counts: DataCounts): Html {
   const rows = SERVER_CATEGORIES.filter(category => counts[category] > 0).map(
     category =>
       html`<tr>
-        <th scope="row">${SERVER_INVENTORY[category].label}</th>
+        <th scope="row">
+          ${LABELS[SERVER_INVENTORY[category].label].defaultMessage}
+        </th>
         <td class="count">${counts[category]}</td>
       </tr>`,
   );

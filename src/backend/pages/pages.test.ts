@@ -1,6 +1,7 @@
 import {serverPerTest} from '../../../testing/server/harness';
 import {colours} from '../../frontend/lib/theme';
 import {SERVER_INVENTORY} from '../../shared/privacy/serverInventory';
+import {LABELS} from '../../shared/privacy/words';
 import {PAGE_COLOURS} from './layout';
 
 const server = serverPerTest();
@@ -52,9 +53,9 @@ it('lists the whole inventory and the hosting country on the privacy page', asyn
   const page = String(await server.must('GET', '/privacy'));
   expect(page).toContain('hosted in France');
   for (const {label, fields} of Object.values(SERVER_INVENTORY)) {
-    expect(page).toContain(`<h2>${label}</h2>`);
+    expect(page).toContain(`<h2>${LABELS[label].defaultMessage}</h2>`);
     for (const field of Object.values(fields))
-      expect(page).toContain(field.label);
+      expect(page).toContain(LABELS[field.label].defaultMessage);
   }
 });
 

@@ -1,10 +1,7 @@
 import type {About} from '../../shared/contracts/privacy';
 import {SERVER_INVENTORY} from '../../shared/privacy/serverInventory';
-import {
-  PURPOSES,
-  RETENTIONS,
-  type PersonalCategory,
-} from '../../shared/privacy/terms';
+import type {PersonalCategory} from '../../shared/privacy/terms';
+import {LABELS, PURPOSES, RETENTIONS} from '../../shared/privacy/words';
 import {html, type Html} from './html';
 import {backupNote, page} from './layout';
 
@@ -19,13 +16,13 @@ function section({label, retention, fields}: PersonalCategory): Html {
     field =>
       html`<tr>
         <th scope="row">
-          ${field.label}${field.kind === 'secret' && ' (only a hash of it)'}
+          ${LABELS[field.label].defaultMessage}${field.kind === 'secret' && ' (only a hash of it)'}
         </th>
-        <td>${PURPOSES[field.purpose]}</td>
+        <td>${PURPOSES[field.purpose].defaultMessage}</td>
       </tr>`,
   );
-  return html`<h2>${label}</h2>
-    <p class="muted">Kept: ${RETENTIONS[retention].text}</p>
+  return html`<h2>${LABELS[label].defaultMessage}</h2>
+    <p class="muted">Kept: ${RETENTIONS[retention].defaultMessage}</p>
     <table class="fields">
       ${rows}
     </table>`;

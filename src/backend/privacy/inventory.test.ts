@@ -12,7 +12,7 @@ import {
   SERVER_CATEGORIES,
   SERVER_INVENTORY,
 } from '../../shared/privacy/serverInventory';
-import {RETENTIONS, SECRET_PLACEHOLDER} from '../../shared/privacy/terms';
+import {retentionDays, SECRET_PLACEHOLDER} from '../../shared/privacy/terms';
 import {DAY_MS} from '../../shared/time/durations';
 import {HOLDINGS} from './holdings';
 import {countData} from './myData';
@@ -110,7 +110,7 @@ describe('the inventory', () => {
       ).toEqual(
         SERVER_CATEGORIES.filter(
           category =>
-            RETENTIONS[SERVER_INVENTORY[category].retention].days === days,
+            retentionDays(SERVER_INVENTORY[category].retention) === days,
         ),
       );
     }

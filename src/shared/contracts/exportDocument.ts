@@ -2,19 +2,23 @@ import type {MyData} from './privacy';
 import {deviceData, type DeviceContents} from '../privacy/deviceData';
 import {DEVICE_INVENTORY} from '../privacy/deviceInventory';
 import {SERVER_INVENTORY} from '../privacy/serverInventory';
-import {PURPOSES, RETENTIONS, type PersonalCategory} from '../privacy/terms';
+import type {PersonalCategory} from '../privacy/terms';
+import {LABELS, PURPOSES, RETENTIONS} from '../privacy/words';
 
 function explain(inventory: Record<string, PersonalCategory>): object {
   return Object.fromEntries(
     Object.entries(inventory).map(([name, {label, retention, fields}]) => [
       name,
       {
-        label,
-        kept: RETENTIONS[retention].text,
+        label: LABELS[label].defaultMessage,
+        kept: RETENTIONS[retention].defaultMessage,
         fields: Object.fromEntries(
           Object.entries(fields).map(([field, {label, purpose}]) => [
             field,
-            {label, purpose: PURPOSES[purpose]},
+            {
+              label: LABELS[label].defaultMessage,
+              purpose: PURPOSES[purpose].defaultMessage,
+            },
           ]),
         ),
       },

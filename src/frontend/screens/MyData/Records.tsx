@@ -4,8 +4,8 @@ import {StyleSheet, View} from 'react-native';
 import {useStore} from 'zustand';
 import type {DataRecord} from '../../../shared/privacy/deviceData';
 import type {PersonalCategory} from '../../../shared/privacy/terms';
+import {LABELS} from '../../../shared/privacy/words';
 import {useRuntime} from '../../contexts/RuntimeContext';
-import {dataLabel} from '../../wording/dataLabels';
 import {space} from '../../lib/theme';
 import {Card} from '../../sharedComponents/Card';
 import {PillButton} from '../../sharedComponents/PillButton';
@@ -45,7 +45,7 @@ export function Records({category, records}: Props): ReactElement {
           {fields.map(([name, field]) => (
             <View key={name} accessible style={styles.field}>
               <Txt variant="small" tone="muted" style={styles.part}>
-                {dataLabel(intl, field)}
+                {intl.formatMessage(LABELS[field.label])}
               </Txt>
               <Txt variant="small" selectable style={styles.part}>
                 {valueText({intl, pkg}, [name, field], record[name])}

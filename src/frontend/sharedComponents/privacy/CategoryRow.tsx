@@ -2,11 +2,7 @@ import {useState, type ReactElement, type ReactNode} from 'react';
 import {defineMessages, useIntl} from 'react-intl';
 import {StyleSheet, View} from 'react-native';
 import type {PersonalCategory} from '../../../shared/privacy/terms';
-import {
-  dataLabel,
-  purposeTexts,
-  retentionTexts,
-} from '../../wording/dataLabels';
+import {LABELS, PURPOSES, RETENTIONS} from '../../../shared/privacy/words';
 import {colours, space} from '../../lib/theme';
 import {Icon} from '../Icon';
 import {Tappable} from '../Tappable';
@@ -29,7 +25,7 @@ interface Props {
 export function CategoryRow({category, count, children}: Props): ReactElement {
   const intl = useIntl();
   const [isOpen, setIsOpen] = useState(false);
-  const retention = intl.formatMessage(retentionTexts[category.retention]);
+  const retention = intl.formatMessage(RETENTIONS[category.retention]);
   return (
     <View style={styles.row}>
       <Tappable
@@ -37,7 +33,9 @@ export function CategoryRow({category, count, children}: Props): ReactElement {
         onPress={() => setIsOpen(!isOpen)}
         style={styles.summary}>
         <View style={styles.words}>
-          <Txt variant="label">{dataLabel(intl, category)}</Txt>
+          <Txt variant="label">
+            {intl.formatMessage(LABELS[category.label])}
+          </Txt>
           <Txt variant="small" tone="muted">
             {intl.formatMessage(m.kept, {retention})}
           </Txt>
@@ -74,13 +72,11 @@ function Reasons({category}: Pick<Props, 'category'>): ReactElement[] {
   const purposes = [...new Set(fields.map(({purpose}) => purpose))];
   return purposes.map(purpose => (
     <View key={purpose} style={styles.reason}>
-      <Txt variant="smallLabel">
-        {intl.formatMessage(purposeTexts[purpose])}
-      </Txt>
+      <Txt variant="smallLabel">{intl.formatMessage(PURPOSES[purpose])}</Txt>
       <Txt variant="small" tone="muted">
         {fields
           .filter(field => field.purpose === purpose)
-          .map(field => dataLabel(intl, field))
+          .map(field => intl.formatMessage(LABELS[field.label]))
           .join(' · ')}
       </Txt>
     </View>

@@ -2,7 +2,7 @@ import type {ReactElement} from 'react';
 import {useIntl} from 'react-intl';
 import {StyleSheet, View} from 'react-native';
 import type {PersonalCategory} from '../../../shared/privacy/terms';
-import {dataLabel} from '../../wording/dataLabels';
+import {LABELS} from '../../../shared/privacy/words';
 import {colours, radius, space} from '../../lib/theme';
 import {Txt} from '../Txt';
 
@@ -25,7 +25,7 @@ export function Tally({title, inventory, counts}: Props): ReactElement | null {
       {held.map(([name, category]) => (
         <View key={name} role="listitem" accessible style={styles.line}>
           <Txt variant="small" style={styles.label}>
-            {dataLabel(intl, category)}
+            {intl.formatMessage(LABELS[category.label])}
           </Txt>
           <Txt variant="smallLabel">{intl.formatNumber(counts[name] ?? 0)}</Txt>
         </View>

@@ -1,10 +1,9 @@
-import {defineMessages, type IntlShape} from 'react-intl';
-import type {Purpose, Retention} from '../../shared/privacy/terms';
+// The inventory's words, by id. Their translations are in messages/.
+import {defineMessages} from '../text/messages';
 
-// The inventory's English again, since FormatJS extracts only literals. A test keeps the two alike.
-
+/** Why a field is held. */
 // prettier-ignore
-export const purposeTexts = defineMessages<Purpose>({
+export const PURPOSES = defineMessages({
   sign_in: {id: 'purpose.signIn', defaultMessage: 'To sign you in and keep others out'},
   linking: {id: 'purpose.linking', defaultMessage: 'To tie this record to your account and tell it from others'},
   shown_to_others: {id: 'purpose.shownToOthers', defaultMessage: 'To show your friends, and beside your reports'},
@@ -23,8 +22,9 @@ export const purposeTexts = defineMessages<Purpose>({
   guidance: {id: 'purpose.guidance', defaultMessage: 'To keep guiding you with the screen locked'},
 });
 
+/** How long a record is held. */
 // prettier-ignore
-export const retentionTexts = defineMessages<Retention>({
+export const RETENTIONS = defineMessages({
   account: {id: 'retention.account', defaultMessage: 'Until you delete your account'},
   removed: {id: 'retention.removed', defaultMessage: 'Until you remove it or delete your account'},
   friendship: {id: 'retention.friendship', defaultMessage: 'Until either of you ends it; an unanswered request, 7 days'},
@@ -38,35 +38,36 @@ export const retentionTexts = defineMessages<Retention>({
   guidance: {id: 'retention.guidance', defaultMessage: 'Until guidance ends'},
 });
 
+/** What a category or a field is called. */
 // prettier-ignore
-const labels = defineMessages({
+export const LABELS = defineMessages({
   account: {id: 'dataLabel.account', defaultMessage: 'Account'},
-  signins: {id: 'dataLabel.signins', defaultMessage: 'Sign-ins'},
+  signIns: {id: 'dataLabel.signIns', defaultMessage: 'Sign-ins'},
   latestPosition: {id: 'dataLabel.latestPosition', defaultMessage: 'Latest position'},
-  friendsRequests: {id: 'dataLabel.friendsRequests', defaultMessage: 'Friends and requests'},
-  peopleBlocked: {id: 'dataLabel.peopleBlocked', defaultMessage: 'People you blocked'},
+  friendships: {id: 'dataLabel.friendships', defaultMessage: 'Friends and requests'},
+  blocks: {id: 'dataLabel.blocks', defaultMessage: 'People you blocked'},
   reports: {id: 'dataLabel.reports', defaultMessage: 'Reports'},
-  confirmationsFlags: {id: 'dataLabel.confirmationsFlags', defaultMessage: 'Confirmations and flags'},
+  votes: {id: 'dataLabel.votes', defaultMessage: 'Confirmations and flags'},
   skiRoomPoints: {id: 'dataLabel.skiRoomPoints', defaultMessage: 'Ski room points'},
   savedItineraries: {id: 'dataLabel.savedItineraries', defaultMessage: 'Saved itineraries'},
-  numbersPointsItinerariesRemoved: {id: 'dataLabel.numbersPointsItinerariesRemoved', defaultMessage: 'Numbers of points and itineraries you removed'},
+  removals: {id: 'dataLabel.removals', defaultMessage: 'Numbers of points and itineraries you removed'},
   sosCalls: {id: 'dataLabel.sosCalls', defaultMessage: 'SOS calls'},
   feedback: {id: 'dataLabel.feedback', defaultMessage: 'Feedback'},
   routeSettings: {id: 'dataLabel.routeSettings', defaultMessage: 'Route settings'},
   language: {id: 'dataLabel.language', defaultMessage: 'Language'},
   mapSettings: {id: 'dataLabel.mapSettings', defaultMessage: 'Map settings'},
-  lastViewMap: {id: 'dataLabel.lastViewMap', defaultMessage: 'Last view of the map'},
+  mapView: {id: 'dataLabel.mapView', defaultMessage: 'Last view of the map'},
   guidanceUnderWay: {id: 'dataLabel.guidanceUnderWay', defaultMessage: 'Guidance under way'},
   guidanceSettings: {id: 'dataLabel.guidanceSettings', defaultMessage: 'Guidance settings'},
-  copyProfile: {id: 'dataLabel.copyProfile', defaultMessage: 'Copy of your profile'},
-  signin: {id: 'dataLabel.signin', defaultMessage: 'Sign-in'},
+  profileCopy: {id: 'dataLabel.profileCopy', defaultMessage: 'Copy of your profile'},
+  signIn: {id: 'dataLabel.signIn', defaultMessage: 'Sign-in'},
   keys: {id: 'dataLabel.keys', defaultMessage: 'Keys'},
-  deletionsServerHasYet: {id: 'dataLabel.deletionsServerHasYet', defaultMessage: 'Deletions that the server has yet to hear of'},
-  copyFriendsList: {id: 'dataLabel.copyFriendsList', defaultMessage: 'Copy of your friends list'},
-  notificationsFriendRequests: {id: 'dataLabel.notificationsFriendRequests', defaultMessage: 'Notifications of friend requests'},
-  copyLiveReports: {id: 'dataLabel.copyLiveReports', defaultMessage: 'Copy of the live reports'},
-  sosAlertsFromFriends: {id: 'dataLabel.sosAlertsFromFriends', defaultMessage: 'SOS alerts from friends'},
-  waitingBeSent: {id: 'dataLabel.waitingBeSent', defaultMessage: 'Waiting to be sent'},
+  owedErasures: {id: 'dataLabel.owedErasures', defaultMessage: 'Deletions that the server has yet to hear of'},
+  friendsCopy: {id: 'dataLabel.friendsCopy', defaultMessage: 'Copy of your friends list'},
+  requestAlerts: {id: 'dataLabel.requestAlerts', defaultMessage: 'Notifications of friend requests'},
+  reportsCopy: {id: 'dataLabel.reportsCopy', defaultMessage: 'Copy of the live reports'},
+  sosAlerts: {id: 'dataLabel.sosAlerts', defaultMessage: 'SOS alerts from friends'},
+  outbox: {id: 'dataLabel.outbox', defaultMessage: 'Waiting to be sent'},
   accountNumber: {id: 'dataLabel.accountNumber', defaultMessage: 'Your account number'},
   userName: {id: 'dataLabel.userName', defaultMessage: 'User name'},
   displayName: {id: 'dataLabel.displayName', defaultMessage: 'Display name'},
@@ -78,8 +79,8 @@ const labels = defineMessages({
   recoveryCode: {id: 'dataLabel.recoveryCode', defaultMessage: 'Recovery code'},
   created: {id: 'dataLabel.created', defaultMessage: 'Created'},
   recordNumber: {id: 'dataLabel.recordNumber', defaultMessage: 'Record number'},
-  signinToken: {id: 'dataLabel.signinToken', defaultMessage: 'Sign-in token'},
-  renewedSigninToken: {id: 'dataLabel.renewedSigninToken', defaultMessage: 'Renewed sign-in token'},
+  token: {id: 'dataLabel.token', defaultMessage: 'Sign-in token'},
+  renewedToken: {id: 'dataLabel.renewedToken', defaultMessage: 'Renewed sign-in token'},
   lastRenewed: {id: 'dataLabel.lastRenewed', defaultMessage: 'Last renewed'},
   deletionKey: {id: 'dataLabel.deletionKey', defaultMessage: 'Deletion key'},
   lockedByPassword: {id: 'dataLabel.lockedByPassword', defaultMessage: 'Copy locked by your password'},
@@ -90,13 +91,13 @@ const labels = defineMessages({
   altitudeMetres: {id: 'dataLabel.altitudeMetres', defaultMessage: 'Altitude in metres'},
   accuracyMetres: {id: 'dataLabel.accuracyMetres', defaultMessage: 'Accuracy in metres'},
   time: {id: 'dataLabel.time', defaultMessage: 'Time'},
-  accountAsked: {id: 'dataLabel.accountAsked', defaultMessage: 'Account that asked'},
-  accountWasAsked: {id: 'dataLabel.accountWasAsked', defaultMessage: 'Account that was asked'},
+  askingAccount: {id: 'dataLabel.askingAccount', defaultMessage: 'Account that asked'},
+  askedAccount: {id: 'dataLabel.askedAccount', defaultMessage: 'Account that was asked'},
   state: {id: 'dataLabel.state', defaultMessage: 'State'},
   asked: {id: 'dataLabel.asked', defaultMessage: 'Asked'},
   accepted: {id: 'dataLabel.accepted', defaultMessage: 'Accepted'},
   blockedAccount: {id: 'dataLabel.blockedAccount', defaultMessage: 'Blocked account'},
-  numberGivenPhone: {id: 'dataLabel.numberGivenPhone', defaultMessage: 'Number given by your phone'},
+  clientId: {id: 'dataLabel.clientId', defaultMessage: 'Number given by your phone'},
   slopeOrLift: {id: 'dataLabel.slopeOrLift', defaultMessage: 'Piste or lift'},
   whichOne: {id: 'dataLabel.whichOne', defaultMessage: 'Which one'},
   condition: {id: 'dataLabel.condition', defaultMessage: 'Condition'},
@@ -107,57 +108,47 @@ const labels = defineMessages({
   expiresAtLatest: {id: 'dataLabel.expiresAtLatest', defaultMessage: 'Expires at the latest'},
   report: {id: 'dataLabel.report', defaultMessage: 'Report'},
   confirmationOrFlag: {id: 'dataLabel.confirmationOrFlag', defaultMessage: 'Confirmation or flag'},
-  dismissedModerator: {id: 'dataLabel.dismissedModerator', defaultMessage: 'Dismissed by a moderator'},
+  dismissed: {id: 'dataLabel.dismissed', defaultMessage: 'Dismissed by a moderator'},
   name: {id: 'dataLabel.name', defaultMessage: 'Name'},
   defaultPoint: {id: 'dataLabel.defaultPoint', defaultMessage: 'Default point'},
   saved: {id: 'dataLabel.saved', defaultMessage: 'Saved'},
   start: {id: 'dataLabel.start', defaultMessage: 'Start'},
   destination: {id: 'dataLabel.destination', defaultMessage: 'Destination'},
   hardestColour: {id: 'dataLabel.hardestColour', defaultMessage: 'Hardest colour'},
-  stepsRoute: {id: 'dataLabel.stepsRoute', defaultMessage: 'Steps of the route'},
+  routeSteps: {id: 'dataLabel.routeSteps', defaultMessage: 'Steps of the route'},
   distanceMetres: {id: 'dataLabel.distanceMetres', defaultMessage: 'Distance in metres'},
   timeMinutes: {id: 'dataLabel.timeMinutes', defaultMessage: 'Time in minutes'},
-  numberRemovedItem: {id: 'dataLabel.numberRemovedItem', defaultMessage: 'Number of the removed item'},
+  removedId: {id: 'dataLabel.removedId', defaultMessage: 'Number of the removed item'},
   pointOrItinerary: {id: 'dataLabel.pointOrItinerary', defaultMessage: 'Point or itinerary'},
   removed: {id: 'dataLabel.removed', defaultMessage: 'Removed'},
   callTextOrShare: {id: 'dataLabel.callTextOrShare', defaultMessage: 'Call, text or share'},
-  timePosition: {id: 'dataLabel.timePosition', defaultMessage: 'Time of the position'},
+  positionTime: {id: 'dataLabel.positionTime', defaultMessage: 'Time of the position'},
   reachedServer: {id: 'dataLabel.reachedServer', defaultMessage: 'Reached the server'},
   message: {id: 'dataLabel.message', defaultMessage: 'Message'},
   appVersion: {id: 'dataLabel.appVersion', defaultMessage: 'App version'},
   sent: {id: 'dataLabel.sent', defaultMessage: 'Sent'},
   greensOnly: {id: 'dataLabel.greensOnly', defaultMessage: 'Greens only'},
   avoidDragLifts: {id: 'dataLabel.avoidDragLifts', defaultMessage: 'Avoid drag lifts'},
-  kindGuidance: {id: 'dataLabel.kindGuidance', defaultMessage: 'Kind of guidance'},
+  guidanceMode: {id: 'dataLabel.guidanceMode', defaultMessage: 'Kind of guidance'},
   chosenLanguage: {id: 'dataLabel.chosenLanguage', defaultMessage: 'Chosen language'},
   tiltedView: {id: 'dataLabel.tiltedView', defaultMessage: 'Tilted view'},
   harderSlopesFaded: {id: 'dataLabel.harderSlopesFaded', defaultMessage: 'Harder pistes faded'},
   offpisteRunsShown: {id: 'dataLabel.offpisteRunsShown', defaultMessage: 'Off-piste runs shown'},
   reportsShown: {id: 'dataLabel.reportsShown', defaultMessage: 'Reports shown'},
-  kindsPlaceShown: {id: 'dataLabel.kindsPlaceShown', defaultMessage: 'Kinds of place shown'},
-  centreZoomDirectionTilt: {id: 'dataLabel.centreZoomDirectionTilt', defaultMessage: 'Centre, zoom, direction and tilt'},
+  placesShown: {id: 'dataLabel.placesShown', defaultMessage: 'Kinds of place shown'},
+  camera: {id: 'dataLabel.camera', defaultMessage: 'Centre, zoom, direction and tilt'},
   followingPosition: {id: 'dataLabel.followingPosition', defaultMessage: 'Following your position'},
   started: {id: 'dataLabel.started', defaultMessage: 'Started'},
   lastUpdated: {id: 'dataLabel.lastUpdated', defaultMessage: 'Last updated'},
   lastJunctionsAnnounced: {id: 'dataLabel.lastJunctionsAnnounced', defaultMessage: 'Last junctions announced'},
-  backgroundLocationWasOffered: {id: 'dataLabel.backgroundLocationWasOffered', defaultMessage: 'Background location was offered'},
-  accountWasSignedOut: {id: 'dataLabel.accountWasSignedOut', defaultMessage: 'Account that was signed out'},
-  friendsWithTheirLatest: {id: 'dataLabel.friendsWithTheirLatest', defaultMessage: 'Friends, with their latest positions'},
+  backgroundOffered: {id: 'dataLabel.backgroundOffered', defaultMessage: 'Background location was offered'},
+  lapsedAccount: {id: 'dataLabel.lapsedAccount', defaultMessage: 'Account that was signed out'},
+  friendsAndPositions: {id: 'dataLabel.friendsAndPositions', defaultMessage: 'Friends, with their latest positions'},
   friendRequests: {id: 'dataLabel.friendRequests', defaultMessage: 'Friend requests'},
   requestsAlreadyNotified: {id: 'dataLabel.requestsAlreadyNotified', defaultMessage: 'Requests already notified'},
-  alertsWithTheirPositions: {id: 'dataLabel.alertsWithTheirPositions', defaultMessage: 'Alerts, with their positions'},
-  whatIt: {id: 'dataLabel.whatIt', defaultMessage: 'What it is'},
+  alertsAndPositions: {id: 'dataLabel.alertsAndPositions', defaultMessage: 'Alerts, with their positions'},
+  writeKind: {id: 'dataLabel.writeKind', defaultMessage: 'What it is'},
   content: {id: 'dataLabel.content', defaultMessage: 'Content'},
-  whatItReplaces: {id: 'dataLabel.whatItReplaces', defaultMessage: 'What it replaces'},
+  replaces: {id: 'dataLabel.replaces', defaultMessage: 'What it replaces'},
   refusedBecause: {id: 'dataLabel.refusedBecause', defaultMessage: 'Refused because'},
 });
-
-export const labelMessages = new Map(
-  Object.values(labels).map(message => [message.defaultMessage, message]),
-);
-
-/** Translates the label of a category or field of the inventory. */
-export function dataLabel(intl: IntlShape, {label}: {label: string}): string {
-  const message = labelMessages.get(label);
-  return message ? intl.formatMessage(message) : label;
-}
