@@ -65,13 +65,13 @@ export interface Lift {
   closesAt: string | null;
 }
 
+export type SlopeOrLift =
+  {kind: 'slope'; slope: Slope} | {kind: 'lift'; lift: Lift};
+
 /**
  * One directed step of the network. A lift has an edge for each whole ride
  * (from an entry to an exit), so staying on at a mid-station costs one wait.
  */
-export type SlopeOrLift =
-  {kind: 'slope'; slope: Slope} | {kind: 'lift'; lift: Lift};
-
 export interface GraphEdge {
   id: string;
   resortId: string;
