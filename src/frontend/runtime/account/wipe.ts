@@ -1,8 +1,8 @@
 import type {Core} from '../core/createCore';
 import type {Session} from './session';
 
-/** The maps, with what is closed on them. Everything else goes, so a store that nobody declared cannot be missed. */
-const KEPT_STORES = ['resorts', 'liftStatus'];
+/** The maps, with what is closed on them and the clock that this ages by. Everything else goes, so a store that nobody declared cannot be missed. */
+const KEPT_STORES = ['resorts', 'liftStatus', 'serverClock'];
 
 /** Present only while a wipe is under way. */
 const WIPE_MARK = 'wiping';

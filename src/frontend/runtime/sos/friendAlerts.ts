@@ -25,6 +25,8 @@ export interface FriendAlerts {
   markSeen(userId: string): void;
 }
 
+const NONE: {alerts: KeptAlert[]} = {alerts: []};
+
 const slotOf = ({userId}: SosAlert): string => `sos:${userId}`;
 
 /** A sender's better position comes under the same id, and is news only if it is their first. */
@@ -46,11 +48,11 @@ export function createFriendAlerts(
 ): FriendAlerts {
   const {services, resorts, language, account, clock} = needs;
   const {notifier} = services;
-  const store = needs.stores.open<{alerts: KeptAlert[]}>({
+  const store = needs.stores.open<typeof NONE>({
     key: 'sosAlerts',
     version: 1,
     schema: v.object({alerts: v.array(StoredSosAlert)}),
-    initial: {alerts: []},
+    initial: NONE,
   });
   const setting = (): AlertSetting => ({
     pkg: resorts.store.getState().pkg,
@@ -70,9 +72,9 @@ export function createFriendAlerts(
     }
   });
 
-  const {edit} = account.mirror<{alerts: KeptAlert[]}>({
+  const {edit} = account.mirror<typeof NONE>({
     store,
-    empty: {alerts: []},
+    empty: NONE,
     fetch: () =>
       account.call('listSosAlerts', {}).then(listed => ({alerts}) => ({
         alerts: listed.reduceRight(

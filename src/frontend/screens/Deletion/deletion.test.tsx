@@ -102,7 +102,9 @@ const expectErasedOnServer = person =>
   until(async () => expectNoTrace(JSON.stringify(await server.dump()), person));
 
 const storedBesidesStatus = () =>
-  [...device.storage.keys()].filter(key => key !== 'liftStatus');
+  [...device.storage.keys()].filter(
+    key => !['liftStatus', 'serverClock'].includes(key),
+  );
 
 async function expectOnlyMaps(runtime, person, secrets = []) {
   await until(() =>
