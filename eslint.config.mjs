@@ -52,6 +52,7 @@ const FOLDER_ORDER = {
     'nearby',
     'guidance',
     'scene',
+    'search',
   ],
   'shared/routing': [
     'types.ts',

@@ -9,6 +9,7 @@ import {addDownloadCommand} from './commands/download';
 import {addImportCommand} from './commands/import';
 import {addNearbyCommand} from './commands/nearby';
 import {addRouteCommand} from './commands/route';
+import {addSearchCommand} from './commands/search';
 import {addServeCommand} from './commands/serve';
 import {CommandError, EXIT_CODE} from './support/errors';
 import {note} from './support/output';
@@ -27,6 +28,7 @@ function createProgram(): Command {
   addImportCommand(program);
   addCheckCommand(program);
   addExportCommand(program);
+  addSearchCommand(program);
   addRouteCommand(program);
   addNearbyCommand(program);
   addAdminCommand(program);

@@ -11,7 +11,6 @@ import {
 } from '../routing/options';
 import {
   briefRefusal,
-  describeLandmark,
   describeOutside,
   formatDistance,
 } from '../routing/wording';
@@ -41,11 +40,13 @@ export function addNearbyCommand(program: Command): void {
     )
     .action(async (id: string, options: NearbyOptions, command: Command) => {
       const {loadPackage} = await import('../support/packages');
-      const {landmarkOf} = await import('../../shared/nearby/landmark');
+      const {placeTitle} = await import('../../shared/nearby/placeTitle');
+      const {whereReader} = await import('../routing/where');
       const {listNearby, orderRows} =
         await import('../../shared/nearby/listNearby');
       const pkg = loadPackage(dataFolderOf(command), id);
-      const {from, category, order} = options;
+      const {category, order} = options;
+      const from = whereReader(pkg)(options.from);
       const request = {from, category, ...conditionsFrom(pkg, options)};
       const rows = orderRows(listNearby(pkg, request), order);
       if (rows.length > 0 && rows.every(startsOutside)) {
@@ -60,16 +61,19 @@ export function addNearbyCommand(program: Command): void {
           `warning: It is ${localClock(timezone, request.departAt)} at the resort. Lifts whose hours are unknown count as open, but may not be running.`,
         );
       }
-      if (options.json) return printJson(rows.map(rowJson));
+      if (options.json) {
+        return printJson(
+          rows.map(row => rowJson(row, placeTitle(pkg, row.poi))),
+        );
+      }
       if (rows.length === 0) {
         const kind = category ? ` of the category ${category}` : '';
         return print(`The map of ${pkg.resort.name} records no place${kind}.`);
       }
       const cells = rows.map(row => {
         const {poi, distanceM, riseM} = row;
-        const landmark = poi.name ? null : landmarkOf(pkg, poi);
         return [
-          poi.name || `(${landmark ? describeLandmark(landmark) : 'unnamed'})`,
+          placeTitle(pkg, poi),
           poi.category,
           formatDistance(distanceM),
           `${Math.round(riseM)} m`,
@@ -80,7 +84,10 @@ export function addNearbyCommand(program: Command): void {
     });
 }
 
-function rowJson({poi: {id, name, category}, distanceM, trip}: NearbyRow) {
+function rowJson(
+  {poi: {id, category}, distanceM, trip}: NearbyRow,
+  name: string,
+) {
   const etaMin = trip?.etaMin ?? null;
   return {id, name, category, distanceM: Math.round(distanceM), etaMin};
 }

@@ -1,5 +1,5 @@
 import type {Command} from 'commander';
-import type {LatLng} from '../../shared/geo/types';
+import {liftTitle, pisteTitle} from '../../shared/resort/titles';
 import type {Leg, Route} from '../../shared/routing/types';
 import {
   conditionsFrom,
@@ -11,27 +11,32 @@ import {
   describeStep,
   describeWarning,
   formatDistance,
-  signName,
 } from '../routing/wording';
 import {CommandError, EXIT_CODE} from '../support/errors';
 import {formatTable, note, print, printJson} from '../support/output';
-import {parseLatLng} from '../support/parsers';
+import {parseWhere, type Where} from '../support/parsers';
 import {dataFolderOf} from '../support/paths';
 
 export function addRouteCommand(program: Command): void {
   withSkierOptions(program.command('route'))
     .description('find the quickest route between two points, as the app does')
-    .requiredOption('--to <lat,lng>', 'where to go', parseLatLng)
+    .requiredOption(
+      '--to <where>',
+      'where to go: LAT,LNG or a name',
+      parseWhere,
+    )
     .action(
       async (
         id: string,
-        options: SkierOptions & {to: LatLng},
+        options: SkierOptions & {to: Where},
         command: Command,
       ) => {
         const {loadPackage} = await import('../support/packages');
         const {planRoute} = await import('../../shared/routing/planRoute');
+        const {whereReader} = await import('../routing/where');
         const pkg = loadPackage(dataFolderOf(command), id);
-        const {from, to} = options;
+        const pointOf = whereReader(pkg);
+        const [from, to] = [pointOf(options.from), pointOf(options.to)];
         const request = {from, to, ...conditionsFrom(pkg, options)};
         const {route, refusal} = planRoute(pkg, request);
         if (refusal) {
@@ -57,13 +62,15 @@ function routeJson({distanceM, etaMin, legs}: Route) {
   return {distanceM: toTenths(distanceM), etaMin, legs: legs.map(legJson)};
 }
 
+function legTitle(leg: Leg): string {
+  if (leg.kind === 'walk') return '';
+  return leg.kind === 'lift' ? liftTitle(leg.lift) : pisteTitle(leg.slope);
+}
+
 function legJson(leg: Leg) {
   return {
     kind: leg.kind,
-    name:
-      leg.kind === 'walk'
-        ? ''
-        : signName(leg.kind === 'lift' ? leg.lift : leg.slope),
+    name: legTitle(leg),
     difficulty: leg.kind === 'slope' ? leg.slope.difficulty : null,
     lengthM: toTenths(leg.lengthM),
     seconds: toTenths(leg.seconds),

@@ -1,7 +1,6 @@
 // What `route` and `nearby` share: their options here, and their words in
 // wording.ts.
 import {type Command, InvalidArgumentError} from 'commander';
-import type {LatLng} from '../../shared/geo/types';
 import {momentOnLocalDay} from '../../shared/time/localTime';
 import type {ResortPackage} from '../../shared/resort/model';
 import {
@@ -11,10 +10,10 @@ import {
   LEVELS,
 } from '../../shared/resort/vocabulary';
 import type {Conditions} from '../../shared/routing/types';
-import {choiceOption, parseLatLng} from '../support/parsers';
+import {choiceOption, parseWhere, type Where} from '../support/parsers';
 
 export interface SkierOptions {
-  from: LatLng;
+  from: Where;
   level: Level;
   max?: Difficulty;
   avoidDragLifts?: boolean;
@@ -27,7 +26,11 @@ export interface SkierOptions {
 export function withSkierOptions(command: Command): Command {
   return command
     .argument('<id>', 'the ski area, such as les-3-vallees')
-    .requiredOption('--from <lat,lng>', 'where to start', parseLatLng)
+    .requiredOption(
+      '--from <where>',
+      'where to start: LAT,LNG or a name',
+      parseWhere,
+    )
     .addOption(
       choiceOption(
         '--level <level>',

@@ -1,6 +1,5 @@
 import {bboxContains} from '../../shared/geo/bbox';
 import type {LatLng} from '../../shared/geo/types';
-import type {Landmark} from '../../shared/nearby/landmark';
 import type {
   Lift,
   ResortInfo,
@@ -15,15 +14,13 @@ import type {
   WhichEnd,
 } from '../../shared/routing/types';
 import {localClock} from '../../shared/time/localTime';
-import type {LiftType} from '../../shared/resort/vocabulary';
-
-const LIFT_WORDS: Record<LiftType, string> = {
-  chair: 'chairlift',
-  gondola: 'gondola',
-  drag: 'drag lift',
-  cable: 'cable car',
-  carpet: 'carpet',
-};
+import {
+  ENGLISH_TITLE_WORDS,
+  liftKind,
+  liftTitle,
+  pisteTitle,
+  signText,
+} from '../../shared/resort/titles';
 
 const EXIT_WORDS: Record<LiftLeg['getOffAt'], string> = {
   top: '',
@@ -37,17 +34,15 @@ export function formatDistance(metres: number): string {
     : `${(metres / 1000).toFixed(1)} km`;
 }
 
-export function signName({name, ref}: Slope | Lift): string {
-  return name || (ref ?? '');
-}
-
 function slopeName(slope: Slope): string {
-  return `${signName(slope) || 'an unnamed piste'} (${slope.difficulty})`;
+  const title = signText(slope) ? pisteTitle(slope) : 'an unnamed piste';
+  return `${title} (${slope.difficulty})`;
 }
 
 function liftName(lift: Lift): string {
-  const type = lift.isFunicular ? 'railway' : LIFT_WORDS[lift.type];
-  return `the ${signName(lift) || 'unnamed'} ${type}`;
+  const kind = ENGLISH_TITLE_WORDS.liftKind(liftKind(lift)).toLowerCase();
+  if (lift.name) return `the ${liftTitle(lift)} ${kind}`;
+  return lift.ref ? liftTitle(lift) : `the unnamed ${kind}`;
 }
 
 function targetName(target: SlopeOrLift): string {
@@ -147,10 +142,4 @@ export function briefRefusal(refusal: RouteRefusal): string {
     case 'too_far':
       return `${formatDistance(refusal.distanceM)} from the pistes${refusal.isTooSteep ? ', over steep ground' : ''}`;
   }
-}
-
-export function describeLandmark(landmark: Landmark): string {
-  const relation = landmark.relation.replace('mid_', 'mid-').replace('_', ' ');
-  if ('poi' in landmark) return `${relation} ${landmark.poi.name}`;
-  return `${relation} ${signName('lift' in landmark ? landmark.lift : landmark.slope)}`;
 }

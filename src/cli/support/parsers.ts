@@ -5,11 +5,20 @@ import {foldText} from '../../shared/text/fold';
 const DECIMAL = String.raw`[+-]?\d+(?:\.\d+)?`;
 const LAT_LNG = new RegExp(String.raw`^\s*(${DECIMAL})\s*,\s*(${DECIMAL})\s*$`);
 
-export function parseLatLng(typed: string): LatLng {
+/** A point, or a name that the package has yet to place. */
+export type Where = LatLng | string;
+
+/** Figures with a comma or a decimal point were meant as coordinates. A bare number is a piste's. */
+export function parseWhere(typed: string): Where {
+  const isName = /\p{L}{2}|^[^.,;]*\w[^.,;]*$/u.test(typed);
+  return isName ? typed.trim() : parseLatLng(typed);
+}
+
+function parseLatLng(typed: string): LatLng {
   const match = LAT_LNG.exec(typed);
   if (!match) {
     throw new InvalidArgumentError(
-      'Give LAT,LNG in degrees with decimal points, such as 45.2977,6.5803.',
+      'Give a name, or LAT,LNG in degrees with decimal points, such as 45.2977,6.5803.',
     );
   }
   const [lat, lng] = [Number(match[1]), Number(match[2])];

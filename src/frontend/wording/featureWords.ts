@@ -2,8 +2,10 @@ import {defineMessages, type IntlShape} from 'react-intl';
 import {distanceM, vertexSpot} from '../../shared/geo/measure';
 import type {LatLng} from '../../shared/geo/types';
 import type {ResortPackage} from '../../shared/resort/model';
+import type {LandmarkKind} from '../../shared/resort/vocabulary';
+import {arrivalAt} from '../../shared/routing/ends/arrival';
 import {featureLine} from '../../shared/scene/overlayScene';
-import type {MapFeature} from '../../shared/scene/types';
+import type {Found} from '../../shared/search/ResortSearch';
 import {poiEnd} from './placeWords';
 import type {RouteEnd} from '../lib/routeEnd';
 import {targetTitle} from './routeWords';
@@ -22,8 +24,17 @@ const m = defineMessages({
   off_piste: {id: 'feature.offPiste', defaultMessage: 'Off-piste'},
 });
 
-/** "Red piste", "Chairlift" or "Toilets". */
-export function featureKind(intl: IntlShape, feature: MapFeature): string {
+const landmarkKindNames = defineMessages<LandmarkKind>({
+  village: {id: 'landmark.village', defaultMessage: 'Village'},
+  peak: {id: 'landmark.peak', defaultMessage: 'Peak'},
+  pass: {id: 'landmark.pass', defaultMessage: 'Pass'},
+});
+
+/** "Red piste", "Chairlift", "Toilets" or "Village". */
+export function featureKind(intl: IntlShape, feature: Found): string {
+  if (feature.kind === 'landmark') {
+    return intl.formatMessage(landmarkKindNames[feature.landmark.kind]);
+  }
   if (feature.kind === 'slope') {
     const {kind, difficulty} = feature.slope;
     return intl.formatMessage(m[kind], {colour: difficulty});
@@ -35,13 +46,17 @@ export function featureKind(intl: IntlShape, feature: MapFeature): string {
   );
 }
 
-/** Where a route to a feature ends: at a place, a lift's foot or a piste's top, or else at its point or station nearest to `near`. */
+/** Where a route to a feature ends: where skiers arrive in a village, at a place, a lift's foot or a piste's top, or else at its point or station nearest to `near`. */
 export function featureEnd(
   intl: IntlShape,
   pkg: ResortPackage,
-  feature: MapFeature,
+  feature: Found,
   near?: LatLng,
 ): RouteEnd {
+  if (feature.kind === 'landmark') {
+    const {id, name} = feature.landmark;
+    return {...arrivalAt(pkg, feature.landmark), kind: 'landmark', id, name};
+  }
   if (feature.kind === 'poi') return poiEnd(intl, pkg, feature.poi);
   const spots = featureLine(pkg, feature)
     .filter(

@@ -1,9 +1,10 @@
 import {defineMessages, type IntlShape} from 'react-intl';
 import type {LatLng} from '../../shared/geo/types';
 import {landmarkOf, type Landmark} from '../../shared/nearby/landmark';
+import * as titles from '../../shared/nearby/placeTitle';
 import type {Poi, ResortPackage} from '../../shared/resort/model';
 import type {RouteEnd} from '../lib/routeEnd';
-import {categoryNames, liftTitle, slopeTitle} from './skiWords';
+import {categoryNames, titleWords} from './skiWords';
 
 const m = defineMessages({
   unnamed: {
@@ -23,40 +24,30 @@ const m = defineMessages({
   },
 });
 
-function landmarkValues(
-  intl: IntlShape,
-  landmark: Landmark,
-): Record<string, string> {
-  const {relation} = landmark;
-  if ('poi' in landmark) return {relation, landmark: landmark.poi.name};
-  return 'slope' in landmark
-    ? {relation, landmark: slopeTitle(intl, landmark.slope)}
-    : {relation, landmark: liftTitle(intl, landmark.lift)};
+function placeWords(intl: IntlShape): titles.PlaceWords {
+  const {formatMessage} = intl;
+  return {
+    ...titleWords(intl),
+    category: category => formatMessage(categoryNames[category]),
+    toiletsIn: venue => formatMessage(m.toiletsInside, {venue}),
+    located: (category, relation, landmark) =>
+      formatMessage(m.unnamed, {category, relation, landmark}),
+  };
 }
 
-/** Its name, else what it is and where: "Toilets, top of Sunnegga". */
 export function placeTitle(
   intl: IntlShape,
   pkg: ResortPackage,
   poi: Poi,
 ): string {
-  if (poi.name) {
-    return poi.isInsideVenue
-      ? intl.formatMessage(m.toiletsInside, {venue: poi.name})
-      : poi.name;
-  }
-  const category = intl.formatMessage(categoryNames[poi.category]);
-  const landmark = landmarkOf(pkg, poi);
-  return landmark
-    ? intl.formatMessage(m.unnamed, {
-        category,
-        ...landmarkValues(intl, landmark),
-      })
-    : category;
+  return titles.placeTitle(pkg, poi, placeWords(intl));
 }
 
-export function landmarkTitle(intl: IntlShape, landmark: Landmark): string {
-  return intl.formatMessage(m.point, landmarkValues(intl, landmark));
+export function landmarkTitle(intl: IntlShape, near: Landmark): string {
+  return intl.formatMessage(m.point, {
+    relation: near.relation,
+    landmark: titles.neighbourTitle(near, titleWords(intl)),
+  });
 }
 
 /** "Top of Sunnegga", or null when nothing with a name is close. */

@@ -9,6 +9,7 @@ const TripSchema = v.object({
     kind: v.picklist([
       'point',
       'poi',
+      'landmark',
       'slope',
       'lift',
       'friend',

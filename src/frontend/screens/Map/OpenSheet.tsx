@@ -1,8 +1,12 @@
 import {useIsFocused} from '@react-navigation/native';
 import type {ReactElement} from 'react';
+import {lineBbox, paddedBbox} from '../../../shared/geo/bbox';
+import {vertexSpot} from '../../../shared/geo/measure';
+import type {LatLng} from '../../../shared/geo/types';
 import type {ResortPackage} from '../../../shared/resort/model';
+import {featureLine} from '../../../shared/scene/overlayScene';
 import type {MapFeature} from '../../../shared/scene/types';
-import type {RouteEnd} from '../../lib/routeEnd';
+import {landmarkAt, type RouteEnd} from '../../lib/routeEnd';
 import type {MapPin} from '../../sharedComponents/ResortMap/types';
 import {PlaceSheet} from '../../sharedComponents/places/PlaceSheet';
 import {NewPointSheet} from '../../sharedComponents/saved/NewPointSheet';
@@ -48,6 +52,30 @@ export function topicOf(
   return pins.some(pin => pin.id === id)
     ? {kind: 'pin', id}
     : {kind: 'spot', spot: end};
+}
+
+/** A village is seen whole, with the slopes that come down to it. */
+const AROUND_LANDMARK_M = 450;
+
+/** What the map must take in to show it. */
+export function extentOf(
+  pkg: ResortPackage,
+  feature: MapFeature | null,
+  end: RouteEnd,
+): LatLng[] {
+  if (feature) return featureLine(pkg, feature).map(vertexSpot);
+  const landmark = landmarkAt(pkg, end);
+  if (!landmark) return [end];
+  const [west, south, east, north] = paddedBbox(
+    lineBbox([landmark, end].map(({lng, lat}) => [lng, lat])),
+    AROUND_LANDMARK_M,
+  );
+  return [
+    {lat: south, lng: west},
+    {lat: north, lng: east},
+    {lat: south, lng: east},
+    {lat: north, lng: west},
+  ];
 }
 
 interface Props {

@@ -6,9 +6,7 @@ import {defineMessages, useIntl} from 'react-intl';
 import {StyleSheet, View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {useStore} from 'zustand';
-import {vertexSpot} from '../../../shared/geo/measure';
 import type {LatLng} from '../../../shared/geo/types';
-import {featureLine} from '../../../shared/scene/overlayScene';
 import {useRuntime} from '../../contexts/RuntimeContext';
 import {useResort} from '../../hooks/useResort';
 import {useStableCallback} from '../../hooks/useStableCallback';
@@ -22,7 +20,7 @@ import {SheetCover} from '../../sharedComponents/Sheet';
 import {MapActions} from './MapActions';
 import {MapHeader} from './MapHeader';
 import {MapTools} from './MapTools';
-import {featureOf, OpenSheet, topicOf, type Topic} from './OpenSheet';
+import {extentOf, featureOf, OpenSheet, topicOf, type Topic} from './OpenSheet';
 import {ResortBar} from './ResortBar';
 import {useHomeCamera} from './useHomeCamera';
 import {useMapPins} from './pins/useMapPins';
@@ -89,10 +87,9 @@ function HomeMap({navigation, route}: TabProps<'Map'>): ReactElement {
 
   const show = useStableCallback((end: RouteEnd) => {
     const next = topicOf(pkg, featurePins, end);
-    const feature = featureOf(next);
     setFollow(null);
     setTopic(next);
-    rig.frame(feature ? featureLine(pkg, feature).map(vertexSpot) : [end]);
+    rig.frame(extentOf(pkg, featureOf(next), end));
     navigation.setParams({show: undefined});
   });
   const wanted = route.params?.show;

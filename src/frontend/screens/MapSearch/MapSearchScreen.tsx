@@ -4,7 +4,11 @@ import {defineMessages, useIntl} from 'react-intl';
 import {FlatList, StyleSheet, View} from 'react-native';
 import {bboxContains} from '../../../shared/geo/bbox';
 import {distanceM} from '../../../shared/geo/measure';
-import type {MapFeature} from '../../../shared/scene/types';
+import {
+  lengthOf,
+  spotOf,
+  type Found,
+} from '../../../shared/search/ResortSearch';
 import {useRuntime} from '../../contexts/RuntimeContext';
 import {useFeatureSearch} from '../../hooks/useFeatureSearch';
 import {useResort} from '../../hooks/useResort';
@@ -21,13 +25,18 @@ import {SearchField} from '../../sharedComponents/SearchField';
 
 const m = defineMessages({
   title: {id: 'mapSearch.title', defaultMessage: 'Search the map'},
-  field: {id: 'mapSearch.field', defaultMessage: 'Piste, lift or place'},
+  field: {
+    id: 'mapSearch.field',
+    defaultMessage: 'Village, piste, lift or place',
+  },
   start: {id: 'mapSearch.start', defaultMessage: 'Find anything in {resort}'},
   startText: {
     id: 'mapSearch.startText',
     defaultMessage:
       'Type a name or a piste’s number. This works without a signal.',
   },
+  length: {id: 'mapSearch.length', defaultMessage: '{length} long'},
+  height: {id: 'mapSearch.height', defaultMessage: 'at {height}'},
   nothing: {id: 'mapSearch.nothing', defaultMessage: 'Nothing matches'},
   nothingText: {
     id: 'mapSearch.nothingText',
@@ -45,17 +54,23 @@ export function MapSearchScreen({
   const [query, setQuery] = useState('');
   const results = useFeatureSearch(query);
 
-  function renderResult({item: feature}: {item: MapFeature}): ReactElement {
+  function renderResult({item: feature}: {item: Found}): ReactElement {
     const show = featureEnd(intl, pkg, feature);
     const {fix} = position.store.getState();
-    // Height and distance tell namesakes apart.
+    const spot = spotOf(pkg, feature);
+    const lengthM = lengthOf(pkg, feature);
+    // These tell namesakes apart.
     const facts = [
       featureKind(intl, feature),
-      show.altitudeM != null && formatMetres(intl, show.altitudeM),
+      lengthM
+        ? formatMessage(m.length, {length: formatDistance(intl, lengthM)})
+        : formatMessage(m.height, {
+            height: formatMetres(intl, spot.altitudeM ?? 0),
+          }),
       fix &&
         bboxContains(pkg.resort.bbox, fix) &&
         formatMessage(common.away, {
-          distance: formatDistance(intl, distanceM(fix, show)),
+          distance: formatDistance(intl, distanceM(fix, spot)),
         }),
     ];
     return (

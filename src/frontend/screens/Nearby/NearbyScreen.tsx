@@ -12,7 +12,7 @@ import {useStore} from 'zustand';
 import {bboxContains} from '../../../shared/geo/bbox';
 import type {NearbyOrder} from '../../../shared/nearby/types';
 import type {Poi} from '../../../shared/resort/model';
-import {foldText, wordMatcher} from '../../../shared/text/fold';
+import {nameMatcher} from '../../../shared/text/NameIndex';
 import {useRuntime} from '../../contexts/RuntimeContext';
 import {useStartingPoint} from '../../hooks/usePlanning';
 import {useResort} from '../../hooks/useResort';
@@ -64,9 +64,9 @@ export function NearbyScreen({
 
   const places = useMemo(() => {
     if (!query) return pkg.pois;
-    const isMatch = wordMatcher(query);
+    const isMatch = nameMatcher(query);
     return pkg.pois.filter(poi =>
-      isMatch(foldText(placeTitle(intl, pkg, poi))),
+      [placeTitle(intl, pkg, poi), ...poi.otherNames].some(isMatch),
     );
   }, [intl, pkg, query]);
   const matches = useMemo(() => new Set(places), [places]);

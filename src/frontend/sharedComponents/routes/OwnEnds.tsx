@@ -1,6 +1,6 @@
 import type {ReactElement} from 'react';
 import {defineMessages, useIntl} from 'react-intl';
-import {foldText, wordMatcher} from '../../../shared/text/fold';
+import {nameMatcher} from '../../../shared/text/NameIndex';
 import {useFriendEnds} from '../../hooks/useFriends';
 import {useNow} from '../../hooks/useNow';
 import {pointEnd, useDeparturePoints} from '../../hooks/useSaved';
@@ -22,9 +22,9 @@ interface Own {
 
 /** The skier's ski room points and friends whose names match a search. */
 export function useOwnEnds(query: string): Own {
-  const isMatch = wordMatcher(query);
+  const isMatch = nameMatcher(query);
   const matching = (ends: RouteEnd[]): RouteEnd[] =>
-    ends.filter(({name = ''}) => isMatch(foldText(name)));
+    ends.filter(({name = ''}) => isMatch(name));
   return {
     homes: matching(useDeparturePoints().map(pointEnd)),
     friends: matching(useFriendEnds()),

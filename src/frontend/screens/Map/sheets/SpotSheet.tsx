@@ -6,9 +6,11 @@ import {bboxContains} from '../../../../shared/geo/bbox';
 import {gpsStateOf} from '../../../runtime/position/gpsState';
 import {useRuntime} from '../../../contexts/RuntimeContext';
 import {useResort} from '../../../hooks/useResort';
+import {featureKind} from '../../../wording/featureWords';
 import {formatMetres} from '../../../wording/format';
 import {endTitle} from '../../../wording/placeWords';
-import type {RouteEnd} from '../../../lib/routeEnd';
+import {landmarkAt, type RouteEnd} from '../../../lib/routeEnd';
+import {FeatureMark} from '../../../sharedComponents/marks/FeatureMark';
 import {MapSymbol} from '../../../sharedComponents/marks/MapSymbol';
 import {PillButton} from '../../../sharedComponents/PillButton';
 import {Remark} from '../../../sharedComponents/Remark';
@@ -28,7 +30,7 @@ interface Props {
   onClose: () => void;
 }
 
-/** What a long press opens. */
+/** What a long press opens, and a village, peak or pass. */
 export function SpotSheet({spot, onSave, onClose}: Props): ReactElement {
   const intl = useIntl();
   const navigation = useNavigation();
@@ -39,17 +41,31 @@ export function SpotSheet({spot, onSave, onClose}: Props): ReactElement {
     gpsStateOf(state, bbox, Date.now()),
   );
   const isInside = bboxContains(bbox, spot);
+  const landmark = landmarkAt(pkg, spot);
+  const feature = landmark && ({kind: 'landmark', landmark} as const);
+  const {altitudeM} = landmark ?? spot;
   return (
     <Sheet
       title={endTitle(intl, pkg, spot)}
-      leading={<MapSymbol name="pin_point" />}
+      leading={
+        feature ? (
+          <FeatureMark feature={feature} />
+        ) : (
+          <MapSymbol name="pin_point" />
+        )
+      }
       passThrough
       onClose={onClose}>
-      {isInside && spot.altitudeM != null && (
+      {(isInside || feature) && altitudeM != null && (
         <Remark
           tone="muted"
           icon="image-filter-hdr"
-          text={formatMetres(intl, spot.altitudeM)}
+          text={[
+            feature && featureKind(intl, feature),
+            formatMetres(intl, altitudeM),
+          ]
+            .filter(Boolean)
+            .join(' · ')}
         />
       )}
       <TripLine to={spot} />

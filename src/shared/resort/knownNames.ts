@@ -1,0 +1,36 @@
+/** All that a piste or a lift answers to, in a search and in an operator's list alike. */
+import type {Known} from '../text/NameIndex';
+import type {Lift} from './model';
+import type {Piste} from './pistes';
+import {liftKind, liftTitle, pisteTitle, signText, type Signed} from './titles';
+
+function spellingsOf({name, ref}: Signed): string[] {
+  return ref && name
+    ? [name, ref, `${ref} ${name}`, `${name} ${ref}`]
+    : [name || (ref ?? '')];
+}
+
+/** Only some of its pieces may carry its number, or its name in another language. */
+export function knownOfPiste({slope, slopes}: Piste): Known {
+  return {
+    names: signText(slope) ? [pisteTitle(slope), ...spellingsOf(slope)] : [],
+    otherNames: slopes.flatMap(piece => [
+      ...spellingsOf(piece),
+      ...piece.otherNames,
+    ]),
+    type: 'piste',
+  };
+}
+
+export function knownOfLift(lift: Lift): Known {
+  const {name, ref, otherNames} = lift;
+  // "TS 2300" is the chairlift called 2300, and "Chairlift 12" the one numbered 12.
+  const typed = [name, ref ?? '']
+    .filter(label => /^\d/.test(label))
+    .map(label => liftTitle({...lift, name: '', ref: label}));
+  return {
+    names: name || ref ? [liftTitle(lift), ...spellingsOf(lift)] : [],
+    otherNames: [...otherNames, ...typed],
+    type: liftKind(lift),
+  };
+}
