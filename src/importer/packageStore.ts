@@ -18,11 +18,15 @@ import {
   packageFileName,
   type Manifest,
 } from '../shared/package/manifest';
+import type {ResortPackage} from '../shared/resort/model';
 import type {Built, ImportReport} from './buildPackage';
 import {writeAtomically} from './writeAtomically';
 
 /** Long enough to outlast a lock that a killed import left behind. */
 const LOCK_RETRIES = {retries: 150, factor: 1, minTimeout: 100};
+
+/** The list of all areas carries these, so the hamlets stay in the package. */
+const MAX_VILLAGES = 30;
 
 const reportFileName = (resortId: string) => `${resortId}.report.json`;
 
@@ -65,6 +69,7 @@ export async function storePackage(
       sha256,
       sizeBytes: bytes.length,
       dataDate,
+      villages: villagesOf(pkg),
     };
     writeIfDifferent(pathOf(packageFileName(resort.id, packageVersion)), bytes);
     writeIfDifferent(pathOf(reportFileName(resort.id)), toJson(report));
@@ -78,6 +83,13 @@ export async function storePackage(
   } finally {
     await unlock();
   }
+}
+
+function villagesOf({landmarks}: ResortPackage): Manifest['villages'] {
+  return landmarks
+    .filter(({kind, rank}) => kind === 'village' && rank < MAX_VILLAGES)
+    .sort((a, b) => a.rank - b.rank)
+    .map(({name, otherNames}) => ({name, otherNames: [...otherNames]}));
 }
 
 /** Null where the data folder was given only the package and its manifest. */

@@ -81,11 +81,16 @@ export class ResortLibrary {
     );
     for (const name of fileNames.filter(resortIdOfManifest).sort()) {
       try {
-        const {resort, packageVersion, ...offered} = v.parse(
+        const {resort, packageVersion, villages, ...offered} = v.parse(
           ManifestSchema,
           JSON.parse(readFileSync(join(this.folder, name), 'utf8')),
         );
-        resorts.set(resort.id, {...resort, packageVersion, package: offered});
+        resorts.set(resort.id, {
+          ...resort,
+          villages,
+          packageVersion,
+          package: offered,
+        });
         this.unreadable.delete(name);
       } catch (error) {
         // One damaged manifest must not take the other areas away.

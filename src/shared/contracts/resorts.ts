@@ -1,5 +1,5 @@
 import * as v from 'valibot';
-import {ResortInfoSchema} from '../package/manifest';
+import {ResortInfoSchema, VillagesSchema} from '../package/manifest';
 import {STATUSES} from '../resort/vocabulary';
 import {TARGET_TYPES} from '../rules/reports';
 import {Instant} from './primitives';
@@ -7,6 +7,7 @@ import {Instant} from './primitives';
 /** A `ResortInfo`, with the package that the server offers for it. */
 export const Resort = v.object({
   ...ResortInfoSchema.entries,
+  villages: v.optional(VillagesSchema),
   /** Zero until the area is imported. */
   packageVersion: v.number(),
   package: v.nullable(

@@ -23,6 +23,11 @@ export const ResortInfoSchema = v.object({
   isPractice: v.boolean(),
 });
 
+/** For the picker, where skiers know an area by the village that they sleep in. The best known comes first. */
+export const VillagesSchema = v.array(
+  v.object({name: v.string(), otherNames: v.array(v.string())}),
+);
+
 /** Names a resort's current package. It is written after the package, so it never names a missing one. */
 export const ManifestSchema = v.object({
   formatVersion: CountSchema,
@@ -31,6 +36,7 @@ export const ManifestSchema = v.object({
   sha256: v.pipe(v.string(), v.regex(/^[0-9a-f]{64}$/)),
   sizeBytes: CountSchema,
   dataDate: v.nullable(v.pipe(v.string(), v.isoDate())),
+  villages: v.optional(VillagesSchema, []),
 });
 
 export type Manifest = v.InferOutput<typeof ManifestSchema>;

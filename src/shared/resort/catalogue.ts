@@ -61,4 +61,10 @@ export const CATALOGUE: readonly ResortInfo[] = ROWS.map(
   }),
 );
 
+/** Names that skiers use for an area or a part of it, and that no village on its map bears. */
+export const ALIASES: Partial<Record<string, readonly string[]>> = {
+  kronplatz: ['Plan de Corones'],
+  'les-3-vallees': ['Three Valleys'],
+};
+
 export const PRACTICE_RESORT_ID = 'practice';

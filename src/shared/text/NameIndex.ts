@@ -142,6 +142,13 @@ export class NameIndex<Item> {
     );
   }
 
+  /** The same, the best fit first. */
+  bestFirst(typed: string): Item[] {
+    return this.search(typed)
+      .sort((a, b) => +a.isOtherType - +b.isOtherType || a.fit - b.fit)
+      .map(({item}) => item);
+  }
+
   /** The things that are called so. An exact spelling wins; more than one is left for the caller to refuse. */
   called(typed: string): Item[] {
     const query = parseName(typed);

@@ -10,9 +10,3 @@ export function foldText(text: string): string {
     .replace(/[^\p{L}\p{N}]+/gu, ' ')
     .trim();
 }
-
-/** Returns a test of whether a folded text holds every word of the query. */
-export function wordMatcher(query: string): (folded: string) => boolean {
-  const words = foldText(query).split(' ');
-  return folded => words.every(word => folded.includes(word));
-}

@@ -103,6 +103,7 @@ export function ResortPickerScreen(): ReactElement {
           )}
           renderItem={({item}) => (
             <ResortRow
+              query={query}
               resort={item}
               from={from}
               isListKnown={state === 'known'}

@@ -61,6 +61,8 @@ const problemTexts = defineMessages<PackageProblem>({
 interface Props {
   resort: Resort;
   from: LatLng | null;
+  /** What is being searched for. */
+  query: string;
   /** The server has said which areas it has packages for. */
   isListKnown: boolean;
   onOpen: () => void;
@@ -71,6 +73,7 @@ interface Props {
 export function ResortRow({
   resort,
   from,
+  query,
   isListKnown,
   onOpen,
   onUpdate,
@@ -104,7 +107,9 @@ export function ResortRow({
       <Row
         title={name}
         detail={
-          resort.isPractice ? formatMessage(m.practice) : villagesOf(resort)
+          resort.isPractice
+            ? formatMessage(m.practice)
+            : villagesOf(resort, query)
         }
         onPress={(stored || offered) && !isBusy ? onOpen : undefined}
         trailing={

@@ -3,8 +3,9 @@ import type {Resort} from '../../../shared/contracts/resorts';
 import {distanceToBboxM} from '../../../shared/geo/bbox';
 import {distanceM} from '../../../shared/geo/measure';
 import type {LatLng} from '../../../shared/geo/types';
+import {ALIASES} from '../../../shared/resort/catalogue';
 import {COUNTRIES, type Country} from '../../../shared/resort/vocabulary';
-import {foldText, wordMatcher} from '../../../shared/text/fold';
+import {nameMatcher} from '../../../shared/text/NameIndex';
 
 const countryNames = defineMessages<Country>({
   FR: {id: 'country.FR', defaultMessage: 'France'},
@@ -19,34 +20,38 @@ const m = defineMessages({
   other: {id: 'resortPicker.other', defaultMessage: 'Other areas'},
 });
 
-/** Skiers often know an area by the village where they sleep. */
-// prettier-ignore
-const VILLAGES: Record<string, string> = {
-  'alpe-dhuez': 'Vaujany, Oz, Auris',
-  'arosa-lenzerheide': 'Valbella, Parpan, Churwalden',
-  'grand-massif': 'Flaine, Samoëns, Les Carroz, Morillon',
-  kronplatz: 'Plan de Corones, Bruneck, San Vigilio',
-  laax: 'Flims, Falera',
-  'les-2-alpes': 'Les Deux Alpes',
-  'les-3-vallees': 'Val Thorens, Courchevel, Méribel, Les Menuires',
-  paradiski: 'La Plagne, Les Arcs, Peisey-Vallandry',
-  'portes-du-soleil': 'Avoriaz, Morzine, Châtel, Les Gets, Champéry',
-  saalbach: 'Leogang, Fieberbrunn',
-  'sella-ronda': 'Val Gardena, Alta Badia, Arabba, Canazei',
-  'serre-chevalier': 'Briançon, Chantemerle, Le Monêtier',
-  'ski-arlberg': 'St. Anton, Lech, Zürs, Warth',
-  skiwelt: 'Söll, Ellmau, Scheffau, Westendorf, Brixen',
-  'verbier-4-vallees': 'Nendaz, Veysonnaz, Thyon, La Tzoumaz',
-  'via-lattea': 'Sestriere, Sauze d’Oulx, Montgenèvre',
-};
+const VILLAGES_SHOWN = 4;
 
 export interface ResortSection {
   title: string;
   data: Resort[];
 }
 
-export function villagesOf(resort: Resort): string | undefined {
-  return VILLAGES[resort.id];
+/** The names by which skiers know parts of an area, each with its other spellings. */
+function partsOf({id, villages = []}: Resort): string[][] {
+  return [
+    ...villages.map(({name, otherNames}) => [name, ...otherNames]),
+    ...(ALIASES[id] ?? []).map(alias => [alias]),
+  ];
+}
+
+/** Its main villages, after any that the search is for. */
+export function villagesOf(resort: Resort, query: string): string | undefined {
+  const matches = nameMatcher(query);
+  const sought =
+    query.trim() && !matches(resort.name)
+      ? partsOf(resort).flatMap(names => names.find(matches) ?? [])
+      : [];
+  const others = (resort.villages ?? [])
+    .filter(
+      ({name, otherNames}) =>
+        ![name, ...otherNames].some(each => sought.includes(each)),
+    )
+    .map(({name}) => name)
+    .filter(name => !nameMatcher(name)(resort.name));
+  return (
+    [...sought, ...others].slice(0, VILLAGES_SHOWN).join(', ') || undefined
+  );
 }
 
 function nearestTo(from: LatLng, resorts: Resort[]): Resort | undefined {
@@ -68,18 +73,14 @@ export function arrangeResorts(
     const country = COUNTRIES.find(known => known === code);
     return country && intl.formatMessage(countryNames[country]);
   };
-  const matches = wordMatcher(query);
+  const matches = nameMatcher(query);
   const found = resorts
     .filter(resort => {
       const {id, name, country, secondCountry} = resort;
-      const words = [
-        name,
-        id,
-        villagesOf(resort),
-        countryOf(country),
-        countryOf(secondCountry),
-      ];
-      return matches(foldText(words.join(' ')));
+      const countries = [country, secondCountry].map(countryOf).join(' ');
+      return [`${name} ${countries}`, id, ...partsOf(resort).flat()].some(
+        matches,
+      );
     })
     .sort((a, b) => a.name.localeCompare(b.name));
 

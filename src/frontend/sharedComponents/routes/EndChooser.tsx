@@ -4,7 +4,7 @@ import {FlatList, StyleSheet, View} from 'react-native';
 import {bboxContains} from '../../../shared/geo/bbox';
 import {distanceM} from '../../../shared/geo/measure';
 import type {Spot} from '../../../shared/geo/types';
-import {wordMatcher} from '../../../shared/text/fold';
+import {NameIndex} from '../../../shared/text/NameIndex';
 import {useStartingPoint} from '../../hooks/usePlanning';
 import {useResort} from '../../hooks/useResort';
 import {formatDistance, formatMetres} from '../../wording/format';
@@ -21,14 +21,20 @@ import {namedEnds, type NamedEnd} from './namedEnds';
 import {OwnEnds, useOwnEnds} from './OwnEnds';
 
 const m = defineMessages({
-  search: {id: 'endChooser.search', defaultMessage: 'Search places and lifts'},
+  search: {
+    id: 'endChooser.search',
+    defaultMessage: 'Search villages, places and lifts',
+  },
   onMap: {id: 'endChooser.onMap', defaultMessage: 'Choose on the map'},
   confirm: {
     id: 'endChooser.confirm',
     defaultMessage: '{end, select, start {Start here} other {Route here}}',
   },
   saved: {id: 'endChooser.saved', defaultMessage: 'Saved itineraries'},
-  places: {id: 'endChooser.places', defaultMessage: 'Places and lifts'},
+  places: {
+    id: 'endChooser.places',
+    defaultMessage: 'Villages, places and lifts',
+  },
   away: {id: 'endChooser.away', defaultMessage: '{kind} · {distance} away'},
   height: {id: 'endChooser.height', defaultMessage: '{kind} · at {height}'},
   noMatch: {id: 'endChooser.noMatch', defaultMessage: 'Nothing matches'},
@@ -75,6 +81,7 @@ export function EndChooser({
     () => namedEnds(intl, pkg, near ?? centre),
     [intl, pkg, near, centre],
   );
+  const index = useMemo(() => new NameIndex(all, ({known}) => known), [all]);
   const {chooseStart, chooseDestination} = endWords;
   const title = formatMessage(
     end === 'start' ? chooseStart : chooseDestination,
@@ -92,8 +99,9 @@ export function EndChooser({
     );
   }
 
-  const isMatch = wordMatcher(query);
-  const found = all.filter(({folded}) => isMatch(folded));
+  const found = query.trim()
+    ? index.bestFirst(query)
+    : all.filter(({isOnlyForSearch}) => !isOnlyForSearch);
   const detailOf = ({kind, end: spot}: NamedEnd): string =>
     near
       ? formatMessage(m.away, {

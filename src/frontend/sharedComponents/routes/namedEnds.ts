@@ -3,8 +3,10 @@ import {CATEGORIES} from '../../../shared/resort/categories';
 import {distanceM, vertexSpot} from '../../../shared/geo/measure';
 import type {LatLng} from '../../../shared/geo/types';
 import type {ResortPackage} from '../../../shared/resort/model';
-import {foldText} from '../../../shared/text/fold';
-import {LIFT_ICONS} from '../../lib/mapIcons';
+import {knownOfLift} from '../../../shared/resort/knownNames';
+import type {Known} from '../../../shared/text/NameIndex';
+import {LANDMARK_ICONS, LIFT_ICONS} from '../../lib/mapIcons';
+import {featureEnd, featureKind} from '../../wording/featureWords';
 import {landmarkTitle, poiEnd} from '../../wording/placeWords';
 import type {RouteEnd} from '../../lib/routeEnd';
 import {categoryNames, liftKind, liftTypeNames} from '../../wording/skiWords';
@@ -15,20 +17,32 @@ export interface NamedEnd {
   icon: IconName;
   /** What it is: "Restaurant", "Chairlift". */
   kind: string;
-  /** What a search compares. */
-  folded: string;
+  known: Known;
+  /** Peaks and passes are too many to scroll past. */
+  isOnlyForSearch?: boolean;
 }
 
-/** Every place and both stations of every named lift, the nearest first. */
+/** Every landmark and place, and both stations of every named lift, the nearest first. */
 export function namedEnds(
   intl: IntlShape,
   pkg: ResortPackage,
   near: LatLng,
 ): NamedEnd[] {
+  const landmarks = pkg.landmarks.map(landmark => {
+    const found = {kind: 'landmark', landmark} as const;
+    return {
+      end: featureEnd(intl, pkg, found),
+      icon: LANDMARK_ICONS[landmark.kind],
+      kind: featureKind(intl, found),
+      known: {names: [landmark.name], otherNames: landmark.otherNames},
+      isOnlyForSearch: landmark.kind !== 'village',
+    };
+  });
   const places = pkg.pois.map(poi => ({
     end: poiEnd(intl, pkg, poi),
     icon: CATEGORIES[poi.category].icon,
     kind: intl.formatMessage(categoryNames[poi.category]),
+    known: {names: [poi.name], otherNames: poi.otherNames},
   }));
   const stations = pkg.lifts
     .filter(({name, ref}) => name || ref)
@@ -41,12 +55,13 @@ export function namedEnds(
         },
         icon: LIFT_ICONS[liftKind(lift)],
         kind: intl.formatMessage(liftTypeNames[liftKind(lift)]),
+        known: knownOfLift(lift),
       })),
     );
-  return [...places, ...stations]
+  return [...landmarks, ...places, ...stations]
     .map(each => ({
       ...each,
-      folded: foldText(`${each.end.name} ${each.kind}`),
+      known: {...each.known, description: `${each.end.name} ${each.kind}`},
       awayM: distanceM(near, each.end),
     }))
     .sort((a, b) => a.awayM - b.awayM);
