@@ -1,19 +1,21 @@
 import type {Line} from '../../shared/geo/types';
+import {knownOfLift, knownOfPiste} from '../../shared/resort/knownNames';
 import type {Lift, ResortPackage, Slope} from '../../shared/resort/model';
 import {reportTargetsOf} from '../../shared/resort/reportTargets';
+import {liftKind, liftTitle, pisteTitle} from '../../shared/resort/titles';
 import type {Status} from '../../shared/resort/vocabulary';
 import type {TargetType} from '../../shared/rules/reports';
-import {foldText} from '../../shared/text/fold';
+import type {Known} from '../../shared/text/NameIndex';
 
 /** A slope or lift, as far as reports and official status need it. */
 export interface Target {
   type: TargetType;
   id: string;
-  /** Every piece of the same piste, this one included. A lift has one. */
+  /** Every piece of the same piste, first the one that stands for it. A lift has one. */
   pieceIds: string[];
+  /** Its title. */
   name: string;
-  /** Its name, number and both together, as `foldText` gives them. */
-  aliases: string[];
+  known: Known;
   /** Its colour or its kind of lift. */
   sort: string;
   statusInPackage: Status;
@@ -21,17 +23,8 @@ export interface Target {
   geometry: Line;
 }
 
-function common({id, name, ref, status, geometry}: Slope | Lift) {
-  const spellings = ref
-    ? [name, ref, `${ref} ${name}`, `${name} ${ref}`]
-    : [name];
-  return {
-    id,
-    name: name || ref || '',
-    aliases: spellings.map(foldText).filter(Boolean),
-    statusInPackage: status,
-    geometry,
-  };
+function common({id, status, geometry}: Slope | Lift) {
+  return {id, statusInPackage: status, geometry};
 }
 
 export function targetsIn(pkg: ResortPackage): Target[] {
@@ -41,13 +34,17 @@ export function targetsIn(pkg: ResortPackage): Target[] {
       ...common(lift),
       type: 'lift' as const,
       pieceIds: [lift.id],
-      sort: lift.type,
+      name: liftTitle(lift),
+      known: knownOfLift(lift),
+      sort: liftKind(lift),
       closesAt: lift.closesAt,
     })),
     ...pkg.slopes.map(slope => ({
       ...common(slope),
       type: 'slope' as const,
       pieceIds: byPieceId.get(slope.id)?.pieceIds ?? [slope.id],
+      name: pisteTitle(slope),
+      known: knownOfPiste(slope),
       sort: slope.difficulty,
       closesAt: null,
     })),

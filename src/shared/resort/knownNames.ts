@@ -1,7 +1,6 @@
 /** All that a piste or a lift answers to, in a search and in an operator's list alike. */
 import type {Known} from '../text/NameIndex';
-import type {Lift} from './model';
-import type {Piste} from './pistes';
+import type {Lift, Slope} from './model';
 import {liftKind, liftTitle, pisteTitle, signText, type Signed} from './titles';
 
 function spellingsOf({name, ref}: Signed): string[] {
@@ -10,14 +9,11 @@ function spellingsOf({name, ref}: Signed): string[] {
     : [name || (ref ?? '')];
 }
 
-/** Only some of its pieces may carry its number, or its name in another language. */
-export function knownOfPiste({slope, slopes}: Piste): Known {
+/** Any of a piste's slopes carries its names. */
+export function knownOfPiste(slope: Slope): Known {
   return {
     names: signText(slope) ? [pisteTitle(slope), ...spellingsOf(slope)] : [],
-    otherNames: slopes.flatMap(piece => [
-      ...spellingsOf(piece),
-      ...piece.otherNames,
-    ]),
+    otherNames: slope.otherNames,
     type: 'piste',
   };
 }

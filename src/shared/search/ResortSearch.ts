@@ -56,7 +56,7 @@ export class ResortSearch {
       ...pkg.pois.map(poi => ({kind: 'poi' as const, poi})),
     ];
     this.index = new NameIndex(all, found => ({
-      ...this.knownOf(found),
+      ...knownOf(found),
       description: describe(found),
     }));
   }
@@ -101,18 +101,6 @@ export class ResortSearch {
     return villages.length > 0 ? villages : all;
   }
 
-  private knownOf(found: Found): Known {
-    if (found.kind === 'lift') return knownOfLift(found.lift);
-    if (found.kind === 'slope') {
-      return knownOfPiste(pisteOf(this.pkg, found.slope.id)!);
-    }
-    const {name, otherNames} = 'poi' in found ? found.poi : found.landmark;
-    // Toilets bear the name of the restaurant that they are in.
-    return 'poi' in found && found.poi.isInsideVenue
-      ? {names: [], otherNames: [name, ...otherNames]}
-      : {names: [name], otherNames};
-  }
-
   private precedenceOf(found: Found): number {
     if (found.kind === 'landmark') return isVillage(found) ? 0 : 3;
     if (found.kind !== 'slope') return found.kind === 'lift' ? 2 : 4;
@@ -129,4 +117,14 @@ export class ResortSearch {
 
 function isVillage(found: Found): boolean {
   return found.kind === 'landmark' && found.landmark.kind === 'village';
+}
+
+function knownOf(found: Found): Known {
+  if (found.kind === 'lift') return knownOfLift(found.lift);
+  if (found.kind === 'slope') return knownOfPiste(found.slope);
+  const {name, otherNames} = 'poi' in found ? found.poi : found.landmark;
+  // Toilets bear the name of the restaurant that they are in.
+  return 'poi' in found && found.poi.isInsideVenue
+    ? {names: [], otherNames: [name, ...otherNames]}
+    : {names: [name], otherNames};
 }
