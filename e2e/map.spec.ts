@@ -39,7 +39,7 @@ test('tap, search, filters and a live status change', async ({
   await expect.poll(() => pixelsOf(page, inks.closed)).toBeGreaterThan(300);
 
   await press(page, 'Search');
-  await page.getByLabel('Piste, lift or place').fill('MELEZES');
+  await page.getByLabel('Village, piste, lift or place').fill('MELEZES');
   await press(page, /^4 Mélèzes/);
   await expect(sheet).toContainText('Red piste');
   await press(page, 'Close');

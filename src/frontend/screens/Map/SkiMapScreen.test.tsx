@@ -169,7 +169,7 @@ test('a tap opens a slope, a lift or a place, and a long press offers a route', 
   ).toBeOnTheScreen();
 
   await press('Search');
-  await type('Piste, lift or place', 'teleski du LAC');
+  await type('Village, piste, lift or place', 'teleski du LAC');
   await press(/^Téléski du Lac/);
   const lift = await sheet('Téléski du Lac');
   for (const text of ['Drag lift', 'Rise', 'Ride', 'Runs 09:00–16:15'])

@@ -165,7 +165,7 @@ test('with no position a start is chosen, and search ignores accents', async () 
   await openNearby(/^Hotel/);
   await see('Your position is not known');
   await press('Choose a start');
-  await type('Search places and lifts', 'foot funiculaire');
+  await type('Search villages, places and lifts', 'foot funiculaire');
   await press(/^Foot of Funiculaire du Hameau/);
   await see('From: Foot of Funiculaire du Hameau');
   expect(names()[0]).toBe('Auberge du Hameau');
@@ -183,7 +183,7 @@ test('a start chosen from afar gives way to the position on arrival', async () =
   await openNearby(/^Toilets/, {at: {lat: 48.85, lng: 2.35}});
   await see('You are outside this ski area');
   await press('Choose a start');
-  await type('Search places and lifts', 'top aiguille');
+  await type('Search villages, places and lifts', 'top aiguille');
   await press(/^Top of Aiguille/);
   await see('From: Top of Aiguille');
 

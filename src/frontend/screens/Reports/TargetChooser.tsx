@@ -2,13 +2,15 @@ import {useMemo, useState, type ReactElement} from 'react';
 import {defineMessages, useIntl, type IntlShape} from 'react-intl';
 import {FlatList, StyleSheet, View} from 'react-native';
 import type {LatLng} from '../../../shared/geo/types';
+import {knownOfLift, knownOfPiste} from '../../../shared/resort/knownNames';
 import type {ResortPackage} from '../../../shared/resort/model';
 import {
   distanceToTargetM,
   reportTargetsOf,
   type ReportTarget,
 } from '../../../shared/resort/reportTargets';
-import {foldText, wordMatcher} from '../../../shared/text/fold';
+import {signText} from '../../../shared/resort/titles';
+import {NameIndex} from '../../../shared/text/NameIndex';
 import {usePosition} from '../../hooks/usePosition';
 import {useReports} from '../../hooks/useReports';
 import {useResort} from '../../hooks/useResort';
@@ -56,9 +58,6 @@ interface Choice {
   title: string;
   kind: string;
   awayM: number | null;
-  words: string;
-  /** Its name and its number, either of which typed in full puts it first. */
-  exact: string[];
 }
 
 /** The nearest first, or without a position by name. Nameless pistes are mostly scraps of others, and come last. */
@@ -68,25 +67,15 @@ function choicesIn(
   here: LatLng | null,
 ): Choice[] {
   const byName = new Intl.Collator(intl.locale, {numeric: true}).compare;
-  const isScrap = ({target, exact}: Choice): number =>
-    Number(target.feature.kind === 'slope' && exact.length === 0);
+  const isScrap = ({target: {feature}}: Choice): number =>
+    Number(feature.kind === 'slope' && !signText(feature.slope));
   return reportTargetsOf(pkg)
-    .all.map(target => {
-      const {feature} = target;
-      const {name, ref} =
-        feature.kind === 'lift' ? feature.lift : feature.slope;
-      const [title, kind] = [titleOf(intl, target), kindOf(intl, target)];
-      const exact = [name, ref ?? ''].filter(Boolean).map(foldText);
-      const words = [...exact, foldText(`${title} ${kind}`)].join(' ');
-      return {
-        target,
-        title,
-        kind,
-        exact,
-        words,
-        awayM: here && distanceToTargetM(target, here),
-      };
-    })
+    .all.map(target => ({
+      target,
+      title: titleOf(intl, target),
+      kind: kindOf(intl, target),
+      awayM: here && distanceToTargetM(target, here),
+    }))
     .sort(
       (a, b) =>
         isScrap(a) - isScrap(b) ||
@@ -117,17 +106,25 @@ export function TargetChooser({
   const first = usePosition(({fix}) => here ?? fix);
   if (first !== here) setHere(first);
   const choices = useMemo(() => choicesIn(intl, pkg, here), [intl, pkg, here]);
+  const index = useMemo(
+    () =>
+      new NameIndex(choices, ({target: {feature}, title, kind}) => ({
+        ...(feature.kind === 'lift'
+          ? knownOfLift(feature.lift)
+          : knownOfPiste(feature.slope)),
+        description: `${title} ${kind}`,
+      })),
+    [choices],
+  );
 
   const counts = new Map<ReportTarget | undefined, number>();
   for (const {target} of reports)
     counts.set(target, (counts.get(target) ?? 0) + 1);
-  const [matches, typed] = [wordMatcher(query), foldText(query)];
-  const rank = ({exact, target}: Choice): number =>
-    2 * Number(exact.includes(typed)) +
+  const isReported = ({target}: Choice): number =>
     Number(putsReportedFirst === true && counts.has(target));
-  const found = choices
-    .filter(({words}) => matches(words))
-    .sort((a, b) => rank(b) - rank(a));
+  const found = query.trim()
+    ? index.bestFirst(query)
+    : [...choices].sort((a, b) => isReported(b) - isReported(a));
 
   function detailOf({target, kind, awayM}: Choice): string {
     const count = counts.get(target);
