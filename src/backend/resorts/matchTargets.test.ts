@@ -60,7 +60,7 @@ it.each([
 
 it.each([
   ['Chamois', /slope near 46.013,7.000 \(w4\) or .* \(w5\)/],
-  ['Crêtes', /chair lift .* or slope .* Give the type/],
+  ['Crêtes', /chair lift .* or the blue slope .* Give the type/],
   ['Loze', /\(w11\) or .* \(w12\)/],
   ['Saulire', /Did you mean "7 Combe Saulire"\?/],
   ['?', /^No lift or slope is called "\?"\.\n/],

@@ -58,7 +58,7 @@ test('each row’s time is that of `route` to its coordinates', async () => {
 
 test('the table names unnamed places by a landmark, and says what is out of reach', async () => {
   const {stdout} = await ask('nearby');
-  expect(stdout).toMatch(/^\((top|foot|mid-station) of .+\) +toilet/m);
+  expect(stdout).toMatch(/^Toilets, top of Crêtes +toilet/m);
   expect(stdout).toMatch(/Vallon Perdu .* \d+ min, but needs a black$/m);
 });
 

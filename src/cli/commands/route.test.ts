@@ -41,7 +41,7 @@ test('prints JSON whose legs add up', async () => {
   const piste = legs.findLast(({kind}) => kind === 'slope');
   expect(piste).toEqual({
     kind: 'slope',
-    name: 'Chamois',
+    name: '1 Chamois',
     difficulty: 'blue',
     lengthM: expect.any(Number),
     seconds: expect.closeTo(piste.lengthM / 4, 0),
@@ -52,7 +52,7 @@ test.each([
   [
     at('blackOnlyHut'),
     [],
-    /No route at your level: Vallon Perdu \(black\).*--max black/,
+    /No route at your level: 9 Vallon Perdu \(black\).*--max black/,
   ],
   [at('closedLiftTop'), [], /Vieux Sapin chairlift is closed/],
   [

@@ -13,7 +13,7 @@ const pkg = sketchResort({
     c: [50, 400, 1150],
     d: [50, 0, 1000],
     farTop: [4000, 900, 1300],
-    farFoot: [4000, 800, 1250],
+    farFoot: [4000, 700, 1250],
   },
   pistes: {
     upper: {via: 'a b', name: 'Crêtes', ref: '12'},

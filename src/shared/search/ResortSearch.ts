@@ -34,9 +34,9 @@ export function itemOf(found: Found): Slope | Lift | Poi | Landmark {
 /** As its sheet gives it. Null for a point, and for a piste that is mapped only as an outline. */
 export function lengthOf(pkg: ResortPackage, found: Found): number | null {
   if (found.kind === 'lift') return factsOf([found.lift.geometry]).lengthM;
-  return found.kind === 'slope'
-    ? pisteOf(pkg, found.slope.id)!.lengthM || null
-    : null;
+  if (found.kind !== 'slope') return null;
+  const lines = pisteOf(pkg, found.slope.id)!.parts.map(part => part.geometry);
+  return lines.length > 0 ? factsOf(lines).lengthM : null;
 }
 
 export class ResortSearch {

@@ -54,9 +54,11 @@ function textOf({words, key, exactKey}: ParsedName): string {
   return ` ${each.join(' ')} ${key} ${exactKey}`;
 }
 
-/** "1" finds piste 12 while it is typed, but not piste 21. */
+/** "1" finds piste 12 while it is typed, but not piste 21, and one letter is likewise a word's first. */
 function holds(text: string, word: string): boolean {
-  return word !== '' && text.includes(/^\d/.test(word) ? ` ${word}` : word);
+  return (
+    word !== '' && text.includes(/^(\d|.$)/.test(word) ? ` ${word}` : word)
+  );
 }
 
 function wordsTest(query: ParsedName): (text: string) => boolean {
