@@ -163,6 +163,23 @@ export function sketchResort(sketch: Sketch): ResortPackage {
   };
 }
 
+type Piece = Partial<Slope> & {east?: number; top?: number; foot?: number};
+
+/** Loose slopes without a name unless given one. Each runs due south, from `top` to `foot` metres north. */
+export function sketchPieces(pieces: Record<string, Piece>): ResortPackage {
+  const sketch: Required<Pick<Sketch, 'points' | 'pistes'>> = {
+    points: {},
+    pistes: {},
+  };
+  for (const [id, piece] of Object.entries(pieces)) {
+    const {east = 0, top = 300, foot = 0, ...slope} = piece;
+    sketch.points[`${id}-top`] = [east, top, 1000 + top / 5];
+    sketch.points[`${id}-foot`] = [east, foot, 1000 + foot / 5];
+    sketch.pistes[id] = {via: `${id}-top ${id}-foot`, name: '', ...slope};
+  }
+  return sketchResort(sketch);
+}
+
 /** A moment on a winter's day, on the sketch's clocks. */
 export function winterDayAt(clock: string): number {
   return Date.parse(`2027-01-06T${clock}:00+01:00`);

@@ -7,6 +7,7 @@ import type {Lift, Slope} from '../../resort/model';
 import {gapM} from '../../geo/lines';
 import {liftOf, type Network, slopeOf} from '../network/network';
 import type {Stretch} from '../ends/stretch';
+import {nameKey} from '../../text/names';
 import type {Leg, LiftLeg} from '../types';
 
 /** Below these lengths, nobody would mention it. */
@@ -32,12 +33,28 @@ export function stepsOf(legs: Leg[]): Leg[] {
     const leg: Leg = carried ? joined(carried, own, own) : own;
     const [before, after] = [steps.at(-1), legs[i + 1]];
     carried = null;
-    if (before && (isSameWay(before, leg) || canAbsorb(before, own))) {
+    if (
+      before &&
+      (isSameWay(before, leg) ||
+        runTogether(before, leg) ||
+        canAbsorb(before, own))
+    ) {
       steps[steps.length - 1] = joined(before, leg, before);
     } else if (after && canAbsorb(after, own)) carried = leg;
     else steps.push(leg);
   });
   return steps;
+}
+
+/** Ground that two pistes share is a piste of its own, with both names: "Lac / Combe". */
+function runTogether(a: Leg, b: Leg): boolean {
+  if (a.kind !== 'slope' || b.kind !== 'slope') return false;
+  const [namesA, namesB] = [a.slope.name.split('/'), b.slope.name.split('/')];
+  return (
+    namesA.length + namesB.length > 2 &&
+    a.slope.difficulty === b.slope.difficulty &&
+    namesA.some(name => namesB.map(nameKey).includes(nameKey(name)))
+  );
 }
 
 function canAbsorb(host: Leg, leg: Leg): boolean {
