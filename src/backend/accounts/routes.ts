@@ -1,3 +1,5 @@
+// Accounts: registering, signing in and out, recovery and the profile. `signIn` checks and
+// replaces an owner's secrets, and `sessions` turns a token into a caller for every other feature.
 import {eq} from 'drizzle-orm';
 import {announceToFriends} from '../friends/friendList';
 import type {Handlers} from '../http/handlers';

@@ -1,3 +1,4 @@
+// Feedback: messages to the team, from users or guests. The operator reads them without their sender.
 import {randomUUID} from 'node:crypto';
 import {desc, lt} from 'drizzle-orm';
 import type {Handlers} from '../http/handlers';

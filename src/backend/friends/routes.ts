@@ -1,3 +1,5 @@
+// Friends: requests by invite code, blocks, and the latest position, which only accepted
+// friends get. `ties` says who is whose friend for every query that asks.
 import type {Handlers} from '../http/handlers';
 import {block, blockedBy, unblock} from './blocks';
 import {friendsOf, requestsOf} from './friendList';

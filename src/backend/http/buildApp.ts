@@ -1,3 +1,5 @@
+// HTTP: mounts each feature's handlers on the endpoint table, and adds what all replies share
+// (authorisation, validation, errors, security headers), the web pages and the browser app.
 import formBody from '@fastify/formbody';
 import {sql} from 'drizzle-orm';
 import Fastify, {type FastifyInstance, type FastifyReply} from 'fastify';

@@ -1,3 +1,5 @@
+// The web pages for people without the app: what is stored, and deleting an account.
+// They are plain HTML with no script, built from the same inventory as the app's screens.
 import type {FastifyInstance, FastifyReply} from 'fastify';
 import * as v from 'valibot';
 import {Credentials} from '../../shared/contracts/accounts';

@@ -1,3 +1,5 @@
+// Privacy: export, deletion and retention, all driven by the inventory in shared/privacy.
+// `holdings` says where each category lives, and the ledger keeps a restore from undoing a deletion.
 import type {Handlers} from '../http/handlers';
 import {spend} from '../limits';
 import {eraseAccount, eraseByKey, wasErased} from './erasure';

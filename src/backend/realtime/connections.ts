@@ -1,3 +1,5 @@
+// Sockets: admits a connection, tells it what it missed, and takes its events. Features send
+// through `Hub`, which reaches the sockets of every server that shares the database.
 import type {Socket} from 'socket.io';
 import type * as v from 'valibot';
 import {

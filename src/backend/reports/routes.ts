@@ -1,3 +1,5 @@
+// Reports on lifts and pistes: posting, the live feed, confirmations and flags, and the
+// operator's moderation. How long a report lives is a rule in shared/rules/reports.
 import type {Handlers} from '../http/handlers';
 import {feedOf} from './feed';
 import {flaggedReports, setHidden} from './moderation';

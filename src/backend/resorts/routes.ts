@@ -1,3 +1,5 @@
+// Ski areas: serves the packages that `import` wrote into the data folder, and the official
+// status of lifts and pistes, which the operator sets by name.
 import type {Handlers} from '../http/handlers';
 import {listTargets, setStatus, statusOf} from './status';
 

@@ -1,3 +1,5 @@
+// What a user saves: ski room points and itineraries. Phones choose the ids and work offline,
+// so removals are remembered, or a second phone would bring the item back.
 import type {Handlers} from '../http/handlers';
 import {deletePoint, pointsOf, savePoint} from './departurePoints';
 import {deleteItinerary, itinerariesOf, saveItinerary} from './itineraries';

@@ -1,3 +1,5 @@
+// SOS: records the event and alerts the sender's friends, even while sharing is paused.
+// The call to the emergency services is the phone's, and never passes through here.
 import type {Handlers} from '../http/handlers';
 import {spendOnMessage} from '../limits';
 import {alertsFor, recordSos} from './alerts';

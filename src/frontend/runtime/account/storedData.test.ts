@@ -1,0 +1,162 @@
+import {readFileSync} from 'node:fs';
+import {
+  released,
+  RELEASED_AT,
+  RELEASED_REPORTS,
+  RELEASED_STATUSES,
+  releasedPath,
+  subjectOf,
+} from '../../../../testing/golden/release';
+import {device} from '../../../../testing/phone/device';
+import {startRuntime} from '../../../../testing/phone/launchApp';
+import {User} from '../../../shared/contracts/accounts';
+import {
+  DEVICE_INVENTORY,
+  IMPERSONAL_STORES,
+} from '../../../shared/privacy/deviceInventory';
+import {SERVER_INVENTORY} from '../../../shared/privacy/serverInventory';
+import {LABELS} from '../../../shared/privacy/words';
+import {planRoute} from '../../../shared/routing/planRoute';
+import {createApi} from '../../services/api/api';
+import {ApiFailure} from '../../services/api/ApiFailure';
+import * as deviceStores from '../core/deviceStores';
+
+/** The schema of every store that the app opens, by key. */
+async function openedSchemas() {
+  const schemas = {};
+  const create = deviceStores.createDeviceStores;
+  jest
+    .spyOn(deviceStores, 'createDeviceStores')
+    .mockImplementationOnce(storage => {
+      const stores = create(storage);
+      return {
+        ...stores,
+        open(declaration) {
+          schemas[declaration.key] = declaration.schema;
+          return stores.open(declaration);
+        },
+      };
+    });
+  await startRuntime();
+  return schemas;
+}
+
+const membersOf = schema =>
+  schema.entries ?? membersOf(schema.wrapped ?? schema.item);
+
+test('every field of every device store is in the inventory, or the store is declared impersonal', async () => {
+  const listed = Object.values(DEVICE_INVENTORY).filter(
+    ({store}) => store !== 'keychain',
+  );
+  const declared = listed.flatMap(({store, part, fields}) =>
+    Object.keys(fields).map(name =>
+      [store, part, name].filter(Boolean).join('.'),
+    ),
+  );
+
+  const schemas = await openedSchemas();
+  const actual = Object.entries(schemas)
+    .filter(([key]) => !(key in IMPERSONAL_STORES))
+    .flatMap(([key, schema]) =>
+      Object.entries(membersOf(schema)).flatMap(([name, member]) =>
+        listed.some(({store, part}) => store === key && part === name)
+          ? Object.keys(membersOf(member)).map(
+              field => `${key}.${name}.${field}`,
+            )
+          : `${key}.${name}`,
+      ),
+    );
+
+  expect(declared.sort()).toEqual(actual.sort());
+  expect(Object.keys(schemas)).toEqual(
+    expect.arrayContaining(Object.keys(IMPERSONAL_STORES)),
+  );
+});
+
+test('the inventory uses every label', () => {
+  const used = [SERVER_INVENTORY, DEVICE_INVENTORY]
+    .flatMap(Object.values)
+    .flatMap(category => [category, ...Object.values(category.fields)])
+    .map(({label}) => label);
+  expect(new Set(used)).toEqual(new Set(Object.keys(LABELS)));
+});
+
+test('no store is read through an input rule, which a later release may tighten', async () => {
+  const hasRule = schema =>
+    typeof schema === 'object' &&
+    schema !== null &&
+    ('pipe' in schema || Object.values(schema).some(hasRule));
+  const schemas = Object.entries(await openedSchemas());
+  expect(hasRule(User)).toBe(true);
+  expect(schemas.filter(([, schema]) => hasRule(schema))).toEqual([]);
+});
+
+describe('what release 1.0.0 stored', () => {
+  afterEach(() => jest.restoreAllMocks());
+
+  const offline = () => ({
+    api: {
+      ...createApi(''),
+      call: () => Promise.reject(new ApiFailure()),
+    },
+    sockets: {open: () => ({close() {}, emit: async () => null})},
+  });
+
+  /** Starts today's app, with no connection, on a phone as 1.0.0 left it. */
+  async function upgrade(name) {
+    const {keychain, stores} = released(name);
+    device.secrets = new Map(Object.entries(keychain));
+    for (const [key, saved] of Object.entries(stores))
+      device.storage.set(key, JSON.stringify(saved));
+    const {sha256} = released('packages/val-dor');
+    device.files.set(
+      `file:///documents/packages/val-dor-${sha256}.skp`,
+      new Uint8Array(readFileSync(releasedPath('packages/val-dor-1.skp'))),
+    );
+    const offsetMs = stores.serverClock?.state.offsetMs ?? 0;
+    jest.spyOn(Date, 'now').mockReturnValue(Date.parse(RELEASED_AT) - offsetMs);
+    return {keychain, stores, app: await startRuntime(offline())};
+  }
+
+  test.each(['phone', 'phone-lapsed'])('%s opens whole', async name => {
+    const {keychain, stores, app} = await upgrade(name);
+    const contents = app.stores.contents();
+    for (const [key, {state}] of Object.entries(stores))
+      expect({[key]: contents[key]}).toMatchObject({[key]: state});
+    expect(Object.fromEntries(device.secrets)).toMatchObject(keychain);
+    expect([...device.storage.keys()].join()).not.toContain('unreadable');
+  });
+
+  test('its reports, closures, saved routes and trip are on the right pistes', async () => {
+    const {app} = await upgrade('phone');
+    const {pkg} = app.resorts.store.getState();
+    expect(
+      app.social.reports.store
+        .getState()
+        .reports.map(each => [each.condition, subjectOf(pkg, each.targetId)]),
+    ).toEqual(RELEASED_REPORTS);
+
+    const conditions = app.planning.conditions();
+    expect(conditions.statusById).toEqual(RELEASED_STATUSES);
+    expect(subjectOf(pkg, 'w21')).toBe('Renard w21+w22');
+    expect([...conditions.reportedClosedIds].sort()).toEqual([
+      'w11',
+      'w12',
+      'w13',
+    ]);
+
+    for (const saved of app.planning.itineraries.store.getState().items) {
+      const {route} = planRoute(pkg, {
+        ...conditions,
+        maxDifficulty: saved.maxDifficulty,
+        from: saved.startLatLng,
+        to: saved.endLatLng,
+      });
+      expect(route.edgeIds).toEqual(saved.edgeIds);
+    }
+    expect(app.guidance.store.getState()).toMatchObject({
+      isRunning: true,
+      to: {kind: 'home', name: 'Hôtel des Neiges'},
+    });
+  });
+});
