@@ -9,7 +9,7 @@ module.exports = {
     'web/offlineWorker.ts',
     'expo-config-plugins/*.js',
     'bench/*.bench.ts',
-    'bench/support/bareRelay.ts',
+    'bench/support/{bareRelay,firstRoute}.ts',
     'testing/server/standInProcess.ts',
     'testing/phone/mocks/*.ts',
   ],

@@ -140,7 +140,14 @@ export function sketchResort(sketch: Sketch): ResortPackage {
 
   const landmarks = Object.entries(sketch.landmarks ?? {}).map(
     ([id, {at, ...fields}], rank): Landmark => ({
-      ...{id, name: id, otherNames: [], kind: 'village', rank},
+      ...{
+        id,
+        name: id,
+        otherNames: [],
+        kind: 'village',
+        rank,
+        isHeightEstimated: false,
+      },
       ...{...spotAt(at[0], at[1]), altitudeM: at[2], ...fields},
     }),
   );

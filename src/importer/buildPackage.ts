@@ -5,6 +5,7 @@ import type {ResortPackage} from '../shared/resort/model';
 import {creditsFor} from './credits';
 import {buildNetwork, type NetworkNote} from './graph/buildNetwork';
 import {addHeights} from './heights/addHeights';
+import {findLandmarks} from './landmarks/findLandmarks';
 import {normalise} from './normalise/normalise';
 import type {ResortFacts} from './operator/resortJson';
 import {practiceArea} from './practice/practiceArea';
@@ -27,7 +28,7 @@ export interface Built {
   report: ImportReport;
 }
 
-/** Runs the stages: read, normalise, heights, graph. The same files always give the same package. */
+/** Runs the stages: read, normalise, heights, graph, landmarks. The same files always give the same package. */
 export function buildPackage(
   facts: ResortFacts,
   files: readonly SourceFile[],
@@ -37,16 +38,20 @@ export function buildPackage(
   const {model, pois, terrain, leftOut} = addHeights(normalised, sources.tiles);
   const {slopes, lifts, edges, notes} = buildNetwork(model);
   const {resort, skippedRows} = normalised;
+  const {landmarks, origins} = findLandmarks(
+    sources.maps.flatMap(map => map.features),
+    {resort, slopes, lifts, terrain},
+  );
   return {
     pkg: {
       resort,
       slopes,
       lifts,
       pois,
-      landmarks: [],
+      landmarks,
       edges,
       terrain,
-      ...creditsFor(facts, sources),
+      ...creditsFor(facts, sources, origins),
     },
     report: {
       leftOut: [...normalised.leftOut, ...leftOut],

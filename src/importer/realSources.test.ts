@@ -9,10 +9,12 @@ import {
 import {bboxContains} from '../shared/geo/bbox';
 import {distanceM} from '../shared/geo/measure';
 import {terrainHeightAt} from '../shared/package/terrain';
+import {surfaceOf} from './heights/grid';
 import {normalise} from './normalise/normalise';
 import {readResortFacts} from './operator/resortJson';
 import {readSources} from './readSources';
 import {listSourceFiles} from './read/sourceFiles';
+import {tileNameAt} from './read/srtm';
 
 function normalised(id, ...folders) {
   const files = folders.flatMap(folder =>
@@ -21,15 +23,27 @@ function normalised(id, ...folders) {
   return normalise(readResortFacts(id, files), readSources(files));
 }
 
+/** What an area's tiles say at each sample of its terrain, or NaN. */
+function tileHeights(id, terrain) {
+  const folder = REAL_RESORT_IDS.includes(id) ? 'resort-data' : 'osm-samples';
+  const files = listSourceFiles(join(REAL_DATA, folder, id));
+  const {tiles} = readSources(files.filter(({name}) => name.includes('.hgt')));
+  return surfaceOf(
+    terrain,
+    (lng, lat) => tiles.get(tileNameAt(lng, lat))?.(lng, lat) ?? NaN,
+  ).heights;
+}
+
 describe.skipIf(!hasRealData)('real sources', () => {
   const ALL = [...REAL_RESORT_IDS, 'grandvalira'];
   beforeAll(() => void realDataFolder(ALL));
 
   it.each(ALL)(
-    '%s has unique ids, and terrain that meets its pistes without cliffs',
+    '%s has unique ids, and terrain that meets its pistes and follows its tiles',
     id => {
-      const {slopes, lifts, pois, terrain} = realPackage(id);
-      for (const things of [[...slopes, ...lifts], pois]) {
+      const {slopes, lifts, pois, landmarks, terrain, credits} =
+        realPackage(id);
+      for (const things of [[...slopes, ...lifts], pois, landmarks]) {
         expect(new Set(things.map(thing => thing.id)).size).toBe(things.length);
       }
 
@@ -42,23 +56,54 @@ describe.skipIf(!hasRealData)('real sources', () => {
       ).sort();
       expect(misses[Math.floor(0.95 * misses.length)]).toBeLessThan(8);
 
+      // Real mountains have cliffs, so only ground that no tile vouches for must be free of them.
       const {heights, columns, rows, bbox} = terrain;
       const spacingM =
         distanceM({lng: 0, lat: bbox[1]}, {lng: 0, lat: bbox[3]}) / (rows - 1);
-      const steepest = heights
-        .slice(columns)
-        .reduce(
-          (most, height, i) => Math.max(most, Math.abs(height - heights[i])),
-          0,
-        );
-      expect(steepest / spacingM).toBeLessThan(1.6);
+      const tiled = tileHeights(id, terrain);
+      let steepestGuess = 0;
+      for (let i = columns; i < heights.length; i++) {
+        if (!Number.isNaN(tiled[i]) || !Number.isNaN(tiled[i - columns]))
+          continue;
+        const step = Math.abs(heights[i] - heights[i - columns]);
+        steepestGuess = Math.max(steepestGuess, step / spacingM);
+      }
+      expect(steepestGuess).toBeLessThan(1.6);
+
+      // The pistes' own heights correct a tile, but only by a little.
+      const tileMisses = tiled
+        .map((height, i) => Math.abs(height - heights[i]))
+        .filter(miss => !Number.isNaN(miss))
+        .sort();
+      expect(tileMisses.length > 0).toBe(
+        credits.some(credit => /Terrain/.test(credit)),
+      );
+      const missAt = share =>
+        tileMisses[Math.floor(share * (tileMisses.length - 1))] ?? 0;
+      expect(missAt(0.5)).toBeLessThan(8);
+      expect(missAt(0.99)).toBeLessThan(30);
+      expect(missAt(1)).toBeLessThan(100);
     },
   );
 
-  it('Les 3 Vallées fits in 350 KB', () => {
-    expect(realManifest('les-3-vallees').sizeBytes).toBeLessThanOrEqual(
-      350_000,
+  it.each(REAL_RESORT_IDS)('%s fits in 350 KB', id => {
+    expect(realManifest(id).sizeBytes).toBeLessThanOrEqual(350_000);
+  });
+
+  it.each([
+    [
+      'les-3-vallees',
+      'village',
+      ['Courchevel', 'Les Ménuires', 'Méribel', 'Val Thorens'],
+    ],
+    ['ski-arlberg', 'village', ['Lech', 'St. Anton am Arlberg', 'Zürs']],
+    ['zermatt-cervinia', 'village', ['Cervinia', 'Zermatt']],
+    ['zermatt-cervinia', 'peak', ['Matterhorn']],
+  ])('in %s, the first of kind %s are %s', (id, kind, names) => {
+    const first = realPackage(id).landmarks.filter(
+      landmark => landmark.kind === kind && landmark.rank < names.length,
     );
+    expect(first.map(({name}) => name).sort()).toEqual(names);
   });
 
   it.each(['sella-ronda', 'saalbach'])(

@@ -134,6 +134,7 @@ export const INVENTED_PACKAGE: ResortPackage = {
     lat: 46.060001,
     lng: 7.03,
     altitudeM: 1200 + 1000 * i,
+    isHeightEstimated: i === 0,
     rank: i,
   })),
 };

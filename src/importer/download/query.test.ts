@@ -36,6 +36,10 @@ it.each([
   ['a funicular', way({railway: 'funicular'})],
   ['a rack railway', way({railway: 'narrow_gauge', rack: 'abt'})],
   ['a railway halt', node({railway: 'halt'})],
+  ['a village', node({place: 'village'})],
+  ['a peak', node({natural: 'peak'})],
+  ['a saddle', node({natural: 'saddle'})],
+  ['a road pass', node({mountain_pass: 'yes'})],
 ])('brings %s', (_, element) => expect(brought(element)).toEqual([element]));
 
 it('brings a way that only its route makes a piste', () => {

@@ -1,4 +1,5 @@
 import {CATEGORIES} from '../../shared/resort/categories';
+import {LANDMARK_TAGS} from '../landmarks/kinds';
 
 /** A download needs every OSM object that has one of these keys, with one of its values. */
 export const WANTED_TAGS: Record<string, readonly string[] | 'any'> = {
@@ -7,14 +8,17 @@ export const WANTED_TAGS: Record<string, readonly string[] | 'any'> = {
   rack: 'any',
   route: ['piste', 'ski'],
   railway: ['funicular', 'station', 'halt', 'stop'],
-  ...placeTags(),
+  ...merged([
+    ...Object.values(CATEGORIES).map(({tags}) => tags),
+    ...Object.values(LANDMARK_TAGS),
+  ]),
 };
 
-function placeTags(): Record<string, string[]> {
+function merged(
+  tagSets: readonly Record<string, readonly string[]>[],
+): Record<string, string[]> {
   const wanted: Record<string, string[]> = {};
-  for (const [key, values] of Object.values(CATEGORIES).flatMap(({tags}) =>
-    Object.entries(tags),
-  )) {
+  for (const [key, values] of tagSets.flatMap(tags => Object.entries(tags))) {
     (wanted[key] ??= []).push(...values);
   }
   return wanted;

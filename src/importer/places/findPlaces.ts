@@ -1,8 +1,8 @@
 // Finds the points of interest among the map's features and the operator's rows.
 
-import {bboxCentre, distanceToBboxM, lineBbox} from '../../shared/geo/bbox';
+import {distanceToBboxM} from '../../shared/geo/bbox';
 import {latLngOf} from '../../shared/geo/measure';
-import {densified, roundDegrees} from '../../shared/geo/rounding';
+import {densified} from '../../shared/geo/rounding';
 import {SpatialIndex} from '../../shared/geo/SpatialIndex';
 import type {Bbox} from '../../shared/geo/types';
 import type {PoiCategory} from '../../shared/resort/vocabulary';
@@ -11,6 +11,7 @@ import {byId, type LeaveOut} from '../select/draft';
 import {OUTSIDE} from '../select/extent';
 import type {SourceFeature, Tags} from '../read/mapData';
 import {inOneLanguage, namesInTags} from '../read/nameTags';
+import {positionOf, taggedHeightM} from '../read/position';
 import type {
   RawVertex,
   SourceLift,
@@ -55,13 +56,6 @@ export function findPlaces(sources: PlaceSources): SourcePlace[] {
   return withoutRepeats([...typed, ...mapped.sort(byId)]).sort(byId);
 }
 
-/** An outline stands at the middle of its box, as Overpass has it. */
-function positionOf({shape, parts}: SourceFeature): RawVertex {
-  if (shape === 'point') return parts[0]![0]!;
-  const {lng, lat} = bboxCentre(lineBbox(parts.flat()));
-  return [roundDegrees(lng), roundDegrees(lat)];
-}
-
 function whyClosed(category: PoiCategory, tags: Tags): string | null {
   const own = category === 'toilet' ? tags['toilets:access'] : undefined;
   return isPrivate(own ?? tags.access) ? 'private' : whyOutOfUse(tags);
@@ -101,14 +95,13 @@ function toPlace(
   [lng, lat, height]: RawVertex,
   tags: Tags,
 ): SourcePlace {
-  const tagged = /^\d{1,4}(\.\d+)?(?= ?m?$)/.exec(tags.ele ?? '')?.[0];
   return {
     id,
     category,
     ...inOneLanguage(namesInTags(tags)),
     lat,
     lng,
-    altitudeM: height ?? (tagged ? Number(tagged) : null),
+    altitudeM: height ?? taggedHeightM(tags) ?? null,
     isInsideVenue: category === 'toilet' && tags.amenity !== 'toilets',
     openingHours: tags.opening_hours ?? null,
     phone: readPhone(

@@ -51,3 +51,13 @@ export const PLACES: readonly Place[] = [
   {name: 'Parking du Village', at: [90, -190], tags: {amenity: 'parking'}},
   {name: 'Parking du Hameau', at: [-1350, -270], tags: {amenity: 'parking'}},
 ];
+
+// prettier-ignore
+export const VILLAGES_AND_PEAKS: readonly Place[] = [
+  {name: 'Saint-Flocon', at: [20, -60], tags: {place: 'village', 'name:it': 'San Fiocco'}},
+  {name: 'Pont-Givré', at: [-1350, -215], tags: {place: 'hamlet'}},
+  {name: 'Pic Frimas', at: [120, 3770], tags: {natural: 'peak'}},
+  {name: 'Mont Grésil', at: [1600, 3620], tags: {natural: 'peak'}},
+  {name: 'Tête Blanche', at: [-1500, 3420], tags: {natural: 'peak'}},
+  {name: 'Col de la Bise', at: [-720, 3740], tags: {natural: 'saddle'}},
+];

@@ -13,7 +13,7 @@ import {
   type Tags,
   type PracticeLine,
 } from './layout';
-import {PLACES} from './places';
+import {PLACES, VILLAGES_AND_PEAKS} from './places';
 import {practiceRelief} from './relief';
 
 interface PracticeArea {
@@ -66,12 +66,13 @@ function features(): Feature[] {
         coordinates: lift.through.map(toVertex),
       }),
     ),
-    ...[...PLACES, ...midStations].map(({name, at, tags}, index) =>
-      feature(
-        `node/${index + 1}`,
-        {...tags, ...(name && {name})},
-        {type: 'Point', coordinates: toVertex(at)},
-      ),
+    ...[...PLACES, ...midStations, ...VILLAGES_AND_PEAKS].map(
+      ({name, at, tags}, index) =>
+        feature(
+          `node/${index + 1}`,
+          {...tags, ...(name && {name})},
+          {type: 'Point', coordinates: toVertex(at)},
+        ),
     ),
   ];
 }
@@ -93,7 +94,7 @@ export function practiceArea(): PracticeArea {
     ],
     terrain: practiceRelief([
       ...[...PISTES, PISTE_AREA].flatMap(({through}) => curveThrough(through)),
-      ...PLACES.map(({at}) => at),
+      ...[...PLACES, ...VILLAGES_AND_PEAKS].map(({at}) => at),
     ]),
     statusById: Object.fromEntries(
       [...PISTES, PISTE_AREA, ...LIFTS].map(({id, status}) => [

@@ -117,6 +117,7 @@ const landmark = record<Landmark>({
   lat: decimal(6),
   lng: decimal(6),
   altitudeM: integer,
+  isHeightEstimated: flag,
   rank: integer,
 });
 

@@ -113,6 +113,8 @@ export interface Landmark extends LatLng {
   name: string;
   otherNames: readonly string[];
   altitudeM: number;
+  /** The source gave no height, so it is the terrain's, and is not shown. */
+  isHeightEstimated: boolean;
   /** Its place among the area's landmarks of its kind. The one that matters most to skiers has 0. */
   rank: number;
 }
