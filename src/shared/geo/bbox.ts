@@ -3,7 +3,7 @@ import {roundDegrees} from './rounding';
 import type {Bbox, LatLng, LngLat} from './types';
 
 export function lineBbox(line: readonly LngLat[]): Bbox {
-  let [west, south, east, north] = [180, 90, -180, -90];
+  let [west, south, east, north] = [Infinity, Infinity, -Infinity, -Infinity];
   for (let i = 0; i < line.length; i++) {
     const lng = line[i]![0];
     const lat = line[i]![1];
