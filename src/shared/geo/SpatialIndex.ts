@@ -35,6 +35,16 @@ export class SpatialIndex<T> {
     return (found ?? []).sort((a, b) => a - b).map(i => this.items[i]!);
   }
 
+  /** As `near`, for one point, as indexes of the items in no order. It allocates least. */
+  indexesNear(at: LngLat, marginM: number): number[] {
+    const x = at[0] * this.scale.kx;
+    const y = at[1] * this.scale.ky;
+    return (
+      this.tree?.search(x - marginM, y - marginM, x + marginM, y + marginM) ??
+      []
+    );
+  }
+
   /** For things that are points: the nearest first. */
   nearest(
     at: LngLat,

@@ -27,27 +27,33 @@ export function nearestOnLine(
 ): {position: number; distanceM: number} | null {
   const lng = point[0];
   const lat = point[1];
-  let least = reachM * reachM;
+  let leastM = reachM;
   let position = -1;
   let x = (lng - line[0]![0]) * kx;
   let y = (lat - line[0]![1]) * ky;
   for (let i = 1, {length} = line; i < length; i++) {
     const b = line[i]!;
-    const dx = x - (lng - b[0]) * kx;
-    const dy = y - (lat - b[1]) * ky;
-    const share = nearestShare(x, y, dx, dy);
-    const offX = x - dx * share;
-    const offY = y - dy * share;
-    const squared = offX * offX + offY * offY;
-    if (squared < least) {
-      const from = line[i - 1]![2];
-      if (!fits || fits(Math.sqrt(squared), from + (b[2] - from) * share)) {
-        least = squared;
-        position = i - 1 + share;
+    const nextX = (lng - b[0]) * kx;
+    const nextY = (lat - b[1]) * ky;
+    // Most segments lie wholly to one side, further off than the best so far.
+    const isBeyond =
+      (x > leastM ? nextX > leastM : x < -leastM && nextX < -leastM) ||
+      (y > leastM ? nextY > leastM : y < -leastM && nextY < -leastM);
+    if (!isBeyond) {
+      const share = nearestShare(x, y, x - nextX, y - nextY);
+      const offX = x + (nextX - x) * share;
+      const offY = y + (nextY - y) * share;
+      const distanceM = Math.sqrt(offX * offX + offY * offY);
+      if (distanceM < leastM) {
+        const from = line[i - 1]![2];
+        if (!fits || fits(distanceM, from + (b[2] - from) * share)) {
+          leastM = distanceM;
+          position = i - 1 + share;
+        }
       }
     }
-    x -= dx;
-    y -= dy;
+    x = nextX;
+    y = nextY;
   }
-  return position < 0 ? null : {position, distanceM: Math.sqrt(least)};
+  return position < 0 ? null : {position, distanceM: leastM};
 }

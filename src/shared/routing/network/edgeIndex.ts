@@ -18,7 +18,7 @@ export interface Filter {
 
 /** Finds the nearest points of some of a network's edges. */
 export class EdgeIndex {
-  private readonly index: SpatialIndex<number>;
+  private readonly index: SpatialIndex<Line>;
 
   /** `lines` goes with `edges`, item for item. */
   constructor(
@@ -26,7 +26,7 @@ export class EdgeIndex {
     private readonly lines: readonly Line[],
     scale: Scale,
   ) {
-    this.index = new SpatialIndex([...edges.keys()], i => lines[i]!, scale);
+    this.index = new SpatialIndex(lines, line => line, scale);
   }
 
   /** For each edge within the radius, its nearest point that fits. Nearest first. */
@@ -38,7 +38,7 @@ export class EdgeIndex {
     const {index} = this;
     const at: LngLat = [lng, lat];
     const found: Projection[] = [];
-    for (const item of index.near([at], radiusM)) {
+    for (const item of index.indexesNear(at, radiusM)) {
       const edge = this.edges[item]!;
       if (accepts && !accepts(edge)) continue;
       const line = this.lines[item]!;
