@@ -3,10 +3,14 @@ import {roundDegrees} from './rounding';
 import type {Bbox, LatLng, LngLat} from './types';
 
 export function lineBbox(line: readonly LngLat[]): Bbox {
-  let [west, south, east, north] = [Infinity, Infinity, -Infinity, -Infinity];
-  for (let i = 0; i < line.length; i++) {
-    const lng = line[i]![0];
-    const lat = line[i]![1];
+  let west = Infinity;
+  let south = Infinity;
+  let east = -Infinity;
+  let north = -Infinity;
+  for (let i = line.length - 1; i >= 0; i--) {
+    const at = line[i]!;
+    const lng = at[0];
+    const lat = at[1];
     if (lng < west) west = lng;
     if (lng > east) east = lng;
     if (lat < south) south = lat;

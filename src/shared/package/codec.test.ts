@@ -7,6 +7,8 @@ import {
 import {decodePackage, encodePackage} from './codec';
 import {MAX_PACKAGE_BYTES, packSections, unpackSections} from './container';
 import {PackageError} from './PackageError';
+import {packIntegers, unpackIntegers} from './packedIntegers';
+import {terrainHeightAt} from './terrain';
 
 const FORMAT_1 = new Uint8Array(readFileSync('testing/golden/format-1.skp'));
 const GOLDEN = encodePackage(INVENTED_PACKAGE);
@@ -60,6 +62,54 @@ test('lines come back as they went in, however they share vertices', () => {
   );
 });
 
+test('integers come back as they went in, whatever their sizes', () => {
+  const integer = fc
+    .tuple(fc.integer(), fc.nat(31))
+    .map(([value, shift]) => value >> shift);
+  const small = fc.integer({min: -3, max: 3});
+  const lists = [
+    integer,
+    small,
+    fc.oneof(small, small, fc.constant(0), integer),
+  ];
+  fc.assert(
+    fc.property(
+      fc.oneof(
+        ...lists.map(item => fc.array(item, {maxLength: 100, size: 'max'})),
+      ),
+      values => {
+        expect([...unpackIntegers(packIntegers(values))]).toEqual(values);
+      },
+    ),
+  );
+});
+
+test('edge ids that do not count up come back too', () => {
+  for (const id of ['e7', 'e07', 'e-1', 'e1.5', 'lift a b', 'e']) {
+    const edges = [{...INVENTED_PACKAGE.edges[0], id, fromNode: id.slice(1)}];
+    expect(
+      decodePackage(encodePackage({...INVENTED_PACKAGE, edges})).edges,
+    ).toEqual(edges);
+  }
+});
+
+test('the ground is the same whether one band of it is decoded, or all', () => {
+  const [columns, rows] = [5, 70];
+  const heights = Int16Array.from(
+    {length: columns * rows},
+    (_, i) => (i * i) % 3000,
+  );
+  const terrain = {bbox: [6, 45, 7, 46], columns, rows, heights};
+  const bytes = encodePackage({...INVENTED_PACKAGE, terrain});
+  for (let lat = 45; lat <= 46; lat += 0.01) {
+    const spot = {lat, lng: 6.3};
+    expect(terrainHeightAt(decodePackage(bytes).terrain, spot)).toBe(
+      terrainHeightAt(terrain, spot),
+    );
+  }
+  expect(decodePackage(bytes).terrain).toEqual(terrain);
+});
+
 test('a number that the format cannot hold is refused, not mangled', () => {
   const [edge] = INVENTED_PACKAGE.edges;
   for (const lengthM of [NaN, Infinity, 1e12]) {
@@ -101,7 +151,9 @@ describe('bad bytes', () => {
           index,
           change(sections[index], at, value),
         );
-        expect(() => problemWith(packSections(changed))).not.toThrow();
+        expect(() =>
+          problemWith(packSections(changed.map(raw => ({raw})))),
+        ).not.toThrow();
         expect(() => problemWith(change(GOLDEN, at, value))).not.toThrow();
       }),
       {numRuns: 500},

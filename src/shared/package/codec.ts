@@ -4,26 +4,28 @@ import {strFromU8, strToU8} from 'fflate';
 import {joinPistes} from '../resort/joinPistes';
 import type {ResortPackage} from '../resort/model';
 import type {Sink} from './columns';
-import {packSections, unpackSections} from './container';
+import {packSections, type Section, unpackSections} from './container';
 import {tables} from './layout';
 import {corrupt} from './PackageError';
-import {decodeHeights, encodeHeights} from './terrain';
-import {VarintReader, VarintWriter} from './varints';
+import {unpackIntegers} from './packedIntegers';
+import {BAND_ROWS, decodeTerrain, encodeBands} from './terrain';
+import {NumberReader, NumberWriter} from './numbers';
+import {unpackVarints} from './varints';
 import {VertexPoolReader, VertexPoolWriter} from './vertexPool';
 
 /** The same content always gives the same bytes. Degrees keep six decimals and metres one. */
 export function encodePackage(pkg: ResortPackage): Uint8Array {
   const sink: Sink = {
-    numbers: new VarintWriter(),
+    numbers: new NumberWriter(),
     strings: new Map(),
     vertices: new VertexPoolWriter(),
   };
   tables.write(sink, [pkg]);
   return packSections([
-    strToU8(JSON.stringify([...sink.strings.keys()])),
-    sink.vertices.finish(),
-    sink.numbers.finish(),
-    encodeHeights(pkg.terrain),
+    {raw: strToU8(JSON.stringify([...sink.strings.keys()])), isText: true},
+    {raw: sink.vertices.finish()},
+    {raw: sink.numbers.finish()},
+    ...encodeBands(pkg.terrain).map(raw => ({raw})),
   ]);
 }
 
@@ -33,34 +35,28 @@ export function encodePackage(pkg: ResortPackage): Uint8Array {
  */
 export function decodePackage(bytes: Uint8Array): ResortPackage {
   const {format, sections} = unpackSections(bytes);
-  const [strings, vertices, records, terrain, extra] = sections;
-  if (!strings || !vertices || !records || !terrain || extra) {
-    throw corrupt('it does not have four sections');
-  }
-  const numbers = new VarintReader(records());
+  const [strings, vertices, records, ...bands] = sections;
+  if (!strings || !vertices || !records) throw corrupt('a section is missing');
+  const unpack = format === 1 ? unpackVarints : unpackIntegers;
+  const numbersOf = (section: Section) => new NumberReader(unpack(section()));
+  const numbers = numbersOf(records);
   const source = {
     format,
     numbers,
     strings: parseStrings(strings()),
-    vertices: new VertexPoolReader(new VarintReader(vertices())),
+    vertices: new VertexPoolReader(numbersOf(vertices)),
   };
   const content = tables.read(source, 1)[0]!;
   numbers.expectEnd();
 
-  const grid = content.terrain;
-  if (grid.columns < 1 || grid.rows < 1) throw corrupt('it has no terrain');
-  let heights: Int16Array | undefined;
   return {
     ...content,
     slopes: format === 1 ? joinPistes(content.slopes) : content.slopes,
-    terrain: {
-      bbox: grid.bbox,
-      columns: grid.columns,
-      rows: grid.rows,
-      get heights() {
-        return (heights ??= decodeHeights(terrain(), grid));
-      },
-    },
+    terrain: decodeTerrain(
+      content.terrain,
+      bands.map(band => () => numbersOf(band)),
+      format === 1 ? content.terrain.rows : BAND_ROWS,
+    ),
   };
 }
 

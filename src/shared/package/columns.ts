@@ -1,10 +1,10 @@
 import type {Line} from '../geo/types';
 import {corrupt} from './PackageError';
-import type {VarintReader, VarintWriter} from './varints';
+import type {NumberReader, NumberWriter} from './numbers';
 import type {VertexPoolReader, VertexPoolWriter} from './vertexPool';
 
 export interface Sink {
-  numbers: VarintWriter;
+  numbers: NumberWriter;
   /** Each distinct string with its index, in order of first use. */
   strings: Map<string, number>;
   vertices: VertexPoolWriter;
@@ -13,7 +13,7 @@ export interface Sink {
 interface Source {
   /** The format that the bytes were written in. */
   format: number;
-  numbers: VarintReader;
+  numbers: NumberReader;
   strings: readonly string[];
   vertices: VertexPoolReader;
 }
@@ -25,11 +25,12 @@ export interface Column<T> {
 }
 
 function lookUp<T>(options: readonly T[], indexes: Int32Array): T[] {
+  const {length} = indexes;
   const values: T[] = [];
-  for (let i = 0; i < indexes.length; i++) {
+  for (let i = 0; i < length; i++) {
     const value = options[indexes[i]!];
     if (value === undefined) throw corrupt('an index points at nothing');
-    values.push(value);
+    values[i] = value;
   }
   return values;
 }
@@ -45,6 +46,29 @@ export const text: Column<string> = {
   read: ({numbers, strings}, count) =>
     lookUp(strings, numbers.readDeltas(count)),
 };
+
+/** Ids that count up, such as `e12`, as numbers. Any other ids are kept as text, as all were in format 1. */
+export function serial(prefix: string): Column<string> {
+  return {
+    write(sink, ids) {
+      const serials = ids.map(id => Number(id.slice(prefix.length)) | 0);
+      const isSerial = ids.every(
+        (id, i) => serials[i]! >= 0 && id === prefix + serials[i],
+      );
+      flag.write(sink, [isSerial]);
+      if (isSerial) sink.numbers.writeDeltas(serials);
+      else text.write(sink, ids);
+    },
+    read(source, count) {
+      if (source.format === 1 || !flag.read(source, 1)[0])
+        return text.read(source, count);
+      const serials = source.numbers.readDeltas(count);
+      const ids: string[] = [];
+      for (let i = 0; i < count; i++) ids[i] = prefix + serials[i];
+      return ids;
+    },
+  };
+}
 
 /** The order of `options` is part of the format. */
 export function oneOf<const T>(options: readonly T[]): Column<T> {
@@ -67,8 +91,12 @@ export function decimal(places: number): Column<number> {
   return {
     write: ({numbers}, values) =>
       numbers.writeAll(values.map(value => Math.round(value * scale))),
-    read: ({numbers}, count) =>
-      Array.from(numbers.readAll(count), value => value / scale),
+    read({numbers}, count) {
+      const units = numbers.readAll(count);
+      const values: number[] = [];
+      for (let i = 0; i < count; i++) values[i] = units[i]! / scale;
+      return values;
+    },
   };
 }
 

@@ -11,7 +11,7 @@ const HEADER_BYTES = 6;
 const SECTION_HEADER_BYTES = 8;
 
 /** Inflates a section when called, so a reader pays only for what it uses. */
-type Section = () => Uint8Array;
+export type Section = () => Uint8Array;
 
 function checkSize(bytes: number): void {
   if (bytes > MAX_PACKAGE_BYTES) {
@@ -22,11 +22,14 @@ function checkSize(bytes: number): void {
   }
 }
 
-export function packSections(sections: Uint8Array[]): Uint8Array {
-  sections.forEach(section => checkSize(section.length));
-  const parts = sections.map(raw => ({
+/** Only text is compressed. Numbers come packed, and inflating them would cost more time than it saves room. */
+export function packSections(
+  sections: readonly {raw: Uint8Array; isText?: boolean}[],
+): Uint8Array {
+  sections.forEach(({raw}) => checkSize(raw.length));
+  const parts = sections.map(({raw, isText}) => ({
     raw,
-    deflated: deflateSync(raw, {level: 9, mem: 8}),
+    deflated: deflateSync(raw, {level: isText ? 9 : 0, mem: 8}),
   }));
   const size = parts.reduce(
     (sum, {deflated}) => sum + SECTION_HEADER_BYTES + deflated.length,

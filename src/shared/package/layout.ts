@@ -28,6 +28,7 @@ import {
   oneOf,
   readonlyList,
   record,
+  serial,
   since,
   text,
 } from './columns';
@@ -122,10 +123,10 @@ const landmark = record<Landmark>({
 });
 
 const edge = record<GraphEdge>({
-  id: text,
+  id: serial('e'),
   resortId: text,
-  fromNode: text,
-  toNode: text,
+  fromNode: serial(''),
+  toNode: serial(''),
   kind: oneOf(['slope', 'lift', 'link']),
   refId: text,
   lengthM: decimal(1),

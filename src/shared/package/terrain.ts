@@ -1,12 +1,16 @@
 import type {LatLng} from '../geo/types';
 import type {Terrain} from '../resort/model';
-import {VarintReader, VarintWriter} from './varints';
+import {type NumberReader, NumberWriter} from './numbers';
+import {corrupt, PackageError} from './PackageError';
+
+const MAX_SAMPLES = 16_000_000;
 
 /** The ground's height, interpolated from the grid. Beyond the box, that of its nearest edge. */
 export function terrainHeightAt(terrain: Terrain, {lat, lng}: LatLng): number {
-  const {bbox, columns, rows, heights} = terrain;
+  const {bbox, columns, rows} = terrain;
   const x = clampShare((lng - bbox[0]) / (bbox[2] - bbox[0])) * (columns - 1);
   const y = clampShare((bbox[3] - lat) / (bbox[3] - bbox[1])) * (rows - 1);
+  const heights = terrain.heightsAround?.(Math.floor(y)) ?? terrain.heights;
   const upper = heightAlong(heights, Math.floor(y) * columns + x);
   const lower = heightAlong(heights, Math.ceil(y) * columns + x);
   return upper + (lower - upper) * (y % 1);
@@ -21,27 +25,84 @@ function clampShare(share: number): number {
   return share > 0 ? Math.min(1, share) : 0;
 }
 
-/** Differences along both axes, which on a plane slope are all zero. */
-export function encodeHeights({columns, rows, heights}: Terrain): Uint8Array {
+/** A route needs the ground at its two ends only, so each band of rows is decoded when it is first read. */
+export const BAND_ROWS = 16;
+
+/** Each band as differences along both axes, which on a plane slope are all zero. */
+export function encodeBands({columns, rows, heights}: Terrain): Uint8Array[] {
   if (heights.length === 0 || heights.length !== columns * rows) {
     throw new RangeError('The terrain’s heights do not fill its grid.');
   }
-  const numbers = new VarintWriter();
-  numbers.writeDeltas(
-    Array.from(heights, (height, i) => height - (heights[i - columns] ?? 0)),
-  );
-  return numbers.finish();
+  const size = columns * BAND_ROWS;
+  return Array.from({length: Math.ceil(rows / BAND_ROWS)}, (_, index) => {
+    const band = heights.subarray(index * size, (index + 1) * size);
+    const numbers = new NumberWriter();
+    numbers.writeDeltas(
+      Array.from(band, (height, i) => height - (band[i - columns] ?? 0)),
+    );
+    return numbers.finish();
+  });
 }
 
-export function decodeHeights(
-  bytes: Uint8Array,
-  {columns, rows}: Pick<Terrain, 'columns' | 'rows'>,
-): Int16Array {
-  const numbers = new VarintReader(bytes);
-  const heights = new Int16Array(numbers.readDeltas(columns * rows));
-  numbers.expectEnd();
-  for (let i = columns, {length} = heights; i < length; i++) {
-    heights[i]! += heights[i - columns]!;
+export function decodeTerrain(
+  {bbox, columns, rows}: Omit<Terrain, 'heights'>,
+  bands: readonly (() => NumberReader)[],
+  bandRows: number,
+): Terrain {
+  if (columns < 1 || rows < 1 || bands.length !== Math.ceil(rows / bandRows)) {
+    throw corrupt('its terrain is not whole');
   }
-  return heights;
+  if (columns * rows > MAX_SAMPLES) {
+    throw new PackageError(
+      'too_large',
+      `The terrain has over ${MAX_SAMPLES} heights.`,
+    );
+  }
+  const heights = new Int16Array(columns * rows);
+  const size = columns * bandRows;
+  const waiting = new Map(bands.entries());
+  const fill = (index: number) => {
+    const band = waiting.get(index);
+    if (band)
+      decodeBand(
+        band(),
+        heights.subarray(index * size, (index + 1) * size),
+        columns,
+      );
+    waiting.delete(index);
+  };
+  const terrain = {
+    bbox,
+    columns,
+    rows,
+    get heights() {
+      for (const index of waiting.keys()) fill(index);
+      return heights;
+    },
+  };
+  // Not enumerable, so that a copy with other heights does not inherit it.
+  return Object.defineProperty(terrain, 'heightsAround', {
+    value(row: number) {
+      if (waiting.size > 0) {
+        fill(Math.floor(row / bandRows));
+        fill(Math.floor((row + 1) / bandRows));
+      }
+      return heights;
+    },
+  });
+}
+
+function decodeBand(
+  numbers: NumberReader,
+  heights: Int16Array,
+  columns: number,
+): void {
+  const {length} = heights;
+  const steps = numbers.readAll(length);
+  numbers.expectEnd();
+  let rise = 0;
+  for (let i = 0; i < columns; i++) heights[i] = rise += steps[i]!;
+  for (let i = columns; i < length; i++) {
+    heights[i] = heights[i - columns]! + (rise += steps[i]!);
+  }
 }

@@ -1,6 +1,6 @@
 import type {Line, Vertex} from '../geo/types';
 import {corrupt} from './PackageError';
-import {type VarintReader, VarintWriter} from './varints';
+import {type NumberReader, NumberWriter} from './numbers';
 
 const PER_DEGREE = 1e6;
 const PER_METRE = 10;
@@ -31,7 +31,7 @@ export class VertexPoolWriter {
   private readonly indexByKey = new Map<string, number>();
   private readonly axes: [number[], number[], number[]] = [[], [], []];
 
-  writeLines(numbers: VarintWriter, lines: readonly Line[]): void {
+  writeLines(numbers: NumberWriter, lines: readonly Line[]): void {
     const runsByLine = lines.map(line => {
       if (line.length < 2) throw new RangeError('A line needs two vertices.');
       return runsOf(line.map(vertex => this.add(vertex)));
@@ -47,7 +47,7 @@ export class VertexPoolWriter {
   }
 
   finish(): Uint8Array {
-    const numbers = new VarintWriter();
+    const numbers = new NumberWriter();
     numbers.write(this.indexByKey.size);
     this.axes.forEach(axis => numbers.writeDeltas(axis));
     return numbers.finish();
@@ -70,7 +70,7 @@ export class VertexPoolReader {
   private readonly pool: Vertex[] = [];
   private budget = MAX_LINE_VERTICES;
 
-  constructor(numbers: VarintReader) {
+  constructor(numbers: NumberReader) {
     const count = numbers.read();
     const lngs = numbers.readAll(count);
     const lats = numbers.readAll(count);
@@ -86,36 +86,41 @@ export class VertexPoolReader {
     }
   }
 
-  readLines(numbers: VarintReader, count: number): Line[] {
+  readLines(numbers: NumberReader, count: number): Line[] {
     const runCounts = numbers.readAll(count);
-    if (runCounts.some(runs => runs < 1)) throw corrupt('a line is empty');
-    const total = runCounts.reduce((sum, runs) => sum + runs, 0);
+    let total = 0;
+    for (let i = 0; i < count; i++) {
+      if (runCounts[i]! < 1) throw corrupt('a line is empty');
+      total += runCounts[i]!;
+    }
     const lengths = numbers.readAll(total);
     const jumps = numbers.readAll(total);
 
     const lines: Line[] = [];
     for (let i = 0, run = 0, expected = 0; i < count; i++) {
-      const line: Line = [];
+      let line: Line | undefined;
       for (const end = run + runCounts[i]!; run < end; run++) {
         const start = expected + jumps[run]!;
         expected = start + lengths[run]!;
-        this.append(line, start, expected);
+        const stretch = this.stretch(start, expected);
+        if (!line) line = stretch;
+        else for (let k = 0; k < stretch.length; k++) line.push(stretch[k]!);
       }
-      if (line.length < 2) throw corrupt('a line is too short');
+      if (!line || line.length < 2) throw corrupt('a line is too short');
       lines.push(line);
     }
     return lines;
   }
 
-  private append(line: Line, start: number, end: number): void {
+  private stretch(start: number, end: number): Line {
     const {pool} = this;
     const step = end > start ? 1 : -1;
     this.budget -= (end - start) * step;
     if (this.budget < 0 || !pool[start] || !pool[end - step]) {
       throw corrupt('a line leaves the list of vertices');
     }
-    for (let i = start, next = line.length; i !== end; i += step) {
-      line[next++] = pool[i]!;
-    }
+    return step > 0
+      ? pool.slice(start, end)
+      : pool.slice(end + 1, start + 1).reverse();
   }
 }

@@ -125,6 +125,8 @@ export interface Terrain {
   columns: number;
   rows: number;
   heights: Int16Array;
+  /** The same array, with only this row and the next sure to be filled. It spares decoding the rest. */
+  heightsAround?: (row: number) => Int16Array;
 }
 
 export interface ResortPackage {
