@@ -1,6 +1,6 @@
 import {defineMessages, type IntlShape} from 'react-intl';
 import type {LatLng} from '../../shared/geo/types';
-import {landmarkOf, type Landmark} from '../../shared/nearby/landmark';
+import {neighbourOf, type Neighbour} from '../../shared/nearby/neighbour';
 import * as titles from '../../shared/nearby/placeTitle';
 import type {Poi, ResortPackage} from '../../shared/resort/model';
 import type {RouteEnd} from '../lib/routeEnd';
@@ -43,7 +43,7 @@ export function placeTitle(
   return titles.placeTitle(pkg, poi, placeWords(intl));
 }
 
-export function landmarkTitle(intl: IntlShape, near: Landmark): string {
+export function neighbourText(intl: IntlShape, near: Neighbour): string {
   return intl.formatMessage(m.point, {
     relation: near.relation,
     landmark: titles.neighbourTitle(near, titleWords(intl)),
@@ -56,8 +56,8 @@ export function whereaboutsOf(
   pkg: ResortPackage,
   spot: LatLng,
 ): string | null {
-  const landmark = landmarkOf(pkg, spot);
-  return landmark && landmarkTitle(intl, landmark);
+  const near = neighbourOf(pkg, spot);
+  return near && neighbourText(intl, near);
 }
 
 export function endTitle(

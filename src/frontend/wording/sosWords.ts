@@ -1,7 +1,7 @@
 import {defineMessages, type IntlShape} from 'react-intl';
 import type {SosAlert} from '../../shared/contracts/sos';
 import type {LatLng} from '../../shared/geo/types';
-import {landmarkOf} from '../../shared/nearby/landmark';
+import {neighbourOf} from '../../shared/nearby/neighbour';
 import type {ResortInfo, ResortPackage} from '../../shared/resort/model';
 import type {SkierSpot} from '../../shared/routing/types';
 import {whereAmI} from '../../shared/routing/network/whereAmI';
@@ -51,7 +51,7 @@ export function placeLines(
     found?.kind === 'slope' && !found.slope.name && !found.slope.ref;
   const on = isUnnamed ? null : found;
   const isRepeat =
-    on?.kind === 'slope' && landmarkOf(pkg, spot)?.relation === 'beside';
+    on?.kind === 'slope' && neighbourOf(pkg, spot)?.relation === 'beside';
   const place = !isRepeat && whereaboutsOf(intl, pkg, spot);
   return [
     ...(on

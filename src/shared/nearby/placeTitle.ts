@@ -7,7 +7,7 @@ import {
   type TitleWords,
 } from '../resort/titles';
 import type {PoiCategory} from '../resort/vocabulary';
-import {landmarkOf, type Landmark} from './landmark';
+import {neighbourOf, type Neighbour} from './neighbour';
 
 /** What a place's title needs in the reader's language. */
 export interface PlaceWords extends TitleWords {
@@ -15,7 +15,7 @@ export interface PlaceWords extends TitleWords {
   toiletsIn: (venue: string) => string;
   located: (
     category: string,
-    relation: Landmark['relation'],
+    relation: Neighbour['relation'],
     neighbour: string,
   ) => string;
 }
@@ -40,7 +40,7 @@ export const ENGLISH_PLACE_WORDS: PlaceWords = {
       : `${category}, ${relation.replace('_', ' ')} ${neighbour}`,
 };
 
-export function neighbourTitle(near: Landmark, words: TitleWords): string {
+export function neighbourTitle(near: Neighbour, words: TitleWords): string {
   if ('poi' in near) return near.poi.name;
   return 'slope' in near
     ? pisteTitle(near.slope, words)
@@ -55,7 +55,7 @@ export function placeTitle(
 ): string {
   if (poi.name) return poi.isInsideVenue ? words.toiletsIn(poi.name) : poi.name;
   const category = words.category(poi.category);
-  const near = landmarkOf(pkg, poi);
+  const near = neighbourOf(pkg, poi);
   return near
     ? words.located(category, near.relation, neighbourTitle(near, words))
     : category;

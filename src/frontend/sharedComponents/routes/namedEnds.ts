@@ -7,7 +7,7 @@ import {knownOfLift} from '../../../shared/resort/knownNames';
 import type {Known} from '../../../shared/text/NameIndex';
 import {LANDMARK_ICONS, LIFT_ICONS} from '../../lib/mapIcons';
 import {featureEnd, featureKind} from '../../wording/featureWords';
-import {landmarkTitle, poiEnd} from '../../wording/placeWords';
+import {neighbourText, poiEnd} from '../../wording/placeWords';
 import type {RouteEnd} from '../../lib/routeEnd';
 import {categoryNames, liftKind, liftTypeNames} from '../../wording/skiWords';
 import type {IconName} from '../Icon';
@@ -50,7 +50,7 @@ export function namedEnds(
       (['foot_of', 'top_of'] as const).map(relation => ({
         end: {
           kind: 'point' as const,
-          name: landmarkTitle(intl, {relation, lift}),
+          name: neighbourText(intl, {relation, lift}),
           ...vertexSpot(lift.geometry.at(relation === 'foot_of' ? 0 : -1)!),
         },
         icon: LIFT_ICONS[liftKind(lift)],

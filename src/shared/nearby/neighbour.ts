@@ -16,7 +16,7 @@ interface Station {
 }
 
 /** What to call a place that has no name, as in "Toilets, top of Sunnegga". */
-export type Landmark =
+export type Neighbour =
   | Station
   | {relation: 'beside'; slope: Slope}
   | {relation: 'near'; poi: Poi}
@@ -24,7 +24,7 @@ export type Landmark =
 
 /** Stations come first, as every piste map shows them. */
 const FINDERS: [
-  find: (network: Network, spot: LatLng, radiusM: number) => Landmark | null,
+  find: (network: Network, spot: LatLng, radiusM: number) => Neighbour | null,
   radiusM: number,
 ][] = [
   [stationNear, 120],
@@ -35,19 +35,22 @@ const FINDERS: [
   [pisteNear, 150],
 ];
 
-const known = new WeakMap<LatLng, {pkg: ResortPackage; is: Landmark | null}>();
+const known = new WeakMap<LatLng, {pkg: ResortPackage; is: Neighbour | null}>();
 
 /** Null when nothing with a name is close. */
-export function landmarkOf(pkg: ResortPackage, spot: LatLng): Landmark | null {
+export function neighbourOf(
+  pkg: ResortPackage,
+  spot: LatLng,
+): Neighbour | null {
   const cached = known.get(spot);
   if (cached?.pkg === pkg) return cached.is;
   const network = networkOf(pkg);
-  let landmark: Landmark | null = null;
+  let neighbour: Neighbour | null = null;
   for (const [find, radiusM] of FINDERS) {
-    landmark ??= find(network, spot, radiusM);
+    neighbour ??= find(network, spot, radiusM);
   }
-  known.set(spot, {pkg, is: landmark});
-  return landmark;
+  known.set(spot, {pkg, is: neighbour});
+  return neighbour;
 }
 
 function stationNear(
@@ -84,7 +87,7 @@ function liftNear(
   network: Network,
   spot: LatLng,
   radiusM: number,
-): Landmark | null {
+): Neighbour | null {
   const station = stationNear(network, spot, radiusM);
   return station && {relation: 'near', lift: station.lift};
 }
@@ -93,7 +96,7 @@ function namedPlaceNear(
   {pkg, scale}: Network,
   spot: LatLng,
   radiusM: number,
-): Landmark | null {
+): Neighbour | null {
   const [nearest] = pkg.pois
     .filter(poi => Math.abs(poi.lat - spot.lat) * scale.ky <= radiusM)
     .filter(poi => poi !== spot && poi.name && poi.category !== 'toilet')
@@ -108,7 +111,7 @@ function pisteNear(
   network: Network,
   spot: LatLng,
   radiusM: number,
-): Landmark | null {
+): Neighbour | null {
   const slope = pistesNear(network, spot, radiusM)
     .map(({edge}) => slopeOf(network, edge))
     .find(({name, ref}) => name || ref);

@@ -1,5 +1,5 @@
 import {sketchResort, spotAt} from '../../../testing/sketchResort';
-import {landmarkOf} from './landmark';
+import {neighbourOf} from './neighbour';
 
 const pkg = sketchResort({
   points: {
@@ -26,10 +26,10 @@ test.each([
   [[420, 1500], {relation: 'beside', slope: {id: 'Combe'}}],
   [[2100, 0], {relation: 'near', poi: {id: 'Chalet'}}],
 ])('describes a place at %j', (point, landmark) => {
-  expect(landmarkOf(pkg, spotAt(...point))).toMatchObject(landmark);
+  expect(neighbourOf(pkg, spotAt(...point))).toMatchObject(landmark);
 });
 
 test('an unnamed piste is no landmark, and no place is its own', () => {
-  expect(landmarkOf(pkg, spotAt(400, 500))).toBeNull();
-  expect(landmarkOf(pkg, pkg.pois[0])).toBeNull();
+  expect(neighbourOf(pkg, spotAt(400, 500))).toBeNull();
+  expect(neighbourOf(pkg, pkg.pois[0])).toBeNull();
 });
