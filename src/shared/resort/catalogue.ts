@@ -63,8 +63,18 @@ export const CATALOGUE: readonly ResortInfo[] = ROWS.map(
 
 /** Names that skiers use for an area or a part of it, and that no village on its map bears. */
 export const ALIASES: Partial<Record<string, readonly string[]>> = {
+  'alpe-dhuez': ['Grand Domaine'],
+  ischgl: ['Silvretta Arena'],
   kronplatz: ['Plan de Corones'],
-  'les-3-vallees': ['Three Valleys'],
+  'les-3-vallees': ['Three Valleys', 'La Tania'],
+  paradiski: ['La Plagne', 'Les Arcs', 'Vallandry', 'Montchavin'],
+  saalbach: ['Skicircus', 'Fieberbrunn'],
+  'sella-ronda': ['Val Gardena', 'Alta Badia', 'Val di Fassa', 'Dolomites'],
+  'serre-chevalier': ['Briançon', 'Chantemerle'],
+  'tignes-val-disere': ['Espace Killy'],
+  'verbier-4-vallees': ['Four Valleys'],
+  'via-lattea': ['Milky Way', 'Voie Lactée'],
+  'zermatt-cervinia': ['Matterhorn', 'Breuil'],
 };
 
 export const PRACTICE_RESORT_ID = 'practice';

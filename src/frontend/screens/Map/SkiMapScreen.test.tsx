@@ -179,6 +179,15 @@ test('a tap opens a slope, a lift or a place, and a long press offers a route', 
   marker('lift:w101').onPress();
   await sheet('Téléski du Lac');
 
+  await press('Close');
+  await press('Search');
+  await type('Village, piste, lift or place', 'pont givre');
+  await press(/^Pont-Givré/);
+  expect((await sheet('Pont-Givré')).getByText(/^Village/)).toBeOnTheScreen();
+  await waitFor(() =>
+    expect(distanceM(mapCamera(), LANDMARKS.hamlet)).toBeLessThan(500),
+  );
+
   await longPressMap(aboveFork(350, -280));
   await screen.findByText(/^\d+\sm on foot$/);
   await longPressMap(LANDMARKS.hamlet);

@@ -59,12 +59,16 @@ export function MapSearchScreen({
     const {fix} = position.store.getState();
     const spot = spotOf(pkg, feature);
     const lengthM = lengthOf(pkg, feature);
+    const isHeightKnown = !(
+      'landmark' in feature && feature.landmark.isHeightEstimated
+    );
     // These tell namesakes apart.
     const facts = [
       featureKind(intl, feature),
       lengthM
         ? formatMessage(m.length, {length: formatDistance(intl, lengthM)})
-        : formatMessage(m.height, {
+        : isHeightKnown &&
+          formatMessage(m.height, {
             height: formatMetres(intl, spot.altitudeM ?? 0),
           }),
       fix &&

@@ -1,4 +1,7 @@
 import {screen, waitFor} from '@testing-library/react-native';
+import {createIntl} from 'react-intl';
+import {hasRealData} from '../../../../testing/realData';
+import {REAL_RESORT_IDS, realManifest} from '../../../../testing/realPackages';
 import {device, moveTo} from '../../../../testing/phone/device';
 import {drawn} from '../../../../testing/phone/googleMap';
 import {
@@ -11,6 +14,7 @@ import {
 import {LANDMARKS} from '../../../importer/practice/landmarks';
 import {inks} from '../../lib/mapTheme';
 import {createApi} from '../../services/api/api';
+import {arrangeResorts, villagesOf} from './arrangeResorts';
 
 const server = serverForTests();
 const PRACTICE = /^Practice area/;
@@ -61,8 +65,7 @@ test('search ignores case and accents, and knows villages', async () => {
   for (const [query, name] of [
     ['SOLDEN', 'Sölden'],
     ['soelden', 'Sölden'],
-    ['meribel', 'Les 3 Vallées'],
-    ['st anton', 'Ski Arlberg'],
+    ['st flocon', 'Practice area (invented)'],
   ]) {
     await type('Search areas and villages', query);
     expect(namesInOrder()).toEqual([name]);
@@ -124,4 +127,34 @@ test('the open resort has a badge, and removing it deletes its file and returns 
   await screen.findByText('Choose a ski area');
   expect(screen.queryByText('Downloaded')).toBeNull();
   expect(screen.queryByLabelText('Map')).toBeNull();
+});
+
+(hasRealData ? describe : describe.skip)('the 25 areas', () => {
+  const intl = createIntl({locale: 'en', onError() {}});
+  const resorts = () =>
+    REAL_RESORT_IDS.map(realManifest).map(({resort, villages}) => ({
+      ...resort,
+      villages,
+    }));
+
+  test.each([
+    ['Trois Vallées', 'les-3-vallees'],
+    ['Three Valleys', 'les-3-vallees'],
+    ['La Tania', 'les-3-vallees'],
+    ['meribel', 'les-3-vallees'],
+    ['Sellaronda', 'sella-ronda'],
+    ['Corvara', 'sella-ronda'],
+    ['Wolkenstein', 'sella-ronda'],
+    ['Soell', 'skiwelt'],
+    ['st anton', 'ski-arlberg'],
+    ['Les Deux Alpes', 'les-2-alpes'],
+  ])('“%s” finds %s', (query, id) => {
+    const found = arrangeResorts(intl, resorts(), query, null);
+    expect(found.flatMap(({data}) => data.map(each => each.id))).toEqual([id]);
+  });
+
+  test('a row shows the village that was sought, then the main ones', () => {
+    const sellaRonda = resorts().find(({id}) => id === 'sella-ronda');
+    expect(villagesOf(sellaRonda, 'corvara')).toMatch(/^Corvara, \w.+, .+, /);
+  });
 });

@@ -44,6 +44,11 @@ export function SpotSheet({spot, onSave, onClose}: Props): ReactElement {
   const landmark = landmarkAt(pkg, spot);
   const feature = landmark && ({kind: 'landmark', landmark} as const);
   const {altitudeM} = landmark ?? spot;
+  const isHeightKnown = landmark ? !landmark.isHeightEstimated : isInside;
+  const facts = [
+    feature && featureKind(intl, feature),
+    isHeightKnown && altitudeM != null && formatMetres(intl, altitudeM),
+  ].filter(Boolean);
   return (
     <Sheet
       title={endTitle(intl, pkg, spot)}
@@ -56,17 +61,8 @@ export function SpotSheet({spot, onSave, onClose}: Props): ReactElement {
       }
       passThrough
       onClose={onClose}>
-      {(isInside || feature) && altitudeM != null && (
-        <Remark
-          tone="muted"
-          icon="image-filter-hdr"
-          text={[
-            feature && featureKind(intl, feature),
-            formatMetres(intl, altitudeM),
-          ]
-            .filter(Boolean)
-            .join(' · ')}
-        />
+      {facts.length > 0 && (
+        <Remark tone="muted" icon="image-filter-hdr" text={facts.join(' · ')} />
       )}
       <TripLine to={spot} />
       <PillButton
