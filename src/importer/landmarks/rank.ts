@@ -47,12 +47,24 @@ export function ranked(
     }));
     return peers.map((_, rank) => {
       waiting.sort((a, b) => b.weight * b.room - a.weight * a.room);
-      const {tags: _tags, ...best} = waiting.shift()!.landmark;
+      const best = waiting.shift()!.landmark;
       for (const other of waiting) {
         const apart = distanceM(best, other.landmark) / ELBOW_ROOM_M;
         other.room = Math.min(other.room, 0.25 + 0.75 * apart);
       }
-      return {...best, rank};
+      const {id, name, otherNames, lat, lng, altitudeM, isHeightEstimated} =
+        best;
+      return {
+        id,
+        kind,
+        name,
+        otherNames,
+        lat,
+        lng,
+        altitudeM,
+        isHeightEstimated,
+        rank,
+      };
     });
   });
 }
