@@ -1,5 +1,1 @@
-module.exports = {
-  presets: ['babel-preset-expo'],
-  // Jest cannot run import(), which loads the opening-hours library.
-  env: {test: {plugins: ['dynamic-import-node']}},
-};
+module.exports = {presets: ['babel-preset-expo']};

@@ -10,6 +10,8 @@ export default defineConfig({
     globalSetup: ['testing/warmPackages.ts'],
     setupFiles: ['testing/seedProperties.ts'],
     globals: true,
+    // Files share a worker's loaded and compiled code, so a test must undo what it changes.
+    isolate: false,
     maxWorkers: '100%',
     testTimeout: 60_000,
     hookTimeout: 120_000,

@@ -4,6 +4,8 @@ import {deleteAccount, signIn} from './support/account';
 import {expect, openResort, press, test} from './support/app';
 import {expectAccessible} from './support/axe';
 
+test.use({paintsMap: false});
+
 const MARKER = /marker/i;
 
 /** What the browser holds for the app, besides resort packages and the app's own files. */

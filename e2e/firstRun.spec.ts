@@ -1,7 +1,7 @@
 import {inks} from '../src/frontend/lib/mapTheme';
 import {LANDMARKS} from '../src/importer/practice/landmarks';
 import {signIn} from './support/account';
-import {expect, moveTo, press, test} from './support/app';
+import {expect, moveTo, press, skipPainting, test} from './support/app';
 import {expectAccessible} from './support/axe';
 import {mapDrawn, pixelsOf} from './support/map';
 
@@ -45,6 +45,7 @@ test('acceptance check 1: the nearest resort is first and opens on the map, and 
   ).toBeInViewport();
   expect(await pixelsOf(page, inks.blue)).toBeGreaterThan(300);
   expect(await pixelsOf(page, inks.lift)).toBeGreaterThan(30);
+  await page.evaluate(skipPainting);
 
   await press(page, 'Nearby');
   await page

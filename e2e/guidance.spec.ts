@@ -7,7 +7,11 @@ import {recordSpeech} from './support/speech';
 const {blueStart, offRoute} = LANDMARKS;
 
 // With a mouse, the app takes itself to be on a desk and offers to ski the route.
-test.use({viewport: {width: 360, height: 640}, hasTouch: false});
+test.use({
+  paintsMap: false,
+  viewport: {width: 360, height: 640},
+  hasTouch: false,
+});
 
 test('acceptance check 3: 60 m off the route, it is recomputed and a new instruction is spoken', async ({
   page,

@@ -5,7 +5,11 @@ import {expect, moveTo, press, test} from './support/app';
 import {expectAccessible} from './support/axe';
 import {recordLinks} from './support/sos';
 
-test.use({locale: 'de-AT', viewport: {width: 360, height: 640}});
+test.use({
+  paintsMap: false,
+  locale: 'de-AT',
+  viewport: {width: 360, height: 640},
+});
 
 /** Words that are off the side of the page, broken over two lines or cut short. It runs in the page. */
 function misfits() {

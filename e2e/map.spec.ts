@@ -1,8 +1,21 @@
 import {inks} from '../src/frontend/lib/mapTheme';
 import {aboveFork, LANDMARKS} from '../src/importer/practice/landmarks';
-import {expect, moveTo, openResort, press, test} from './support/app';
+import {
+  expect,
+  moveTo,
+  openResort,
+  press,
+  skipPainting,
+  test,
+} from './support/app';
 import {expectAccessible} from './support/axe';
-import {dotPoint, longPress, mapDrawn, pixelsOf} from './support/map';
+import {
+  dotPoint,
+  longPress,
+  mapDrawn,
+  nextFrames,
+  pixelsOf,
+} from './support/map';
 
 test('tap, search, filters and a live status change', async ({
   page,
@@ -56,6 +69,7 @@ test('each state of the position, and a pretend one', async ({
   page,
   context,
 }) => {
+  await page.addInitScript(skipPainting);
   await page.clock.install();
   await openResort(page);
   const dot = page.getByRole('img', {name: /^Your position/});
@@ -100,6 +114,8 @@ test('reloads without the server, and draws nothing while at rest or hidden', as
   await page.addInitScript(() => {
     const {drawElements} = WebGL2RenderingContext.prototype;
     window.draws = 0;
+    window.fixes = 0;
+    navigator.geolocation.watchPosition(() => (window.fixes += 1));
     WebGL2RenderingContext.prototype.drawElements = function (...parameters) {
       window.draws += 1;
       drawElements.apply(this, parameters);
@@ -109,9 +125,13 @@ test('reloads without the server, and draws nothing while at rest or hidden', as
   /** Tiles may still be arriving, so it tries until one fix passes with nothing drawn. */
   async function expectQuietFix() {
     await expect(async () => {
-      const before = await page.evaluate(() => window.draws);
+      const [before, fixes] = await page.evaluate(() => [
+        window.draws,
+        window.fixes,
+      ]);
       await moveTo(page, aboveFork((metres = metres === 400 ? 300 : 400)));
-      await page.waitForTimeout(700);
+      await page.waitForFunction(seen => window.fixes > seen, fixes);
+      await nextFrames(page, 5);
       expect(await page.evaluate(() => window.draws)).toBe(before);
     }).toPass({timeout: 60_000});
   }

@@ -10,7 +10,7 @@ function metresIn(text: string) {
   return Number(amount) * (unit === 'km' ? 1000 : 1);
 }
 
-test.use({viewport: {width: 360, height: 640}});
+test.use({paintsMap: false, viewport: {width: 360, height: 640}});
 
 test('acceptance checks 12 and 2: from the list to a route, with the network off', async ({
   page,

@@ -2,12 +2,19 @@ import {LANDMARKS} from '../src/importer/practice/landmarks';
 import {HOUR_MS, MINUTE_MS} from '../src/shared/time/durations';
 import {registerSkiers} from '../testing/social';
 import {deleteAccount, signIn} from './support/account';
-import {expect, openResort, press, test as base} from './support/app';
+import {
+  expect,
+  openResort,
+  press,
+  skipPainting,
+  test as base,
+} from './support/app';
 
 /** `page` is Ana's browser, and `second` Ben's. */
 const test = base.extend({
   second: async ({browser, baseURL}, use) => {
     const page = await browser.newPage({baseURL});
+    await page.addInitScript(skipPainting);
     const errors = [];
     page.on('pageerror', error => errors.push(error.stack));
     await use(page);
@@ -16,7 +23,7 @@ const test = base.extend({
   },
 });
 
-test.use({viewport: {width: 360, height: 640}});
+test.use({paintsMap: false, viewport: {width: 360, height: 640}});
 
 async function arrive(page, skier, at) {
   await page.clock.install();

@@ -4,6 +4,12 @@ import {startStandIn} from '../../testing/server/standIn.cjs';
 
 export const WEB_ROOT = resolve(process.env.SKI_GUIDE_TEST_WEB ?? 'dist/web');
 
+/** It runs in the page. */
+export function skipPainting() {
+  for (const name of ['clear', 'drawArrays', 'drawElements', 'generateMipmap'])
+    WebGL2RenderingContext.prototype[name] = () => {};
+}
+
 /** Each worker has the real server on an in-memory database, emptied before each test. */
 export const test = base.extend({
   /** A data folder with packages to offer besides the practice area. */
@@ -22,6 +28,12 @@ export const test = base.extend({
   baseURL: async ({server}, use) => {
     await server.reset();
     await use(server.url);
+  },
+  /** Without a graphics card, painting is most of a test's cost. An unpainted map still loads, moves and places its markers. */
+  paintsMap: [true, {option: true}],
+  context: async ({context, paintsMap}, use) => {
+    if (!paintsMap) await context.addInitScript(skipPainting);
+    await use(context);
   },
   page: async ({page}, use) => {
     const errors = [];

@@ -4,7 +4,11 @@ import {expect} from './app';
 
 /** Fails on any serious or critical finding. */
 export async function expectAccessible(page: Page) {
-  const {violations} = await new AxeBuilder({page}).analyze();
+  const {violations} = await new AxeBuilder({page})
+    // The app has no frames, which the default mode opens a second page for.
+    .setLegacyMode()
+    .options({resultTypes: ['violations']})
+    .analyze();
   const grave = violations.filter(({impact}) =>
     ['serious', 'critical'].includes(impact),
   );

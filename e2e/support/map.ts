@@ -54,3 +54,10 @@ export async function pixelsOf(page: Page, colour: string) {
     [picture.toString('base64'), colour],
   );
 }
+
+/** Lets the browser present so many frames, in which anything that was due is drawn. */
+export function nextFrames(page: Page, count: number) {
+  return page.evaluate(async frames => {
+    for (let i = 0; i < frames; i++) await new Promise(requestAnimationFrame);
+  }, count);
+}

@@ -11,6 +11,7 @@ import {
 } from 'node:fs';
 import {dirname, join} from 'node:path';
 
+const BUILD_STAMP = 'dist/.built';
 const BUILD_INPUTS = [
   'src',
   'web',
@@ -54,7 +55,10 @@ export function fingerprint(paths) {
 export function unlessDone(stampFile, state, work) {
   if (existsSync(stampFile) && readFileSync(stampFile, 'utf8') === state)
     return;
-  if (work() === false) return;
+  if (work() !== false) markDone(stampFile, state);
+}
+
+function markDone(stampFile, state) {
   mkdirSync(dirname(stampFile), {recursive: true});
   writeFileSync(stampFile, state);
 }
@@ -66,11 +70,13 @@ export function install() {
   unlessDone('node_modules/.installed', lock, () => {
     announce('Installing libraries');
     runOrExit('npm', 'ci', '--include=dev', '--loglevel=error');
+    // Installing ends with the "prepare" script, which builds.
+    markDone(BUILD_STAMP, fingerprint(BUILD_INPUTS));
   });
 }
 
 export function build() {
-  unlessDone('dist/.built', fingerprint(BUILD_INPUTS), () => {
+  unlessDone(BUILD_STAMP, fingerprint(BUILD_INPUTS), () => {
     announce('Building the command and the browser app');
     runOrExit('npm', 'run', '-s', 'build');
   });

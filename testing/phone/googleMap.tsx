@@ -1,6 +1,7 @@
 import {fireEvent, screen} from '@testing-library/react-native';
 import {Component, createElement} from 'react';
 import {Platform} from 'react-native';
+import {settle} from './process';
 
 /** The id of a line or marker, for each time that one has rendered. */
 export const renders: string[] = [];
@@ -73,7 +74,7 @@ export const mapCamera = () => maps.at(-1).camera;
 export async function dragMap({lat, lng, zoom, heading = 0, pitch = 40}) {
   await frontMap();
   // Lets a move that the app has asked for happen first.
-  await new Promise(resolve => setTimeout(resolve, 60));
+  await settle();
   const camera = {
     center: coordinateOf({lat, lng}),
     zoom: zoom + 1,
@@ -81,7 +82,7 @@ export async function dragMap({lat, lng, zoom, heading = 0, pitch = 40}) {
     pitch,
   };
   maps.at(-1).setCamera(camera, {isGesture: true});
-  await new Promise(resolve => setTimeout(resolve, 20));
+  await settle();
 }
 
 async function touch(event, place) {

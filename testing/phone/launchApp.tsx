@@ -2,21 +2,25 @@ import {fireEvent, render, screen} from '@testing-library/react-native';
 import {App} from '../../src/frontend/App';
 import {createRuntime} from '../../src/frontend/runtime/createRuntime';
 import {createServices} from '../../src/frontend/services/createServices';
-import {startStandIn} from '../server/standIn.cjs';
+import {apiClient} from '../server/apiClient.cjs';
 import {device, moveTo} from './device';
-import {adoptTimers, onQuit, quitApp} from './process';
+import {adoptRequest, adoptTimers, onQuit, quitApp} from './process';
 
-/** The real server on an in-memory database, for the tests of one file. It is emptied before each. */
-export function serverForTests(options = {}) {
+/** The real server on an in-memory database, emptied before each test. `packagesFrom` is a data folder with more to offer. */
+export function serverForTests({packagesFrom} = {}) {
   const server = {};
   beforeAll(async () => {
-    Object.assign(server, await startStandIn(options));
+    const standIn = await globalThis.workerStandIn();
+    // A client made in this file's sandbox gives objects that compare strictly with the test's own.
+    Object.assign(server, standIn, apiClient(standIn.directUrl), {
+      url: standIn.url,
+    });
+    await server.offer(packagesFrom);
   });
   beforeEach(async () => {
     await server.reset();
     device.serverUrl = server.url;
   });
-  afterAll(() => server.close());
   return server;
 }
 
@@ -29,7 +33,9 @@ function mortal(api) {
     call =>
     (...parameters) =>
       isAlive
-        ? call(...parameters).finally(() => (isAlive ? null : never))
+        ? adoptRequest(call(...parameters)).finally(() =>
+            isAlive ? null : never,
+          )
         : never;
   return {
     ...api,

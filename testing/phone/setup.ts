@@ -1,10 +1,18 @@
 import {configure} from '@testing-library/react-native';
+import React from 'react';
 import {AppState} from 'react-native';
 import '../seedProperties';
 import {device, resetDevice, system} from './device';
 import {quitApp} from './process';
 
 configure({asyncUtilTimeout: 20_000});
+
+// React records a stack trace for each new element until this count passes its limit, which is a quarter of a screen test's time.
+Object.defineProperty(
+  React.__CLIENT_INTERNALS_DO_NOT_USE_OR_WARN_USERS_THEY_CANNOT_UPGRADE,
+  'recentlyCreatedOwnerStacks',
+  {get: () => Infinity, set() {}},
+);
 
 Object.defineProperty(AppState, 'currentState', {get: () => device.appState});
 AppState.addEventListener = (_, listener) => {

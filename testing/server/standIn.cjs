@@ -22,12 +22,15 @@ async function startStandIn({webRoot, packagesFrom} = {}) {
     },
   );
   const exited = new Promise(resolve => child.once('exit', resolve));
+  // It ends with its parent, which it keeps alive only while an answer is due.
+  child.unref();
 
   const waiting = new Map();
   let lastId = 0;
   child.on('message', ({id, result, error}) => {
     const {resolve, reject} = waiting.get(id);
     waiting.delete(id);
+    if (waiting.size === 0) child.channel.unref();
     if (error) reject(new Error(error));
     else resolve(result);
   });
@@ -39,6 +42,7 @@ async function startStandIn({webRoot, packagesFrom} = {}) {
   const ask = (command, argument) =>
     new Promise((resolve, reject) => {
       waiting.set(++lastId, {resolve, reject});
+      child.channel.ref();
       child.send({id: lastId, command, argument});
     });
 
@@ -54,9 +58,12 @@ async function startStandIn({webRoot, packagesFrom} = {}) {
     resumeAnswering: () => ask('setFault', null),
     /** `{tables, logs}` */
     dump: () => ask('dump'),
+    /** Offers the practice area and the packages of this data folder, if any, from the next `reset`. */
+    offer: folder => ask('offer', folder),
     /** Empties the database and restores the clock, the limits and the line. */
     reset: () => ask('reset'),
     close: async () => {
+      child.ref();
       if (child.connected) child.disconnect();
       await exited;
     },

@@ -2,6 +2,7 @@
 import {cpSync, rmSync} from 'node:fs';
 import {join} from 'node:path';
 import {PACKAGES_FOLDER} from '../../src/shared/package/manifest';
+import {copyRealPackages} from '../realPackages';
 import {emptyTables, memoryStorage} from './databases';
 import {openFlakyLine} from './flakyLine';
 import {
@@ -14,15 +15,14 @@ import {
 async function start({webRoot, packagesFrom}) {
   const dataFolder = await practiceDataFolder();
   process.on('exit', () => rmSync(dataFolder, {recursive: true, force: true}));
-  if (packagesFrom) {
-    cpSync(
-      join(packagesFrom, PACKAGES_FOLDER),
-      join(dataFolder, PACKAGES_FOLDER),
-      {
-        recursive: true,
-      },
-    );
+  function offer(folder) {
+    const packages = join(dataFolder, PACKAGES_FOLDER);
+    rmSync(packages, {recursive: true});
+    copyRealPackages(dataFolder, ['practice']);
+    if (folder)
+      cpSync(join(folder, PACKAGES_FOLDER), packages, {recursive: true});
   }
+  offer(packagesFrom);
   const storage = await memoryStorage();
   const boot = () =>
     startTestServer({
@@ -46,6 +46,7 @@ async function start({webRoot, packagesFrom}) {
     }),
     advanceClock: ms => (server.clock.advance(ms), server.upkeep()),
     setClock: time => (server.clock.set(time), server.upkeep()),
+    offer,
     setFault: fault => line.setFault(fault),
     dump: () => server.dump(),
     async reset() {

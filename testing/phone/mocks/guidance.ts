@@ -9,6 +9,7 @@ jest.mock('expo-task-manager', () => {
 jest.mock('expo-speech', () => {
   const {pocket} = require('../pocket');
   return {
+    __esModule: true,
     speak(text, {onStart, onDone, onError}) {
       if (pocket.speechEngine === 'failing') onError(new Error('No engine.'));
       if (pocket.speechEngine !== 'working') return;

@@ -37,6 +37,7 @@ jest.mock('expo-location', () => {
   }
 
   return {
+    __esModule: true,
     Accuracy: {High: 4, Highest: 5, BestForNavigation: 6},
     PermissionStatus: {UNDETERMINED: 'undetermined'},
     getForegroundPermissionsAsync,

@@ -11,4 +11,7 @@ jest.mock(
 );
 
 // The real icon loads its font after the first render.
-jest.mock('@expo/vector-icons/MaterialCommunityIcons', () => 'Icon');
+jest.mock('@expo/vector-icons/MaterialCommunityIcons', () => ({
+  __esModule: true,
+  default: 'Icon',
+}));

@@ -16,6 +16,7 @@ import {
   setClock,
   setStatus,
 } from '../../../../testing/phone/planning';
+import {settle} from '../../../../testing/phone/process';
 import {toVertex} from '../../../importer/practice/ground';
 import {aboveFork, LANDMARKS} from '../../../importer/practice/landmarks';
 import {AT} from '../../../importer/practice/layout';
@@ -148,7 +149,6 @@ describe('the builder', () => {
   });
 
   test('the map holds still as the skier moves, but follows a jump', async () => {
-    const settle = () => new Promise(resolve => setTimeout(resolve, 200));
     await goHomeTo(hamlet, {at: aboveFork(100)});
     await see('2 Myrtilles');
     await settle();

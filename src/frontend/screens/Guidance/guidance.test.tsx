@@ -15,6 +15,7 @@ import {
   setStatus,
 } from '../../../../testing/phone/planning';
 import {pocket} from '../../../../testing/phone/pocket';
+import {settle} from '../../../../testing/phone/process';
 import {recordingNotifier} from '../../../../testing/phone/recordingNotifier';
 import {aboveFork, LANDMARKS} from '../../../importer/practice/landmarks';
 import {vertexSpot} from '../../../shared/geo/measure';
@@ -171,7 +172,6 @@ describe('on screen', () => {
     await press('Start guidance');
     await screen.findByText(/^500\sm$/);
     await waitFor(() => expect(pocket.tasks.size).toBe(1));
-    const settle = () => new Promise(resolve => setTimeout(resolve, 500));
     setAppState('background');
     await settle();
 

@@ -26,6 +26,7 @@ import {
   serverForTests,
   type,
 } from '../../../../testing/phone/launchApp';
+import {settle} from '../../../../testing/phone/process';
 import {hasRealData} from '../../../../testing/realData';
 import {realDataFolder} from '../../../../testing/realPackages';
 import {EVERYTHING} from '../../../../testing/scenes';
@@ -49,7 +50,6 @@ const sheet = async name =>
   within(await screen.findByLabelText(name, {exact: true}));
 const watchers = () =>
   system.listenerCount('reading') + system.listenerCount('heading');
-const pause = () => new Promise(resolve => setTimeout(resolve, 150));
 const setStatus = (target, status) =>
   server.must('PATCH', '/admin/resorts/practice/status', {
     token: server.operatorToken,
@@ -58,12 +58,8 @@ const setStatus = (target, status) =>
 
 /** Text markers render once more when they have been copied into the map. Renders count from then. */
 async function settled() {
-  await pause();
-  await waitFor(() =>
-    expect(drawn('Marker').filter(props => props.tracksViewChanges)).toEqual(
-      [],
-    ),
-  );
+  await settle();
+  expect(drawn('Marker').filter(props => props.tracksViewChanges)).toEqual([]);
   renders.length = 0;
 }
 
@@ -85,7 +81,7 @@ test('opens tilted on the skier, follows them, and redraws nothing else for a fi
   await settled();
   moveTo({...step, headingDeg: 200, speedMps: 6});
   await waitFor(() => expect(mapCamera().center.latitude).toBe(step.lat));
-  await pause();
+  await settle();
   expect(new Set(renders)).toEqual(new Set(['skier', 'heading', 'accuracy']));
   await press('Turn the map with me');
   await waitFor(() => expect(mapCamera().heading).toBe(200));
@@ -104,11 +100,11 @@ test('opens tilted on the skier, follows them, and redraws nothing else for a fi
   expect(mapCamera().center.latitude).toBe(step.lat);
 
   await press('Switch to 2D');
-  await pause();
+  await settle();
   await press('Compass: face the mountain');
   await screen.findByRole('button', {name: 'Switch to 3D'});
   await waitFor(() => expect(mapCamera().heading).not.toBe(0));
-  await pause();
+  await settle();
   const left = mapCamera();
   await launchApp();
   await screen.findByLabelText('Your position');
@@ -116,7 +112,7 @@ test('opens tilted on the skier, follows them, and redraws nothing else for a fi
 });
 
 test('a hidden map neither draws nor keeps the GPS on', async () => {
-  const {position} = await openResort({at: LANDMARKS.blueStart});
+  const {map, position} = await openResort({at: LANDMARKS.blueStart});
   await screen.findByLabelText('Your position');
   await waitFor(() => expect(watchers()).toBe(2));
   setAppState('background');
@@ -136,7 +132,10 @@ test('a hidden map neither draws nor keeps the GPS on', async () => {
     at: Date.now(),
   });
   await setStatus('w1', 'closed');
-  await pause();
+  await waitFor(() =>
+    expect(map.statuses.getState().statusById.w1).toBe('closed'),
+  );
+  await settle();
   expect(renders).toEqual([]);
 
   await press('Back');
@@ -146,7 +145,7 @@ test('a hidden map neither draws nor keeps the GPS on', async () => {
   expect(screen.getByLabelText(/^Map of /) === covered).toBe(
     Platform.OS === 'ios',
   );
-  await pause();
+  await settle();
   expect(mapCamera()).toEqual(left);
 });
 
@@ -329,7 +328,7 @@ test('a development build offers a pretend position, which can be moved and ende
     await waitFor(() =>
       expect(queryClient.getQueryData(['resorts'])).toBeDefined(),
     );
-    await pause();
+    await settle();
     await press('Switch to Les 3 Vallées');
     await screen.findByLabelText('Map of Les 3 Vallées');
     await screen.findByLabelText('Your position');

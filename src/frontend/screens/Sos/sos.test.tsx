@@ -9,7 +9,7 @@ import {
   startRuntime,
 } from '../../../../testing/phone/launchApp';
 import {pocket} from '../../../../testing/phone/pocket';
-import {quitApp} from '../../../../testing/phone/process';
+import {quitApp, skipAhead} from '../../../../testing/phone/process';
 import {LANDMARKS} from '../../../importer/practice/landmarks';
 
 const server = serverForTests();
@@ -21,7 +21,6 @@ const degrees = ({lat, lng}, between) =>
 afterEach(() => jest.restoreAllMocks());
 
 const disc = () => screen.findByRole('button', {name: 'SOS'});
-const wait = ms => new Promise(resolve => setTimeout(resolve, ms));
 const events = async () => (await server.dump()).tables.sos_events;
 
 async function raiseByScreenReader() {
@@ -100,7 +99,7 @@ describe('calling for help', () => {
     await fireEvent(await disc(), 'pressOut');
     await press('SOS');
     await screen.findByText('Hold SOS for 2 seconds to call 112.');
-    await wait(2100);
+    await skipAhead(2000);
     expect(device.openedUrls).toEqual([]);
 
     await press('Can’t hold? Call 112');

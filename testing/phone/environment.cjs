@@ -1,0 +1,15 @@
+const NativeEnvironment = require('@react-native/jest-preset/jest/react-native-env');
+const {startStandIn} = require('../server/standIn.cjs');
+
+let standIn;
+
+/** React Native's environment. It outlives the test files, so it keeps the one stand-in server of a worker. */
+module.exports = class PhoneEnvironment extends NativeEnvironment {
+  constructor(config, context) {
+    super(config, context);
+    // Metro writes this into the code.
+    this.global.process.env.EXPO_OS =
+      config.projectConfig.haste.defaultPlatform;
+    this.global.workerStandIn = () => (standIn ??= startStandIn());
+  }
+};
