@@ -6,6 +6,7 @@ import {
   time,
   type PersonalCategory,
   type PersonalField,
+  type Retention,
 } from './terms';
 
 export interface DeviceCategory extends PersonalCategory {
@@ -38,7 +39,7 @@ const {account, departurePoints, itineraries} = SERVER_INVENTORY;
 // prettier-ignore
 export const DEVICE_INVENTORY: Record<string, DeviceCategory> = {
   preferences: {
-    label: 'routeSettings', retention: 'phone', store: 'preferences',
+    label: 'routeSettings', retention: 'person', store: 'preferences',
     fields: {
       level: plain('level', 'routing'),
       greensOnly: plain('greensOnly', 'routing'),
@@ -61,7 +62,7 @@ export const DEVICE_INVENTORY: Record<string, DeviceCategory> = {
     },
   },
   mapView: {
-    label: 'mapView', retention: 'phone', store: 'mapView', part: 'view',
+    label: 'mapView', retention: 'person', store: 'mapView', part: 'view',
     fields: {
       resortId: plain('skiArea', 'settings'),
       camera: plain('camera', 'settings'),
@@ -70,11 +71,11 @@ export const DEVICE_INVENTORY: Record<string, DeviceCategory> = {
     },
   },
   skiRoom: {
-    label: 'skiRoomPoints', retention: 'phone', store: 'skiRoom', part: 'items',
+    label: 'skiRoomPoints', retention: 'person', store: 'skiRoom', part: 'items',
     fields: sameAs(departurePoints, ['id', 'name', 'resortId', 'lat', 'lng', 'altitudeM', 'isDefault']),
   },
   itineraries: {
-    label: 'savedItineraries', retention: 'phone', store: 'itineraries', part: 'items',
+    label: 'savedItineraries', retention: 'person', store: 'itineraries', part: 'items',
     fields: sameAs(itineraries, [
       'id', 'savedName', 'resortId', 'startLatLng', 'endLatLng', 'maxDifficulty', 'edgeIds', 'distanceM', 'etaMin', 'createdAt',
     ]),
@@ -163,3 +164,19 @@ export const IMPERSONAL_STORES: Record<string, string> = {
   serverClock: 'How far the phone’s clock is from the server’s',
   onboarding: 'Whether the introduction was shown',
 };
+
+/** A setting of the phone itself, and what the server is still owed. */
+const OUTLASTS_SIGN_OUT: Retention[] = ['phone', 'sent'];
+
+/** The members of a store that stay when someone signs out. What is not declared leaves. */
+export function keptAtSignOut(store: string): string[] | 'all' {
+  if (store in IMPERSONAL_STORES) return 'all';
+  const categories = Object.values(DEVICE_INVENTORY).filter(
+    each => each.store === store,
+  );
+  const kept = categories.filter(({retention}) =>
+    OUTLASTS_SIGN_OUT.includes(retention),
+  );
+  if (kept.length > 0 && kept.length === categories.length) return 'all';
+  return kept.flatMap(({part, fields}) => part ?? Object.keys(fields));
+}

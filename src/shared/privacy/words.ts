@@ -33,6 +33,7 @@ export const RETENTIONS = defineMessages({
   week: {id: 'retention.week', defaultMessage: '7 days'},
   year: {id: 'retention.year', defaultMessage: '1 year'},
   phone: {id: 'retention.phone', defaultMessage: 'Until you change it or erase this phone'},
+  person: {id: 'retention.person', defaultMessage: 'Until you change it or sign out'},
   signed_in: {id: 'retention.signedIn', defaultMessage: 'Until you sign out'},
   sent: {id: 'retention.sent', defaultMessage: 'Until the server has it'},
   guidance: {id: 'retention.guidance', defaultMessage: 'Until guidance ends'},

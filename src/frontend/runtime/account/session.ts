@@ -12,6 +12,7 @@ import {ApiFailure, failureCode} from '../../services/api/ApiFailure';
 import type {Unsubscribe} from '../../services/types';
 import type {Core} from '../core/createCore';
 import {StoredUser} from '../core/storedRecords';
+import {clearPerson, wasClearingInterrupted} from './clearPerson';
 
 const SessionSchema = v.object({
   user: v.nullable(StoredUser),
@@ -39,7 +40,7 @@ export interface Session {
   token(): string | null;
   call: Call;
   begin(signIn: SignIn): void;
-  end(reason: SignOutReason): Promise<void>;
+  end(reason: SignOutReason): void;
   /** Takes the server's word that this token is no longer valid. */
   refuse(token: string | null): void;
   renew(token: string): void;
@@ -50,7 +51,8 @@ export interface Session {
 const signInLost = (): ApiFailure =>
   new ApiFailure({code: 'unauthorized', message: 'Not signed in.'});
 
-export function createSession({services, stores}: Core): Session {
+export function createSession(core: Core): Session {
+  const {services, stores} = core;
   const {api, secrets} = services;
   const store = stores.open<SessionState>({
     key: 'session',
@@ -63,7 +65,12 @@ export function createSession({services, stores}: Core): Session {
   /** Rises whenever the person changes, which makes the calls under way void. */
   let signInCount = 0;
 
-  async function end(reason: SignOutReason): Promise<void> {
+  function end(reason: SignOutReason): void {
+    if (reason === 'left') clearPerson(core, () => endSignIn(reason));
+    else endSignIn(reason);
+  }
+
+  function endSignIn(reason: SignOutReason): void {
     const {user} = store.getState();
     signInCount += 1;
     token = null;
@@ -73,19 +80,18 @@ export function createSession({services, stores}: Core): Session {
         : null;
     store.setState({...NOBODY, lapsed});
     // Someone whose sign-in has lapsed can still delete their account.
-    const removing = Promise.allSettled([
+    void Promise.allSettled([
       secrets.remove('token'),
       !lapsed && secrets.remove('erasureKey'),
     ]);
     // Each on its own, so that one feature's fault leaves no other running.
-    await Promise.all([
-      removing,
-      ...events.listeners('out').map(async listener => listener(reason)),
-    ]);
+    void Promise.all(
+      events.listeners('out').map(async listener => listener(reason)),
+    );
   }
 
   function refuse(refused: string | null): void {
-    if (refused !== null && refused === token) void end('lapsed');
+    if (refused !== null && refused === token) end('lapsed');
   }
 
   function renew(renewed: string): void {
@@ -116,9 +122,14 @@ export function createSession({services, stores}: Core): Session {
 
   // The iOS keychain outlives an uninstall, so it may hold what an earlier install left.
   const {user, lapsed} = store.getState();
-  if (user && token === null) void end('lapsed');
-  if (!user && !lapsed && (secrets.get('token') ?? secrets.get('erasureKey')))
-    void end('left');
+  if (wasClearingInterrupted(core)) end('left');
+  else if (user && token === null) end('lapsed');
+  else if (
+    !user &&
+    !lapsed &&
+    (secrets.get('token') ?? secrets.get('erasureKey'))
+  )
+    endSignIn('left');
 
   return {
     store,
@@ -129,10 +140,13 @@ export function createSession({services, stores}: Core): Session {
     renew,
     begin(signIn) {
       const before = store.getState().user ?? store.getState().lapsed;
-      if (before && before.id !== signIn.user.id) {
-        store.setState(NOBODY);
-        events.emit('out', 'left');
-      }
+      // Not through `end`, whose removals from the keychain could land after the new keys.
+      if (before && before.id !== signIn.user.id)
+        clearPerson(core, () => {
+          token = null;
+          store.setState(NOBODY);
+          events.emit('out', 'left');
+        });
       signInCount += 1;
       secrets.set('erasureKey', signIn.erasureKey);
       renew(signIn.token);

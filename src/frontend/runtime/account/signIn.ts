@@ -53,7 +53,7 @@ export function createSignInActions(
     recover: body => enter(() => session.call('recover', {body})),
     signOut() {
       const token = session.token();
-      void session.end('left');
+      session.end('left');
       // Offline, the server's record of a token that nobody holds any more runs out by itself.
       if (token !== null) api.call('logout', {}, token).catch(() => undefined);
     },

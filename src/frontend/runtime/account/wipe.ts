@@ -17,7 +17,7 @@ export function wipePhone(core: Core, session: Session): void {
   storage.set(WIPE_MARK, 'true');
   const {chosen} = core.language.choice.getState();
 
-  void session.end('erased');
+  session.end('erased');
   const keys = new Set([
     ...storage.keys(),
     ...Object.keys(core.stores.contents()),

@@ -18,8 +18,8 @@ export interface DeviceStores {
   ): StoreApi<State>;
   /** The present state of every store, by key. */
   contents(): Record<string, object>;
-  /** Returns these stores to their initial state and leaves nothing of them on the device. */
-  erase(keys: readonly string[]): void;
+  /** Returns these stores to their initial state and leaves nothing of them on the device, but for any members that `keptOf` names. */
+  erase(keys: readonly string[], keptOf?: (key: string) => string[]): void;
 }
 
 const Envelope = v.pipe(
@@ -44,7 +44,10 @@ function parseSaved<State>(
 }
 
 export function createDeviceStores(storage: KeyValueStorage): DeviceStores {
-  const opened = new Map<string, {read: () => object; reset: () => void}>();
+  const opened = new Map<
+    string,
+    {read: () => object; reset: (kept: string[]) => void}
+  >();
 
   return {
     open(declaration) {
@@ -62,16 +65,20 @@ export function createDeviceStores(storage: KeyValueStorage): DeviceStores {
       );
       opened.set(key, {
         read: store.getState,
-        reset: () => store.setState(initial, true),
+        reset(kept) {
+          const members = Object.entries(store.getState());
+          const staying = members.filter(([name]) => kept.includes(name));
+          store.setState({...initial, ...Object.fromEntries(staying)}, true);
+        },
       });
       return store;
     },
     contents: () =>
       Object.fromEntries([...opened].map(([key, {read}]) => [key, read()])),
-    erase(keys) {
-      for (const key of keys) opened.get(key)?.reset();
+    erase(keys, keptOf = () => []) {
+      for (const key of keys) opened.get(key)?.reset(keptOf(key));
       for (const key of keys) {
-        storage.remove(key);
+        if (!opened.has(key) || keptOf(key).length === 0) storage.remove(key);
         storage.remove(setAsideKey(key));
       }
       storage.compact();

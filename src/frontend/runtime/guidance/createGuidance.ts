@@ -216,7 +216,7 @@ export function createGuidance(
     else stop();
   });
   account.onSignOut(reason => {
-    if (reason === 'erased' || (reason === 'left' && friendId())) stop();
+    if (reason !== 'lapsed') stop();
   });
 
   return {

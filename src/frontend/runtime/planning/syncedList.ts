@@ -97,7 +97,6 @@ export function createSyncedList<T extends Item>(
     outbox.dismiss(entry.id);
     drop(entry.input.params.id);
   });
-  account.onSignOut(reason => reason !== 'lapsed' && stores.erase([key]));
 
   return {
     store,
