@@ -2,6 +2,10 @@
 // preferences, the position and the open resort.
 import {QueryClient} from '@tanstack/react-query';
 import type {Services} from '../../services/createServices';
+import {
+  createBackgroundFixes,
+  type BackgroundFixes,
+} from '../position/background';
 import {createPosition, type PositionTracker} from '../position/position';
 import {createResorts, type Resorts} from '../resorts/resorts';
 import {createDeviceStores, type DeviceStores} from './deviceStores';
@@ -22,6 +26,7 @@ export interface Core {
   onboarding: Onboarding;
   preferences: Preferences;
   position: PositionTracker;
+  background: BackgroundFixes;
   resorts: Resorts;
 }
 
@@ -42,6 +47,7 @@ function createQueryClient({lifecycle}: Services): QueryClient {
 
 export function createCore(services: Services): Core {
   const stores = createDeviceStores(services.storage);
+  const position = createPosition(services);
   return {
     services,
     stores,
@@ -51,7 +57,8 @@ export function createCore(services: Services): Core {
     notices: createNotices(),
     onboarding: createOnboarding(stores),
     preferences: createPreferences(stores),
-    position: createPosition(services),
+    position,
+    background: createBackgroundFixes(services, position),
     resorts: createResorts(services, stores),
   };
 }

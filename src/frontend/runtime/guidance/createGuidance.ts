@@ -184,14 +184,8 @@ export function createGuidance(
       .then(canNotify => store.setState({canNotify}));
   }
 
-  const resumed = resorts.restored.then(resume);
-  services.backgroundLocation.handle(async fixes => {
-    await resumed;
-    // The task may outlive guidance if the app was ended before it could stop it.
-    if (!store.getState().isRunning) return tracking.run(false);
-    fixes.forEach(position.receive);
-    await telling;
-  });
+  needs.background.waitAtLaunch(resorts.restored.then(resume));
+  needs.background.waitAfterFixes(() => telling);
   position.onFix(follow);
   services.lifecycle.onForegroundChange(
     isShown => isShown && store.getState().isRunning && recheckNotifications(),

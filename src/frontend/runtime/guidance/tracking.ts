@@ -1,6 +1,5 @@
 import {defineMessages} from 'react-intl';
 import {createStore, type StoreApi} from 'zustand';
-import type {Unsubscribe} from '../../services/types';
 import type {Core} from '../core/createCore';
 import type {SavedGuidance} from './savedTrip';
 
@@ -27,61 +26,38 @@ export interface Tracking {
 }
 
 export function createTracking(
-  {services, position, language}: Core,
+  {services: {backgroundLocation}, background, language}: Core,
   saved: SavedGuidance,
 ): Tracking {
-  const {backgroundLocation: background, location, lifecycle} = services;
-  const idle = {hasFailed: false, offersAlways: false};
-  const store = createStore<TrackingState>(() => idle);
-  let release: Unsubscribe | null = null;
-  let matching = Promise.resolve();
-
-  async function match(): Promise<void> {
-    if (!release) {
-      store.setState(idle);
-      return background.stop();
-    }
-    // After a restart in the background the system runs the task already, and Android refuses to start it.
-    if (!lifecycle.isForeground()) return;
-    const {permission} = await location.access();
-    if (permission !== 'precise' && permission !== 'approximate') return;
+  const store = createStore(() => ({hasFailed: false, offersAlways: false}));
+  const turn = background.switchFor(() => {
     const {formatMessage} = language.store.getState().intl;
-    await background.start({
-      title: formatMessage(m.title),
-      body: formatMessage(m.body),
-    });
-    const canAsk = await background.canAskAlways().catch(() => false);
-    const offersAlways = canAsk && !saved.getState().wasAlwaysOffered;
-    store.setState({hasFailed: false, offersAlways});
-  }
-
-  function settle(): Promise<void> {
-    matching = matching
-      .then(match)
-      .catch(() => store.setState({hasFailed: release !== null}));
-    return matching;
-  }
-
-  // Starting again mends a task whose service the system ended, or that had no permission before.
-  lifecycle.onForegroundChange(isShown => isShown && release && void settle());
-  position.store.subscribe(({permission, servicesOn}, before) => {
-    const hasChanged =
-      permission !== before.permission || servicesOn !== before.servicesOn;
-    if (hasChanged && release) void settle();
+    return {title: formatMessage(m.title), body: formatMessage(m.body)};
   });
+  let isRunning = false;
+
+  async function update(): Promise<void> {
+    const canAsk =
+      isRunning && (await backgroundLocation.canAskAlways().catch(() => false));
+    const task = isRunning ? background.store.getState().task : 'off';
+    store.setState({
+      hasFailed: task === 'failed',
+      offersAlways:
+        canAsk && task === 'on' && !saved.getState().wasAlwaysOffered,
+    });
+  }
+  background.store.subscribe(() => void update());
 
   return {
     store,
     run(isWanted) {
-      const held = release;
-      release = isWanted ? position.hold() : null;
-      held?.();
-      return settle();
+      isRunning = isWanted;
+      return turn(isWanted).then(update);
     },
     answerAlways(isWanted) {
       saved.setState({wasAlwaysOffered: true});
       store.setState({offersAlways: false});
-      if (isWanted) background.askAlways().catch(() => undefined);
+      if (isWanted) backgroundLocation.askAlways().catch(() => undefined);
     },
   };
 }

@@ -1,6 +1,6 @@
 import type {Fix} from '../../../shared/geo/types';
 
-/** Fixes for guidance, which go on while the app is off screen. */
+/** Fixes for guidance and an SOS, which go on while the app is off screen. */
 export interface BackgroundLocation {
   /** False in a browser, which has fixes only while the page is shown. */
   worksWhenLocked: boolean;
