@@ -18,6 +18,16 @@ const m = defineMessages({
       '{relation, select, top_of {Top of {landmark}} foot_of {Foot of {landmark}} mid_station_of {{landmark} mid-station} beside {Beside {landmark}} other {Near {landmark}}}',
   },
   barePoint: {id: 'place.barePoint', defaultMessage: 'Point on the map'},
+  toiletsAt: {id: 'place.toiletsAt', defaultMessage: 'Toilets, {name}'},
+  likelyToiletsInside: {
+    id: 'place.likelyToiletsInside',
+    defaultMessage: 'Likely toilets in {venue}',
+  },
+  likely: {
+    id: 'place.likely',
+    defaultMessage:
+      '{what, select, toilets {Likely toilets} other {Lift staff}}',
+  },
   toiletsInside: {
     id: 'place.toiletsInside',
     defaultMessage: 'Toilets in {venue}',
@@ -30,6 +40,9 @@ function placeWords(intl: IntlShape): titles.PlaceWords {
     ...titleWords(intl),
     category: category => formatMessage(categoryNames[category]),
     toiletsIn: venue => formatMessage(m.toiletsInside, {venue}),
+    toiletsAt: name => formatMessage(m.toiletsAt, {name}),
+    likelyToiletsIn: venue => formatMessage(m.likelyToiletsInside, {venue}),
+    likely: what => formatMessage(m.likely, {what}),
     located: (category, relation, landmark) =>
       formatMessage(m.unnamed, {category, relation, landmark}),
   };

@@ -13,6 +13,10 @@ import {neighbourOf, type Neighbour} from './neighbour';
 export interface PlaceWords extends TitleWords {
   category: (category: PoiCategory) => string;
   toiletsIn: (venue: string) => string;
+  /** For toilets whose name does not say what they are. */
+  toiletsAt: (name: string) => string;
+  likelyToiletsIn: (venue: string) => string;
+  likely: (what: 'toilets' | 'staff') => string;
   located: (
     category: string,
     relation: Neighbour['relation'],
@@ -34,11 +38,17 @@ export const ENGLISH_PLACE_WORDS: PlaceWords = {
   ...ENGLISH_TITLE_WORDS,
   category: category => CATEGORY_NAMES[category],
   toiletsIn: venue => `Toilets in ${venue}`,
+  toiletsAt: name => `Toilets, ${name}`,
+  likelyToiletsIn: venue => `Likely toilets in ${venue}`,
+  likely: what => (what === 'toilets' ? 'Likely toilets' : 'Lift staff'),
   located: (category, relation, neighbour) =>
     relation === 'mid_station_of'
       ? `${category}, ${neighbour} mid-station`
       : `${category}, ${relation.replace('_', ' ')} ${neighbour}`,
 };
+
+const SAYS_TOILETS =
+  /\b(?:wc|toil|klo|bagn|servizi|aseo|ba[nñ]o|servicio|sanit|restroom)/i;
 
 export function neighbourTitle(near: Neighbour, words: TitleWords): string {
   if ('poi' in near) return near.poi.name;
@@ -53,8 +63,20 @@ export function placeTitle(
   poi: Poi,
   words: PlaceWords = ENGLISH_PLACE_WORDS,
 ): string {
-  if (poi.name) return poi.isInsideVenue ? words.toiletsIn(poi.name) : poi.name;
-  const category = words.category(poi.category);
+  const {name, likely} = poi;
+  const isToilet = poi.category === 'toilet';
+  const category = likely
+    ? words.likely(isToilet ? 'toilets' : 'staff')
+    : words.category(poi.category);
+  if (likely && 'lifts' in likely) {
+    const lift = liftTitle(likely.lifts[0]!, words);
+    return words.located(category, likely.relation, lift);
+  }
+  if (name) {
+    if (likely) return words.likelyToiletsIn(name);
+    if (poi.isInsideVenue) return words.toiletsIn(name);
+    return isToilet && !SAYS_TOILETS.test(name) ? words.toiletsAt(name) : name;
+  }
   const near = neighbourOf(pkg, poi);
   return near
     ? words.located(category, near.relation, neighbourTitle(near, words))

@@ -103,6 +103,14 @@ export interface Poi extends LatLng {
   phone: string | null;
   /** Always http or https. */
   website: string | null;
+  /** What makes an unmapped place likely. No package holds such a place. */
+  likely?: {venue: Poi} | LikelyStation;
+}
+
+export interface LikelyStation {
+  /** Those with a station here. The place is called after the first. */
+  lifts: Lift[];
+  relation: 'top_of' | 'foot_of' | 'mid_station_of';
 }
 
 /** A village, peak or pass: what skiers find their way by. */
