@@ -30,6 +30,7 @@ export const accountRoutes = {
     if ('displayName' in body || 'sharingPaused' in body) {
       await announceToFriends(context, userId);
     }
+    context.hub.toUsers([userId], 'me:changed', {subject: 'profile'});
     return toUser(row);
   },
 } satisfies Partial<Handlers>;

@@ -11,6 +11,7 @@ import {before, type Caller, type Context} from '../context';
 import {preparedOnce, USER_ID} from '../database/prepared';
 import {RequestRefused} from '../RequestRefused';
 import {toPosition} from './friendList';
+import {separate} from './requests';
 import {friendships, positions} from './tables';
 import {isFriendshipOf, otherThan} from './ties';
 
@@ -57,12 +58,15 @@ const storeIfNewest = preparedOnce(db =>
 );
 
 export async function sharePosition(
-  {db, now, hub, library}: Context,
+  context: Context,
   caller: Caller,
   update: PositionUpdate,
 ): Promise<void> {
+  const {db, now, hub, library} = context;
   const {lat, lng, altitudeM, accuracyM, ageMs} = update;
   const at = before(now(), ageMs);
+  for (const removedId of update.removedFriendIds)
+    await separate(context, caller.userId, removedId);
   const [audience] = await audienceOf(db).execute({...caller});
   if (!audience) throw new RequestRefused('unauthorized');
 

@@ -1,5 +1,5 @@
 import {randomUUID} from 'node:crypto';
-import {and, desc, eq, gt, inArray, lt} from 'drizzle-orm';
+import {and, desc, eq, gt, inArray, lt, or} from 'drizzle-orm';
 import type {FeedReport, NewReport} from '../../shared/contracts/reports';
 import {momentOnLocalDay} from '../../shared/time/localTime';
 import {
@@ -13,7 +13,7 @@ import {inTransaction} from '../database/transaction';
 import type {Database} from '../database/types';
 import {spend} from '../limits';
 import {RequestRefused} from '../RequestRefused';
-import {announceReport, findReport, withoutHiddenComment} from './feed';
+import {announceReport, findReport, tally, withoutHiddenComment} from './feed';
 import {reports} from './tables';
 
 type NewRow = typeof reports.$inferInsert;
@@ -47,6 +47,12 @@ async function refuseIfTooSoon(
         eq(reports.resortId, row.resortId),
         eq(reports.targetType, row.targetType),
         inArray(reports.targetId, pieceIds),
+        // A mistake can be put right at once, but taking back is no way round flags.
+        or(
+          eq(reports.isWithdrawn, false),
+          eq(reports.isHidden, true),
+          gt(tally('flag'), 0),
+        ),
         gt(reports.createdAt, before(row.createdAt, REPORT_INTERVAL_MS)),
         lt(reports.createdAt, before(row.createdAt, -REPORT_INTERVAL_MS)),
       ),

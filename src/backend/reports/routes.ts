@@ -5,6 +5,7 @@ import {feedOf} from './feed';
 import {flaggedReports, setHidden} from './moderation';
 import {postReport} from './posting';
 import {vote} from './voting';
+import {withdrawReport} from './withdrawing';
 
 export const reportRoutes = {
   listReports: (context, {caller, params}) =>
@@ -15,6 +16,8 @@ export const reportRoutes = {
     vote(context, caller.userId, params.id, 'confirm'),
   flagReport: (context, {caller, params}) =>
     vote(context, caller.userId, params.id, 'flag'),
+  withdrawReport: (context, {caller, params}) =>
+    withdrawReport(context, caller.userId, params.id),
 
   listFlagged: context => flaggedReports(context),
   hideReport: (context, {params}) => setHidden(context, params.id, true),

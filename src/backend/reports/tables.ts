@@ -24,6 +24,7 @@ export const reports = pgTable(
     condition: text({enum: CONDITIONS}).notNull(),
     comment: text().notNull(),
     isHidden: boolean().notNull().default(false),
+    isWithdrawn: boolean().notNull().default(false),
     createdAt: instant().notNull(),
     expiresAt: instant().notNull(),
     latestExpiry: instant().notNull(),

@@ -1,5 +1,5 @@
 import {randomUUID} from 'node:crypto';
-import {and, desc, eq, gt, lte, sql, type SQL} from 'drizzle-orm';
+import {and, desc, eq, gt, isNull, lte, sql, type SQL} from 'drizzle-orm';
 import type {NewSos, SosAlert, SosReceipt} from '../../shared/contracts/sos';
 import {WHEREABOUTS_LIFE_MS} from '../../shared/rules/friends';
 import {users} from '../accounts/tables';
@@ -20,6 +20,7 @@ const ALERT_COLUMNS = {
   resortId: sosEvents.resortId,
   at: sosEvents.at,
   fixAt: sosEvents.fixAt,
+  safeAt: sosEvents.safeAt,
 };
 
 /** Alerts that pass between a user and their friends. Pausing does not stop them; becoming friends later does. */
@@ -56,6 +57,7 @@ function alertQuery(name: string, which: SQL | undefined) {
         ...sender,
         at: event.at.toISOString(),
         fixAt: event.fixAt?.toISOString() ?? null,
+        safeAt: event.safeAt?.toISOString() ?? null,
       },
     }));
   };
@@ -83,7 +85,7 @@ export async function recordSos(
   userId: string | null,
   {clientId, channel, ageMs, fixAgeMs, ...place}: NewSos,
 ): Promise<SosReceipt> {
-  const {db, now, hub} = context;
+  const {db, now} = context;
   const id = clientId ?? randomUUID();
   if (ageMs >= WHEREABOUTS_LIFE_MS) return {id, friendsAlerted: 0};
 
@@ -99,17 +101,45 @@ export async function recordSos(
     .onConflictDoUpdate({
       target: sosEvents.id,
       set: fix,
-      // Only its sender can move an event, and only to a newer position.
+      // Only its sender can move an event, only to a newer position, and not once they are safe.
       setWhere: sql`${sosEvents.userId} is not distinct from excluded.user_id
+        and ${sosEvents.safeAt} is null
         and excluded.fix_at > coalesce(${sosEvents.fixAt}, '-infinity')`,
     });
   if (!userId) return {id, friendsAlerted: 0};
 
   // Sent on a retry too, in case the first attempt died before this point.
+  return {id, friendsAlerted: await announce(context, userId, id)};
+}
+
+/** Gives the number of friends who were told. */
+async function announce(context: Context, userId: string, id: string) {
+  const {hub} = context;
   const found = await alertToFriends(context, {userId, id});
   if (found[0]) {
     const friendIds = found.map(({friendId}) => friendId);
     hub.toUsers(friendIds, 'sos:alert', found[0].alert);
   }
-  return {id, friendsAlerted: found.length};
+  hub.toUsers([userId], 'me:changed', {subject: 'sos'});
+  return found.length;
+}
+
+/** Ends this SOS and the sender's earlier ones. One that never arrived, or is another's, needs nothing. */
+export async function markSafe(
+  context: Context,
+  userId: string,
+  id: string,
+): Promise<void> {
+  const {db, now} = context;
+  const isMine = eq(sosEvents.userId, userId);
+  const [event] = await db
+    .select({at: sosEvents.at})
+    .from(sosEvents)
+    .where(and(isMine, eq(sosEvents.id, id)));
+  if (!event) return;
+  await db
+    .update(sosEvents)
+    .set({safeAt: now()})
+    .where(and(isMine, lte(sosEvents.at, event.at), isNull(sosEvents.safeAt)));
+  await announce(context, userId, id);
 }

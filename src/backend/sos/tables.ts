@@ -18,6 +18,7 @@ export const sosEvents = pgTable(
     at: instant().notNull(),
     fixAt: instant(),
     receivedAt: instant().notNull(),
+    safeAt: instant(),
   },
   table => [index().on(table.userId)],
 );

@@ -54,6 +54,8 @@ const codes = defineMessages({
 // prettier-ignore
 const writeNames = defineMessages<WriteName>({
   postSos: {id: 'dataValue.postSos', defaultMessage: 'An SOS alert'},
+  markSafe: {id: 'dataValue.markSafe', defaultMessage: 'Saying that you are safe'},
+  withdrawReport: {id: 'dataValue.withdrawReport', defaultMessage: 'Taking back a report'},
   postReport: {id: 'dataValue.postReport', defaultMessage: 'A report'},
   confirmReport: {id: 'dataValue.confirmReport', defaultMessage: 'Confirming a report'},
   flagReport: {id: 'dataValue.flagReport', defaultMessage: 'Flagging a report'},

@@ -165,6 +165,10 @@ export const ENDPOINTS = {
     method: 'POST', path: '/reports/:id/flag', auth: 'user', params: ById, status: 200, answer: FeedReport,
     summary: 'Flag a report as false or abusive. Counts once per user',
   },
+  withdrawReport: {
+    method: 'DELETE', path: '/reports/:id', auth: 'user', params: ById, status: 204,
+    summary: 'Take back one’s own report, by its id or its clientId',
+  },
 
   listDeparturePoints: {
     method: 'GET', path: '/departure-points', auth: 'user', status: 200, answer: DeparturePointList,
@@ -194,6 +198,10 @@ export const ENDPOINTS = {
   postSos: {
     method: 'POST', path: '/sos', auth: 'optional', body: NewSos, status: 201, answer: SosReceipt,
     summary: 'Record an SOS and alert friends, even while sharing is paused',
+  },
+  markSafe: {
+    method: 'POST', path: '/sos/:id/safe', auth: 'user', params: ById, status: 204,
+    summary: 'Tell friends that this SOS, and any earlier one, is over',
   },
   listSosAlerts: {
     method: 'GET', path: '/sos/alerts', auth: 'user', status: 200, answer: v.array(SosAlert),

@@ -22,6 +22,8 @@ export const SERVER_EVENTS = {
   'session:ready': v.object({serverTime: Instant}),
   /** The server closes the socket after this. */
   'session:ended': v.object({reason: v.picklist(['signed_out', 'deleted'])}),
+  /** Something of the user's own has changed, perhaps on another of their phones. Fetch it again. */
+  'me:changed': v.object({subject: v.picklist(['profile', 'skiRoom', 'sos'])}),
   'friend:position': Position,
   'friend:request': FriendRequest,
   /** A new friend, or one who changed their name, paused or resumed. */

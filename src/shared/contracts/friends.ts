@@ -1,4 +1,5 @@
 import * as v from 'valibot';
+import {MAX_FRIENDS} from '../rules/friends';
 import {InviteCode} from './inputs';
 import {
   Accuracy,
@@ -24,6 +25,11 @@ export const PositionUpdate = v.object({
   ...whereabouts,
   at: v.optional(v.union([Instant, v.number()])),
   ageMs: AgeMs,
+  /** Removals that are still on their way. These friendships end before the position is stored. */
+  removedFriendIds: v.optional(
+    v.pipe(v.array(Uuid), v.maxLength(2 * MAX_FRIENDS)),
+    [],
+  ),
 });
 export type PositionUpdate = v.InferOutput<typeof PositionUpdate>;
 

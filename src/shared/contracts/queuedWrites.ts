@@ -1,9 +1,11 @@
 /** The writes that can wait for a connection. Each is safe to send twice. */
 export const WRITES = [
   'postSos',
+  'markSafe',
   'postReport',
   'confirmReport',
   'flagReport',
+  'withdrawReport',
   'block',
   'unblock',
   'removeFriend',

@@ -49,5 +49,7 @@ export const SosAlert = v.object({
   at: Instant,
   /** When the position was measured, or null without one. */
   fixAt: v.nullable(Instant),
+  /** When the sender said that they are safe, or null while the alert stands. */
+  safeAt: v.nullish(Instant, null),
 });
 export type SosAlert = v.InferOutput<typeof SosAlert>;

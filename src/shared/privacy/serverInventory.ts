@@ -98,6 +98,7 @@ export const SERVER_INVENTORY = {
       condition: plain('condition', 'community'),
       comment: plain('comment', 'community'),
       isHidden: plain('hidden', 'moderation'),
+      isWithdrawn: plain('withdrawn', 'community'),
       createdAt: time('written', 'community'),
       expiresAt: time('expires', 'expiry'),
       latestExpiry: time('expiresAtLatest', 'expiry'),
@@ -164,6 +165,7 @@ export const SERVER_INVENTORY = {
       at: time('time', 'emergency'),
       fixAt: time('positionTime', 'emergency'),
       receivedAt: time('reachedServer', 'emergency'),
+      safeAt: time('saidSafe', 'emergency'),
     },
   },
   feedback: {

@@ -52,6 +52,8 @@ export const LABELS = defineMessages({
   skiRoomPoints: {id: 'dataLabel.skiRoomPoints', defaultMessage: 'Ski room points'},
   savedItineraries: {id: 'dataLabel.savedItineraries', defaultMessage: 'Saved itineraries'},
   removals: {id: 'dataLabel.removals', defaultMessage: 'Numbers of points and itineraries you removed'},
+  saidSafe: {id: 'dataLabel.saidSafe', defaultMessage: 'When you said you were safe'},
+  withdrawn: {id: 'dataLabel.withdrawn', defaultMessage: 'Taken back by you'},
   sosCalls: {id: 'dataLabel.sosCalls', defaultMessage: 'SOS calls'},
   feedback: {id: 'dataLabel.feedback', defaultMessage: 'Feedback'},
   routeSettings: {id: 'dataLabel.routeSettings', defaultMessage: 'Route settings'},

@@ -52,7 +52,7 @@ export interface Outbox {
 /** An SOS has a lane of its own, so that it never waits behind another post. */
 type Lane = 'sos' | 'other';
 const laneOf = (name: WriteName): Lane =>
-  name === 'postSos' ? 'sos' : 'other';
+  name === 'postSos' || name === 'markSafe' ? 'sos' : 'other';
 
 /** A slow server must not hold a form. The write goes on trying. */
 const FORM_PATIENCE_MS = 5 * SECOND_MS;

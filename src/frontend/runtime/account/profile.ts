@@ -59,6 +59,9 @@ export function createProfile(
     edit(({user}) => ({user: user && {...user, ...changes}}));
   }
 
+  realtime.on('me:changed', ({subject}) => {
+    if (subject === 'profile') void refresh();
+  });
   outbox.onOutcome('updateMe', ({answer}) => {
     if (answer) edit(adopt(answer));
     else void refresh();

@@ -80,6 +80,7 @@ export const StoredSosAlert = v.object({
   resortId: textOrNull,
   at: text,
   fixAt: textOrNull,
+  safeAt: v.optional(textOrNull, null),
   isSeen: flag,
 });
 
