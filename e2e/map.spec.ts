@@ -23,7 +23,7 @@ test('tap, search, filters and a live status change', async ({
 }) => {
   await openResort(page, {at: LANDMARKS.blueStart, level: 'Beginner'});
   const {x, y} = await dotPoint(page);
-  await expect(page.getByText(/^On 1 Chamois, blue/)).toBeVisible();
+  await expect(page.getByText(/^1 Chamois, blue, above /)).toBeVisible();
   expect(await pixelsOf(page, inks.blue)).toBeGreaterThan(300);
   await expectAccessible(page);
 

@@ -1,15 +1,11 @@
 import {defineMessages, type IntlShape} from 'react-intl';
 import type {SosAlert} from '../../shared/contracts/sos';
 import type {LatLng} from '../../shared/geo/types';
-import {neighbourOf} from '../../shared/nearby/neighbour';
 import type {ResortInfo, ResortPackage} from '../../shared/resort/model';
-import type {SkierSpot} from '../../shared/routing/types';
-import {whereAmI} from '../../shared/routing/network/whereAmI';
 import {MINUTE_MS} from '../../shared/time/durations';
 import {formatDegrees} from '../../shared/sos/message';
 import {formatAge, formatClock, formatMetres} from './format';
-import {whereaboutsOf} from './placeWords';
-import {targetTitle} from './routeWords';
+import {whereText} from './whereWords';
 
 const m = defineMessages({
   title: {id: 'sosAlert.title', defaultMessage: 'SOS from {name}'},
@@ -26,10 +22,6 @@ const m = defineMessages({
     id: 'sosAlert.oldPosition',
     defaultMessage: 'Last known position, from {time}: {coordinates}.',
   },
-  on: {
-    id: 'sos.on',
-    defaultMessage: '{kind, select, lift {Lift: {name}} other {Piste: {name}}}',
-  },
   noPosition: {
     id: 'sosAlert.noPosition',
     defaultMessage: 'Their position is not known.',
@@ -38,27 +30,6 @@ const m = defineMessages({
 
 export function coordinatesText({lat, lng}: LatLng): string {
   return `${formatDegrees(lat)}, ${formatDegrees(lng)}`;
-}
-
-/** The piste or lift and the nearest landmark, which tell a patrol more than coordinates do. */
-export function placeLines(
-  intl: IntlShape,
-  pkg: ResortPackage,
-  spot: SkierSpot,
-): string[] {
-  const found = whereAmI(pkg, spot);
-  const isUnnamed =
-    found?.kind === 'slope' && !found.slope.name && !found.slope.ref;
-  const on = isUnnamed ? null : found;
-  const isRepeat =
-    on?.kind === 'slope' && neighbourOf(pkg, spot)?.relation === 'beside';
-  const place = !isRepeat && whereaboutsOf(intl, pkg, spot);
-  return [
-    ...(on
-      ? [intl.formatMessage(m.on, {kind: on.kind, name: targetTitle(intl, on)})]
-      : []),
-    ...(place ? [place] : []),
-  ];
 }
 
 export interface AlertSetting {
@@ -103,7 +74,7 @@ export function alertLines(
   const resort = resorts.find(({id}) => id === resortId);
   const place =
     pkg?.resort.id === resortId
-      ? placeLines(intl, pkg, {lat, lng, altitudeM})
+      ? [whereText(intl, pkg, {lat, lng, altitudeM}, 'patrol')]
       : [];
   return [when, ...place, ...(resort ? [resort.name] : []), position];
 }

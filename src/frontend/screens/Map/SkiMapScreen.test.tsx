@@ -65,7 +65,7 @@ async function settled() {
 
 test('opens tilted on the skier, follows them, and redraws nothing else for a fix', async () => {
   await openResort({at: LANDMARKS.blueStart});
-  await screen.findByText(/^On 1 Chamois, blue, [\d,]+\sm$/);
+  await screen.findByText('1 Chamois, blue, above Saint-Flocon');
   await waitFor(() =>
     expect(mapCamera().center.latitude).toBe(LANDMARKS.blueStart.lat),
   );

@@ -11,7 +11,7 @@ import {
   useHome,
   useItineraries,
 } from '../../hooks/useSaved';
-import {whereaboutsOf} from '../../wording/placeWords';
+import {whereText} from '../../wording/whereWords';
 import {colours} from '../../lib/theme';
 import type {TabProps} from '../../Navigation/params';
 import {EmptyState} from '../../sharedComponents/EmptyState';
@@ -115,7 +115,7 @@ export function SkiRoomScreen({navigation}: TabProps<'SkiRoom'>): ReactElement {
               />
             }
             title={point.name}
-            detail={whereaboutsOf(intl, pkg, point) ?? undefined}
+            detail={whereText(intl, pkg, point, 'place') ?? undefined}
             onPress={() => setOpenedId(point.id)}>
             {point.isDefault && (
               <Remark tone="success" text={formatMessage(m.isDefault)} />

@@ -6,7 +6,8 @@ import {MINUTE_MS} from '../../../shared/time/durations';
 import {useRuntime} from '../../contexts/RuntimeContext';
 import type {Whereabouts} from '../../runtime/sos/whereabouts';
 import {formatAge, formatMetres} from '../../wording/format';
-import {coordinatesText, placeLines} from '../../wording/sosWords';
+import {coordinatesText} from '../../wording/sosWords';
+import {whereText} from '../../wording/whereWords';
 import {Banner} from '../../sharedComponents/Banner';
 import {Card} from '../../sharedComponents/Card';
 import {LocationRemedy} from '../../sharedComponents/gps/LocationRemedy';
@@ -66,7 +67,9 @@ export function PositionCard({
 
   const {altitudeM, accuracyM} = fix;
   const place =
-    pkg && pkg.resort.id === resort?.id ? placeLines(intl, pkg, fix) : [];
+    pkg && pkg.resort.id === resort?.id
+      ? [whereText(intl, pkg, fix, 'patrol')]
+      : [];
   const measures = [
     altitudeM === null
       ? formatMessage(m.noAltitude)

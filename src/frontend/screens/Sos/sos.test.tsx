@@ -67,7 +67,7 @@ describe('calling for help', () => {
     await screen.findByText(degrees(blueStart, ', '));
     await screen.findByText(/^Altitude [\d,]+\sm · Accurate to 5\sm$/);
     await screen.findByText('Practice area (invented)');
-    await screen.findByText(/^Piste: 1 Chamois/);
+    await screen.findByText(/^1 Chamois, blue, .* below the top of /);
     await screen.findByText(/A text to 112 may not arrive/);
 
     await press('Text 112');

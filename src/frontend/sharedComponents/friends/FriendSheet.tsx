@@ -7,7 +7,7 @@ import {useRuntime} from '../../contexts/RuntimeContext';
 import {useFriendEnd} from '../../hooks/useFriends';
 import {useResort} from '../../hooks/useResort';
 import {useServerNow} from '../../hooks/useServerNow';
-import {whereaboutsOf} from '../../wording/placeWords';
+import {whereText} from '../../wording/whereWords';
 import {ConfirmSheet} from '../ConfirmSheet';
 import {PillButton} from '../PillButton';
 import {Remark} from '../Remark';
@@ -46,7 +46,7 @@ export function FriendSheet({friend, isOnMap, onClose}: Props): ReactElement {
   const [isRemoving, setIsRemoving] = useState(false);
   const presence = friendPresence(friend, useServerNow());
   const end = useFriendEnd(friend);
-  const place = end && whereaboutsOf(intl, pkg, end);
+  const place = end && whereText(intl, pkg, end, 'skier');
 
   if (isRemoving)
     return (

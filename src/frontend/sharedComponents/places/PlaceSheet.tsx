@@ -8,7 +8,8 @@ import {useNow} from '../../hooks/useNow';
 import {useResort} from '../../hooks/useResort';
 import {common} from '../../wording/commonMessages';
 import {formatMetres} from '../../wording/format';
-import {placeTitle, poiEnd, whereaboutsOf} from '../../wording/placeWords';
+import {placeTitle, poiEnd} from '../../wording/placeWords';
+import {whereText} from '../../wording/whereWords';
 import {categoryNames} from '../../wording/skiWords';
 import {space} from '../../lib/theme';
 import {MapSymbol} from '../marks/MapSymbol';
@@ -57,7 +58,7 @@ export function PlaceSheet({poi, onClose, onShowOnMap}: Props): ReactElement {
   const facts = [
     formatMessage(categoryNames[poi.category]),
     formatMetres(intl, poi.altitudeM),
-    poi.name && whereaboutsOf(intl, pkg, poi),
+    poi.name && whereText(intl, pkg, poi, 'place'),
   ];
 
   async function open(url: string, address: string): Promise<void> {

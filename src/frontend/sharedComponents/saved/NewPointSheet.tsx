@@ -6,7 +6,7 @@ import type {SkierSpot} from '../../../shared/routing/types';
 import {useRuntime} from '../../contexts/RuntimeContext';
 import {useResort} from '../../hooks/useResort';
 import {useDeparturePoints} from '../../hooks/useSaved';
-import {whereaboutsOf} from '../../wording/placeWords';
+import {whereText} from '../../wording/whereWords';
 import {Banner} from '../Banner';
 import {NameSheet} from '../forms/NameSheet';
 import {PositionNote} from '../gps/PositionNote';
@@ -61,7 +61,7 @@ export function NewPointSheet({spot, onClose}: Props): ReactElement {
         spot.name ??
         (points.length === 0
           ? formatMessage(m.home)
-          : (whereaboutsOf(intl, pkg, spot) ?? ''))
+          : (whereText(intl, pkg, spot, 'title') ?? ''))
       }
       onSave={name =>
         planning.skiRoom.add(pkg.resort.id, name, spot) && onClose()

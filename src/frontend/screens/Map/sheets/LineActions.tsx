@@ -15,6 +15,7 @@ import {Tappable} from '../../../sharedComponents/Tappable';
 import {TripLine} from '../../../sharedComponents/routes/TripLine';
 import {Txt} from '../../../sharedComponents/Txt';
 import {conditionNames} from '../../../wording/reportWords';
+import {LeadsTo} from './LeadsTo';
 
 const m = defineMessages({
   report: {id: 'mapSheet.report', defaultMessage: 'Report'},
@@ -47,6 +48,7 @@ export function LineActions({feature}: {feature: SlopeOrLift}): ReactElement {
   );
   return (
     <>
+      <LeadsTo feature={feature} />
       {conditions[0] && (
         <Tappable
           onPress={() =>
