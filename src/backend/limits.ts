@@ -14,17 +14,13 @@ const ALLOWANCES = {
   registrationsByAddress: [1000, 10 * MINUTE_S],
   erasureChecksByAddress: [120, MINUTE_S],
   signInsByUser: [60, HOUR_S],
-  guessesByAddressAndName: [10, 15 * MINUTE_S],
-  guessesByName: [100, HOUR_S],
-  wrongGuessesByAddress: [200, 15 * MINUTE_S],
-  wrongInviteCodesByUser: [20, HOUR_S],
   friendRequestsByUser: [100, HOUR_S],
   reportsByUser: [60, HOUR_S],
   messagesByUser: [60, HOUR_S],
   guestMessagesByAddress: [600, HOUR_S],
 } as const;
 
-/** Counters live in memory, so no address or mistyped name is ever stored. */
+/** Counters live in memory, so no address is stored. For guessing, see `accounts/guessing.ts`. */
 export type Limits = Record<keyof typeof ALLOWANCES, RateLimiterMemory>;
 
 export function createLimits(): Limits {

@@ -146,9 +146,14 @@ describe.each([
       (await server.ask('wasErased', null, {body: {erasureKey}})).isErased;
     const {password, recoveryCode} = ana;
     await server.ask('login', null, {body: {username: 'cléo', password}});
-    await server.ask('recover', null, {
+    const recovered = await server.ask('recover', null, {
       body: {username: 'ana', recoveryCode, password},
     });
+    const stale = {body: {erasureKey: ana.erasureKey}};
+    expect((await server.attempt('erase', null, stale)).code).toBe(
+      'erasure_key_replaced',
+    );
+    expect(recovered.user.id).toBe(ana.id);
     expect([await wasErased(gus), await wasErased(ben)]).toEqual([true, false]);
     const body = {erasureKey: ben.erasureKey};
     expect((await server.ask('erase', null, {body})).status).toBe('erased');

@@ -62,6 +62,8 @@ export interface Settings {
   databaseUrl: string | null;
   hostingCountry: string | null;
   ledgerFolder: string;
+  /** False for the default one in the data folder. */
+  isLedgerNamed: boolean;
   backupDays: number;
   operatorToken: string | null;
   /** Addresses or ranges, separated by commas, whose `X-Forwarded-For` is believed. */
@@ -102,6 +104,7 @@ export function readSettings(
     ledgerFolder: resolve(
       set.SKI_GUIDE_ERASURE_LEDGER ?? join(dataFolder, 'erasures'),
     ),
+    isLedgerNamed: set.SKI_GUIDE_ERASURE_LEDGER !== undefined,
     backupDays: set.SKI_GUIDE_BACKUP_DAYS,
     operatorToken: set.SKI_GUIDE_OPERATOR_TOKEN ?? null,
     trustedProxies: set.SKI_GUIDE_TRUSTED_PROXIES ?? null,

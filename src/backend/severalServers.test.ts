@@ -76,6 +76,16 @@ describe.skipIf(!hasPostgres)('servers that share one PostgreSQL', () => {
     expect((await atGuest.hears('status:changed')).entries).toHaveLength(1);
   });
 
+  it('share one count of wrong passwords', async () => {
+    const body = {username: 'anna', password: 'a guess'};
+    const answers = await Promise.all(
+      Array.from({length: 12}, (_, at) =>
+        [east, west][at % 2].attempt('login', null, {body}),
+      ),
+    );
+    expect(answers.filter(({code}) => code === 'rate_limited')).toHaveLength(2);
+  });
+
   it('close a deleted user’s sockets everywhere, and park nothing personal in the adapter’s table', async () => {
     const {marked, friend, report, markersIn} = await markedAccount(east);
     // More reports than one NOTIFY could name.

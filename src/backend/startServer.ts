@@ -3,6 +3,7 @@ import type {Storage} from './database/types';
 import {buildApp} from './http/buildApp';
 import {createLimits} from './limits';
 import {faultOf, type Log} from './log';
+import {claimLedger} from './privacy/claimLedger';
 import {replayLedger} from './privacy/erasure';
 import {ErasureLedger} from './privacy/ErasureLedger';
 import {acceptSockets} from './realtime/connections';
@@ -56,6 +57,7 @@ export async function startServer({
   };
 
   try {
+    await claimLedger(context);
     // Before the first request, in case the database was just restored.
     await replayLedger(context).catch(error => {
       log({source: 'erasure ledger', fault: faultOf(error)});

@@ -1,4 +1,5 @@
 import {MINUTE_MS} from '../shared/time/durations';
+import {forgetOldGuesses} from './accounts/guessing';
 import type {Context} from './context';
 import {faultOf} from './log';
 import {replayLedger} from './privacy/erasure';
@@ -9,6 +10,7 @@ import {closeRevokedSockets} from './realtime/connections';
 const JOBS = {
   'erasure ledger': replayLedger,
   retention: enforceRetention,
+  guesses: forgetOldGuesses,
   'revoked sockets': closeRevokedSockets,
 };
 

@@ -116,3 +116,26 @@ export async function emptyTables(db) {
     await query(db, `delete from ${name}`);
   }
 }
+
+/** Copies every table, and gives a function that restores the copy. */
+export async function backUp(db) {
+  const copies = [];
+  for (const name of await tableNames(db)) {
+    const [{rows}] = await query(
+      db,
+      `select json_agg(t)::text as rows from ${name} t`,
+    );
+    copies.push([sql.raw(name), rows]);
+  }
+  return () =>
+    db.transaction(async tx => {
+      // As for pg_restore, no trigger or foreign key sees the rows arrive.
+      await query(tx, 'set local session_replication_role = replica');
+      for (const [table, rows] of copies) {
+        await tx.execute(sql`delete from ${table}`);
+        await tx.execute(
+          sql`insert into ${table} overriding system value select * from json_populate_recordset(null::${table}, ${rows}::text::json)`,
+        );
+      }
+    });
+}

@@ -56,7 +56,7 @@ async function startStandIn({webRoot, packagesFrom} = {}) {
     /** `how` is `refuse`, `hang` or `lose_replies`. */
     stopAnswering: (how = 'refuse') => ask('setFault', how),
     resumeAnswering: () => ask('setFault', null),
-    /** `{tables, logs}` */
+    /** `{tables, ledger, logs}` */
     dump: () => ask('dump'),
     /** Offers the practice area and the packages of this data folder, if any, from the next `reset`. */
     offer: folder => ask('offer', folder),

@@ -1,3 +1,4 @@
+import {readdirSync, readFileSync} from 'node:fs';
 import {mkdtemp, rm} from 'node:fs/promises';
 import {tmpdir} from 'node:os';
 import {join} from 'node:path';
@@ -27,6 +28,19 @@ export async function practiceDataFolder() {
   const dataFolder = await mkdtemp(join(tmpdir(), 'ski-guide-server-'));
   copyRealPackages(dataFolder, ['practice']);
   return dataFolder;
+}
+
+/** Every file of an erasure ledger, by name. */
+function ledgerFiles(folder) {
+  const files = readdirSync(folder, {recursive: true, withFileTypes: true});
+  return Object.fromEntries(
+    files
+      .filter(file => file.isFile())
+      .map(({parentPath, name}) => [
+        name,
+        readFileSync(join(parentPath, name), 'utf8'),
+      ]),
+  );
 }
 
 /** The real server in this process, on loopback. The storage and any given data folder stay the caller's. */
@@ -63,7 +77,11 @@ export async function startTestServer({
     clock,
     logs,
     upkeep: () => runUpkeep(server.context),
-    dump: async () => ({tables: await dumpTables(storage.db), logs}),
+    dump: async () => ({
+      tables: await dumpTables(storage.db),
+      ledger: ledgerFiles(server.context.settings.ledgerFolder),
+      logs,
+    }),
     close: async () => {
       await server.close();
       if (!givenFolder) await rm(dataFolder, {recursive: true, force: true});

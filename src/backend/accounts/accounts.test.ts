@@ -1,5 +1,6 @@
 import {outcomes, serverPerTest} from '../../../testing/server/harness';
-import {DAY_MS} from '../../shared/time/durations';
+import {DAY_MS, MINUTE_MS} from '../../shared/time/durations';
+import {limitGuesses} from './guessing';
 
 const server = serverPerTest();
 
@@ -50,6 +51,25 @@ describe('registering', () => {
   });
 
   it.each([
+    ['अनिल', 'अनिल'],
+    ['สมศักดิ์', 'สมศักดิ์'],
+    ['İpek', 'ipek'],
+  ])('takes the name %s', async (username, typedLater) => {
+    const {user} = await register({username});
+    expect((await login(typedLater, FORM.password)).user).toEqual(user);
+  });
+
+  it.each([
+    ...['\u200b\u200b', '\u3164\u3164', '\u2800\u00ad', '\u0301\ufe0f'].map(
+      displayName => [
+        {displayName},
+        'displayName: Remove the characters that cannot be shown.',
+      ],
+    ),
+    ...['anna\u3164', 'anna\ufe0f', '\u0301anna'].map(username => [
+      {username},
+      'username: Use only letters, digits, dots, dashes and _.',
+    ]),
     [{displayName: 'A'}, 'displayName: Use 2 to 30 characters.'],
     [
       {displayName: 'An\u0000na'},
@@ -146,6 +166,63 @@ describe('recovery', () => {
   });
 });
 
+describe('a new password', () => {
+  const newPassword = 'spring slush';
+  const erase = ({erasureKey}) =>
+    server.attempt('erase', null, {body: {erasureKey}});
+  const check = erasureKey =>
+    server.ask('wasErased', null, {body: {erasureKey}});
+
+  it.each([
+    ['recover', ({recoveryCode}) => ({recoveryCode, password: newPassword})],
+    ['changePassword', () => ({password: FORM.password, newPassword})],
+  ])(
+    'by %s leaves a lost phone nothing but the news of a deletion',
+    async (name, secretsOf) => {
+      const lost = await register();
+      const body = {username: 'anna', ...secretsOf(lost)};
+      const answers = await Promise.all(
+        [1, 2].map(() => server.attempt(name, null, {body})),
+      );
+      const fresh = answers.filter(({code}) => !code);
+      expect(fresh).toHaveLength(1);
+
+      expect(await codeOf(lost)).toBe('unauthorized');
+      const accountPart = lost.erasureKey.split('.')[0];
+      for (const erasureKey of [lost.erasureKey, accountPart])
+        expect((await erase({erasureKey})).code).toBe('erasure_key_replaced');
+      expect(await check(lost.erasureKey)).toEqual({
+        isErased: false,
+        isReplaced: true,
+      });
+      expect((await login('anna', newPassword)).erasureKey).toBe(
+        fresh[0].erasureKey,
+      );
+
+      expect((await erase(fresh[0])).status).toBe('erased');
+      expect((await erase(lost)).status).toBe('gone');
+      expect((await check(accountPart)).isErased).toBe(true);
+    },
+  );
+
+  it('is not needed for a new recovery code, which ends only the old code', async () => {
+    const anna = await register();
+    const replace = password =>
+      server.attempt('replaceRecoveryCode', anna, {body: {password}});
+    const recover = ({recoveryCode}) =>
+      server.attempt('recover', null, {
+        body: {username: 'anna', recoveryCode, password: newPassword},
+      });
+    expect((await replace('wrong')).code).toBe('wrong_credentials');
+    const replaced = await replace(FORM.password);
+
+    expect(await codeOf(anna)).toBeUndefined();
+    expect((await check(anna.erasureKey)).isReplaced).toBe(false);
+    expect((await recover(anna)).code).toBe('wrong_recovery_code');
+    expect((await recover(replaced)).user).toEqual(anna.user);
+  });
+});
+
 describe('the profile', () => {
   it('changes only what may be changed', async () => {
     const skier = await server.skier();
@@ -199,5 +276,66 @@ describe('guessing over HTTP', () => {
     await guessTwelve(() => '192.0.2.1');
     expect((await loginFrom('192.0.2.1', FORM.password)).status).toBe(429);
     expect((await loginFrom('192.0.2.2', FORM.password)).status).toBe(200);
+  });
+});
+
+describe('limits on guessing', () => {
+  const guess = (username, address, found, secret = 'password') =>
+    limitGuesses(
+      server.context,
+      {secret, username, address},
+      async () => found,
+    ).catch(error => error.answer.code);
+
+  async function wrongGuessesAllowed(count, targetOf) {
+    let allowed = 0;
+    for (let at = 0; at < count; at++) {
+      if ((await guess(...targetOf(at), null)) === null) allowed++;
+    }
+    return allowed;
+  }
+
+  it('gives an address ten tries at a name, and the owner elsewhere is not locked out', async () => {
+    expect(await wrongGuessesAllowed(15, () => ['anna', 'hotel'])).toBe(10);
+    expect(await guess('anna', 'home', 'in')).toBe('in');
+    expect(await guess('ben', 'hotel', 'in')).toBe('in');
+  });
+
+  it('caps tries at one name from many addresses, but leaves recovery open', async () => {
+    expect(
+      await wrongGuessesAllowed(105, at => ['anna', `address ${at}`]),
+    ).toBe(100);
+    expect(await guess('anna', 'home', 'in', 'recovery')).toBe('in');
+  });
+
+  it('slows an address that sprays names, while a resort behind it still signs in', async () => {
+    await wrongGuessesAllowed(200, at => [`victim ${at}`, 'resort']);
+    expect(await wrongGuessesAllowed(10, () => ['anna', 'resort'])).toBe(2);
+    for (let skier = 0; skier < 15; skier++) {
+      expect(await guess(`skier ${skier}`, 'resort', null)).toBeNull();
+      expect(await guess(`skier ${skier}`, 'resort', 'in')).toBe('in');
+    }
+  });
+
+  it('does not count correct sign-ins', async () => {
+    for (let at = 0; at < 105; at++) {
+      expect(await guess('anna', 'home', 'in')).toBe('in');
+    }
+  });
+
+  it('forgets a count when its time is up, or with the account, and never holds a name or an address', async () => {
+    const anna = await register();
+    await wrongGuessesAllowed(10, () => ['anna', '192.0.2.1']);
+    expect(await guess('anna', '192.0.2.1', 'in')).toBe('rate_limited');
+    const stored = async () => (await server.dump()).tables.guesses;
+    expect(JSON.stringify(await stored())).not.toMatch(/anna|192\.0/);
+    server.clock.advance(15 * MINUTE_MS);
+    expect(await guess('anna', '192.0.2.1', null)).toBeNull();
+
+    await server.ask('deleteMe', anna);
+    expect(await stored()).toMatchObject([{subject: ''}]);
+    server.clock.advance(15 * MINUTE_MS);
+    await server.upkeep();
+    expect(await stored()).toEqual([]);
   });
 });

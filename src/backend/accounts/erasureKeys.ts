@@ -1,28 +1,22 @@
 import {createCipheriv, createDecipheriv, hkdfSync} from 'node:crypto';
-import {hashRaw} from '@node-rs/argon2';
-import {eq} from 'drizzle-orm';
+import {and, eq, ne} from 'drizzle-orm';
+import {accountPartOf} from '../../shared/contracts/privacy';
 import type {Database} from '../database/types';
 import {RequestRefused} from '../RequestRefused';
-import {hashSecret} from '../secrets';
+import {hashSecret, newToken} from '../secrets';
+import {stretchPassword} from './passwords';
 import {erasureKeys} from './tables';
 
-// An account has one erasure key for life, so every backup that holds the
-// account honours the key on every phone. Each sign-in gives it out again, and
-// a stolen database must not, so it is stored locked by the owner's secrets.
+// A deletion key has two parts. The first names the account for life, so no phone takes a
+// living account for gone. The second proves the right to delete it, and changes with the
+// password. Each sign-in gives the key out again, and a stolen database must not, so it is
+// stored locked by the owner's secrets.
 
 /** AES key wrap with its standard initial value (RFC 3394). */
 const WRAP = 'id-aes256-wrap';
 const WRAP_IV = Buffer.alloc(8, 0xa6);
 
-/** Argon2id, as costly as the password's own hash. Stored keys open only with these very values. */
-const STRETCHING = {
-  algorithm: 2,
-  version: 1,
-  memoryCost: 19_456,
-  timeCost: 2,
-  parallelism: 1,
-  outputLen: 32,
-};
+const PART_BYTES = 32;
 
 export interface OwnerSecrets {
   password: string;
@@ -31,17 +25,34 @@ export interface OwnerSecrets {
 }
 type Lock = keyof OwnerSecrets;
 
-/** An account's id is a hash of its key, so a key names its account even when no row is left. */
+/** An account's id is a hash of its key's first part, so a key names its account even when no row is left. */
 export function userIdOf(erasureKey: string): string {
-  return hashSecret(`user id ${erasureKey}`).replace(
+  return hashSecret(`user id ${accountPartOf(erasureKey)}`).replace(
     /^(.{8})(.{4}).(.{3}).(.{3})(.{12}).*/,
     '$1-$2-4$3-8$4-$5',
   );
 }
 
+/** A key for a new account, or the one that replaces `old`. */
+export function newErasureKey(old: string = newToken()): string {
+  return `${accountPartOf(old)}.${newToken()}`;
+}
+
+/** Whether the key names an account that has a later one. */
+export async function isKeyReplaced(
+  db: Database,
+  erasureKey: string,
+): Promise<boolean> {
+  const replaced = and(
+    eq(erasureKeys.userId, userIdOf(erasureKey)),
+    ne(erasureKeys.keyHash, hashSecret(erasureKey)),
+  );
+  return (await db.$count(erasureKeys, replaced)) > 0;
+}
+
 async function wrappingKey(lock: Lock, secret: string, userId: string) {
   return lock === 'password'
-    ? hashRaw(secret, {...STRETCHING, salt: Buffer.from(userId)})
+    ? stretchPassword(secret, userId)
     : Buffer.from(hkdfSync('sha256', secret, userId, 'erasure key', 32));
 }
 
@@ -54,11 +65,16 @@ export async function lockErasureKey(
   async function lockedBy(lock: Lock) {
     const key = await wrappingKey(lock, secrets[lock], userId);
     const cipher = createCipheriv(WRAP, key, WRAP_IV);
-    const wrapped = cipher.update(erasureKey, 'base64url');
+    const wrapped = cipher.update(
+      Buffer.concat(
+        erasureKey.split('.').map(part => Buffer.from(part, 'base64url')),
+      ),
+    );
     return Buffer.concat([wrapped, cipher.final()]).toString('base64url');
   }
   return {
     userId,
+    keyHash: hashSecret(erasureKey),
     lockedByPassword: await lockedBy('password'),
     lockedByRecoveryCode: await lockedBy('recoveryCode'),
   };
@@ -78,13 +94,21 @@ export async function unlockErasureKey(
     })
     .from(erasureKeys)
     .where(eq(erasureKeys.userId, userId));
-  if (!row) throw new RequestRefused('wrong_credentials');
+  const wrong = () =>
+    new RequestRefused(
+      lock === 'password' ? 'wrong_credentials' : 'wrong_recovery_code',
+    );
+  if (!row) throw wrong();
   const key = await wrappingKey(lock, secret, userId);
   const decipher = createDecipheriv(WRAP, key, WRAP_IV);
   try {
     const opened = decipher.update(row[lock], 'base64url');
-    return Buffer.concat([opened, decipher.final()]).toString('base64url');
+    const bytes = Buffer.concat([opened, decipher.final()]);
+    return [bytes.subarray(0, PART_BYTES), bytes.subarray(PART_BYTES)]
+      .filter(part => part.length > 0)
+      .map(part => part.toString('base64url'))
+      .join('.');
   } catch {
-    throw new RequestRefused('wrong_credentials');
+    throw wrong();
   }
 }

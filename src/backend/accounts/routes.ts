@@ -1,10 +1,13 @@
-// Accounts: registering, signing in and out, recovery and the profile. `signIn` checks and
-// replaces an owner's secrets, and `sessions` turns a token into a caller for every other feature.
+// Accounts: registering, signing in and out, recovery and the profile. `signIn` checks
+// an owner's secrets, and `sessions` turns a token into a caller for every other feature.
 import {eq} from 'drizzle-orm';
+import {inTransaction} from '../database/transaction';
 import {announceToFriends} from '../friends/friendList';
 import type {Handlers} from '../http/handlers';
+import {copySafeguards, noteSafeguard} from '../privacy/safeguards';
+import {changePassword, recover, replaceRecoveryCode} from './replaceSecrets';
 import {closeSession, renewSession} from './sessions';
-import {recover, register, signIn} from './signIn';
+import {register, signIn} from './signIn';
 import {users} from './tables';
 import {findUser, toUser} from './users';
 
@@ -12,6 +15,10 @@ export const accountRoutes = {
   register: (context, {body, address}) => register(context, body, address),
   login: (context, {body, address}) => signIn(context, body, address),
   recover: (context, {body, address}) => recover(context, body, address),
+  changePassword: (context, {body, address}) =>
+    changePassword(context, body, address),
+  replaceRecoveryCode: (context, {caller, body, address}) =>
+    replaceRecoveryCode(context, caller.userId, body.password, address),
   logout: (context, {caller}) => closeSession(context, caller),
   refresh: async (context, {caller}) => ({
     token: await renewSession(context, caller),
@@ -20,17 +27,23 @@ export const accountRoutes = {
 
   getMe: ({db}, {caller}) => findUser(db, caller.userId),
   updateMe: async (context, {caller: {userId}, body}) => {
-    const {db} = context;
+    const {db, now} = context;
     if (Object.keys(body).length === 0) return findUser(db, userId);
-    const [row] = await db
-      .update(users)
-      .set(body)
-      .where(eq(users.id, userId))
-      .returning();
+    const row = await inTransaction(db, async tx => {
+      const [row] = await tx
+        .update(users)
+        .set(body)
+        .where(eq(users.id, userId))
+        .returning();
+      if ('sharingPaused' in body)
+        await noteSafeguard(tx, {userId, kind: 'pause'}, now());
+      return row;
+    });
     if ('displayName' in body || 'sharingPaused' in body) {
       await announceToFriends(context, userId);
     }
     context.hub.toUsers([userId], 'me:changed', {subject: 'profile'});
+    if ('sharingPaused' in body) await copySafeguards(context, userId);
     return toUser(row);
   },
 } satisfies Partial<Handlers>;

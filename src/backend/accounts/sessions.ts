@@ -5,8 +5,10 @@ import {DAY_MS} from '../../shared/time/durations';
 import {before, type Caller, type Context} from '../context';
 import {CUTOFF, preparedOnce} from '../database/prepared';
 import {SQL_STATE, sqlStateOf} from '../database/sqlState';
+import {inTransaction} from '../database/transaction';
 import type {Database} from '../database/types';
 import {spend} from '../limits';
+import {copySafeguards, noteSafeguard} from '../privacy/safeguards';
 import {RequestRefused} from '../RequestRefused';
 import {hashSecret, newToken} from '../secrets';
 import {sessions} from './tables';
@@ -80,11 +82,16 @@ export async function renewSession(
 }
 
 export async function closeSession(
-  {db, hub}: Context,
-  {sessionId}: Caller,
+  context: Context,
+  {userId, sessionId}: Caller,
 ): Promise<void> {
-  await db.delete(sessions).where(eq(sessions.id, sessionId));
+  const {db, now, hub} = context;
+  await inTransaction(db, async tx => {
+    await tx.delete(sessions).where(eq(sessions.id, sessionId));
+    await noteSafeguard(tx, {userId, kind: 'sessions'}, now());
+  });
   hub.endSession(sessionId, 'signed_out');
+  await copySafeguards(context, userId);
 }
 
 const liveSessions = preparedOnce(db =>

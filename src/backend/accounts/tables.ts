@@ -1,5 +1,13 @@
 import {sql} from 'drizzle-orm';
-import {boolean, index, pgTable, text, uuid} from 'drizzle-orm/pg-core';
+import {
+  boolean,
+  index,
+  integer,
+  pgTable,
+  primaryKey,
+  text,
+  uuid,
+} from 'drizzle-orm/pg-core';
 import {LEVELS} from '../../shared/resort/vocabulary';
 import {instant} from '../database/columns';
 
@@ -38,9 +46,24 @@ export const sessions = pgTable(
   table => [index().on(table.userId)],
 );
 
-/** An account's one key, locked by each secret that can sign in. */
+/** An account's deletion key, locked by each secret that can sign in. */
 export const erasureKeys = pgTable('erasure_keys', {
   userId: userReference().primaryKey(),
+  /** Null while the key is one of release 1.0.0, which has only the part that names the account. */
+  keyHash: text(),
   lockedByPassword: text().notNull(),
   lockedByRecoveryCode: text().notNull(),
 });
+
+/** Tries at a secret, counted for all servers. A migration makes it unlogged, so it reaches no backup. */
+export const guesses = pgTable(
+  'guesses',
+  {
+    /** A hash of the user name or id that the count concerns, or empty. */
+    subject: text().notNull(),
+    counter: text().notNull(),
+    tries: integer().notNull(),
+    endsAt: instant().notNull(),
+  },
+  table => [primaryKey({columns: [table.subject, table.counter]})],
+);

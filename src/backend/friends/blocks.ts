@@ -3,6 +3,8 @@ import type {Person} from '../../shared/contracts/friends';
 import {users} from '../accounts/tables';
 import type {Context} from '../context';
 import {preparedOnce, USER_ID} from '../database/prepared';
+import {inTransaction} from '../database/transaction';
+import {copySafeguards, noteSafeguard} from '../privacy/safeguards';
 import {RequestRefused} from '../RequestRefused';
 import {separate} from './requests';
 import {blocks} from './tables';
@@ -50,12 +52,19 @@ export async function block(
 }
 
 export async function unblock(
-  {db, hub}: Context,
+  context: Context,
   userId: string,
   blockedId: string,
 ): Promise<void> {
-  await db
-    .delete(blocks)
-    .where(and(eq(blocks.userId, userId), eq(blocks.blockedId, blockedId)));
+  const {db, now, hub} = context;
+  await inTransaction(db, async tx => {
+    const lifted = await tx
+      .delete(blocks)
+      .where(and(eq(blocks.userId, userId), eq(blocks.blockedId, blockedId)))
+      .returning();
+    if (lifted.length > 0)
+      await noteSafeguard(tx, {userId, kind: 'tie', otherId: blockedId}, now());
+  });
   hub.setBlocked(userId, blockedId, false);
+  await copySafeguards(context, userId);
 }

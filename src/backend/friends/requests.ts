@@ -6,29 +6,32 @@ import type {
   SentRequest,
 } from '../../shared/contracts/friends';
 import {MAX_FRIENDS} from '../../shared/rules/friends';
+import {limitInviteGuesses} from '../accounts/guessing';
 import {users} from '../accounts/tables';
 import {lockUsers} from '../accounts/users';
 import type {Context} from '../context';
 import {inTransaction} from '../database/transaction';
 import type {Database} from '../database/types';
 import {spend} from '../limits';
+import {copySafeguards, noteSafeguard} from '../privacy/safeguards';
 import {RequestRefused} from '../RequestRefused';
 import {announceToFriends, friendsOf, toRequest} from './friendList';
 import {blocks, friendships} from './tables';
 import {isFriendshipOf, isPair, requestCutoff} from './ties';
 
 async function holderOf(
-  {db, limits}: Context,
+  context: Context,
   inviteCode: string,
   askerId: string,
 ): Promise<string> {
-  await spend(limits.wrongInviteCodesByUser, askerId);
-  const [holder] = await db
-    .select({id: users.id})
-    .from(users)
-    .where(eq(users.inviteCode, inviteCode));
+  const holder = await limitInviteGuesses(context, askerId, async () => {
+    const [found] = await context.db
+      .select({id: users.id})
+      .from(users)
+      .where(eq(users.inviteCode, inviteCode));
+    return found;
+  });
   if (!holder) throw new RequestRefused('unknown_invite_code');
-  await limits.wrongInviteCodesByUser.reward(askerId);
   if (holder.id === askerId) throw new RequestRefused('own_invite_code');
   return holder.id;
 }
@@ -199,7 +202,7 @@ export async function separate(
   const ended = await inTransaction(context.db, async tx => {
     await lockUsers(tx, myId);
     await alongWith?.(tx);
-    return tx
+    const rows = await tx
       .update(friendships)
       .set({state: 'removed'})
       .where(
@@ -209,6 +212,14 @@ export async function separate(
         ),
       )
       .returning({id: friendships.id});
+    if (rows.length > 0 || alongWith)
+      await noteSafeguard(
+        tx,
+        {userId: myId, kind: 'tie', otherId},
+        context.now(),
+      );
+    return rows;
   });
   if (ended.length > 0) part(context, myId, otherId);
+  await copySafeguards(context, myId);
 }

@@ -1,17 +1,25 @@
 import {and, eq, sql} from 'drizzle-orm';
-import type {DataCounts, ErasureReceipt} from '../../shared/contracts/privacy';
+import type {
+  DataCounts,
+  ErasureCheck,
+  ErasureReceipt,
+} from '../../shared/contracts/privacy';
 import {byCategory} from '../../shared/privacy/serverInventory';
 import {DAY_MS} from '../../shared/time/durations';
-import {userIdOf} from '../accounts/erasureKeys';
+import {isKeyReplaced, userIdOf} from '../accounts/erasureKeys';
+import {forgetGuessesAbout} from '../accounts/guessing';
 import {users} from '../accounts/tables';
-import type {Context} from '../context';
+import {before, type Context} from '../context';
 import {inTransaction} from '../database/transaction';
 import type {Database} from '../database/types';
 import {friendships} from '../friends/tables';
 import {involves, otherThan} from '../friends/ties';
 import {isLive} from '../reports/feed';
 import {reports} from '../reports/tables';
+import {RequestRefused} from '../RequestRefused';
+import {hashUserId} from './ErasureLedger';
 import {countData} from './myData';
+import {forgetSafeguards, replaySafeguards} from './safeguards';
 
 function receipt(
   {now, settings}: Context,
@@ -51,16 +59,22 @@ async function tracesOf(tx: Database, userId: string, now: Date) {
 export async function eraseAccount(
   context: Context,
   userId: string,
+  byKey?: string,
 ): Promise<ErasureReceipt> {
   const {db, now, ledger, hub} = context;
   const isUser = eq(users.id, userId);
   const erased = await inTransaction(db, async tx => {
     const [user] = await tx.select().from(users).where(isUser).for('update');
-    if (!user) return null;
+    // It may have been made after a backup that was restored.
+    if (!user) return forgetSafeguards(context, tx, userId);
+    if (byKey && (await isKeyReplaced(tx, byKey)))
+      throw new RequestRefused('erasure_key_replaced');
     // First, so that `replayLedger` finishes what a crash interrupts.
-    await ledger.record(userId, now());
+    await ledger.recordErasure(userId, now());
     const counts = await countData(tx, userId);
     const traces = await tracesOf(tx, userId, now());
+    await forgetSafeguards(context, tx, userId);
+    await forgetGuessesAbout(tx, user);
     await tx.delete(users).where(isUser);
     return {counts, ...traces};
   });
@@ -78,44 +92,44 @@ export function eraseByKey(
   context: Context,
   erasureKey: string,
 ): Promise<ErasureReceipt> {
-  return eraseAccount(context, userIdOf(erasureKey));
+  return eraseAccount(context, userIdOf(erasureKey), erasureKey);
 }
 
-/** An account that is merely missing, as after a restore, does not count: a phone wipes itself on this answer. */
-export async function wasErased(
+/** An account that is merely missing, as after a restore, does not count as erased: a phone wipes itself on that answer. */
+export async function checkErasure(
   {db, ledger}: Context,
   erasureKey: string,
-): Promise<boolean> {
+): Promise<ErasureCheck> {
   const userId = userIdOf(erasureKey);
-  if (await db.$count(users, eq(users.id, userId))) return false;
-  return ledger.has(userId);
+  if (await db.$count(users, eq(users.id, userId)))
+    return {isErased: false, isReplaced: await isKeyReplaced(db, erasureKey)};
+  const wanted = hashUserId(userId);
+  const isErased = (await ledger.erasures()).some(({hash}) => hash === wanted);
+  return {isErased, isReplaced: false};
 }
 
-/** Erases the accounts that the ledger names but the database still has, then drops entries that no backup predates. */
+/** Does again what the ledger has and the database lacks, then drops entries that no backup predates. */
 export async function replayLedger(context: Context): Promise<void> {
   const {db, now, ledger, settings, log} = context;
-  const entries = await ledger.entries();
-  if (entries.length === 0) return;
-
-  const hashes = sql.param(entries.map(({idHash}) => idHash));
+  const entries = await ledger.erasures();
+  const hashes = entries.map(({hash}) => hash);
   const returned = await db
     .select({id: users.id})
     .from(users)
     .where(
-      sql`sha256(uuid_send(${users.id})) in (select decode(unnest(${hashes}::text[]), 'hex'))`,
+      sql`sha256(uuid_send(${users.id})) in (select decode(unnest(${sql.param(hashes)}::text[]), 'hex'))`,
     );
   for (const {id} of returned) await eraseAccount(context, id);
-  if (returned.length > 0) {
-    log({
-      source: 'erasure ledger',
-      code: 'erased_again',
-      count: returned.length,
-    });
-  }
 
   // A day's margin covers a backup that was still running, or is rotated late.
-  const cutoff = +now() - (settings.backupDays + 1) * DAY_MS;
+  const cutoff = before(now(), (settings.backupDays + 1) * DAY_MS);
+  const changed = await replaySafeguards(context, cutoff, new Set(hashes));
   for (const entry of entries) {
-    if (entry.erasedAt < cutoff) await ledger.forget(entry);
+    if (entry.at < +cutoff) await ledger.forgetErasure(entry);
+  }
+
+  const counts = {erased_again: returned.length, changed_again: changed};
+  for (const [code, count] of Object.entries(counts)) {
+    if (count > 0) log({source: 'erasure ledger', code, count});
   }
 }

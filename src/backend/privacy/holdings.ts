@@ -7,6 +7,7 @@ import {blocks, friendships, positions} from '../friends/tables';
 import {reports, votes} from '../reports/tables';
 import {departurePoints, itineraries, removals} from '../saved/tables';
 import {sosEvents} from '../sos/tables';
+import {safeguards} from './tables';
 
 interface Holding {
   table: PgTable;
@@ -50,6 +51,8 @@ export const HOLDINGS: Record<ServerCategory, Holding> = {
   removals: held(removals, removals.userId),
   sosEvents: held(sosEvents, sosEvents.userId, sosEvents.at),
   feedback: held(feedback, feedback.userId, feedback.createdAt),
+  // As with blocks, the other person is not shown it.
+  safeguards: held(safeguards, safeguards.userId),
 };
 
 export function ownedBy(

@@ -1,4 +1,4 @@
-import {eq} from 'drizzle-orm';
+import {asc, eq, inArray} from 'drizzle-orm';
 import type {About, DataCounts, MyData} from '../../shared/contracts/privacy';
 import {
   byCategory,
@@ -49,12 +49,35 @@ function disclosed(category: ServerCategory, row: Row): Row {
   );
 }
 
+/** The user, and everyone whom their records name. */
+async function peopleIn(
+  tx: Database,
+  userId: string,
+  data: Record<ServerCategory, Row[]>,
+): Promise<MyData['people']> {
+  const named = SERVER_CATEGORIES.flatMap(category => {
+    const {fields}: PersonalCategory = SERVER_INVENTORY[category];
+    const names = Object.keys(fields).filter(
+      name => fields[name]?.kind === 'person',
+    );
+    return data[category].flatMap(row =>
+      names.flatMap(name => row[name] ?? []),
+    );
+  }) as string[];
+  const people = await tx
+    .select({id: users.id, displayName: users.displayName})
+    .from(users)
+    .where(inArray(users.id, [userId, ...new Set(named)]))
+    .orderBy(asc(users.displayName), asc(users.id));
+  return people.map(person => ({...person, isYou: person.id === userId}));
+}
+
 export async function exportData(
   context: Context,
   userId: string,
 ): Promise<MyData> {
   const data = byCategory((): Row[] => []);
-  await context.db.transaction(
+  const people = await context.db.transaction(
     async tx => {
       for (const category of SERVER_CATEGORIES) {
         const rows = await tx
@@ -63,9 +86,15 @@ export async function exportData(
           .where(ownedBy(category, userId));
         data[category] = rows.map(row => disclosed(category, row));
       }
+      return peopleIn(tx, userId, data);
     },
     {isolationLevel: 'repeatable read', accessMode: 'read only'},
   );
   if (data.account.length === 0) throw new RequestRefused('unauthorized');
-  return {...about(context), exportedAt: context.now().toISOString(), data};
+  return {
+    ...about(context),
+    exportedAt: context.now().toISOString(),
+    people,
+    data,
+  };
 }

@@ -1,8 +1,9 @@
 // Privacy: export, deletion and retention, all driven by the inventory in shared/privacy.
-// `holdings` says where each category lives, and the ledger keeps a restore from undoing a deletion.
+// `holdings` says where each category lives, and the ledger keeps a restore from undoing a deletion
+// or one of the `safeguards`.
 import type {Handlers} from '../http/handlers';
 import {spend} from '../limits';
-import {eraseAccount, eraseByKey, wasErased} from './erasure';
+import {checkErasure, eraseAccount, eraseByKey} from './erasure';
 import {about, countData, exportData} from './myData';
 
 export const privacyRoutes = {
@@ -13,6 +14,6 @@ export const privacyRoutes = {
   erase: (context, {body}) => eraseByKey(context, body.erasureKey),
   wasErased: async (context, {body, address}) => {
     await spend(context.limits.erasureChecksByAddress, address);
-    return {isErased: await wasErased(context, body.erasureKey)};
+    return checkErasure(context, body.erasureKey);
   },
 } satisfies Partial<Handlers>;

@@ -14,6 +14,7 @@ const failures = defineMessages<FailureCode>({
   unauthorized: {id: 'failure.unauthorized', defaultMessage: 'Sign in to continue.'},
   wrong_credentials: {id: 'failure.wrongCredentials', defaultMessage: 'The user name or password is wrong.'},
   wrong_recovery_code: {id: 'failure.wrongRecoveryCode', defaultMessage: 'The user name or recovery code is wrong.'},
+  erasure_key_replaced: {id: 'failure.erasureKeyReplaced', defaultMessage: 'The password was changed on another device. Sign in again to delete the account.'},
   own_report: {id: 'failure.ownReport', defaultMessage: 'You cannot confirm or flag your own report.'},
   not_found: {id: 'failure.notFound', defaultMessage: 'It no longer exists.'},
   unknown_resort: {id: 'failure.unknownResort', defaultMessage: 'The server does not know this ski area.'},

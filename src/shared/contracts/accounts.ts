@@ -4,6 +4,7 @@ import {
   DisplayName,
   GivenPassword,
   NewPassword,
+  NewUsername,
   RecoveryCode,
   Username,
 } from './inputs';
@@ -23,7 +24,7 @@ export const User = v.object({
 export type User = v.InferOutput<typeof User>;
 
 export const Registration = v.object({
-  username: Username,
+  username: NewUsername,
   password: NewPassword,
   displayName: DisplayName,
   level: v.picklist(LEVELS),
@@ -43,6 +44,15 @@ export const Recovery = v.object({
   password: NewPassword,
 });
 export type Recovery = v.InferOutput<typeof Recovery>;
+
+export const PasswordChange = v.object({
+  ...Credentials.entries,
+  newPassword: NewPassword,
+});
+export type PasswordChange = v.InferOutput<typeof PasswordChange>;
+
+export const PasswordProof = v.object({password: GivenPassword});
+export type PasswordProof = v.InferOutput<typeof PasswordProof>;
 
 export const ProfileChange = v.object({
   displayName: v.optional(DisplayName),

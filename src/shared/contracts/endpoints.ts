@@ -5,6 +5,8 @@ import * as v from 'valibot';
 import {
   Credentials,
   FirstSignIn,
+  PasswordChange,
+  PasswordProof,
   ProfileChange,
   Recovery,
   Registration,
@@ -23,7 +25,14 @@ import {
   SentRequest,
 } from './friends';
 import {ById, ByResort, ByUser} from './primitives';
-import {About, DataCounts, Erasure, ErasureReceipt, MyData} from './privacy';
+import {
+  About,
+  DataCounts,
+  Erasure,
+  ErasureCheck,
+  ErasureReceipt,
+  MyData,
+} from './privacy';
 import {FeedReport, NewReport} from './reports';
 import {PackageQuery, Resort, ResortStatus} from './resorts';
 import {
@@ -68,6 +77,14 @@ export const ENDPOINTS = {
     method: 'POST', path: '/auth/recover', auth: 'none', body: Recovery, status: 200, answer: FirstSignIn,
     summary: 'Set a new password with the recovery code, signing out every device',
   },
+  changePassword: {
+    method: 'POST', path: '/auth/password', auth: 'none', body: PasswordChange, status: 200, answer: FirstSignIn,
+    summary: 'Set a new password with the present one, signing out every device',
+  },
+  replaceRecoveryCode: {
+    method: 'POST', path: '/auth/recovery-code', auth: 'user', body: PasswordProof, status: 200, answer: v.pick(FirstSignIn, ['recoveryCode']),
+    summary: 'Make a new recovery code, which ends the old one',
+  },
   getMe: {
     method: 'GET', path: '/me', auth: 'user', status: 200, answer: User,
     summary: 'The profile',
@@ -91,10 +108,10 @@ export const ENDPOINTS = {
   },
   erase: {
     method: 'POST', path: '/erasures', auth: 'none', body: Erasure, status: 200, answer: ErasureReceipt,
-    summary: 'The same deletion, by erasure key. An unknown key answers "gone"',
+    summary: 'The same deletion, by erasure key. With no such account it answers "gone"',
   },
   wasErased: {
-    method: 'POST', path: '/erasures/check', auth: 'none', body: Erasure, status: 200, answer: v.object({isErased: v.boolean()}),
+    method: 'POST', path: '/erasures/check', auth: 'none', body: Erasure, status: 200, answer: ErasureCheck,
     summary: 'Whether the key’s account was deleted lately, so that a phone that was offline then can wipe itself',
   },
 

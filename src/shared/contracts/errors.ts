@@ -8,6 +8,7 @@ export const ERRORS = {
   unauthorized: [401, 'Sign in to continue.'],
   wrong_credentials: [401, 'The user name or password is wrong.'],
   wrong_recovery_code: [401, 'The user name or recovery code is wrong.'],
+  erasure_key_replaced: [403, 'The password was changed since this deletion key was given. Sign in to delete the account.'],
   own_report: [403, 'You cannot confirm or flag your own report.'],
   not_found: [404, 'It does not exist, or no longer does.'],
   unknown_resort: [404, 'There is no such ski area.'],

@@ -26,18 +26,19 @@ function explain(inventory: Record<string, PersonalCategory>): object {
   );
 }
 
-/** The file that a person takes away. `server` is null when it holds the phone's data only. */
+/** The file that a person takes away. `server` or `phone` is null when it holds only the other's data. */
 export function exportDocument(
   server: MyData | null,
-  phone: DeviceContents,
+  phone: DeviceContents | null,
   now: number,
 ): object {
   return {
     formatVersion: 1,
     exportedAt: new Date(now).toISOString(),
     hostingCountry: server?.hostingCountry ?? null,
+    people: server?.people ?? [],
     server: server?.data ?? null,
-    phone: deviceData(phone),
+    phone: phone && deviceData(phone),
     legend: {
       server: explain(SERVER_INVENTORY),
       phone: explain(DEVICE_INVENTORY),

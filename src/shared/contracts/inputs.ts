@@ -39,6 +39,10 @@ const problem = (key: InputProblem): string => key;
 /** Control characters, halves of surrogate pairs, and overrides of the text's direction. */
 const UNPRINTABLE = /[\p{Cc}\p{Cs}\u202a-\u202e\u2066-\u2069]/u;
 
+/** Spaces, lone accents, fillers, joiners and the empty Braille cell, which all draw nothing. */
+const BLANK = /[\p{Z}\p{M}\p{Cf}\p{Default_Ignorable_Code_Point}\u2800]/gu;
+const INVISIBLE = /\p{Default_Ignorable_Code_Point}/u;
+
 function typed(name: keyof typeof LENGTHS, {isMultiline = false} = {}) {
   return v.pipe(
     v.string(problem('required')),
@@ -48,6 +52,10 @@ function typed(name: keyof typeof LENGTHS, {isMultiline = false} = {}) {
     v.check(
       text =>
         !UNPRINTABLE.test(isMultiline ? text.replace(/[\t\r\n]/g, '') : text),
+      problem('unprintable'),
+    ),
+    v.check(
+      text => LENGTHS[name].min === 0 || text.replace(BLANK, '') !== '',
       problem('unprintable'),
     ),
   );
@@ -65,11 +73,20 @@ function code(length: number, key: InputProblem) {
 export const Username = v.pipe(
   typed('username'),
   v.toLowerCase(),
+  // The Turkish İ becomes an i with a second dot, which no keyboard types.
+  v.transform(name => name.replace(/i\u0307/g, 'i')),
   v.normalize('NFC'),
+  // Many scripts write vowels and tones as marks on a letter.
   v.check(
-    name => /^[\p{L}\p{N}._-]*$/u.test(name),
+    name => /^(\p{L}\p{M}*|[\p{N}._-])*$/u.test(name),
     problem('username_characters'),
   ),
+);
+
+/** Apart from `Username`, so that nobody who already has such a name is locked out. */
+export const NewUsername = v.pipe(
+  Username,
+  v.check(name => !INVISIBLE.test(name), problem('username_characters')),
 );
 
 const password = (min: number, key: InputProblem) =>

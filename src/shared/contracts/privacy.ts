@@ -22,6 +22,10 @@ const Records = v.array(v.record(v.string(), v.unknown()));
 export const MyData = v.object({
   ...About.entries,
   exportedAt: Instant,
+  /** The display name of each account number in the records. */
+  people: v.array(
+    v.object({id: v.string(), displayName: v.string(), isYou: v.boolean()}),
+  ),
   data: v.looseObject(byCategory(() => Records)),
 });
 export type MyData = v.InferOutput<typeof MyData>;
@@ -29,6 +33,18 @@ export type MyData = v.InferOutput<typeof MyData>;
 export const Erasure = v.object({
   erasureKey: v.pipe(v.string(), v.nonEmpty(), v.maxLength(200)),
 });
+
+/** A deletion key is `ACCOUNT.PROOF`. Its first part alone can ask whether the account was deleted. */
+export function accountPartOf(erasureKey: string): string {
+  return erasureKey.split('.')[0]!;
+}
+
+export const ErasureCheck = v.object({
+  isErased: v.boolean(),
+  /** The account exists, but this key can no longer delete it. */
+  isReplaced: v.boolean(),
+});
+export type ErasureCheck = v.InferOutput<typeof ErasureCheck>;
 
 /** `gone` means that there was nothing left to erase, so all counts are zero. */
 export const ErasureReceipt = v.object({

@@ -1,4 +1,5 @@
 import {
+  person,
   plain,
   secret,
   time,
@@ -54,8 +55,15 @@ export const SERVER_INVENTORY = {
     retention: 'account',
     fields: {
       userId,
-      lockedByPassword: secret('lockedByPassword', 'erasure'),
-      lockedByRecoveryCode: secret('lockedByRecoveryCode', 'erasure'),
+      keyHash: secret('deletionKey', 'erasure'),
+      lockedByPassword: {
+        ...secret('lockedByPassword', 'erasure'),
+        isEncrypted: true,
+      },
+      lockedByRecoveryCode: {
+        ...secret('lockedByRecoveryCode', 'erasure'),
+        isEncrypted: true,
+      },
     },
   },
   position: {
@@ -73,8 +81,8 @@ export const SERVER_INVENTORY = {
     retention: 'friendship',
     fields: {
       id,
-      userA: plain('askingAccount', 'friends'),
-      userB: plain('askedAccount', 'friends'),
+      userA: person('askingAccount', 'friends'),
+      userB: person('askedAccount', 'friends'),
       state: plain('state', 'friends'),
       createdAt: time('asked', 'expiry'),
       acceptedAt: time('accepted', 'friends'),
@@ -83,7 +91,7 @@ export const SERVER_INVENTORY = {
   blocks: {
     label: 'blocks',
     retention: 'removed',
-    fields: {userId, blockedId: plain('blockedAccount', 'moderation')},
+    fields: {userId, blockedId: person('blockedAccount', 'moderation')},
   },
   reports: {
     label: 'reports',
@@ -177,6 +185,18 @@ export const SERVER_INVENTORY = {
       text: plain('message', 'improvement'),
       appVersion: plain('appVersion', 'improvement'),
       createdAt: time('sent', 'expiry'),
+    },
+  },
+  safeguards: {
+    label: 'safeguards',
+    retention: 'backups',
+    fields: {
+      id,
+      userId,
+      kind: plain('whatChanged', 'restore'),
+      otherId: person('otherAccount', 'restore'),
+      changedAt: time('time', 'restore'),
+      copiedAt: time('copiedOut', 'restore'),
     },
   },
 } as const satisfies Record<string, PersonalCategory>;

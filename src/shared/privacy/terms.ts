@@ -32,11 +32,13 @@ export interface PersonalField {
   purpose: Purpose;
   /**
    * How to show the value. A `time` is an ISO 8601 string or epoch milliseconds.
-   * Of `others`, which is other people's data, only the amount is shown.
+   * A `person` is an account's id, shown with its name. Of `others`, which is other people's data, only the amount is shown.
    */
-  kind: 'plain' | 'time' | 'secret' | 'others';
+  kind: 'plain' | 'time' | 'person' | 'secret' | 'others';
   /** The part of a value that may be shown, where the rest is someone else's. */
   shown?: (value: unknown) => unknown;
+  /** A secret on the server is stored as a hash, unless it is encrypted. */
+  isEncrypted?: boolean;
 }
 
 export interface PersonalCategory {
@@ -50,5 +52,6 @@ const field =
   (label: Label, purpose: Purpose): PersonalField => ({label, purpose, kind});
 export const plain = field('plain');
 export const time = field('time');
+export const person = field('person');
 export const secret = field('secret');
 export const others = field('others');

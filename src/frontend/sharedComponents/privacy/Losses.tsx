@@ -27,7 +27,13 @@ const m = defineMessages({
 });
 
 /** Nobody would miss these, so only the receipt lists them. */
-const BOOKKEEPING = {account: 0, sessions: 0, erasureKeys: 0, removals: 0};
+const BOOKKEEPING = {
+  account: 0,
+  sessions: 0,
+  erasureKeys: 0,
+  removals: 0,
+  safeguards: 0,
+};
 
 /** Counts what the person has made and a deletion would take. */
 export function Losses(): ReactElement {
