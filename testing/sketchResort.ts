@@ -109,6 +109,7 @@ export function sketchResort(sketch: Sketch): ResortPackage {
           status: 'unknown',
         },
         ...{type: 'chair', isFunicular: false, opensAt: null, closesAt: null},
+        ...{timetable: [], rideSeconds: null},
         midStations: names.slice(2).map((_, i) => i + 1),
         geometry: lineVia(names),
         ...fields,

@@ -40,6 +40,7 @@ it.each([
   'download',
   'check',
   'export',
+  'search',
   'route',
   'nearby',
   'admin',
@@ -53,7 +54,7 @@ it.each([
 it.each([
   [[], 'Usage: ski-guide'],
   [['rout'], 'Did you mean route?'],
-  [['nearby', 'practice'], "'--from <lat,lng>' not specified"],
+  [['nearby', 'practice'], "'--from <where>' not specified"],
   [[...NEARBY, '--level', 'pro'], 'Choose from beginner'],
   [[...NEARBY, '--data', ''], 'The path is empty'],
 ])('exits 2 for the wrong use %j', async (args, message) => {

@@ -1,4 +1,5 @@
 import type {LatLng, LngLat, Vertex} from '../shared/geo/types';
+import type {Period} from '../shared/resort/model';
 import type {
   Difficulty,
   LiftType,
@@ -62,9 +63,11 @@ export interface SourceLift<V = Vertex> {
   taggedDirection: 'one_way' | 'two_way' | null;
   /** Mapped stations, at the ends or between them, in no order. */
   stations: SourceStation<V>[];
-  /** `HH:MM`, from the operator's file or from plain tags. */
+  /** `HH:MM`. These four are as in the package's `Lift`. */
   opensAt: string | null;
   closesAt: string | null;
+  timetable: readonly Period[];
+  rideSeconds: number | null;
 }
 
 /** A walk that the operator has checked on the ground. */

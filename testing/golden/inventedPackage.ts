@@ -50,6 +50,8 @@ export const FORMAT_1_PACKAGE: ResortPackage = {
       status: cycle(STATUSES, i),
       opensAt: cycle(['08:30', null], i),
       closesAt: cycle([null, '16:45', '17:00'], i),
+      timetable: [],
+      rideSeconds: null,
     }),
   ),
   pois: (
@@ -120,6 +122,16 @@ export const INVENTED_PACKAGE: ResortPackage = {
   })),
   lifts: FORMAT_1_PACKAGE.lifts.map((lift, i) => ({
     ...lift,
+    timetable: [null, [], [{opensAt: '09:00', closesAt: '12:00'}]]
+      .slice(i)
+      .map(spans => ({
+        from: '12-06',
+        until: '04-20',
+        weekdays: 31 + i,
+        spans,
+        isAdded: i === 1,
+      })),
+    rideSeconds: cycle([200, null], i),
     otherNames: otherNames(i),
   })),
   pois: FORMAT_1_PACKAGE.pois.map((poi, i) => ({

@@ -69,6 +69,8 @@ export function lift(
     stations: [],
     opensAt: null,
     closesAt: null,
+    timetable: [],
+    rideSeconds: null,
     ...rest,
   };
 }

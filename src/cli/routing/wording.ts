@@ -13,6 +13,7 @@ import type {
   RouteWarning,
   WhichEnd,
 } from '../../shared/routing/types';
+import {sessionsText, type DayHours} from '../../shared/resort/liftHours';
 import {localClock} from '../../shared/time/localTime';
 import {
   ENGLISH_TITLE_WORDS,
@@ -51,10 +52,10 @@ function targetName(target: SlopeOrLift): string {
     : slopeName(target.slope);
 }
 
-function hoursOf({opensAt, closesAt}: Lift): string {
-  return [opensAt && `from ${opensAt}`, closesAt && `until ${closesAt}`]
-    .filter(Boolean)
-    .join(' ');
+function runsOnly(hours: DayHours): string {
+  return hours?.length
+    ? `runs only ${sessionsText(hours)}`
+    : 'does not run today';
 }
 
 export function describeStep(step: Leg): string {
@@ -80,7 +81,7 @@ export function describeWarning(
     case 'reported_closed':
       return `Skiers report ${targetName(warning.target)} as closed.`;
     case 'outside_hours':
-      return `Mind that ${liftName(warning.lift)} runs only ${hoursOf(warning.lift)}.`;
+      return `Mind that ${liftName(warning.lift)} ${runsOnly(warning.hours)}.`;
     case 'late_lift':
       return `You reach ${liftName(warning.lift)} at ${localClock(timezone, warning.reachedAt)}. Its hours are unknown, and it may not be running.`;
     case 'ski_route':
@@ -101,7 +102,7 @@ export function describeRefusal(
     case 'closed':
       return `No route: ${targetName(refusal.target)} is closed.`;
     case 'lift_hours':
-      return `No route at that time: ${liftName(refusal.lift)} runs only ${hoursOf(refusal.lift)}. Add --planning-only to see the route anyway.`;
+      return `No route at that time: ${liftName(refusal.lift)} ${runsOnly(refusal.hours)}. Add --planning-only to see the route anyway.`;
     case 'drag_lift':
       return `No route without ${liftName(refusal.lift)}. With drag lifts it takes ${refusal.etaMin} min.`;
     case 'not_connected':

@@ -22,19 +22,20 @@ export function useConditions({
   isPlanningOnly,
 }: RouteOptions = {}): FullConditions {
   const preferences = usePreferences();
-  const {statusById} = useStatuses();
+  const {statusById, hoursById} = useStatuses();
   const {ids: reportedClosedIds} = useStore(useRuntime().social.reportedClosed);
   const departAt = Math.round(useNow() / MINUTE_MS) * MINUTE_MS;
   return useMemo(
     () =>
       conditionsFor(
         preferences,
-        {statusById, reportedClosedIds, departAt},
+        {statusById, hoursById, reportedClosedIds, departAt},
         {maxDifficulty, avoidDragLifts, isPlanningOnly},
       ),
     [
       preferences,
       statusById,
+      hoursById,
       reportedClosedIds,
       departAt,
       maxDifficulty,

@@ -21,7 +21,7 @@ test.each([
   [{...tooHard, slope}, 'No route at your level', 'A red piste is in the way: 29 Kelle. With reds it takes 6 min.', '6 min, but needs a red'],
   [{...tooHard, slope: unnamed}, 'No route at your level', 'A red piste with no name is in the way. With reds it takes 6 min.', '6 min, but needs a red'],
   [{reason: 'closed', target: {kind: 'slope', slope}}, 'The way is closed', '29 Kelle is closed, and no other piste leads round it.', 'Piste closed: 29 Kelle'],
-  [{reason: 'lift_hours', lift, etaMin: 9}, 'A lift will not be running', 'Hirli closes at 16:15, and you would reach it outside its hours.', 'Lift not running: Hirli'],
+  [{reason: 'lift_hours', lift, hours: [{opensMs: 9 * 3.6e6, closesMs: 16.25 * 3.6e6}], etaMin: 9}, 'A lift will not be running', 'Hirli runs from 09:00 to 16:15, and you would reach it outside its hours.', 'Lift not running: Hirli'],
   [{reason: 'not_connected'}, 'Not connected', 'No pistes or lifts on this map lead there, at any level. You may need a bus or a walk.', 'Not connected by piste or lift'],
   [{reason: 'outside_area', end: 'destination'}, 'The destination is outside this ski area', 'Choose a destination in Laax.', 'Outside this ski area'],
   [{...tooFar, distanceM: 1200, isTooSteep: false}, 'The destination is away from the pistes', 'The nearest piste or lift is 1.2 km away, too far to walk.', '1.2 km from the pistes'],
@@ -35,7 +35,12 @@ test('guidance with no route names what is shut', () => {
   const reasons = [
     {reason: 'closed', target: {kind: 'lift', lift}},
     {reason: 'closed', target: {kind: 'slope', slope}},
-    {reason: 'lift_hours', lift, etaMin: 9},
+    {
+      reason: 'lift_hours',
+      lift,
+      hours: [{opensMs: 9 * 3.6e6, closesMs: 16.25 * 3.6e6}],
+      etaMin: 9,
+    },
     {...tooHard, slope},
   ].map(refusal => plain(stuckReason(intl, refusal, 'Laax')));
   expect(reasons).toEqual([

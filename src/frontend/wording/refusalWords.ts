@@ -1,5 +1,10 @@
 import {defineMessages, type IntlShape} from 'react-intl';
-import type {Lift, Slope} from '../../shared/resort/model';
+import {
+  clockText,
+  sessionsText,
+  type DayHours,
+} from '../../shared/resort/liftHours';
+import type {Slope} from '../../shared/resort/model';
 import type {RouteRefusal} from '../../shared/routing/types';
 import {formatDistance, formatMinutes} from './format';
 import {targetTitle} from './routeWords';
@@ -51,7 +56,7 @@ const texts = defineMessages<Reason>({
   lift_hours: {
     id: 'refusal.liftHours.text',
     defaultMessage:
-      '{hours, select, both {{name} runs from {opensAt} to {closesAt}} opening {{name} opens at {opensAt}} other {{name} closes at {closesAt}}}, and you would reach it outside its hours.',
+      '{hours, select, none {{name} does not run today.} one {{name} runs from {opensAt} to {closesAt}, and you would reach it outside its hours.} other {{name} runs {sessions}, and you would reach it outside its hours.}}',
   },
   drag_lift: {
     id: 'refusal.dragLift.text',
@@ -109,13 +114,16 @@ const briefs = defineMessages<Reason>({
   },
 });
 
-/** For a message that selects on `hours`: both, opening or closing. */
-export function liftHoursValues({
-  opensAt,
-  closesAt,
-}: Lift): Record<string, string | null> {
-  const known = opensAt ? 'opening' : 'closing';
-  return {hours: opensAt && closesAt ? 'both' : known, opensAt, closesAt};
+/** For a message that selects on `hours`: none, one or several sessions. */
+export function liftHoursValues(hours: DayHours): Record<string, string> {
+  const sessions = hours ?? [];
+  const {opensMs = 0, closesMs = 0} = sessions[0] ?? {};
+  return {
+    hours: ['none', 'one'][sessions.length] ?? 'several',
+    opensAt: clockText(opensMs),
+    closesAt: clockText(closesMs),
+    sessions: sessionsText(sessions),
+  };
 }
 
 /** For a message that selects on `isNamed`, so as not to call a piste "Unnamed piste". */
@@ -148,7 +156,7 @@ function valuesOf(
     case 'lift_hours':
     case 'drag_lift':
       return {
-        ...liftHoursValues(refusal.lift),
+        ...('hours' in refusal && liftHoursValues(refusal.hours)),
         name: liftTitle(intl, refusal.lift),
         time: formatMinutes(intl, refusal.etaMin),
       };

@@ -23,7 +23,7 @@ const warnings = defineMessages<RouteWarning['type']>({
   outside_hours: {
     id: 'warning.outsideHours',
     defaultMessage:
-      'For planning only. {hours, select, both {{name} runs from {opensAt} to {closesAt}} opening {{name} opens at {opensAt}} other {{name} closes at {closesAt}}}, and you would reach it at {time}.',
+      'For planning only. {hours, select, none {{name} does not run today} one {{name} runs from {opensAt} to {closesAt}} other {{name} runs {sessions}}}, and you would reach it at {time}.',
   },
   late_lift: {
     id: 'warning.lateLift',
@@ -62,7 +62,7 @@ export function warningText(
   }
   if ('lift' in warning) {
     return intl.formatMessage(message, {
-      ...liftHoursValues(warning.lift),
+      ...liftHoursValues(warning.hours),
       name: liftTitle(intl, warning.lift),
       time: formatClock(intl, warning.reachedAt, timezone),
     });

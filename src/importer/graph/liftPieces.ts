@@ -81,7 +81,9 @@ function mergePieces(pieces: SourceLift[], scale: Scale): SourceLift {
   );
   const main =
     longestFirst.find(piece => piece.name) ?? itemAt(longestFirst, 0);
-  const timed = longestFirst.find(piece => piece.closesAt) ?? main;
+  const timed =
+    longestFirst.find(piece => piece.closesAt || piece.timetable.length > 0) ??
+    main;
   const line = throughLine(pieces, scale);
   // The two sides of a passing loop are one-way, though the railway is not.
   const isAgreed = pieces.every(
@@ -94,6 +96,9 @@ function mergePieces(pieces: SourceLift[], scale: Scale): SourceLift {
     stations: stationsOf(pieces, scale),
     opensAt: timed.opensAt,
     closesAt: timed.closesAt,
+    timetable: timed.timetable,
+    // A piece's duration may be its own or the whole line's.
+    rideSeconds: null,
   };
 }
 

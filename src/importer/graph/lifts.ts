@@ -66,6 +66,8 @@ export function planLift(
       status: 'unknown',
       opensAt,
       closesAt,
+      timetable: source.timetable,
+      rideSeconds: source.rideSeconds,
     },
     rides,
   };

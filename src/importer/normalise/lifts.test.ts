@@ -81,15 +81,29 @@ it.each([
   ['8:30 - 16:00', '08:30', '16:00'],
   ['Sa-Su 09:00-16:00', null, null],
   ['Jul-Aug 09:00-16:00', null, null],
-  ['09:00-12:00,13:00-16:00', null, null],
-  ['09:00-16:00; Tu 19:00-22:00', null, null],
-  ['22:00-02:00', null, null],
+  ['09:00-12:00,13:00-16:00', '09:00', '16:00'],
+  ['09:00-16:00; Tu 19:00-22:00', '09:00', '16:00'],
+  ['22:00-02:00', '22:00', '02:00'],
   ['24/7', null, null],
 ])('the hours "%s" give %s to %s', (hours, opensAt, closesAt) => {
   expect(liftOf({aerialway: 'gondola', opening_hours: hours})).toMatchObject({
     opensAt,
     closesAt,
   });
+});
+
+it.each([
+  ['3', 180],
+  ['4,5 min', 270],
+  ['4:30', 270],
+  ['00:06', 360],
+  ['00:04:30', 270],
+  ['420', null],
+  ['quick', null],
+])('a ride tagged "%s" takes %s seconds', (duration, rideSeconds) => {
+  expect(
+    liftOf({aerialway: 'gondola', 'aerialway:duration': duration}),
+  ).toMatchObject({rideSeconds});
 });
 
 describe('stations', () => {

@@ -11,7 +11,7 @@ import {
   whyOutOfUse,
 } from '../select/availability';
 import type {LeaveOut} from '../select/draft';
-import {plainHours} from './liftHours';
+import {timesOfTag} from './liftHours';
 import {splitJoined} from './names';
 
 const TYPES = new Map<string, LiftType>([
@@ -37,6 +37,9 @@ const RAILWAY_STOPS = ['station', 'halt', 'stop'];
 
 /** A cable's station is a point of its line. A railway's often stands beside the track. */
 const STATION_REACH_M = {cable: 0.5, railway: 25};
+
+/** A ride outside these was written in another unit. */
+const RIDE_S = {least: 10, most: 3600};
 
 type StationIndex = SpatialIndex<SourceFeature>;
 
@@ -105,7 +108,8 @@ export function readLifts(
           stations[kind],
           STATION_REACH_M[kind],
         ),
-      ...plainHours(tags.opening_hours),
+      ...timesOfTag(tags.opening_hours),
+      rideSeconds: secondsOf(tags['aerialway:duration'] ?? tags.duration),
     }));
   });
 }
@@ -120,6 +124,22 @@ function whyNotRidden(tags: Tags): string | null {
     NOT_FOR_SKIERS.get(tags.aerialway ?? '') ??
     null
   );
+}
+
+/** Minutes as `4`, `4.5` or `4 min`; `4:30` is minutes and seconds, unless it has hours or starts `00:`. */
+function secondsOf(duration = ''): number | null {
+  const parts = duration
+    .replace(',', '.')
+    .replace(/ ?min$/, '')
+    .split(':')
+    .map(Number);
+  const isInMinutes =
+    parts.length === 1 || (parts.length === 2 && duration.startsWith('00:'));
+  const seconds =
+    parts.reduce((sum, part) => sum * 60 + part) * (isInMinutes ? 60 : 1);
+  return seconds >= RIDE_S.least && seconds <= RIDE_S.most
+    ? Math.round(seconds)
+    : null;
 }
 
 function directionOf({oneway}: Tags): SourceLift['taggedDirection'] {

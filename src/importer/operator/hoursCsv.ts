@@ -55,8 +55,10 @@ export function applyHours(
   }
   return {
     lifts: lifts.map(lift => {
-      const {opensAt, closesAt} = given.get(wholeLiftKey(lift))?.value ?? lift;
-      return {...lift, opensAt, closesAt};
+      const row = given.get(wholeLiftKey(lift))?.value;
+      return row
+        ? {...lift, opensAt: row.opensAt, closesAt: row.closesAt, timetable: []}
+        : lift;
     }),
     skipped,
   };

@@ -28,7 +28,7 @@ export function openSkiMapId(properties: Properties): string | undefined {
 
 /** Turns the properties back into the OSM tags that they came from, so one set of rules reads both. */
 export function openSkiMapTags(properties: Properties): Tags {
-  const {name, ref, status, oneway, access, liftType} = properties;
+  const {name, ref, status, oneway, access, liftType, duration} = properties;
   const common = {name, ref, access};
   const lifecycle =
     typeof status === 'string' && status !== 'operating'
@@ -37,7 +37,14 @@ export function openSkiMapTags(properties: Properties): Tags {
   if (properties.type === 'lift') {
     const isOnRails = liftType === 'funicular' || liftType === 'railway';
     const kind = isOnRails ? {railway: 'funicular'} : {aerialway: liftType};
-    return readTags({...common, ...lifecycle, ...kind, oneway});
+    const minutes = typeof duration === 'number' ? duration / 60 : null;
+    return readTags({
+      ...common,
+      ...lifecycle,
+      ...kind,
+      oneway,
+      'aerialway:duration': minutes,
+    });
   }
   const tags = readTags({
     ...common,

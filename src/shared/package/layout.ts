@@ -3,10 +3,12 @@ import type {
   GraphEdge,
   Landmark,
   Lift,
+  Period,
   Poi,
   ResortInfo,
   ResortPackage,
   Slope,
+  Span,
   Terrain,
 } from '../resort/model';
 import {
@@ -80,6 +82,14 @@ const slope = record<Slope>({
   status,
 });
 
+const period = record<Period>({
+  from: text,
+  until: text,
+  weekdays: integer,
+  spans: nullable(readonlyList(record<Span>({opensAt: text, closesAt: text}))),
+  isAdded: flag,
+});
+
 const lift = record<Lift>({
   id: text,
   resortId: text,
@@ -93,6 +103,8 @@ const lift = record<Lift>({
   status,
   opensAt: optionalText,
   closesAt: optionalText,
+  timetable: since(2, readonlyList(period), []),
+  rideSeconds: since(2, nullable(integer), null),
 });
 
 const poi = record<Poi>({

@@ -46,6 +46,25 @@ export interface Slope {
   status: Status;
 }
 
+/** `HH:MM` on the resort's clocks. A closing may be `24:00`, or earlier than the opening and so past midnight. */
+export interface Span {
+  opensAt: string;
+  closesAt: string;
+}
+
+/** A lift's hours on some days of the year. */
+export interface Period {
+  /** `MM-DD`, both included. A season may run over the new year. */
+  from: string;
+  until: string;
+  /** A bit for each day of the week, Monday the lowest. */
+  weekdays: number;
+  /** Empty if the lift does not run, and null if it runs at unknown hours. */
+  spans: readonly Span[] | null;
+  /** It adds to the earlier periods that cover a day, as night skiing does. Otherwise it replaces them. */
+  isAdded: boolean;
+}
+
 export interface Lift {
   id: string;
   resortId: string;
@@ -60,9 +79,13 @@ export interface Lift {
   /** Indexes into the geometry. */
   midStations: number[];
   status: Status;
-  /** `HH:MM` in the resort's time zone, or null when unknown. */
+  /** A usual day's first and last ride as `HH:MM`, or null when unknown. Ask `hoursOn` for a given day's. */
   opensAt: string | null;
   closesAt: string | null;
+  /** Empty unless there is a break, or days differ. The lift does not run on a day that no period covers. */
+  timetable: readonly Period[];
+  /** The ride's length as mapped, for showing. Routes do not use it. */
+  rideSeconds: number | null;
 }
 
 export type SlopeOrLift =
@@ -155,3 +178,6 @@ export interface ResortPackage {
 
 /** Official status by slope or lift id. An id that is absent keeps its status from the package. */
 export type StatusById = Readonly<Record<string, Status>>;
+
+/** The hours that the operator has set, by lift id. They replace the package's. */
+export type HoursById = Readonly<Record<string, readonly Span[]>>;

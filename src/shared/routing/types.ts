@@ -1,5 +1,12 @@
 import type {Fix, LatLng, Line, Spot, Vertex} from '../geo/types';
-import type {Lift, Slope, SlopeOrLift, StatusById} from '../resort/model';
+import type {DayHours} from '../resort/liftHours';
+import type {
+  HoursById,
+  Lift,
+  Slope,
+  SlopeOrLift,
+  StatusById,
+} from '../resort/model';
 import type {Difficulty, Level} from '../resort/vocabulary';
 
 /** A map point, a POI or a whole `Fix`, whose motion shows whether the skier is on a lift. */
@@ -13,6 +20,7 @@ export interface Conditions {
   maxDifficulty?: Difficulty;
   avoidDragLifts?: boolean;
   statusById?: StatusById;
+  hoursById?: HoursById;
   /** Slopes and lifts that skiers report as closed. They are warned of, not avoided. */
   reportedClosedIds?: readonly string[];
   /** Epoch milliseconds. */
@@ -86,7 +94,12 @@ export type RouteWarning =
   | {type: 'starts_too_hard' | 'starts_closed'; slope: Slope; lengthM: number}
   | {type: 'reported_closed'; target: SlopeOrLift}
   /** The first lift reached outside its hours (planning only), or late with its hours unknown. */
-  | {type: 'outside_hours' | 'late_lift'; lift: Lift; reachedAt: number}
+  | {
+      type: 'outside_hours' | 'late_lift';
+      lift: Lift;
+      hours: DayHours;
+      reachedAt: number;
+    }
   | {type: 'ski_route' | 'estimated_grade'; slope: Slope};
 
 export interface Route {
@@ -127,7 +140,7 @@ export type RouteRefusal =
     }
   | {reason: 'closed'; target: SlopeOrLift}
   /** The remedy is `isPlanningOnly`. */
-  | {reason: 'lift_hours'; lift: Lift; etaMin: number}
+  | {reason: 'lift_hours'; lift: Lift; hours: DayHours; etaMin: number}
   /** The remedy is to allow drag lifts. */
   | {reason: 'drag_lift'; lift: Lift; etaMin: number}
   | {reason: 'not_connected'}

@@ -52,6 +52,11 @@ export function localMinutes(timezone: string, at: number): number {
   return ((at + zoneOffsetMs(timezone, at)) % DAY_MS) / MINUTE_MS;
 }
 
+/** The date on the resort's calendar, as days since 1970. */
+export function localDay(timezone: string, at: number): number {
+  return Math.floor((at + zoneOffsetMs(timezone, at)) / DAY_MS);
+}
+
 /** The resort's clocks as `HH:MM`. */
 export function localClock(timezone: string, at: number): string {
   return new Date(at + zoneOffsetMs(timezone, at)).toISOString().slice(11, 16);
@@ -68,10 +73,9 @@ export function momentOnLocalDay(
   at: number,
   clock: string,
 ): number {
-  const day = Math.floor((at + zoneOffsetMs(timezone, at)) / DAY_MS);
   return momentOfWallTime(
     timezone,
-    day * DAY_MS + clockMinutes(clock) * MINUTE_MS,
+    localDay(timezone, at) * DAY_MS + clockMinutes(clock) * MINUTE_MS,
   );
 }
 

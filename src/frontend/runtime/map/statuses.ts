@@ -1,7 +1,7 @@
 import * as v from 'valibot';
 import {createStore, type StoreApi} from 'zustand';
 import type {ResortStatus} from '../../../shared/contracts/resorts';
-import type {StatusById} from '../../../shared/resort/model';
+import type {HoursById, StatusById} from '../../../shared/resort/model';
 import {mergeStatus, statusesNow} from '../../../shared/rules/officialStatus';
 import type {Account} from '../account/createAccount';
 import type {Edit} from '../account/mirror';
@@ -18,6 +18,7 @@ type Board = Cache['byResort'][string];
 /** Times are epoch milliseconds on the server's clock. */
 export interface Statuses {
   statusById: StatusById;
+  hoursById: HoursById;
   /** The operator's latest change, if there has been one. */
   updatedAt: number | null;
   /** The same for each slope or lift that the operator has set. */
@@ -28,6 +29,7 @@ export interface Statuses {
 
 const NONE: Statuses = {
   statusById: {},
+  hoursById: {},
   updatedAt: null,
   updatedAtById: {},
   checkedAt: null,

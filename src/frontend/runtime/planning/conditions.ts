@@ -11,7 +11,10 @@ export type FullConditions = Required<Conditions>;
 
 export function conditionsFor(
   preferences: PreferencesState,
-  moment: Pick<FullConditions, 'statusById' | 'reportedClosedIds' | 'departAt'>,
+  moment: Pick<
+    FullConditions,
+    'statusById' | 'hoursById' | 'reportedClosedIds' | 'departAt'
+  >,
   options: RouteOptions,
 ): FullConditions {
   return {

@@ -31,6 +31,7 @@ export function createPlanning(
         preferences.store.getState(),
         {
           statusById: map.statuses.getState().statusById,
+          hoursById: map.statuses.getState().hoursById,
           reportedClosedIds: social.reportedClosed.getState().ids,
           departAt: Date.now(),
         },

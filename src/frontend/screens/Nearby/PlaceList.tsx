@@ -74,6 +74,7 @@ export function PlaceList({
   const isBehind =
     request.from !== from ||
     request.statusById !== conditions.statusById ||
+    request.hoursById !== conditions.hoursById ||
     request.reportedClosedIds !== conditions.reportedClosedIds;
 
   const {all, home} = useMemo(() => {

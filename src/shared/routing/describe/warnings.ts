@@ -1,7 +1,8 @@
 import {vertexSpot} from '../../geo/measure';
 import {DAY_MS} from '../../time/durations';
 import {isSameStretch} from './legs';
-import {isLate, runsAt} from '../network/liftHours';
+import {runsAt} from '../../resort/liftHours';
+import {isLate} from '../network/liftHours';
 import {ownerOf, poiAt, slopeOf} from '../network/network';
 import {allows, type Rules} from '../search/rules';
 import type {Stretch} from '../ends/stretch';
@@ -78,11 +79,17 @@ function liftTimes(
     if (leg.kind === 'lift' && !leg.isUnderWay) {
       const {lift} = leg;
       const clock = (rules.clockMs + elapsedMs) % DAY_MS;
-      const type = runsAt(lift, clock)
-        ? !lift.closesAt && isLate(clock) && 'late_lift'
+      const hours = rules.hours[rules.network.edgesByRef.get(lift.id)![0]!]!;
+      const type = runsAt(hours, clock)
+        ? !hours && isLate(clock) && 'late_lift'
         : 'outside_hours';
       if (type && !firstByType.has(type)) {
-        firstByType.set(type, {type, lift, reachedAt: departAt + elapsedMs});
+        firstByType.set(type, {
+          type,
+          lift,
+          hours,
+          reachedAt: departAt + elapsedMs,
+        });
       }
     }
     elapsedMs += Math.round(leg.seconds * 1000);

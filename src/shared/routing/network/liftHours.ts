@@ -1,6 +1,10 @@
-import {clockMinutes} from '../../time/localTime';
-import type {Lift} from '../../resort/model';
-import {DAY_MS, HOUR_MS, MINUTE_MS} from '../../time/durations';
+import {
+  hoursOn,
+  type DayHours,
+  type OfficialWord,
+} from '../../resort/liftHours';
+import {HOUR_MS} from '../../time/durations';
+import type {Network} from './network';
 
 // Times here are milliseconds since midnight on the resort's clocks.
 
@@ -9,23 +13,42 @@ export function isLate(clock: number): boolean {
   return clock > 16 * HOUR_MS || clock < 7 * HOUR_MS;
 }
 
-function hoursOf({opensAt, closesAt}: Lift): {opens: number; closes: number} {
-  return {
-    opens: opensAt ? clockMinutes(opensAt) * MINUTE_MS : 0,
-    closes: closesAt ? clockMinutes(closesAt) * MINUTE_MS : DAY_MS,
-  };
+/** The hours of a network's lifts on one day. */
+export interface NetworkHours {
+  /** By edge. Null for all but the rides of a lift whose hours are known. */
+  byEdge: readonly DayHours[];
+  timedEdges: readonly number[];
 }
 
-export function runsAt(lift: Lift, time: number): boolean {
-  const {opens, closes} = hoursOf(lift);
-  const clock = time % DAY_MS;
-  return closes > opens
-    ? clock >= opens && clock <= closes
-    : clock >= opens || clock <= closes;
-}
+const latest = new WeakMap<
+  Network,
+  OfficialWord & NetworkHours & {day: number}
+>();
 
-/** Time left until the day's last ride, negative once it has gone. A village lift may run past midnight. */
-export function msUntilClosing(lift: Lift, time: number): number {
-  const {opens, closes} = hoursOf(lift);
-  return closes - time + (closes <= opens && time > closes ? DAY_MS : 0);
+/** Route after route asks for the same day, so the last answer is kept. */
+export function networkHoursOn(
+  network: Network,
+  day: number,
+  {statusById, hoursById}: OfficialWord,
+): NetworkHours {
+  const known = latest.get(network);
+  if (
+    known?.day === day &&
+    known.statusById === statusById &&
+    known.hoursById === hoursById
+  ) {
+    return known;
+  }
+  const byEdge = new Array<DayHours>(network.edges.length).fill(null);
+  const timedEdges: number[] = [];
+  for (const lift of network.pkg.lifts) {
+    const hours = hoursOn(lift, day, {statusById, hoursById});
+    for (const edge of (hours && network.edgesByRef.get(lift.id)) ?? []) {
+      byEdge[edge] = hours;
+      timedEdges.push(edge);
+    }
+  }
+  const answer = {day, statusById, hoursById, byEdge, timedEdges};
+  latest.set(network, answer);
+  return answer;
 }

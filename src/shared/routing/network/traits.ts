@@ -13,10 +13,7 @@ export const REPORTED = 1 << 7;
 export function traitsOf(edge: GraphEdge, owner?: Slope | Lift): number {
   let traits = edge.difficulty ? colourTrait(edge.difficulty) : 0;
   if (owner?.status === 'closed') traits |= CLOSED;
-  if (owner && 'type' in owner) {
-    if (owner.type === 'drag') traits |= DRAG;
-    if (owner.opensAt || owner.closesAt) traits |= HAS_HOURS;
-  }
+  if (owner && 'type' in owner && owner.type === 'drag') traits |= DRAG;
   return traits;
 }
 

@@ -1,7 +1,9 @@
 import {LEVEL_MAXIMUM} from '../../resort/levels';
-import {localMinutes} from '../../time/localTime';
+import type {DayHours} from '../../resort/liftHours';
+import {localDay, localMinutes} from '../../time/localTime';
 import type {Difficulty} from '../../resort/vocabulary';
 import {MINUTE_MS} from '../../time/durations';
+import {networkHoursOn} from '../network/liftHours';
 import {costsFor, type Network} from '../network/network';
 import {
   CLOSED,
@@ -20,6 +22,8 @@ export interface Rules {
   traits: Uint8Array;
   /** The traits that rule an edge out. `HAS_HOURS` does so only outside them. */
   barred: number;
+  /** By edge, on the day of departure. An edge whose hours are known has `HAS_HOURS`. */
+  hours: readonly DayHours[];
   maxDifficulty: Difficulty;
   /** The departure, in milliseconds since the resort's midnight. */
   clockMs: number;
@@ -41,8 +45,12 @@ export function rulesFor(network: Network, conditions: Conditions): Rules {
   }
 
   const {timezone} = network.pkg.resort;
+  const day = localDay(timezone, conditions.departAt);
+  const {byEdge: hours, timedEdges} = networkHoursOn(network, day, conditions);
+  for (const edge of timedEdges) traits[edge]! |= HAS_HOURS;
   return {
     network,
+    hours,
     costs: costsFor(network, level),
     traits,
     barred:

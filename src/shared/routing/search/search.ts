@@ -2,8 +2,7 @@
 
 import {HOUR_MS} from '../../time/durations';
 import {CalendarQueue} from './CalendarQueue';
-import {msUntilClosing, runsAt} from '../network/liftHours';
-import {liftOf} from '../network/network';
+import {latestRideMs, runsAt} from '../../resort/liftHours';
 import type {Rules} from './rules';
 import {HAS_HOURS} from '../network/traits';
 
@@ -47,7 +46,7 @@ export function search(
   seeds: readonly Seed[],
   {isBackward = false, goals = []}: Scope = {},
 ): Tree {
-  const {network, costs, traits, barred, clockMs} = rules;
+  const {network, costs, traits, barred, hours, clockMs} = rules;
   const {first, next, far} = isBackward ? network.incoming : network.outgoing;
   // One allocation, since each costs as much as a small search.
   const {nodeCount} = network;
@@ -82,11 +81,13 @@ export function search(
       const bars = traits[edge]! & barred;
       if (bars !== 0) {
         if (bars !== HAS_HOURS) continue;
-        const lift = liftOf(network, edge);
         if (isBackward) {
-          then = Math.max(then, HORIZON_MS - msUntilClosing(lift, clockMs));
+          const horizon = clockMs + HORIZON_MS;
+          const rideAt = latestRideMs(hours[edge]!, horizon - then);
+          if (rideAt === null) continue;
+          then = horizon - rideAt;
           if (then > HORIZON_MS || then >= ms[other]!) continue;
-        } else if (!runsAt(lift, clockMs + now)) continue;
+        } else if (!runsAt(hours[edge]!, clockMs + now)) continue;
       }
       ms[other] = then;
       via[other] = edge;

@@ -69,7 +69,7 @@ export class Trips {
     {obstacle, ms}: BarredRoute,
     place: Place,
   ): RouteRefusal {
-    const {network, maxDifficulty} = this.reach.rules;
+    const {network, hours, maxDifficulty} = this.reach.rules;
     const etaMin = etaMinutes(ms);
     const needed = hardestIn(bar);
     if (needed) {
@@ -85,8 +85,10 @@ export class Trips {
     if (bar === CLOSED) {
       return {reason: 'closed', target: ownerOf(network, obstacle)};
     }
-    const reason = bar === DRAG ? 'drag_lift' : 'lift_hours';
-    return {reason, lift: liftOf(network, obstacle), etaMin};
+    const lift = liftOf(network, obstacle);
+    return bar === DRAG
+      ? {reason: 'drag_lift', lift, etaMin}
+      : {reason: 'lift_hours', lift, hours: hours[obstacle]!, etaMin};
   }
 
   private closureBefore(place: Place): SlopeOrLift | null {

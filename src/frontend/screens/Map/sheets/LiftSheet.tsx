@@ -1,10 +1,14 @@
 import type {ReactElement} from 'react';
 import {defineMessages, useIntl} from 'react-intl';
+import {hoursOn, sessionsText} from '../../../../shared/resort/liftHours';
 import type {Lift} from '../../../../shared/resort/model';
 import {rideMs} from '../../../../shared/routing/network/pace';
 import {factsOf} from '../../../../shared/scene/profile';
 import {statusOf} from '../../../../shared/resort/status';
 import {MINUTE_MS} from '../../../../shared/time/durations';
+import {localDay} from '../../../../shared/time/localTime';
+import {useNow} from '../../../hooks/useNow';
+import {useResort} from '../../../hooks/useResort';
 import {useStatuses} from '../../../hooks/useStatuses';
 import {featureKind} from '../../../wording/featureWords';
 import {
@@ -24,10 +28,10 @@ const m = defineMessages({
   rise: {id: 'liftSheet.rise', defaultMessage: 'Rise'},
   ride: {id: 'liftSheet.ride', defaultMessage: 'Ride'},
   length: {id: 'liftSheet.length', defaultMessage: 'Length'},
+  foot: {id: 'liftSheet.foot', defaultMessage: 'Foot'},
   top: {id: 'liftSheet.top', defaultMessage: 'Top'},
-  hours: {id: 'liftSheet.hours', defaultMessage: 'Runs {opensAt}–{closesAt}'},
-  opens: {id: 'liftSheet.opens', defaultMessage: 'Runs from {opensAt}'},
-  closes: {id: 'liftSheet.closes', defaultMessage: 'Runs until {closesAt}'},
+  hours: {id: 'liftSheet.hours', defaultMessage: 'Runs {sessions}'},
+  notToday: {id: 'liftSheet.notToday', defaultMessage: 'Does not run today'},
   noHours: {id: 'liftSheet.noHours', defaultMessage: 'Hours not known'},
 });
 
@@ -38,17 +42,19 @@ interface Props {
 
 export function LiftSheet({feature, onClose}: Props): ReactElement {
   const intl = useIntl();
-  const {statusById} = useStatuses();
+  const statuses = useStatuses();
+  const {timezone} = useResort().resort;
   const {lift} = feature;
-  const {opensAt, closesAt} = lift;
-  const {lengthM, lowestM, highestM} = factsOf([lift.geometry]);
-  const hours = closesAt
-    ? opensAt
+  const {lengthM} = factsOf([lift.geometry]);
+  // The line may cross a ridge, or run under one, that is higher than its stations.
+  const [footM, topM] = [lift.geometry[0]![2], lift.geometry.at(-1)![2]];
+  const ride = lift.rideSeconds ? lift.rideSeconds * 1000 : rideMs(lengthM);
+  const hours = hoursOn(lift, localDay(timezone, useNow()), statuses);
+  const hoursText = !hours
+    ? m.noHours
+    : hours.length > 0
       ? m.hours
-      : m.closes
-    : opensAt
-      ? m.opens
-      : m.noHours;
+      : m.notToday;
   return (
     <Sheet
       title={liftTitle(intl, lift)}
@@ -58,20 +64,23 @@ export function LiftSheet({feature, onClose}: Props): ReactElement {
       <StatusLine
         kind={featureKind(intl, feature)}
         id={lift.id}
-        status={statusOf(lift, statusById)}
+        status={statusOf(lift, statuses.statusById)}
       />
       <Figures
         figures={[
-          [m.rise, formatMetres(intl, highestM - lowestM)],
-          [m.ride, formatMinutes(intl, rideMs(lengthM) / MINUTE_MS)],
+          [m.rise, formatMetres(intl, topM - footM)],
+          [m.ride, formatMinutes(intl, ride / MINUTE_MS)],
           [m.length, formatDistance(intl, lengthM)],
-          [m.top, formatMetres(intl, highestM)],
+          [m.foot, formatMetres(intl, footM)],
+          [m.top, formatMetres(intl, topM)],
         ]}
       />
       <Remark
         tone="muted"
         icon="clock-outline"
-        text={intl.formatMessage(hours, {opensAt, closesAt})}
+        text={intl.formatMessage(hoursText, {
+          sessions: sessionsText(hours ?? []),
+        })}
       />
       <LineActions feature={feature} />
     </Sheet>
