@@ -1,10 +1,13 @@
 import {fireEvent, render, screen} from '@testing-library/react-native';
 import {App} from '../../src/frontend/App';
 import {createRuntime} from '../../src/frontend/runtime/createRuntime';
+import {ApiFailure} from '../../src/frontend/services/api/ApiFailure';
 import {createServices} from '../../src/frontend/services/createServices';
 import {apiClient} from '../server/apiClient.cjs';
+import {untilConnected} from './accounts';
 import {device, moveTo} from './device';
-import {adoptRequest, adoptTimers, onQuit, quitApp} from './process';
+import {adoptRequest, adoptTimers, onQuit, quitApp, settle} from './process';
+import {recordingNotifier} from './recordingNotifier';
 
 /** The real server on an in-memory database, emptied before each test. `packagesFrom` is a data folder with more to offer. */
 export function serverForTests({packagesFrom} = {}) {
@@ -52,6 +55,49 @@ export async function startRuntime(services = {}) {
   const runtime = createRuntime({...real, api: mortal(real.api), ...services});
   await runtime.resorts.restored;
   return runtime;
+}
+
+/** Another phone beside the first, until that one quits: its own storage and tray, no GPS, and the same server. */
+export async function startSecondPhone({username, password}) {
+  const real = createServices();
+  const [storage, secrets] = [new Map(), new Map()];
+  const line = {isUp: true};
+  const api = mortal(real.api);
+  const kept = map => ({
+    get: key => map.get(key),
+    set: (key, value) => void map.set(key, value),
+    remove: async key => void map.delete(key),
+  });
+  const runtime = createRuntime({
+    ...real,
+    api: {
+      ...api,
+      call: (...parameters) =>
+        line.isUp ? api.call(...parameters) : Promise.reject(new ApiFailure()),
+    },
+    storage: {
+      ...kept(storage),
+      keys: () => [...storage.keys()],
+      compact() {},
+      changeKey() {},
+    },
+    secrets: {...kept(secrets), get: key => secrets.get(key) ?? null},
+    notifier: recordingNotifier(),
+    location: {
+      ...real.location,
+      access: async () => ({permission: 'blocked', servicesOn: true}),
+    },
+    backgroundLocation: {
+      ...real.backgroundLocation,
+      handle() {},
+      async stop() {},
+    },
+  });
+  const body = {username, password};
+  runtime.account.begin(await api.call('login', {body}));
+  await untilConnected(runtime);
+  await settle();
+  return {...runtime, line};
 }
 
 /** Starts the app on the device as it is: a fresh install the first time, a restart after that. */

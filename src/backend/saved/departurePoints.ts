@@ -1,6 +1,10 @@
 import {and, asc, eq} from 'drizzle-orm';
-import type {DeparturePoint} from '../../shared/contracts/saved';
+import type {
+  DeparturePoint,
+  DeparturePointChange,
+} from '../../shared/contracts/saved';
 import {hasRoomFor, withoutPoint, withPoint} from '../../shared/rules/skiRoom';
+import {withChanges} from '../../shared/rules/sync';
 import {lockUsers} from '../accounts/users';
 import type {Context} from '../context';
 import {inTransaction} from '../database/transaction';
@@ -37,28 +41,36 @@ async function storeChanges(
 }
 
 export async function savePoint(
-  {db, now, library}: Context,
+  {db, now, library, hub}: Context,
   userId: string,
-  point: DeparturePoint,
+  {changed, ...sent}: DeparturePointChange & {id: string},
 ): Promise<DeparturePoint> {
-  library.find(point.resortId);
-  return inTransaction(db, async tx => {
+  library.find(sent.resortId);
+  const saved = await inTransaction(db, async tx => {
     await lockUsers(tx, userId);
-    await refuseIfRemoved(tx, userId, 'point', point.id);
+    await refuseIfRemoved(tx, userId, 'point', sent.id);
     const old = await pointsOf(tx, userId);
+    const current = old.find(({id}) => id === sent.id);
+    const point = withChanges(
+      current ?? {...sent, isDefault: false},
+      sent,
+      changed,
+    );
     if (!hasRoomFor(old, point)) throw new RequestRefused('ski_room_full');
     const next = withPoint(old, point);
     await storeChanges(tx, {userId, createdAt: now()}, old, next);
     return next.find(({id}) => id === point.id) ?? point;
   });
+  hub.toUsers([userId], 'me:changed', {subject: 'skiRoom'});
+  return saved;
 }
 
-export function deletePoint(
-  {db, now}: Context,
+export async function deletePoint(
+  {db, now, hub}: Context,
   userId: string,
   id: string,
 ): Promise<void> {
-  return inTransaction(db, async tx => {
+  await inTransaction(db, async tx => {
     await lockUsers(tx, userId);
     await recordRemoval(tx, {userId, id, kind: 'point', removedAt: now()});
     const old = await pointsOf(tx, userId);
@@ -68,4 +80,5 @@ export function deletePoint(
     const next = withoutPoint(old, id);
     await storeChanges(tx, {userId, createdAt: now()}, old, next);
   });
+  hub.toUsers([userId], 'me:changed', {subject: 'skiRoom'});
 }

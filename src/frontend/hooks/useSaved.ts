@@ -1,6 +1,7 @@
 import {useMemo} from 'react';
 import {useStore, type StoreApi} from 'zustand';
 import type {DeparturePoint, Itinerary} from '../../shared/contracts/saved';
+import {waitingPoints} from '../../shared/rules/skiRoom';
 import {useRuntime} from '../contexts/RuntimeContext';
 import type {RouteEnd} from '../lib/routeEnd';
 import {useResort} from './useResort';
@@ -16,9 +17,17 @@ function useOfResort<T extends {resortId: string}>(
   );
 }
 
-/** The open resort's ski room. */
+/** The open resort's ski room, and the points that wait for a place in it. */
+export function useSkiRoom(): Record<'points' | 'waiting', DeparturePoint[]> {
+  const all = useOfResort(useRuntime().planning.skiRoom.store);
+  return useMemo(() => {
+    const waiting = waitingPoints(all);
+    return {points: all.filter(point => !waiting.includes(point)), waiting};
+  }, [all]);
+}
+
 export function useDeparturePoints(): DeparturePoint[] {
-  return useOfResort(useRuntime().planning.skiRoom.store);
+  return useSkiRoom().points;
 }
 
 export function useItineraries(): Itinerary[] {

@@ -37,7 +37,7 @@ import {FeedReport, NewReport} from './reports';
 import {PackageQuery, Resort, ResortStatus} from './resorts';
 import {
   DeparturePoint,
-  DeparturePointFields,
+  DeparturePointChange,
   DeparturePointList,
   Itinerary,
   ItineraryFields,
@@ -192,7 +192,7 @@ export const ENDPOINTS = {
     summary: 'The ski room',
   },
   saveDeparturePoint: {
-    method: 'PUT', path: '/departure-points/:id', auth: 'user', params: ById, body: DeparturePointFields, status: 200, answer: DeparturePoint,
+    method: 'PUT', path: '/departure-points/:id', auth: 'user', params: ById, body: DeparturePointChange, status: 200, answer: DeparturePoint,
     summary: 'Add or change a point, under an id that the phone chose',
   },
   deleteDeparturePoint: {

@@ -16,13 +16,22 @@ const MAX_EDGES = 2000;
 
 const place = {lat: Latitude, lng: Longitude};
 
-export const DeparturePointFields = v.object({
+const DeparturePointFields = v.object({
   name: PointName,
   ...place,
   altitudeM: Altitude,
   resortId: Key,
   isDefault: v.optional(v.boolean(), false),
 });
+
+export const DeparturePointChange = v.object({
+  ...DeparturePointFields.entries,
+  /** With this, only these fields of a stored point change, and a new one is made the default only if that is listed. */
+  changed: v.optional(
+    v.pipe(v.array(v.picklist(['name', 'isDefault'])), v.maxLength(2)),
+  ),
+});
+export type DeparturePointChange = v.InferOutput<typeof DeparturePointChange>;
 
 export const DeparturePoint = v.object({
   id: Uuid,

@@ -146,7 +146,10 @@ it('merges saved items without losing a guest’s or reviving a deleted one', ()
       items: from('server', ['both', 'edited', 'new', 'deleted here']),
       deletedIds: ['deleted there'],
     },
-    {savedIds: ['edited', 'deleted there'], deletedIds: ['deleted here']},
+    {
+      saves: [{id: 'edited'}, {id: 'deleted there'}],
+      deletedIds: ['deleted here'],
+    },
   );
   expect(merged.items.map(({id, side}) => `${id}: ${side}`)).toEqual([
     'both: server',

@@ -39,6 +39,11 @@ export function hasRoomFor(
   return others.length < MAX_POINTS_PER_RESORT;
 }
 
+/** The points past their resort's limit, as when a guest's join a full account's. They wait for a place. */
+export function waitingPoints<T extends Point>(points: readonly T[]): T[] {
+  return points.filter((point, at) => !hasRoomFor(points.slice(0, at), point));
+}
+
 /** Adds or replaces a point. The default moves only by marking another point, never by unmarking. */
 export function withPoint<T extends Point>(
   points: readonly T[],

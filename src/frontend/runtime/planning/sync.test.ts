@@ -1,8 +1,11 @@
-import {waitFor} from '@testing-library/react-native';
+import {screen, waitFor} from '@testing-library/react-native';
+import {until, untilConnected} from '../../../../testing/phone/accounts';
 import {
   openResort,
+  press,
   serverForTests,
   startRuntime,
+  startSecondPhone,
 } from '../../../../testing/phone/launchApp';
 import {LANDMARKS} from '../../../importer/practice/landmarks';
 import {planRoute} from '../../../shared/routing/planRoute';
@@ -212,4 +215,90 @@ test('a guest’s point that the account has no room for is kept, and goes up on
   app.planning.skiRoom.remove(idOf(app, 'J'));
   await settle(app);
   expect(labels(await onServer(ana))).toEqual(['A*', ...'BCDEFGHI', 'Car']);
+});
+
+test('a point that waits for a place cannot be the default until it has one', async () => {
+  const ana = await server.register('Ana');
+  for (const name of 'ABCDEFGHIJ') await putElsewhere(ana, name);
+  const app = await openResort();
+  add(app, 'Car', 'Bar');
+  app.account.begin(ana);
+  await screen.findByText(/^Your account has no room for some/);
+  await press('Ski room');
+  await screen.findByText('Waiting for a place');
+  await press(/^Car/);
+  await screen.findByRole('button', {name: 'Rename'});
+  expect(screen.queryByText('Make default')).toBeNull();
+  app.planning.skiRoom.makeDefault(idOf(app, 'Car'));
+  expect(labels(points(app))).toEqual(['A*', ...'BCDEFGHIJ', 'Car', 'Bar']);
+
+  app.planning.skiRoom.remove(idOf(app, 'J'));
+  await press('Make default');
+  await settle(app);
+  await settle(app);
+  expect(labels(await onServer(ana))).toEqual([...'ABCDEFGHI', 'Car*']);
+  expect(labels(points(app))).toEqual([...'ABCDEFGHI', 'Car*', 'Bar']);
+});
+
+describe('one account on two phones', () => {
+  const rename = (from, to) => app =>
+    app.planning.skiRoom.rename(idOf(app, from), to);
+  const choose = name => app =>
+    app.planning.skiRoom.makeDefault(idOf(app, name));
+  const remove = name => app => app.planning.skiRoom.remove(idOf(app, name));
+
+  test.each([
+    [
+      'renaming the former default',
+      choose('Car'),
+      rename('Hotel', 'Old'),
+      ['Old', 'Bar', 'Car*'],
+    ],
+    [
+      'choosing a renamed point',
+      rename('Car', 'Van'),
+      choose('Car'),
+      ['Hotel', 'Bar', 'Van*'],
+    ],
+    [
+      'deleting the former default',
+      choose('Car'),
+      remove('Hotel'),
+      ['Bar', 'Car*'],
+    ],
+    [
+      'adding a point',
+      choose('Car'),
+      app => add(app, 'Hut'),
+      ['Hotel', 'Bar', 'Car*', 'Hut'],
+    ],
+  ])(
+    '%s on a phone that was offline keeps the other’s edit',
+    async (_, onA, onB, expected) => {
+      const ana = await server.register('Ana');
+      for (const name of ['Hotel', 'Bar', 'Car']) await putElsewhere(ana, name);
+      const a = await start();
+      a.account.begin(ana);
+      await untilConnected(a);
+      await settle(a);
+      const b = await startSecondPhone(ana);
+
+      b.line.isUp = false;
+      onA(a);
+      await settle(a);
+      onB(b);
+      await b.account.outbox.flush();
+      b.line.isUp = true;
+      await settle(b);
+
+      expect(labels(await onServer(ana))).toEqual(expected);
+      // The first phone is told, and does not have to ask.
+      await until(() =>
+        expect([a, b].map(app => labels(points(app)))).toEqual([
+          expected,
+          expected,
+        ]),
+      );
+    },
+  );
 });

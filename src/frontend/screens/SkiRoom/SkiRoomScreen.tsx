@@ -3,14 +3,11 @@ import {useFocusEffect} from '@react-navigation/native';
 import {useCallback, useState, type ReactElement} from 'react';
 import {defineMessages, useIntl} from 'react-intl';
 import type {SkierSpot} from '../../../shared/routing/types';
+import {MAX_POINTS_PER_RESORT} from '../../../shared/rules/skiRoom';
 import {useRuntime} from '../../contexts/RuntimeContext';
 import {usePosition} from '../../hooks/usePosition';
 import {useResort} from '../../hooks/useResort';
-import {
-  useDeparturePoints,
-  useHome,
-  useItineraries,
-} from '../../hooks/useSaved';
+import {useHome, useItineraries, useSkiRoom} from '../../hooks/useSaved';
 import {whereText} from '../../wording/whereWords';
 import {colours} from '../../lib/theme';
 import type {TabProps} from '../../Navigation/params';
@@ -23,7 +20,6 @@ import {MapPointPicker} from '../../sharedComponents/ResortMap/MapPointPicker';
 import {Row} from '../../sharedComponents/Row';
 import {SectionTitle} from '../../sharedComponents/SectionTitle';
 import {NewPointSheet} from '../../sharedComponents/saved/NewPointSheet';
-import {OnlyOnPhone} from '../../sharedComponents/saved/OnlyOnPhone';
 import {PointSheet} from '../../sharedComponents/saved/PointSheet';
 
 const m = defineMessages({
@@ -38,6 +34,12 @@ const m = defineMessages({
   isDefault: {
     id: 'skiRoom.isDefault',
     defaultMessage: 'Default: Go home leads here',
+  },
+  waiting: {id: 'skiRoom.waiting', defaultMessage: 'Waiting for a place'},
+  waitingText: {
+    id: 'skiRoom.waitingText',
+    defaultMessage:
+      'Only on this phone. Delete one of the {max} points above to make room.',
   },
   addHere: {id: 'skiRoom.addHere', defaultMessage: 'Add my position'},
   noPosition: {
@@ -58,14 +60,14 @@ export function SkiRoomScreen({navigation}: TabProps<'SkiRoom'>): ReactElement {
   const {formatMessage} = intl;
   const {planning, position} = useRuntime();
   const pkg = useResort();
-  const points = useDeparturePoints();
+  const {points, waiting} = useSkiRoom();
   const home = useHome();
   const count = useItineraries().length;
   const hasFix = usePosition(({fix}) => fix !== null);
   const [isPicking, setIsPicking] = useState(false);
   const [added, setAdded] = useState<SkierSpot | null>(null);
   const [openedId, setOpenedId] = useState<string | null>(null);
-  const opened = points.find(({id}) => id === openedId);
+  const opened = [...points, ...waiting].find(({id}) => id === openedId);
   useFocusEffect(useCallback(() => void planning.skiRoom.sync(), [planning]));
 
   if (isPicking) {
@@ -120,8 +122,19 @@ export function SkiRoomScreen({navigation}: TabProps<'SkiRoom'>): ReactElement {
             {point.isDefault && (
               <Remark tone="success" text={formatMessage(m.isDefault)} />
             )}
-            <OnlyOnPhone write="saveDeparturePoint" id={point.id} />
           </Row>
+        ))}
+        {waiting.length > 0 && (
+          <SectionTitle>{formatMessage(m.waiting)}</SectionTitle>
+        )}
+        {waiting.map(point => (
+          <Row
+            key={point.id}
+            icon="cloud-off-outline"
+            title={point.name}
+            detail={formatMessage(m.waitingText, {max: MAX_POINTS_PER_RESORT})}
+            onPress={() => setOpenedId(point.id)}
+          />
         ))}
         <Row
           icon="crosshairs-gps"

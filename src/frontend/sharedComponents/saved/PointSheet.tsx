@@ -3,7 +3,7 @@ import {useMemo, type ReactElement} from 'react';
 import {defineMessages, useIntl} from 'react-intl';
 import type {DeparturePoint} from '../../../shared/contracts/saved';
 import {useRuntime} from '../../contexts/RuntimeContext';
-import {pointEnd} from '../../hooks/useSaved';
+import {pointEnd, useSkiRoom} from '../../hooks/useSaved';
 import {common} from '../../wording/commonMessages';
 import {Icon} from '../Icon';
 import {PillButton} from '../PillButton';
@@ -24,6 +24,7 @@ export function PointSheet({point, onClose}: Props): ReactElement {
   const navigation = useNavigation();
   const {skiRoom} = useRuntime().planning;
   const {id, name, isDefault} = point;
+  const isWaiting = useSkiRoom().waiting.some(each => each.id === id);
   const to = useMemo(() => pointEnd(point), [point]);
 
   return (
@@ -43,7 +44,7 @@ export function PointSheet({point, onClose}: Props): ReactElement {
           navigation.navigate('Builder', {to});
         }}
       />
-      {!isDefault && (
+      {!isDefault && !isWaiting && (
         <PillButton
           compact
           variant="outlined"
