@@ -8,6 +8,7 @@ import {
   serverPerTest,
 } from '../../../testing/server/harness';
 import {decodePackage, encodePackage} from '../../shared/package/codec';
+import {joinPistes} from '../../shared/resort/joinPistes';
 import {HOUR_MS, MINUTE_MS} from '../../shared/time/durations';
 
 const server = serverPerTest();
@@ -125,7 +126,7 @@ describe('posting', () => {
       slope.id === 'w2' ? {...slope, name: 'Chamois', ref: '1'} : slope,
     );
     vi.spyOn(library, 'readPackage').mockResolvedValue(
-      encodePackage({...pkg, slopes}),
+      encodePackage({...pkg, slopes: joinPistes(slopes)}),
     );
 
     const author = await server.skier();

@@ -33,8 +33,17 @@ test('prints JSON whose legs add up', async () => {
     'Beginner',
     '--json',
   );
-  const {distanceM, etaMin, legs, ...rest} = JSON.parse(stdout);
+  const {distanceM, etaMin, legs, junctions, ...rest} = JSON.parse(stdout);
   expect(rest).toEqual({});
+  expect(junctions).toEqual([
+    {
+      atM: expect.any(Number),
+      turn: 'sharp_left',
+      action: 'alight',
+      name: '5 Forêt',
+    },
+    {atM: expect.any(Number), turn: 'left', action: 'enter', name: '1 Chamois'},
+  ]);
   const total = key => legs.reduce((sum, leg) => sum + leg[key], 0);
   expect(total('lengthM')).toBeCloseTo(distanceM, 0);
   expect(Math.round(total('seconds') / 60)).toBe(etaMin);

@@ -1,5 +1,6 @@
 import type {Command} from 'commander';
 import {liftTitle, pisteTitle} from '../../shared/resort/titles';
+import {wayAhead} from '../../shared/routing/describe/ways';
 import type {Leg, Route} from '../../shared/routing/types';
 import {
   conditionsFrom,
@@ -58,8 +59,19 @@ export function addRouteCommand(program: Command): void {
 
 const toTenths = (value: number) => Math.round(value * 10) / 10;
 
-function routeJson({distanceM, etaMin, legs}: Route) {
-  return {distanceM: toTenths(distanceM), etaMin, legs: legs.map(legJson)};
+function routeJson(route: Route) {
+  const {distanceM, etaMin, legs, junctions} = route;
+  return {
+    distanceM: toTenths(distanceM),
+    etaMin,
+    legs: legs.map(legJson),
+    junctions: junctions.map(({atM, turn, action}) => ({
+      atM: toTenths(atM),
+      turn,
+      action,
+      name: legTitle(wayAhead(route, atM).leg),
+    })),
+  };
 }
 
 function legTitle(leg: Leg): string {

@@ -1,6 +1,7 @@
 import type {Vertex} from '../geo/types';
 import type {StatusById} from '../resort/model';
 import {courseDeg, gapM, type Scale} from '../geo/lines';
+import {wayAhead} from '../routing/describe/ways';
 import type {Leg, LiftLeg, Route} from '../routing/types';
 import type {Cue, StepToFollow} from './types';
 
@@ -53,13 +54,14 @@ function segmentsOf(leg: Leg, scale: Scale): Segment[] {
   });
 }
 
-export function wayAt({steps}: Route, stepIndex: number): StepToFollow {
-  return {step: steps[stepIndex]!, following: steps[stepIndex + 1] ?? null};
+export function wayAt(route: Route, atM: number): StepToFollow {
+  const {leg, towards} = wayAhead(route, atM);
+  return {step: leg, following: towards};
 }
 
 function cuesOf(route: Route): Cue[] {
-  const turns = route.junctions.map(({at, atM, turn, action, stepIndex}) => {
-    const way = wayAt(route, stepIndex);
+  const turns = route.junctions.map(({at, atM, turn, action}) => {
+    const way = wayAt(route, atM);
     return {key: keyOf(at, way.step), atM, turn, action, ...way};
   });
   const isOnLift = route.steps.at(-1)!.kind === 'lift';

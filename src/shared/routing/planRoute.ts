@@ -14,6 +14,7 @@ import {tallyOf} from './describe/tally';
 import {hardestIn} from './network/traits';
 import {Trips} from './trips/Trips';
 import type {Route, RouteRequest, RouteResult} from './types';
+import {piecesOf} from './describe/ways';
 import {warningsFor} from './describe/warnings';
 
 /** The quickest route that the conditions allow, or the reason why there is none. */
@@ -62,7 +63,8 @@ function routeOf(
     hardest: hardestIn(traits),
     legs,
     steps,
-    junctions: junctionsOf(network, stretches, steps),
+    junctions: junctionsOf(network, stretches, legs),
+    pieces: piecesOf(network, stretches),
     warnings: warningsFor(rules, stretches, legs, departAt),
   };
 }

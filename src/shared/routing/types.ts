@@ -83,10 +83,15 @@ export interface Junction {
   /** Distance from the route's start. */
   atM: number;
   turn: Turn;
-  /** The step to follow from here. */
-  stepIndex: number;
-  /** `stay` on the same step at a fork, `enter` the next one, or get off a lift (`alight`) and enter it. */
+  /** `stay` on the same piste at a fork, `enter` another way, or get off a lift (`alight`). `wayAhead` gives the way. */
   action: 'stay' | 'enter' | 'alight';
+}
+
+/** A slope or lift that the route uses, and where along the route. */
+export interface RoutePiece {
+  id: string;
+  startM: number;
+  endM: number;
 }
 
 export type RouteWarning =
@@ -122,6 +127,7 @@ export interface Route {
   /** What a skier would say: the legs, with scraps of a few metres folded into their neighbours. */
   steps: Leg[];
   junctions: Junction[];
+  pieces: RoutePiece[];
   warnings: RouteWarning[];
 }
 

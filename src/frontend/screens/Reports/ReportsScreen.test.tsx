@@ -16,6 +16,7 @@ import {
 import {CHAMOIS, CRETES, registerSkiers} from '../../../../testing/social';
 import {LANDMARKS} from '../../../importer/practice/landmarks';
 import {HOUR_MS, MINUTE_MS} from '../../../shared/time/durations';
+import {joinPistes} from '../../../shared/resort/joinPistes';
 
 const server = serverForTests();
 const TOO_SOON = /once every 30 minutes/;
@@ -137,7 +138,7 @@ test('a piste in two pieces is one in the filter, on the map and in the closed w
   const slopes = pkg.slopes.map(slope =>
     slope.id === 'w2' ? {...slope, name: 'Chamois', ref: null} : slope,
   );
-  app.resorts.store.setState({pkg: {...pkg, slopes}});
+  app.resorts.store.setState({pkg: {...pkg, slopes: joinPistes(slopes)}});
 
   await untilListed(['1 Chamois', 'Crêtes', '1 Chamois']);
   await press('Lifts', 'radio');

@@ -73,10 +73,10 @@ describe('junctions', () => {
   test('a narrow fork is announced on either branch', () => {
     const pistes = {Main, Branch: {via: 'fork left', difficulty: 'black'}};
     expect(down(pistes).junctions).toMatchObject([
-      {...atFork, action: 'stay', turn: 'keep_right', stepIndex: 0},
+      {...atFork, action: 'stay', turn: 'keep_right'},
     ]);
     expect(down(pistes, 'left').junctions).toMatchObject([
-      {...atFork, action: 'enter', turn: 'keep_left', stepIndex: 1},
+      {...atFork, action: 'enter', turn: 'keep_left'},
     ]);
   });
 
@@ -110,6 +110,34 @@ describe('junctions', () => {
     expect(junctions).toEqual([]);
   });
 
+  test('a fork onto a connector that the steps fold away says where it leads', () => {
+    const route = down({
+      Main: {via: 'top fork left'},
+      join: {via: 'fork near', name: ''},
+      Lower: {via: 'near foot'},
+    });
+    expect(waysOf(route.steps)).toEqual(['Main', 'Lower']);
+    expect(route.junctions).toMatchObject([{...atFork, action: 'enter'}]);
+    expect(wayAhead(route, route.junctions[0].atM)).toMatchObject({
+      leg: {slope: {id: 'join'}},
+      towards: {slope: {id: 'Lower'}},
+    });
+  });
+
+  test.each([0, 8])(
+    'a fork 25 m below a start %i m off the line is one',
+    east => {
+      const pistes = {Main, Branch: {via: 'fork left'}};
+      const pkg = sketchResort({points, pistes});
+      const {route} = plan(
+        pkg,
+        spotAt(east, points.fork[1] + 25),
+        spotAt(...points.foot),
+      );
+      expect(route.junctions).toMatchObject([{turn: 'keep_right'}]);
+    },
+  );
+
   test('boarding and leaving a lift are both announced', () => {
     const pkg = sketchResort({
       points,
@@ -118,8 +146,8 @@ describe('junctions', () => {
     });
     const {junctions} = plan(pkg, spotAt(0, 1200), spotAt(0, 1800)).route;
     expect(junctions).toMatchObject([
-      {action: 'enter', stepIndex: 1},
-      {action: 'alight', stepIndex: 2, turn: 'sharp_right'},
+      {action: 'enter'},
+      {action: 'alight', turn: 'sharp_right'},
     ]);
   });
 });

@@ -1,110 +1,175 @@
-import type {Line} from '../../geo/types';
+// Finds where a skier must choose or act. Forks and changes of way that lie within
+// one move of each other make one junction.
+
+import {courseDeg, gapM, pointBeyond, turnDeg} from '../../geo/lines';
+import type {Line, Vertex} from '../../geo/types';
 import {isHarder} from '../../resort/levels';
-import {edgesAt} from '../network/graph';
-import {isSameStretch} from './legs';
-import {courseDeg, pointBeyond, turnDeg} from '../../geo/lines';
-import {type Network, slopeOf} from '../network/network';
 import type {Stretch} from '../ends/stretch';
+import {edgesAt} from '../network/graph';
+import {type Network, slopeOf} from '../network/network';
 import type {Junction, Leg, Turn} from '../types';
+import {isSameStretch} from './legs';
+import {endOf, legToFollow, ONE_MOVE_M} from './ways';
 
 /** Courses are taken over this distance, so that a kink in the line is no turn. */
 const COURSE_M = 40;
-/** Forks closer together than this are one junction to a skier. */
-const CLUSTER_M = 40;
 /** A piste that starts at the end of a link this short forks from here. */
 const SHORT_LINK_M = 35;
 const TURN_DEG = 50;
 const SHARP_DEG = 130;
 /** A branch at a wider angle than this tempts nobody who is told nothing. */
 const TEMPTING_DEG = 60;
+const ROUNDING_M = 0.01;
+
+/** Where one stretch meets the next, with a branch or a new leg. */
+interface Joint {
+  atM: number;
+  /** In the route's line. */
+  index: number;
+  before: Leg;
+  after: Leg;
+  /** A point some way down each other piste that leaves from here. */
+  branches: Vertex[];
+}
 
 export function junctionsOf(
   network: Network,
   stretches: Stretch[],
-  steps: Leg[],
+  legs: Leg[],
 ): Junction[] {
   const {scale} = network;
-  const onRoute = new Set(stretches.map(({edge}) => edge));
-  const line: Line = [stretches[0]!.geometry[0]!];
-  const starts = stretches.map(({geometry}) => {
-    line.push(...geometry.slice(1));
-    return line.length - geometry.length;
-  });
+  const {line, joints} = layOut(network, stretches, legs);
+  const beyond = ({index}: Joint, metres: number) =>
+    pointBeyond(scale, line, index, metres);
+  const angleTo = (from: Joint, to: Vertex) =>
+    turnDeg(
+      courseDeg(scale, beyond(from, -COURSE_M), line[from.index]!),
+      courseDeg(scale, line[from.index]!, to),
+    );
+  const ownAngle = (joint: Joint) => angleTo(joint, beyond(joint, COURSE_M));
+  // At the line's first point there is no course yet to keep left or right of.
+  const rivalsAt = (joint: Joint): Vertex[] =>
+    joint.index > 0 && joint.branches.length > 0
+      ? joint.branches.filter(
+          branch =>
+            Math.abs(angleTo(joint, branch)) <
+            Math.max(TEMPTING_DEG, Math.abs(ownAngle(joint))),
+        )
+      : [];
 
   const junctions: Junction[] = [];
-  let [atM, stepIndex] = [0, 0];
-  for (let i = 1; i < stretches.length; i++) {
-    atM += stretches[i - 1]!.lengthM;
-    const isNewStep = (steps[stepIndex + 1]?.startM ?? Infinity) < atM + 0.01;
-    if (isNewStep) stepIndex++;
-    const step = steps[stepIndex]!;
-    if (!isNewStep && step.kind !== 'slope') continue;
+  const lastM = endOf(legs.at(-1)!) - ONE_MOVE_M;
+  const opening = legToFollow(legs, 0);
+  const notable = joints.filter(
+    joint =>
+      rivalsAt(joint).length > 0 ||
+      (joint.before !== joint.after &&
+        joint.atM > opening.startM + ROUNDING_M &&
+        !isMereContinuation(joint, ownAngle(joint))),
+  );
+  for (let i = 0; i < notable.length;) {
+    const first = notable[i]!;
+    const way = legToFollow(legs, first.atM);
+    const untilM =
+      way.kind === 'lift' ? way.startM + ROUNDING_M : first.atM + ONE_MOVE_M;
+    const move = [first];
+    for (i++; (notable[i]?.atM ?? Infinity) < untilM; i++)
+      move.push(notable[i]!);
+    if (first.atM > lastM && way.kind !== 'lift') break;
 
-    const {edge} = stretches[i - 1]!;
-    const branches =
-      edge < 0 ? [] : branchesAfter(network, edge, onRoute, step);
-    if (!isNewStep && branches.length === 0) continue;
-
-    const at = line[starts[i]!]!;
-    const behind = pointBeyond(scale, line, starts[i]!, -COURSE_M);
-    const angleTo = (way: Line, index: number) =>
-      turnDeg(
-        courseDeg(scale, behind, at),
-        courseDeg(scale, at, pointBeyond(scale, way, index, COURSE_M)),
-      );
-    const angle = angleTo(line, starts[i]!);
-    const rivals = branches
-      .map(branch => angleTo(network.edges[branch]!.geometry, 0))
-      .filter(
-        other => Math.abs(other) < Math.max(TEMPTING_DEG, Math.abs(angle)),
-      );
+    const angle = angleTo(first, beyond(move.at(-1)!, COURSE_M));
+    const rivals = move.flatMap(rivalsAt).map(to => angleTo(first, to));
+    const action = actionFor(first.before, way);
+    if (action === 'stay' && rivals.length === 0) continue;
     const turn = turnFor(angle, rivals);
-
-    const previous = steps[stepIndex - 1];
-    if (!isNewStep) {
-      const last = junctions.at(-1);
-      const endM = step.startM + step.lengthM;
-      const isApart =
-        atM - (last?.atM ?? 0) > CLUSTER_M && endM - atM > CLUSTER_M;
-      if (rivals.length > 0 && isApart) {
-        junctions.push({at, atM, turn, stepIndex, action: 'stay'});
-      }
-    } else if (previous?.kind === 'lift') {
-      junctions.push({at, atM, turn, stepIndex, action: 'alight'});
-    } else if (
-      branches.length > 0 ||
-      !isMereContinuation(previous, step, angle)
-    ) {
-      junctions.push({at, atM, turn, stepIndex, action: 'enter'});
-    }
+    junctions.push({at: line[first.index]!, atM: first.atM, turn, action});
   }
   return junctions;
 }
 
+function layOut(
+  network: Network,
+  stretches: Stretch[],
+  legs: Leg[],
+): {line: Line; joints: Joint[]} {
+  const onRoute = new Set(stretches.map(({edge}) => edge));
+  let line: Line = [];
+  const joints: Joint[] = [];
+  let [atM, legIndex] = [0, 0];
+  stretches.forEach((stretch, i) => {
+    const before = legs[legIndex]!;
+    if ((legs[legIndex + 1]?.startM ?? Infinity) < atM + ROUNDING_M) legIndex++;
+    const after = legs[legIndex]!;
+    const previous = stretches[i - 1];
+    const opens = previous
+      ? i === 1 && previous.edge < 0 && atM < ONE_MOVE_M
+      : true;
+    if (opens) line = approachTo(network, stretch);
+    if (previous && (before !== after || after.kind === 'slope')) {
+      const branches = branchesBetween(network, previous, stretch, onRoute);
+      if (before !== after || branches.length > 0) {
+        joints.push({atM, index: line.length - 1, before, after, branches});
+      }
+    }
+    line.push(...stretch.geometry.slice(1));
+    atM += stretch.lengthM;
+  });
+  return {line, joints};
+}
+
+/** Someone who starts part-way down a piste faces along it, whatever few steps bring them onto its line. */
+function approachTo({edges}: Network, {edge, geometry}: Stretch): Line {
+  const whole = edges[edge]?.geometry ?? [];
+  const next = whole.indexOf(geometry[1]!);
+  const isPart = whole[0] !== geometry[0];
+  return [...(isPart ? whole.slice(0, Math.max(0, next)) : []), geometry[0]!];
+}
+
+function actionFor(before: Leg, way: Leg): Junction['action'] {
+  if (before.kind === 'lift') return 'alight';
+  const isSame =
+    before.kind === 'slope' &&
+    way.kind === 'slope' &&
+    isSameStretch(before.slope, way.slope);
+  return isSame ? 'stay' : 'enter';
+}
+
 /** One piste runs into one that is no harder, with no other way to go. */
 function isMereContinuation(
-  previous: Leg | undefined,
-  step: Leg,
+  {before, after, branches}: Joint,
   angle: number,
 ): boolean {
   return (
-    previous?.kind === 'slope' &&
-    step.kind === 'slope' &&
-    !isHarder(step.slope.difficulty, previous.slope.difficulty) &&
+    branches.length === 0 &&
+    before.kind === 'slope' &&
+    after.kind === 'slope' &&
+    !isHarder(after.slope.difficulty, before.slope.difficulty) &&
     Math.abs(angle) < TURN_DEG
   );
 }
 
-/** The other pistes that leave from an edge's end, whatever their colour or status. */
-function branchesAfter(
+/** The other pistes that leave where two stretches meet, whatever their colour or status. */
+function branchesBetween(
   network: Network,
-  arrival: number,
+  arrival: Stretch,
+  departure: Stretch,
   onRoute: ReadonlySet<number>,
-  step: Leg,
-): number[] {
-  const {edges, head, tail, outgoing} = network;
-  return edgesAt(outgoing, head[arrival]!)
-    .filter(edge => !onRoute.has(edge) && head[edge] !== tail[arrival])
+): Vertex[] {
+  const {edges, head, tail, outgoing, scale} = network;
+  const isHere = (vertex?: Vertex) =>
+    vertex !== undefined && gapM(scale, vertex, departure.geometry[0]!) < 1;
+  const node = isHere(edges[arrival.edge]?.geometry.at(-1))
+    ? head[arrival.edge]!
+    : isHere(edges[departure.edge]?.geometry[0])
+      ? tail[departure.edge]!
+      : null;
+  if (node === null) return [];
+  const own =
+    edges[departure.edge]?.kind === 'slope' && slopeOf(network, departure.edge);
+  return edgesAt(outgoing, node)
+    .filter(
+      edge => edge !== departure.edge && head[edge] !== tail[arrival.edge],
+    )
     .flatMap(edge =>
       edges[edge]!.kind === 'link' && edges[edge]!.lengthM <= SHORT_LINK_M
         ? edgesAt(outgoing, head[edge]!)
@@ -112,14 +177,14 @@ function branchesAfter(
     )
     .filter(edge => {
       if (edges[edge]!.kind !== 'slope' || onRoute.has(edge)) return false;
-      const slope = slopeOf(network, edge);
       // A variant of the same piste that soon rejoins the route is no choice.
       return !(
-        step.kind === 'slope' &&
+        own &&
         edgesAt(outgoing, head[edge]!).some(next => onRoute.has(next)) &&
-        isSameStretch(slope, step.slope)
+        isSameStretch(slopeOf(network, edge), own)
       );
-    });
+    })
+    .map(edge => pointBeyond(scale, edges[edge]!.geometry, 0, COURSE_M));
 }
 
 function turnFor(angle: number, rivals: number[]): Turn {
