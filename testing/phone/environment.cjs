@@ -3,6 +3,9 @@ const {startStandIn} = require('../server/standIn.cjs');
 
 let standIn;
 
+// A worker with nothing left to do would first free its large heap, which takes longer than the half second that Jest waits.
+process.once('beforeExit', () => process.exit());
+
 /** React Native's environment. It outlives the test files, so it keeps the one stand-in server of a worker. */
 module.exports = class PhoneEnvironment extends NativeEnvironment {
   constructor(config, context) {

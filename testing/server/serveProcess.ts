@@ -6,6 +6,8 @@ export async function serveProcess(dataFolder, environment = {}) {
   const child = spawn(
     process.execPath,
     [
+      // Optimising PGlite's WebAssembly costs a short run more than it gives back.
+      '--liftoff-only',
       '--import',
       'tsx',
       'src/cli/main.ts',
