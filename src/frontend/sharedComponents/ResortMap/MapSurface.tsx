@@ -6,10 +6,12 @@ import {
   useState,
   type ReactElement,
 } from 'react';
+import {useIntl} from 'react-intl';
 import {StyleSheet} from 'react-native';
 import MapView, {PROVIDER_GOOGLE} from 'react-native-maps';
 import type {LatLng} from '../../../shared/geo/types';
 import {projectionOf, type Camera} from '../../../shared/scene/camera';
+import {featureAt} from '../../../shared/scene/featureAt';
 import {isSameView} from '../../../shared/scene/sceneInView';
 import type {MapFeature} from '../../../shared/scene/types';
 import {ZOOM} from '../../../shared/scene/zooms';
@@ -25,6 +27,7 @@ import {
 import {SceneLayers} from './phone/SceneLayers';
 import {SkierMarkers} from './phone/SkierMarkers';
 import type {SurfaceProps, SurfaceTraits} from './types';
+import {useScene} from './useScene';
 
 /** Google shades its terrain without raising it, and allows 45° only from about sector zoom. */
 export const SURFACE_TRAITS: SurfaceTraits = {tiltDeg: 40, hasRelief: false};
@@ -39,7 +42,8 @@ const MOVE_AFTER_MS = 35;
 export function MapSurface({
   ref,
   name,
-  scene,
+  pkg,
+  choices,
   overlay,
   pins,
   initialCamera,
@@ -51,6 +55,7 @@ export function MapSurface({
   onLongPress,
   onPinPress,
 }: SurfaceProps): ReactElement {
+  const scene = useScene(pkg, useIntl(), choices);
   const map = useRef<MapView>(null);
   const [camera, setCamera] = useState(initialCamera);
   const [isReady, setIsReady] = useState(false);
@@ -107,7 +112,8 @@ export function MapSurface({
 
   const tap = useStableCallback((at: LatLng, feature?: MapFeature) => {
     const {toScreen} = projectionOf(track.camera, viewport);
-    onTap({at, zoom: track.camera.zoom, toScreen}, feature);
+    const {zoom} = track.camera;
+    onTap(at, feature ?? featureAt(scene, {at, zoom, toScreen}));
   });
   const {top, bottom} = viewport;
   const mapPadding = useMemo(

@@ -1,202 +1,29 @@
-import 'maplibre-gl/dist/maplibre-gl.css';
-import {
-  Map as MapLibre,
-  setWorkerUrl,
-  type CameraOptions,
-  type GeoJSONSource,
-  type MapMouseEvent,
-} from 'maplibre-gl';
-import {
-  useEffect,
-  useImperativeHandle,
-  useLayoutEffect,
-  useRef,
-  useState,
-  type ReactElement,
-} from 'react';
-import type {LatLng} from '../../../shared/geo/types';
-import type {Camera} from '../../../shared/scene/camera';
-import type {Scene} from '../../../shared/scene/types';
-import {ZOOM} from '../../../shared/scene/zooms';
-import {useStableCallback} from '../../hooks/useStableCallback';
-import type {SourceName} from './browser/expressions';
-import {mapStyle} from './browser/mapStyle';
-import {canDraw, NoGraphics} from './browser/NoGraphics';
-import {PinMarker, SkierMarkers} from './browser/PageMarkers';
-import {serveRelief} from './browser/reliefProtocol';
-import {namesOf, toGeoJson} from './browser/sceneSources';
-import {TAPPABLE_LAYERS} from './browser/symbolLayers';
-import {addSprites} from './browser/symbolSprites';
-import {listenToTouches} from './browser/touches';
-import type {SurfaceProps, SurfaceTraits} from './types';
+import {setWorkerUrl} from 'maplibre-gl';
+import type {ReactElement} from 'react';
+import {useIntl} from 'react-intl';
+import {canDraw} from './browser/canDraw';
+import {SkierMarkers} from './browser/PageMarkers';
+import {ReliefMap} from './browser/ReliefMap';
+import {NoGraphics} from './NoGraphics';
+import type {SurfaceProps} from './types';
+import {useScene} from './useScene';
+import {useSkier} from './useSkier';
 
-export const SURFACE_TRAITS: SurfaceTraits = {tiltDeg: 48, hasRelief: true};
-
-/** Half of MapLibre's own, and still finer than a package's terrain. */
-const MESH_SIZE = 64;
+export {SURFACE_TRAITS} from './browser/traits';
 
 setWorkerUrl('/map-worker.js');
 
-function toOptions({
-  lat,
-  lng,
-  zoom,
-  bearingDeg,
-  pitchDeg,
-}: Camera): CameraOptions {
-  return {center: [lng, lat], zoom, bearing: bearingDeg, pitch: pitchDeg};
+function Skier(): ReactElement {
+  return <SkierMarkers skier={useSkier()} />;
 }
 
-function cameraOf(map: MapLibre): Camera {
-  const {lat, lng} = map.getCenter();
-  return {
-    lat,
-    lng,
-    zoom: map.getZoom(),
-    bearingDeg: (map.getBearing() + 360) % 360,
-    pitchDeg: map.getPitch(),
-  };
-}
-
-function useSource(map: MapLibre | null, name: SourceName, scene: Scene): void {
-  useEffect(() => {
-    if (!map) return;
-    const data = name === 'names' ? namesOf(scene) : toGeoJson(scene);
-    void map.getSource<GeoJSONSource>(name)?.setData(data);
-  }, [map, name, scene]);
-}
-
-/** The browser's renderer: MapLibre over the package's own relief. It takes the whole scene and thins it itself. */
-export function MapSurface({
-  ref,
-  name,
-  pkg,
-  scene,
-  overlay,
-  pins,
-  initialCamera,
-  viewport,
-  isAwake,
-  onCameraChange,
-  onGesture,
-  onTap,
-  onLongPress,
-  onPinPress,
-}: SurfaceProps): ReactElement {
-  const container = useRef<HTMLDivElement>(null);
-  const created = useRef<MapLibre>(null);
-  const lastCamera = useRef(initialCamera);
-  const [map, setMap] = useState<MapLibre | null>(null);
-  const [isDrawn, setIsDrawn] = useState(false);
-
-  const moveTo = useStableCallback((camera: Camera, duration: number) => {
-    const options = {
-      ...toOptions(camera),
-      padding: {top: viewport.top, bottom: viewport.bottom},
-    };
-    if (duration > 0 && isDrawn)
-      created.current?.easeTo({...options, duration});
-    else created.current?.jumpTo(options);
-  });
-  useImperativeHandle(ref, () => ({moveTo}), [moveTo]);
-
-  const tap = useStableCallback(
-    ({target, point, lngLat, originalEvent}: MapMouseEvent) => {
-      if (!map || originalEvent.target !== target.getCanvas()) return;
-      const key = target.queryRenderedFeatures(point, {
-        layers: TAPPABLE_LAYERS,
-      })[0]?.properties.key;
-      const mark = scene.marks.find(candidate => candidate.key === key);
-      const toScreen = ({lng, lat}: LatLng) => target.project([lng, lat]);
-      onTap(
-        {
-          at: mark ?? lngLat,
-          zoom: target.getZoom(),
-          toScreen,
-        },
-        mark?.feature,
-      );
-    },
-  );
-
-  useLayoutEffect(() => {
-    if (!canDraw()) return;
-    const relief = serveRelief(pkg);
-    const fresh = new MapLibre({
-      container: container.current!,
-      style: mapStyle(relief),
-      ...toOptions(lastCamera.current),
-      minZoom: ZOOM.least,
-      maxZoom: ZOOM.most,
-      maxPitch: 70,
-      attributionControl: false,
-      renderWorldCopies: false,
-      // A hidden page has no size, and a map that followed it there would be drawn afresh on its return.
-      trackResize: false,
-      fadeDuration: 0,
-      validateStyle: false,
-    });
-    created.current = fresh;
-    const isAlive = (): boolean => created.current === fresh;
-    const report = (isAtRest: boolean): void => {
-      lastCamera.current = cameraOf(fresh);
-      onCameraChange(lastCamera.current, isAtRest);
-    };
-    moveTo(lastCamera.current, 0);
-    fresh.on('movestart', ({originalEvent}) => originalEvent && onGesture());
-    fresh.on('wheel', onGesture);
-    fresh.on('move', () => report(false));
-    fresh.on('moveend', () => report(true));
-    fresh.once('style.load', async () => {
-      fresh.terrain.meshSize = MESH_SIZE;
-      await addSprites(fresh, isAlive);
-      if (!isAlive()) return;
-      setMap(fresh);
-      fresh.on('sourcedata', function awaitScene({sourceId, tile}) {
-        if (sourceId !== 'scene' || !tile) return;
-        fresh.off('sourcedata', awaitScene);
-        fresh.once('idle', () => setIsDrawn(true));
-      });
-    });
-    listenToTouches(fresh, {
-      onTap: tap,
-      onLongPress: point => onLongPress(fresh.unproject(point)),
-    });
-    return () => {
-      created.current = null;
-      setMap(null);
-      fresh.remove();
-      relief.close();
-    };
-  }, [pkg, moveTo, tap, onCameraChange, onGesture, onLongPress]);
-
-  const {width, height} = viewport;
-  useLayoutEffect(() => {
-    const {clientWidth = 0, clientHeight = 0} = container.current ?? {};
-    const canvas = created.current?.getCanvas();
-    const hasChanged =
-      canvas?.clientWidth !== clientWidth ||
-      canvas.clientHeight !== clientHeight;
-    if (isAwake && clientHeight > 0 && hasChanged) created.current?.resize();
-  }, [width, height, isAwake]);
-  useEffect(() => {
-    created.current?.getCanvas().setAttribute('aria-label', name);
-  }, [name, map]);
-  useSource(map, 'scene', scene);
-  useSource(map, 'names', scene);
-  useSource(map, 'overlay', overlay);
-
+/** The browser app's host of the relief renderer. */
+export function MapSurface({choices, ...props}: SurfaceProps): ReactElement {
+  const scene = useScene(props.pkg, useIntl(), choices);
   if (!canDraw()) return <NoGraphics />;
   return (
-    <div ref={container} data-testid="map" aria-busy={!isDrawn} style={FILL}>
-      {map &&
-        pins.map(pin => (
-          <PinMarker key={pin.id} map={map} pin={pin} onPress={onPinPress} />
-        ))}
-      {map && <SkierMarkers map={map} />}
-    </div>
+    <ReliefMap {...props} scene={scene}>
+      <Skier />
+    </ReliefMap>
   );
 }
-
-/** Isolated, so that the markers' stacking stays under the screen's controls. */
-const FILL = {position: 'absolute', inset: 0, isolation: 'isolate'} as const;

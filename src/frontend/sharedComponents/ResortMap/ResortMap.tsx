@@ -12,7 +12,6 @@ import {terrainHeightAt} from '../../../shared/package/terrain';
 import type {PoiCategory} from '../../../shared/resort/vocabulary';
 import type {Leg, Route} from '../../../shared/routing/types';
 import type {Camera} from '../../../shared/scene/camera';
-import {featureAt} from '../../../shared/scene/featureAt';
 import {overlayScene} from '../../../shared/scene/overlayScene';
 import type {MapFeature} from '../../../shared/scene/types';
 import {useRuntime} from '../../contexts/RuntimeContext';
@@ -25,7 +24,7 @@ import {MapSurface} from './MapSurface';
 import type {FollowMode, MapPin, SurfaceProps} from './types';
 import {useCameraRig} from './useCameraRig';
 import {useFollowing} from './useFollowing';
-import {useScene} from './useScene';
+import {useMapChoices} from './useMapChoices';
 
 const m = defineMessages({
   name: {id: 'map.name', defaultMessage: 'Map of {resort}'},
@@ -93,7 +92,7 @@ export function SteeredMap({
   const legsDone = legs.filter(
     leg => doneM > 0 && leg.startM + leg.lengthM <= doneM,
   ).length;
-  const scene = useScene(pkg, onlyCategory);
+  const choices = useMapChoices(onlyCategory);
   const overlay = useMemo(
     () => overlayScene(pkg, {legs, legsDone, selection}),
     [pkg, legs, legsDone, selection],
@@ -156,7 +155,7 @@ export function SteeredMap({
         ref={rig.attach}
         name={formatMessage(m.name, {resort: pkg.resort.name})}
         pkg={pkg}
-        scene={scene}
+        choices={choices}
         overlay={overlay}
         pins={allPins}
         initialCamera={initialCamera}
@@ -170,8 +169,8 @@ export function SteeredMap({
           rig.release();
           handlers.onFollowEnd?.();
         })}
-        onTap={useStableCallback((tap, feature) =>
-          handlers.onTap?.(spotAt(tap.at), feature ?? featureAt(scene, tap)),
+        onTap={useStableCallback((at, feature) =>
+          handlers.onTap?.(spotAt(at), feature),
         )}
         onLongPress={useStableCallback(at =>
           handlers.onLongPress?.(spotAt(at)),

@@ -1,8 +1,8 @@
 import type {ReactElement, Ref} from 'react';
-import type {LatLng} from '../../../shared/geo/types';
+import type {Fix, LatLng} from '../../../shared/geo/types';
 import type {ResortPackage} from '../../../shared/resort/model';
+import type {SceneChoices} from '../../../shared/scene/buildScene';
 import type {Camera, Viewport} from '../../../shared/scene/camera';
-import type {Tap} from '../../../shared/scene/featureAt';
 import type {MapFeature, Scene} from '../../../shared/scene/types';
 import type {PinLook} from '../../images/symbolName';
 
@@ -19,6 +19,18 @@ export interface MapPin extends LatLng {
   renderSheet?: (onClose: () => void) => ReactElement;
 }
 
+export interface Skier {
+  fix: Fix;
+  symbol: 'skier' | 'skier_old';
+  headingDeg: number | null;
+  name: string;
+  /** Written under a pretend dot. */
+  tag: string | null;
+}
+
+/** What the user and the server have settled about the scene. It is plain data. */
+export type MapChoices = Omit<SceneChoices, 'formatHeight'>;
+
 export type FollowMode = 'position' | 'heading';
 
 export interface SurfaceHandle {
@@ -31,7 +43,7 @@ export interface SurfaceProps {
   ref: Ref<SurfaceHandle>;
   name: string;
   pkg: ResortPackage;
-  scene: Scene;
+  choices: MapChoices;
   overlay: Scene;
   pins: readonly MapPin[];
   initialCamera: Camera;
@@ -40,8 +52,7 @@ export interface SurfaceProps {
   isAwake: boolean;
   onCameraChange: (camera: Camera, isAtRest: boolean) => void;
   onGesture: () => void;
-  /** With the feature, where the touch landed on its symbol. */
-  onTap: (tap: Tap, feature?: MapFeature) => void;
+  onTap: (at: LatLng, feature: MapFeature | null) => void;
   onLongPress: (at: LatLng) => void;
   onPinPress: (pin: MapPin) => void;
 }

@@ -1,7 +1,7 @@
 import {defineMessages, useIntl} from 'react-intl';
-import type {Fix} from '../../../shared/geo/types';
 import {headingOf, isOldFix} from '../../runtime/position/gpsState';
 import {useWatchedPosition} from '../../hooks/useWatchedPosition';
+import type {Skier} from './types';
 
 const m = defineMessages({
   fresh: {id: 'map.skier.fresh', defaultMessage: 'Your position'},
@@ -9,15 +9,6 @@ const m = defineMessages({
   pretend: {id: 'map.skier.pretend', defaultMessage: 'Your position, pretend'},
   pretendTag: {id: 'map.skier.pretendTag', defaultMessage: 'Pretend'},
 });
-
-interface Skier {
-  fix: Fix;
-  symbol: 'skier' | 'skier_old';
-  headingDeg: number | null;
-  name: string;
-  /** Written under a pretend dot. */
-  tag: string | null;
-}
 
 /** The blue dot. Only the component that draws it may use this, since it changes with every fix. */
 export function useSkier(): Skier | null {

@@ -1,5 +1,7 @@
 import {Marker, type Map as MapLibre, type MarkerOptions} from 'maplibre-gl';
 import {
+  createContext,
+  useContext,
   useEffect,
   useRef,
   useState,
@@ -15,10 +17,12 @@ import {artUri, SYMBOL_ART} from '../../../images/symbolArt';
 import type {SymbolName} from '../../../images/symbolName';
 import {mapColours} from '../../../lib/mapTheme';
 import {colours, HEADING_FONT, shadows, size} from '../../../lib/theme';
-import type {MapPin} from '../types';
-import {useSkier} from '../useSkier';
+import type {MapPin, Skier} from '../types';
 
 // Pins and the skier are elements of the page: screen readers find them, and they move without the map being drawn again.
+
+/** The map, once it can take markers. */
+export const MapContext = createContext<MapLibre | null>(null);
 
 interface PlacedProps extends LatLng {
   map: MapLibre;
@@ -98,9 +102,13 @@ function AccuracyRing({
   return <div ref={ring} data-testid="accuracy" style={styles.ring} />;
 }
 
-export function SkierMarkers({map}: {map: MapLibre}): ReactElement | null {
-  const skier = useSkier();
-  if (!skier) return null;
+export function SkierMarkers({
+  skier,
+}: {
+  skier: Skier | null;
+}): ReactElement | null {
+  const map = useContext(MapContext);
+  if (!map || !skier) return null;
   const {fix, symbol, headingDeg, name, tag} = skier;
   const place = {map, lat: fix.lat, lng: fix.lng};
   return (

@@ -2,6 +2,7 @@ import {Fragment, memo, useMemo, type ReactElement} from 'react';
 import type {Camera} from '../../../../shared/scene/camera';
 import {sceneInView} from '../../../../shared/scene/sceneInView';
 import {shortened} from '../../../../shared/scene/labels';
+import type {Scene} from '../../../../shared/scene/types';
 import type {SurfaceProps} from '../types';
 import {MARKER_ORDER} from './google';
 import {IconMarker, type MarkerTap} from './IconMarker';
@@ -10,8 +11,9 @@ import {TextMarker} from './TextMarker';
 
 interface Props extends Pick<
   SurfaceProps,
-  'scene' | 'overlay' | 'pins' | 'viewport' | 'onPinPress'
+  'overlay' | 'pins' | 'viewport' | 'onPinPress'
 > {
+  scene: Scene;
   camera: Camera;
   onTap: MarkerTap;
 }

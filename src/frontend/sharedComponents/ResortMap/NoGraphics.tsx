@@ -1,27 +1,16 @@
 import type {ReactElement} from 'react';
 import {defineMessages, useIntl} from 'react-intl';
 import {StyleSheet, View} from 'react-native';
-import {space} from '../../../lib/theme';
-import {Banner} from '../../Banner';
+import {space} from '../../lib/theme';
+import {Banner} from '../Banner';
 
 const m = defineMessages({
   text: {
     id: 'map.noGraphics',
     defaultMessage:
-      'This browser cannot draw the map, which needs WebGL 2. Search, Nearby and routes still work.',
+      'This device cannot draw the map, which needs WebGL 2. Search, Nearby and routes still work.',
   },
 });
-
-let hasWebGl: boolean | undefined;
-
-export function canDraw(): boolean {
-  if (hasWebGl === undefined) {
-    const context = document.createElement('canvas').getContext('webgl2');
-    hasWebGl = context !== null;
-    context?.getExtension('WEBGL_lose_context')?.loseContext();
-  }
-  return hasWebGl;
-}
 
 export function NoGraphics(): ReactElement {
   return (
