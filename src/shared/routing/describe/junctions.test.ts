@@ -1,5 +1,6 @@
 import {plan, waysOf} from '../../../../testing/routeChecks';
 import {sketchResort, spotAt} from '../../../../testing/sketchResort';
+import {wayAhead} from './ways';
 
 // Skiing south, the skier's left is the east.
 const points = {

@@ -51,8 +51,14 @@ export function wayAhead(
   const needsGoal =
     leg.kind === 'walk' || (leg.kind === 'slope' && !hasSign(leg.slope));
   const later = needsGoal ? legs.slice(legs.indexOf(leg) + 1) : [];
+  // Walks that follow each other are one to whoever walks them.
+  const afterWalks = later.find(({kind}) => kind !== 'walk');
+  const endM =
+    leg.kind === 'walk'
+      ? (afterWalks?.startM ?? endOf(legs.at(-1)!))
+      : endOf(leg);
   return {
-    leg: {...leg, startM, lengthM: endOf(leg) - startM},
+    leg: {...leg, startM, lengthM: endM - startM},
     towards: later.find(isGoal) ?? null,
   };
 }
