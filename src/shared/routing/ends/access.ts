@@ -25,6 +25,7 @@ export function accessesAt(
   point: Vertex,
   found: Projection[],
   offNetworkM: number,
+  isHigh: boolean,
 ): Access[] {
   const accesses = new Map<number, Access>();
   for (const projection of found) {
@@ -34,8 +35,8 @@ export function accessesAt(
     );
     const key = edge < 0 ? ~tail : edge;
     if (accesses.has(key)) continue;
-    const outward = walkBetween(network, point, reached, offNetworkM);
-    const inward = walkBetween(network, reached, point, offNetworkM);
+    const outward = walkBetween(network, point, reached, offNetworkM, isHigh);
+    const inward = walkBetween(network, reached, point, offNetworkM, isHigh);
     accesses.set(key, {edge, position, share, tail, head, outward, inward});
   }
   return [...accesses.values()].sort(

@@ -8,12 +8,18 @@ import type {Filter, Projection} from '../network/edgeIndex';
 import {groundHeightAt, ON_PISTE_M} from '../network/groundHeight';
 import {type Network, pistesNear} from '../network/network';
 import type {SkierSpot, RouteRefusal, WhichEnd} from '../types';
-import {isEvenGround, isWalkable, MAX_WALK_M} from './walks';
+import {type Setting, settingOf} from './villages';
+import {
+  isEvenGround,
+  isWalkable,
+  MAX_VILLAGE_WALK_M,
+  MAX_WALK_M,
+} from './walks';
 
 const WALK_RADII_M = [50, 150, 400, MAX_WALK_M];
 const DISTANT_RADII_M = [2000, 4000, 8000, 64_000];
-/** With no piste this close, a place counts as part of a village. */
-const VILLAGE_M = 150;
+/** With no piste this close, a skier is on foot anyway, and will go further for a lift. */
+const ON_FOOT_M = 150;
 /** From the middle of a piste, a longer walk would be a traverse over open mountain. */
 const TRAVERSE_M = 300;
 
@@ -27,12 +33,13 @@ export interface Place {
   accesses: Access[];
   /** The distance to the network, whatever its height. Infinite outside the ski area. */
   offNetworkM: number;
-  isVillage: boolean;
+  isOnFoot: boolean;
+  setting: Setting;
   /** On the network, with no station close by. */
   isMidPiste: boolean;
 }
 
-interface Surroundings extends Pick<Place, 'point' | 'isVillage'> {
+interface Surroundings extends Pick<Place, 'point' | 'isOnFoot' | 'setting'> {
   /** The network's closest points, whatever their height. */
   closest: Projection[];
 }
@@ -49,12 +56,13 @@ export function placeOf(network: Network, spot: SkierSpot): Place {
   const offNetworkM = nearest?.distanceM ?? Infinity;
   const heightM = groundHeightAt(network, spot, closest);
   const point: Vertex = [spot.lng, spot.lat, heightM];
-  const isVillage =
-    offNetworkM > VILLAGE_M ||
+  const isOnFoot =
+    offNetworkM > ON_FOOT_M ||
     (network.edges[nearest!.edge]!.kind !== 'slope' &&
-      pistesNear(network, spot, VILLAGE_M).length === 0);
+      pistesNear(network, spot, ON_FOOT_M).length === 0);
 
-  const surroundings = {point, closest, isVillage};
+  const setting = settingOf(network, point);
+  const surroundings = {point, closest, isOnFoot, setting};
   const found = sensiblePoints(network, surroundings);
   const isMidPiste =
     offNetworkM <= ON_PISTE_M &&
@@ -73,8 +81,14 @@ export function placeOf(network: Network, spot: SkierSpot): Place {
       ),
     );
   }
-  const accesses = accessesAt(network, point, found, offNetworkM);
-  return {point, accesses, offNetworkM, isVillage, isMidPiste};
+  const accesses = accessesAt(
+    network,
+    point,
+    found,
+    offNetworkM,
+    setting === 'mountain',
+  );
+  return {point, accesses, offNetworkM, isOnFoot, setting, isMidPiste};
 }
 
 export function whyOutOfReach(
@@ -115,7 +129,7 @@ function around(
 /** The nearest point within a walk, and those not much further. People will go further for a lift. */
 function sensiblePoints(
   network: Network,
-  {point, closest, isVillage}: Surroundings,
+  {point, closest, isOnFoot, setting}: Surroundings,
   accepts: (edge: number) => boolean = () => true,
 ): Projection[] {
   const spot = vertexSpot(point);
@@ -134,11 +148,23 @@ function sensiblePoints(
       : firstFound(WALK_RADII_M, radiusM =>
           around(network, spot, radiusM, filter).filter(isEven),
         );
-  if (!nearest) return [];
+  const acrossVillage =
+    isOnFoot && setting === 'village'
+      ? network.stations
+          .within(spot, MAX_VILLAGE_WALK_M, {
+            accepts,
+            fits: (distanceM, heightM) =>
+              distanceM > MAX_WALK_M &&
+              isWalkable(distanceM, heightM - point[2], true),
+          })
+          .filter(to => settingOf(network, to.point) === 'village')
+      : [];
+  if (!nearest) return acrossVillage.filter(isEven);
   const toPistesM = nearest.distanceM * 1.5 + 25;
-  const toStationsM = isVillage ? MAX_WALK_M : nearest.distanceM * 3 + 100;
+  const toStationsM = isOnFoot ? MAX_WALK_M : nearest.distanceM * 3 + 100;
   return [
     ...network.ground.within(spot, Math.min(MAX_WALK_M, toPistesM), filter),
     ...network.stations.within(spot, Math.min(MAX_WALK_M, toStationsM), filter),
+    ...acrossVillage,
   ].filter(isEven);
 }

@@ -7,6 +7,7 @@ import {partStretch, type Stretch, totalMs, walkStretch} from './stretch';
 import {
   isEvenGround,
   isWalkable,
+  MAX_VILLAGE_WALK_M,
   replacesPiste,
   type Walk,
   walkBetween,
@@ -53,13 +54,20 @@ export function directWalk(
   from: Place,
   to: Place,
 ): Walk | null {
-  if (from.offNetworkM + to.offNetworkM === Infinity) return null;
   const lengthM = gapM(network.scale, from.point, to.point);
-  if (!isWalkable(lengthM, to.point[2] - from.point[2])) return null;
+  if (lengthM > MAX_VILLAGE_WALK_M) return null;
+  const isInVillage = from.setting === 'village' && to.setting === 'village';
+  if (!isWalkable(lengthM, to.point[2] - from.point[2], isInVillage))
+    return null;
+  const offNetworkM = from.offNetworkM + to.offNetworkM;
+  if (offNetworkM === Infinity) return null;
   const isSensible =
-    lengthM <= NEXT_DOOR_M + 3 * (from.offNetworkM + to.offNetworkM) ||
-    ((from.isVillage || to.isVillage) && !from.isMidPiste && !to.isMidPiste);
+    lengthM <= NEXT_DOOR_M + 3 * offNetworkM ||
+    ((isInVillage || from.isOnFoot || to.isOnFoot) &&
+      !from.isMidPiste &&
+      !to.isMidPiste);
+  const isHigh = from.setting === 'mountain' || to.setting === 'mountain';
   return isSensible && isEvenGround(network, from.point, to.point)
-    ? walkBetween(network, from.point, to.point, 0)
+    ? walkBetween(network, from.point, to.point, 0, isHigh)
     : null;
 }

@@ -11,10 +11,12 @@ export interface Stretch {
   geometry: Line;
   lengthM: number;
   ms: number;
+  /** A long walk off the pistes, high on the mountain. */
+  isExposed?: boolean;
 }
 
-export function walkStretch({from, to, lengthM, ms}: Walk): Stretch {
-  return {edge: -1, geometry: [from, to], lengthM, ms};
+export function walkStretch({from, to, lengthM, ms, isExposed}: Walk): Stretch {
+  return {edge: -1, geometry: [from, to], lengthM, ms, isExposed};
 }
 
 export function edgeStretch({network, costs}: Rules, edge: number): Stretch {

@@ -9,6 +9,10 @@ import {walkMs} from '../network/pace';
 import {allows, type Rules} from '../search/rules';
 
 export const MAX_WALK_M = 1000;
+/** On the level, from one part of a village to another. */
+export const MAX_VILLAGE_WALK_M = 2000;
+/** High on the mountain, a longer walk off the pistes may cross cliffs or a glacier. */
+const EXPOSED_M = 300;
 
 /** Points closer than this differ only by rounding. */
 export const NO_DISTANCE_M = 1;
@@ -34,12 +38,22 @@ export interface Walk {
   to: Vertex;
   lengthM: number;
   ms: number;
+  /** Long, and high on the mountain. */
+  isExposed: boolean;
   /** At its ends and at points along it, the piste edges whose work it does. Found when first asked for. */
   pistes: number[][] | undefined;
 }
 
-export function isWalkable(lengthM: number, riseM: number): boolean {
-  return lengthM <= MAX_WALK_M && Math.abs(riseM) <= 15 + lengthM / 10;
+export function isWalkable(
+  lengthM: number,
+  riseM: number,
+  isInVillage = false,
+): boolean {
+  return lengthM <= MAX_WALK_M
+    ? Math.abs(riseM) <= 15 + lengthM / 10
+    : isInVillage &&
+        lengthM <= MAX_VILLAGE_WALK_M &&
+        Math.abs(riseM) <= 15 + lengthM / 25;
 }
 
 /** `unavoidableM` is the distance to the network, which is walked whatever the route. */
@@ -48,11 +62,13 @@ export function walkBetween(
   from: Vertex,
   to: Vertex,
   unavoidableM: number,
+  isHigh: boolean,
 ): Walk {
   const lengthM = gapM(network.scale, from, to);
   const pistes = lengthM <= unavoidableM + STEPS_M ? [] : undefined;
   const ms = lengthM < NO_DISTANCE_M ? 0 : walkMs(lengthM);
-  return {from, to, lengthM, ms, pistes};
+  const isExposed = isHigh && lengthM > EXPOSED_M;
+  return {from, to, lengthM, ms, isExposed, pistes};
 }
 
 /** False where a ridge or a gorge lies between two points, however well their heights match. */

@@ -19,6 +19,7 @@ import {
   type MainNetwork,
 } from './graph';
 import {scaleAt, type Scale} from '../../geo/lines';
+import {SpatialIndex} from '../../geo/SpatialIndex';
 import {edgeMs} from './pace';
 import {traitsOf} from './traits';
 
@@ -39,9 +40,13 @@ export interface Network extends Graph {
   rides: EdgeIndex;
   /** Each ride's two ends, as lines of no length. */
   stations: EdgeIndex;
+  /** Built when first needed. */
+  pois?: SpatialIndex<Poi>;
   mainNetwork: MainNetwork;
   costsByLevel: Partial<Record<Level, Int32Array>>;
 }
+
+const SAME_POINT_M = 0.1;
 
 const networks = new WeakMap<ResortPackage, Network>();
 
@@ -118,10 +123,14 @@ export function pistesNear(
 }
 
 /** The place at these very coordinates, if there is one. */
-export function poiAt({pkg}: Network, {lat, lng}: LatLng): Poi | undefined {
-  return pkg.pois.find(
-    poi => Math.abs(poi.lat - lat) < 1e-6 && Math.abs(poi.lng - lng) < 1e-6,
+export function poiAt(network: Network, {lat, lng}: LatLng): Poi | undefined {
+  const {pkg, scale} = network;
+  network.pois ??= new SpatialIndex(
+    pkg.pois,
+    poi => [[poi.lng, poi.lat]],
+    scale,
   );
+  return network.pois.near([[lng, lat]], SAME_POINT_M)[0];
 }
 
 export function liftOf(network: Network, edge: number): Lift {
