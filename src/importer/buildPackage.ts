@@ -36,7 +36,7 @@ export function buildPackage(
   const sources = readSources(files);
   const normalised = normalise(facts, sources);
   const {model, pois, terrain, leftOut} = addHeights(normalised, sources.tiles);
-  const {slopes, lifts, edges, notes} = buildNetwork(model);
+  const {slopes, lifts, edges, notes} = buildNetwork(model, terrain);
   const {resort, skippedRows} = normalised;
   const {landmarks, origins} = findLandmarks(
     sources.maps.flatMap(map => map.features),

@@ -2,7 +2,7 @@
 
 import {scaleAt} from '../../shared/geo/lines';
 import {joinPistes} from '../../shared/resort/joinPistes';
-import type {ResortPackage} from '../../shared/resort/model';
+import type {ResortPackage, Terrain} from '../../shared/resort/model';
 import type {SourceModel} from '../sourceModel';
 import {addAreaJoins} from './areaJoins';
 import {cutCableStretches} from './cableStretches';
@@ -10,6 +10,7 @@ import {addCheckedWalks} from './checkedWalks';
 import {shareCrossings} from './crossings';
 import {toEdges} from './edges';
 import {Ground, isRouted} from './Ground';
+import {addLevelLinks} from './levelLinks';
 import {joinLiftPieces} from './liftPieces';
 import {planLift} from './lifts';
 import {addLongLinks} from './longLinks';
@@ -30,7 +31,7 @@ export interface Network extends Pick<
 }
 
 /** Builds the slopes, lifts and routing graph of one resort. The same model always gives the same network. */
-export function buildNetwork(model: SourceModel): Network {
+export function buildNetwork(model: SourceModel, terrain?: Terrain): Network {
   const {resortId} = model;
   const scale = scaleAt(middleLatitude(model));
   const mesh = new Mesh(scale);
@@ -54,14 +55,17 @@ export function buildNetwork(model: SourceModel): Network {
     rides.forEach(ride => mesh.addRide(lift.id, ride));
 
   const ground = new Ground(mesh, runs);
+  const firstChecked = mesh.steps.length;
   const walkNotes = addCheckedWalks(mesh, ground, model.links);
   const firstUnchecked = mesh.steps.length;
+  const checked = mesh.steps.slice(firstChecked);
   addShortLinks(mesh, ground, tracks);
   addTowWalks(mesh, ground, lifts);
   addAreaJoins(mesh, ground, tracks);
   addLongLinks(mesh, ground);
   // A checked walk that is one-way is meant to be.
   addTransfers(mesh, ground, new Set(mesh.steps.slice(firstUnchecked)));
+  addLevelLinks(mesh, ground, checked, terrain);
 
   // Slopes take on the junctions, so that their edges are slices of them.
   for (const {slope, nodes} of tracks) {

@@ -1,8 +1,9 @@
 import type {Line} from '../../shared/geo/types';
+import {isHarder} from '../../shared/resort/levels';
 import type {Slope} from '../../shared/resort/model';
 import {dropAcross, gapAt, type Gap} from './gaps';
 import {isRouted, type Ground} from './Ground';
-import {makesLongClimb, type Mesh, type MeshNode} from './Mesh';
+import {makesLongClimb, type Mesh, type MeshNode, type Step} from './Mesh';
 import {cheapestWays, reachable} from './search';
 
 /** The length stays a metre short, so that it is within 300 m by any map projection. */
@@ -15,6 +16,11 @@ const PISTE_DETOUR_M = 1000;
 /** Ground that nobody has checked is walked where it is easy, and steeper only if nothing else leads on. */
 export const WALK_GRADIENT = {easy: 0.2, lastResort: 0.3};
 const HEIGHT_NOISE_M = 4;
+const LEVEL_M = 10;
+/** A link is needless if the walk is hardly longer without it. */
+const DETOUR = {factor: 1.5, extraM: 30};
+/** A metre of skiing takes about as long as this much walking. */
+const SKIING_COST = 0.25;
 
 export function isWithinLimits(gap: Gap): boolean {
   const dropM = dropAcross(gap);
@@ -32,6 +38,35 @@ export function isWalkable(gap: Gap, gradient: number): boolean {
     isWithinLimits(gap) &&
     Math.abs(dropAcross(gap)) <= steepestM
   );
+}
+
+export function isLevel(gap: Gap): boolean {
+  return (
+    Math.abs(dropAcross(gap)) <= LEVEL_M && isWalkable(gap, WALK_GRADIENT.easy)
+  );
+}
+
+/** Whether a beginner may take it without a lift. */
+export function isEasy({kind, difficulty}: Step): boolean {
+  return kind !== 'lift' && !(difficulty && isHarder(difficulty, 'blue'));
+}
+
+/** Whether the steps that count already lead across the gap, with hardly more effort than a link. */
+export function hasNearlySameWay(
+  {from, to, lengthM}: Gap,
+  counts: (step: Step) => boolean,
+): boolean {
+  return cheapestWays(
+    from,
+    node =>
+      node.leaving
+        .filter(counts)
+        .map(step => [
+          step.to,
+          step.lengthM * (step.kind === 'slope' ? SKIING_COST : 1),
+        ]),
+    lengthM * DETOUR.factor + DETOUR.extraM,
+  ).has(to);
 }
 
 function isDescent(gap: Gap): boolean {

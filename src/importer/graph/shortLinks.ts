@@ -2,7 +2,13 @@ import type {Slope} from '../../shared/resort/model';
 import {ends, groupBy, least} from '../lists';
 import {gapAt, isSkied, looseEnds, shortestFirst, type Gap} from './gaps';
 import type {Ground} from './Ground';
-import {coveredPiste, isWalkable, tryLink, WALK_GRADIENT} from './linkRules';
+import {
+  coveredPiste,
+  hasNearlySameWay,
+  isWalkable,
+  tryLink,
+  WALK_GRADIENT,
+} from './linkRules';
 import {
   hasRide,
   HEADINGS,
@@ -13,17 +19,12 @@ import {
   type MeshNode,
   type Track,
 } from './Mesh';
-import {cheapestWays} from './search';
 
 const LOOSE_END_REACH_M = 35;
 export const STATION_REACH_M = 80;
 export const NEXT_STATION_REACH_M = 150;
 /** A link goes this much further to land on a junction, rather than make a new one. */
 const JUNCTION_PULL_M = 12;
-/** A link is needless if the walk is hardly longer without it. */
-const DETOUR = {factor: 1.5, extraM: 30};
-/** A metre of skiing takes about as long as this much walking. */
-const SKIING_COST = 0.25;
 
 interface Candidate extends Gap {
   /** The pistes at the link's ends. */
@@ -113,7 +114,7 @@ function pisteLinks(
 
 /** Only the link's own pistes count as another way, since any other may be closed. */
 function isNeedless(
-  {from, to, lengthM}: Gap,
+  gap: Gap,
   own: Slope[],
   slopes: Map<string, Slope>,
 ): boolean {
@@ -128,15 +129,5 @@ function isNeedless(
       )
     );
   };
-  return cheapestWays(
-    from,
-    node =>
-      node.leaving
-        .filter(step => isOpenWithLink(step.refId))
-        .map(step => [
-          step.to,
-          step.lengthM * (step.kind === 'slope' ? SKIING_COST : 1),
-        ]),
-    lengthM * DETOUR.factor + DETOUR.extraM,
-  ).has(to);
+  return hasNearlySameWay(gap, step => isOpenWithLink(step.refId));
 }

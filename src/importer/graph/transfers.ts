@@ -1,13 +1,11 @@
-import {isHarder} from '../../shared/resort/levels';
 import {pairs} from '../lists';
-import {dropAcross, gapAt, shortestFirst, type Gap} from './gaps';
+import {gapAt, shortestFirst, type Gap} from './gaps';
 import type {Ground} from './Ground';
-import {isWalkable, LINK_LIMIT, tryLink, WALK_GRADIENT} from './linkRules';
+import {isEasy, isLevel, LINK_LIMIT, tryLink} from './linkRules';
 import {hasRide, isStation, type Mesh, type MeshNode, type Step} from './Mesh';
 import {cheapestWays, reachable, wayTo} from './search';
 import {STATION_REACH_M} from './shortLinks';
 
-const LEVEL_M = 10;
 /** A metre of new link counts as this many, so that the ways already there are preferred. */
 const NEW_LINK_COST = 2;
 const LONGEST_TRANSFER_M = 1000;
@@ -71,18 +69,8 @@ function rides({leaving}: MeshNode, exit: MeshNode): boolean {
   return leaving.some(step => step.kind === 'lift' && step.to === exit);
 }
 
-function isLevel(gap: Gap): boolean {
-  return (
-    Math.abs(dropAcross(gap)) <= LEVEL_M && isWalkable(gap, WALK_GRADIENT.easy)
-  );
-}
-
-/** What a beginner may take without a lift. */
 function easySteps({leaving}: MeshNode): Step[] {
-  return leaving.filter(
-    ({kind, difficulty}) =>
-      kind !== 'lift' && !(difficulty && isHarder(difficulty, 'blue')),
-  );
+  return leaving.filter(isEasy);
 }
 
 function easyNeighbours(node: MeshNode): MeshNode[] {

@@ -1,4 +1,4 @@
-import type {LatLng} from '../geo/types';
+import type {LatLng, LngLat} from '../geo/types';
 import type {Terrain} from '../resort/model';
 import {type NumberReader, NumberWriter} from './numbers';
 import {corrupt, PackageError} from './PackageError';
@@ -14,6 +14,20 @@ export function terrainHeightAt(terrain: Terrain, {lat, lng}: LatLng): number {
   const upper = heightAlong(heights, Math.floor(y) * columns + x);
   const lower = heightAlong(heights, Math.ceil(y) * columns + x);
   return upper + (lower - upper) * (y % 1);
+}
+
+/** How far the ground between two points rises above, or sinks below, the straight line between them. */
+export function groundBulgeM(terrain: Terrain, a: LngLat, b: LngLat): number {
+  const heightAt = (share: number) =>
+    terrainHeightAt(terrain, {
+      lng: a[0] + (b[0] - a[0]) * share,
+      lat: a[1] + (b[1] - a[1]) * share,
+    });
+  const start = heightAt(0);
+  const end = heightAt(1);
+  const bulgeAt = (share: number) =>
+    Math.abs(heightAt(share) - start - (end - start) * share);
+  return Math.max(bulgeAt(0.25), bulgeAt(0.5), bulgeAt(0.75));
 }
 
 function heightAlong(heights: Int16Array, index: number): number {

@@ -1,6 +1,6 @@
 import {vertexSpot} from '../../geo/measure';
 import type {Vertex} from '../../geo/types';
-import {terrainHeightAt} from '../../package/terrain';
+import {groundBulgeM} from '../../package/terrain';
 import type {Projection} from '../network/edgeIndex';
 import {ON_PISTE_M} from '../network/groundHeight';
 import {courseAt, courseDeg, gapM, pointAt, turnDeg} from '../../geo/lines';
@@ -74,16 +74,12 @@ export function walkBetween(
 /** False where a ridge or a gorge lies between two points, however well their heights match. */
 export function isEvenGround(network: Network, a: Vertex, b: Vertex): boolean {
   const lengthM = gapM(network.scale, a, b);
-  if (lengthM < TERRAIN_FROM_M) return true;
-  const heightAt = (share: number) =>
-    terrainHeightAt(network.pkg.terrain, {
-      lng: a[0] + (b[0] - a[0]) * share,
-      lat: a[1] + (b[1] - a[1]) * share,
-    });
-  const start = heightAt(0);
-  const end = heightAt(1);
-  return QUARTERS.every(share =>
-    isWalkable(lengthM / 2, heightAt(share) - start - (end - start) * share),
+  return (
+    lengthM < TERRAIN_FROM_M ||
+    isWalkable(
+      Math.min(lengthM, MAX_WALK_M) / 2,
+      groundBulgeM(network.pkg.terrain, a, b),
+    )
   );
 }
 
