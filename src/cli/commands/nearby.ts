@@ -1,6 +1,7 @@
 import type {Command} from 'commander';
 import type {NearbyOrder, NearbyRow} from '../../shared/nearby/types';
 import {localClock, localMinutes} from '../../shared/time/localTime';
+import type {ResortInfo} from '../../shared/resort/model';
 import {POI_CATEGORIES, type PoiCategory} from '../../shared/resort/vocabulary';
 import {isLate} from '../../shared/routing/network/liftHours';
 import {MINUTE_MS} from '../../shared/time/durations';
@@ -12,6 +13,7 @@ import {
 import {
   briefRefusal,
   describeOutside,
+  describeStranding,
   formatDistance,
 } from '../routing/wording';
 import {CommandError, EXIT_CODE} from '../support/errors';
@@ -44,10 +46,21 @@ export function addNearbyCommand(program: Command): void {
       const {whereReader} = await import('../routing/where');
       const {listNearby, orderRows} =
         await import('../../shared/nearby/listNearby');
+      const {listNotes} = await import('../../shared/nearby/listNotes');
+      const {openOnArrival} = await import('../../shared/nearby/arrivalHours');
+      const {loadOpeningHours} =
+        await import('../../shared/nearby/openingHours');
       const pkg = loadPackage(dataFolderOf(command), id);
       const {category, order} = options;
-      const from = whereReader(pkg)(options.from);
-      const request = {from, category, ...conditionsFrom(pkg, options)};
+      const pointOf = whereReader(pkg);
+      const from = pointOf(options.from);
+      const home = options.home ? pointOf(options.home) : null;
+      const request = {
+        from,
+        home,
+        category,
+        ...(await conditionsFrom(pkg, options)),
+      };
       const rows = orderRows(listNearby(pkg, request), order);
       if (rows.length > 0 && rows.every(startsOutside)) {
         const problem = describeOutside('start', from, pkg.resort);
@@ -61,9 +74,21 @@ export function addNearbyCommand(program: Command): void {
           `warning: It is ${localClock(timezone, request.departAt)} at the resort. Lifts whose hours are unknown count as open, but may not be running.`,
         );
       }
+      // The library is large, and most lists have no hours to read.
+      const readHours = rows.some(({poi}) => poi.openingHours)
+        ? await loadOpeningHours()
+        : () => null;
+      const isOpen = ({poi, trip}: NearbyRow) =>
+        openOnArrival(
+          readHours,
+          pkg,
+          poi,
+          request.departAt,
+          trip?.arriveAt ?? null,
+        )?.isOpen ?? null;
       if (options.json) {
         return printJson(
-          rows.map(row => rowJson(row, placeTitle(pkg, row.poi))),
+          rows.map(row => rowJson(row, placeTitle(pkg, row.poi), isOpen(row))),
         );
       }
       if (rows.length === 0) {
@@ -77,33 +102,63 @@ export function addNearbyCommand(program: Command): void {
           poi.category,
           formatDistance(distanceM),
           `${Math.round(riseM)} m`,
-          describeTrip(row),
+          describeTrip(row, pkg.resort, isOpen(row)),
         ];
       });
       print(formatTable(HEADINGS, cells));
+      const {isThin, mappedCount, isStartOneWay} = listNotes(
+        pkg,
+        rows,
+        category,
+      );
+      if (isThin)
+        note(
+          `The map is thin here: it records ${mappedCount} such ${mappedCount === 1 ? 'place' : 'places'}, so there may be nearer ones.`,
+        );
+      if (isStartOneWay)
+        note(
+          'warning: No lift or piste leads back to the start at this level.',
+        );
     });
 }
 
 function rowJson(
-  {poi: {id, category}, distanceM, trip}: NearbyRow,
+  {poi: {id, category, likely, phone}, distanceM, trip}: NearbyRow,
   name: string,
+  isOpen: boolean | null,
 ) {
   const etaMin = trip?.etaMin ?? null;
-  return {id, name, category, distanceM: Math.round(distanceM), etaMin};
+  return {
+    id,
+    name,
+    category,
+    distanceM: Math.round(distanceM),
+    etaMin,
+    isLikely: !!likely,
+    isOpen,
+    phone,
+  };
 }
 
 function startsOutside({refusal}: NearbyRow): boolean {
   return refusal?.reason === 'outside_area' && refusal.end === 'start';
 }
 
-function describeTrip({trip, refusal}: NearbyRow): string {
+function describeTrip(
+  {trip, refusal}: NearbyRow,
+  resort: ResortInfo,
+  isOpen: boolean | null,
+): string {
   if (refusal) return `no: ${briefRefusal(refusal)}`;
-  const {etaMin, liftCount, hardest, hasWayBack} = trip;
+  const {etaMin, liftCount, hardest, leaveBy, wayHome} = trip;
   return [
-    `in ${etaMin} min`,
+    trip.isHere ? 'here' : `in ${etaMin} min`,
     liftCount > 0 && `${liftCount} ${liftCount === 1 ? 'lift' : 'lifts'}`,
-    hardest,
-    !hasWayBack && 'no way back at this level',
+    !trip.isHere && hardest,
+    isOpen === false && 'closed by then',
+    trip.hasExposedWalk && 'long walk off the pistes',
+    leaveBy && `leave by ${localClock(resort.timezone, leaveBy.at)}`,
+    wayHome && describeStranding(wayHome, resort),
   ]
     .filter(Boolean)
     .join(', ');

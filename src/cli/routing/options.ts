@@ -17,6 +17,10 @@ export interface SkierOptions {
   level: Level;
   max?: Difficulty;
   avoidDragLifts?: boolean;
+  avoid?: string[];
+  allow?: string[];
+  rideDown?: boolean;
+  home?: Where;
   at?: string;
   planningOnly?: boolean;
   json?: boolean;
@@ -43,6 +47,22 @@ export function withSkierOptions(command: Command): Command {
     )
     .option('--avoid-drag-lifts', 'take no drag lift')
     .option(
+      '--avoid <name>',
+      'keep off this lift or piste; may be repeated',
+      collect,
+    )
+    .option(
+      '--allow <name>',
+      'take this piste though it is above --max; may be repeated',
+      collect,
+    )
+    .option('--ride-down', 'ride a lift down wherever that is quickest')
+    .option(
+      '--home <where>',
+      'say if the way back to here is at risk',
+      parseWhere,
+    )
+    .option(
       '--at <HH:MM>',
       'set off at this time on the resort’s clocks (default: now)',
       parseClock,
@@ -51,22 +71,39 @@ export function withSkierOptions(command: Command): Command {
     .option('--json', 'print JSON');
 }
 
+function collect(name: string, before: string[] = []): string[] {
+  return [...before, name];
+}
+
 function parseClock(typed: string): string {
   const clock = typed.trim().padStart(5, '0');
   if (/^([01]\d|2[0-3]):[0-5]\d$/.test(clock)) return clock;
   throw new InvalidArgumentError('Give a time of day, such as 09:30.');
 }
 
-export function conditionsFrom(
-  {resort}: ResortPackage,
-  {level, max, avoidDragLifts, at, planningOnly}: SkierOptions,
-): Conditions {
+export async function conditionsFrom(
+  pkg: ResortPackage,
+  {
+    level,
+    max,
+    avoidDragLifts,
+    avoid = [],
+    allow = [],
+    rideDown,
+    at,
+    planningOnly,
+  }: SkierOptions,
+): Promise<Conditions> {
+  const {wayIdOf} = await import('./where');
   const now = Date.now();
   return {
     level,
     maxDifficulty: max,
     avoidDragLifts,
-    departAt: at ? momentOnLocalDay(resort.timezone, now, at) : now,
+    avoidedIds: avoid.map(name => wayIdOf(pkg, name, 'lift or piste')),
+    allowedIds: allow.map(name => wayIdOf(pkg, name, 'piste')),
+    rideDown,
+    departAt: at ? momentOnLocalDay(pkg.resort.timezone, now, at) : now,
     isPlanningOnly: planningOnly,
   };
 }

@@ -5,6 +5,7 @@ import type {ResortPackage} from '../../shared/resort/model';
 import {liftKind, liftTitle, pisteTitle} from '../../shared/resort/titles';
 import {arrivalAt} from '../../shared/routing/ends/arrival';
 import {
+  itemOf,
   ResortSearch,
   spotOf,
   type Found,
@@ -90,4 +91,26 @@ export function whereReader(pkg: ResortPackage): (where: Where) => LatLng {
       EXIT_CODE.usage,
     );
   };
+}
+
+/** The id of the one lift or piste that a name, or an id from `search --json`, means. */
+export function wayIdOf(
+  pkg: ResortPackage,
+  name: string,
+  wanted: 'piste' | 'lift or piste',
+): string {
+  const lifts = wanted === 'piste' ? [] : pkg.lifts;
+  if ([...lifts, ...pkg.slopes].some(({id}) => id === name)) return name;
+  const ways = {...pkg, lifts, pois: [], landmarks: []};
+  const meant = new ResortSearch(ways, sortOf).meantBy(name);
+  if (meant.length === 1) return itemOf(meant[0]!).id;
+  const rows = meant
+    .slice(0, MAX_LISTED)
+    .map(each => [titleOf(pkg, each), sortOf(each), itemOf(each).id]);
+  throw new CommandError(
+    meant.length === 0
+      ? `No ${wanted} in ${pkg.resort.name} is called "${name}".`
+      : `"${name}" could be any of ${meant.length} things. Give a fuller name, its type, or its id.\n${formatTable(['Name', 'Kind', 'Id'], rows)}`,
+    EXIT_CODE.usage,
+  );
 }

@@ -1,6 +1,6 @@
 import {useMemo} from 'react';
 import type {Spot} from '../../shared/geo/types';
-import {homeInReach, returnRefusal} from '../../shared/nearby/returnTrip';
+import {wayHomeAfter} from '../../shared/nearby/wayHome';
 import {planRoute} from '../../shared/routing/planRoute';
 import type {
   Conditions,
@@ -35,8 +35,9 @@ export function useTrip(
     if (!result.route || to.kind === 'home') {
       return {...result, noWayBack: null};
     }
-    const home = homeInReach(pkg, request, usualHome);
-    const refusal = returnRefusal(pkg, request, result.route, home);
+    const way = wayHomeAfter(pkg, request, result.route, usualHome);
+    const home = way?.to === 'home' ? usualHome : null;
+    const refusal = way?.refusal ?? null;
     return {...result, noWayBack: refusal && {home, refusal}};
   }, [pkg, from, to, conditions, usualHome]);
 }

@@ -26,6 +26,10 @@ const titles = defineMessages<Reason>({
     id: 'refusal.dragLift.title',
     defaultMessage: 'No route without a drag lift',
   },
+  avoided: {
+    id: 'refusal.avoided.title',
+    defaultMessage: 'No way round what you avoid',
+  },
   not_connected: {
     id: 'refusal.notConnected.title',
     defaultMessage: 'Not connected',
@@ -62,6 +66,11 @@ const texts = defineMessages<Reason>({
     id: 'refusal.dragLift.text',
     defaultMessage: 'The way there needs {name}. With it, it takes {time}.',
   },
+  avoided: {
+    id: 'refusal.avoided.text',
+    defaultMessage:
+      'The way there needs {name}, which you are avoiding. With it, it takes {time}.',
+  },
   not_connected: {
     id: 'refusal.notConnected.text',
     defaultMessage:
@@ -97,6 +106,10 @@ const briefs = defineMessages<Reason>({
   drag_lift: {
     id: 'refusal.dragLift.brief',
     defaultMessage: '{time}, but needs a drag lift',
+  },
+  avoided: {
+    id: 'refusal.avoided.brief',
+    defaultMessage: '{time}, but needs {name}, which you avoid',
   },
   not_connected: {
     id: 'refusal.notConnected.brief',
@@ -158,6 +171,11 @@ function valuesOf(
       return {
         ...('hours' in refusal && liftHoursValues(refusal.hours)),
         name: liftTitle(intl, refusal.lift),
+        time: formatMinutes(intl, refusal.etaMin),
+      };
+    case 'avoided':
+      return {
+        name: targetTitle(intl, refusal.target),
         time: formatMinutes(intl, refusal.etaMin),
       };
     case 'not_connected':

@@ -30,6 +30,26 @@ const warnings = defineMessages<RouteWarning['type']>({
     defaultMessage:
       'You reach {name} at {time}. Its hours are not known, and it may not be running.',
   },
+  tight_lift: {
+    id: 'warning.tightLift',
+    defaultMessage:
+      'You may miss {name}, which closes at {time}{isAssumed, select, true { (assumed)} other {}}.',
+  },
+  exposed_walk: {
+    id: 'warning.exposedWalk',
+    defaultMessage:
+      '{length} on foot off the pistes, high on the mountain. There may be no path, and the ground may be dangerous.',
+  },
+  stand_in_walk: {
+    id: 'warning.standInWalk',
+    defaultMessage:
+      'You walk {length} to get past {isNamed, select, true {{name}, } other {}}{colour, select, green {a green piste} blue {a blue piste} red {a red piste} other {a black piste}}.',
+  },
+  allowed_piste: {
+    id: 'warning.allowedPiste',
+    defaultMessage:
+      'You ski {length} on {isNamed, select, true {{name}, } other {}}{colour, select, blue {a blue piste} red {a red piste} other {a black piste}} that you allowed.',
+  },
   ski_route: {
     id: 'warning.skiRoute',
     defaultMessage:
@@ -43,6 +63,16 @@ const warnings = defineMessages<RouteWarning['type']>({
 });
 
 const m = defineMessages({
+  thenTooHard: {
+    id: 'warning.thenTooHard',
+    defaultMessage:
+      '{colour, select, blue {This starts on a blue piste} red {This starts on a red piste} other {This starts on a black piste}}{isNamed, select, true {: {name}} other {}}, and goes on above your level: {others}. That is {length} in all.',
+  },
+  pisteWithColour: {
+    id: 'warning.pisteWithColour',
+    defaultMessage:
+      '{name} ({colour, select, blue {blue} red {red} other {black}})',
+  },
   noWayBack: {
     id: 'warning.noWayBack',
     defaultMessage:
@@ -60,6 +90,18 @@ export function warningText(
     const name = targetTitle(intl, warning.target);
     return intl.formatMessage(message, {name});
   }
+  if (warning.type === 'exposed_walk') {
+    return intl.formatMessage(message, {
+      length: formatDistance(intl, warning.lengthM),
+    });
+  }
+  if (warning.type === 'tight_lift') {
+    return intl.formatMessage(message, {
+      name: liftTitle(intl, warning.lift),
+      time: formatClock(intl, warning.leaveBy.closesAt, timezone),
+      isAssumed: String(warning.leaveBy.isAssumed),
+    });
+  }
   if ('lift' in warning) {
     return intl.formatMessage(message, {
       ...liftHoursValues(warning.hours),
@@ -67,8 +109,15 @@ export function warningText(
       time: formatClock(intl, warning.reachedAt, timezone),
     });
   }
-  return intl.formatMessage(message, {
+  const others = ('then' in warning ? warning.then : []).map(slope =>
+    intl.formatMessage(m.pisteWithColour, {
+      ...slopeValues(intl, slope),
+      colour: slope.difficulty,
+    }),
+  );
+  return intl.formatMessage(others.length > 0 ? m.thenTooHard : message, {
     ...slopeValues(intl, warning.slope),
+    others: others.join(', '),
     colour: warning.slope.difficulty,
     length: 'lengthM' in warning ? formatDistance(intl, warning.lengthM) : '',
   });

@@ -1,6 +1,7 @@
 import {bearingDeg} from '../geo/measure';
 import type {Fix} from '../geo/types';
 import {turnDeg} from '../geo/lines';
+import {subjectOf} from '../routing/describe/warnings';
 import {networkOf} from '../routing/network/network';
 import {planRoute} from '../routing/planRoute';
 import type {Route, RouteWarning} from '../routing/types';
@@ -61,12 +62,6 @@ function newWarnings(old: Route | undefined, route: Route): RouteWarning[] {
     return route.warnings.filter(({type}) => type.startsWith('starts_'));
   const known = old.warnings.map(subjectOf);
   return route.warnings.filter(each => !known.includes(subjectOf(each)));
-}
-
-function subjectOf(warning: RouteWarning): string {
-  const subject = 'target' in warning ? warning.target : warning;
-  const {id} = 'lift' in subject ? subject.lift : subject.slope;
-  return `${warning.type}:${id}`;
 }
 
 function sideOf(fix: Fix, course: Course): 'left' | 'right' | 'behind' | null {

@@ -1,16 +1,39 @@
 import type {Spot} from '../geo/types';
 import type {Poi} from '../resort/model';
 import type {Difficulty, PoiCategory} from '../resort/vocabulary';
-import type {Conditions, SkierSpot, RouteRefusal} from '../routing/types';
+import type {
+  Conditions,
+  LeaveBy,
+  SkierSpot,
+  RouteRefusal,
+  RouteRequest,
+} from '../routing/types';
 
-/** By straight-line distance, or by time with places out of reach last. */
-export type NearbyOrder = 'nearest' | 'quickest';
+/** By straight-line distance, by time, or by the minutes added to a route. Places out of reach come last in those two. */
+export type NearbyOrder = 'nearest' | 'quickest' | 'on_the_way';
 
 export interface NearbyRequest extends Conditions {
   from: SkierSpot;
   /** Where the skier must get back to. By default, `from`. */
-  home?: Spot;
+  home?: Spot | null;
   category?: PoiCategory;
+  /** The rest of a route that starts at `from`. Each row then says what it adds as a stop. */
+  along?: Pick<RouteRequest, 'to' | 'via'>;
+}
+
+/** How the skier gets back from a place. `leaveBy` is when to leave that place. */
+export type WayHome = {to: 'home' | 'start'} & (
+  | {state: 'open'; leaveBy: LeaveBy | null}
+  /** They would arrive after the time to leave, and so risk being stranded. */
+  | {state: 'late'; leaveBy: LeaveBy}
+  /** There is no way at their level, at any hour. */
+  | {state: 'none'}
+);
+
+export interface Detour {
+  addedMin: number;
+  /** Where it goes among the stops. */
+  stopIndex: number;
 }
 
 /** The figures of the route that `planRoute` gives to the same place. */
@@ -20,8 +43,15 @@ export interface NearbyTrip {
   liftCount: number;
   /** Null when no piste is skied. */
   hardest: Difficulty | null;
-  /** False when no route leads home from there at this level, before the lifts close. */
-  hasWayBack: boolean;
+  /** Epoch milliseconds. */
+  arriveAt: number;
+  leaveBy: LeaveBy | null;
+  /** Null where the start cannot be regained from anywhere. */
+  wayHome: WayHome | null;
+  detour: Detour | null;
+  /** So close that a time and a colour would mean nothing. */
+  isHere: boolean;
+  hasExposedWalk: boolean;
   /** Skiers report a slope or lift on the way as closed. */
   isReportedClosed: boolean;
 }

@@ -2,69 +2,123 @@
 // the result as data with no sentences. docs/routing.md has the rules.
 
 import type {ResortPackage} from '../resort/model';
-import {junctionsOf} from './describe/junctions';
-import {legsOf, stepsOf} from './describe/legs';
+import {routeOf} from './describe/route';
 import {networkOf} from './network/network';
-import {originOf} from './ends/origin';
-import {etaMinutes} from './network/pace';
-import {placeOf} from './ends/place';
+import {isMissed, withMargins} from './search/lastLifts';
 import {type Rules, rulesFor} from './search/rules';
-import {type Stretch, totalMs} from './ends/stretch';
-import {tallyOf} from './describe/tally';
-import {hardestIn} from './network/traits';
-import {Trips} from './trips/Trips';
-import type {Route, RouteRequest, RouteResult} from './types';
-import {piecesOf} from './describe/ways';
-import {warningsFor} from './describe/warnings';
+import {type Section, sectionsOf} from './trips/sections';
+import type {
+  Remedy,
+  Route,
+  RouteRefusal,
+  RouteRequest,
+  RouteResult,
+} from './types';
 
-/** The quickest route that the conditions allow, or the reason why there is none. */
+/** Each remedy lifts a bar for good, and there are no more bars than this. */
+const MOST_REMEDIES = 7;
+
+/** The best route that the conditions allow, or the reason why there is none. */
 export function planRoute(
   pkg: ResortPackage,
   request: RouteRequest,
 ): RouteResult {
-  const network = networkOf(pkg);
-  const rules = rulesFor(network, request);
-  const {lat, lng, altitudeM} = request.to;
-  const destination = placeOf(network, {lat, lng, altitudeM});
-  const trips = new Trips(rules, originOf(network, request.from), destination);
-  const arrival = trips.reach.arrivalAt(destination);
-  return arrival
-    ? {route: routeOf(rules, request, trips.reach.stretchesOf(arrival))}
-    : {refusal: trips.refusalFor(destination)};
+  const {route, sections} = attempt(pkg, request);
+  return route ? {route} : {refusal: explain(pkg, request, sections)};
 }
 
-function routeOf(
-  rules: Rules,
-  {from, to, departAt}: RouteRequest,
-  all: Stretch[],
-): Route {
-  const {network, maxDifficulty} = rules;
-  const moving = all.filter(({edge, ms}) => edge >= 0 || ms > 0);
-  const stretches = moving.length > 0 ? moving : all.slice(0, 1);
-  const legs = legsOf(network, stretches);
-  const steps = stepsOf(legs);
-  const ms = totalMs(stretches);
-  const {liftCount, traits} = tallyOf(rules, stretches);
-  return {
-    start: {lat: from.lat, lng: from.lng},
-    end: {lat: to.lat, lng: to.lng},
-    maxDifficulty,
-    edgeIds: stretches
-      .filter(({edge}) => edge >= 0)
-      .map(({edge}) => network.edges[edge]!.id),
-    distanceM: legs.reduce((sum, leg) => sum + leg.lengthM, 0),
-    descentM: legs
-      .filter(leg => leg.kind === 'slope')
-      .reduce((sum, leg) => sum + Math.max(0, leg.dropM), 0),
-    seconds: ms / 1000,
-    etaMin: etaMinutes(ms),
-    arriveAt: departAt + ms,
-    liftCount,
-    hardest: hardestIn(traits),
-    legs,
-    steps,
-    junctions: junctionsOf(network, stretches, legs),
-    pieces: piecesOf(network, stretches),
-    warnings: warningsFor(rules, stretches, legs, departAt),
-  };
+/** As `planRoute`, without the searches that explain a refusal. */
+export function findRoute(
+  pkg: ResortPackage,
+  request: RouteRequest,
+): Route | null {
+  return attempt(pkg, request).route;
+}
+
+function attempt(
+  pkg: ResortPackage,
+  request: RouteRequest,
+): {route: Route | null; sections: Section[]} {
+  const rules = rulesFor(networkOf(pkg), request);
+  const sections = sectionsOf(rules, request);
+  if (!sections.at(-1)!.trip) return {route: null, sections};
+  const route = routeOf(
+    request,
+    sections.map(({trips, trip}) => ({
+      rules: trips.reach.rules,
+      stretches: trip!.reach.stretchesOf(trip!.arrival),
+      ms: trip!.arrival.ms,
+    })),
+  );
+  const isAtRisk =
+    request.beatsClosing &&
+    route.leaveBy &&
+    isMissed(route.leaveBy, request.departAt);
+  return {route: (isAtRisk && routeInTime(rules, request)) || route, sections};
+}
+
+/** Margins add up across stays in a way that one search cannot follow, so this is for routes without stops. */
+function routeInTime(rules: Rules, request: RouteRequest): Route | null {
+  if (request.via?.length) return null;
+  const {trip} = sectionsOf(withMargins(rules), request)[0]!;
+  if (!trip) return null;
+  const {reach, arrival} = trip;
+  return routeOf(request, [
+    {rules, stretches: reach.stretchesOf(arrival), ms: arrival.ms},
+  ]);
+}
+
+function refusalAt(
+  sections: Section[],
+  {via = []}: RouteRequest,
+): RouteRefusal {
+  const {trips, goal} = sections.at(-1)!;
+  const refusal = trips.refusalFor(goal);
+  const stopIndex = sections.length - 1;
+  return stopIndex < via.length ? {...refusal, stopIndex} : refusal;
+}
+
+/** A section's refusal knows nothing of those after it, so its remedy is tried, and added to until it works. */
+function explain(
+  pkg: ResortPackage,
+  request: RouteRequest,
+  sections: Section[],
+): RouteRefusal {
+  let refusal = refusalAt(sections, request);
+  if (!('remedy' in refusal)) return refusal;
+  if (!request.via?.length && !refusal.remedy.avoidedIds) return refusal;
+
+  let {remedy} = refusal;
+  for (let i = 0; i < MOST_REMEDIES; i++) {
+    const next = attempt(pkg, {...request, ...remedy});
+    if (next.route)
+      return {...refusal, ...stillAvoiding(pkg, request, remedy, next.route)};
+    const behind = refusalAt(next.sections, request);
+    if (!('remedy' in behind)) return behind;
+    remedy = {...remedy, ...behind.remedy};
+    // A harder colour is never allowed without saying so.
+    if (behind.reason === 'too_hard') {
+      refusal =
+        refusal.reason === 'too_hard'
+          ? {...behind, next: refusal.next}
+          : behind;
+    }
+  }
+  return {reason: 'not_connected'};
+}
+
+/** Of the things that the skier avoids, the remedy gives up only those that it must. */
+function stillAvoiding(
+  pkg: ResortPackage,
+  request: RouteRequest,
+  remedy: Remedy,
+  route: Route,
+): {remedy: Remedy; etaMin: number} {
+  let best = {remedy, etaMin: route.etaMin};
+  for (const id of (remedy.avoidedIds && request.avoidedIds) ?? []) {
+    const stricter = {...remedy, avoidedIds: [...best.remedy.avoidedIds!, id]};
+    const other = findRoute(pkg, {...request, ...stricter});
+    if (other) best = {remedy: stricter, etaMin: other.etaMin};
+  }
+  return best;
 }

@@ -27,11 +27,39 @@ export interface Conditions {
   departAt: number;
   /** Ignores lift hours. */
   isPlanningOnly?: boolean;
+  /** The plain quickest route. By default, riding a lift down counts extra in the search. */
+  rideDown?: boolean;
+  /** Lifts, and slopes that each stand for their whole piste. */
+  avoidedIds?: readonly string[];
+  /** Slopes whose whole piste may be skied, though it is above the maximum. */
+  allowedIds?: readonly string[];
+  /** By lift: the closing time on its sign, as `HH:MM`. An earlier one from the operator wins. */
+  closingById?: Readonly<Record<string, string>>;
+}
+
+export const MAX_STOPS = 5;
+
+export interface Stop extends Spot {
+  /** It moves the clock for the lifts that follow, and is no part of the route's time. */
+  stayMin?: number;
 }
 
 export interface RouteRequest extends Conditions {
   from: SkierSpot;
   to: Spot;
+  via?: readonly Stop[];
+  /** If the usual route would miss a last lift and another makes them all, gives that one. */
+  beatsClosing?: boolean;
+}
+
+/** The latest start that makes every lift, and the lift that decides it. In epoch milliseconds. */
+export interface LeaveBy {
+  /** A whole minute, which may have passed. */
+  at: number;
+  lift: Lift;
+  closesAt: number;
+  /** The lift's closing time is unknown. */
+  isAssumed: boolean;
 }
 
 interface LegMeasures {
@@ -64,6 +92,8 @@ export interface WalkLeg extends LegMeasures {
   kind: 'walk';
   /** A first or last walk: a straight line, with no claim that a path exists. */
   isOffNetwork: boolean;
+  /** The piste, too hard or closed, whose few metres it takes the skier past. */
+  standsInFor: Slope | null;
 }
 
 export type Leg = SlopeLeg | LiftLeg | WalkLeg;
@@ -96,7 +126,15 @@ export interface RoutePiece {
 
 export type RouteWarning =
   /** The skier stands on this piste, and the route leaves it at the first chance. */
-  | {type: 'starts_too_hard' | 'starts_closed'; slope: Slope; lengthM: number}
+  | {type: 'starts_closed'; slope: Slope; lengthM: number}
+  /** `then` are the other pistes above the maximum on that way off, and `lengthM` covers them too. */
+  | {type: 'starts_too_hard'; slope: Slope; then: Slope[]; lengthM: number}
+  /** The time to leave by has passed, though the bare estimate still makes every lift. */
+  | {type: 'tight_lift'; lift: Lift; leaveBy: LeaveBy}
+  /** A long walk off the pistes, high on the mountain. */
+  | {type: 'exposed_walk'; lengthM: number; altitudeM: number}
+  /** A few metres of a barred piste are passed on foot, or a piste is skied because it was allowed. */
+  | {type: 'stand_in_walk' | 'allowed_piste'; slope: Slope; lengthM: number}
   | {type: 'reported_closed'; target: SlopeOrLift}
   /** The first lift reached outside its hours (planning only), or late with its hours unknown. */
   | {
@@ -106,6 +144,16 @@ export type RouteWarning =
       reachedAt: number;
     }
   | {type: 'ski_route' | 'estimated_grade'; slope: Slope};
+
+/** Whole numbers, which add up over the steps to the route's own. */
+export interface StepFigures {
+  /** Zero for a step of a few seconds. */
+  minutes: number;
+  lengthM: number;
+  descentM: number;
+  /** Its lift, or every piste that is folded into it. */
+  wayIds: string[];
+}
 
 export interface Route {
   start: LatLng;
@@ -119,13 +167,20 @@ export interface Route {
   etaMin: number;
   /** Epoch milliseconds. */
   arriveAt: number;
+  /** Null when there is no lift to board. */
+  leaveBy: LeaveBy | null;
   liftCount: number;
+  ridesDown: boolean;
   /** Null when no piste is skied. */
   hardest: Difficulty | null;
   /** Each piste, ride and walk with its exact measures, end to end. Never empty. */
   legs: Leg[];
   /** What a skier would say: the legs, with scraps of a few metres folded into their neighbours. */
   steps: Leg[];
+  /** Goes with `steps`, item for item. */
+  stepFigures: StepFigures[];
+  /** Legs and steps are cut at each. `stepIndex` is the first step after it. */
+  stops: {atM: number; stepIndex: number; arriveAt: number}[];
   junctions: Junction[];
   pieces: RoutePiece[];
   warnings: RouteWarning[];
@@ -133,26 +188,43 @@ export interface Route {
 
 export type WhichEnd = 'start' | 'destination';
 
-export type RouteRefusal =
-  /** `next` is one colour up. `needed` is the easiest colour that gives a route, which takes `etaMin`. */
-  | {
-      reason: 'too_hard';
-      slope: Slope;
-      next: Difficulty;
-      needed: Difficulty;
-      etaMin: number;
-      /** What is closed on the way that would suit the skier, if there is such a way. */
-      closure: SlopeOrLift | null;
-    }
-  | {reason: 'closed'; target: SlopeOrLift}
-  /** The remedy is `isPlanningOnly`. */
-  | {reason: 'lift_hours'; lift: Lift; hours: DayHours; etaMin: number}
-  /** The remedy is to allow drag lifts. */
-  | {reason: 'drag_lift'; lift: Lift; etaMin: number}
-  | {reason: 'not_connected'}
-  | {reason: 'outside_area'; end: WhichEnd}
-  /** No piste or station is within a walk: they are too far, or else too far above or below. */
-  | {reason: 'too_far'; end: WhichEnd; distanceM: number; isTooSteep: boolean};
+/** Changes to a request that give a route. Each of them is needed. */
+export type Remedy = Pick<
+  Conditions,
+  | 'maxDifficulty'
+  | 'avoidDragLifts'
+  | 'isPlanningOnly'
+  | 'avoidedIds'
+  | 'allowedIds'
+>;
+
+/** With the remedy, the route takes `etaMin`. */
+interface Remedied {
+  remedy: Remedy;
+  etaMin: number;
+}
+
+/** `stopIndex` is the stop that cannot be reached, if it is not the destination. */
+export type RouteRefusal = {stopIndex?: number} &
+  /** `next` is one colour up. `needed` is the easiest colour that gives a route. */
+  (
+    | (Remedied & {
+        reason: 'too_hard';
+        slope: Slope;
+        next: Difficulty;
+        needed: Difficulty;
+        /** What is closed on the way that would suit the skier, if there is such a way. */
+        closure: SlopeOrLift | null;
+      })
+    | {reason: 'closed'; target: SlopeOrLift}
+    | (Remedied & {reason: 'lift_hours'; lift: Lift; hours: DayHours})
+    | (Remedied & {reason: 'drag_lift'; lift: Lift})
+    | (Remedied & {reason: 'avoided'; target: SlopeOrLift})
+    | {reason: 'not_connected'}
+    | {reason: 'outside_area'; end: WhichEnd}
+    /** No piste or station is within a walk: they are too far, or else too far above or below. */
+    | {reason: 'too_far'; end: WhichEnd; distanceM: number; isTooSteep: boolean}
+  );
 
 export type RouteResult =
   | {route: Route; refusal?: undefined}

@@ -7,7 +7,10 @@ export type RouteOptions = Pick<
   'maxDifficulty' | 'avoidDragLifts' | 'isPlanningOnly'
 >;
 
-export type FullConditions = Required<Conditions>;
+export type FullConditions = Conditions &
+  Required<
+    Omit<Conditions, 'rideDown' | 'avoidedIds' | 'allowedIds' | 'closingById'>
+  >;
 
 export function conditionsFor(
   preferences: PreferencesState,

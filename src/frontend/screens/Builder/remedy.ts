@@ -33,15 +33,16 @@ export function remedyFor(intl: IntlShape, refusal: RouteRefusal): Remedy {
     case 'too_hard':
       return {
         label: formatMessage(m.raise, {colour: refusal.next}),
-        ease: {maxDifficulty: refusal.next},
+        ease: {...refusal.remedy, maxDifficulty: refusal.next},
       };
     case 'lift_hours':
-      return {label: formatMessage(m.plan), ease: {isPlanningOnly: true}};
+      return {label: formatMessage(m.plan), ease: refusal.remedy};
     case 'drag_lift':
       return {
         label: formatMessage(m.allowDrags),
-        ease: {avoidDragLifts: false},
+        ease: refusal.remedy,
       };
+    case 'avoided':
     case 'closed':
     case 'not_connected':
       return {label: formatMessage(m.elsewhere), choose: {end: 'destination'}};

@@ -17,7 +17,7 @@ const m = defineMessages({
   map: {id: 'nearby.map', defaultMessage: 'Show these on the map'},
 });
 
-const ORDERS: NearbyOrder[] = ['nearest', 'quickest'];
+const ORDERS = ['nearest', 'quickest'] as const;
 
 interface Props {
   order: NearbyOrder;

@@ -8,7 +8,6 @@ import {
   quickestRow,
 } from '../../../shared/nearby/listNearby';
 import type {ReadOpenState} from '../../../shared/nearby/openingHours';
-import {homeInReach} from '../../../shared/nearby/returnTrip';
 import type {NearbyOrder, NearbyRow} from '../../../shared/nearby/types';
 import type {Poi} from '../../../shared/resort/model';
 import type {PoiCategory} from '../../../shared/resort/vocabulary';
@@ -77,10 +76,9 @@ export function PlaceList({
     request.hoursById !== conditions.hoursById ||
     request.reportedClosedIds !== conditions.reportedClosedIds;
 
-  const {all, home} = useMemo(() => {
-    const home = homeInReach(pkg, request, usualHome) ?? undefined;
+  const all = useMemo(() => {
     const only = category ?? undefined;
-    return {all: listNearby(pkg, {...request, home, category: only}), home};
+    return listNearby(pkg, {...request, home: usualHome, category: only});
   }, [pkg, request, usualHome, category]);
   const {rows, quickest, tag} = useMemo(() => {
     const found = all.filter(({poi}) => matches.has(poi));
@@ -100,7 +98,7 @@ export function PlaceList({
       row={row}
       tag={isQuickest ? formatMessage(tag) : undefined}
       departAt={request.departAt}
-      homeName={home?.name}
+      homeName={row.trip?.wayHome?.to === 'home' ? usualHome?.name : undefined}
       onOpen={onOpen}
       onRoute={onRoute}
     />

@@ -119,7 +119,7 @@ export const PlaceRow = memo(function PlaceRow({
               text={formatMessage(m.reported)}
             />
           )}
-          {trip && !trip.hasWayBack && (
+          {trip?.wayHome && trip.wayHome.state !== 'open' && (
             <Remark
               tone="warning"
               icon="alert"

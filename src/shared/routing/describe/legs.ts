@@ -58,7 +58,7 @@ function runTogether(a: Leg, b: Leg): boolean {
 }
 
 function canAbsorb(host: Leg, leg: Leg): boolean {
-  if (leg.kind === 'lift') return false;
+  if (leg.kind === 'lift' || standsInFor(leg)) return false;
   if (leg.kind === 'walk' || host.kind !== 'slope')
     return leg.lengthM < SCRAP_M.anything;
   const {difficulty} = leg.slope;
@@ -104,8 +104,15 @@ function joined(a: Leg, b: Leg, host: Leg): Leg {
     dropM: a.dropM + b.dropM,
     seconds: a.seconds + b.seconds,
   };
-  if (leg.kind === 'walk') leg.isOffNetwork = [a, b].some(isOffNetwork);
+  if (leg.kind === 'walk') {
+    leg.isOffNetwork = [a, b].some(isOffNetwork);
+    leg.standsInFor = standsInFor(a) ?? standsInFor(b);
+  }
   return leg;
+}
+
+function standsInFor(leg: Leg): Slope | null {
+  return leg.kind === 'walk' ? leg.standsInFor : null;
 }
 
 function isOffNetwork(leg: Leg): boolean {
@@ -126,7 +133,12 @@ function legOf(network: Network, stretch: Stretch, startM: number): Leg {
     const exit = exitOf(network, lift, geometry);
     return {kind: 'lift', lift, isUnderWay, ...exit, ...measures};
   }
-  return {kind: 'walk', isOffNetwork: !whole, ...measures};
+  return {
+    kind: 'walk',
+    isOffNetwork: !whole,
+    standsInFor: stretch.standsInFor ?? null,
+    ...measures,
+  };
 }
 
 function exitOf(

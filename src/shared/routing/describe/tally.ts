@@ -1,31 +1,55 @@
-import type {Rules} from '../search/rules';
 import type {Stretch} from '../ends/stretch';
-import {COLOURS} from '../network/traits';
+import {COLOURS, EXPOSED} from '../network/traits';
+import {earlier, leaveByFor} from '../search/lastLifts';
+import type {Rules} from '../search/rules';
+import type {LeaveBy} from '../types';
 
 /** What a trip meets on its way. */
 export interface Tally {
   liftCount: number;
   traits: number;
+  leaveBy: LeaveBy | null;
 }
 
-const NOTHING: Tally = {liftCount: 0, traits: 0};
+const NOTHING: Tally = {liftCount: 0, traits: 0, leaveBy: null};
 
-/** An edge of -1 is a walk off the network, which adds nothing. */
-export function withEdge(rules: Rules, tally: Tally, edge: number): Tally {
-  if (edge < 0) return tally;
-  const {kind} = rules.network.edges[edge]!;
-  // A link may carry a colour, but nobody skis it.
-  const met = rules.traits[edge]! & (kind === 'link' ? ~COLOURS : ~0);
-  if (kind !== 'lift' && (met & ~tally.traits) === 0) return tally;
+/** `reachedMs` is when the edge begins, or null for a ride that is under way. */
+export function withEdge(
+  rules: Rules,
+  tally: Tally,
+  edge: number,
+  reachedMs: number | null,
+): Tally {
+  const {network} = rules;
+  const {kind} = network.edges[edge]!;
+  // A link may carry a colour, but nobody skis it. A piste keeps its own though it is allowed.
+  const colour = kind === 'slope' ? network.traits[edge]! & COLOURS : 0;
+  const traits = tally.traits | colour | (rules.traits[edge]! & ~COLOURS);
+  if (kind !== 'lift') return withTraits(tally, traits);
+  const leaveBy =
+    reachedMs === null ? null : leaveByFor(rules, edge, reachedMs);
   return {
-    liftCount: tally.liftCount + Number(kind === 'lift'),
-    traits: tally.traits | met,
+    liftCount: tally.liftCount + 1,
+    traits,
+    leaveBy: earlier(tally.leaveBy, leaveBy),
   };
 }
 
+function withTraits(tally: Tally, traits: number): Tally {
+  return traits === tally.traits
+    ? tally
+    : {liftCount: tally.liftCount, traits, leaveBy: tally.leaveBy};
+}
+
 export function tallyOf(rules: Rules, stretches: readonly Stretch[]): Tally {
-  return stretches.reduce(
-    (tally, {edge}) => withEdge(rules, tally, edge),
-    NOTHING,
-  );
+  let tally = NOTHING;
+  let elapsedMs = 0;
+  for (const {edge, geometry, ms, isExposed} of stretches) {
+    if (edge >= 0) {
+      const isWhole = geometry === rules.network.edges[edge]!.geometry;
+      tally = withEdge(rules, tally, edge, isWhole ? elapsedMs : null);
+    } else if (isExposed) tally = withTraits(tally, tally.traits | EXPOSED);
+    elapsedMs += ms;
+  }
+  return tally;
 }

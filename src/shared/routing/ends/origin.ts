@@ -15,9 +15,17 @@ import {
   totalMs,
   walkStretch,
 } from './stretch';
-import {CLOSED, COLOURS, coloursAbove, hardestIn} from '../network/traits';
+import {
+  AVOIDED,
+  CLOSED,
+  COLOURS,
+  coloursAbove,
+  hardestIn,
+} from '../network/traits';
 import type {SkierSpot} from '../types';
 import {ridesUnderWay} from '../network/whereAmI';
+
+const SHUT = CLOSED | AVOIDED;
 
 /** Where a trip starts. */
 export interface Origin {
@@ -41,8 +49,14 @@ export function originOf(network: Network, position: SkierSpot): Origin {
     place: placeOf(network, exit ? vertexSpot(exit) : position),
     rides,
     // Only someone who is really there, by a fix, may start on a closed piste.
-    escapable: COLOURS | (position.accuracyM === undefined ? 0 : CLOSED),
+    escapable:
+      COLOURS | AVOIDED | (position.accuracyM === undefined ? 0 : CLOSED),
   };
+}
+
+/** At a place that the skier has chosen to go to, and so from which nothing barred is excused. */
+export function originAt(place: Place): Origin {
+  return {place, rides: [], escapable: 0};
 }
 
 export function departuresFrom(rules: Rules, origin: Origin): Departure[] {
@@ -98,11 +112,11 @@ function escapes(rules: Rules, origin: Origin): Departure[] {
   );
   if (own & rules.barred & ~origin.escapable) return [];
   const isForced = ({barred}: Rules) =>
-    (rules.barred & ~barred & (COLOURS | CLOSED)) !== 0;
+    (rules.barred & ~barred & (COLOURS | SHUT)) !== 0;
 
   // No colour above the one underfoot, and nothing closed unless that is.
   const harder = coloursAbove(hardestIn(own) ?? 'green');
-  const atWorst = {...rules, barred: harder | (CLOSED & ~own)};
+  const atWorst = {...rules, barred: harder | (SHUT & ~own)};
   if (!isForced(atWorst)) return [];
   const waysOff = (strict: Rules) =>
     accesses.filter(
@@ -134,7 +148,7 @@ function escapes(rules: Rules, origin: Origin): Departure[] {
 /** Tightens the rules to open pistes of the easiest colour that will do, if any does. */
 function strictest(rules: Rules, willDo: (strict: Rules) => boolean): Rules {
   for (const colour of DIFFICULTIES) {
-    const barred = rules.barred | CLOSED | coloursAbove(colour);
+    const barred = rules.barred | SHUT | coloursAbove(colour);
     if (barred === rules.barred) break;
     const strict = {...rules, barred};
     if (willDo(strict)) return strict;

@@ -1,5 +1,6 @@
 import type {Line} from '../../geo/types';
 import {shareAt, sliceLine} from '../../geo/lines';
+import type {Slope} from '../../resort/model';
 import {LIFT_WAIT_MS} from '../network/pace';
 import type {Rules} from '../search/rules';
 import type {Walk} from './walks';
@@ -13,6 +14,8 @@ export interface Stretch {
   ms: number;
   /** A long walk off the pistes, high on the mountain. */
   isExposed?: boolean;
+  /** For a link, the barred piste that it takes the skier past. */
+  standsInFor?: Slope;
 }
 
 export function walkStretch({from, to, lengthM, ms, isExposed}: Walk): Stretch {

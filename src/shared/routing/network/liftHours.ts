@@ -8,9 +8,12 @@ import type {Network} from './network';
 
 // Times here are milliseconds since midnight on the resort's clocks.
 
+/** Nearly every lift runs until then at least. It is for warnings only, and bars nothing. */
+export const ASSUMED_CLOSING_MS = 16 * HOUR_MS;
+
 /** From late afternoon until morning, a lift whose hours are unknown may well have stopped. */
 export function isLate(clock: number): boolean {
-  return clock > 16 * HOUR_MS || clock < 7 * HOUR_MS;
+  return clock > ASSUMED_CLOSING_MS || clock < 7 * HOUR_MS;
 }
 
 /** The hours of a network's lifts on one day. */

@@ -29,7 +29,7 @@ export interface Network extends Graph {
   edges: readonly GraphEdge[];
   scale: Scale;
   /** By edge, with the status that the package gives. */
-  traits: Uint8Array;
+  traits: Uint16Array;
   slopeById: ReadonlyMap<string, Slope>;
   liftById: ReadonlyMap<string, Lift>;
   edgesByRef: ReadonlyMap<string, number[]>;
@@ -61,7 +61,7 @@ function buildNetwork(pkg: ResortPackage): Network {
   const graph = buildGraph(edges);
   const slopeById = new Map(pkg.slopes.map(slope => [slope.id, slope]));
   const liftById = new Map(pkg.lifts.map(lift => [lift.id, lift]));
-  const traits = new Uint8Array(edges.length);
+  const traits = new Uint16Array(edges.length);
   const edgesByRef = new Map<string, number[]>();
   const isStation = new Uint8Array(graph.nodeCount);
   const rides: number[] = [];

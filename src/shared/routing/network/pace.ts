@@ -13,6 +13,19 @@ const WALK_MPS = 1;
 
 export const LIFT_WAIT_MS = 3 * MINUTE_MS;
 
+/** Nine times in ten, a real trip takes less than this many times its estimate. Nobody keeps to an expert's pace all day. */
+export const SLOWNESS: Record<Level, number> = {
+  beginner: 1.35,
+  intermediate: 1.35,
+  advanced: 1.45,
+  expert: 1.5,
+};
+
+/** People come to ski, so the search counts this on top of a ride down that takes `ms`. */
+export function rideDownExtraMs(ms: number): number {
+  return ms + 10 * MINUTE_MS;
+}
+
 // Times are whole milliseconds: sums then agree exactly in whatever order they
 // are made, and an interpreter need not allocate a float for each.
 

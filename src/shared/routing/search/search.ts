@@ -4,7 +4,8 @@ import {HOUR_MS} from '../../time/durations';
 import {CalendarQueue} from './CalendarQueue';
 import {latestRideMs, runsAt} from '../../resort/liftHours';
 import type {Rules} from './rules';
-import {HAS_HOURS} from '../network/traits';
+import {rideDownExtraMs} from '../network/pace';
+import {HAS_HOURS, RIDES_DOWN} from '../network/traits';
 
 /** Twelve days, yet still a small integer to every engine. */
 export const UNREACHED = 2 ** 30 - 1;
@@ -24,8 +25,10 @@ export interface Seed {
 }
 
 export interface Tree {
-  /** By node. */
+  /** By node, with whatever counts extra. */
   ms: Int32Array;
+  /** By node: how much of that is extra, and no real time. */
+  extraMs: Int32Array;
   /** By node: the edge that leads to it, or `~i` where it starts from seed `i`. */
   via: Int32Array;
 }
@@ -34,6 +37,7 @@ interface Scope {
   /**
    * Follows edges against their direction. A node's time is then how long before
    * `HORIZON_MS` the skier must leave it, which is how closing times fit in.
+   * More than `HORIZON_MS` means that the moment has passed.
    */
   isBackward?: boolean;
   /** With the time left from each. The search stops once the best of them is certain. */
@@ -50,10 +54,11 @@ export function search(
   const {first, next, far} = isBackward ? network.incoming : network.outgoing;
   // One allocation, since each costs as much as a small search.
   const {nodeCount} = network;
-  const memory = new Int32Array(3 * nodeCount);
+  const memory = new Int32Array(4 * nodeCount);
   const ms = memory.subarray(0, nodeCount).fill(UNREACHED);
   const via = memory.subarray(nodeCount, 2 * nodeCount).fill(-1);
-  const state = memory.subarray(2 * nodeCount);
+  const state = memory.subarray(2 * nodeCount, 3 * nodeCount);
+  const extraMs = memory.subarray(3 * nodeCount);
   queue.reset(seeds.length + far.length);
   seeds.forEach((seed, i) => {
     if (seed.ms >= ms[seed.node]!) return;
@@ -74,25 +79,32 @@ export function search(
     }
     if (now > bound) break;
     state[node] = SETTLED;
+    const extra = extraMs[node]!;
     for (let edge = first[node]!; edge >= 0; edge = next[edge]!) {
       const other = far[edge]!;
       let then = now + costs[edge]!;
       if (then >= ms[other]!) continue;
       const bars = traits[edge]! & barred;
-      if (bars !== 0) {
-        if (bars !== HAS_HOURS) continue;
-        if (isBackward) {
-          const horizon = clockMs + HORIZON_MS;
-          const rideAt = latestRideMs(hours[edge]!, horizon - then);
-          if (rideAt === null) continue;
-          then = horizon - rideAt;
-          if (then > HORIZON_MS || then >= ms[other]!) continue;
-        } else if (!runsAt(hours[edge]!, clockMs + now)) continue;
+      if (bars === 0) extraMs[other] = extra;
+      else {
+        if (bars & ~(HAS_HOURS | RIDES_DOWN)) continue;
+        if (bars & HAS_HOURS) {
+          if (isBackward) {
+            const horizon = clockMs + HORIZON_MS;
+            const rideAt = latestRideMs(hours[edge]!, horizon - then);
+            if (rideAt === null) continue;
+            then = horizon - rideAt;
+          } else if (!runsAt(hours[edge]!, clockMs + now - extra)) continue;
+        }
+        const more = bars & RIDES_DOWN ? rideDownExtraMs(costs[edge]!) : 0;
+        then += more;
+        if (then >= ms[other]!) continue;
+        extraMs[other] = extra + more;
       }
       ms[other] = then;
       via[other] = edge;
       queue.push(other, then);
     }
   }
-  return {ms, via};
+  return {ms, extraMs, via};
 }

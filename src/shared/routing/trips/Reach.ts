@@ -12,7 +12,7 @@ import {
   walkStretch,
 } from '../ends/stretch';
 
-/** The quickest way to a place: through the search's tree to an access, or by a shortcut. */
+/** The best way to a place, and its real time: through the search's tree to an access, or by a shortcut. */
 export type Arrival =
   | {ms: number; access: Access; shortcut: null}
   | {ms: number; access: null; shortcut: Stretch[]};
@@ -59,7 +59,10 @@ export class Reach {
         best = access;
       }
     }
-    if (best) return {ms: least, access: best, shortcut: null};
+    if (best) {
+      const ms = least - this.tree.extraMs[best.tail]!;
+      return {ms, access: best, shortcut: null};
+    }
     return shortcut && {ms: least, access: null, shortcut};
   }
 

@@ -14,9 +14,9 @@ export function obstacleOn(
   place: Place,
   stricter: Reach,
   eased: Reach,
+  lifted: number,
 ): number {
-  const {traits, barred} = eased.rules;
-  const lifted = stricter.rules.barred & ~barred;
+  const {traits} = eased.rules;
   const isBarred = (edge: number) => edge >= 0 && (traits[edge]! & lifted) > 0;
   return (
     edgesBeyond(stricter, eased, arrival).find(isBarred) ??
