@@ -55,7 +55,7 @@ test('acceptance check 11: register, export, delete, and the friend’s list is 
   await expectAccessible(page);
   expect(await storedInBrowser(page)).toMatch(MARKER);
 
-  await press(page, 'Delete account');
+  await press(page, /^Delete account/);
   const downloading = page.waitForEvent('download');
   await press(page, 'Export my data first');
   const file = await readFile(await (await downloading).path(), 'utf8');

@@ -14,7 +14,7 @@ export async function signIn(page: Page, {username, password}) {
 /** From any tab, as far as the receipt. */
 export async function deleteAccount(page: Page) {
   await press(page, 'Profile', 'tab');
-  await press(page, 'Delete account');
+  await press(page, /^Delete account/);
   await press(page, /cannot be undone/, 'checkbox');
   await press(page, 'Delete everything');
 }

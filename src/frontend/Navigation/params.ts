@@ -37,7 +37,9 @@ export type StackParams = {
 
   SignIn: undefined;
   Register: undefined;
-  Recover: undefined;
+  Recover: {username: string} | undefined;
+  ChangePassword: undefined;
+  NewRecoveryCode: undefined;
   RecoveryCode: undefined;
   MyData: undefined;
   Privacy: undefined;

@@ -28,3 +28,12 @@ export function useHasAccount(): boolean {
   const {session} = useRuntime().account;
   return useStore(session, ({user, lapsed}) => (user ?? lapsed) !== null);
 }
+
+/** Also after the sign-in has lapsed. */
+export function useUsername(): string | null {
+  const {session} = useRuntime().account;
+  return useStore(
+    session,
+    ({user, lapsed}) => (user ?? lapsed)?.username ?? null,
+  );
+}

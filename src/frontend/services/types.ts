@@ -21,7 +21,12 @@ export interface KeyValueStorage {
 }
 
 export type SecretName =
-  'storageKey' | 'token' | 'erasureKey' | 'owedErasures' | 'recoveryCode';
+  | 'storageKey'
+  | 'token'
+  | 'erasureKey'
+  | 'owedErasures'
+  | 'departures'
+  | 'recoveryCode';
 
 export interface Secrets {
   get(name: SecretName): string | null;

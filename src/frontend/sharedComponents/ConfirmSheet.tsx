@@ -1,4 +1,4 @@
-import type {ReactElement} from 'react';
+import type {ReactElement, ReactNode} from 'react';
 import {useIntl} from 'react-intl';
 import {common} from '../wording/commonMessages';
 import {PillButton} from './PillButton';
@@ -11,6 +11,8 @@ interface Props {
   confirmLabel: string;
   onConfirm: () => void;
   onClose: () => void;
+  /** A further warning, under the text. */
+  children?: ReactNode;
 }
 
 /** Asks before something is removed or thrown away. */
@@ -20,11 +22,13 @@ export function ConfirmSheet({
   confirmLabel,
   onConfirm,
   onClose,
+  children,
 }: Props): ReactElement {
   const {formatMessage} = useIntl();
   return (
     <Sheet title={title} onClose={onClose}>
       <Txt>{text}</Txt>
+      {children}
       <PillButton variant="danger" label={confirmLabel} onPress={onConfirm} />
       <PillButton
         variant="outlined"

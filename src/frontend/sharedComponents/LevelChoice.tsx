@@ -1,7 +1,11 @@
 import type {ReactElement} from 'react';
 import {defineMessages, useIntl} from 'react-intl';
 import {StyleSheet, View} from 'react-native';
-import {LEVELS, type Difficulty} from '../../shared/resort/vocabulary';
+import {
+  LEVELS,
+  type Difficulty,
+  type Level,
+} from '../../shared/resort/vocabulary';
 import {usualMaximum} from '../runtime/core/preferences';
 import {useRuntime} from '../contexts/RuntimeContext';
 import {usePreferences} from '../hooks/usePreferences';
@@ -29,7 +33,52 @@ export const limitNames = defineMessages<Difficulty>({
   black: {id: 'levelChoice.upToBlack', defaultMessage: 'Up to black pistes'},
 });
 
-/** Sets the skier's level, each shown with the hardest colour that it skis. */
+interface RadiosProps {
+  chosen: Level;
+  greensOnly?: boolean;
+  onChoose: (level: Level) => void;
+}
+
+/** The levels, each shown with the hardest colour that it skis. */
+export function LevelRadios({
+  chosen,
+  greensOnly = false,
+  onChoose,
+}: RadiosProps): ReactElement {
+  const {formatMessage} = useIntl();
+  return (
+    <View
+      role="radiogroup"
+      aria-label={formatMessage(m.level)}
+      style={styles.list}>
+      {LEVELS.map(level => {
+        const maximum = usualMaximum({level, greensOnly});
+        const isChosen = level === chosen;
+        return (
+          <Tappable
+            key={level}
+            role="radio"
+            aria-checked={isChosen}
+            onPress={() => onChoose(level)}
+            style={[styles.option, isChosen && styles.chosen]}>
+            <DifficultyMark difficulty={maximum} size={28} />
+            <View style={styles.words}>
+              <Txt variant="subheading">{formatMessage(levelNames[level])}</Txt>
+              <Txt variant="small" tone="muted">
+                {formatMessage(limitNames[maximum])}
+              </Txt>
+            </View>
+            {isChosen && (
+              <Icon name="check-circle" size={28} colour={colours.action} />
+            )}
+          </Tappable>
+        );
+      })}
+    </View>
+  );
+}
+
+/** Sets the skier's level. */
 export function LevelChoice(): ReactElement {
   const {formatMessage} = useIntl();
   const {preferences} = useRuntime();
@@ -37,36 +86,11 @@ export function LevelChoice(): ReactElement {
 
   return (
     <View style={styles.list}>
-      <View
-        role="radiogroup"
-        aria-label={formatMessage(m.level)}
-        style={styles.list}>
-        {LEVELS.map(level => {
-          const maximum = usualMaximum({level, greensOnly});
-          const isChosen = level === chosen;
-          return (
-            <Tappable
-              key={level}
-              role="radio"
-              aria-checked={isChosen}
-              onPress={() => preferences.change({level})}
-              style={[styles.option, isChosen && styles.chosen]}>
-              <DifficultyMark difficulty={maximum} size={28} />
-              <View style={styles.words}>
-                <Txt variant="subheading">
-                  {formatMessage(levelNames[level])}
-                </Txt>
-                <Txt variant="small" tone="muted">
-                  {formatMessage(limitNames[maximum])}
-                </Txt>
-              </View>
-              {isChosen && (
-                <Icon name="check-circle" size={28} colour={colours.action} />
-              )}
-            </Tappable>
-          );
-        })}
-      </View>
+      <LevelRadios
+        chosen={chosen}
+        greensOnly={greensOnly}
+        onChoose={level => preferences.change({level})}
+      />
       {chosen === 'beginner' && (
         <Toggle
           label={formatMessage(m.greensOnly)}

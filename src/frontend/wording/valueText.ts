@@ -4,6 +4,7 @@ import {
   type MessageDescriptor,
 } from 'react-intl';
 import {ERRORS, type ErrorCode} from '../../shared/contracts/errors';
+import type {MyData} from '../../shared/contracts/privacy';
 import type {WriteName} from '../../shared/contracts/queuedWrites';
 import {DEVICE_INVENTORY} from '../../shared/privacy/deviceInventory';
 import type {PersonalField} from '../../shared/privacy/terms';
@@ -25,6 +26,7 @@ const m = defineMessages({
   yes: {id: 'dataValue.yes', defaultMessage: 'Yes'},
   no: {id: 'dataValue.no', defaultMessage: 'No'},
   empty: {id: 'dataValue.empty', defaultMessage: 'Not set'},
+  person: {id: 'dataValue.person', defaultMessage: '{displayName}{isYou, select, true { (you)} other {}}'},
   secret: {id: 'dataValue.secret', defaultMessage: 'Secret, not shown'},
   others: {id: 'dataValue.others', defaultMessage: '{count, number} (not shown here)'},
 });
@@ -47,6 +49,10 @@ const codes = defineMessages({
   call: {id: 'dataValue.call', defaultMessage: 'Call'},
   sms: {id: 'dataValue.sms', defaultMessage: 'Text message'},
   share: {id: 'dataValue.share', defaultMessage: 'Shared with contacts'},
+  secrets: {id: 'dataValue.secrets', defaultMessage: 'Password or recovery code'},
+  sessions: {id: 'dataValue.sessions', defaultMessage: 'A sign-out'},
+  pause: {id: 'dataValue.pause', defaultMessage: 'Pausing or resuming sharing'},
+  tie: {id: 'dataValue.tie', defaultMessage: 'A removal or a block'},
   audio: {id: 'dataValue.audio', defaultMessage: 'Spoken'},
   notification: {id: 'dataValue.notification', defaultMessage: 'Notifications'},
 });
@@ -89,9 +95,17 @@ export interface Wording {
   intl: IntlShape;
   /** Gives the names of its slopes and lifts. */
   pkg: ResortPackage | null;
+  people: MyData['people'];
 }
 
-function nameOf({intl, pkg}: Wording, name: string, code: string): string {
+function nameOf(
+  {intl, pkg, people}: Wording,
+  name: string,
+  code: string,
+): string {
+  const person = people.find(({id}) => id === code);
+  // The account's own record gives its number.
+  if (person && name !== 'id') return intl.formatMessage(m.person, person);
   const word = WORDS[name]?.[code];
   if (word) return intl.formatMessage(word);
   if (name === 'chosen') return LANGUAGE_NAMES[code as LanguageCode];

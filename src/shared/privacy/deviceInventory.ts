@@ -10,7 +10,7 @@ import {
 } from './terms';
 
 export interface DeviceCategory extends PersonalCategory {
-  /** The key of a device store, or `keychain`. */
+  /** The key of a device store, `keychain`, or `leftWrites` for the part of the outbox that is someone else's. */
   store: string;
   /** The member that holds its record or records. Without one, the store's other members are the record. */
   part?: string;
@@ -120,6 +120,10 @@ export const DEVICE_INVENTORY: Record<string, DeviceCategory> = {
     label: 'owedErasures', retention: 'sent', store: 'keychain', part: 'owedErasures',
     fields: {key: secret('deletionKey', 'erasure')},
   },
+  unansweredSignIn: {
+    label: 'unansweredSignIn', retention: 'signed_in', store: 'unansweredSignIn',
+    fields: {usernameHash: secret('userName', 'sign_in')},
+  },
   friends: {
     label: 'friendsCopy', retention: 'signed_in', store: 'friends',
     fields: {
@@ -155,6 +159,18 @@ export const DEVICE_INVENTORY: Record<string, DeviceCategory> = {
       refusal: plain('refusedBecause', 'offline'),
     },
   },
+  leftWrites: {
+    label: 'leftWrites', retention: 'left', store: 'leftWrites', part: 'entries',
+    fields: {input: secret('content', 'offline'), expiresAt: time('expires', 'expiry')},
+  },
+  departures: {
+    label: 'departures', retention: 'sent', store: 'keychain', part: 'departures',
+    fields: {
+      token: secret('token', 'offline'),
+      owner: secret('otherAccount', 'offline'),
+      at: time('time', 'expiry'),
+    },
+  },
 };
 
 /** Stores that say nothing about a person, and why. */
@@ -162,6 +178,7 @@ export const IMPERSONAL_STORES: Record<string, string> = {
   resorts: 'The downloaded maps, which anyone may have',
   liftStatus: 'The official status of their slopes and lifts',
   serverClock: 'How far the phone’s clock is from the server’s',
+  receipt: 'What became of a deletion, until that has been read',
   onboarding: 'Whether the introduction was shown',
 };
 

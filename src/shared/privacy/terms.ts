@@ -13,6 +13,7 @@ export const RETENTION_DAYS = {
   sign_in: 90,
   day: 1,
   week: 7,
+  left: 30,
   year: 365,
 } as const satisfies Partial<Record<Retention, number>>;
 

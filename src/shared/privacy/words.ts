@@ -38,6 +38,7 @@ export const RETENTIONS = defineMessages({
   person: {id: 'retention.person', defaultMessage: 'Until you change it or sign out'},
   signed_in: {id: 'retention.signedIn', defaultMessage: 'Until you sign out'},
   sent: {id: 'retention.sent', defaultMessage: 'Until the server has it'},
+  left: {id: 'retention.left', defaultMessage: 'Until the server has it or its account is deleted, 30 days at most'},
   guidance: {id: 'retention.guidance', defaultMessage: 'Until guidance ends'},
 });
 
@@ -62,6 +63,9 @@ export const LABELS = defineMessages({
   whatChanged: {id: 'dataLabel.whatChanged', defaultMessage: 'What changed'},
   otherAccount: {id: 'dataLabel.otherAccount', defaultMessage: 'Other account'},
   copiedOut: {id: 'dataLabel.copiedOut', defaultMessage: 'Copy kept outside the backups'},
+  unansweredSignIn: {id: 'dataLabel.unansweredSignIn', defaultMessage: 'New password that the server has not confirmed'},
+  leftWrites: {id: 'dataLabel.leftWrites', defaultMessage: 'Unsent changes of someone who signed out'},
+  departures: {id: 'dataLabel.departures', defaultMessage: 'Sign-outs that are still being finished'},
   routeSettings: {id: 'dataLabel.routeSettings', defaultMessage: 'Route settings'},
   language: {id: 'dataLabel.language', defaultMessage: 'Language'},
   mapSettings: {id: 'dataLabel.mapSettings', defaultMessage: 'Map settings'},

@@ -1,5 +1,9 @@
 import {randomUUID} from 'node:crypto';
-import {until, untilConnected} from '../../../../testing/phone/accounts';
+import {
+  phoneDump,
+  until,
+  untilConnected,
+} from '../../../../testing/phone/accounts';
 import {device, reportNetwork} from '../../../../testing/phone/device';
 import {
   openResort,
@@ -8,6 +12,7 @@ import {
 } from '../../../../testing/phone/launchApp';
 import {memorySockets} from '../../../../testing/phone/memorySockets';
 import {quitApp} from '../../../../testing/phone/process';
+import {deviceData} from '../../../shared/privacy/deviceData';
 import {DAY_MS, HOUR_MS} from '../../../shared/time/durations';
 import {createApi} from '../../services/api/api';
 import {ApiFailure} from '../../services/api/ApiFailure';
@@ -124,6 +129,129 @@ describe('the session', () => {
   });
 });
 
+describe('a lost reply', () => {
+  const form = {
+    username: 'ana',
+    password: 'fresh powder',
+    displayName: 'Ana',
+    level: 'beginner',
+  };
+  async function afterLostRegistration() {
+    const {account} = await startRuntime();
+    await server.stopAnswering('lose_replies');
+    await expect(account.register(form)).rejects.toMatchObject({
+      code: 'offline',
+    });
+    await server.resumeAnswering();
+    return (await startRuntime()).account;
+  }
+
+  test.each(['register', 'signIn'])(
+    'to a registration is made good by %s, with a code that works',
+    async retry => {
+      const account = await afterLostRegistration();
+      await expect(
+        account.register({...form, password: 'another one'}),
+      ).rejects.toMatchObject({code: 'username_taken'});
+      await account[retry](form);
+      const recoveryCode = account.recovery.getState().code;
+      await server.must('POST', '/auth/recover', {
+        body: {...form, recoveryCode},
+      });
+    },
+  );
+
+  test('is not assumed for a name that is simply taken', async () => {
+    await server.register('Ana', form);
+    const {account} = await startRuntime();
+    for (let attempt = 0; attempt < 2; attempt++)
+      await expect(account.register(form)).rejects.toMatchObject({
+        code: 'username_taken',
+      });
+  });
+});
+
+describe('signing out with no connection', () => {
+  const leftWrites = account => deviceData(account.phoneContents()).leftWrites;
+  async function leaveOffline(prepare = () => {}) {
+    const {ana, runtime, account} = await signedIn();
+    await prepare(ana, runtime);
+    await server.stopAnswering();
+    runtime.planning.skiRoom.add('practice', 'Chalet', {
+      lat: 44.8123,
+      lng: 6.25,
+    });
+    return {ana, runtime, account};
+  }
+
+  test('sends a removal and then revokes the token, unseen by the next person', async () => {
+    const [ben, cleo] = [
+      await server.register('Ben'),
+      await server.register('Cléo'),
+    ];
+    const {ana, runtime, account} = await leaveOffline(ana =>
+      server.befriend(ana, ben),
+    );
+    runtime.social.friends.remove(ben.user.id);
+    account.changeProfile({level: 'expert'});
+    account.signOut();
+    account.begin(cleo);
+    expect(leftWrites(account)).toHaveLength(3);
+    await quitApp();
+
+    await server.resumeAnswering();
+    const next = await startRuntime();
+    await until(() => expect(device.secrets.has('departures')).toBe(false));
+    expect((await server.call('GET', '/me', ana)).status).toBe(401);
+    expect((await server.must('GET', '/friends', ben)).friends).toEqual([]);
+    expect((await server.dump()).tables.departure_points).toMatchObject([
+      {user_id: ana.user.id},
+    ]);
+    expect(userOf(next.account)).toEqual(cleo.user);
+    expect(phoneDump(next)).not.toMatch(new RegExp(`Chalet|${ana.user.id}`));
+  });
+
+  test.each([
+    ['is deleted', ana => server.must('POST', '/erasures', {body: ana})],
+    [
+      'has waited 30 days',
+      () => jest.spyOn(Date, 'now').mockReturnValue(Date.now() + 30 * DAY_MS),
+    ],
+  ])(
+    'keeps what cannot be sent, but not the deletion key, until the account %s',
+    async (_, end) => {
+      const {ana, runtime, account} = await leaveOffline();
+      account.signOut();
+      await server.must('POST', '/auth/logout', ana);
+      await server.resumeAnswering();
+      await account.departures.settle();
+      expect(leftWrites(account)).toMatchObject([{input: '(secret)'}]);
+      expect(phoneDump(runtime)).not.toContain(ana.erasureKey);
+
+      await end(ana);
+      await account.departures.settle();
+      jest.restoreAllMocks();
+      expect(phoneDump(runtime)).not.toMatch(
+        new RegExp(`Chalet|${ana.user.id}`),
+      );
+    },
+  );
+
+  test('hides what the person wrote as a guest, and still sends it with no name', async () => {
+    const {account} = await openResort({mounted: false});
+    await server.stopAnswering();
+    account.outbox.enqueue('postFeedback', feedback('Written as a guest'));
+    account.begin(await server.register('Ana'));
+    account.signOut();
+    expect(account.outbox.entries('postFeedback')).toEqual([]);
+    await server.resumeAnswering();
+    await account.departures.settle();
+    expect((await server.dump()).tables.feedback).toMatchObject([
+      {user_id: null},
+    ]);
+  });
+});
+
 describe('the outbox', () => {
   test('sends once across a lost reply and a restart, dated when it was written', async () => {
     const {ana, account} = await signedIn();
@@ -162,7 +290,9 @@ describe('the outbox', () => {
     expect(reasons).toEqual(['lapsed', 'left']);
     expect((await stored(ben)).reports).toEqual([]);
     expect(account.outbox.entries('postReport')).toEqual([]);
-    expect(JSON.stringify(account.phoneContents())).not.toContain(ana.user.id);
+    expect(JSON.stringify(deviceData(account.phoneContents()))).not.toContain(
+      ana.user.id,
+    );
 
     account.signOut();
     await account.signIn(ana);

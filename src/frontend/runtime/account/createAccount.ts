@@ -4,7 +4,9 @@ import {defineMessages} from 'react-intl';
 import type {StoreApi} from 'zustand';
 import type {DeviceContents} from '../../../shared/privacy/deviceData';
 import type {Core} from '../core/createCore';
+import {createDepartures, type Departures} from './departures';
 import {createErasure, type Erasure} from './erasure';
+import {notifyOfLapse} from './lapseNotice';
 import {createMirror, type Mirror, type MirrorSource} from './mirror';
 import {createOutbox, type Outbox} from './outbox';
 import {phoneContents} from './phoneContents';
@@ -29,6 +31,7 @@ export interface Account
   realtime: Realtime;
   mirror<State extends object>(source: MirrorSource<State>): Mirror<State>;
   erasure: Erasure;
+  departures: Departures;
   changeProfile: Profile['change'];
   /** Includes secrets and other people's data: `deviceData` gives what may be shown. */
   phoneContents(): DeviceContents;
@@ -42,18 +45,21 @@ export function createAccount(core: Core): Account {
     notices.show(language.store.getState().intl.formatMessage(m.erasedLate)),
   );
   const outbox = createOutbox(core, session);
+  const departures = createDepartures(core, session, outbox);
   const realtime = createRealtime(core, session);
   const profile = createProfile(core, session, outbox, realtime);
 
   realtime.onConnect(() => {
     void outbox.flush();
     void erasure.settle();
+    void departures.settle();
     erasure.checkLapse();
   });
   realtime.on('session:ended', ({reason}) => {
     if (reason === 'deleted') erasure.afterDeletionElsewhere();
     else session.refuse(session.token());
   });
+  notifyOfLapse(core, session);
   session.onSignIn(() => void queryClient.invalidateQueries());
   session.onSignOut(() => {
     services.dataExport.discard();
@@ -73,7 +79,8 @@ export function createAccount(core: Core): Account {
     realtime,
     mirror: source => createMirror(core, session, realtime, source),
     erasure,
+    departures,
     changeProfile: profile.change,
-    phoneContents: () => phoneContents(core, session, outbox),
+    phoneContents: () => phoneContents(core, session, outbox, departures),
   };
 }

@@ -1,14 +1,19 @@
+import * as v from 'valibot';
 import {createStore, type StoreApi} from 'zustand';
 import type {ErasureReceipt} from '../../../shared/contracts/privacy';
+import {failureCode} from '../../services/api/ApiFailure';
 import type {Secrets} from '../../services/types';
 import type {Core} from '../core/createCore';
 import {createRetrier} from './retrier';
 import type {Session} from './session';
 import {wasWipeInterrupted, wipePhone} from './wipe';
 
+/** These come by themselves, perhaps with no screen, so they are kept until they have been read. */
+const NEWS = ['elsewhere', 'refused'] as const;
+
 /** In each of these the phone is already wiped. They differ in what is known of the server. */
 export type ErasureProgress =
-  | {kind: 'telling' | 'owed' | 'elsewhere' | 'phoneOnly'}
+  | {kind: 'telling' | 'owed' | 'phoneOnly' | (typeof NEWS)[number]}
   | {kind: 'erased'; receipt: ErasureReceipt};
 
 interface ErasureState {
@@ -16,6 +21,8 @@ interface ErasureState {
   outcome: ErasureProgress | null;
   /** True while the server has yet to hear of a deletion. */
   isOwed: boolean;
+  /** The sign-in has lapsed, and a new password has ended this phone's right to delete the account. */
+  isKeyReplaced: boolean;
 }
 
 export interface Erasure {
@@ -43,15 +50,30 @@ export function createErasure(
 ): Erasure {
   const {api, secrets, dataExport} = core.services;
   let owed = owedErasureKeys(secrets);
+  const unread = core.stores.open({
+    key: 'receipt',
+    version: 1,
+    schema: v.object({kind: v.nullable(v.picklist(NEWS))}),
+    initial: {kind: null},
+  });
+  const kind = unread.getState().kind ?? (owed.length > 0 ? 'telling' : null);
   const store = createStore<ErasureState>(() => ({
-    outcome: owed.length > 0 ? {kind: 'telling'} : null,
+    outcome: kind && {kind},
     isOwed: owed.length > 0,
+    isKeyReplaced: false,
   }));
   const retrier = createRetrier(core, () => void settle());
   let settling: Promise<void> | null = null;
 
   const isAwaited = (): boolean =>
     ['telling', 'owed'].includes(store.getState().outcome?.kind ?? '');
+
+  function show(outcome: ErasureProgress | null): void {
+    const kind = NEWS.find(each => each === outcome?.kind);
+    if (kind) unread.setState({kind});
+    else core.stores.erase(['receipt']);
+    store.setState({outcome});
+  }
 
   async function saveOwed(keys: string[]): Promise<void> {
     if (keys.length > 0) secrets.set('owedErasures', keys.join(' '));
@@ -62,9 +84,14 @@ export function createErasure(
 
   async function tellServer(): Promise<void> {
     for (let erasureKey = owed[0]; erasureKey; erasureKey = owed[0]) {
-      const receipt = await api.call('erase', {body: {erasureKey}});
+      const receipt = await api
+        .call('erase', {body: {erasureKey}})
+        .catch((error: unknown) => {
+          if (failureCode(error) !== 'erasure_key_replaced') throw error;
+          show({kind: 'refused'});
+        });
       await saveOwed(owed.slice(1));
-      if (owed.length > 0) continue;
+      if (!receipt || owed.length > 0) continue;
       if (isAwaited()) store.setState({outcome: {kind: 'erased', receipt}});
       else onLateReceipt();
     }
@@ -82,7 +109,7 @@ export function createErasure(
 
   function wipe(outcome: ErasureProgress): void {
     wipePhone(core, session);
-    store.setState({outcome});
+    show(outcome);
   }
 
   const lapseRetrier = createRetrier(core, checkLapse);
@@ -90,10 +117,13 @@ export function createErasure(
     const erasureKey = secrets.get('erasureKey');
     if (!session.store.getState().lapsed || erasureKey === null) return;
     // Through the session, so that an answer counts for nothing once someone has signed in.
-    session.call('wasErased', {body: {erasureKey}}).then(({isErased}) => {
-      lapseRetrier.rest();
-      if (isErased) wipe({kind: 'elsewhere'});
-    }, lapseRetrier.later);
+    session
+      .call('wasErased', {body: {erasureKey}})
+      .then(({isErased, isReplaced}) => {
+        lapseRetrier.rest();
+        store.setState({isKeyReplaced: isReplaced});
+        if (isErased) wipe({kind: 'elsewhere'});
+      }, lapseRetrier.later);
   }
 
   const {user, lapsed} = session.store.getState();
@@ -102,6 +132,8 @@ export function createErasure(
   if (wasDeletionInterrupted || wasWipeInterrupted(core))
     wipePhone(core, session);
   dataExport.discard();
+  session.onSignOut(() => store.setState({isKeyReplaced: false}));
+  session.onSignIn(() => store.setState({isKeyReplaced: false}));
   if (owed.length > 0) void settle();
 
   return {
@@ -118,6 +150,6 @@ export function createErasure(
     },
     erasePhone: () => wipe({kind: 'phoneOnly'}),
     afterDeletionElsewhere: () => wipe({kind: 'elsewhere'}),
-    dismiss: () => store.setState({outcome: null}),
+    dismiss: () => show(null),
   };
 }

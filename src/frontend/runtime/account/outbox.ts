@@ -57,7 +57,7 @@ const laneOf = (name: WriteName): Lane =>
 /** A slow server must not hold a form. The write goes on trying. */
 const FORM_PATIENCE_MS = 5 * SECOND_MS;
 
-const isFinal = (code: ErrorCode): boolean =>
+export const isFinal = (code: ErrorCode): boolean =>
   ERRORS[code][0] < 500 && code !== 'rate_limited' && code !== 'unauthorized';
 
 function atMost(waitMs: number, work: Promise<void>): Promise<void> {

@@ -3,6 +3,7 @@ import {DAY_MS} from '../../../shared/time/durations';
 import type {Core} from '../core/createCore';
 import {createMirror, type Edit} from './mirror';
 import type {Outbox} from './outbox';
+import {entriesOf} from './outboxEntry';
 import type {Realtime} from './realtime';
 import type {Session, SessionState} from './session';
 
@@ -20,11 +21,16 @@ export function createProfile(
   const {preferences} = core;
   let renewing: Promise<void> | null = null;
 
+  /** A change made while the sign-in has lapsed waits for the next one. */
+  function ownerId(): string | null {
+    const {user, lapsed} = session.store.getState();
+    return (user ?? lapsed)?.id ?? null;
+  }
+
   const unsent = (): ProfileChange =>
     Object.assign(
       {},
-      ...outbox
-        .entries('updateMe')
+      ...entriesOf(outbox.store.getState().entries, 'updateMe', ownerId())
         .filter(({refusal}) => refusal === null)
         .map(({input}) => input.body),
     ) as ProfileChange;
@@ -54,7 +60,7 @@ export function createProfile(
   });
 
   function change(changes: ProfileChange): void {
-    if (!session.store.getState().user) return;
+    if (ownerId() === null) return;
     outbox.enqueue('updateMe', {body: {...unsent(), ...changes}}, 'profile');
     edit(({user}) => ({user: user && {...user, ...changes}}));
   }
@@ -69,8 +75,12 @@ export function createProfile(
   session.store.subscribe(({user}, before) => {
     if (user && user !== before.user) preferences.change({level: user.level});
   });
-  preferences.store.subscribe(({level}) => {
-    if (level !== session.store.getState().user?.level) change({level});
+  preferences.store.subscribe(({level}, before) => {
+    if (
+      level !== before.level &&
+      level !== session.store.getState().user?.level
+    )
+      change({level});
   });
 
   return {change};

@@ -13,6 +13,7 @@ import type {Unsubscribe} from '../../services/types';
 import type {Core} from '../core/createCore';
 import {StoredUser} from '../core/storedRecords';
 import {clearPerson, wasClearingInterrupted} from './clearPerson';
+import {noteDeparture} from './departureList';
 
 const SessionSchema = v.object({
   user: v.nullable(StoredUser),
@@ -43,6 +44,8 @@ export interface Session {
   end(reason: SignOutReason): void;
   /** Takes the server's word that this token is no longer valid. */
   refuse(token: string | null): void;
+  /** For work that ends this sign-in and begins another, so that the refusal in between is no lapse. */
+  replace(work: () => Promise<void>): Promise<void>;
   renew(token: string): void;
   onSignIn(listener: (user: User) => void): Unsubscribe;
   onSignOut(listener: (reason: SignOutReason) => void): Unsubscribe;
@@ -64,10 +67,20 @@ export function createSession(core: Core): Session {
   let token = store.getState().user ? secrets.get('token') : null;
   /** Rises whenever the person changes, which makes the calls under way void. */
   let signInCount = 0;
+  let replacements = 0;
 
   function end(reason: SignOutReason): void {
-    if (reason === 'left') clearPerson(core, () => endSignIn(reason));
+    if (reason === 'left') leave(() => endSignIn(reason));
     else endSignIn(reason);
+  }
+
+  function leave(endUse: () => void): void {
+    const {user, lapsed} = store.getState();
+    const person = user ?? lapsed;
+    clearPerson(core, () => {
+      if (person) noteDeparture(secrets, person.id, token);
+      endUse();
+    });
   }
 
   function endSignIn(reason: SignOutReason): void {
@@ -91,7 +104,8 @@ export function createSession(core: Core): Session {
   }
 
   function refuse(refused: string | null): void {
-    if (refused !== null && refused === token) end('lapsed');
+    if (replacements === 0 && refused !== null && refused === token)
+      end('lapsed');
   }
 
   function renew(renewed: string): void {
@@ -137,12 +151,16 @@ export function createSession(core: Core): Session {
     call,
     end,
     refuse,
+    replace(work) {
+      replacements += 1;
+      return work().finally(() => (replacements -= 1));
+    },
     renew,
     begin(signIn) {
       const before = store.getState().user ?? store.getState().lapsed;
       // Not through `end`, whose removals from the keychain could land after the new keys.
       if (before && before.id !== signIn.user.id)
-        clearPerson(core, () => {
+        leave(() => {
           token = null;
           store.setState(NOBODY);
           events.emit('out', 'left');

@@ -9,7 +9,9 @@ import {
 } from '../../../../testing/golden/release';
 import {device} from '../../../../testing/phone/device';
 import {startRuntime} from '../../../../testing/phone/launchApp';
+import {quitApp} from '../../../../testing/phone/process';
 import {User} from '../../../shared/contracts/accounts';
+import {deviceData} from '../../../shared/privacy/deviceData';
 import {
   DEVICE_INVENTORY,
   IMPERSONAL_STORES,
@@ -19,7 +21,10 @@ import {LABELS} from '../../../shared/privacy/words';
 import {planRoute} from '../../../shared/routing/planRoute';
 import {createApi} from '../../services/api/api';
 import {ApiFailure} from '../../services/api/ApiFailure';
+import {createKeyValueStorage} from '../../services/keyValueStorage';
+import {createSecrets} from '../../services/secrets';
 import * as deviceStores from '../core/deviceStores';
+import {clearPerson} from './clearPerson';
 
 /** The schema of every store that the app opens, by key. */
 async function openedSchemas() {
@@ -46,7 +51,7 @@ const membersOf = schema =>
 
 test('every field of every device store is in the inventory, or the store is declared impersonal', async () => {
   const listed = Object.values(DEVICE_INVENTORY).filter(
-    ({store}) => store !== 'keychain',
+    ({store}) => store !== 'keychain' && store !== 'leftWrites',
   );
   const declared = listed.flatMap(({store, part, fields}) =>
     Object.keys(fields).map(name =>
@@ -71,6 +76,45 @@ test('every field of every device store is in the inventory, or the store is dec
   expect(Object.keys(schemas)).toEqual(
     expect.arrayContaining(Object.keys(IMPERSONAL_STORES)),
   );
+});
+
+test('of a mark in every field of every store, a sign-out leaves only the phone’s own settings', async () => {
+  const schemas = await openedSchemas();
+  await quitApp();
+  const storage = createKeyValueStorage(createSecrets());
+  const stores = deviceStores.createDeviceStores(storage);
+  for (const [key, schema] of Object.entries(schemas)) {
+    const filled = value =>
+      Object.fromEntries(
+        Object.keys(membersOf(schema)).map(name => [name, value(name)]),
+      );
+    storage.remove(key);
+    stores
+      .open({key, version: 1, schema, initial: filled(() => null)})
+      .setState(filled(name => `marker ${key}.${name}`));
+  }
+  const does = () => Promise.resolve();
+  clearPerson(
+    {
+      stores,
+      services: {storage, notifier: {dismiss: does}},
+      position: {pretend: does},
+      notices: {dismiss: does},
+    },
+    does,
+  );
+
+  const marks = JSON.stringify([stores.contents(), [...device.storage]]).match(
+    /(?<=marker )[\w.]+/g,
+  );
+  const isSetting = mark =>
+    /^(language|mapLayers)\./.test(mark) ||
+    mark.split('.')[0] in IMPERSONAL_STORES;
+  expect([...new Set(marks.filter(mark => !isSetting(mark)))].sort()).toEqual([
+    'guidance.wasAlwaysOffered',
+    // Sent at the next connection, and hidden until then.
+    'outbox.entries',
+  ]);
 });
 
 test('the inventory uses every label', () => {
@@ -126,6 +170,51 @@ describe('what release 1.0.0 stored', () => {
     expect(Object.fromEntries(device.secrets)).toMatchObject(keychain);
     expect([...device.storage.keys()].join()).not.toContain('unreadable');
   });
+
+  test.each([
+    ['signs out', ({account}) => account.signOut()],
+    [
+      'is signed out by a crash midway',
+      async () => {
+        device.storage.set('clearing', 'true');
+        return startRuntime(offline());
+      },
+    ],
+  ])(
+    'when its owner %s, every personal field is as on a new phone',
+    async (_, leave) => {
+      const fresh = (await startRuntime(offline())).stores.contents();
+      const before = (await upgrade('phone')).app;
+      const filled = before.stores.contents();
+      device.storage.set('undeclared', 'marker');
+      const app = (await leave(before)) ?? before;
+
+      const kept = Object.entries(app.stores.contents())
+        .filter(([key]) => !(key in IMPERSONAL_STORES))
+        .flatMap(([key, state]) =>
+          Object.keys(state)
+            .filter(
+              name =>
+                JSON.stringify(state[name]) !==
+                JSON.stringify(fresh[key][name]),
+            )
+            .map(name =>
+              ['mapLayers', 'language'].includes(key) ? key : `${key}.${name}`,
+            ),
+        )
+        .filter(name => name !== 'guidance.wasAlwaysOffered');
+      expect([...new Set(kept)].sort()).toEqual([
+        'language',
+        'mapLayers',
+        'outbox.entries',
+      ]);
+      expect(app.stores.contents().mapLayers).toEqual(filled.mapLayers);
+      expect(device.storage.has('undeclared')).toBe(false);
+      expect(app.guidance.store.getState().isRunning).toBe(false);
+      const shown = JSON.stringify(deviceData(app.account.phoneContents()));
+      expect(shown).not.toMatch(/Hôtel|Refuge|Ana|44\.\d|advanced/);
+    },
+  );
 
   test('its reports, closures, saved routes and trip are on the right pistes', async () => {
     const {app} = await upgrade('phone');

@@ -27,6 +27,10 @@ const headlines = defineMessages<ErasureProgress['kind']>({
     id: 'receipt.elsewhere',
     defaultMessage: 'Your account was deleted on another device',
   },
+  refused: {
+    id: 'receipt.refused',
+    defaultMessage: 'Your account was not deleted',
+  },
   phoneOnly: {id: 'receipt.phoneOnly', defaultMessage: 'Your data is erased'},
 });
 
@@ -35,6 +39,7 @@ const ICONS: Record<ErasureProgress['kind'], IconName> = {
   owed: 'cloud-clock-outline',
   erased: 'check-bold',
   elsewhere: 'check-bold',
+  refused: 'alert-outline',
   phoneOnly: 'check-bold',
 };
 
@@ -52,6 +57,11 @@ const m = defineMessages({
     id: 'receipt.alreadyGone',
     defaultMessage:
       'Our server confirms that nothing of your account is left: {moment}',
+  },
+  refused: {
+    id: 'receipt.refusedWhy',
+    defaultMessage:
+      'Its password was changed on another device, so this phone may no longer delete it. Sign in with the new password, and delete it in Profile.',
   },
   counts: {id: 'receipt.counts', defaultMessage: 'What was erased'},
   done: {id: 'receipt.done', defaultMessage: 'Done'},
@@ -80,6 +90,9 @@ export function DeletionReceiptScreen({
         title={formatMessage(headlines[outcome.kind])}
       />
       <Banner tone="success" text={formatMessage(m.phone)} />
+      {outcome.kind === 'refused' && (
+        <Banner tone="warning" text={formatMessage(m.refused)} />
+      )}
       {outcome.kind === 'owed' && <OwedErasure />}
       {outcome.kind === 'erased' && <ServerReceipt receipt={outcome.receipt} />}
     </Page>

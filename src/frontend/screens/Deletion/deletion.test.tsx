@@ -82,7 +82,7 @@ async function startGuidance({resorts, planning, guidance}, end) {
   await until(() => expect(pocket.tasks.size).toBe(1));
 }
 
-async function openSheet(row = 'Delete account') {
+async function openSheet(row = /^Delete account/) {
   await openTab('Profile');
   await press(row);
 }
@@ -216,11 +216,44 @@ test('someone whose sign-in has lapsed can still delete the account', async () =
   await post('/auth/logout', ana);
   await screen.findByLabelText('User name');
   await press('Back');
-  await openSheet();
+  await openSheet('Delete account “ana.marker”');
+  await screen.findByText('Delete the account “ana.marker”?');
   await confirm();
   await screen.findByText('Your account is deleted');
   await expectErasedOnServer(ana);
   await expectOnlyMaps(runtime, ana);
+});
+
+test('a phone whose sign-in has lapsed can be cleared alone', async () => {
+  const {ana} = await twoFriends();
+  const runtime = await phoneOf(ana);
+  await post('/auth/logout', ana);
+  await screen.findByLabelText('User name');
+  await press('Back');
+  await openSheet(/^Erase everything on this phone.*“ana.marker” stays/);
+  await confirm('Erase everything');
+  await screen.findByText('Your data is erased');
+  await expectOnlyMaps(runtime, ana);
+  expect(JSON.stringify(await server.dump())).toMatch(MARKER);
+});
+
+test('a lost phone cannot delete the account after a recovery, and says so', async () => {
+  const {ana} = await twoFriends();
+  const runtime = await phoneOf(ana);
+  await server.stopAnswering();
+  const recovered = await post(
+    '/auth/recover',
+    {},
+    {...ana, password: 'a newer password'},
+  );
+  await openSheet();
+  await confirm();
+  await screen.findByText('Deletion is not finished yet');
+  await server.resumeAnswering();
+  await screen.findByText('Your account was not deleted');
+  await press('Done');
+  await expectOnlyMaps(runtime, ana);
+  expect((await server.call('GET', '/me', recovered)).status).toBe(200);
 });
 
 test('an owed deletion spares the next account, goes before its sign-in, and survives a reinstall', async () => {
@@ -379,16 +412,22 @@ describe('deleted on another device', () => {
     await screen.findByText('Sign-ins');
     sockets.send('session:ended', {reason: 'deleted'});
     await screen.findByText('Your account was deleted on another device');
+    await press('Done');
     await expectOnlyMaps(runtime, ana);
   });
 
-  test('a phone that was off wipes itself when it next connects', async () => {
+  test('a phone that was off wipes itself when it next connects, and says so even after a restart', async () => {
     const {ana} = await twoFriends();
     await phoneOf(ana, {mounted: false});
     await quitApp();
     await server.must('DELETE', '/me', ana);
+    const {account} = await startRuntime();
+    await until(() =>
+      expect(account.erasure.store.getState().outcome).not.toBeNull(),
+    );
     const runtime = await launchApp();
     await screen.findByText('Your account was deleted on another device');
+    await press('Done');
     await expectOnlyMaps(runtime, ana);
   });
 });

@@ -1,5 +1,6 @@
 // Everything stored about the user, on the server and on this phone, with
 // export and deletion.
+import type {UseQueryResult} from '@tanstack/react-query';
 import {useState, type ReactElement} from 'react';
 import {defineMessages, useIntl} from 'react-intl';
 import {ActivityIndicator, StyleSheet, View} from 'react-native';
@@ -7,6 +8,7 @@ import {useStore} from 'zustand';
 import {deviceData, type DataRecord} from '../../../shared/privacy/deviceData';
 import {DEVICE_INVENTORY} from '../../../shared/privacy/deviceInventory';
 import {SERVER_INVENTORY} from '../../../shared/privacy/serverInventory';
+import type {MyData} from '../../../shared/contracts/privacy';
 import type {PersonalCategory} from '../../../shared/privacy/terms';
 import {useRuntime} from '../../contexts/RuntimeContext';
 import {useAbout, useServerData} from '../../hooks/server/privacy';
@@ -21,11 +23,13 @@ import {PillButton} from '../../sharedComponents/PillButton';
 import {SectionTitle} from '../../sharedComponents/SectionTitle';
 import {Txt} from '../../sharedComponents/Txt';
 import {
-  DeletionRow,
+  DeletionRows,
   DeletionSheet,
+  type DeletionScope,
 } from '../../sharedComponents/privacy/DeletionSheet';
 import {CategoryRow} from '../../sharedComponents/privacy/CategoryRow';
 import {hostingText, privacyWords} from '../../wording/privacyWords';
+import {formatMoment} from '../../wording/valueText';
 import {ExportButton} from '../../sharedComponents/privacy/ExportButton';
 import {Records} from './Records';
 
@@ -37,6 +41,10 @@ const m = defineMessages({
     defaultMessage:
       'You are not signed in, and nothing that you send now is tied to you.',
   },
+  stale: {
+    id: 'myData.stale',
+    defaultMessage: 'This may be out of date: it is from {moment}. {reason}',
+  },
   lapsed: {
     id: 'myData.lapsed',
     defaultMessage: 'Sign in again to see what your account holds.',
@@ -47,7 +55,9 @@ export function MyDataScreen(): ReactElement {
   const intl = useIntl();
   const {account} = useRuntime();
   const about = useAbout();
-  const [isDeleting, setIsDeleting] = useState(false);
+  const [scope, setScope] = useState<DeletionScope | null>(null);
+  const serverData = useServerData();
+  const people = serverData.data?.people ?? [];
   // These two change by themselves while the screen is open.
   useStore(account.session);
   useStore(account.outbox.store);
@@ -60,32 +70,47 @@ export function MyDataScreen(): ReactElement {
           <ExportButton label={intl.formatMessage(m.export)} />
         </View>
         <SectionTitle>{intl.formatMessage(privacyWords.onServer)}</SectionTitle>
-        <ServerData />
+        <ServerData query={serverData} />
         <SectionTitle>{intl.formatMessage(privacyWords.onPhone)}</SectionTitle>
         <Holdings
           inventory={DEVICE_INVENTORY}
           data={deviceData(account.phoneContents())}
+          people={people}
         />
-        <DeletionRow onPress={() => setIsDeleting(true)} />
+        <DeletionRows onChoose={setScope} />
       </Page>
-      {isDeleting && <DeletionSheet onClose={() => setIsDeleting(false)} />}
+      {scope && <DeletionSheet scope={scope} onClose={() => setScope(null)} />}
     </>
   );
 }
 
-function ServerData(): ReactElement {
+function ServerData({query}: {query: UseQueryResult<MyData>}): ReactElement {
   const intl = useIntl();
   const user = useUser();
   const hasAccount = useHasAccount();
-  const {data, error, isFetching, refetch} = useServerData();
+  const {data, error, isFetching, refetch} = query;
 
-  if (data) return <Holdings inventory={SERVER_INVENTORY} data={data.data} />;
+  if (!user)
+    return (
+      <Txt style={styles.block}>
+        {intl.formatMessage(hasAccount ? m.lapsed : m.guest)}
+      </Txt>
+    );
+  const reason = failureText(intl, error);
   return (
-    <View style={styles.block}>
-      {!user ? (
-        <Txt>{intl.formatMessage(hasAccount ? m.lapsed : m.guest)}</Txt>
-      ) : error ? (
-        <Banner tone="warning" text={failureText(intl, error)}>
+    <>
+      {error && (
+        <Banner
+          tone="warning"
+          style={styles.banner}
+          text={
+            data
+              ? intl.formatMessage(m.stale, {
+                  moment: formatMoment(intl, data.exportedAt),
+                  reason,
+                })
+              : reason
+          }>
           <PillButton
             compact
             variant="outlined"
@@ -94,27 +119,37 @@ function ServerData(): ReactElement {
             onPress={() => void refetch()}
           />
         </Banner>
-      ) : (
+      )}
+      {data && (
+        <Holdings
+          inventory={SERVER_INVENTORY}
+          data={data.data}
+          people={data.people}
+        />
+      )}
+      {!data && !error && (
         <ActivityIndicator
           aria-label={intl.formatMessage(m.loading)}
           color={colours.action}
+          style={styles.block}
         />
       )}
-    </View>
+    </>
   );
 }
 
 interface HoldingsProps {
   inventory: Record<string, PersonalCategory>;
   data: Record<string, unknown>;
+  people: MyData['people'];
 }
 
-function Holdings({inventory, data}: HoldingsProps): ReactElement[] {
+function Holdings({inventory, data, people}: HoldingsProps): ReactElement[] {
   return Object.entries(inventory).map(([name, category]) => {
     const records = data[name] as DataRecord[];
     return (
       <CategoryRow key={name} category={category} count={records.length}>
-        <Records category={category} records={records} />
+        <Records category={category} records={records} people={people} />
       </CategoryRow>
     );
   });
@@ -122,4 +157,5 @@ function Holdings({inventory, data}: HoldingsProps): ReactElement[] {
 
 const styles = StyleSheet.create({
   block: {gap: space.l, padding: space.gutter},
+  banner: {marginVertical: space.m, marginHorizontal: space.gutter},
 });

@@ -2,6 +2,7 @@ import {useState, type ReactElement} from 'react';
 import {defineMessages, useIntl} from 'react-intl';
 import {StyleSheet, View} from 'react-native';
 import {useStore} from 'zustand';
+import type {MyData} from '../../../shared/contracts/privacy';
 import type {DataRecord} from '../../../shared/privacy/deviceData';
 import type {PersonalCategory} from '../../../shared/privacy/terms';
 import {LABELS} from '../../../shared/privacy/words';
@@ -25,10 +26,11 @@ const MORE_SHOWN = 20;
 interface Props {
   category: PersonalCategory;
   records: DataRecord[];
+  people: MyData['people'];
 }
 
 /** A card for each record, with every field and its value. */
-export function Records({category, records}: Props): ReactElement {
+export function Records({category, records, people}: Props): ReactElement {
   const intl = useIntl();
   const pkg = useStore(useRuntime().resorts.store, state => state.pkg);
   const [shown, setShown] = useState(FIRST_SHOWN);
@@ -48,7 +50,7 @@ export function Records({category, records}: Props): ReactElement {
                 {intl.formatMessage(LABELS[field.label])}
               </Txt>
               <Txt variant="small" selectable style={styles.part}>
-                {valueText({intl, pkg}, [name, field], record[name])}
+                {valueText({intl, pkg, people}, [name, field], record[name])}
               </Txt>
             </View>
           ))}

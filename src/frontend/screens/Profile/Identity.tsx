@@ -1,7 +1,7 @@
 import type {ReactElement} from 'react';
 import {defineMessages, useIntl} from 'react-intl';
 import {StyleSheet, View} from 'react-native';
-import {useHasAccount, useUser} from '../../hooks/useAccount';
+import {useUser, useUsername} from '../../hooks/useAccount';
 import {colours, space} from '../../lib/theme';
 import {Icon} from '../../sharedComponents/Icon';
 import {GlyphButton} from '../../sharedComponents/GlyphButton';
@@ -17,18 +17,24 @@ const m = defineMessages({
     id: 'identity.benefits',
     defaultMessage: 'An account adds friends and live reports.',
   },
-  signedOut: {id: 'identity.signedOut', defaultMessage: 'Signed out'},
+  signedOut: {
+    id: 'identity.signedOut',
+    defaultMessage: '“{username}” is signed out',
+  },
   rename: {id: 'identity.rename', defaultMessage: 'Change display name'},
 });
 
 export function Identity({onRename}: {onRename: () => void}): ReactElement {
   const {formatMessage} = useIntl();
   const user = useUser();
-  const hasLapsed = useHasAccount() && !user;
+  const username = useUsername();
   const [title, detail] = user
     ? [user.displayName, user.username]
-    : hasLapsed
-      ? [formatMessage(m.signedOut), formatMessage(signInWords.lapsed)]
+    : username
+      ? [
+          formatMessage(m.signedOut, {username}),
+          formatMessage(signInWords.lapsed),
+        ]
       : [formatMessage(m.guest), formatMessage(m.benefits)];
 
   return (

@@ -12,9 +12,12 @@ import {
   openResort,
   press,
   serverForTests,
+  startRuntime,
   type,
 } from '../../../../testing/phone/launchApp';
 import {openTab} from '../../../../testing/phone/planning';
+import {pocket} from '../../../../testing/phone/pocket';
+import {quitApp} from '../../../../testing/phone/process';
 import {LANDMARKS} from '../../../importer/practice/landmarks';
 
 const server = serverForTests();
@@ -77,14 +80,72 @@ test('register, see the recovery code once, sign out, and recover with it', asyn
   await until(() => expect(phoneDump(runtime)).not.toMatch(/anais/));
 
   await press('Sign in');
+  await type('User name', 'anais');
   await press('Forgot your password?');
   await screen.findByText('Recover account');
-  await type('User name', 'anais');
   await type('Recovery code', code.toLowerCase());
   await type('New password', 'spring corn snow');
   await press('Set new password');
   await screen.findByText('Your recovery code');
   expect(screen.queryByText(code)).toBeNull();
+});
+
+test('a code that was skipped is not lost unwarned, and the password and the code can be replaced', async () => {
+  const ana = await server.register('Ana');
+  const {account} = await openProfile(ana);
+  const signOuts = [];
+  account.onSignOut(reason => signOuts.push(reason));
+  const shownCode = async () =>
+    (await screen.findByText(/^(\w{4}-){4}\w{4}$/)).props.children;
+
+  await press('Change password');
+  await type('Password', ana.password);
+  await type('New password', 'spring corn snow');
+  await press('Change password');
+  const first = await shownCode();
+  await press('Back');
+  await press('Sign out');
+  await screen.findByText('Sign out?');
+  await fireEvent.press(
+    screen.getAllByRole('button', {name: 'Show the code'}).at(-1),
+  );
+  expect(await shownCode()).toBe(first);
+  await press('Back');
+
+  await press('New recovery code');
+  await type('Password', 'spring corn snow');
+  await press('Make a new code');
+  const recoveryCode = await shownCode();
+  expect(recoveryCode).not.toBe(first);
+  expect(signOuts).toEqual([]);
+  await server.must('POST', '/auth/recover', {body: {...ana, recoveryCode}});
+});
+
+test('a sign-in that ended while the app was closed opens on sign-in, and keeps a level chosen meanwhile', async () => {
+  const ana = await server.register('Ana');
+  await openProfile(ana);
+  await quitApp();
+  await server.must('POST', '/auth/logout', ana);
+  device.appState = 'background';
+  pocket.notificationsAllowed = true;
+  await startRuntime();
+  await until(() =>
+    expect(JSON.stringify([...pocket.tray])).toContain('You were signed out'),
+  );
+
+  device.appState = 'active';
+  const {preferences} = await launchApp();
+  await screen.findByText(/an SOS does not alert them/);
+  preferences.change({level: 'beginner'});
+  await type('Password', ana.password);
+  await press('Sign in');
+  await until(async () =>
+    expect((await server.dump()).tables.users).toMatchObject([
+      {level: 'beginner'},
+    ]),
+  );
+  expect(preferences.store.getState().level).toBe('beginner');
+  expect(pocket.tray.size).toBe(0);
 });
 
 test('a 401 leads to sign-in, after which the queued post goes', async () => {
@@ -187,6 +248,8 @@ test('My data and the export hold real values, but no secret and no friend’s p
     await fireEvent.press(row);
   }
   expect(screen.getAllByText('accepted')).toHaveLength(2);
+  expect(screen.getByText('Ben')).toBeVisible();
+  expect(screen.getAllByText('Ana (you)').length).toBeGreaterThan(0);
   expect(
     screen.getAllByText('Practice area (invented)').length,
   ).toBeGreaterThan(1);
@@ -195,6 +258,10 @@ test('My data and the export hold real values, but no secret and no friend’s p
   const json = await exported();
   expect(JSON.parse(json)).toMatchObject({
     hostingCountry: 'FR',
+    people: [
+      {id: ana.user.id, isYou: true},
+      {displayName: 'Ben', isYou: false},
+    ],
     server: {account: [{username: ana.username, passwordHash: '(secret)'}]},
     phone: {skiRoom: [{name: 'accepted'}], keys: [{token: '(secret)'}]},
     legend: {server: {position: {kept: '24 hours'}}},
@@ -204,6 +271,8 @@ test('My data and the export hold real values, but no secret and no friend’s p
   }
 
   await server.stopAnswering();
+  await runtime.queryClient.invalidateQueries();
+  await screen.findByText(/^This may be out of date/);
   await press('Export as a file');
   const partial = JSON.parse(await exported('Export this phone’s data only'));
   expect(partial).toMatchObject({server: null, phone: {skiRoom: [{}]}});

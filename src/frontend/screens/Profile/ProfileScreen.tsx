@@ -4,6 +4,7 @@ import {useNavigation} from '@react-navigation/native';
 import {useState, type ReactElement} from 'react';
 import {defineMessages, useIntl} from 'react-intl';
 import {useStore} from 'zustand';
+import {LABELS} from '../../../shared/privacy/words';
 import {LANGUAGE_NAMES} from '../../wording/languages';
 import {usualMaximum} from '../../runtime/core/preferences';
 import {useRuntime} from '../../contexts/RuntimeContext';
@@ -19,12 +20,14 @@ import {Row} from '../../sharedComponents/Row';
 import {SectionTitle} from '../../sharedComponents/SectionTitle';
 import {Sheet} from '../../sharedComponents/Sheet';
 import {
-  DeletionRow,
+  DeletionRows,
   DeletionSheet,
+  type DeletionScope,
 } from '../../sharedComponents/privacy/DeletionSheet';
 import {feedbackWords} from '../../wording/feedbackWords';
 import {privacyWords} from '../../wording/privacyWords';
 import {fieldWords} from '../../sharedComponents/account/fields';
+import {signInWords} from '../../sharedComponents/account/SignInPrompt';
 import {Colophon} from './Colophon';
 import {Identity} from './Identity';
 import {LanguageSheet, languageWords} from './LanguageSheet';
@@ -44,7 +47,7 @@ const m = defineMessages({
   blocked: {id: 'profile.blocked', defaultMessage: 'Blocked people'},
 });
 
-type SheetName = 'name' | 'level' | 'language' | 'signOut' | 'deletion';
+type SheetName = 'name' | 'level' | 'language' | 'signOut' | DeletionScope;
 
 export function ProfileScreen(): ReactElement {
   const {formatMessage} = useIntl();
@@ -116,13 +119,26 @@ export function ProfileScreen(): ReactElement {
           onPress={() => navigate('Privacy')}
         />
         {user && (
-          <Row
-            icon="logout"
-            title={formatMessage(signOutWords.action)}
-            onPress={() => setSheet('signOut')}
-          />
+          <>
+            <SectionTitle>{formatMessage(LABELS.account)}</SectionTitle>
+            <Row
+              icon="form-textbox-password"
+              title={formatMessage(signInWords.changePassword)}
+              onPress={() => navigate('ChangePassword')}
+            />
+            <Row
+              icon="key-outline"
+              title={formatMessage(signInWords.newCode)}
+              onPress={() => navigate('NewRecoveryCode')}
+            />
+            <Row
+              icon="logout"
+              title={formatMessage(signOutWords.action)}
+              onPress={() => setSheet('signOut')}
+            />
+          </>
         )}
-        <DeletionRow onPress={() => setSheet('deletion')} />
+        <DeletionRows onChoose={setSheet} />
         <Colophon />
       </Page>
 
@@ -145,7 +161,9 @@ export function ProfileScreen(): ReactElement {
       )}
       {sheet === 'language' && <LanguageSheet onClose={close} />}
       {sheet === 'signOut' && <SignOutSheet onClose={close} />}
-      {sheet === 'deletion' && <DeletionSheet onClose={close} />}
+      {(sheet === 'account' || sheet === 'phone') && (
+        <DeletionSheet scope={sheet} onClose={close} />
+      )}
     </>
   );
 }

@@ -4,6 +4,7 @@ import {useStore} from 'zustand';
 import {useRuntime} from '../../contexts/RuntimeContext';
 import {useUser} from '../../hooks/useAccount';
 import {ConfirmSheet} from '../../sharedComponents/ConfirmSheet';
+import {UnsavedCode} from './UnsavedCode';
 
 export const signOutWords = defineMessages({
   action: {id: 'signOut.action', defaultMessage: 'Sign out'},
@@ -11,7 +12,7 @@ export const signOutWords = defineMessages({
   text: {
     id: 'signOut.text',
     defaultMessage:
-      'Sharing with friends stops. Your ski room and itineraries leave this phone, and return when you sign in.{waiting, plural, =0 {} one { # unsent change will wait here until then.} other { # unsent changes will wait here until then.}}',
+      'Sharing and guidance stop, and route settings are reset. Your level, ski room and itineraries leave this phone, and return when you sign in.{waiting, plural, =0 {} one { # unsent change will be sent at the next connection.} other { # unsent changes will be sent at the next connection.}}',
   },
 });
 
@@ -34,7 +35,8 @@ export function SignOutSheet({onClose}: {onClose: () => void}): ReactElement {
         account.signOut();
         onClose();
       }}
-      onClose={onClose}
-    />
+      onClose={onClose}>
+      <UnsavedCode onShow={onClose} />
+    </ConfirmSheet>
   );
 }

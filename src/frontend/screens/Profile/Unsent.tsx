@@ -6,6 +6,7 @@ import {useRuntime} from '../../contexts/RuntimeContext';
 import {space} from '../../lib/theme';
 import {RefusedWrites} from '../../sharedComponents/account/RefusedWrites';
 import {OwedErasure} from '../../sharedComponents/privacy/OwedErasure';
+import {UnsavedCode} from './UnsavedCode';
 
 const m = defineMessages({
   feedback: {
@@ -18,13 +19,14 @@ const m = defineMessages({
   },
 });
 
-/** What was done in Profile and has not got through to the server. */
+/** What was done in Profile and is not finished. */
 export function Unsent(): ReactElement {
   const {formatMessage} = useIntl();
   const {erasure} = useRuntime().account;
   const isOwed = useStore(erasure.store, state => state.isOwed);
   return (
     <>
+      <UnsavedCode style={styles.banner} />
       {isOwed && <OwedErasure style={styles.banner} />}
       <RefusedWrites
         name="postFeedback"

@@ -31,10 +31,11 @@ const m = defineMessages({
 
 export function RecoverScreen({
   navigation,
+  route,
 }: StackProps<'Recover'>): ReactElement {
   const {formatMessage} = useIntl();
   const {account} = useRuntime();
-  const username = account.session.getState().lapsed?.username ?? '';
+  const username = route.params?.username ?? '';
   const form = useForm({
     resolver: valibotResolver(Recovery),
     defaultValues: {username, recoveryCode: '', password: ''},

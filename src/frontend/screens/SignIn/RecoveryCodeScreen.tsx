@@ -18,7 +18,7 @@ const m = defineMessages({
   text: {
     id: 'recoveryCode.text',
     defaultMessage:
-      'If you forget your password, this code is the only way back into your account. Keep it somewhere safe.',
+      'If you forget your password, this code is the only way back into your account. Keep it somewhere safe. It replaces any earlier code.',
   },
   owner: {id: 'recoveryCode.owner', defaultMessage: 'For {username}'},
   once: {

@@ -1,17 +1,21 @@
 import {valibotResolver} from '@hookform/resolvers/valibot';
 import type {ReactElement} from 'react';
-import {useForm} from 'react-hook-form';
+import {Controller, useForm} from 'react-hook-form';
 import {defineMessages, useIntl} from 'react-intl';
 import {Registration} from '../../../shared/contracts/accounts';
+import {LABELS} from '../../../shared/privacy/words';
 import {useRuntime} from '../../contexts/RuntimeContext';
+import {useHasAccount} from '../../hooks/useAccount';
 import {usePreferences} from '../../hooks/usePreferences';
 import {useSubmission} from '../../hooks/useSubmission';
 import type {StackProps} from '../../Navigation/params';
 import {LeaveGuard} from '../../sharedComponents/forms/LeaveGuard';
+import {LevelRadios} from '../../sharedComponents/LevelChoice';
 import {Page} from '../../sharedComponents/Page';
 import {PillButton} from '../../sharedComponents/PillButton';
 import {signInWords} from '../../sharedComponents/account/SignInPrompt';
 import {SubmitDock} from '../../sharedComponents/forms/SubmitDock';
+import {Txt} from '../../sharedComponents/Txt';
 import {privacyWords} from '../../wording/privacyWords';
 import {
   DisplayNameField,
@@ -31,7 +35,9 @@ export function RegisterScreen({
 }: StackProps<'Register'>): ReactElement {
   const {formatMessage} = useIntl();
   const {account} = useRuntime();
-  const {level} = usePreferences();
+  const preferences = usePreferences();
+  // A guest chose their own level. After a lapse, the phone has someone else's.
+  const level = useHasAccount() ? 'beginner' : preferences.level;
   const form = useForm({
     resolver: valibotResolver(Registration),
     defaultValues: {displayName: '', username: '', password: '', level},
@@ -65,6 +71,16 @@ export function RegisterScreen({
           name="password"
           purpose="choose"
           onSubmitEditing={submission.submit}
+        />
+        <Txt variant="label" aria-hidden>
+          {formatMessage(LABELS.level)}
+        </Txt>
+        <Controller
+          control={form.control}
+          name="level"
+          render={({field}) => (
+            <LevelRadios chosen={field.value} onChoose={field.onChange} />
+          )}
         />
         <PillButton
           variant="text"

@@ -19,6 +19,11 @@ import {
 } from '../../sharedComponents/account/fields';
 
 const m = defineMessages({
+  unanswered: {
+    id: 'signIn.unanswered',
+    defaultMessage:
+      'Our server’s answer was lost, so your new password may be set already. Try it first.',
+  },
   forgot: {id: 'signIn.forgot', defaultMessage: 'Forgot your password?'},
 });
 
@@ -26,13 +31,19 @@ export function SignInScreen({navigation}: StackProps<'SignIn'>): ReactElement {
   const {formatMessage} = useIntl();
   const {account} = useRuntime();
   const [lapsed] = useState(account.session.getState().lapsed);
+  const [isUnanswered] = useState(
+    account.unanswered.getState().usernameHash !== null,
+  );
   const form = useForm({
     resolver: valibotResolver(Credentials),
     defaultValues: {username: lapsed?.username ?? '', password: ''},
   });
   const submission = useSubmission(form, {
     send: account.signIn,
-    onSent: navigation.goBack,
+    onSent: () =>
+      account.recovery.getState().code
+        ? navigation.replace('RecoveryCode')
+        : navigation.goBack(),
   });
   const title = formatMessage(signInWords.signIn);
 
@@ -41,6 +52,9 @@ export function SignInScreen({navigation}: StackProps<'SignIn'>): ReactElement {
       title={title}
       dock={<SubmitDock label={title} submission={submission} />}>
       {lapsed && <Banner text={formatMessage(signInWords.lapsed)} />}
+      {lapsed && isUnanswered && (
+        <Banner tone="warning" text={formatMessage(m.unanswered)} />
+      )}
       <UsernameField
         control={form.control}
         name="username"
@@ -55,7 +69,9 @@ export function SignInScreen({navigation}: StackProps<'SignIn'>): ReactElement {
       <PillButton
         variant="text"
         label={formatMessage(m.forgot)}
-        onPress={() => navigation.replace('Recover')}
+        onPress={() =>
+          navigation.replace('Recover', {username: form.getValues('username')})
+        }
       />
       <PillButton
         variant="outlined"

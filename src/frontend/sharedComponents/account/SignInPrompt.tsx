@@ -10,10 +10,15 @@ import {PillButton} from '../PillButton';
 export const signInWords = defineMessages({
   register: {id: 'signIn.register', defaultMessage: 'Create account'},
   signIn: {id: 'signIn.signIn', defaultMessage: 'Sign in'},
+  changePassword: {
+    id: 'signIn.changePassword',
+    defaultMessage: 'Change password',
+  },
+  newCode: {id: 'signIn.newCode', defaultMessage: 'New recovery code'},
   lapsed: {
     id: 'signIn.lapsed',
     defaultMessage:
-      'You were signed out. Sign in again, and anything waiting to be sent will go.',
+      'You were signed out, so friends do not see you and an SOS does not alert them. Sign in again, and anything waiting to be sent will go.',
   },
 });
 

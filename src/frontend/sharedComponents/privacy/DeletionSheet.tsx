@@ -1,10 +1,14 @@
+import {useNavigation} from '@react-navigation/native';
 import {useState, type ReactElement} from 'react';
 import {defineMessages, useIntl} from 'react-intl';
 import {StyleSheet, View} from 'react-native';
+import {useStore} from 'zustand';
 import {useRuntime} from '../../contexts/RuntimeContext';
-import {useHasAccount} from '../../hooks/useAccount';
+import {useUser, useUsername} from '../../hooks/useAccount';
 import {common} from '../../wording/commonMessages';
+import {refusalText} from '../../wording/failureText';
 import {colours, space} from '../../lib/theme';
+import {Banner} from '../Banner';
 import {Icon} from '../Icon';
 import {PillButton} from '../PillButton';
 import {Row} from '../Row';
@@ -15,8 +19,11 @@ import {ExportButton} from './ExportButton';
 import {Losses} from './Losses';
 
 const forAccount = defineMessages({
-  row: {id: 'deletion.row', defaultMessage: 'Delete account'},
-  title: {id: 'deletion.title', defaultMessage: 'Delete your account?'},
+  row: {id: 'deletion.row', defaultMessage: 'Delete account “{username}”'},
+  title: {
+    id: 'deletion.title',
+    defaultMessage: 'Delete the account “{username}”?',
+  },
   text: {
     id: 'deletion.text',
     defaultMessage:
@@ -25,7 +32,7 @@ const forAccount = defineMessages({
   confirm: {id: 'deletion.confirm', defaultMessage: 'Delete everything'},
 });
 
-const forGuest = defineMessages({
+const forPhone = defineMessages({
   row: {
     id: 'deletion.guestRow',
     defaultMessage: 'Erase everything on this phone',
@@ -43,6 +50,10 @@ const forGuest = defineMessages({
 });
 
 const m = defineMessages({
+  accountStays: {
+    id: 'deletion.accountStays',
+    defaultMessage: 'The account “{username}” stays on our server.',
+  },
   export: {id: 'deletion.export', defaultMessage: 'Export my data first'},
   understood: {
     id: 'deletion.understood',
@@ -50,30 +61,71 @@ const m = defineMessages({
   },
 });
 
-export function DeletionRow({onPress}: {onPress: () => void}): ReactElement {
-  const {formatMessage} = useIntl();
-  const words = useHasAccount() ? forAccount : forGuest;
+/** The account with all its data, or only what is on this phone. */
+export type DeletionScope = 'account' | 'phone';
+
+/** Someone whose sign-in has lapsed has both. */
+export function DeletionRows({
+  onChoose,
+}: {
+  onChoose: (scope: DeletionScope) => void;
+}): ReactElement {
+  const intl = useIntl();
+  const {formatMessage} = intl;
+  const {navigate} = useNavigation();
+  const {erasure} = useRuntime().account;
+  const isKeyReplaced = useStore(erasure.store, state => state.isKeyReplaced);
+  const username = useUsername();
+  const user = useUser();
   return (
-    <Row
-      icon="delete-outline"
-      tone="danger"
-      title={formatMessage(words.row)}
-      onPress={onPress}
-    />
+    <>
+      {!user && (
+        <Row
+          icon="cellphone-remove"
+          tone="danger"
+          title={formatMessage(forPhone.row)}
+          detail={
+            username ? formatMessage(m.accountStays, {username}) : undefined
+          }
+          onPress={() => onChoose('phone')}
+        />
+      )}
+      {username && (
+        <Row
+          icon="delete-outline"
+          tone={isKeyReplaced ? 'text' : 'danger'}
+          title={formatMessage(forAccount.row, {username})}
+          detail={
+            isKeyReplaced
+              ? refusalText(intl, 'erasure_key_replaced')
+              : undefined
+          }
+          onPress={() =>
+            isKeyReplaced ? navigate('SignIn') : onChoose('account')
+          }
+        />
+      )}
+    </>
   );
 }
 
-/** Deletes the account or, for a guest, what is on the phone. */
-export function DeletionSheet({onClose}: {onClose: () => void}): ReactElement {
+interface Props {
+  scope: DeletionScope;
+  onClose: () => void;
+}
+
+export function DeletionSheet({scope, onClose}: Props): ReactElement | null {
   const {formatMessage} = useIntl();
   const {erasure} = useRuntime().account;
-  const hasAccount = useHasAccount();
-  const words = hasAccount ? forAccount : forGuest;
+  const username = useUsername();
+  const isAccount = scope === 'account';
+  const words = isAccount ? forAccount : forPhone;
   const [isUnderstood, setIsUnderstood] = useState(false);
+  if (isAccount && !username) return null;
 
   return (
     <Sheet
-      title={formatMessage(words.title)}
+      title={formatMessage(words.title, {username})}
       leading={
         <View style={styles.disc}>
           <Icon name="delete-forever" size={32} colour={colours.danger} />
@@ -81,7 +133,10 @@ export function DeletionSheet({onClose}: {onClose: () => void}): ReactElement {
       }
       onClose={onClose}>
       <Txt>{formatMessage(words.text)}</Txt>
-      <Losses />
+      {!isAccount && username && (
+        <Banner text={formatMessage(m.accountStays, {username})} />
+      )}
+      <Losses isAccount={isAccount} />
       <ExportButton label={formatMessage(m.export)} />
       <Toggle
         role="checkbox"
@@ -93,7 +148,7 @@ export function DeletionSheet({onClose}: {onClose: () => void}): ReactElement {
         variant="danger"
         label={formatMessage(words.confirm)}
         disabled={!isUnderstood}
-        onPress={hasAccount ? erasure.deleteAccount : erasure.erasePhone}
+        onPress={isAccount ? erasure.deleteAccount : erasure.erasePhone}
       />
       <PillButton
         variant="outlined"

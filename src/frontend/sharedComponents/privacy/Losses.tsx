@@ -6,7 +6,6 @@ import {DEVICE_INVENTORY} from '../../../shared/privacy/deviceInventory';
 import {SERVER_INVENTORY} from '../../../shared/privacy/serverInventory';
 import {useRuntime} from '../../contexts/RuntimeContext';
 import {useDataCounts} from '../../hooks/server/privacy';
-import {useHasAccount} from '../../hooks/useAccount';
 import {colours} from '../../lib/theme';
 import {Banner} from '../Banner';
 import {privacyWords} from '../../wording/privacyWords';
@@ -17,7 +16,7 @@ const m = defineMessages({
   offline: {
     id: 'deletion.offline',
     defaultMessage:
-      'Our server cannot be reached. This phone is wiped now, and the server erases the rest when the app next has a connection.',
+      'Our server cannot be reached. If you go on, this phone is wiped at once, and the server erases the rest when the app next has a connection.',
   },
   lapsed: {
     id: 'deletion.lapsed',
@@ -36,9 +35,8 @@ const BOOKKEEPING = {
 };
 
 /** Counts what the person has made and a deletion would take. */
-export function Losses(): ReactElement {
+export function Losses({isAccount}: {isAccount: boolean}): ReactElement {
   const {formatMessage} = useIntl();
-  const hasAccount = useHasAccount();
   const {data, isError, isEnabled, isLoading} = useDataCounts();
   const onServer = isError ? undefined : data;
   const phone = deviceData(useRuntime().account.phoneContents());
@@ -48,7 +46,7 @@ export function Losses(): ReactElement {
 
   return (
     <>
-      {hasAccount && !isEnabled && <Banner text={formatMessage(m.lapsed)} />}
+      {isAccount && !isEnabled && <Banner text={formatMessage(m.lapsed)} />}
       {isError && <Banner tone="warning" text={formatMessage(m.offline)} />}
       {isLoading && (
         <ActivityIndicator
@@ -67,7 +65,10 @@ export function Losses(): ReactElement {
         title={formatMessage(privacyWords.onPhone)}
         inventory={DEVICE_INVENTORY}
         counts={Object.fromEntries(
-          onPhone.map(name => [name, phone[name]?.length ?? 0]),
+          [...onPhone, 'leftWrites'].map(name => [
+            name,
+            phone[name]?.length ?? 0,
+          ]),
         )}
       />
     </>
