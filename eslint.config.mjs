@@ -43,6 +43,7 @@ const FOLDER_ORDER = {
     'text',
     'geo',
     'resort',
+    'lists',
     'package',
     'rules',
     'sos',

@@ -167,6 +167,7 @@ export function sketchResort(sketch: Sketch): ResortPackage {
     },
     ...{slopes: joinPistes(slopes), lifts, pois, landmarks, edges},
     terrain: {bbox, columns: GRID, rows: GRID, heights},
+    listedNames: [],
     ...{credits: [], notice: '', dataDate: null},
   };
 }

@@ -7,6 +7,7 @@ import {buildNetwork, type NetworkNote} from './graph/buildNetwork';
 import {addHeights} from './heights/addHeights';
 import {findLandmarks} from './landmarks/findLandmarks';
 import {normalise} from './normalise/normalise';
+import {applyLists} from './operator/liftLists';
 import type {ResortFacts} from './operator/resortJson';
 import {practiceArea} from './practice/practiceArea';
 import {readSources} from './readSources';
@@ -37,6 +38,7 @@ export function buildPackage(
   const normalised = normalise(facts, sources);
   const {model, pois, terrain, leftOut} = addHeights(normalised, sources.tiles);
   const {slopes, lifts, edges, notes} = buildNetwork(model, terrain);
+  const listed = applyLists({lifts, slopes}, sources);
   const {resort, skippedRows} = normalised;
   const {landmarks, origins} = findLandmarks(
     sources.maps.flatMap(map => map.features),
@@ -46,9 +48,10 @@ export function buildPackage(
     pkg: {
       resort,
       slopes,
-      lifts,
+      lifts: listed.lifts,
       pois,
       landmarks,
+      listedNames: listed.listedNames,
       edges,
       terrain,
       ...creditsFor(facts, sources, origins),
@@ -59,11 +62,13 @@ export function buildPackage(
       warnings: [
         ...sources.unreadFiles.map(
           name =>
-            `${name} was not read: it is not a map file, a .hgt tile, places.csv, hours.csv or links.csv.`,
+            `${name} was not read: it is not a map file, a .hgt tile, places.csv, hours.csv, names.csv or links.csv.`,
         ),
         ...skippedRows.map(
           ({origin, cause}) => `${origin} was skipped: ${cause}.`,
         ),
+        ...sources.places.flatMap(({dropped}) => dropped),
+        ...listed.warnings,
       ],
     },
   };

@@ -1,11 +1,16 @@
 import type {OperatorTable} from './operator/cells';
-import {readHoursCsv, type LiftHours} from './operator/hoursCsv';
+import {
+  readHoursCsv,
+  readNamesCsv,
+  type Answer,
+  type HoursFile,
+} from './operator/liftLists';
 import {readLinksCsv} from './operator/linksCsv';
 import {readPlacesCsv} from './operator/placesCsv';
 import {RESORT_FILE} from './operator/resortJson';
 import type {RawVertex, SourceLink, SourcePlace} from './sourceModel';
 import {readGeoJson} from './read/geoJson';
-import {isRecord, type MapData} from './read/mapData';
+import {exportDate, isRecord, type MapData} from './read/mapData';
 import {readOverpass} from './read/overpass';
 import {SourceError, inFile} from './read/sourceError';
 import {
@@ -22,7 +27,8 @@ export interface Sources {
   /** By name, such as `N45E006`. */
   tiles: Map<string, TileSampler>;
   places: OperatorTable<SourcePlace>[];
-  hours: OperatorTable<LiftHours>[];
+  hours: HoursFile[];
+  names: OperatorTable<Answer>[];
   links: OperatorTable<SourceLink<RawVertex>>[];
   unreadFiles: string[];
 }
@@ -33,6 +39,7 @@ export function readSources(files: readonly SourceFile[]): Sources {
     tiles: new Map(),
     places: [],
     hours: [],
+    names: [],
     links: [],
     unreadFiles: [],
   };
@@ -45,8 +52,9 @@ function readInto(sources: Sources, file: SourceFile): void {
   if (name === RESORT_FILE) return;
   if (name === 'places.csv') sources.places.push(readPlacesCsv(file));
   else if (name === 'hours.csv') sources.hours.push(readHoursCsv(file));
+  else if (name === 'names.csv') sources.names.push(readNamesCsv(file));
   else if (name === 'links.csv') sources.links.push(readLinksCsv(file));
-  else if (/\.(geo)?json$/.test(name)) sources.maps.push(readMap(file));
+  else if (/\.(geo)?json$/.test(name)) readMapInto(sources, file);
   else if (name.endsWith('.hgt')) {
     sources.tiles.set(
       tileNameOfFile(name),
@@ -55,24 +63,48 @@ function readInto(sources: Sources, file: SourceFile): void {
   } else sources.unreadFiles.push(file.name);
 }
 
-function readMap(file: SourceFile): MapData {
-  const data = readEitherFormat(readJson(file, MAX_BYTES.map));
+/** Of all a resort's files together. The largest real area has under 10,000, without its buildings. */
+const MAX_FEATURES = 500_000;
+
+function readMapInto(sources: Sources, file: SourceFile): void {
+  const json = readJson(file, MAX_BYTES.map);
+  const whole = isRecord(json) ? json : {};
+  const features = whole.type === 'Feature' ? [whole] : whole.features;
+  const entries = features ?? whole.elements;
+  if (!Array.isArray(entries)) {
+    // Exports come with an info.json or the like.
+    if (plainName(file).endsWith('.json')) {
+      sources.unreadFiles.push(file.name);
+      return;
+    }
+    throw new SourceError(
+      'it is neither GeoJSON, with "features", nor an Overpass answer, with "elements".',
+    );
+  }
+  const earlier = sources.maps.reduce(
+    (sum, map) => sum + map.features.length + map.unreadable.length,
+    0,
+  );
+  // An Overpass answer may list each point of a line as an element of its own.
+  const isPoint = (entry: unknown) =>
+    isRecord(entry) && entry.type === 'node' && !entry.tags;
+  if (
+    earlier + entries.filter(entry => !isPoint(entry)).length >
+    MAX_FEATURES
+  ) {
+    throw new SourceError(
+      `it takes the resort past ${MAX_FEATURES.toLocaleString('en')} features, the limit. Cut the export to the ski area.`,
+    );
+  }
+
+  const data = features
+    ? {...readGeoJson(entries), date: exportDate(whole)}
+    : readOverpass(whole);
   const [odd] = data.unreadable;
   if (odd && data.features.length === 0) {
     throw new SourceError(
       `none of its features can be read. The first has: ${odd.reason}.`,
     );
   }
-  return data;
-}
-
-function readEitherFormat(json: unknown): MapData {
-  if (isRecord(json)) {
-    if (Array.isArray(json.features)) return readGeoJson(json.features);
-    if (json.type === 'Feature') return readGeoJson([json]);
-    if (Array.isArray(json.elements)) return readOverpass(json);
-  }
-  throw new SourceError(
-    'it is neither GeoJSON, with "features", nor an Overpass answer, with "elements".',
-  );
+  sources.maps.push(data);
 }

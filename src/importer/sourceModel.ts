@@ -33,6 +33,8 @@ export interface SourceRun<V = Vertex> {
   isTaggedTwoWay: boolean;
   /** `unknown` where the source does not carry the tunnel and bridge tags. */
   level: 'ground' | 'tunnel' | 'bridge' | 'unknown';
+  /** Tagged as a tunnel or a bridge, and not merely as passing under or over something. */
+  isOffGround?: boolean;
   /** The route relations, such as `r45`, that the run belongs to. */
   relationIds: string[];
   /** The run belongs to a circuit, so it may follow a lift's line. */

@@ -79,6 +79,7 @@ export const FORMAT_1_PACKAGE: ResortPackage = {
     website: cycle([null, null, 'https://example.org/'], i),
   })),
   landmarks: [],
+  listedNames: [],
   edges: ([null, 'green', 'blue', 'red', 'black'] as const).map(
     (difficulty, i) => ({
       id: `e${i}`,
@@ -138,6 +139,10 @@ export const INVENTED_PACKAGE: ResortPackage = {
     ...poi,
     otherNames: otherNames(i),
   })),
+  listedNames: [
+    {name: 'TK 0.', ids: ['way/10']},
+    {name: 'Tapis', ids: []},
+  ],
   landmarks: (['village', 'peak', 'pass'] as const).map((kind, i) => ({
     id: `node/2${i}`,
     kind,

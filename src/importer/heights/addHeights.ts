@@ -18,6 +18,7 @@ import type {
   SourcePlace,
 } from '../sourceModel';
 import {modelGround, type Ground} from './ground';
+import {withEvenTunnels} from './tunnels';
 
 /** The map is tilted, so it looks well past the last piste. */
 const TERRAIN_MARGIN_M = 1500;
@@ -97,7 +98,7 @@ export function addHeights(
     geometry: link.geometry.map(raise),
   }));
   return {
-    model: {resortId: resort.id, runs, lifts, links},
+    model: {resortId: resort.id, runs: withEvenTunnels(runs), lifts, links},
     pois: places.map(place => toPoi(place, resort.id, ground)),
     terrain: ground.terrain,
     leftOut,

@@ -1,11 +1,12 @@
 // Reads a lift's `opening_hours` into a timetable that the router can follow
 // with no parser on the phone. It knows seasons, weekdays and spans. Anything
 // else leaves the hours unknown, since a wrong hour closes a lift.
-import {EVERY_DAY, spansOn} from '../../shared/resort/liftHours';
-import type {Lift, Period, Span} from '../../shared/resort/model';
-import {DAY_MS} from '../../shared/time/durations';
-
-export type LiftTimes = Pick<Lift, 'opensAt' | 'closesAt' | 'timetable'>;
+import {
+  EVERY_DAY,
+  timesOf,
+  type LiftTimes,
+} from '../../shared/resort/liftHours';
+import type {Period, Span} from '../../shared/resort/model';
 
 const UNKNOWN: LiftTimes = {opensAt: null, closesAt: null, timetable: []};
 
@@ -21,9 +22,6 @@ const RULE = new RegExp(
     `(?:(${list(`${WEEKDAY}(?:-${WEEKDAY})?`)}):? ?)?` +
     `(?:(${list(`${TIME}-${TIME}`)})|(off|closed))?$`,
 );
-
-/** A Wednesday in high season, whose hours stand for the lift's usual ones. */
-const USUAL_DAY = Date.UTC(2026, 1, 11) / DAY_MS;
 
 export function timesOfTag(openingHours = ''): LiftTimes {
   const text = openingHours
@@ -50,24 +48,6 @@ export function timesOfTag(openingHours = ''): LiftTimes {
       ? [{...EVERY_DAY, isAdded: false, spans: null}, ...timetable]
       : timetable,
   );
-}
-
-function timesOf(timetable: Period[]): LiftTimes {
-  const usual = [...(spansOn({...UNKNOWN, timetable}, USUAL_DAY) ?? [])].sort(
-    (a, b) => a.opensAt.localeCompare(b.opensAt),
-  );
-  const [{from, until, weekdays}] = timetable as [Period];
-  const isPlain =
-    timetable.length === 1 &&
-    usual.length === 1 &&
-    weekdays === EVERY_DAY.weekdays &&
-    from === EVERY_DAY.from &&
-    until === EVERY_DAY.until;
-  return {
-    opensAt: usual[0]?.opensAt ?? null,
-    closesAt: usual.at(-1)?.closesAt ?? null,
-    timetable: isPlain ? [] : timetable,
-  };
 }
 
 /** A period for each range of dates, or null for a rule that cannot be read. */

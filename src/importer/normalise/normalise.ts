@@ -4,7 +4,6 @@ import {bboxCentre, lineBbox, paddedBbox} from '../../shared/geo/bbox';
 import type {Bbox} from '../../shared/geo/types';
 import type {ResortInfo} from '../../shared/resort/model';
 import type {SkippedRow} from '../operator/cells';
-import {applyHours} from '../operator/hoursCsv';
 import type {ResortFacts} from '../operator/resortJson';
 import {rowsInside} from '../operator/rowsInside';
 import {findPlaces} from '../places/findPlaces';
@@ -51,10 +50,6 @@ export function normalise(facts: ResortFacts, sources: Sources): Normalised {
   const resort = describe(facts, [...runs, ...lifts]);
   const {bbox} = resort;
 
-  const timed = applyHours(
-    lifts,
-    sources.hours.flatMap(table => table.rows),
-  );
   const links = rowsInside(bbox, sources.links, link => link.geometry);
   const typed = rowsInside(bbox, sources.places, ({lng, lat}) => [[lng, lat]]);
   const isInResort = insideTest(bbox);
@@ -64,7 +59,7 @@ export function normalise(facts: ResortFacts, sources: Sources): Normalised {
     model: {
       resortId: resort.id,
       runs,
-      lifts: timed.lifts,
+      lifts,
       links: withUniqueIds(links.values),
     },
     places: findPlaces({
@@ -77,14 +72,7 @@ export function normalise(facts: ResortFacts, sources: Sources): Normalised {
     }),
     features: features.filter(({parts}) => parts.every(isInResort)),
     leftOut,
-    skippedRows: [
-      sources.places,
-      typed,
-      sources.hours,
-      timed,
-      sources.links,
-      links,
-    ]
+    skippedRows: [sources.places, typed, sources.names, sources.links, links]
       .flat()
       .flatMap(table => table.skipped),
   };

@@ -89,6 +89,7 @@ export function readRuns(map: MergedMap, leaveOut: LeaveOut): DraftRun[] {
       holes: feature.holes,
       isTaggedTwoWay: isTwoWay(tags, pisteTag),
       level: levelOf(feature),
+      isOffGround: isYes(tags.tunnel) || isYes(tags.bridge),
       relationIds: [...new Set(relationIds)].sort(),
       isInCircuit: relationIds.some(isCircuit),
       isFromOpenSkiMap: digest !== undefined,

@@ -3,7 +3,7 @@
 import {roundDegrees} from '../../shared/geo/rounding';
 import {readCsvTable, type CsvColumn} from '../../shared/text/csvTable';
 import {SourceError} from '../read/sourceError';
-import {MAX_BYTES, readText, type SourceFile} from '../read/sourceFiles';
+import {readSpreadsheet, type SourceFile} from '../read/sourceFiles';
 
 /** One row cannot be used. The message names the value and the fix. */
 export class BadRow extends SourceError {}
@@ -22,21 +22,27 @@ export interface SkippedRow {
 export interface OperatorTable<T> {
   rows: Row<T>[];
   skipped: SkippedRow[];
+  /** Values that were dropped from rows that are otherwise used, a sentence each. */
+  dropped: string[];
 }
 
 /** A bad row is skipped and reported. A file with nothing but bad rows is a wrong file. */
 export function readOperatorTable<Key extends string, T>(
   file: SourceFile,
   columns: Record<Key, CsvColumn>,
-  readRow: (cells: Record<Key, string>) => T,
+  readRow: (cells: Record<Key, string>, drop: (cause: string) => null) => T,
 ): OperatorTable<T> {
-  const table: OperatorTable<T> = {rows: [], skipped: []};
-  const rows = readCsvTable(readText(file, MAX_BYTES.typed), columns);
+  const table: OperatorTable<T> = {rows: [], skipped: [], dropped: []};
+  const rows = readCsvTable(readSpreadsheet(file), columns);
   for (const {line, cells, problem} of rows) {
     const origin = `${file.name} line ${line}`;
+    const drop = (cause: string): null => {
+      table.dropped.push(`${origin}: ${cause}.`);
+      return null;
+    };
     try {
       if (problem) throw new BadRow(problem);
-      table.rows.push({origin, value: readRow(cells)});
+      table.rows.push({origin, value: readRow(cells, drop)});
     } catch (error) {
       if (!(error instanceof BadRow)) throw error;
       table.skipped.push({origin, cause: error.message});
@@ -50,6 +56,11 @@ export function readOperatorTable<Key extends string, T>(
   }
   return table;
 }
+
+// prettier-ignore
+export const LATITUDE = ['lat', 'latitude', 'Breite', 'Breitengrad', 'latitudine', 'latitud'];
+// prettier-ignore
+export const LONGITUDE = ['lng', 'lon', 'long', 'longitude', 'Länge', 'Längengrad', 'longitudine', 'longitud'];
 
 const AXES = {
   latitude: {limit: 90, positive: 'N', negative: 'S', example: '45.2977'},
@@ -81,18 +92,4 @@ export function readDegrees(typed: string, axis: keyof typeof AXES): number {
     );
   }
   return roundDegrees(sign === '-' || side === negative ? -degrees : degrees);
-}
-
-const TIME =
-  /^(\d{1,2})(?:[:.,h]?(\d\d)(?::\d\d(?:\.0+)?)?)?(?:h|uhr)?(?:([ap])\.?m\.?)?$/;
-
-/** Reads `8:30`, `08:30:00`, `8h30`, `8.30`, `0830` or `8:30 AM` as `08:30`. */
-export function readTime(typed: string): string {
-  const [, hours, minutes = '00', half] =
-    TIME.exec(typed.toLowerCase().replace(/\s/g, '')) ?? [];
-  const hour = half ? (Number(hours) % 12) + (half === 'p' ? 12 : 0) : hours;
-  if (!(Number(hours) <= (half ? 12 : 23)) || Number(minutes) > 59) {
-    throw new BadRow(`"${typed}" is not a time of day; write it as 08:30`);
-  }
-  return `${String(hour).padStart(2, '0')}:${minutes}`;
 }

@@ -1,3 +1,4 @@
+import {HEADINGS} from '../../shared/lists/listWords';
 import {foldText} from '../../shared/text/fold';
 import {shortHash, tidyText} from '../read/mapData';
 import type {SourceFile} from '../read/sourceFiles';
@@ -5,18 +6,38 @@ import {isSameSpot} from '../read/vertices';
 import type {RawVertex, SourceLink} from '../sourceModel';
 import {
   BadRow,
+  LATITUDE,
+  LONGITUDE,
   readDegrees,
   readOperatorTable,
   type OperatorTable,
 } from './cells';
 
+// prettier-ignore
+const START = ['from', 'start', '1', 'départ', 'de', 'von', 'partenza', 'da', 'inicio', 'origen', 'desde'];
+// prettier-ignore
+const END = ['to', 'end', '2', 'arrivée', 'à', 'nach', 'bis', 'Ziel', 'Ende', 'arrivo', 'fin', 'destino', 'hasta'];
+
+/** "from lat", "Breite Start", "latitude de départ". */
+function headings(ends: string[], axes: string[]): {aliases: string[]} {
+  return {
+    aliases: ends.flatMap(end =>
+      axes.flatMap(axis => [
+        `${end} ${axis}`,
+        ...['', 'de', 'd', 'di'].map(of => `${axis} ${of} ${end}`),
+      ]),
+    ),
+  };
+}
+
+// prettier-ignore
 const COLUMNS = {
-  name: {isOptional: true},
-  fromLat: {aliases: ['from latitude', 'start lat', 'lat1']},
-  fromLng: {aliases: ['from longitude', 'from lon', 'start lng', 'lng1']},
-  toLat: {aliases: ['to latitude', 'end lat', 'lat2']},
-  toLng: {aliases: ['to longitude', 'to lon', 'end lng', 'lng2']},
-  oneway: {isOptional: true},
+  name: {aliases: HEADINGS.name, isOptional: true},
+  fromLat: headings(START, LATITUDE),
+  fromLng: headings(START, LONGITUDE),
+  toLat: headings(END, LATITUDE),
+  toLng: headings(END, LONGITUDE),
+  oneway: {aliases: ['sens unique', 'Einbahn', 'Einweg', 'senso unico', 'sentido único'], isOptional: true},
 };
 
 const YES = /^(yes|y|true|1|x|oui|vrai|ja|wahr|si|vero|verdadero)$/;

@@ -1,13 +1,22 @@
-import fc from 'fast-check';
 import {
+  BASE_FILES,
   collection,
   filesOf,
   lngLat,
   prepare,
   way,
 } from '../../../testing/importer/sources';
-import {readDegrees, readTime} from './cells';
+import {NAMES_ADVICE} from '../../shared/lists/settleList';
+import {hoursOn, sessionsText} from '../../shared/resort/liftHours';
+import {buildPackage} from '../buildPackage';
+import {readDegrees} from './cells';
 import {readResortFacts} from './resortJson';
+
+function build(files) {
+  const all = filesOf({...BASE_FILES, ...files});
+  const {pkg, report} = buildPackage(readResortFacts('testalp', all), all);
+  return {...pkg, warnings: report.warnings};
+}
 
 describe('cells', () => {
   it.each([
@@ -35,36 +44,6 @@ describe('cells', () => {
       );
     },
   );
-
-  it.each([
-    '16:30',
-    '16:30:00',
-    '16h30',
-    '16.30',
-    '1630',
-    '4:30 PM',
-    '4.30p.m.',
-    '16:30 Uhr',
-  ])('%s is a time', typed => {
-    expect(readTime(typed)).toBe('16:30');
-  });
-
-  it.each(['', '8.5', '25:00', '8:75', '0.354', '16:30 PM', 'dusk'])(
-    '"%s" is no time',
-    typed => {
-      expect(() => readTime(typed)).toThrow(`"${typed}" is not a time`);
-    },
-  );
-
-  it('reads every minute of the twelve-hour clock', () => {
-    fc.assert(
-      fc.property(fc.nat(1439), minutes => {
-        const moment = new Date(minutes * 60_000);
-        const typed = moment.toLocaleTimeString('en-US', {timeZone: 'UTC'});
-        expect(readTime(typed)).toBe(moment.toISOString().slice(11, 16));
-      }),
-    );
-  });
 });
 
 describe('places.csv', () => {
@@ -78,6 +57,51 @@ describe('places.csv', () => {
       {name: 'Poste', category: 'first_aid', lat: 45.501, lng: 6.5002},
     ]);
     expect(prepare({'Places.CSV': saved}).pois).toEqual(pois);
+  });
+
+  it.each([
+    [
+      'Nom;Catégorie;Latitude;Longitude\nGämshütte;Refuge;45,501;6,5002',
+      'latin1',
+    ],
+    [
+      'Bezeichnung;Kategorie;Breite;Länge\nGämshütte;Hütte;45,501;6,5002',
+      'latin1',
+    ],
+    [
+      'Nome,Categoria,Latitudine,Longitudine\nGämshütte,Rifugio,45.501,6.5002',
+      'utf8',
+    ],
+    [
+      '\uFEFFNombre\tCategoría\tLatitud\tLongitud\nGämshütte\tRestaurante\t45,501\t6,5002',
+      'utf16le',
+    ],
+  ])('reads %j saved as %s', (text, encoding) => {
+    expect(
+      prepare({'places.csv': Buffer.from(text, encoding)}).pois,
+    ).toMatchObject([
+      {name: 'Gämshütte', category: 'restaurant', lat: 45.501, lng: 6.5002},
+    ]);
+  });
+
+  it('reads the curly quote and ligature of Windows-1252', () => {
+    const saved = Buffer.from(
+      'name,type,lat,lng\nL\x92\x8cuf,bar,45.501,6.5',
+      'latin1',
+    );
+    expect(prepare({'places.csv': saved}).pois[0].name).toBe('L’Œuf');
+  });
+
+  it('keeps a place whose phone or website is unusable, and warns with its line', () => {
+    const {pois, warnings} = build({
+      'places.csv':
+        'name;type;lat;lng;phone;web\nA;bar;45.501;6.5;4,31555E+11;ask us',
+    });
+    expect(pois).toMatchObject([{name: 'A', phone: null, website: null}]);
+    expect(warnings).toEqual([
+      expect.stringMatching(/^places.csv line 2: the phone .+ rounded it/),
+      expect.stringMatching(/^places.csv line 2: the website "ask us"/),
+    ]);
   });
 
   it.each([
@@ -109,63 +133,71 @@ describe('places.csv', () => {
 });
 
 describe('hours.csv', () => {
-  const withHours = (rows, ...lifts) => {
-    const {model, skipped} = prepare({
+  const withHours = (rows, lifts = [], more = {}) => {
+    const built = build({
       'hours.csv': ['lift,opensAt,closesAt', ...rows].join('\n'),
       'map.geojson': collection(...lifts),
+      ...more,
     });
     return {
-      skipped,
-      hours: model.lifts.map(lift => `${lift.opensAt}-${lift.closesAt}`),
+      warnings: built.warnings.filter(text => text !== NAMES_ADVICE),
+      hours: built.lifts.map(lift => sessionsText(hoursOn(lift, 0) ?? [])),
     };
   };
-  const twins = tags =>
-    [1, 2].map(number => way(number, {name: 'Stade', ...tags}));
+  const twins = [1, 2].map(number =>
+    way(number, {name: 'Stade', aerialway: 'platter'}),
+  );
 
-  it.each(['CRETE', 'w9001', 'a1'])('finds the lift as %s', lift => {
-    expect(withHours([`${lift},9h,16:30`])).toEqual({
-      skipped: [],
-      hours: ['09:00-16:30'],
-    });
-  });
-
-  it('beats the hours in tags', () => {
-    const tagged = way(1, {
-      aerialway: 'gondola',
-      name: 'Loze',
-      opening_hours: '08:00-17:00',
-    });
-    expect(withHours(['Loze,9:00,16:00'], tagged).hours[0]).toBe('09:00-16:00');
-  });
-
-  it('does not guess between two lifts of one name', () => {
-    expect(
-      withHours(['Stade,9:00,16:00'], ...twins({aerialway: 'platter'})),
-    ).toEqual({
-      hours: ['null-null', 'null-null', 'null-null'],
-      skipped: [expect.stringContaining('write one of w1 (drag), w2 (drag)')],
-    });
-  });
-
-  it.each(['Stade', 'w2'])(
-    'gives its hours to every piece of a railway, found as %s',
+  it.each(['CRETE', 'w9001', 'a1', 'TSD de la Crête'])(
+    'finds the lift as %s',
     lift => {
-      const {hours} = withHours(
-        [`${lift},9:00,16:00`],
-        ...twins({railway: 'funicular'}),
-      );
-      expect(hours).toEqual(['09:00-16:00', '09:00-16:00', 'null-null']);
+      expect(withHours([`${lift},9h,16:30`])).toEqual({
+        warnings: [],
+        hours: ['09:00–16:30'],
+      });
     },
   );
 
+  it('beats the hours in tags, and takes a second row for a second session', () => {
+    const tagged = way(1, {
+      aerialway: 'gondola',
+      name: 'Loze',
+      opening_hours: 'Jul-Aug 08:00-17:00',
+    });
+    const {hours} = withHours(
+      ['Loze,19:00,24:00', 'Loze,9:00,16:00'],
+      [tagged],
+    );
+    expect(hours[0]).toBe('09:00–16:00, 19:00–24:00');
+  });
+
+  it('does not guess between two lifts of one name, until names.csv says', () => {
+    const rows = ['Stade,9:00,16:00', 'Tapis,9:00,12:00'];
+    expect(withHours(rows, twins)).toEqual({
+      hours: ['', '', ''],
+      warnings: [
+        expect.stringMatching(/line 2 was skipped: .+\(w1\) or .+\(w2\)/),
+        expect.stringContaining('line 3 was skipped'),
+      ],
+    });
+    const answers = {'names.csv': 'listed;means\nStade;w2\nTapis;none\nX;w77'};
+    expect(withHours(rows, twins, answers)).toEqual({
+      hours: ['', '09:00–16:00', ''],
+      warnings: [
+        expect.stringMatching(/^names.csv line 4 was skipped: .+"w77"/),
+      ],
+    });
+  });
+
   it.each([
     ['Nowhere,9:00,16:00', 'no lift is called "Nowhere"'],
+    ['Crêtes du Lac,9:00,16:00', 'The nearest: "Crête"'],
     ['Crête,9:00,4:30', 'use the 24-hour clock'],
-    ['Crête,8:00,17:00', 'already has other hours, from hours.csv line 2'],
+    ['Crête,8:00,17:00', '09:00–16:00 on an earlier line'],
   ])('skips the row %s and says why', (row, cause) => {
     expect(withHours(['Crête,9:00,16:00', row])).toEqual({
-      hours: ['09:00-16:00'],
-      skipped: [expect.stringContaining(cause)],
+      hours: ['09:00–16:00'],
+      warnings: [expect.stringContaining(cause)],
     });
   });
 });
@@ -192,6 +224,17 @@ describe('links.csv', () => {
         ],
       },
     ]);
+  });
+
+  it.each([
+    'Latitude de départ;Longitude de départ;Latitude d’arrivée;Longitude d’arrivée',
+    'Start Breite;Start Länge;Ziel Breite;Ziel Länge',
+    'lat1;lon1;lat2;lon2',
+  ])('is read under the header %s', header => {
+    const text = `${header}\n${from[1]};${from[0]};${to[1]};${to[0]}`;
+    expect(prepare({'links.csv': text}).model.links).toEqual(
+      withLink('').model.links,
+    );
   });
 
   it('does not guess a direction', () => {

@@ -19,7 +19,7 @@ import type {
   SourceRun,
 } from '../sourceModel';
 import {categoriesOf, whyUnsuitable} from './categories';
-import {readPhone, readWebsite} from '../read/contact';
+import {contactOf} from '../read/contact';
 import {withoutRepeats} from './dedupe';
 
 /** The longest walk that a route may end with. */
@@ -104,9 +104,6 @@ function toPlace(
     altitudeM: height ?? taggedHeightM(tags) ?? null,
     isInsideVenue: category === 'toilet' && tags.amenity !== 'toilets',
     openingHours: tags.opening_hours ?? null,
-    phone: readPhone(
-      tags.phone ?? tags['contact:phone'] ?? tags['contact:mobile'],
-    ),
-    website: readWebsite(tags.website ?? tags['contact:website'] ?? tags.url),
+    ...contactOf(tags),
   };
 }

@@ -99,3 +99,20 @@ export function shortHash(value: unknown): string {
 export function isRoute(tags: Tags): boolean {
   return tags.route === 'piste' || tags.route === 'ski';
 }
+
+/** The date that an export states, where Overpass, Overpass Turbo and other tools put it. */
+export function exportDate(json: Record<string, unknown>): string | null {
+  const stamps = [json.osm3s, json, json.metadata, json.properties]
+    .filter(isRecord)
+    .flatMap(part => [
+      part.timestamp_osm_base,
+      part.timestamp,
+      part.timeStamp,
+      part.date,
+    ]);
+  return (
+    stamps
+      .map(stamp => /^\d{4}-\d\d-\d\d/.exec(String(stamp))?.[0])
+      .find(date => date && !Number.isNaN(Date.parse(date))) ?? null
+  );
+}

@@ -29,7 +29,7 @@ export function openSkiMapId(properties: Properties): string | undefined {
 /** Turns the properties back into the OSM tags that they came from, so one set of rules reads both. */
 export function openSkiMapTags(properties: Properties): Tags {
   const {name, ref, status, oneway, access, liftType, duration} = properties;
-  const common = {name, ref, access};
+  const common = {name, ref, access, tunnel: properties.tunnel};
   const lifecycle =
     typeof status === 'string' && status !== 'operating'
       ? {[status]: true}

@@ -2,6 +2,7 @@ import type {RawVertex} from '../sourceModel';
 import {
   OddFeature,
   emptyMapData,
+  exportDate,
   isRecord,
   isRoute,
   listOf,
@@ -25,7 +26,7 @@ export function readOverpass(answer: Element): MapData {
       `it is a failed or partial Overpass answer ("${answer.remark.slice(0, 200)}"). Download it again.`,
     );
   }
-  const data = {...emptyMapData(), date: readDate(answer)};
+  const data = {...emptyMapData(), date: exportDate(answer)};
   const elements = indexElements(listOf(answer.elements), data);
   const routesByWay = collectRoutes(elements, data);
 
@@ -40,12 +41,6 @@ export function readOverpass(answer: Element): MapData {
     });
   }
   return data;
-}
-
-function readDate({osm3s}: Element): string | null {
-  const stamp = isRecord(osm3s) ? String(osm3s.timestamp_osm_base) : '';
-  const date = /^\d{4}-\d\d-\d\d/.exec(stamp)?.[0];
-  return date && !Number.isNaN(Date.parse(date)) ? date : null;
 }
 
 /** An element may come several times, each time with other fields, or only inside a relation. */

@@ -2,6 +2,7 @@ import {lineLengthM, scaleAt} from '../../shared/geo/lines';
 import {roundDegrees} from '../../shared/geo/rounding';
 import type {RawVertex} from '../sourceModel';
 import {OddFeature} from './mapData';
+import {withoutWildHeights} from './wildHeights';
 
 const LOWEST_M = -500;
 const HIGHEST_M = 9000;
@@ -36,7 +37,7 @@ export function readLine(positions: unknown): RawVertex[] {
   if (lineLengthM(scaleAt(line[0]?.[1] ?? 0), line) > 1000 * LONGEST_LINE_KM) {
     throw new OddFeature(`a line longer than ${LONGEST_LINE_KM} km`);
   }
-  return line;
+  return withoutWildHeights(line);
 }
 
 export function isSameSpot(a?: RawVertex, b?: RawVertex): boolean {

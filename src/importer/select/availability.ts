@@ -29,7 +29,9 @@ export function whyOutOfUse(tags: Tags, ...keys: string[]): string | null {
   );
   if (stage) return lifecycleReason(stage);
   const isSummerOnly =
-    tags.seasonal === 'summer' || tags['seasonal:winter'] === 'no';
+    (/summer/.test(tags.seasonal ?? '') &&
+      !/winter/.test(tags.seasonal ?? '')) ||
+    tags['seasonal:winter'] === 'no';
   return isSummerOnly ? 'open in summer only' : null;
 }
 

@@ -21,7 +21,8 @@ interface CategoryFacts {
 export const CATEGORIES = {
   hotel: {
     tags: {tourism: ['hotel', 'guest_house', 'hostel', 'motel']},
-    spellings: /^hotels?$/,
+    spellings:
+      /^(hotel(s|es)?|hebergement|unterkunft|albergo|alberghi|alojamiento)$/,
     icon: 'bed',
     colour: '#7A4A8C',
     shownFrom: 'piste',
@@ -40,7 +41,8 @@ export const CATEGORIES = {
       ],
       tourism: ['alpine_hut'],
     },
-    spellings: /^(restaurant|cafe|bar)s?$/,
+    spellings:
+      /^(restaurante?|cafe|bar|hut|refuge|hutte|gasthaus|gasthof|ristorante|rifugio|cafeteria)s?$/,
     icon: 'silverware-fork-knife',
     colour: '#C85200',
     shownFrom: 'hillside',
@@ -59,7 +61,8 @@ export const CATEGORIES = {
       emergency: ['mountain_rescue', 'ski_patrol', 'ski_rescue', 'first_aid'],
       healthcare: ['clinic', 'doctor', 'hospital', 'centre'],
     },
-    spellings: /^first ?aid$/,
+    spellings:
+      /^(first ?aid|(poste de |premiers )?secours|erste hilfe|pistenrettung|(pronto |primo )?soccorso|primeros auxilios)$/,
     icon: 'hospital',
     colour: '#D0002F',
     shownFrom: 'valley',
@@ -67,7 +70,8 @@ export const CATEGORIES = {
   },
   lift_pass: {
     tags: {shop: ['ticket'], amenity: ['ticket_booth']},
-    spellings: /^((lift|ski) ?pass(es)?|ticket offices?)$/,
+    spellings:
+      /^((lift|ski) ?pass(es|e)?|ticket offices?|forfaits?|caisses?|billetterie|kass[ae]|biglietteria|taquillas?)$/,
     icon: 'ticket-confirmation',
     colour: '#8A6400',
     shownFrom: 'sector',
@@ -75,7 +79,8 @@ export const CATEGORIES = {
   },
   viewpoint: {
     tags: {tourism: ['viewpoint']},
-    spellings: /^view ?points?$/,
+    spellings:
+      /^(view ?points?|point de vue|panorama|aussichtspunkt|belvedere|punto panoramico|mirador)$/,
     icon: 'binoculars',
     colour: '#55741B',
     shownFrom: 'hillside',
@@ -83,7 +88,7 @@ export const CATEGORIES = {
   },
   parking: {
     tags: {amenity: ['parking']},
-    spellings: /^(parking|car parks?)$/,
+    spellings: /^(parkings?|car parks?|parkplatz|parcheggio|aparcamiento)$/,
     icon: 'parking',
     colour: '#3B4FA3',
     shownFrom: 'sector',
@@ -91,7 +96,8 @@ export const CATEGORIES = {
   },
   toilet: {
     tags: {amenity: ['toilets'], toilets: ['yes']},
-    spellings: /^(toilets?|wc)$/,
+    spellings:
+      /^(toilets?|toilette[ns]?|wc|bagn[io]|servizi igienici|aseos?|banos?)$/,
     icon: 'human-male-female',
     colour: '#007C91',
     shownFrom: 'valley',

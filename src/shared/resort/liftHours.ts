@@ -18,6 +18,11 @@ export interface OfficialWord {
   hoursById?: HoursById;
 }
 
+export type LiftTimes = Pick<Lift, 'opensAt' | 'closesAt' | 'timetable'>;
+
+/** A Wednesday in high season, whose hours stand for the lift's usual ones. */
+const USUAL_DAY = Date.UTC(2026, 1, 11) / DAY_MS;
+
 export const EVERY_DAY = {from: '01-01', until: '12-31', weekdays: 0b1111111};
 
 /** `day` is as `localDay` gives it. The operator's hours win, and so does an `open` over a season. */
@@ -31,12 +36,8 @@ export function hoursOn(
   return spans && sessionsOf(spans);
 }
 
-export function spansOn(
-  {
-    timetable,
-    opensAt,
-    closesAt,
-  }: Pick<Lift, 'timetable' | 'opensAt' | 'closesAt'>,
+function spansOn(
+  {timetable, opensAt, closesAt}: LiftTimes,
   day: number,
 ): readonly Span[] | null {
   if (timetable.length === 0) {
@@ -121,4 +122,28 @@ export function latestRideMs(hours: DayHours, byMs: number): number | null {
     latestMs = Math.max(latestMs ?? 0, Math.min(byMs, closesMs));
   }
   return latestMs;
+}
+
+/** A lift's fields for a timetable of at least one period. */
+export function timesOf(timetable: Period[]): LiftTimes {
+  const usual = [
+    ...(spansOn({opensAt: null, closesAt: null, timetable}, USUAL_DAY) ?? []),
+  ].sort((a, b) => a.opensAt.localeCompare(b.opensAt));
+  const [{from, until, weekdays}] = timetable as [Period];
+  const isPlain =
+    timetable.length === 1 &&
+    usual.length === 1 &&
+    weekdays === EVERY_DAY.weekdays &&
+    from === EVERY_DAY.from &&
+    until === EVERY_DAY.until;
+  return {
+    opensAt: usual[0]?.opensAt ?? null,
+    closesAt: usual.at(-1)?.closesAt ?? null,
+    timetable: isPlain ? [] : timetable,
+  };
+}
+
+/** The same for hours that hold on every day. */
+export function timesOfSpans(spans: readonly Span[]): LiftTimes {
+  return timesOf([{...EVERY_DAY, isAdded: false, spans}]);
 }

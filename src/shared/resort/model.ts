@@ -160,12 +160,21 @@ export interface Terrain {
   heightsAround?: (row: number) => Int16Array;
 }
 
+/** The operator's word on what a name in their list means. */
+export interface ListedName {
+  /** Exactly as listed, as a full stop may be all that tells two lifts apart. */
+  name: string;
+  /** Of a lift, or of a piste's slopes. None for something that is not on the map. */
+  ids: readonly string[];
+}
+
 export interface ResortPackage {
   resort: ResortInfo;
   slopes: Slope[];
   lifts: Lift[];
   pois: Poi[];
   landmarks: Landmark[];
+  listedNames: readonly ListedName[];
   edges: GraphEdge[];
   terrain: Terrain;
   /** Short lines for the map's corner, such as "© OpenStreetMap contributors". */

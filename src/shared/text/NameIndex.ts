@@ -49,6 +49,12 @@ function allows(said: TypeWord | null, type: TypeWord | undefined): boolean {
   return CABINS.includes(said) && CABINS.includes(type);
 }
 
+/** A list may give the type in a column of its own. */
+function withType(query: ParsedName, type?: TypeWord): ParsedName {
+  const isVague = !type || type === 'lift';
+  return {...query, type: isVague ? (query.type ?? type ?? null) : type};
+}
+
 function textOf({words, key, exactKey}: ParsedName): string {
   const each = words.map(({written, meant}) => `${written} ${meant}`);
   return ` ${each.join(' ')} ${key} ${exactKey}`;
@@ -96,6 +102,11 @@ function fitOf({names, all, text}: Entry<unknown>, query: ParsedName): number {
   return isWordStart ? FIT.wordStart : FIT.inside;
 }
 
+const keyAndWords = ({key, words}: ParsedName): string[] => [
+  key,
+  ...words.map(({meant}) => meant),
+];
+
 const digitsOf = (key: string): string => key.replace(/\D/g, '');
 
 /** How many letters a key of this length may have wrong. */
@@ -103,7 +114,7 @@ const slipsAllowed = ({length}: string): number =>
   length < 4 ? 0 : length < 7 ? 1 : 2;
 
 export class NameIndex<Item> {
-  private readonly entries: Entry<Item>[];
+  private entries: Entry<Item>[];
 
   constructor(items: readonly Item[], know: (item: Item) => Known) {
     const descriptions = new Map<string, string>();
@@ -120,6 +131,13 @@ export class NameIndex<Item> {
       const text = `${all.map(textOf).join('')}${descriptions.get(description)} `;
       return {item, names, otherNames, all, text, type};
     });
+  }
+
+  /** An index of some of the items, which parses no name again. */
+  only(isKept: (item: Item) => boolean): NameIndex<Item> {
+    const part = new NameIndex<Item>([], () => ({names: []}));
+    part.entries = this.entries.filter(({item}) => isKept(item));
+    return part;
   }
 
   /** All that a search's words find, in the items' order. Slips of spelling count only where nothing else does. */
@@ -139,8 +157,8 @@ export class NameIndex<Item> {
       )
       .map(entry => hit(entry, fitOf(entry, query)));
     if (hits.length > 0) return hits;
-    return this.byLikeness(query, slipsAllowed(query.key)).map(entry =>
-      hit(entry, FIT.misspelt),
+    return this.byLikeness(query, slipsAllowed(query.key), keyAndWords).map(
+      entry => hit(entry, FIT.misspelt),
     );
   }
 
@@ -152,8 +170,8 @@ export class NameIndex<Item> {
   }
 
   /** The things that are called so. An exact spelling wins; more than one is left for the caller to refuse. */
-  called(typed: string): Item[] {
-    const query = parseName(typed);
+  called(typed: string, type?: TypeWord): Item[] {
+    const query = withType(parseName(typed), type);
     const isExact = ({exactKey}: ParsedName) => exactKey === query.exactKey;
     const isSame = ({key}: ParsedName) => key === query.key;
     const ofType = this.entries.filter(({type}) => allows(query.type, type));
@@ -167,11 +185,57 @@ export class NameIndex<Item> {
     return (typical.length > 0 ? typical : found).map(({item}) => item);
   }
 
+  /** The things whose own name is this one, however each is spelled. */
+  namesakes(typed: string, type?: TypeWord): Item[] {
+    const query = withType(parseName(typed), type);
+    return this.entries
+      .filter(
+        entry =>
+          allows(query.type, entry.type) &&
+          entry.names.some(({key}) => key === query.key),
+      )
+      .map(({item}) => item);
+  }
+
+  /**
+   * The things whose long name differs by a letter, or that are of the very
+   * type given and have one word more: "TK Parei" for "TKE Grande Parei".
+   */
+  nearlyCalled(typed: string, type?: TypeWord): Item[] {
+    const query = withType(parseName(typed), type);
+    const wordsOf = ({words}: ParsedName): string[] =>
+      words.map(({meant}) => meant).filter(Boolean);
+    const wanted = wordsOf(query);
+    const isLonger = (name: ParsedName): boolean =>
+      wordsOf(name).length === wanted.length + 1 &&
+      digitsOf(name.key) === digitsOf(query.key) &&
+      wanted.every(word => wordsOf(name).includes(word));
+    const isSlip = ({key}: ParsedName): boolean =>
+      query.key.length >= 6 &&
+      digitsOf(key) === digitsOf(query.key) &&
+      // A last letter may tell Loze A from Loze B.
+      key.at(-1) === query.key.at(-1) &&
+      distance(key, query.key) <= (query.key.length >= 12 ? 2 : 1);
+    return this.entries
+      .filter(
+        entry =>
+          (allows(query.type, entry.type) && entry.all.some(isSlip)) ||
+          (query.type === entry.type &&
+            wanted.length > 0 &&
+            entry.all.some(isLonger)),
+      )
+      .map(({item}) => item);
+  }
+
   /** The things whose names come closest, to suggest where none is called so. */
   nearest(typed: string): Item[] {
     const query = parseName(typed);
     if (!query.key) return [];
-    const alike = this.byLikeness(query, Math.ceil(query.key.length / 3));
+    const alike = this.byLikeness(
+      query,
+      Math.floor(query.key.length / 3),
+      ({key}) => [key],
+    );
     const overlapping = this.entries.filter(({all}) =>
       all.some(
         ({key}) =>
@@ -189,15 +253,17 @@ export class NameIndex<Item> {
   }
 
   /** A wrong digit is another thing, not a slip. */
-  private byLikeness({key}: ParsedName, most: number): Entry<Item>[] {
+  private byLikeness(
+    {key}: ParsedName,
+    most: number,
+    formsOf: (name: ParsedName) => string[],
+  ): Entry<Item>[] {
     const isLike = (other: string): boolean =>
       Math.abs(other.length - key.length) <= most &&
       digitsOf(other) === digitsOf(key) &&
       distance(other, key) <= most;
     return this.entries.filter(({all}) =>
-      all.some(
-        name => isLike(name.key) || name.words.some(({meant}) => isLike(meant)),
-      ),
+      all.some(name => formsOf(name).some(isLike)),
     );
   }
 }

@@ -10,6 +10,8 @@ export interface CsvColumn {
   /** Other headings that mean this column. Case, accents, spacing and a unit in brackets never matter. */
   aliases?: readonly string[];
   isOptional?: boolean;
+  /** The required columns that this one may be given instead of. */
+  standsFor?: readonly string[];
 }
 
 export interface CsvRow<Key extends string> {
@@ -100,16 +102,24 @@ function findHeader<Key extends string>(
     key => !columns[key].isOptional,
   );
   let nearest = {line: 0, missing: required};
+  let best: {separator: string; header: ParsedRow; count: number} | undefined;
   for (const separator of SEPARATORS) {
     for (const header of parseRows(body, separator, MAX_ROWS_ABOVE_HEADER)) {
-      const found = header.values.map(keyOf);
-      const missing = required.filter(key => !found.includes(key));
-      if (missing.length === 0) return {separator, header};
+      const found = header.values.flatMap(heading => keyOf(heading) ?? []);
+      const given = found.flatMap(key => [
+        key,
+        ...(columns[key].standsFor ?? []),
+      ]);
+      const missing = required.filter(key => !given.includes(key));
+      if (missing.length === 0 && found.length > (best?.count ?? 0)) {
+        best = {separator, header, count: found.length};
+      }
       if (missing.length < nearest.missing.length) {
         nearest = {line: header.line, missing};
       }
     }
   }
+  if (best) return best;
   const wanted = `The columns are ${required.join(', ')}.`;
   throw new CsvError(
     nearest.line > 0
