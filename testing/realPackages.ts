@@ -26,6 +26,7 @@ export const REAL_RESORT_IDS = CATALOGUE.map(resort => resort.id);
 const IMPORTER_SOURCE = [
   'src/importer',
   'src/shared/geo',
+  'src/shared/lists',
   'src/shared/package',
   'src/shared/resort',
   'src/shared/text',

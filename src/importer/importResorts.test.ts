@@ -27,6 +27,8 @@ import {buildPracticePackage} from './buildPackage';
 import {importResort} from './importResorts';
 import {readImportReport} from './packageStore';
 
+const emptyFeatures = count => `{"features":[${'{},'.repeat(count)}{}]}`;
+
 function setUp(files = {}) {
   const [sources, data] = [scratchFolder(), scratchFolder()];
   const folder = join(sources, 'testalp');
@@ -171,12 +173,22 @@ describe('a bad file is named with its cause, and the last package stays', () =>
     ],
     ['map.geojson.gz', 'it is cut short', gzipSync(MAP).subarray(0, -20)],
     ['map.geojson.gz', 'it is damaged, or is not gzip', MAP],
-    ['map.json', 'it is neither GeoJSON', {name: 'a package.json'}],
+    ['map.geojson', 'it is neither GeoJSON', {name: 'a package.json'}],
     ['map.geojson', 'none of its features can be read', collection(inMetres)],
     ['map.geojson.gz', 'it holds more than 200 MB', megabytes(4000)],
     ['N45E006.hgt.gz', 'it holds more than 25 MB', megabytes(26)],
     ['places.csv', 'it holds more than 5 MB', Buffer.alloc(6 << 20)],
-    ['places.csv', 'it is not UTF-8 text', Buffer.from('name\nCafé', 'latin1')],
+    ['map.geojson', 'it is not UTF-8 text', Buffer.from('"Café"', 'latin1')],
+    [
+      'map.geojson',
+      'it holds more than 3 million features',
+      emptyFeatures(4e6),
+    ],
+    [
+      'map.geojson',
+      'it takes the resort past 500,000 features',
+      emptyFeatures(6e5),
+    ],
     ['hours.csv', 'no header row was found', 'Crête,9:00,16:00'],
   ])('%s: %s', async (name, cause, content) => {
     const {run, manifest, bytes} = setUp();
@@ -262,4 +274,18 @@ describe('the command', () => {
       'has no folder "laax". It holds testalp.',
     );
   });
+});
+
+it('warns of an info.json beside the map, and takes the date that an export states', async () => {
+  const {report, pkg} = await setUp().run({
+    'info.json': {exportedBy: 'someone'},
+    'map.geojson': {
+      ...collection(way(1, PISTE)),
+      timestamp: '2026-11-30T08:00:00Z',
+    },
+  });
+  expect(report.warnings).toEqual([
+    expect.stringMatching(/^info.json was not read/),
+  ]);
+  expect(pkg.dataDate).toBe('2026-11-30');
 });

@@ -3,6 +3,7 @@ import {
   PISTE,
   baseMap,
   collection,
+  digest,
   feature,
   flat,
   lngLat,
@@ -241,5 +242,56 @@ describe('the sheet', () => {
   it('is level through a single point', () => {
     const {heights} = fitSurface(grid, [[...lngLat(0, 0), 1800]], SHEET);
     expect(new Set(heights.map(Math.round))).toEqual(new Set([1800]));
+  });
+});
+
+describe('heights that are not the piste’s', () => {
+  const heightsOf = ({runs}) =>
+    runs.flatMap(run => run.geometry.map(at => at[2]));
+  const withHeights = (line, ...heights) => {
+    line.geometry.coordinates.forEach((at, i) => (at[2] = heights[i]));
+    return line;
+  };
+  const northward = (...norths) => norths.map(north => [200, north]);
+
+  it.each([
+    ['OSM', (id, points) => way(id, {...PISTE, tunnel: 'yes'}, points)],
+    [
+      'OpenSkiMap',
+      (id, points) => digest([`way/${id}`], {tunnel: true}, points),
+    ],
+  ])(
+    'a tunnel from %s runs evenly under the mountain, though in two pieces',
+    (_, tunnel) => {
+      const built = prepareMap(
+        withHeights(tunnel(1, northward(800, 600, 400)), 1700, 1760, 1780),
+        withHeights(tunnel(2, northward(400, 200, 0)), 1780, 1650, 1500),
+      );
+      expect(heightsOf(built)).toEqual(
+        [1700, 1650, 1600, 1600, 1550, 1500].map(metres =>
+          expect.closeTo(metres, 0),
+        ),
+      );
+    },
+  );
+
+  it('one wild height, wherever it lies, gives way to its neighbours', () => {
+    const norths = [200, 150, 100, 50, 0];
+    fc.assert(
+      fc.property(
+        fc.nat(4),
+        fc.constantFrom(-1100, -300, 400, 3000),
+        (at, errorM) => {
+          const heights = norths.map(
+            (north, i) => slopeHeight(north) + (i === at ? errorM : 0),
+          );
+          const built = prepareMap(
+            withHeights(way(1, PISTE, northward(...norths)), ...heights),
+          );
+          expect(worstError(built)).toBeLessThan(10);
+        },
+      ),
+      {numRuns: 12},
+    );
   });
 });

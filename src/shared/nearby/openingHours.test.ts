@@ -40,3 +40,26 @@ test.each([null, 'ask at the bar', '"by appointment"', 'sunrise-sunset'])(
     expect(stateOf(tag)).toBeNull();
   },
 );
+
+test.each([
+  [
+    'Mo-Su 11:00-18:00+',
+    '10:00',
+    {isOpen: false, changesAt: paris('2027-01-06T11:00')},
+  ],
+  ['Mo-Su 11:00-18:00+', '17:00', {isOpen: true, changesAt: null}],
+  ['Mo-Su 11:00-18:00+', '18:30', null],
+  ['Tu-Sa 19:00-19:30+', '23:00', null],
+  ['17:00+', '12:00', {isOpen: false, changesAt: null}],
+  ['17:00+', '20:00', null],
+  ['Mo off', '12:00', null],
+  ['We off', '12:00', {isOpen: false, changesAt: null}],
+  ['closed', '12:00', {isOpen: false, changesAt: null}],
+  ['Dec-Apr', '03:00', null],
+  ['2023 Dec 02-2024 Apr 14 09:00-17:00', '12:00', null],
+])(
+  '“%s” at %s on a Wednesday says no more than it knows',
+  (tag, time, state) => {
+    expect(stateOf(tag, `2027-01-06T${time}`)).toEqual(state);
+  },
+);

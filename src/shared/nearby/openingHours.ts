@@ -24,24 +24,76 @@ const FOLLOWS_THE_SUN = /sunrise|sunset|dawn|dusk/i;
 /** The library holds every country's holidays, so it is loaded only when a place needs it. */
 export async function loadOpeningHours(): Promise<ReadOpenState> {
   const {default: Hours} = await import('opening_hours');
-  const parsed = new WeakMap<Poi, OpeningHours | null>();
+  const parsed = new WeakMap<Poi, Readings | null>();
 
   return (poi, {country, timezone}, at) => {
-    const {openingHours, lat, lng} = poi;
-    if (!openingHours || FOLLOWS_THE_SUN.test(openingHours)) return null;
+    const {openingHours: tag, lat, lng} = poi;
+    if (!tag || FOLLOWS_THE_SUN.test(tag) || hasLapsed(tag, at)) return null;
     try {
       if (!parsed.has(poi)) {
         parsed.set(poi, null);
         const address = {country_code: country.toLowerCase(), state: ''};
-        parsed.set(poi, new Hours(openingHours, {lat, lon: lng, address}));
+        const read = (text: string) =>
+          new Hours(text, {lat, lon: lng, address});
+        const [least, most] = [shortestReading(tag), longestReading(tag)];
+        const shortest = read(least);
+        parsed.set(poi, {
+          shortest,
+          longest: most === least ? shortest : read(most),
+        });
       }
-      const hours = parsed.get(poi);
-      return hours ? stateAt(hours, timezone, at) : null;
+      const readings = parsed.get(poi);
+      const state = readings ? agreedState(readings, timezone, at) : null;
+      // "Dec-Apr" says when it is shut, but not when it is open.
+      return state?.isOpen && !GIVES_TIMES.test(tag) ? null : state;
     } catch {
       // It throws on a tag that it cannot read and on holidays that it does not know.
       return null;
     }
   };
+}
+
+/** A tag may leave room for doubt. What holds on its shortest and its longest reading is certain. */
+interface Readings {
+  shortest: OpeningHours;
+  longest: OpeningHours;
+}
+
+const GIVES_TIMES = /\d[:.h]\d\d|24\/7/;
+/** "11:00-18:00+" and "17:00+": until the last guests leave. */
+const OPEN_END = /(\d\d?:\d\d)(?: ?- ?(\d\d?:\d\d))?\+/g;
+const LATEST_OPEN_END = '05:00';
+
+function shortestReading(tag: string): string {
+  return tag.replace(OPEN_END, (whole, from: string, until?: string) =>
+    until ? `${from}-${until}` : whole,
+  );
+}
+
+function longestReading(tag: string): string {
+  // "Mo off" says nothing of the other days.
+  const saysOnlyOff = tag
+    .split(';')
+    .every(rule => /(^|\s)(off|closed)\b|^\s*$/i.test(rule));
+  const ended = tag.replace(OPEN_END, `$1-${LATEST_OPEN_END}`);
+  return saysOnlyOff ? `24/7; ${ended}` : ended;
+}
+
+/** The dates of a past season say nothing of this one. */
+function hasLapsed(tag: string, at: number): boolean {
+  const years = (tag.match(/\b20\d\d\b/g) ?? []).map(Number);
+  return years.length > 0 && Math.max(...years) < new Date(at).getUTCFullYear();
+}
+
+function agreedState(
+  {shortest, longest}: Readings,
+  timezone: string,
+  at: number,
+): OpenState | null {
+  const one = stateAt(shortest, timezone, at);
+  const other = longest === shortest ? one : stateAt(longest, timezone, at);
+  if (!one || one.isOpen !== other?.isOpen) return null;
+  return one.changesAt === other.changesAt ? one : {...one, changesAt: null};
 }
 
 function stateAt(
@@ -53,9 +105,10 @@ function stateAt(
   if (hours.getUnknown(now)) return null;
   const limit = onPhoneClock(timezone, at + LOOK_AHEAD_MS);
   const change = hours.getNextChange(now, limit);
+  const isCertain = change && change < limit && !hours.getUnknown(change);
   return {
     isOpen: hours.getState(now),
-    changesAt: change && change < limit ? momentOf(timezone, change) : null,
+    changesAt: isCertain ? momentOf(timezone, change) : null,
   };
 }
 
