@@ -59,9 +59,12 @@ export default function configure(): ExpoConfig {
     ios: {
       bundleIdentifier: id,
       // Instructions and SOS alerts must get through a Focus mode.
-      entitlements: {
-        'com.apple.developer.usernotifications.time-sensitive': true,
-      },
+      // A free Apple ID cannot sign that entitlement, so development goes without.
+      entitlements: isDevelopment
+        ? {}
+        : {
+            'com.apple.developer.usernotifications.time-sensitive': true,
+          },
       infoPlist: {
         UIBackgroundModes: ['audio'],
         NSAppTransportSecurity: {
@@ -77,7 +80,7 @@ export default function configure(): ExpoConfig {
         foregroundImage: './assets/adaptive-icon.png',
         backgroundColor: BRAND_COLOUR,
       },
-      // The task manager schedules the delivery of background fixes as persisted jobs.
+      // Until its foreground service is up, the task manager delivers fixes as persisted jobs.
       permissions: ['RECEIVE_BOOT_COMPLETED', 'POST_NOTIFICATIONS'],
       blockedPermissions: [
         'SCHEDULE_EXACT_ALARM',
@@ -100,7 +103,9 @@ export default function configure(): ExpoConfig {
           locationAlwaysAndWhenInUsePermission:
             'During guidance, your location is used with the screen locked to tell you where to turn.',
           locationAlwaysPermission: false,
-          motionUsagePermission: false,
+          // The library holds code that reads motion, for which App Store Connect wants a reason.
+          motionUsagePermission:
+            'The app does not use your motion and fitness activity. Its location library includes that ability.',
           isIosBackgroundLocationEnabled: true,
           isAndroidBackgroundLocationEnabled: true,
           isAndroidForegroundServiceEnabled: true,
@@ -144,6 +149,8 @@ export default function configure(): ExpoConfig {
       [
         'expo-build-properties',
         {
+          // Without the scene life cycle, an app built with Xcode 27 ends at launch.
+          ios: {enableSceneSupport: true},
           android: {
             usesCleartextTraffic: isDevelopment,
             extraMavenRepos: [

@@ -1,6 +1,18 @@
 import {Platform} from 'react-native';
 import {device, readingAt} from './device';
+import {installedSource} from './installedSource';
 import {pocket} from './pocket';
+
+/** Android links a prebuilt library, which no patch reaches, unless it is told to build from source. */
+const SPARES_JOBS =
+  require('../../package.json').expo?.autolinking.android.buildFromSource.includes(
+    'expo-location',
+  ) &&
+  /isPromoted == true\) \{\s+executeTask/.test(
+    installedSource(
+      'expo-location/android/src/main/java/expo/modules/location/taskConsumers/LocationTaskConsumer.kt',
+    ),
+  );
 
 const backgroundPermission = async () => ({
   granted: pocket.always.isGranted,
@@ -39,7 +51,10 @@ export const backgroundLocationApi = {
 export async function deliverInBackground(...movements) {
   const {definedTasks} = require('expo-task-manager');
   const locations = movements.map(movement => readingAt(movement, true));
-  for (const name of [...pocket.tasks.keys()]) {
+  for (const [name, {foregroundService}] of [...pocket.tasks]) {
+    const needsJob =
+      Platform.OS === 'android' && !(SPARES_JOBS && foregroundService);
+    if (needsJob && pocket.jobsLeft-- <= 0) continue;
     await definedTasks.get(name)({data: {locations}, error: null});
   }
 }

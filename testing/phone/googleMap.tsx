@@ -1,6 +1,7 @@
 import {fireEvent, screen} from '@testing-library/react-native';
 import {Component, createElement} from 'react';
 import {Platform} from 'react-native';
+import {installedSource} from './installedSource';
 import {settle} from './process';
 
 /** The id of a line or marker, for each time that one has rendered. */
@@ -9,13 +10,53 @@ export const renders: string[] = [];
 /** The maps that are mounted, the one in front last. */
 const maps: MapView[] = [];
 
+const isIos = Platform.OS === 'ios';
+const IOS_MAP = installedSource(
+  'react-native-maps/ios/AirGoogleMaps/AIRGoogleMap.mm',
+);
+const ANDROID_MAP = installedSource(
+  'react-native-maps/android/src/main/java/com/rnmaps/maps/MapView.java',
+);
+const iosMethod = name =>
+  IOS_MAP.split(new RegExp(`^- \\(\\w+\\)${name}`, 'm'))[1].split(/^}/m)[0];
+
+const WAITS_FOR_TILES =
+  isIos && !iosMethod('layoutSubviews').includes('didPrepareMap');
+const ALWAYS_RECENTRES =
+  isIos && iosMethod('didTapMarker').includes('return NO');
+const OPENS_BUBBLES = isIos
+  ? iosMethod('didTapMarker').includes('setSelectedMarker')
+  : ANDROID_MAP.includes('marker.showInfoWindow()');
+
+/** The titles that Google has shown in a bubble over their markers. */
+export const bubbles: string[] = [];
+
 const overlay = type => props => {
   renders.push(props.identifier ?? props.testID ?? 'trim');
-  // Tests read a marker's picture as `image`, wherever the platform takes it from. iOS draws only a child.
-  const image =
-    Platform.OS === 'ios' ? props.children?.props.source : props.image;
-  return createElement(type, {...props, image});
+  return createElement(type, props);
 };
+
+const NativeMarker = overlay('Marker');
+
+function Marker(props) {
+  const {title, coordinate, onPress} = props;
+  return createElement(NativeMarker, {
+    ...props,
+    // Tests read a marker's picture as `image`, wherever the platform takes it from. iOS draws only a child.
+    image: isIos ? props.children?.props.source : props.image,
+    // Only the title reaches a screen reader.
+    accessible: title !== undefined,
+    accessibilityRole: 'button',
+    accessibilityLabel: title,
+    onPress(event) {
+      const map = maps.at(-1);
+      if (ALWAYS_RECENTRES || map.props.moveOnMarkerPress !== false)
+        map.setCamera({center: coordinate});
+      if (OPENS_BUBBLES && title) bubbles.push(title);
+      onPress?.(event);
+    },
+  });
+}
 
 /** As in the library, children mount only once the map is ready, and each move ends in an event. */
 class MapView extends Component {
@@ -24,6 +65,8 @@ class MapView extends Component {
 
   componentDidMount() {
     maps.push(this);
+    // As on a mountain with no signal, no tile ever comes.
+    if (WAITS_FOR_TILES) return;
     this.setState({isReady: true}, () => {
       this.props.onMapReady();
       this.props.onRegionChangeComplete({}, {isGesture: false});
@@ -48,7 +91,10 @@ class MapView extends Component {
     const {children, ...props} = this.props;
     return createElement(
       'MapView',
-      props,
+      // Google styles only its normal map.
+      props.mapType === 'standard'
+        ? props
+        : {...props, customMapStyle: undefined},
       this.state.isReady ? children : null,
     );
   }
@@ -58,7 +104,7 @@ export const mapsLibrary = {
   __esModule: true,
   default: MapView,
   PROVIDER_GOOGLE: 'google',
-  Marker: overlay('Marker'),
+  Marker,
   Polyline: overlay('Polyline'),
   Polygon: overlay('Polygon'),
   Circle: overlay('Circle'),

@@ -9,6 +9,7 @@ import {colours} from '../lib/theme';
 import {ResortPickerScreen} from '../screens/ResortPicker/ResortPickerScreen';
 import {SosButton} from '../screens/Sos/SosButton';
 import {SosScreen} from '../screens/Sos/SosScreen';
+import {SheetScope} from '../sharedComponents/BehindSheets';
 import {ErrorBoundary} from '../sharedComponents/ErrorBoundary';
 import {NoticeBar} from '../sharedComponents/NoticeBar';
 import {AccountRedirects} from './AccountRedirects';
@@ -38,10 +39,15 @@ export function Navigation(): ReactElement {
     <NavigationContainer theme={THEME} documentTitle={{enabled: false}}>
       <Stack.Navigator
         // From iOS 26 a swipe anywhere would go back, even one that pans a map.
-        screenOptions={{headerShown: false, fullScreenGestureEnabled: false}}
+        screenOptions={{
+          headerShown: false,
+          fullScreenGestureEnabled: false,
+        }}
         // A boundary for each screen leaves SOS working whichever one fails.
         screenLayout={({children}) => (
-          <ErrorBoundary>{children}</ErrorBoundary>
+          <ErrorBoundary>
+            <SheetScope>{children}</SheetScope>
+          </ErrorBoundary>
         )}>
         <Stack.Screen name="Home" component={Home} />
         <Stack.Screen name="Sos" component={SosScreen} />

@@ -10,6 +10,7 @@ import {SkiMapScreen} from '../screens/Map/SkiMapScreen';
 import {ProfileScreen} from '../screens/Profile/ProfileScreen';
 import {ReportsScreen} from '../screens/Reports/ReportsScreen';
 import {SkiRoomScreen} from '../screens/SkiRoom/SkiRoomScreen';
+import {SheetScope} from '../sharedComponents/BehindSheets';
 import {Icon, type IconName} from '../sharedComponents/Icon';
 import {Txt} from '../sharedComponents/Txt';
 import type {TabParams} from './params';
@@ -43,6 +44,7 @@ export function Tabs(): ReactElement {
   const labelStyle = {minWidth: width / Object.keys(names).length};
   return (
     <Tab.Navigator
+      screenLayout={({children}) => <SheetScope>{children}</SheetScope>}
       screenOptions={({route: {name}}) => ({
         headerShown: false,
         title: formatMessage(names[name]),

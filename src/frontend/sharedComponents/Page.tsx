@@ -18,6 +18,7 @@ import {KeyboardAvoidingView, ScrollView, StyleSheet, View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {useServices} from '../contexts/RuntimeContext';
 import {colours, size, space} from '../lib/theme';
+import {BehindSheets} from './BehindSheets';
 import {GlyphButton} from './GlyphButton';
 import {Txt} from './Txt';
 
@@ -65,39 +66,41 @@ export function Page({
   );
 
   return (
-    <KeyboardAvoidingView behavior="padding" style={styles.page}>
-      <View style={[styles.header, {marginTop: insets.top}]}>
-        {hasBack && (
-          <GlyphButton
-            icon="arrow-left"
-            label={formatMessage(m.back)}
-            onPress={onBack ?? navigation.goBack}
-            style={styles.back}
-          />
-        )}
-        <Txt
-          role="heading"
-          variant={hasBack ? 'heading' : 'title'}
-          maxFontSizeMultiplier={1.25}
-          numberOfLines={2}
-          style={styles.fill}>
-          {title}
-        </Txt>
-      </View>
-      <View style={[styles.fill, !isTab && {marginBottom: insets.bottom}]}>
-        {layout === 'fixed' ? (
-          <View style={styles.fill}>{children}</View>
-        ) : (
-          <ScrollView
-            tabIndex={0}
-            keyboardShouldPersistTaps="handled"
-            contentContainerStyle={layout === 'padded' && styles.padded}>
-            {children}
-          </ScrollView>
-        )}
-        {dock ? <View style={styles.dock}>{dock}</View> : null}
-      </View>
-    </KeyboardAvoidingView>
+    <BehindSheets>
+      <KeyboardAvoidingView behavior="padding" style={styles.page}>
+        <View style={[styles.header, {marginTop: insets.top}]}>
+          {hasBack && (
+            <GlyphButton
+              icon="arrow-left"
+              label={formatMessage(m.back)}
+              onPress={onBack ?? navigation.goBack}
+              style={styles.back}
+            />
+          )}
+          <Txt
+            role="heading"
+            variant={hasBack ? 'heading' : 'title'}
+            maxFontSizeMultiplier={1.25}
+            numberOfLines={2}
+            style={styles.fill}>
+            {title}
+          </Txt>
+        </View>
+        <View style={[styles.fill, !isTab && {marginBottom: insets.bottom}]}>
+          {layout === 'fixed' ? (
+            <View style={styles.fill}>{children}</View>
+          ) : (
+            <ScrollView
+              tabIndex={0}
+              keyboardShouldPersistTaps="handled"
+              contentContainerStyle={layout === 'padded' && styles.padded}>
+              {children}
+            </ScrollView>
+          )}
+          {dock ? <View style={styles.dock}>{dock}</View> : null}
+        </View>
+      </KeyboardAvoidingView>
+    </BehindSheets>
   );
 }
 

@@ -14,6 +14,7 @@ import {Pressable, StyleSheet, View, type ViewProps} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {useServices} from '../contexts/RuntimeContext';
 import {colours, radius, shadows, size, space} from '../lib/theme';
+import {useCovering} from './BehindSheets';
 import {GlyphButton} from './GlyphButton';
 import {Txt} from './Txt';
 
@@ -37,7 +38,7 @@ interface Props {
   children: ReactNode;
 }
 
-/** Open while mounted. Mount it last in a screen, outside anything that scrolls. */
+/** Open while mounted. Mount it last in a screen, beside its `Page` or `BehindSheets`. */
 export function Sheet({
   title,
   leading,
@@ -49,6 +50,7 @@ export function Sheet({
   const {lifecycle} = useServices();
   const insets = useSafeAreaInsets();
   const isTab = useContext(BottomTabBarHeightContext) !== undefined;
+  useCovering(!passThrough);
   const reportCover = useContext(SheetCover);
   useEffect(() => () => reportCover(0), [reportCover]);
   useFocusEffect(

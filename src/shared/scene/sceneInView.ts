@@ -8,9 +8,9 @@ import {symbolsInView, type SymbolsInView} from './symbolsInView';
 import type {Scene} from './types';
 import {detailZoom, metresPerPoint} from './zooms';
 
-/** What a phone's map may hold, of 500 lines and 120 markers. The rest is for the skier's dot, ring, heading and tag. */
+/** What a phone's map may hold, of 500 lines and 120 markers. The rest is for the skier's dot, ring, heading and tag, and the snow. */
 const BUDGET = {
-  lines: 499,
+  lines: 498,
   markers: 117,
   pins: 50,
   pinsOutOfView: 12,

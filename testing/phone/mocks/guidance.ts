@@ -10,10 +10,15 @@ jest.mock('expo-speech', () => {
   const {pocket} = require('../pocket');
   return {
     __esModule: true,
-    speak(text, {onStart, onDone, onError}) {
+    speak(text, {language, onStart, onDone, onError}) {
       if (pocket.speechEngine === 'failing') onError(new Error('No engine.'));
       if (pocket.speechEngine !== 'working') return;
       pocket.spoken.push(text);
+      // Android takes the whole tag for a language code, and falls back on the phone's language.
+      const isUnknown =
+        require('react-native').Platform.OS === 'android' &&
+        language.includes('-');
+      pocket.voice = isUnknown ? require('../device').device.locale : language;
       onStart();
       onDone();
     },

@@ -88,6 +88,14 @@ describe('the choice of language', () => {
         {language: 'de'},
       ],
     ]);
+
+    device.locale = 'it-IT';
+    language.choose('en');
+    guidance.start({route, to, options: {}});
+    await waitFor(() =>
+      expect(pocket.spoken.at(-1)).toMatch(/^Guidance started/),
+    );
+    expect(pocket.voice).toMatch(/^en/);
   });
 });
 

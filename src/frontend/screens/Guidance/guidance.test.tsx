@@ -1,4 +1,5 @@
 import {screen, waitFor} from '@testing-library/react-native';
+import {Platform} from 'react-native';
 import {deliverInBackground} from '../../../../testing/phone/backgroundLocation';
 import {device, moveTo, setAppState} from '../../../../testing/phone/device';
 import {mapCamera, renders} from '../../../../testing/phone/googleMap';
@@ -93,10 +94,17 @@ describe('on screen', () => {
     const {guidance} = await goHomeTo(hamlet, {at: blueStart});
     expect(pocket.tasks.size).toBe(0);
     await press('Start guidance');
-    await screen.findByText('Guidance in your pocket');
-    expect(pocket.always.timesAsked).toBe(0);
-    await press('Continue');
-    expect(pocket.always.timesAsked).toBe(1);
+    if (Platform.OS === 'android') {
+      await screen.findByText('Guidance in your pocket');
+      expect(pocket.always.timesAsked).toBe(0);
+      await press('Continue');
+      expect(pocket.always.timesAsked).toBe(1);
+    } else {
+      // A relaunch in the background runs no JavaScript there, so "Always" would gain nothing.
+      await waitFor(() => expect(pocket.tasks.size).toBe(1));
+      await settle();
+      expect(screen.queryByText('Guidance in your pocket')).toBeNull();
+    }
 
     await screen.findByText('Turn right');
     await screen.findByText(/^500\sm$/);
@@ -212,6 +220,8 @@ describe('on screen', () => {
 
 describe('in a pocket', () => {
   test('acceptance check 4: with the screen locked and "Always" refused, a notification comes 100 m before the junction', async () => {
+    // Hours of guidance have used up Android's quota.
+    pocket.jobsLeft = 0;
     await guideInPocket();
     expect(pocket.always.isGranted).toBe(false);
     expect([...pocket.tasks.values()]).toMatchObject([

@@ -12,6 +12,7 @@ import {
   system,
 } from '../../../../testing/phone/device';
 import {
+  bubbles,
   dragMap,
   drawn,
   longPressMap,
@@ -109,6 +110,58 @@ test('opens tilted on the skier, follows them, and redraws nothing else for a fi
   await launchApp();
   await screen.findByLabelText('Your position');
   expect(mapCamera()).toEqual(left);
+});
+
+test('snow covers Google’s summer colours under the pistes, and every grade stands out on it', async () => {
+  await openResort({at: LANDMARKS.blueStart});
+  await screen.findByLabelText('Your position');
+  const snow = line('snow');
+  const others = drawn('Polyline', 'Polygon').filter(props => props !== snow);
+  expect(Math.min(...others.map(({zIndex}) => zIndex))).toBeGreaterThan(
+    snow.zIndex,
+  );
+
+  const veil = snow.fillColor.match(/[\d.]+/g).map(Number);
+  const rgb = hex => hex.match(/\w\w/g).map(part => parseInt(part, 16));
+  const luminance = colour =>
+    [0.2126, 0.7152, 0.0722].reduce(
+      (sum, share, i) =>
+        sum + share * ((colour[i] / 255 + 0.055) / 1.055) ** 2.4,
+      0.05,
+    );
+  // Meadow, forest in shadow, and rock.
+  for (const summer of ['#C8E6B4', '#8FB98A', '#D8CFBE']) {
+    const ground = rgb(summer).map(
+      (part, i) => part + (veil[i] - part) * veil[3],
+    );
+    expect(Math.max(...ground) - Math.min(...ground)).toBeLessThan(16);
+    for (const grade of ['green', 'blue', 'red', 'black'])
+      expect(luminance(ground) / luminance(rgb(inks[grade]))).toBeGreaterThan(
+        3,
+      );
+  }
+});
+
+test('a tap on a marker leaves the map where it is, and TalkBack stays out from under a modal sheet', async () => {
+  await openResort({at: LANDMARKS.blueStart});
+  await dragMap({...aboveFork(400), zoom: ZOOM.sector});
+  const {center} = mapCamera();
+  const dot = await screen.findByRole('button', {name: 'Your position'});
+  await fireEvent.press(dot);
+  expect(mapCamera().center).toEqual(center);
+  expect(bubbles).toEqual([]);
+
+  // Testing Library also honours iOS's modal views, which Android does not.
+  const isHiddenOnAndroid = view =>
+    view !== null &&
+    (view.props.importantForAccessibility === 'no-hide-descendants' ||
+      isHiddenOnAndroid(view.parent));
+  await press('Close');
+  expect(isHiddenOnAndroid(dot)).toBe(false);
+  await press('Layers and legend');
+  expect(isHiddenOnAndroid(dot)).toBe(true);
+  await press('Close');
+  expect(isHiddenOnAndroid(dot)).toBe(false);
 });
 
 test('a hidden map neither draws nor keeps the GPS on', async () => {

@@ -14,6 +14,7 @@ import {useTiedPlaces} from '../../hooks/useTiedPlaces';
 import type {RouteEnd} from '../../lib/routeEnd';
 import {size, space} from '../../lib/theme';
 import type {TabProps} from '../../Navigation/params';
+import {BehindSheets} from '../../sharedComponents/BehindSheets';
 import {SteeredMap} from '../../sharedComponents/ResortMap/ResortMap';
 import type {MapPin} from '../../sharedComponents/ResortMap/types';
 import {SheetCover} from '../../sharedComponents/Sheet';
@@ -129,45 +130,49 @@ function HomeMap({navigation, route}: TabProps<'Map'>): ReactElement {
       onLayout={({nativeEvent: {layout}}) =>
         layout.height > 0 && setHeight(layout.height)
       }>
-      <SteeredMap
-        rig={rig}
-        pins={pins}
-        route={guidedRoute}
-        frame={OWN_FRAMING}
-        selection={featureOf(topic)}
-        onlyCategory={onlyCategory}
-        follow={follow}
-        padding={{top, bottom: isBesideSheet ? sheetHeight : 0}}
-        onFollowEnd={() => setFollow(null)}
-        onCameraRest={remember}
-        onTap={(at, feature) => (feature ? open(feature, at) : setTopic(null))}
-        onLongPress={at =>
-          open({kind: 'spot', spot: {kind: 'point', ...at}}, at)
-        }
-        onPinPress={pin =>
-          pin.renderSheet && open({kind: 'pin', id: pin.id}, pin)
-        }
-      />
-      <View style={[styles.top, {top: insets.top}]}>
-        <ResortBar />
-        <View style={[styles.passive, isBesideSheet && styles.hidden]}>
-          <MapHeader
-            tools={
-              hasRoomForTools && (
-                <MapTools
-                  rig={rig}
-                  onLayers={() => setTopic({kind: 'layers'})}
-                  onTurn={() => follow === 'heading' && setFollow('position')}
-                />
-              )
-            }
-            onDetails={() => setTopic({kind: 'gps'})}
-            onPretend={followPretence}
-            onCover={setCardsHeight}
-          />
+      <BehindSheets>
+        <SteeredMap
+          rig={rig}
+          pins={pins}
+          route={guidedRoute}
+          frame={OWN_FRAMING}
+          selection={featureOf(topic)}
+          onlyCategory={onlyCategory}
+          follow={follow}
+          padding={{top, bottom: isBesideSheet ? sheetHeight : 0}}
+          onFollowEnd={() => setFollow(null)}
+          onCameraRest={remember}
+          onTap={(at, feature) =>
+            feature ? open(feature, at) : setTopic(null)
+          }
+          onLongPress={at =>
+            open({kind: 'spot', spot: {kind: 'point', ...at}}, at)
+          }
+          onPinPress={pin =>
+            pin.renderSheet && open({kind: 'pin', id: pin.id}, pin)
+          }
+        />
+        <View style={[styles.top, {top: insets.top}]}>
+          <ResortBar />
+          <View style={[styles.passive, isBesideSheet && styles.hidden]}>
+            <MapHeader
+              tools={
+                hasRoomForTools && (
+                  <MapTools
+                    rig={rig}
+                    onLayers={() => setTopic({kind: 'layers'})}
+                    onTurn={() => follow === 'heading' && setFollow('position')}
+                  />
+                )
+              }
+              onDetails={() => setTopic({kind: 'gps'})}
+              onPretend={followPretence}
+              onCover={setCardsHeight}
+            />
+          </View>
         </View>
-      </View>
-      {!isBesideSheet && <MapActions follow={follow} onLocate={locate} />}
+        {!isBesideSheet && <MapActions follow={follow} onLocate={locate} />}
+      </BehindSheets>
       <SheetCover value={setSheetHeight}>
         {topic && (
           <OpenSheet

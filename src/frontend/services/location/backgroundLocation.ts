@@ -1,5 +1,6 @@
 import * as Location from 'expo-location';
 import {defineTask} from 'expo-task-manager';
+import {Platform} from 'react-native';
 import type {Fix} from '../../../shared/geo/types';
 import type {BackgroundLocation} from './backgroundTypes';
 import {toFix} from './toFix';
@@ -43,6 +44,8 @@ export function createBackgroundLocation(): BackgroundLocation {
       }
     },
     async canAskAlways() {
+      // iOS starts React Native only with a screen, so a relaunch for a fix would run none of this.
+      if (Platform.OS === 'ios') return false;
       const {granted, canAskAgain} =
         await Location.getBackgroundPermissionsAsync();
       return !granted && canAskAgain;

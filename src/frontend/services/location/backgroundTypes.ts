@@ -9,7 +9,7 @@ export interface BackgroundLocation {
   /** Rejects without permission, and on Android unless the app is on screen. Android shows the words meanwhile. */
   start(notice: {title: string; body: string}): Promise<void>;
   stop(): Promise<void>;
-  /** Whether "Always" is not granted, and the system would still ask. */
+  /** Whether "Always" would help and is not granted, and the system would still ask. */
   canAskAlways(): Promise<boolean>;
   askAlways(): Promise<void>;
 }

@@ -1,6 +1,7 @@
 // Speaks guidance with the device's own voice.
 import {setAudioModeAsync, setIsAudioActiveAsync} from 'expo-audio';
 import * as Speech from 'expo-speech';
+import {Platform} from 'react-native';
 import type {Voice} from './types';
 
 const ignore = (): void => undefined;
@@ -35,7 +36,8 @@ export function createVoice(): Voice {
         if (latest === utterance) release();
       };
       Speech.speak(text, {
-        language,
+        // Android would read `en-GB` as one unknown language, and speak the phone's own.
+        language: Platform.OS === 'android' ? language.split('-')[0] : language,
         onStart() {
           isSpeaking = true;
           onHeard();

@@ -21,11 +21,12 @@ import {
   fromCoordinate,
   fromGoogleCamera,
   GOOGLE_ZOOM_OFFSET,
-  SNOW_STYLE,
+  PLAIN_STYLE,
   toGoogleCamera,
 } from './phone/google';
 import {SceneLayers} from './phone/SceneLayers';
 import {SkierMarkers} from './phone/SkierMarkers';
+import {SnowCover} from './phone/SnowCover';
 import type {SurfaceProps, SurfaceTraits} from './types';
 import {useScene} from './useScene';
 
@@ -130,7 +131,7 @@ export function MapSurface({
       provider={PROVIDER_GOOGLE}
       mapType="terrain"
       userInterfaceStyle="light"
-      customMapStyle={SNOW_STYLE}
+      customMapStyle={PLAIN_STYLE}
       initialCamera={toGoogleCamera(start.camera)}
       minZoomLevel={ZOOM.least + GOOGLE_ZOOM_OFFSET}
       maxZoomLevel={ZOOM.most + GOOGLE_ZOOM_OFFSET}
@@ -155,6 +156,7 @@ export function MapSurface({
       onLongPress={({nativeEvent}) =>
         onLongPress(fromCoordinate(nativeEvent.coordinate))
       }>
+      <SnowCover bbox={pkg.resort.bbox} />
       <SceneLayers
         scene={scene}
         overlay={overlay}

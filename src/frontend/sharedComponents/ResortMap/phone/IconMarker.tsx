@@ -40,9 +40,8 @@ export const IconMarker = memo(function IconMarker({
     <PictureMarker
       key={symbol}
       identifier={id}
-      accessible={name !== undefined}
-      accessibilityRole={name === undefined ? undefined : 'button'}
-      accessibilityLabel={name}
+      // A marker's only text that reaches a screen reader.
+      title={name}
       coordinate={toCoordinate({lat, lng})}
       picture={SYMBOL_IMAGES[symbol]}
       anchor={symbol.startsWith('pin_') ? TIP : CENTRE}

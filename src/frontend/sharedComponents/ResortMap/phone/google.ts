@@ -5,7 +5,6 @@ import type {
 } from 'react-native-maps';
 import type {LatLng} from '../../../../shared/geo/types';
 import type {Camera} from '../../../../shared/scene/camera';
-import {mapColours} from '../../../lib/mapTheme';
 
 /** Google's world is 256 points wide at zoom 0, and ours 512. */
 export const GOOGLE_ZOOM_OFFSET = 1;
@@ -41,15 +40,10 @@ export function fromGoogleCamera({
   };
 }
 
-/** Winter colours, without Google's own places and lifts, which would double ours. */
-export const SNOW_STYLE: MapStyleElement[] = [
-  {
-    featureType: 'landscape',
-    stylers: [{hue: mapColours.shade}, {saturation: -50}, {lightness: 35}],
-  },
+/** Google's own places and lifts double ours. It may ignore a style on terrain, so nothing relies on this one. */
+export const PLAIN_STYLE: MapStyleElement[] = [
   {featureType: 'poi', stylers: [{visibility: 'off'}]},
   {featureType: 'transit', stylers: [{visibility: 'off'}]},
-  {featureType: 'road', stylers: [{saturation: -100}, {lightness: 30}]},
 ];
 
 /** Lines stack by the order of their pens, and markers by this. */
