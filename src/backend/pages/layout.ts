@@ -1,4 +1,12 @@
+import {defineMessages} from '../../shared/text/messages';
 import {html, Html} from './html';
+import type {PageIntl} from './language';
+
+// prettier-ignore
+const m = defineMessages({
+  privacy: {id: 'page.privacy', defaultMessage: 'Privacy'},
+  backups: {id: 'page.backups', defaultMessage: 'Deletion erases your data from our database at once. The database’s own log files and backups age out within {days, plural, one {# day} other {# days}}. To keep a restored backup from bringing you back, we hold a one-way hash of your account number until those backups are gone.'},
+});
 
 /** The app's colours, under the app's names. A test keeps the two alike. */
 export const PAGE_COLOURS = {
@@ -51,9 +59,9 @@ input { font: inherit; }
 </style>`);
 
 /** A whole page that needs no script, font or image. */
-export function page(title: string, content: Html): Html {
+export function page(intl: PageIntl, title: string, content: Html): Html {
   return html`<!doctype html>
-    <html lang="en">
+    <html lang="${intl.locale}">
       <head>
         <meta charset="utf-8" />
         <meta name="viewport" content="width=device-width, initial-scale=1" />
@@ -65,7 +73,7 @@ export function page(title: string, content: Html): Html {
         <header>
           <nav>
             <a href="/">Ski Guide</a>
-            <a href="/privacy">Privacy</a>
+            <a href="/privacy">${intl.formatMessage(m.privacy)}</a>
           </nav>
         </header>
         <main>
@@ -76,11 +84,6 @@ export function page(title: string, content: Html): Html {
     </html>`;
 }
 
-export function backupNote(backupDays: number): Html {
-  return html`<p class="note">
-    Deletion erases your data from our database at once. The database’s own log
-    files and backups age out within ${backupDays} days. To keep a restored
-    backup from bringing you back, we hold a one-way hash of your account number
-    until those backups are gone.
-  </p>`;
+export function backupNote(intl: PageIntl, days: number): Html {
+  return html`<p class="note">${intl.formatMessage(m.backups, {days})}</p>`;
 }

@@ -21,12 +21,19 @@ it('deletes an account on the web after a sign-in and a confirmation', async () 
   expect(page).toContain('&#60;script&#62;Anna');
   expect(page).not.toContain('<script');
   const exported = JSON.parse(atob(/base64,([^"]+)/.exec(page)[1]));
-  expect(exported.data.account).toMatchObject([anna.user]);
+  expect(exported).toMatchObject({
+    formatVersion: 1,
+    server: {account: [anna.user]},
+    phone: null,
+    legend: {server: {account: {label: 'Account'}}},
+  });
   await server.ask('getMe', anna);
 
   const erasureKey = /name="erasureKey" value="([^"]+)"/.exec(page)[1];
   const confirm = () => submit('/delete-account/confirm', {erasureKey});
-  expect((await confirm()).page).toContain('We erased this on 2027-01-12');
+  expect((await confirm()).page).toContain(
+    'We erased this on 12 January 2027 at 09:00 UTC',
+  );
   expect((await server.dump()).tables.users).toEqual([]);
   expect((await confirm()).page).toContain('already been erased');
 });
@@ -57,6 +64,33 @@ it('lists the whole inventory and the hosting country on the privacy page', asyn
     for (const field of Object.values(fields))
       expect(page).toContain(LABELS[field.label].defaultMessage);
   }
+});
+
+it('says which secrets are hashed and which are encrypted', async () => {
+  const page = String(await server.must('GET', '/privacy'));
+  expect(page).toContain('Password (only a hash of it)');
+  expect(page).toContain('Copy locked by your password (encrypted)');
+});
+
+it.each([
+  ['de-CH, en;q=0.8', 'de', 'Benutzername'],
+  ['nl, fr;q=0.5, it;q=0.7', 'it', 'Nome utente'],
+  ['ja', 'en-GB', 'User name'],
+  [';;=,', 'en-GB', 'User name'],
+])('answers a browser that asks for %s', async (languages, lang, words) => {
+  for (const path of ['/privacy', '/delete-account']) {
+    const headers = {'accept-language': languages};
+    const page = String(await server.must('GET', path, {headers}));
+    expect(page).toContain(`<html lang="${lang}">`);
+    expect(page).toContain(words);
+  }
+});
+
+it('forgives a slash at the end of an address', async () => {
+  expect(await server.call('GET', '/delete-account/')).toMatchObject({
+    status: 302,
+    headers: {location: '/delete-account'},
+  });
 });
 
 it('uses the app’s colours', () => {

@@ -8,7 +8,7 @@ import {exportDocument} from '../../shared/contracts/exportDocument';
 import {accountPartOf} from '../../shared/contracts/privacy';
 
 const RUNS = Number(process.env.SKI_GUIDE_TEST_RUNS ?? 3);
-const STEPS = 45;
+const STEPS = 90;
 
 const server = serverPerTest();
 const reached = new Set();
@@ -77,7 +77,6 @@ const markersIn = (value, {markers}) => {
 
 /** Sets a password by one of the three forms, and tries again if the reply is lost. */
 async function setPassword(phone, account, name, body, isReplyLost) {
-  if (!phone.isOnline) return;
   const submit = () => phone.app.account[name](body);
   if (isReplyLost) {
     phone.losesReplyTo = name;
@@ -93,7 +92,6 @@ async function setPassword(phone, account, name, body, isReplyLost) {
 
 const ACTIONS = {
   async enter(phone, person, isReplyLost) {
-    if (!phone.isOnline || isSignedIn(phone)) return;
     const known = livingAccountOf(person);
     if (known) return phone.app.account.signIn(known);
     const account = newAccount(person);
@@ -103,7 +101,6 @@ const ACTIONS = {
   },
   async recover(phone, person, isReplyLost) {
     const account = livingAccountOf(person);
-    if (!account || isSignedIn(phone)) return;
     const {username, recoveryCode} = account;
     await setPassword(
       phone,
@@ -115,7 +112,6 @@ const ACTIONS = {
   },
   async changePassword(phone, _, isReplyLost) {
     const account = holderOf(phone);
-    if (!isSignedIn(phone) || account.isLost) return;
     const {username, password} = account;
     await setPassword(
       phone,
@@ -127,7 +123,6 @@ const ACTIONS = {
   },
   write(phone, _, sharingPaused) {
     const {account, planning, map, social} = phone.app;
-    if (!holderOf(phone)) return;
     const {username, spot} = holderOf(phone);
     planning.skiRoom.add('practice', username, spot);
     const camera = {...spot, zoom: 15, bearingDeg: 0, pitchDeg: 0};
@@ -142,21 +137,21 @@ const ACTIONS = {
     });
   },
   signOut(phone) {
-    if (!isSignedIn(phone)) return;
     signedOutTokens.push([phone, phone.secrets.get('token')]);
     phone.app.account.signOut();
   },
   async lapse(phone) {
-    if (isSignedIn(phone))
-      await server.attempt('logout', {token: phone.secrets.get('token')});
+    await server.attempt('logout', {token: phone.secrets.get('token')});
   },
   deleteAccount(phone, _, isReplyLost) {
-    if (!holderOf(phone)) return;
     phone.losesReplyTo = isReplyLost ? 'erase' : null;
     phone.app.account.erasure.deleteAccount();
   },
-  clearPhone: phone =>
-    void (isSignedIn(phone) || phone.app.account.erasure.erasePhone()),
+  leaveOffline(phone, ...choices) {
+    for (const name of ['goOffline', 'write', 'signOut'])
+      ACTIONS[name](phone, ...choices);
+  },
+  clearPhone: phone => phone.app.account.erasure.erasePhone(),
   goOffline: phone => void (phone.isOnline = false),
   goOnline: phone => void (phone.isOnline = true),
   restart: phone => phone.start(),
@@ -183,12 +178,29 @@ const ACTIONS = {
   },
 };
 
+const canEnter = phone => phone.isOnline && !isSignedIn(phone);
+
+/** A step that the app does not offer at that moment is skipped. */
+const NEEDS = {
+  enter: canEnter,
+  recover: (phone, person) => canEnter(phone) && livingAccountOf(person),
+  changePassword: phone => phone.isOnline && isSignedIn(phone),
+  write: holderOf,
+  deleteAccount: holderOf,
+  signOut: isSignedIn,
+  leaveOffline: isSignedIn,
+  lapse: isSignedIn,
+  clearPhone: phone => !isSignedIn(phone),
+  goOffline: phone => phone.isOnline,
+  goOnline: phone => !phone.isOnline,
+};
+
 const WEIGHTS = {
   enter: 7,
-  write: 6,
-  signOut: 3,
-  goOnline: 3,
-  goOffline: 2,
+  write: 4,
+  signOut: 2,
+  goOnline: 5,
+  leaveOffline: 2,
   recover: 2,
   backUp: 2,
   deleteAccount: 2,
@@ -269,6 +281,7 @@ it.each(runs.map((steps, run) => [run, steps]))(
         await phone.app.resorts.open(practice);
       }
       for (const [action, at, person, flag] of steps) {
+        if (NEEDS[action] && !NEEDS[action](phones[at], person)) continue;
         done.push(`${action} on phone ${at}: ${person}, ${flag}`);
         await ACTIONS[action](phones[at], person, flag);
         // The phone that acted, so that its news is out, and then both.

@@ -45,7 +45,9 @@ test('whatever happens, every write arrives, in order, as the person who made it
     fc.asyncProperty(steps, async script => {
       await quitApp();
       resetDevice();
-      const written = {ana: [], ben: [], guest: []};
+      const written = {ana: [], ben: []};
+      // A guest after a sign-out may be someone else, whose writes do not wait for the one before.
+      let guestNumber = 0;
       const arrived = {ana: new Set(), ben: new Set(), guest: new Set()};
       let line = 'up';
 
@@ -64,6 +66,8 @@ test('whatever happens, every write arrives, in order, as the person who made it
       };
 
       let {account} = await startRuntime(services);
+      const flush = () =>
+        Promise.all([account.outbox.flush(), account.departures.settle()]);
       const ending = [
         'flush',
         'up',
@@ -76,25 +80,33 @@ test('whatever happens, every write arrives, in order, as the person who made it
       ];
       for (const [index, step] of [...script, ...ending].entries()) {
         if (LINES.includes(step)) line = step;
-        else if (step in IDS) account.begin(signInOf(step));
-        else if (step === 'signOut') account.signOut();
-        else if (step === 'flush') await account.outbox.flush();
+        else if (step in IDS) {
+          const {user, lapsed} = account.session.getState();
+          if (((user ?? lapsed)?.username ?? step) !== step) guestNumber += 1;
+          account.begin(signInOf(step));
+        } else if (step === 'signOut') {
+          guestNumber += 1;
+          account.signOut();
+        } else if (step === 'flush') await flush();
         else if (step === 'restart') {
-          await account.outbox.flush();
+          await flush();
           ({account} = await startRuntime(services));
         } else {
           const text = `message ${index}`;
-          written[account.session.getState().user?.username ?? 'guest'].push(
-            text,
-          );
+          const author =
+            account.session.getState().user?.username ?? guestNumber;
+          (written[author] ??= []).push(text);
           account.outbox.enqueue('postFeedback', {
             body: {text, appVersion: '1'},
           });
         }
       }
 
-      for (const name of Object.keys(written)) {
-        expect([...arrived[name]]).toEqual(written[name]);
+      for (const [author, texts] of Object.entries(written)) {
+        const got =
+          arrived[author] ??
+          [...arrived.guest].filter(text => texts.includes(text));
+        expect([...got]).toEqual(texts);
       }
       expect(account.outbox.store.getState().entries).toEqual([]);
     }),
