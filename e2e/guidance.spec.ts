@@ -70,6 +70,16 @@ test('acceptance check 10: signed out and offline, holding SOS opens the dialler
     expect(opened).toEqual([]);
   });
 
+  await test.step('a finger that slides off the disc calls nobody', async () => {
+    await page.getByRole('button', {name: 'SOS'}).hover();
+    await page.mouse.down();
+    await expect(page.getByText('Keep holding')).toBeVisible();
+    await page.mouse.move(150, 400, {steps: 4});
+    await expect(page.getByText('Keep holding')).toBeHidden();
+    await page.mouse.up();
+    expect(opened).toEqual([]);
+  });
+
   await holdSos(page);
   await expect.poll(() => opened).toEqual(['tel:112']);
   const [lat, lng] = [blueStart.lat.toFixed(5), blueStart.lng.toFixed(5)];

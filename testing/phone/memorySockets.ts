@@ -61,3 +61,11 @@ export function memorySockets() {
     cut: () => void wire.emit('cut'),
   };
 }
+
+/** A network that lets calls through and refuses every socket. */
+export const refusedSockets = {
+  open(_token, listener) {
+    void Promise.resolve().then(() => listener.onClose());
+    return {close() {}, emit: async () => null};
+  },
+};

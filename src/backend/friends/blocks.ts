@@ -36,13 +36,6 @@ export async function block(
     });
   }
   await separate(context, userId, blockedId, async tx => {
-    // Someone who has deleted their account is as gone as a block could make them.
-    const [person] = await tx
-      .select({id: users.id})
-      .from(users)
-      .where(eq(users.id, blockedId))
-      .for('key share');
-    if (!person) return;
     await tx.insert(blocks).values({userId, blockedId}).onConflictDoNothing();
     if ((await tx.$count(blocks, eq(blocks.userId, userId))) > MAX_BLOCKS) {
       throw new RequestRefused('limit_reached');

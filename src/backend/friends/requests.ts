@@ -201,6 +201,13 @@ export async function separate(
 ): Promise<void> {
   const ended = await inTransaction(context.db, async tx => {
     await lockUsers(tx, myId);
+    // Someone who has deleted their account is as gone as a removal or a block could make them.
+    const [person] = await tx
+      .select({id: users.id})
+      .from(users)
+      .where(eq(users.id, otherId))
+      .for('key share');
+    if (!person) return [];
     await alongWith?.(tx);
     const rows = await tx
       .update(friendships)

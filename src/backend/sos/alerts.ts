@@ -1,6 +1,11 @@
 import {randomUUID} from 'node:crypto';
 import {and, desc, eq, gt, isNull, lte, sql, type SQL} from 'drizzle-orm';
-import type {NewSos, SosAlert, SosReceipt} from '../../shared/contracts/sos';
+import type {
+  NewSos,
+  SosAlert,
+  SosReceipt,
+  StandingSos,
+} from '../../shared/contracts/sos';
 import {WHEREABOUTS_LIFE_MS} from '../../shared/rules/friends';
 import {users} from '../accounts/tables';
 import {before, type Context} from '../context';
@@ -78,6 +83,25 @@ export async function alertsFor(
   userId: string,
 ): Promise<SosAlert[]> {
   return (await alertsFromFriends(context, {userId})).map(({alert}) => alert);
+}
+
+export async function standingSosOf(
+  {db, now}: Context,
+  userId: string,
+): Promise<StandingSos[]> {
+  const rows = await db
+    .select({id: sosEvents.id, at: sosEvents.at})
+    .from(sosEvents)
+    .where(
+      and(
+        eq(sosEvents.userId, userId),
+        isNull(sosEvents.safeAt),
+        gt(sosEvents.at, before(now(), WHEREABOUTS_LIFE_MS)),
+      ),
+    )
+    .orderBy(desc(sosEvents.at))
+    .limit(MAX_LISTED);
+  return rows.map(({id, at}) => ({id, at: at.toISOString()}));
 }
 
 export async function recordSos(

@@ -2,7 +2,7 @@
 // The call to the emergency services is the phone's, and never passes through here.
 import type {Handlers} from '../http/handlers';
 import {spendOnMessage} from '../limits';
-import {alertsFor, markSafe, recordSos} from './alerts';
+import {alertsFor, markSafe, recordSos, standingSosOf} from './alerts';
 
 export const sosRoutes = {
   postSos: async (context, {caller, body, address}) => {
@@ -10,6 +10,7 @@ export const sosRoutes = {
     await spendOnMessage(context.limits, 'sos', userId, address);
     return recordSos(context, userId, body);
   },
+  listMySos: (context, {caller}) => standingSosOf(context, caller.userId),
   markSafe: (context, {caller, params}) =>
     markSafe(context, caller.userId, params.id),
   listSosAlerts: (context, {caller}) => alertsFor(context, caller.userId),

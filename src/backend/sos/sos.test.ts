@@ -45,6 +45,28 @@ describe('an SOS', () => {
     expect(atStranger.heard('sos:alert')).toEqual([]);
   });
 
+  it('is ended only by its sender, with those before it, and then moves no more', async () => {
+    const [anna, ben] = await server.friends('Anna', 'Ben');
+    const ids = [randomUUID(), randomUUID(), randomUUID()];
+    for (const clientId of ids) {
+      await sos(anna, {clientId, lat: 47.5, lng: 9});
+      server.clock.advance(MINUTE_MS);
+    }
+    const standing = async () =>
+      (await server.ask('listMySos', anna)).map(({id}) => id);
+    await server.ask('markSafe', ben, {params: {id: ids[2]}});
+    await server.ask('markSafe', anna, {params: {id: randomUUID()}});
+    expect(await standing()).toEqual([...ids].reverse());
+
+    await server.ask('markSafe', anna, {params: {id: ids[1]}});
+    server.clock.advance(MINUTE_MS);
+    await server.ask('markSafe', anna, {params: {id: ids[1]}});
+    await sos(anna, {clientId: ids[1], lat: 46, lng: 9});
+    expect(await standing()).toEqual([ids[2]]);
+    const ended = {lat: 47.5, safeAt: afterMorning(3 * MINUTE_MS)};
+    expect(await alertsOf(ben)).toMatchObject([{safeAt: null}, ended, ended]);
+  });
+
   it('goes out without a position, and then moves only to newer ones', async () => {
     const [anna, ben] = await server.friends('Anna', 'Ben');
     const clientId = randomUUID();

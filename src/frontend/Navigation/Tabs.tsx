@@ -4,6 +4,7 @@ import {defineMessages, useIntl} from 'react-intl';
 import {useWindowDimensions} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {useRequests} from '../hooks/useFriends';
+import {useSosAlerts} from '../hooks/useSosAlerts';
 import {colours} from '../lib/theme';
 import {FriendsScreen} from '../screens/Friends/FriendsScreen';
 import {SkiMapScreen} from '../screens/Map/SkiMapScreen';
@@ -38,6 +39,7 @@ const Tab = createBottomTabNavigator<TabParams>();
 export function Tabs(): ReactElement {
   const {formatMessage} = useIntl();
   const requests = useRequests('incoming').length;
+  const alerts = useSosAlerts().filter(({safeAt}) => !safeAt).length;
   const {bottom} = useSafeAreaInsets();
   const {width} = useWindowDimensions();
   // A label may use its tab's padding too, as "Meldungen" must on a small phone.
@@ -73,11 +75,11 @@ export function Tabs(): ReactElement {
         name="Friends"
         component={FriendsScreen}
         options={
-          requests > 0
+          alerts + requests > 0
             ? {
-                tabBarBadge: requests,
+                tabBarBadge: alerts > 0 ? '!' : requests,
                 tabBarBadgeStyle: {
-                  backgroundColor: colours.action,
+                  backgroundColor: alerts > 0 ? colours.danger : colours.action,
                   color: colours.onFill,
                 },
               }

@@ -9,6 +9,11 @@ import {whereText} from './whereWords';
 
 const m = defineMessages({
   title: {id: 'sosAlert.title', defaultMessage: 'SOS from {name}'},
+  safeTitle: {id: 'sosAlert.safeTitle', defaultMessage: '{name} is safe'},
+  safe: {
+    id: 'sosAlert.safe',
+    defaultMessage: 'Said so at {time}, after the SOS of {raised}.',
+  },
   time: {id: 'sosAlert.time', defaultMessage: 'Called for help at {time}.'},
   timeAndAge: {
     id: 'sosAlert.timeAndAge',
@@ -40,7 +45,29 @@ export interface AlertSetting {
 }
 
 export function alertTitle(intl: IntlShape, alert: SosAlert): string {
-  return intl.formatMessage(m.title, {name: alert.displayName});
+  return intl.formatMessage(alert.safeAt ? m.safeTitle : m.title, {
+    name: alert.displayName,
+  });
+}
+
+/** `now` is by the server's clock. */
+export function alertTime(
+  intl: IntlShape,
+  alert: SosAlert,
+  now: number,
+): string {
+  const at = Date.parse(alert.at);
+  const time = formatClock(intl, at);
+  if (alert.safeAt) {
+    return intl.formatMessage(m.safe, {
+      time: formatClock(intl, Date.parse(alert.safeAt)),
+      raised: time,
+    });
+  }
+  return intl.formatMessage(now - at < MINUTE_MS ? m.time : m.timeAndAge, {
+    time,
+    age: formatAge(intl, now - at),
+  });
 }
 
 /** When and where, a line each. */
@@ -51,13 +78,8 @@ export function alertLines(
 ): string[] {
   const {lat, lng, altitudeM, accuracyM, resortId} = alert;
   const at = Date.parse(alert.at);
-  const when = intl.formatMessage(
-    now - at < MINUTE_MS ? m.time : m.timeAndAge,
-    {
-      time: formatClock(intl, at),
-      age: formatAge(intl, now - at),
-    },
-  );
+  const when = alertTime(intl, alert, now);
+  if (alert.safeAt) return [when];
   if (lat === null || lng === null) {
     return [when, intl.formatMessage(m.noPosition)];
   }

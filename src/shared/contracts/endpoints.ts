@@ -43,7 +43,7 @@ import {
   ItineraryFields,
   ItineraryList,
 } from './saved';
-import {NewSos, SosAlert, SosReceipt} from './sos';
+import {NewSos, SosAlert, SosReceipt, StandingSos} from './sos';
 
 /** The API. The server's routes, `/openapi.json` and the app's client all come from this table. */
 // prettier-ignore
@@ -215,6 +215,10 @@ export const ENDPOINTS = {
   postSos: {
     method: 'POST', path: '/sos', auth: 'optional', body: NewSos, status: 201, answer: SosReceipt,
     summary: 'Record an SOS and alert friends, even while sharing is paused',
+  },
+  listMySos: {
+    method: 'GET', path: '/me/sos', auth: 'user', status: 200, answer: v.array(StandingSos),
+    summary: 'The user’s own SOS alerts of the last 24 hours that are not yet over, newest first',
   },
   markSafe: {
     method: 'POST', path: '/sos/:id/safe', auth: 'user', params: ById, status: 204,

@@ -42,6 +42,10 @@ export type NewSos = v.InferOutput<typeof NewSos>;
 export const SosReceipt = v.object({id: Uuid, friendsAlerted: v.number()});
 export type SosReceipt = v.InferOutput<typeof SosReceipt>;
 
+/** The user's own SOS, which friends still see as a call for help. */
+export const StandingSos = v.object({id: Uuid, at: Instant});
+export type StandingSos = v.InferOutput<typeof StandingSos>;
+
 export const SosAlert = v.object({
   id: Uuid,
   ...Person.entries,

@@ -147,6 +147,10 @@ export const DEVICE_INVENTORY: Record<string, DeviceCategory> = {
     label: 'sosAlerts', retention: 'day', store: 'sosAlerts',
     fields: {alerts: others('alertsAndPositions', 'offline')},
   },
+  ownSos: {
+    label: 'sosCalls', retention: 'day', store: 'ownSos', part: 'standing',
+    fields: sameAs(SERVER_INVENTORY.sosEvents, ['id', 'at']),
+  },
   outbox: {
     label: 'outbox', retention: 'sent', store: 'outbox', part: 'entries',
     fields: {
@@ -179,6 +183,7 @@ export const IMPERSONAL_STORES: Record<string, string> = {
   liftStatus: 'The official status of their slopes and lifts',
   serverClock: 'How far the phone’s clock is from the server’s',
   receipt: 'What became of a deletion, until that has been read',
+  shownAlerts: 'Random numbers of the alerts that were already shown',
   onboarding: 'Whether the introduction was shown',
 };
 

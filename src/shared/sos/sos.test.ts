@@ -54,11 +54,26 @@ test.each([
   ['a fresh one after a last known one', {at: NOW - 600_000}, {}, 1, true],
   ['a much more accurate one', {accuracyM: 200}, {accuracyM: 20}, 1, true],
   ['a move, after a while', {}, {lat: 45.3}, 120, true],
-  ['a move, at once', {}, {lat: 45.3}, 5, false],
+  ['a move, at once', {}, {lat: 45.3}, 4, false],
+  ['a move just after the call', {}, {lat: 45.3}, 5, true],
   ['the same place', {}, {}, 600, false],
   ['a far but vague one', {}, {lat: 45.3, accuracyM: 900}, 600, false],
 ])('whether friends get %s', (_, sent, next, seconds, isSent) => {
   const now = NOW + seconds * 1000;
-  const before = {fix: sent && {...fix, ...sent}, sentAt: NOW};
+  const before = {fix: sent && {...fix, ...sent}, raisedAt: NOW, sentAt: NOW};
   expect(isWorthSending(before, {...fix, ...next, at: now}, now)).toBe(isSent);
+});
+
+test('a sender who never stops moving stays well inside the server’s 60 an hour', () => {
+  let sent = {fix: {...fix, at: NOW}, raisedAt: NOW, sentAt: NOW};
+  let count = 1;
+  for (let second = 1; second <= 3600; second++) {
+    const at = NOW + second * 1000;
+    const next = {...fix, lat: fix.lat + second / 10_000, at};
+    if (!isWorthSending(sent, next, at)) continue;
+    sent = {...sent, fix: next, sentAt: at};
+    count += 1;
+  }
+  expect(count).toBeGreaterThan(30);
+  expect(count).toBeLessThan(40);
 });

@@ -33,6 +33,7 @@ export interface Account
   erasure: Erasure;
   departures: Departures;
   changeProfile: Profile['change'];
+  refreshProfile: Profile['refresh'];
   /** Includes secrets and other people's data: `deviceData` gives what may be shown. */
   phoneContents(): DeviceContents;
 }
@@ -82,5 +83,6 @@ export function createAccount(core: Core): Account {
     departures,
     changeProfile: profile.change,
     phoneContents: () => phoneContents(core, session, outbox, departures),
+    refreshProfile: profile.refresh,
   };
 }

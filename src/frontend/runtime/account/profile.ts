@@ -10,6 +10,7 @@ import type {Session, SessionState} from './session';
 export interface Profile {
   /** Takes effect on the phone at once, and reaches the server through the outbox. */
   change(changes: ProfileChange): void;
+  refresh(): Promise<void>;
 }
 
 export function createProfile(
@@ -83,5 +84,5 @@ export function createProfile(
       change({level});
   });
 
-  return {change};
+  return {change, refresh};
 }

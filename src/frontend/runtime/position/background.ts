@@ -8,6 +8,11 @@ import type {PositionTracker} from './position';
 /** What Android shows while the task runs. */
 type Notice = () => {title: string; body: string};
 
+interface Want {
+  notice: Notice;
+  release?: Unsubscribe;
+}
+
 export interface BackgroundFixes {
   /** When it has `failed`, fixes come only while the app is on screen. */
   store: StoreApi<{task: 'off' | 'on' | 'failed'}>;
@@ -24,14 +29,14 @@ export function createBackgroundFixes(
   position: PositionTracker,
 ): BackgroundFixes {
   const store: BackgroundFixes['store'] = createStore(() => ({task: 'off'}));
-  const wanted = new Map<Notice, Unsubscribe>();
+  const wanted = new Set<Want>();
   const launches: Promise<unknown>[] = [];
   const works: (() => Promise<unknown>)[] = [];
   let matching = Promise.resolve();
 
   async function match(): Promise<void> {
-    const [notice] = wanted.keys();
-    if (!notice) {
+    const [first] = wanted;
+    if (!first) {
       store.setState({task: 'off'});
       return backgroundLocation.stop();
     }
@@ -39,7 +44,7 @@ export function createBackgroundFixes(
     if (!lifecycle.isForeground()) return;
     const {permission} = await location.access();
     if (permission !== 'precise' && permission !== 'approximate') return;
-    await backgroundLocation.start(notice());
+    await backgroundLocation.start(first.notice());
     store.setState({task: 'on'});
   }
 
@@ -68,12 +73,16 @@ export function createBackgroundFixes(
 
   return {
     store,
-    switchFor: notice => isWanted => {
-      const release = wanted.get(notice);
-      if (isWanted) wanted.set(notice, position.hold());
-      else wanted.delete(notice);
-      release?.();
-      return settle();
+    switchFor(notice) {
+      const want: Want = {notice};
+      return isWanted => {
+        const {release} = want;
+        want.release = isWanted ? position.hold() : undefined;
+        release?.();
+        if (isWanted) wanted.add(want);
+        else wanted.delete(want);
+        return settle();
+      };
     },
     waitAtLaunch: isReady => void launches.push(isReady),
     waitAfterFixes: work => void works.push(work),

@@ -2,6 +2,7 @@ import * as v from 'valibot';
 import type {StoreApi} from 'zustand';
 import type {SosAlert} from '../../../shared/contracts/sos';
 import {WHEREABOUTS_LIFE_MS} from '../../../shared/rules/friends';
+import {isElsewhere} from '../../../shared/sos/updates';
 import {
   alertLines,
   alertTitle,
@@ -14,6 +15,7 @@ import {onFriendGone} from '../social/onFriendGone';
 import {unsentRemovals} from '../social/unsentRemovals';
 import type {Core} from '../core/createCore';
 import {StoredSosAlert} from '../core/storedRecords';
+import {createShownAlerts} from './shownAlerts';
 import {knownResorts} from './whereabouts';
 
 export type KeptAlert = v.InferOutput<typeof StoredSosAlert>;
@@ -22,25 +24,27 @@ export interface FriendAlerts {
   /** Each friend's latest alert. */
   store: StoreApi<{alerts: KeptAlert[]}>;
   setting(): AlertSetting;
-  markSeen(userId: string): void;
+  markSeen(alert: SosAlert): void;
 }
 
 const NONE: {alerts: KeptAlert[]} = {alerts: []};
 
 const slotOf = ({userId}: SosAlert): string => `sos:${userId}`;
 
-/** A sender's better position comes under the same id, and is news only if it is their first. */
-const isNews = (alert: SosAlert, known: SosAlert | undefined): boolean =>
-  known?.id !== alert.id || (known.lat === null && alert.lat !== null);
-
 const ofSender = (alerts: KeptAlert[], {userId}: SosAlert) =>
   alerts.find(each => each.userId === userId);
 
-function withAlert(alerts: KeptAlert[], alert: SosAlert): KeptAlert[] {
-  const known = ofSender(alerts, alert);
-  if (known && known.id !== alert.id && known.at > alert.at) return alerts;
-  const isSeen = !isNews(alert, known) && !!known?.isSeen;
-  return [{...alert, isSeen}, ...alerts.filter(each => each !== known)];
+/** A sender's better position comes under the same id, and is news only if it is their first. That they are safe is news to whoever knew of the alert. */
+function isNews(alert: SosAlert, known: SosAlert | undefined): boolean {
+  if (alert.safeAt !== null) return known?.safeAt === null;
+  return known?.id !== alert.id || (known.lat === null && alert.lat !== null);
+}
+
+/** Events may overtake each other. */
+function isOutdated(alert: SosAlert, known: SosAlert): boolean {
+  if (known.id !== alert.id) return known.at > alert.at;
+  if (alert.safeAt !== null) return false;
+  return known.safeAt !== null || (known.fixAt ?? '') > (alert.fixAt ?? '');
 }
 
 export function createFriendAlerts(
@@ -59,16 +63,36 @@ export function createFriendAlerts(
     resorts: knownResorts(needs),
     now: clock.now(),
   });
+  const shown = createShownAlerts(needs);
+
+  function withAlert(alerts: KeptAlert[], alert: SosAlert): KeptAlert[] {
+    const known = ofSender(alerts, alert);
+    if (known && isOutdated(alert, known)) return alerts;
+    const isSeen = isNews(alert, known)
+      ? shown.has(alert)
+      : (known?.isSeen ?? true);
+    return [{...alert, isSeen}, ...alerts.filter(each => each !== known)];
+  }
+
+  async function notify(about: SosAlert): Promise<void> {
+    // At launch the alert may come before the map that names its piste.
+    await resorts.restored;
+    const alert = ofSender(store.getState().alerts, about);
+    if (!alert) return;
+    const {intl} = language.store.getState();
+    const body = alertLines(intl, alert, setting()).join('\n');
+    await notifier.notify(alertTitle(intl, alert), body, slotOf(alert));
+  }
 
   store.subscribe(({alerts}, before) => {
-    const {intl} = language.store.getState();
     for (const alert of before.alerts) {
       if (!ofSender(alerts, alert)) void notifier.dismiss(slotOf(alert));
     }
     for (const alert of alerts) {
-      if (!isNews(alert, ofSender(before.alerts, alert))) continue;
-      const body = alertLines(intl, alert, setting()).join('\n');
-      void notifier.notify(alertTitle(intl, alert), body, slotOf(alert));
+      const known = ofSender(before.alerts, alert);
+      const hasMoved = known?.id === alert.id && isElsewhere(alert, known);
+      if (hasMoved || (!alert.isSeen && isNews(alert, known)))
+        void notify(alert);
     }
   });
 
@@ -106,11 +130,15 @@ export function createFriendAlerts(
   return {
     store,
     setting,
-    markSeen: id =>
+    markSeen(seen) {
+      shown.add(seen);
       edit(({alerts}) => ({
         alerts: alerts.map(alert =>
-          alert.userId === id ? {...alert, isSeen: true} : alert,
+          alert.id === seen.id && alert.safeAt === seen.safeAt
+            ? {...alert, isSeen: true}
+            : alert,
         ),
-      })),
+      }));
+    },
   };
 }

@@ -1,19 +1,24 @@
 import {screen} from '@testing-library/react-native';
 import {phoneDump, until} from '../../../../testing/phone/accounts';
-import {setAppState} from '../../../../testing/phone/device';
+import {moveTo, setAppState} from '../../../../testing/phone/device';
 import {drawn} from '../../../../testing/phone/googleMap';
 import {
   launchApp,
+  openResort,
   press,
   serverForTests,
   type,
 } from '../../../../testing/phone/launchApp';
+import {refusedSockets} from '../../../../testing/phone/memorySockets';
 import {openTab} from '../../../../testing/phone/planning';
 import {pocket} from '../../../../testing/phone/pocket';
+import {settle} from '../../../../testing/phone/process';
 import {
   loseSignal,
   openSignedIn,
   regainSignal,
+  restorePhoneClock,
+  shiftPhoneClock,
 } from '../../../../testing/phone/social';
 import {registerSkiers} from '../../../../testing/social';
 import {LANDMARKS} from '../../../importer/practice/landmarks';
@@ -22,6 +27,7 @@ import {SYMBOL_IMAGES} from '../../images/symbolImages';
 
 const server = serverForTests();
 const {belvedere, hamlet} = LANDMARKS;
+afterEach(restorePhoneClock);
 
 const pinOf = ({id}) =>
   drawn('Marker').find(({identifier}) => identifier === `friend:${id}`);
@@ -152,4 +158,56 @@ test('offline, the list and a pause outlive a restart, and the pause then reache
   await until(async () =>
     expect((await ben.friends())[0].sharingPaused).toBe(true),
   );
+});
+
+test('where sockets are refused the position still goes, and the line says whether it arrived', async () => {
+  const [ana, ben] = await registerSkiers(server, 'Ana', 'Ben');
+  await server.befriend(ana, ben);
+  const app = await openResort({
+    at: belvedere,
+    services: {sockets: refusedSockets},
+  });
+  app.account.begin(ana);
+  await openTab('Friends');
+  await screen.findByText(/^Friends see where you are/);
+  expect((await ben.friends())[0].position.lat).toBe(belvedere.lat);
+
+  await server.stopAnswering('refuse');
+  shiftPhoneClock(20_000);
+  moveTo(hamlet);
+  await screen.findByText('Not sharing: no connection.');
+
+  // With no socket, only the refusal tells of a pause on another phone.
+  await server.resumeAnswering();
+  await ana.send('PATCH', '/me', {sharingPaused: true});
+  shiftPhoneClock(20_000);
+  moveTo(hamlet);
+  await screen.findByText(/^Paused\. Friends see only/);
+});
+
+test('a friend is blocked from their sheet, even one who has since deleted their account', async () => {
+  const {app, ben} = await withBen();
+  await loseSignal(server, app);
+  await ben.send('DELETE', '/me');
+  await openTab('Friends');
+  await press(/^Ben.*Sharing/);
+  await press('Block Ben');
+  await press('Block');
+  await screen.findByText('No friends yet');
+  expect(app.account.outbox.entries('block')).toHaveLength(1);
+  await regainSignal(server);
+  await until(() => expect(app.account.outbox.entries('block')).toEqual([]));
+});
+
+test('a withdrawn request is not called expired', async () => {
+  const [ana, ben] = await registerSkiers(server, 'Ana', 'Ben');
+  await ben.ask(ana);
+  const app = await openResort({services: {sockets: refusedSockets}});
+  app.account.begin(ana);
+  await openTab('Friends');
+  await screen.findByRole('button', {name: 'Accept Ben'});
+  await settle();
+  await ben.send('DELETE', `/friends/${ana.id}`);
+  await press('Accept Ben');
+  await screen.findByText(/^That request was withdrawn/);
 });

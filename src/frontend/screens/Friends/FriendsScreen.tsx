@@ -8,6 +8,7 @@ import {useRuntime} from '../../contexts/RuntimeContext';
 import {useUser} from '../../hooks/useAccount';
 import {useFriends, useRequests} from '../../hooks/useFriends';
 import {useMirror} from '../../hooks/useMirror';
+import {useSosAlerts} from '../../hooks/useSosAlerts';
 import {space} from '../../lib/theme';
 import type {TabProps} from '../../Navigation/params';
 import {EmptyState} from '../../sharedComponents/EmptyState';
@@ -23,6 +24,11 @@ import {
   BlockSheet,
   blockWords,
 } from '../../sharedComponents/friends/BlockSheet';
+import {Sheet} from '../../sharedComponents/Sheet';
+import {AlertDetails} from '../../sharedComponents/sos/AlertDetails';
+import {SafeSheet} from '../../sharedComponents/sos/SafeSheet';
+import {alertTitle} from '../../wording/sosWords';
+import {Alerts} from './Alerts';
 import {FriendRows} from './FriendRows';
 import {FriendSheet} from '../../sharedComponents/friends/FriendSheet';
 import {friendWords} from '../../wording/friendWords';
@@ -55,7 +61,8 @@ const m = defineMessages({
 });
 
 export function FriendsScreen({navigation}: TabProps<'Friends'>): ReactElement {
-  const {formatMessage} = useIntl();
+  const intl = useIntl();
+  const {formatMessage} = intl;
   const {social} = useRuntime();
   const user = useUser();
   const copy = useMirror(social.friends);
@@ -68,6 +75,11 @@ export function FriendsScreen({navigation}: TabProps<'Friends'>): ReactElement {
   const asker = incoming.find(({userId}) => userId === openId);
   const close = (): void => setOpenId(null);
   if (openId !== null && !friend && !asker) close();
+  const [alertOf, setAlertOf] = useState<string | null>(null);
+  const alert = useSosAlerts().find(({userId}) => userId === alertOf);
+  const closeAlert = (): void => setAlertOf(null);
+  if (alertOf !== null && !alert) closeAlert();
+  const [isSayingSafe, setIsSayingSafe] = useState(false);
 
   if (!user)
     return (
@@ -96,6 +108,7 @@ export function FriendsScreen({navigation}: TabProps<'Friends'>): ReactElement {
         }>
         <OfflineNote of={social.friends} />
         <ScrollView tabIndex={0}>
+          <Alerts onOpen={setAlertOf} onSafe={() => setIsSayingSafe(true)} />
           <RefusedWrites
             name="removeFriend"
             describe={(_, reason) => formatMessage(m.refused, {reason})}
@@ -147,6 +160,12 @@ export function FriendsScreen({navigation}: TabProps<'Friends'>): ReactElement {
         </ScrollView>
       </Page>
       {friend && <FriendSheet friend={friend} onClose={close} />}
+      {alert && (
+        <Sheet title={alertTitle(intl, alert)} onClose={closeAlert}>
+          <AlertDetails alert={alert} onRoute={closeAlert} />
+        </Sheet>
+      )}
+      {isSayingSafe && <SafeSheet onClose={() => setIsSayingSafe(false)} />}
       {asker && <BlockSheet person={asker} onClose={close} />}
     </>
   );

@@ -24,6 +24,10 @@ const m = defineMessages({
   acceptName: {id: 'requests.acceptName', defaultMessage: 'Accept {name}'},
   decline: {id: 'requests.decline', defaultMessage: 'Decline'},
   declineName: {id: 'requests.declineName', defaultMessage: 'Decline {name}'},
+  gone: {
+    id: 'requests.gone',
+    defaultMessage: 'That request was withdrawn, or already answered.',
+  },
   outgoing: {id: 'requests.outgoing', defaultMessage: 'Waiting for an answer'},
   expires: {id: 'requests.expires', defaultMessage: 'Expires on {date}'},
   withdraw: {id: 'requests.withdraw', defaultMessage: 'Withdraw'},
@@ -49,8 +53,10 @@ export function IncomingRequests({onBlock}: Props): ReactElement {
       social.friends[reply](id),
     onError(failure) {
       // Such a request leaves the list, and takes the words in its row with it.
-      if (['not_found', 'request_expired'].includes(failureCode(failure)))
-        notices.show(refusalText(intl, 'request_expired'), 'warning');
+      const code = failureCode(failure);
+      if (code === 'request_expired')
+        notices.show(refusalText(intl, code), 'warning');
+      if (code === 'not_found') notices.show(formatMessage(m.gone), 'warning');
     },
     gcTime: 0,
   });

@@ -6,6 +6,7 @@ import type {User} from '../../../shared/contracts/accounts';
 import {fixRefusal, sharerRefusal} from '../../../shared/rules/positionSharing';
 import {useRuntime} from '../../contexts/RuntimeContext';
 import {useFriends} from '../../hooks/useFriends';
+import {useNow} from '../../hooks/useNow';
 import {common} from '../../wording/commonMessages';
 import {colours, space} from '../../lib/theme';
 import {PillButton} from '../../sharedComponents/PillButton';
@@ -17,7 +18,11 @@ const m = defineMessages({
 });
 
 const states = defineMessages({
-  sharing: {
+  none: {
+    id: 'sharing.starting',
+    defaultMessage: 'Not sharing yet: waiting for the server.',
+  },
+  stored: {
     id: 'sharing.on',
     defaultMessage:
       'Friends see where you are while you use the app or are guided.',
@@ -43,7 +48,7 @@ const states = defineMessages({
     id: 'sharing.outside',
     defaultMessage: 'Not sharing: you are outside every ski area.',
   },
-  offline: {
+  failed: {
     id: 'sharing.offline',
     defaultMessage: 'Not sharing: no connection.',
   },
@@ -54,19 +59,19 @@ export function SharingSwitch({user}: {user: User}): ReactElement {
   const {formatMessage} = useIntl();
   const {account, position, social, services} = useRuntime();
   const hasFriends = useFriends().length > 0;
-  const {isOffline} = useStore(social.friends.link);
+  const {upload} = useStore(social.sharing.store);
+  // A fix grows stale with no event to say so.
+  useNow();
   // Not `usePosition`: this screen is no reason to run the GPS.
   const permission = useStore(position.store, state => state.permission);
   const trouble = useStore(position.store, ({fix, isPretend, servicesOn}) => {
     const isAllowed =
       servicesOn && ['precise', 'approximate'].includes(permission);
     if (!isAllowed && !isPretend) return 'not_allowed';
-    return fix ? fixRefusal(fix, social.sharing.areas()) : 'no_fix';
+    if (!fix || social.sharing.isStale(fix)) return 'no_fix';
+    return fixRefusal(fix, social.sharing.areas());
   });
-  const state =
-    sharerRefusal({...user, hasFriends}) ??
-    trouble ??
-    (isOffline ? 'offline' : 'sharing');
+  const state = sharerRefusal({...user, hasFriends}) ?? trouble ?? upload;
   const canAsk = permission === 'unasked' || permission === 'denied';
   const remedy = canAsk
     ? position.requestPermission

@@ -25,15 +25,20 @@ export function FriendAlertCard({top}: {top: number}): ReactElement | null {
     if (title) AccessibilityInfo.announceForAccessibility(title);
   }, [title]);
   if (!alert) return null;
-  const markSeen = (): void => friendAlerts.markSeen(alert.userId);
+  const markSeen = (): void => friendAlerts.markSeen(alert);
+  const tone = alert.safeAt ? 'success' : 'danger';
 
   return (
-    <Card role="alert" style={[styles.card, {top}]}>
+    <Card role="alert" style={[styles.card, {top, borderColor: colours[tone]}]}>
       <View style={styles.heading}>
-        <Icon name="alarm-light" size={28} colour={colours.danger} />
+        <Icon
+          name={alert.safeAt ? 'check-circle' : 'alarm-light'}
+          size={28}
+          colour={colours[tone]}
+        />
         <Txt
           variant="heading"
-          tone="danger"
+          tone={tone}
           maxFontSizeMultiplier={1.5}
           style={styles.title}>
           {title}
@@ -45,7 +50,7 @@ export function FriendAlertCard({top}: {top: number}): ReactElement | null {
         />
       </View>
       <ScrollView tabIndex={0} contentContainerStyle={styles.details}>
-        <AlertDetails alert={alert} onRoute={markSeen} />
+        <AlertDetails key={alert.id} alert={alert} onRoute={markSeen} />
       </ScrollView>
     </Card>
   );
@@ -60,7 +65,6 @@ const styles = StyleSheet.create({
     gap: 0,
     paddingTop: space.xs,
     borderWidth: 2,
-    borderColor: colours.danger,
     boxShadow: shadows.floating,
   },
   heading: {

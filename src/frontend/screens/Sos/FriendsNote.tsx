@@ -3,6 +3,8 @@ import {defineMessages, useIntl} from 'react-intl';
 import {useStore} from 'zustand';
 import {useRuntime} from '../../contexts/RuntimeContext';
 import {Banner} from '../../sharedComponents/Banner';
+import {PillButton} from '../../sharedComponents/PillButton';
+import {safeWords} from '../../sharedComponents/sos/SafeSheet';
 
 const m = defineMessages({
   waiting: {
@@ -28,11 +30,16 @@ const m = defineMessages({
 });
 
 /** What has become of the alert to friends. Nothing for someone who has none. */
-export function FriendsNote(): ReactElement | null {
+export function FriendsNote({
+  onSafe,
+}: {
+  onSafe: () => void;
+}): ReactElement | null {
   const {formatMessage} = useIntl();
   const {sos, account, social} = useRuntime();
   const {user, lapsed} = useStore(account.session);
   const outcome = useStore(sos.store, state => state.alerted);
+  const isStanding = useStore(sos.ownAlerts).standing.length > 0;
   const hasNoFriends = useStore(
     social.friends.store,
     ({friends, updatedAt}) => updatedAt !== null && friends.length === 0,
@@ -52,7 +59,15 @@ export function FriendsNote(): ReactElement | null {
     <Banner
       tone={isOut ? 'info' : 'warning'}
       icon="account-multiple"
-      text={sentences.filter(Boolean).join(' ')}
-    />
+      text={sentences.filter(Boolean).join(' ')}>
+      {isStanding && (
+        <PillButton
+          compact
+          variant="outlined"
+          label={formatMessage(safeWords.safe)}
+          onPress={onSafe}
+        />
+      )}
+    </Banner>
   );
 }

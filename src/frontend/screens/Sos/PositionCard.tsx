@@ -7,7 +7,6 @@ import {useRuntime} from '../../contexts/RuntimeContext';
 import type {Whereabouts} from '../../runtime/sos/whereabouts';
 import {formatAge, formatMetres} from '../../wording/format';
 import {coordinatesText} from '../../wording/sosWords';
-import {whereText} from '../../wording/whereWords';
 import {Banner} from '../../sharedComponents/Banner';
 import {Card} from '../../sharedComponents/Card';
 import {LocationRemedy} from '../../sharedComponents/gps/LocationRemedy';
@@ -41,12 +40,12 @@ export function PositionCard({
   fix,
   resort,
   isPretend,
+  place,
   now,
-}: Whereabouts & {now: number}): ReactElement {
+}: Whereabouts & {place: string | null; now: number}): ReactElement {
   const intl = useIntl();
   const {formatMessage} = intl;
-  const {position, resorts} = useRuntime();
-  const pkg = useStore(resorts.store, state => state.pkg);
+  const {position} = useRuntime();
   const canLocate = useStore(
     position.store,
     ({permission, servicesOn}) =>
@@ -66,10 +65,6 @@ export function PositionCard({
   }
 
   const {altitudeM, accuracyM} = fix;
-  const place =
-    pkg && pkg.resort.id === resort?.id
-      ? [whereText(intl, pkg, fix, 'patrol')]
-      : [];
   const measures = [
     altitudeM === null
       ? formatMessage(m.noAltitude)
@@ -88,7 +83,11 @@ export function PositionCard({
       </Txt>
       <Txt>{measures.filter(Boolean).join(' · ')}</Txt>
       {resort && <Txt variant="subheading">{resort.name}</Txt>}
-      {place.length > 0 && <Txt>{place.join('\n')}</Txt>}
+      {place !== null && (
+        <Txt selectable variant="label">
+          {place}
+        </Txt>
+      )}
       {isLastKnown(fix, now) && (
         <Banner
           tone="warning"

@@ -7,6 +7,7 @@ import {
   Pressable,
   StyleSheet,
   View,
+  type GestureResponderEvent,
 } from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {useRuntime} from '../../contexts/RuntimeContext';
@@ -39,6 +40,11 @@ const HOLD_MS = 2000;
 /** A cold or gloved finger slides. */
 const SLIDE = 60;
 
+const pointOf = (event?: GestureResponderEvent) => ({
+  x: event?.nativeEvent.pageX ?? 0,
+  y: event?.nativeEvent.pageY ?? 0,
+});
+
 /** A hold calls for help. A tap explains that, and offers a second tap to those who cannot hold. */
 export function SosButton(): ReactElement {
   const {formatMessage} = useIntl();
@@ -49,9 +55,12 @@ export function SosButton(): ReactElement {
   const [isExplaining, setExplaining] = useState(false);
   const timer = useRef<ReturnType<typeof setTimeout>>(undefined);
   const hasFired = useRef(false);
+  const touchedAt = useRef({x: 0, y: 0});
+  const isArmed = isHeld || isExplaining;
   const close = (): void => setExplaining(false);
 
   useEffect(() => () => clearTimeout(timer.current), []);
+  useEffect(() => (isArmed ? sos.prepare() : undefined), [isArmed, sos]);
   useEffect(() => {
     if (!isExplaining) return;
     AccessibilityInfo.announceForAccessibility(formatMessage(m.explain));
@@ -71,14 +80,22 @@ export function SosButton(): ReactElement {
     navigation.navigate('Sos');
   }
 
-  function hold(): void {
+  function hold(event?: GestureResponderEvent): void {
     release();
+    touchedAt.current = pointOf(event);
     hasFired.current = false;
     setHeld(true);
     timer.current = setTimeout(() => {
       hasFired.current = true;
       raise();
     }, HOLD_MS);
+  }
+
+  /** A browser keeps a press alive however far the finger goes. */
+  function slide(event: GestureResponderEvent): void {
+    const {x, y} = pointOf(event);
+    const from = touchedAt.current;
+    if (Math.hypot(x - from.x, y - from.y) > SLIDE) release();
   }
 
   /** The release of a hold may come as a tap too. */
@@ -107,6 +124,7 @@ export function SosButton(): ReactElement {
         onAccessibilityAction={raise}
         pressRetentionOffset={SLIDE}
         onPressIn={hold}
+        onPressMove={slide}
         onPressOut={release}
         onPress={tap}
         // Without a handler, a touch browser ends the press to open its own menu.
@@ -120,7 +138,7 @@ export function SosButton(): ReactElement {
           {formatMessage(m.sos)}
         </Txt>
       </Tappable>
-      {(isHeld || isExplaining) && (
+      {isArmed && (
         <Card style={[styles.bubble, {top: top + size.header + space.xs}]}>
           <Txt variant="subheading" aria-live="polite">
             {formatMessage(isHeld ? m.holding : m.explain)}

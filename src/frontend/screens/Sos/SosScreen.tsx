@@ -9,9 +9,11 @@ import {useRuntime} from '../../contexts/RuntimeContext';
 import {useNow} from '../../hooks/useNow';
 import {usePosition} from '../../hooks/usePosition';
 import {colours, radius, space} from '../../lib/theme';
+import type {StackProps} from '../../Navigation/params';
 import {Banner} from '../../sharedComponents/Banner';
 import {Page} from '../../sharedComponents/Page';
 import {PillButton} from '../../sharedComponents/PillButton';
+import {SafeSheet} from '../../sharedComponents/sos/SafeSheet';
 import {Txt} from '../../sharedComponents/Txt';
 import {FriendsNote} from './FriendsNote';
 import {PositionCard} from './PositionCard';
@@ -45,13 +47,14 @@ const m = defineMessages({
   },
 });
 
-export function SosScreen(): ReactElement {
+export function SosScreen({navigation}: StackProps<'Sos'>): ReactElement {
   const {formatMessage} = useIntl();
   const {sos} = useRuntime();
   usePosition(state => state.realFix);
   const now = useNow(1000);
   const isCallInDoubt = useStore(sos.store, state => state.isCallInDoubt);
   const [outcome, setOutcome] = useState<'opened' | 'copied' | 'failed'>();
+  const [isSayingSafe, setIsSayingSafe] = useState(false);
   useEffect(() => sos.close, [sos]);
   const whereabouts = sos.whereabouts();
 
@@ -67,51 +70,59 @@ export function SosScreen(): ReactElement {
   );
 
   return (
-    <Page
-      title={formatMessage(m.title)}
-      dock={
-        <PillButton
-          variant="danger"
-          icon="phone"
-          label={formatMessage(m.call)}
-          onPress={sos.raise}
-        />
-      }>
-      {isCallInDoubt && (
-        <Banner tone="danger" text={formatMessage(m.callInDoubt)} />
-      )}
-      <PositionCard {...whereabouts} now={now} />
-      <View style={styles.group}>
-        {textButton(EMERGENCY_NUMBER)}
-        <Txt variant="small" tone="muted" centred>
-          {formatMessage(m.textCaveat)}
-        </Txt>
-      </View>
-      <PillButton
-        variant="outlined"
-        icon="share-variant"
-        label={formatMessage(m.share)}
-        onPress={async () => setOutcome(await sos.share())}
-      />
-      {outcome && outcome !== 'opened' && (
-        <Banner
-          tone={outcome === 'failed' ? 'danger' : 'info'}
-          text={formatMessage(m[outcome])}
-        />
-      )}
-      <FriendsNote />
-      {textNumbersFor(whereabouts.resort).map(({country, number}) => (
-        <View key={country} style={styles.group}>
-          {textButton(number)}
+    <>
+      <Page
+        title={formatMessage(m.title)}
+        dock={
+          <PillButton
+            variant="danger"
+            icon="phone"
+            label={formatMessage(m.call)}
+            onPress={sos.raise}
+          />
+        }>
+        {isCallInDoubt && (
+          <Banner tone="danger" text={formatMessage(m.callInDoubt)} />
+        )}
+        <PositionCard {...whereabouts} place={sos.place()} now={now} />
+        <View style={styles.group}>
+          {textButton(EMERGENCY_NUMBER)}
           <Txt variant="small" tone="muted" centred>
-            {formatMessage(m.nationalText, {country, number})}
+            {formatMessage(m.textCaveat)}
           </Txt>
         </View>
-      ))}
-      <Txt selectable variant="small" style={styles.message}>
-        {sos.text()}
-      </Txt>
-    </Page>
+        <PillButton
+          variant="outlined"
+          icon="share-variant"
+          label={formatMessage(m.share)}
+          onPress={async () => setOutcome(await sos.share())}
+        />
+        {outcome && outcome !== 'opened' && (
+          <Banner
+            tone={outcome === 'failed' ? 'danger' : 'info'}
+            text={formatMessage(m[outcome])}
+          />
+        )}
+        <FriendsNote onSafe={() => setIsSayingSafe(true)} />
+        {textNumbersFor(whereabouts.resort).map(({country, number}) => (
+          <View key={country} style={styles.group}>
+            {textButton(number)}
+            <Txt variant="small" tone="muted" centred>
+              {formatMessage(m.nationalText, {country, number})}
+            </Txt>
+          </View>
+        ))}
+        <Txt selectable variant="small" style={styles.message}>
+          {sos.text()}
+        </Txt>
+      </Page>
+      {isSayingSafe && (
+        <SafeSheet
+          onSaid={navigation.goBack}
+          onClose={() => setIsSayingSafe(false)}
+        />
+      )}
+    </>
   );
 }
 

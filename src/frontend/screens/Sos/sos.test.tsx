@@ -1,18 +1,33 @@
 import {fireEvent, screen, waitFor} from '@testing-library/react-native';
 import {Share} from 'react-native';
-import {device, moveTo, reportNetwork} from '../../../../testing/phone/device';
+import {untilConnected} from '../../../../testing/phone/accounts';
+import {deliverInBackground} from '../../../../testing/phone/backgroundLocation';
+import {
+  device,
+  moveTo,
+  reportNetwork,
+  setAppState,
+  system,
+} from '../../../../testing/phone/device';
 import {
   launchApp,
   openResort,
   press,
   serverForTests,
   startRuntime,
+  startSecondPhone,
 } from '../../../../testing/phone/launchApp';
+import {openTab} from '../../../../testing/phone/planning';
 import {pocket} from '../../../../testing/phone/pocket';
-import {quitApp, skipAhead} from '../../../../testing/phone/process';
+import {quitApp, settle, skipAhead} from '../../../../testing/phone/process';
+import {regainSignal, shiftPhoneClock} from '../../../../testing/phone/social';
+import {hasRealData} from '../../../../testing/realData';
+import {realDataFolder} from '../../../../testing/realPackages';
 import {LANDMARKS} from '../../../importer/practice/landmarks';
 
-const server = serverForTests();
+const server = serverForTests(
+  hasRealData ? {packagesFrom: realDataFolder(['les-3-vallees'])} : {},
+);
 const {blueStart, hamlet, belvedere} = LANDMARKS;
 const ISCHGL = {lat: 46.98, lng: 10.31, altitudeM: 2310};
 const degrees = ({lat, lng}, between) =>
@@ -78,6 +93,9 @@ describe('calling for help', () => {
       `SOS ${degrees(blueStart, ',')} ±5m alt ${Math.round(blueStart.altitudeM)} Practice area`,
     );
     expect(time).toMatch(/^\d{4}-\d\d-\d\dT\d\d:\d\d:\d\dZ/);
+    expect(pocket.composed[0].text).toMatch(
+      /Z\n1 Chamois, blue, .* below the top of /,
+    );
     const share = jest.spyOn(Share, 'share').mockResolvedValue({});
     await press('Share with contacts');
     expect(share).toHaveBeenCalledWith({
@@ -169,6 +187,114 @@ describe('calling for help', () => {
   });
 });
 
+describe('behind the dialler', () => {
+  const alertsOf = ({token}) => server.must('GET', '/sos/alerts', {token});
+
+  /** Ana has paused her sharing, and left the map ten minutes and one run ago. */
+  async function withGpsOff() {
+    const {ana, ben} = await friends();
+    const app = await openResort({at: belvedere});
+    app.account.begin(ana);
+    app.account.changeProfile({sharingPaused: true});
+    await openTab('Profile');
+    await waitFor(() => expect(system.listenerCount('reading')).toBe(0));
+    await settle();
+    shiftPhoneClock(10 * 60_000);
+    return {app, ana, ben};
+  }
+
+  test('the GPS starts at the first touch, and stops if nothing comes of it', async () => {
+    await withGpsOff();
+    const isRunning = () => [
+      system.listenerCount('reading'),
+      pocket.tasks.size,
+    ];
+    await fireEvent(await disc(), 'pressIn');
+    await waitFor(() => expect(isRunning()).toEqual([1, 1]));
+    await fireEvent(await disc(), 'pressOut');
+    await waitFor(() => expect(isRunning()).toEqual([0, 0]));
+  });
+
+  test('the call does not wait for a fix, and better ones reach friends for an hour', async () => {
+    const {ben} = await withGpsOff();
+    await fireEvent(await disc(), 'pressIn');
+    await settle();
+    await skipAhead(2000);
+    expect(device.openedUrls).toEqual(['tel:112']);
+    setAppState('background');
+    await settle();
+    expect(await alertsOf(ben)).toMatchObject([{lat: belvedere.lat}]);
+
+    for (const movement of [{...blueStart, accuracyM: 300}, hamlet]) {
+      shiftPhoneClock(1000);
+      await deliverInBackground(movement);
+      await settle();
+      expect(await alertsOf(ben)).toMatchObject([{lat: movement.lat}]);
+    }
+    const {friends} = await server.must('GET', '/friends', {token: ben.token});
+    expect(friends[0].position?.lat).not.toBe(hamlet.lat);
+
+    shiftPhoneClock(61 * 60_000);
+    await deliverInBackground(hamlet);
+    await waitFor(() => expect(pocket.tasks.size).toBe(0));
+  });
+
+  test('closing the screen stops the task, but not under guidance', async () => {
+    const {sos, background} = await openResort({at: hamlet, mounted: false});
+    const guidance = background.switchFor(() => ({title: '', body: ''}));
+    await guidance(true);
+    sos.raise();
+    sos.close();
+    await settle();
+    expect(pocket.tasks.size).toBe(1);
+    sos.raise();
+    await guidance(false);
+    expect(pocket.tasks.size).toBe(1);
+    sos.close();
+    await waitFor(() => expect(pocket.tasks.size).toBe(0));
+  });
+
+  test('“I am safe” waits for a connection, and ends the alert', async () => {
+    const {ben} = await withGpsOff();
+    await raiseByScreenReader();
+    await screen.findByText(/on its way to 1 friend/);
+    await server.stopAnswering('refuse');
+    await press('I am safe');
+    await screen.findByText(/The emergency services are not/);
+    await press('Tell my friends');
+    await waitFor(() => expect(pocket.tasks.size).toBe(0));
+
+    await launchApp();
+    await openTab('Friends');
+    await screen.findByText(/will hear that you are safe/);
+    await regainSignal(server);
+    await screen.findByText(/being told that you are safe/);
+    expect(await alertsOf(ben)).toMatchObject([{safeAt: expect.any(String)}]);
+    await settle();
+    expect(screen.queryByText('I am safe')).toBeNull();
+  });
+
+  test('it can be said later or from another phone, and the next call is a new alert', async () => {
+    const {app, ana, ben} = await withGpsOff();
+    const other = await startSecondPhone(ana);
+    app.sos.raise();
+    await openTab('Friends');
+    await screen.findByText(/your SOS of \d\d:\d\d is not over/);
+    await waitFor(() =>
+      expect(other.sos.ownAlerts.getState().standing).toHaveLength(1),
+    );
+    other.sos.saySafe();
+    await waitFor(() => expect(screen.queryByText(/is not over/)).toBeNull());
+
+    app.sos.raise();
+    await settle();
+    expect(await alertsOf(ben)).toMatchObject([
+      {safeAt: null},
+      {safeAt: expect.any(String)},
+    ]);
+  });
+});
+
 test('someone whose sign-in has lapsed is told that friends were not alerted', async () => {
   const {ana} = await friends();
   const {account} = await openResort({at: hamlet});
@@ -239,17 +365,88 @@ describe('a friend’s SOS', () => {
     expect(pocket.notified[0].body).toMatch(/20 min ago/);
 
     const again = await startRuntime();
-    await sosBy(ben, {clientId, ...blueStart});
-    await waitFor(() =>
-      expect(kept(again)).toMatchObject([{lat: blueStart.lat}]),
-    );
+    const nearby = {...hamlet, lat: hamlet.lat + 0.0003};
+    await sosBy(ben, {clientId, ...nearby});
+    await waitFor(() => expect(kept(again)).toMatchObject([{lat: nearby.lat}]));
+    await settle();
     expect(pocket.notified).toHaveLength(1);
+    await sosBy(ben, {clientId, ...blueStart});
+    await waitFor(() => expect(pocket.notified).toHaveLength(2));
+    expect(pocket.notified[1].body).toContain('1 Chamois, blue');
 
     await quitApp();
     await server.must('DELETE', `/friends/${ana.user.id}`, {token: ben.token});
     const later = await startRuntime();
     await waitFor(() => expect(kept(later)).toEqual([]));
   });
+
+  test('names the piste though it comes before the map has opened', async () => {
+    const {ana, ben} = await friends();
+    const {services} = await signedIn(ana, {mounted: false});
+    await quitApp();
+    await sosBy(ben, blueStart);
+    const read = async name => {
+      await waitFor(() =>
+        expect(device.storage.get('sosAlerts')).toContain('Ben'),
+      );
+      return services.packageFiles.read(name);
+    };
+    await startRuntime({packageFiles: {...services.packageFiles, read}});
+    await waitFor(() => expect(pocket.notified).toHaveLength(1));
+    expect(pocket.notified[0].body).toContain('1 Chamois, blue');
+  });
+
+  test('stays under Friends once closed, is not new after signing in again, and ends when they are safe', async () => {
+    const {ana, ben} = await friends();
+    const cleo = await server.register('Cleo');
+    await server.befriend(cleo, ben);
+    const app = await signedIn(ana);
+    const {id} = await sosBy(ben);
+    await press('Close this alert');
+    async function switchTo({username, password}) {
+      await app.account.signOut();
+      const body = {username, password};
+      app.account.begin(await server.must('POST', '/auth/login', {body}));
+      await untilConnected(app);
+      await waitFor(() => expect(kept(app)).toHaveLength(1));
+      await settle();
+    }
+    await switchTo(cleo);
+    expect([kept(app)[0].isSeen, pocket.notified.length]).toEqual([false, 2]);
+    await switchTo(ana);
+    expect([kept(app)[0].isSeen, pocket.notified.length]).toEqual([true, 2]);
+
+    await openTab('Friends');
+    await press(/^SOS from Ben.*Called for help/);
+    await screen.findByRole('button', {name: 'Route to Ben'});
+    await server.must('POST', `/sos/${id}/safe`, {token: ben.token});
+    await press('Close this alert');
+    expect(pocket.notified.at(-1).title).toBe('Ben is safe');
+    expect(screen.queryByText(/Route to Ben|SOS from Ben/)).toBeNull();
+  });
+
+  (hasRealData ? test : test.skip)(
+    'in another ski area opens its map, and the route',
+    async () => {
+      const {ana, ben} = await friends();
+      const {resorts} = await signedIn(ana);
+      await sosBy(ben, {
+        lat: 45.2981,
+        lng: 6.5803,
+        altitudeM: 2300,
+        resortId: 'les-3-vallees',
+      });
+      await screen.findByText('This opens the map of Les 3 Vallées.');
+      await settle();
+      await server.stopAnswering('refuse');
+      await press('Route to Ben');
+      await screen.findByText(/could not be opened/);
+      await server.resumeAnswering();
+      await press('Route to Ben');
+      await screen.findByRole('button', {name: 'Destination: Ben'});
+      expect(resorts.store.getState().pkg.resort.id).toBe('les-3-vallees');
+    },
+  );
 
   test('is dropped after a day, with no connection', async () => {
     const {ana, ben} = await friends();

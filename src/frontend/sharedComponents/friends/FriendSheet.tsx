@@ -1,6 +1,7 @@
 import {useNavigation} from '@react-navigation/native';
 import {useState, type ReactElement} from 'react';
 import {defineMessages, useIntl} from 'react-intl';
+import {StyleSheet, View} from 'react-native';
 import type {Friend} from '../../../shared/contracts/friends';
 import {friendPresence} from '../../../shared/rules/friends';
 import {useRuntime} from '../../contexts/RuntimeContext';
@@ -15,6 +16,7 @@ import {Sheet} from '../Sheet';
 import {TripLine} from '../routes/TripLine';
 import {Txt} from '../Txt';
 import {Avatar} from './Avatar';
+import {BlockSheet, blockWords} from './BlockSheet';
 import {friendWords, presenceText} from '../../wording/friendWords';
 
 const m = defineMessages({
@@ -43,12 +45,13 @@ export function FriendSheet({friend, isOnMap, onClose}: Props): ReactElement {
   const navigation = useNavigation();
   const {friends} = useRuntime().social;
   const pkg = useResort();
-  const [isRemoving, setIsRemoving] = useState(false);
+  const [task, setTask] = useState<'remove' | 'block' | null>(null);
   const presence = friendPresence(friend, useServerNow());
   const end = useFriendEnd(friend);
   const place = end && whereText(intl, pkg, end, 'skier');
 
-  if (isRemoving)
+  if (task === 'block') return <BlockSheet person={friend} onClose={onClose} />;
+  if (task === 'remove')
     return (
       <ConfirmSheet
         title={formatMessage(m.removeTitle, {name: friend.displayName})}
@@ -93,12 +96,32 @@ export function FriendSheet({friend, isOnMap, onClose}: Props): ReactElement {
         />
       )}
       {!isOnMap && (
-        <PillButton
-          variant="text"
-          label={formatMessage(m.remove)}
-          onPress={() => setIsRemoving(true)}
-        />
+        <View style={styles.partings}>
+          <PillButton
+            compact
+            variant="text"
+            label={formatMessage(m.remove)}
+            onPress={() => setTask('remove')}
+          />
+          <PillButton
+            compact
+            variant="text"
+            label={formatMessage(blockWords.block)}
+            accessibleName={formatMessage(blockWords.blockName, {
+              name: friend.displayName,
+            })}
+            onPress={() => setTask('block')}
+          />
+        </View>
       )}
     </Sheet>
   );
 }
+
+const styles = StyleSheet.create({
+  partings: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'space-evenly',
+  },
+});

@@ -1,17 +1,32 @@
 import {useNavigation} from '@react-navigation/native';
+import {useMutation} from '@tanstack/react-query';
 import type {ReactElement} from 'react';
 import {defineMessages, useIntl} from 'react-intl';
 import {View} from 'react-native';
+import type {Resort} from '../../../shared/contracts/resorts';
 import type {SosAlert} from '../../../shared/contracts/sos';
 import {bboxContains} from '../../../shared/geo/bbox';
+import type {LatLng} from '../../../shared/geo/types';
+import {resortAt} from '../../../shared/rules/positionSharing';
 import {useRuntime} from '../../contexts/RuntimeContext';
+import {useResortList} from '../../hooks/server/resorts';
 import {useNow} from '../../hooks/useNow';
 import {alertLines} from '../../wording/sosWords';
+import {Banner} from '../Banner';
 import {PillButton} from '../PillButton';
 import {Txt} from '../Txt';
 
 const m = defineMessages({
   route: {id: 'sosAlert.route', defaultMessage: 'Route to {name}'},
+  elsewhere: {
+    id: 'sosAlert.elsewhere',
+    defaultMessage: 'This opens the map of {area}.',
+  },
+  notOpened: {
+    id: 'sosAlert.notOpened',
+    defaultMessage:
+      'The map of {area} could not be opened. Check your connection and try again.',
+  },
 });
 
 interface Props {
@@ -19,16 +34,80 @@ interface Props {
   onRoute: () => void;
 }
 
-/** When and where a friend called for help, and the way there if it is in the open resort. */
+interface RouteProps {
+  label: string;
+  spot: LatLng;
+  resortId: string | null;
+  onOpened: () => void;
+}
+
+/** Opens the ski area that holds the spot first, downloading it if need be. */
+function RouteElsewhere({
+  label,
+  spot,
+  resortId,
+  onOpened,
+}: RouteProps): ReactElement | null {
+  const {formatMessage} = useIntl();
+  const {resorts} = useRuntime();
+  const list = useResortList();
+  const area = resortAt(list.resorts, spot, resortId);
+  const {
+    mutate,
+    isPending,
+    data: isOpen,
+  } = useMutation({
+    async mutationFn(wanted: Resort) {
+      const offered = wanted.package
+        ? wanted
+        : (await list.refresh())?.find(({id}) => id === wanted.id);
+      return !!offered?.package && resorts.open(offered);
+    },
+    onSuccess: hasOpened => hasOpened && onOpened(),
+    gcTime: 0,
+  });
+  if (!area) return null;
+  const named = {area: area.name};
+
+  return (
+    <>
+      <PillButton
+        icon="directions"
+        label={label}
+        busy={isPending}
+        onPress={() => mutate(area)}
+      />
+      {isOpen === false ? (
+        <Banner tone="danger" text={formatMessage(m.notOpened, named)} />
+      ) : (
+        <Txt variant="small" tone="muted" centred>
+          {formatMessage(m.elsewhere, named)}
+        </Txt>
+      )}
+    </>
+  );
+}
+
+/** When and where a friend called for help, and the way there. */
 export function AlertDetails({alert, onRoute}: Props): ReactElement {
   const intl = useIntl();
   const navigation = useNavigation();
   const now = useNow();
   const setting = useRuntime().sos.friendAlerts.setting();
-  const {userId: id, displayName: name, lat, lng, altitudeM} = alert;
-  const spot = lat === null || lng === null ? null : {lat, lng, altitudeM};
+  const {userId: id, displayName: name, lat, lng, altitudeM, safeAt} = alert;
+  const spot =
+    lat === null || lng === null || safeAt ? null : {lat, lng, altitudeM};
   const bbox = setting.pkg?.resort.bbox;
   const seenAt = Date.parse(alert.fixAt ?? alert.at) + now - setting.now;
+  const label = intl.formatMessage(m.route, {name});
+
+  function route(): void {
+    if (!spot) return;
+    onRoute();
+    navigation.navigate('Builder', {
+      to: {kind: 'sos', id, name, ...spot, seenAt},
+    });
+  }
 
   return (
     <>
@@ -39,17 +118,17 @@ export function AlertDetails({alert, onRoute}: Props): ReactElement {
           </Txt>
         ))}
       </View>
-      {spot && bbox && bboxContains(bbox, spot) && (
-        <PillButton
-          icon="directions"
-          label={intl.formatMessage(m.route, {name})}
-          onPress={() => {
-            onRoute();
-            const to = {kind: 'sos', id, name, ...spot, seenAt} as const;
-            navigation.navigate('Builder', {to});
-          }}
-        />
-      )}
+      {spot &&
+        (bbox && bboxContains(bbox, spot) ? (
+          <PillButton icon="directions" label={label} onPress={route} />
+        ) : (
+          <RouteElsewhere
+            label={label}
+            spot={spot}
+            resortId={alert.resortId}
+            onOpened={route}
+          />
+        ))}
     </>
   );
 }

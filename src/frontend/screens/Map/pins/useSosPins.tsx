@@ -14,7 +14,7 @@ export function useSosPins(): MapPin[] {
     () =>
       alerts.flatMap((alert): MapPin[] => {
         const {userId, lat, lng, displayName: label} = alert;
-        if (lat === null || lng === null) return [];
+        if (lat === null || lng === null || alert.safeAt) return [];
         const name = alertTitle(intl, alert);
         const renderSheet = (onClose: () => void) => (
           <Sheet passThrough title={name} onClose={onClose}>
