@@ -10,7 +10,8 @@ const HOUR_S = 3600;
  */
 const ALLOWANCES = {
   callsByUser: [600, MINUTE_S],
-  guestCallsByAddress: [12_000, MINUTE_S],
+  urgentCallsByUser: [600, MINUTE_S],
+  guestCallsByAddress: [30_000, MINUTE_S],
   registrationsByAddress: [1000, 10 * MINUTE_S],
   erasureChecksByAddress: [120, MINUTE_S],
   signInsByUser: [60, HOUR_S],

@@ -107,6 +107,8 @@ describe.each([
 
   it('keeps every value of every row', () => {
     for (const [name, rows] of Object.entries(TABLES)) {
+      // A table that held nothing may have been dropped.
+      if (rows.length === 0 && !tables.after[name]) continue;
       expect(tables.after[name], name).toHaveLength(rows.length);
       expect(tables.after[name], name).toEqual(
         expect.arrayContaining(

@@ -1,16 +1,20 @@
 import {MINUTE_MS} from '../shared/time/durations';
 import {forgetOldGuesses} from './accounts/guessing';
 import type {Context} from './context';
+import {tidyFeeds} from './feeds/Feeds';
 import {faultOf} from './log';
 import {replayLedger} from './privacy/erasure';
 import {enforceRetention} from './privacy/retention';
 import {closeRevokedSockets} from './realtime/connections';
+import {measureCrowd} from './realtime/crowd';
 
 /** Each is safe to run on several servers at once. */
 const JOBS = {
   'erasure ledger': replayLedger,
   retention: enforceRetention,
   guesses: forgetOldGuesses,
+  feeds: tidyFeeds,
+  crowd: measureCrowd,
   'revoked sockets': closeRevokedSockets,
 };
 

@@ -2,9 +2,10 @@
 // an owner's secrets, and `sessions` turns a token into a caller for every other feature.
 import {eq} from 'drizzle-orm';
 import {inTransaction} from '../database/transaction';
-import {announceToFriends} from '../friends/friendList';
+import {announceToFriends} from '../friends/announcements';
 import type {Handlers} from '../http/handlers';
 import {copySafeguards, noteSafeguard} from '../privacy/safeguards';
+import {announceReports, recordRenaming} from '../reports/liveFeed';
 import {changePassword, recover, replaceRecoveryCode} from './replaceSecrets';
 import {closeSession, renewSession} from './sessions';
 import {register, signIn} from './signIn';
@@ -29,7 +30,7 @@ export const accountRoutes = {
   updateMe: async (context, {caller: {userId}, body}) => {
     const {db, now} = context;
     if (Object.keys(body).length === 0) return findUser(db, userId);
-    const row = await inTransaction(db, async tx => {
+    const {row, resortIds} = await inTransaction(db, async tx => {
       const [row] = await tx
         .update(users)
         .set(body)
@@ -37,8 +38,13 @@ export const accountRoutes = {
         .returning();
       if ('sharingPaused' in body)
         await noteSafeguard(tx, {userId, kind: 'pause'}, now());
-      return row;
+      const isRenamed = 'displayName' in body;
+      const resortIds = isRenamed
+        ? await recordRenaming(tx, userId, now())
+        : [];
+      return {row, resortIds};
     });
+    await announceReports(context, resortIds);
     if ('displayName' in body || 'sharingPaused' in body) {
       await announceToFriends(context, userId);
     }

@@ -7,14 +7,14 @@ import {CUTOFF, preparedOnce} from '../database/prepared';
 import {SQL_STATE, sqlStateOf} from '../database/sqlState';
 import {inTransaction} from '../database/transaction';
 import type {Database} from '../database/types';
-import {spend} from '../limits';
+import {spend, type Limits} from '../limits';
 import {copySafeguards, noteSafeguard} from '../privacy/safeguards';
 import {RequestRefused} from '../RequestRefused';
 import {hashSecret, newToken} from '../secrets';
 import {sessions} from './tables';
 
 /** A session last renewed at this moment or earlier has expired. */
-function sessionCutoff(now: Date): Date {
+export function sessionCutoff(now: Date): Date {
   return before(now, RETENTION_DAYS.sign_in * DAY_MS);
 }
 
@@ -51,6 +51,7 @@ const sessionByToken = preparedOnce(db =>
 export async function authenticate(
   {db, now, limits}: Context,
   token: unknown,
+  allowance: Limits['callsByUser'] = limits.callsByUser,
 ): Promise<Caller> {
   if (typeof token !== 'string') throw new RequestRefused('unauthorized');
   const hash = hashSecret(token);
@@ -64,7 +65,7 @@ export async function authenticate(
       .set({tokenHash: hash, nextTokenHash: null})
       .where(eq(sessions.nextTokenHash, hash));
   }
-  await spend(limits.callsByUser, session.userId);
+  await spend(allowance, session.userId);
   return {userId: session.userId, sessionId: session.id};
 }
 

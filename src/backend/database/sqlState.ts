@@ -1,5 +1,6 @@
 export const SQL_STATE = {
   foreignKeyViolation: '23503',
+  diskFull: '53100',
   deadlock: '40P01',
 } as const;
 

@@ -8,7 +8,9 @@ export type Database = PgDatabase<PgQueryResultHKT>;
 
 export interface Storage {
   db: Database;
-  /** Present on PostgreSQL, where it also carries socket events between servers. */
+  /** The same database by connections of its own, so that an SOS waits behind nothing. */
+  urgentDb: Database;
+  /** Those connections, on PostgreSQL, where they also carry events between servers. */
   pool: Pool | null;
   close(): Promise<void>;
 }

@@ -1,8 +1,6 @@
-import {and, asc, eq} from 'drizzle-orm';
-import type {Person} from '../../shared/contracts/friends';
+import {and, eq} from 'drizzle-orm';
 import {users} from '../accounts/tables';
 import type {Context} from '../context';
-import {preparedOnce, USER_ID} from '../database/prepared';
 import {inTransaction} from '../database/transaction';
 import {copySafeguards, noteSafeguard} from '../privacy/safeguards';
 import {RequestRefused} from '../RequestRefused';
@@ -10,20 +8,6 @@ import {separate} from './requests';
 import {blocks} from './tables';
 
 const MAX_BLOCKS = 500;
-
-const blockedPeople = preparedOnce(db =>
-  db
-    .select({userId: users.id, displayName: users.displayName})
-    .from(blocks)
-    .innerJoin(users, eq(users.id, blocks.blockedId))
-    .where(eq(blocks.userId, USER_ID))
-    .orderBy(asc(users.displayName))
-    .prepare('blocked_people'),
-);
-
-export function blockedBy({db}: Context, userId: string): Promise<Person[]> {
-  return blockedPeople(db).execute({userId});
-}
 
 export async function block(
   context: Context,
@@ -41,7 +25,7 @@ export async function block(
       throw new RequestRefused('limit_reached');
     }
   });
-  context.hub.setBlocked(userId, blockedId, true);
+  await context.hub.announce('blocks', {userId});
 }
 
 export async function unblock(
@@ -58,6 +42,6 @@ export async function unblock(
     if (lifted.length > 0)
       await noteSafeguard(tx, {userId, kind: 'tie', otherId: blockedId}, now());
   });
-  hub.setBlocked(userId, blockedId, false);
+  await hub.announce('blocks', {userId});
   await copySafeguards(context, userId);
 }

@@ -70,19 +70,16 @@ export async function friendsOf(
   return rows.map(row => toFriend(row, now()));
 }
 
-/** Tells a user's friends, or just one of them, how the user now appears. */
-export async function announceToFriends(
-  {db, now, hub}: Context,
+/** How a user now appears, by the id of each of their friends. */
+export async function friendsSeeing(
+  {db, now}: Context,
   userId: string,
-  onlyTo?: string,
-): Promise<void> {
-  for (const row of await showingUser(db).execute({userId})) {
-    if (onlyTo && onlyTo !== row.friendId) continue;
-    hub.toUsers([row.friendId], 'friend:changed', toFriend(row, now()));
-  }
+): Promise<Map<string, Friend>> {
+  const rows = await showingUser(db).execute({userId});
+  return new Map(rows.map(row => [row.friendId, toFriend(row, now())]));
 }
 
-export function toRequest(
+function toRequest(
   {id, userA, createdAt}: typeof friendships.$inferSelect,
   other: {id: string; displayName: string},
 ): FriendRequest {

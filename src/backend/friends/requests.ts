@@ -1,10 +1,6 @@
 import {randomUUID} from 'node:crypto';
 import {and, eq, inArray} from 'drizzle-orm';
-import type {
-  Friend,
-  FriendRequest,
-  SentRequest,
-} from '../../shared/contracts/friends';
+import type {Friend, SentRequest} from '../../shared/contracts/friends';
 import {MAX_FRIENDS} from '../../shared/rules/friends';
 import {limitInviteGuesses} from '../accounts/guessing';
 import {users} from '../accounts/tables';
@@ -15,7 +11,8 @@ import type {Database} from '../database/types';
 import {spend} from '../limits';
 import {copySafeguards, noteSafeguard} from '../privacy/safeguards';
 import {RequestRefused} from '../RequestRefused';
-import {announceToFriends, friendsOf, toRequest} from './friendList';
+import {announceParting, announceToFriends} from './announcements';
+import {friendsOf} from './friendList';
 import {blocks, friendships} from './tables';
 import {isFriendshipOf, isPair, requestCutoff} from './ties';
 
@@ -92,40 +89,43 @@ export async function sendRequest(
   myId: string,
   inviteCode: string,
 ): Promise<SentRequest> {
-  const {db, now, hub, limits} = context;
+  const {db, now, limits} = context;
   const otherId = await holderOf(context, inviteCode, myId);
   await spend(limits.friendRequestsByUser, myId);
 
-  type StoredRequest = SentRequest & {news?: FriendRequest};
-  const {id, state, news} = await inTransaction<StoredRequest>(db, async tx => {
-    const {me} = await lockUsers(tx, myId, otherId);
-    await refuseIfBlocked(tx, myId, otherId);
-    const old = await standing(tx, myId, otherId, now());
-    if (old?.row.state === 'accepted')
-      throw new RequestRefused('already_friends');
-    await refuseIfFull(tx, myId, otherId);
+  type StoredRequest = SentRequest & {isNew?: boolean};
+  const {id, state, isNew} = await inTransaction<StoredRequest>(
+    db,
+    async tx => {
+      await lockUsers(tx, myId, otherId);
+      await refuseIfBlocked(tx, myId, otherId);
+      const old = await standing(tx, myId, otherId, now());
+      if (old?.row.state === 'accepted')
+        throw new RequestRefused('already_friends');
+      await refuseIfFull(tx, myId, otherId);
 
-    if (old?.isOpen && old.row.userA === myId) {
-      return {id: old.row.id, state: 'pending'};
-    }
-    if (old?.isOpen) {
-      await markAccepted(tx, old.row.id, now());
-      return {id: old.row.id, state: 'accepted'};
-    }
-    const row = {
-      id: randomUUID(),
-      userA: myId,
-      userB: otherId,
-      state: 'pending' as const,
-      createdAt: now(),
-      acceptedAt: null,
-    };
-    await tx.delete(friendships).where(isPair(myId, otherId));
-    await tx.insert(friendships).values(row);
-    return {...row, news: toRequest(row, me)};
-  });
+      if (old?.isOpen && old.row.userA === myId) {
+        return {id: old.row.id, state: 'pending'};
+      }
+      if (old?.isOpen) {
+        await markAccepted(tx, old.row.id, now());
+        return {id: old.row.id, state: 'accepted'};
+      }
+      const row = {
+        id: randomUUID(),
+        userA: myId,
+        userB: otherId,
+        state: 'pending' as const,
+        createdAt: now(),
+        acceptedAt: null,
+      };
+      await tx.delete(friendships).where(isPair(myId, otherId));
+      await tx.insert(friendships).values(row);
+      return {...row, isNew: true};
+    },
+  );
 
-  if (news) hub.toUsers([otherId], 'friend:request', news);
+  if (isNew) await announceToFriends(context, myId, otherId);
   if (state === 'accepted') await introduce(context, myId, otherId);
   return {id, state};
 }
@@ -164,9 +164,9 @@ export async function acceptRequest(
   return friend;
 }
 
-function part({hub}: Context, oneId: string, otherId: string): void {
-  hub.toUsers([oneId], 'friend:gone', {userId: otherId});
-  hub.toUsers([otherId], 'friend:gone', {userId: oneId});
+async function part(context: Context, oneId: string, otherId: string) {
+  await announceParting(context, oneId, [otherId]);
+  await announceParting(context, otherId, [oneId]);
 }
 
 export async function declineRequest(
@@ -189,7 +189,7 @@ export async function declineRequest(
     return row;
   });
   if (!declined) throw new RequestRefused('not_found');
-  part(context, myId, declined.userA);
+  await part(context, myId, declined.userA);
 }
 
 /** Ends a friendship or a request, if there is one. `alongWith` runs in the same transaction. */
@@ -227,6 +227,6 @@ export async function separate(
       );
     return rows;
   });
-  if (ended.length > 0) part(context, myId, otherId);
+  if (ended.length > 0) await part(context, myId, otherId);
   await copySafeguards(context, myId);
 }

@@ -1,7 +1,8 @@
 // Friends: requests by invite code, blocks, and the latest position, which only accepted
 // friends get. `ties` says who is whose friend for every query that asks.
 import type {Handlers} from '../http/handlers';
-import {block, blockedBy, unblock} from './blocks';
+import {blockedBy} from './blockedPeople';
+import {block, unblock} from './blocks';
 import {friendsOf, requestsOf} from './friendList';
 import {sharePosition} from './positions';
 import {acceptRequest, declineRequest, sendRequest, separate} from './requests';

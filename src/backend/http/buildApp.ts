@@ -5,6 +5,7 @@ import {sql} from 'drizzle-orm';
 import Fastify, {type FastifyInstance, type FastifyReply} from 'fastify';
 import {accountRoutes} from '../accounts/routes';
 import type {Context} from '../context';
+import {SQL_STATE, sqlStateOf} from '../database/sqlState';
 import {feedbackRoutes} from '../feedback/routes';
 import {friendRoutes} from '../friends/routes';
 import {mountPages} from '../pages/routes';
@@ -32,10 +33,15 @@ const HANDLERS: Handlers = {
   ...savedRoutes,
   ...sosRoutes,
   ...feedbackRoutes,
-  health: async ({db}) => {
-    await db.execute(sql`select 1`).catch(() => {
-      throw new RequestRefused('unavailable');
+  health: async ({db, hub}) => {
+    await db.execute(sql`select 1`).catch(error => {
+      const isDiskFull = sqlStateOf(error) === SQL_STATE.diskFull;
+      throw isDiskFull ? error : new RequestRefused('unavailable');
     });
+    if (!hub.isListening)
+      throw new RequestRefused('unavailable', {
+        message: 'This server cannot hear the others.',
+      });
     return {status: 'ok'};
   },
 };

@@ -20,6 +20,8 @@ type Call<E extends Endpoint> = CheckedInput<E> & {
   /** The client's address, for limits only. */
   address: string;
   reply: FastifyReply;
+  /** Lets calls that give the same key share one encoded answer. It must differ whenever the answer does. */
+  shareBy(key: string): void;
 };
 
 type Handler<E extends Endpoint> = (

@@ -1,6 +1,7 @@
 import type {FastifyInstance, FastifyReply} from 'fastify';
 import {SERVER_TIME_HEADER} from '../../shared/contracts/endpoint';
 import type {Context} from '../context';
+import {SQL_STATE, sqlStateOf} from '../database/sqlState';
 import {faultOf, type LogEntry} from '../log';
 import {RequestRefused} from '../RequestRefused';
 
@@ -9,6 +10,11 @@ const failures = new WeakMap<FastifyReply, Pick<LogEntry, 'code' | 'fault'>>();
 /** Fastify's own errors and unexpected ones quote the request or the query, so their text is dropped. */
 function refusalFor(error: unknown): RequestRefused {
   if (error instanceof RequestRefused) return error;
+  if (sqlStateOf(error) === SQL_STATE.diskFull)
+    return new RequestRefused('unavailable', {
+      message:
+        'The database’s disk is full. Free some space, then restart the server.',
+    });
   const {statusCode = 500} = Object(error) as {statusCode?: number};
   if (statusCode === 413) return new RequestRefused('too_large');
   if (statusCode === 403 || statusCode === 404)
@@ -27,7 +33,10 @@ export function refuse(
   const {status, answer} = refusalFor(error);
   failures.set(reply, {
     code: answer.code,
-    fault: answer.code === 'internal' ? faultOf(error) : undefined,
+    fault:
+      status >= 500 && !(error instanceof RequestRefused)
+        ? faultOf(error)
+        : undefined,
   });
   reply.code(status).header('cache-control', 'no-store');
   if (answer.retryAfterS) reply.header('retry-after', answer.retryAfterS);

@@ -1,4 +1,4 @@
-import {and, eq, sql} from 'drizzle-orm';
+import {eq, sql} from 'drizzle-orm';
 import type {
   DataCounts,
   ErasureCheck,
@@ -11,11 +11,10 @@ import {forgetGuessesAbout} from '../accounts/guessing';
 import {users} from '../accounts/tables';
 import {before, type Context} from '../context';
 import {inTransaction} from '../database/transaction';
-import type {Database} from '../database/types';
+import {announceParting} from '../friends/announcements';
 import {friendships} from '../friends/tables';
 import {involves, otherThan} from '../friends/ties';
-import {isLive} from '../reports/feed';
-import {reports} from '../reports/tables';
+import {announceReports, recordUserErasure} from '../reports/liveFeed';
 import {RequestRefused} from '../RequestRefused';
 import {hashUserId} from './ErasureLedger';
 import {countData} from './myData';
@@ -31,23 +30,6 @@ function receipt(
     erased: erased ?? byCategory(() => 0),
     backupDays: settings.backupDays,
   };
-}
-
-/** What other people's phones may be showing of this user. */
-async function tracesOf(tx: Database, userId: string, now: Date) {
-  const contacts = await tx
-    .select({id: otherThan(userId)})
-    .from(friendships)
-    .where(involves(userId));
-  const liveReports = await tx
-    .select({
-      resortId: reports.resortId,
-      ids: sql<string[]>`array_agg(${reports.id}::text)`,
-    })
-    .from(reports)
-    .where(and(eq(reports.authorId, userId), isLive(now)))
-    .groupBy(reports.resortId);
-  return {contactIds: contacts.map(({id}) => id), liveReports};
 }
 
 /**
@@ -72,19 +54,22 @@ export async function eraseAccount(
     // First, so that `replayLedger` finishes what a crash interrupts.
     await ledger.recordErasure(userId, now());
     const counts = await countData(tx, userId);
-    const traces = await tracesOf(tx, userId, now());
+    const contacts = await tx
+      .select({id: otherThan(userId)})
+      .from(friendships)
+      .where(involves(userId));
     await forgetSafeguards(context, tx, userId);
     await forgetGuessesAbout(tx, user);
-    await tx.delete(users).where(isUser);
-    return {counts, ...traces};
+    const resortIds = await recordUserErasure(tx, userId, now(), () =>
+      tx.delete(users).where(isUser),
+    );
+    return {counts, contactIds: contacts.map(({id}) => id), resortIds};
   });
   if (!erased) return receipt(context);
 
   hub.endUser(userId, 'deleted');
-  hub.toUsers(erased.contactIds, 'friend:gone', {userId});
-  for (const {resortId, ids} of erased.liveReports) {
-    hub.reportsGone(resortId, ids);
-  }
+  await announceParting(context, userId, erased.contactIds);
+  await announceReports(context, erased.resortIds);
   return receipt(context, erased.counts);
 }
 

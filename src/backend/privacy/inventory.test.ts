@@ -30,7 +30,7 @@ const IMPERSONAL_TABLES = {
   ledger_identity: ['slot', 'id'],
   // Hashes that last an hour at most, and go with the account.
   guesses: ['subject', 'counter', 'tries', 'ends_at'],
-  socket_io_attachments: ['id', 'created_at', 'payload'],
+  feed_changes: ['topic', 'resort_id', 'revision', 'item_id', 'at'],
 };
 
 const server = serverPerTest();
@@ -215,10 +215,13 @@ describe('other people', () => {
           body: endpoint.body && body(id),
         });
         // Her live report and the name on it are public; an id that the stranger sent is no news.
+        const others = reports => reports.filter(({id}) => id !== report.id);
         const unpublished =
-          name === 'listReports'
-            ? answer.filter(each => each.id !== report.id)
-            : answer;
+          name === 'listReportChanges'
+            ? {...answer, reports: others(answer.reports)}
+            : name === 'listReports'
+              ? others(answer)
+              : answer;
         const leaked = Buffer.isBuffer(answer) ? [] : markersIn(unpublished);
         expect(
           leaked.filter(marker => marker !== id),

@@ -1,3 +1,4 @@
+import pRetry from 'p-retry';
 import type {Pool} from 'pg';
 import {Server, type Namespace} from 'socket.io';
 import {
@@ -5,115 +6,137 @@ import {
   type ServerEvent,
   type ServerPayload,
 } from '../../shared/contracts/events';
-import type {Report} from '../../shared/contracts/reports';
-import type {ResortStatus} from '../../shared/contracts/resorts';
-import type {Log} from '../log';
+import type {TopicName} from '../feeds/tables';
+import {faultOf, type Log} from '../log';
 import {PostgresRelay} from './PostgresRelay';
 import {ROOM} from './rooms';
 
 type EndReason = ServerPayload<'session:ended'>['reason'];
 
-const END_ROOM = 'end-room';
-const MAX_EVENT_BYTES = 8192;
-
-/** The adapter writes a message over 8 kB to a table. This many ids stay well under that. */
-const IDS_PER_MESSAGE = 100;
-
-function inBatches<T>(items: T[]): T[][] {
-  return Array.from(
-    {length: Math.ceil(items.length / IDS_PER_MESSAGE)},
-    (_, at) => items.slice(at * IDS_PER_MESSAGE, (at + 1) * IDS_PER_MESSAGE),
-  );
+/**
+ * What one server tells all. Besides events it names only what changed, and each server reads
+ * the present state itself: announcements may overtake each other, but cannot bring back the past.
+ */
+interface Announcements {
+  event: {userIds: string[]; event: ServerEvent; payload: unknown};
+  end: {room: string; reason: EndReason};
+  feed: {topic: TopicName; resortId: string};
+  /** How someone appears to these people, or without `toIds` to all their friends. */
+  person: {userId: string; toIds?: string[]; hasParted?: boolean};
+  blocks: {userId: string};
 }
+type Kind = keyof Announcements;
+type Message = {[K in Kind]: [K, Announcements[K]]}[Kind];
+type Handlers = {[K in Kind]: (body: Announcements[K]) => unknown};
 
-const watching = (resortId: string) => [
-  ROOM.resort(resortId),
-  ROOM.everyResort,
-];
+const MAX_EVENT_BYTES = 8192;
 
 /** Sends events to sockets, on this server and on every other that shares its database. */
 export class Hub {
-  readonly io: Server;
-  readonly statusChannel: Namespace;
-  private readonly relay: PostgresRelay | null;
+  readonly io = new Server({
+    serveClient: false,
+    maxHttpBufferSize: MAX_EVENT_BYTES,
+    connectTimeout: 20_000,
+  });
+  readonly statusChannel: Namespace = this.io.of(STATUS_NAMESPACE);
+  /** See `measureCrowd`. */
+  usualCrowd = 0;
+  private readonly relay: PostgresRelay<Message> | null;
+  private onMissed = (): void => {};
+  private readonly handlers: Partial<Handlers> = {
+    event: ({userIds, event, payload}) =>
+      this.emitHere(userIds, event, payload),
+    end: ({room, reason}) => this.endHere(room, reason),
+  };
 
-  constructor(pool: Pool | null, log: Log) {
+  constructor(
+    pool: Pool | null,
+    private readonly log: Log,
+    heartbeatMs: number,
+  ) {
     this.relay =
-      pool && new PostgresRelay(pool, log, () => this.dropConnections());
-    this.io = new Server({
-      serveClient: false,
-      maxHttpBufferSize: MAX_EVENT_BYTES,
-      connectTimeout: 20_000,
-      adapter: this.relay?.adapter,
-    });
-    this.statusChannel = this.io.of(STATUS_NAMESPACE);
-    this.io.on(END_ROOM, (room: string, reason: EndReason) =>
-      this.endHere(room, reason),
-    );
+      pool &&
+      new PostgresRelay({
+        pool,
+        log,
+        heartbeatMs,
+        onMessage: message => void this.handle(message),
+        onMissed: () => this.onMissed(),
+      });
   }
 
-  /** No ids means nobody, where Socket.IO would take no rooms to mean everybody. */
+  /** False while events from the other servers cannot arrive. */
+  get isListening(): boolean {
+    return this.relay?.isListening ?? true;
+  }
+
+  /** `onMissed` must bring every socket up to date, since an announcement was lost. */
+  async start(
+    handlers: Omit<Handlers, 'event' | 'end'>,
+    onMissed: () => void,
+  ): Promise<void> {
+    Object.assign(this.handlers, handlers);
+    this.onMissed = onMissed;
+    await this.relay?.start();
+  }
+
+  async close(): Promise<void> {
+    this.onMissed = () => {};
+    await this.relay?.close();
+  }
+
+  /** Call it after the commit. It resolves once this server has acted, and never rejects. */
+  announce(...message: Message): Promise<void> {
+    this.relay?.send(message);
+    return this.handle(message);
+  }
+
+  /** For at most 100 users, and for events that need no order or carry their own. */
   toUsers<E extends ServerEvent>(
     userIds: string[],
     event: E,
     payload: ServerPayload<E>,
   ): void {
-    for (const batch of inBatches(userIds)) {
-      this.io.to(batch.map(ROOM.user)).emit<string>(event, payload);
-    }
+    void this.announce('event', {userIds, event, payload});
   }
 
-  reportChanged(report: Report): void {
-    this.io
-      .to(watching(report.resortId))
-      .except(ROOM.blocking(report.authorId))
-      .emit('report:changed', report);
-  }
-
-  reportsGone(resortId: string, reportIds: string[]): void {
-    for (const ids of inBatches(reportIds)) {
-      this.io.to(watching(resortId)).emit('report:gone', {resortId, ids});
-    }
-  }
-
-  statusChanged(status: ResortStatus): void {
-    this.statusChannel
-      .to(watching(status.resortId))
-      .emit('status:changed', status);
-  }
-
-  setBlocked(userId: string, authorId: string, isBlocked: boolean): void {
-    const sockets = this.io.in(ROOM.user(userId));
-    if (isBlocked) sockets.socketsJoin(ROOM.blocking(authorId));
-    else sockets.socketsLeave(ROOM.blocking(authorId));
+  /** The same, ahead of all else. Rejects if the other servers could not be told. */
+  async toUsersNow<E extends ServerEvent>(
+    userIds: string[],
+    event: E,
+    payload: ServerPayload<E>,
+  ): Promise<void> {
+    this.emitHere(userIds, event, payload);
+    await this.relay?.sendNow(['event', {userIds, event, payload}]);
   }
 
   endSession(sessionId: string, reason: EndReason): void {
-    this.endEverywhere(ROOM.session(sessionId), reason);
+    void this.announce('end', {room: ROOM.session(sessionId), reason});
   }
 
   endUser(userId: string, reason: EndReason): void {
-    this.endEverywhere(ROOM.user(userId), reason);
+    void this.announce('end', {room: ROOM.user(userId), reason});
   }
 
-  /** Clients take this for a lost line: they reconnect by themselves, and catch up. */
-  private dropConnections(): void {
-    for (const {sockets} of [this.io.sockets, this.statusChannel]) {
-      for (const socket of sockets.values()) socket.conn.close();
+  hasSocketOf(userId: string): boolean {
+    return this.io.sockets.adapter.rooms.has(ROOM.user(userId));
+  }
+
+  /** To this server's sockets only. */
+  emitHere(userIds: string[], event: ServerEvent, payload: unknown): void {
+    const rooms = userIds.filter(id => this.hasSocketOf(id)).map(ROOM.user);
+    // Socket.IO takes no rooms to mean everybody.
+    if (rooms.length > 0) this.io.to(rooms).emit(event, payload);
+  }
+
+  private async handle([kind, body]: Message): Promise<void> {
+    const act = async () => this.handlers[kind]?.(body as never);
+    try {
+      await act().catch(() => pRetry(act, {retries: 1, minTimeout: 200}));
+    } catch (error) {
+      this.log({source: `announcement ${kind}`, fault: faultOf(error)});
+      this.onMissed();
     }
-  }
-
-  /** Stops listening to the other servers. */
-  async close(): Promise<void> {
-    await this.io.sockets.adapter.close();
-    await this.statusChannel.adapter.close();
-    await this.relay?.close();
-  }
-
-  /** One message does both steps: two could overtake each other between servers. */
-  private endEverywhere(room: string, reason: EndReason): void {
-    this.endHere(room, reason);
-    if (this.relay) this.io.serverSideEmit(END_ROOM, room, reason);
   }
 
   private endHere(room: string, reason: EndReason): void {

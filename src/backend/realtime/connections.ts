@@ -1,33 +1,39 @@
 // Sockets: admits a connection, tells it what it missed, and takes its events. Features send
 // through `Hub`, which reaches the sockets of every server that shares the database.
+import type {Server} from 'node:http';
+import pLimit from 'p-limit';
 import type {Socket} from 'socket.io';
 import type * as v from 'valibot';
 import {
   CLIENT_EVENTS,
   type Acknowledgement,
   type ClientEvent,
-  type ServerEvent,
-  type ServerPayload,
 } from '../../shared/contracts/events';
 import {
   authenticate,
   explainLostRace,
   liveSessionIds,
 } from '../accounts/sessions';
+import {coalesced} from '../coalesced';
 import type {Caller, Context} from '../context';
-import {blockedBy} from '../friends/blocks';
-import {friendsOf, requestsOf} from '../friends/friendList';
+import {applyBlocks, showPerson} from '../friends/announcements';
 import {sharePosition} from '../friends/positions';
 import {spend} from '../limits';
 import {faultOf} from '../log';
 import {RequestRefused} from '../RequestRefused';
 import {postReport} from '../reports/posting';
 import {vote} from '../reports/voting';
-import {alertsFor} from '../sos/alerts';
 import {validate} from '../validate';
+import {catchEveryoneUp, catchUp} from './catchUp';
+import {spreadMs} from './crowd';
+import {gatherWrites} from './fanOut';
 import {ROOM} from './rooms';
 
 const MAX_SOCKETS_PER_USER = 20;
+
+/** New connections take turns at the database, and past this many are told to come back later. */
+const ADMITTING_AT_ONCE = 8;
+const MAX_WAITING_FOR_ADMISSION = 500;
 
 function refusalFor(
   {log}: Context,
@@ -77,6 +83,7 @@ function watchResorts(context: Context, socket: Socket): void {
     socket.leave(room);
     room = ROOM.resort(id);
     socket.join(room);
+    return {spreadMs: spreadMs(context)};
   });
 }
 
@@ -95,33 +102,10 @@ export async function closeRevokedSockets(
   }
 }
 
-/** Tells a new socket what it missed. It is in its rooms already, so nothing falls in between. */
-async function catchUp(context: Context, socket: Socket, userId: string) {
-  const send = <E extends ServerEvent>(event: E, payload: ServerPayload<E>) =>
-    socket.emit(event as string, payload);
-
-  // The token may have been revoked between the handshake and joining the rooms.
-  await closeRevokedSockets(context, [socket]);
-  const blocked = await blockedBy(context, userId);
-  if (!socket.connected) return;
-  socket.join(blocked.map(person => ROOM.blocking(person.userId)));
-
-  send('session:ready', {serverTime: context.now().toISOString()});
-  for (const request of await requestsOf(context, userId)) {
-    if (request.direction === 'incoming') send('friend:request', request);
-  }
-  for (const {position} of await friendsOf(context, userId)) {
-    if (position) send('friend:position', position);
-  }
-  for (const alert of (await alertsFor(context, userId)).reverse()) {
-    send('sos:alert', alert);
-  }
-}
-
 function welcome(context: Context, socket: Socket): void {
   const caller: Caller = socket.data.caller;
   const {userId, sessionId} = caller;
-  socket.join([ROOM.user(userId), ROOM.session(sessionId)]);
+  socket.join([ROOM.user(userId), ROOM.session(sessionId), ROOM.notReady]);
   watchResorts(context, socket);
 
   async function ifSignedIn<T>(write: () => Promise<T>): Promise<T> {
@@ -138,19 +122,35 @@ function welcome(context: Context, socket: Socket): void {
   listen(context, socket, 'report:confirm', ({id}) =>
     ifSignedIn(() => vote(context, userId, id, 'confirm')),
   );
-
-  catchUp(context, socket, userId).catch(error => {
-    refusalFor(context, 'connection', error);
-    // Dropping the transport makes the client reconnect and catch up again.
-    socket.conn.close();
-  });
 }
 
-export function acceptSockets(context: Context): void {
+export function followAnnouncements(context: Context): Promise<void> {
+  const catchAllUp = coalesced(() => catchEveryoneUp(context));
+  return context.hub.start(
+    {
+      feed: ({topic, resortId}) => context.feeds[topic].read(resortId),
+      person: body => showPerson(context, body),
+      blocks: body => applyBlocks(context, body),
+    },
+    () => void catchAllUp(),
+  );
+}
+
+export function acceptSockets(context: Context, server: Server): void {
   const {io, statusChannel} = context.hub;
+  const inTurn = pLimit(ADMITTING_AT_ONCE);
+  io.attach(server, {
+    allowRequest: (_request, answer) =>
+      answer(null, inTurn.pendingCount < MAX_WAITING_FOR_ADMISSION),
+  });
+  io.engine.on('connection', gatherWrites);
   io.use(async (socket, next) => {
     try {
-      const caller = await authenticate(context, socket.handshake.auth.token);
+      const caller = await inTurn(
+        authenticate,
+        context,
+        socket.handshake.auth.token,
+      );
       const open = io.sockets.adapter.rooms.get(ROOM.user(caller.userId));
       if ((open?.size ?? 0) >= MAX_SOCKETS_PER_USER) {
         throw new RequestRefused('rate_limited');
@@ -162,6 +162,9 @@ export function acceptSockets(context: Context): void {
       next(Object.assign(new Error(answer.code), {data: answer}));
     }
   });
-  io.on('connection', socket => welcome(context, socket));
+  io.on('connection', socket => {
+    welcome(context, socket);
+    void inTurn(catchUp, context, socket);
+  });
   statusChannel.on('connection', socket => watchResorts(context, socket));
 }

@@ -1,13 +1,10 @@
-import {and, desc, eq, gt, notExists, sql, type SQL} from 'drizzle-orm';
+import {and, desc, eq, gt, sql, type SQL} from 'drizzle-orm';
 import type {FeedReport, Report} from '../../shared/contracts/reports';
 import {LONGEST_LIFE_MS} from '../../shared/rules/reports';
 import {users} from '../accounts/tables';
 import {before, type Context} from '../context';
-import {blocks} from '../friends/tables';
 import {RequestRefused} from '../RequestRefused';
 import {reports, votes} from './tables';
-
-const MAX_LISTED = 1000;
 
 export type VoteKind = typeof votes.$inferSelect.kind;
 
@@ -27,6 +24,7 @@ export async function selectReports(
   {db, now}: Pick<Context, 'db' | 'now'>,
   viewerId: string | null,
   where: SQL | undefined,
+  limit = -1,
 ): Promise<FeedReport[]> {
   const rows = await db
     .select({
@@ -50,7 +48,7 @@ export async function selectReports(
     .innerJoin(users, eq(users.id, reports.authorId))
     .where(where)
     .orderBy(desc(reports.createdAt))
-    .limit(MAX_LISTED);
+    .limit(limit);
 
   const moment = now();
   return rows.map(({isHidden, createdAt, expiresAt, ...report}) => ({
@@ -82,38 +80,10 @@ export function withoutViewer(seen: FeedReport): Report {
   return report;
 }
 
-export function announceReport({hub}: Context, report: FeedReport): void {
-  hub.reportChanged(withoutHiddenComment(withoutViewer(report)));
-}
-
-export function isLive(now: Date): SQL | undefined {
+export function isUnexpired(now: Date): SQL | undefined {
   return and(
     // Implied by the next line, but this one can use an index.
     gt(reports.createdAt, before(now, LONGEST_LIFE_MS)),
     gt(reports.expiresAt, now),
-    eq(reports.isHidden, false),
-  );
-}
-
-export async function feedOf(
-  context: Context,
-  resortId: string,
-  viewerId: string,
-): Promise<FeedReport[]> {
-  const {db, now, library} = context;
-  const blockOfAuthor = db
-    .select()
-    .from(blocks)
-    .where(
-      and(eq(blocks.userId, viewerId), eq(blocks.blockedId, reports.authorId)),
-    );
-  return selectReports(
-    context,
-    viewerId,
-    and(
-      eq(reports.resortId, library.find(resortId).id),
-      isLive(now()),
-      notExists(blockOfAuthor),
-    ),
   );
 }

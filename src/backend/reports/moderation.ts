@@ -2,18 +2,19 @@ import {and, eq, gt, or} from 'drizzle-orm';
 import type {Report} from '../../shared/contracts/reports';
 import type {Context} from '../context';
 import {inTransaction} from '../database/transaction';
-import {
-  announceReport,
-  findReport,
-  selectReports,
-  tally,
-  withoutViewer,
-} from './feed';
+import {recordChange} from '../feeds/changeLog';
+import {RequestRefused} from '../RequestRefused';
+import {findReport, selectReports, tally, withoutViewer} from './feed';
+import {announceReports} from './liveFeed';
 import {reports, votes} from './tables';
+
+const MAX_LISTED = 1000;
 
 export async function flaggedReports(context: Context): Promise<Report[]> {
   const needsLook = or(eq(reports.isHidden, true), gt(tally('flag'), 0));
-  return (await selectReports(context, null, needsLook)).map(withoutViewer);
+  return (await selectReports(context, null, needsLook, MAX_LISTED)).map(
+    withoutViewer,
+  );
 }
 
 /** Restoring dismisses the flags but keeps them, so the same people cannot hide the report again. */
@@ -22,15 +23,22 @@ export async function setHidden(
   id: string,
   isHidden: boolean,
 ): Promise<Report> {
-  await inTransaction(context.db, async tx => {
-    await tx.update(reports).set({isHidden}).where(eq(reports.id, id));
-    if (isHidden) return;
-    await tx
-      .update(votes)
-      .set({isDismissed: true})
-      .where(and(eq(votes.reportId, id), eq(votes.kind, 'flag')));
+  const resortId = await inTransaction(context.db, async tx => {
+    const [row] = await tx
+      .update(reports)
+      .set({isHidden})
+      .where(eq(reports.id, id))
+      .returning();
+    if (!row) throw new RequestRefused('not_found');
+    if (!isHidden) {
+      await tx
+        .update(votes)
+        .set({isDismissed: true})
+        .where(and(eq(votes.reportId, id), eq(votes.kind, 'flag')));
+    }
+    await recordChange(tx, 'reports', row.resortId, [id]);
+    return row.resortId;
   });
-  const report = await findReport(context, id, null);
-  announceReport(context, report);
-  return withoutViewer(report);
+  await announceReports(context, [resortId]);
+  return withoutViewer(await findReport(context, id, null));
 }

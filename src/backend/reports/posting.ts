@@ -1,6 +1,6 @@
 import {randomUUID} from 'node:crypto';
 import {and, desc, eq, gt, inArray, lt, or} from 'drizzle-orm';
-import type {FeedReport, NewReport} from '../../shared/contracts/reports';
+import type {NewReport, WrittenReport} from '../../shared/contracts/reports';
 import {momentOnLocalDay} from '../../shared/time/localTime';
 import {
   LONGEST_LIFE_MS,
@@ -11,9 +11,11 @@ import {lockUsers} from '../accounts/users';
 import {before, type Context} from '../context';
 import {inTransaction} from '../database/transaction';
 import type {Database} from '../database/types';
+import {recordChange} from '../feeds/changeLog';
 import {spend} from '../limits';
 import {RequestRefused} from '../RequestRefused';
-import {announceReport, findReport, tally, withoutHiddenComment} from './feed';
+import {tally} from './feed';
+import {announceAndFind} from './liveFeed';
 import {reports} from './tables';
 
 type NewRow = typeof reports.$inferInsert;
@@ -71,7 +73,7 @@ export async function postReport(
   authorId: string,
   resortId: string,
   {ageMs, ...post}: NewReport,
-): Promise<FeedReport> {
+): Promise<WrittenReport> {
   const {db, now, library, limits} = context;
   const {timezone} = library.find(resortId);
   const target = (await library.targetsOf(resortId)).find(
@@ -104,10 +106,9 @@ export async function postReport(
     await refuseIfTooSoon(tx, row, target.pieceIds, now());
     await spend(limits.reportsByUser, authorId);
     await tx.insert(reports).values(row);
+    await recordChange(tx, 'reports', resortId, [row.id]);
     return row.id;
   });
 
-  const report = await findReport(context, id, authorId);
-  if (id === row.id) announceReport(context, report);
-  return withoutHiddenComment(report);
+  return announceAndFind(context, {id, resortId}, authorId);
 }

@@ -1,16 +1,13 @@
 import {and, eq} from 'drizzle-orm';
-import type {FeedReport} from '../../shared/contracts/reports';
+import type {WrittenReport} from '../../shared/contracts/reports';
 import {confirmedExpiry, FLAGS_TO_HIDE} from '../../shared/rules/reports';
 import type {Context} from '../context';
 import {inTransaction} from '../database/transaction';
 import type {Database} from '../database/types';
+import {recordChange} from '../feeds/changeLog';
 import {RequestRefused} from '../RequestRefused';
-import {
-  announceReport,
-  findReport,
-  withoutHiddenComment,
-  type VoteKind,
-} from './feed';
+import type {VoteKind} from './feed';
+import {announceAndFind} from './liveFeed';
 import {reports, votes} from './tables';
 
 type ReportRow = typeof reports.$inferSelect;
@@ -41,10 +38,10 @@ export async function vote(
   userId: string,
   reportId: string,
   kind: VoteKind,
-): Promise<FeedReport> {
+): Promise<WrittenReport> {
   const {db, now} = context;
   const isThisReport = eq(reports.id, reportId);
-  const hasCounted = await inTransaction(db, async tx => {
+  const report = await inTransaction(db, async tx => {
     const [row] = await tx
       .select()
       .from(reports)
@@ -52,21 +49,20 @@ export async function vote(
       .for('no key update');
     if (!row) throw new RequestRefused('not_found');
     if (row.authorId === userId) throw new RequestRefused('own_report');
-    if (row.isHidden) return false;
+    if (row.isHidden) return row;
 
     const added = await tx
       .insert(votes)
       .values({reportId, userId, kind})
       .onConflictDoNothing()
       .returning();
-    if (added.length === 0) return false;
+    if (added.length === 0) return row;
     if (row.expiresAt <= now()) throw new RequestRefused('report_expired');
     const effect = await effectOf(tx, kind, row);
     await tx.update(reports).set(effect).where(isThisReport);
-    return true;
+    await recordChange(tx, 'reports', row.resortId, [reportId]);
+    return row;
   });
 
-  const report = await findReport(context, reportId, userId);
-  if (hasCounted) announceReport(context, report);
-  return withoutHiddenComment(report);
+  return announceAndFind(context, report, userId);
 }

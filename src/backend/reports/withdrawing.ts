@@ -1,6 +1,8 @@
 import {and, eq, or, sql} from 'drizzle-orm';
 import type {Context} from '../context';
-import {announceReport, findReport} from './feed';
+import {inTransaction} from '../database/transaction';
+import {recordChange} from '../feeds/changeLog';
+import {announceReports} from './liveFeed';
 import {reports} from './tables';
 
 /**
@@ -14,16 +16,20 @@ export async function withdrawReport(
 ): Promise<void> {
   const {db, now} = context;
   const expiry = sql`least(${reports.expiresAt}, ${now()})`;
-  const rows = await db
-    .update(reports)
-    .set({isWithdrawn: true, expiresAt: expiry, latestExpiry: expiry})
-    .where(
-      and(
-        eq(reports.authorId, authorId),
-        or(eq(reports.id, id), eq(reports.clientId, id)),
-      ),
-    )
-    .returning({id: reports.id});
-  for (const row of rows)
-    announceReport(context, await findReport(context, row.id, authorId));
+  const resortIds = await inTransaction(db, async tx => {
+    const rows = await tx
+      .update(reports)
+      .set({isWithdrawn: true, expiresAt: expiry, latestExpiry: expiry})
+      .where(
+        and(
+          eq(reports.authorId, authorId),
+          or(eq(reports.id, id), eq(reports.clientId, id)),
+        ),
+      )
+      .returning();
+    for (const row of rows)
+      await recordChange(tx, 'reports', row.resortId, [row.id]);
+    return rows.map(({resortId}) => resortId);
+  });
+  await announceReports(context, resortIds);
 }

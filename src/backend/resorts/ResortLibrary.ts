@@ -23,6 +23,11 @@ export class ResortLibrary {
   private readonly folder: string;
   private scan = {at: -Infinity, folderTime: 0, resorts: [] as Resort[]};
   private readonly targets = new Map<string, {sha256: string; all: Target[]}>();
+  /** Each area's current package, so that a rush on it shares one copy. */
+  private readonly files = new Map<
+    string,
+    {sha256?: string; bytes: Promise<Buffer>}
+  >();
   private readonly unreadable = new Set<string>();
 
   constructor(
@@ -51,10 +56,18 @@ export class ResortLibrary {
 
   /** The version before the current one is usually still there, for a download that began before an import. */
   async readPackage(resortId: string, version: number): Promise<Buffer> {
-    const {id, packageVersion} = this.find(resortId);
+    const {id, packageVersion, package: offered} = this.find(resortId);
+    const path = join(this.folder, packageFileName(id, version));
     try {
-      return await readFile(join(this.folder, packageFileName(id, version)));
+      if (version !== packageVersion) return await readFile(path);
+      let file = this.files.get(id);
+      if (!file || file.sha256 !== offered?.sha256) {
+        file = {sha256: offered?.sha256, bytes: readFile(path)};
+        this.files.set(id, file);
+      }
+      return await file.bytes;
     } catch (error) {
+      if (version === packageVersion) this.files.delete(id);
       if ((error as NodeJS.ErrnoException).code !== 'ENOENT') throw error;
       const isOld = version > 0 && version < packageVersion;
       throw new RequestRefused(isOld ? 'package_outdated' : 'no_package');

@@ -97,6 +97,8 @@ describe('official status', () => {
     await setStatus({target: 'CRETES', status: 'closed'});
 
     expect(await here.hears('status:changed')).toEqual({
+      revision: expect.any(Number),
+      after: expect.any(Number),
       resortId: 'practice',
       updatedAt: MORNING,
       entries: [

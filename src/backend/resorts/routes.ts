@@ -1,7 +1,8 @@
 // Ski areas: serves the packages that `import` wrote into the data folder, and the official
 // status of lifts and pistes, which the operator sets by name.
 import type {Handlers} from '../http/handlers';
-import {listTargets, setStatus, statusOf} from './status';
+import {listTargets, setStatus} from './status';
+import {statusChangesOf, statusOf} from './statusFeed';
 
 export const resortRoutes = {
   listResorts: async ({library}) => library.list(),
@@ -15,6 +16,11 @@ export const resortRoutes = {
     return bytes;
   },
   getStatus: (context, {params}) => statusOf(context, params.id),
+  getStatusChanges: async (context, {params, query, shareBy}) => {
+    const answer = await statusChangesOf(context, params.id, query.since);
+    shareBy(`${params.id} ${answer.revision} ${answer.isWhole || query.since}`);
+    return answer;
+  },
 
   listTargets: (context, {params}) => listTargets(context, params.id),
   setStatus: (context, {params, body}) =>

@@ -1,44 +1,15 @@
-import {asc, eq, sql} from 'drizzle-orm';
+import {sql} from 'drizzle-orm';
 import type {StatusChange, TargetStatus} from '../../shared/contracts/admin';
-import type {ResortStatus} from '../../shared/contracts/resorts';
 import {momentOnLocalDay} from '../../shared/time/localTime';
 import type {Status} from '../../shared/resort/vocabulary';
-import {statusesNow, statusNow} from '../../shared/rules/officialStatus';
+import {statusesNow} from '../../shared/rules/officialStatus';
 import type {Context} from '../context';
+import {inTransaction} from '../database/transaction';
+import {recordChange} from '../feeds/changeLog';
 import {matchTargets} from './matchTargets';
+import {statusIdOf, statusOf} from './statusFeed';
 import {officialStatuses} from './tables';
 import type {Target} from './targets';
-
-/** `rows` are in the order in which they were set. */
-function toResortStatus(
-  resortId: string,
-  rows: (typeof officialStatuses.$inferSelect)[],
-  now: Date,
-): ResortStatus {
-  const entries = rows.map(({targetType, targetId, status, ...times}) => {
-    const entry = {
-      targetType,
-      targetId,
-      status,
-      updatedAt: times.updatedAt.toISOString(),
-      lapsesAt: times.lapsesAt?.toISOString() ?? null,
-    };
-    return {...entry, status: statusNow(entry, +now)};
-  });
-  return {resortId, updatedAt: entries.at(-1)?.updatedAt ?? null, entries};
-}
-
-export async function statusOf(
-  {db, now, library}: Context,
-  resortId: string,
-): Promise<ResortStatus> {
-  const rows = await db
-    .select()
-    .from(officialStatuses)
-    .where(eq(officialStatuses.resortId, library.find(resortId).id))
-    .orderBy(asc(officialStatuses.updatedAt), asc(officialStatuses.targetId));
-  return toResortStatus(resortId, rows, now());
-}
 
 function toTargetStatus(
   {type, id, name}: Target,
@@ -79,21 +50,24 @@ export async function setStatus(
     updatedAt,
     lapsesAt: status === 'open' ? midnight : null,
   }));
-  await db
-    .insert(officialStatuses)
-    .values(rows)
-    .onConflictDoUpdate({
-      target: [
-        officialStatuses.resortId,
-        officialStatuses.targetType,
-        officialStatuses.targetId,
-      ],
-      set: {
-        status: sql`excluded.status`,
-        lapsesAt: sql`excluded.lapses_at`,
-        updatedAt,
-      },
-    });
-  hub.statusChanged(toResortStatus(resortId, rows, updatedAt));
+  await inTransaction(db, async tx => {
+    await tx
+      .insert(officialStatuses)
+      .values(rows)
+      .onConflictDoUpdate({
+        target: [
+          officialStatuses.resortId,
+          officialStatuses.targetType,
+          officialStatuses.targetId,
+        ],
+        set: {
+          status: sql`excluded.status`,
+          lapsesAt: sql`excluded.lapses_at`,
+          updatedAt,
+        },
+      });
+    await recordChange(tx, 'status', resortId, rows.map(statusIdOf));
+  });
+  await hub.announce('feed', {topic: 'status', resortId});
   return changed;
 }

@@ -142,7 +142,7 @@ async function announce(context: Context, userId: string, id: string) {
   const found = await alertToFriends(context, {userId, id});
   if (found[0]) {
     const friendIds = found.map(({friendId}) => friendId);
-    hub.toUsers(friendIds, 'sos:alert', found[0].alert);
+    await hub.toUsersNow(friendIds, 'sos:alert', found[0].alert);
   }
   hub.toUsers([userId], 'me:changed', {subject: 'sos'});
   return found.length;

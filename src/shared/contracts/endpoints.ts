@@ -33,8 +33,20 @@ import {
   ErasureReceipt,
   MyData,
 } from './privacy';
-import {FeedReport, NewReport} from './reports';
-import {PackageQuery, Resort, ResortStatus} from './resorts';
+import {
+  FeedReport,
+  NewReport,
+  ReportChanges,
+  ReportChangesQuery,
+  WrittenReport,
+} from './reports';
+import {
+  PackageQuery,
+  Resort,
+  ResortStatus,
+  StatusChanges,
+  StatusChangesQuery,
+} from './resorts';
 import {
   DeparturePoint,
   DeparturePointChange,
@@ -127,6 +139,10 @@ export const ENDPOINTS = {
     method: 'GET', path: '/resorts/:id/status', auth: 'none', params: ByResort, status: 200, answer: ResortStatus,
     summary: 'The official status of slopes and lifts',
   },
+  getStatusChanges: {
+    method: 'GET', path: '/resorts/:id/status/changes', auth: 'none', params: ByResort, query: StatusChangesQuery, status: 200, answer: StatusChanges,
+    summary: 'What changed in it since a revision',
+  },
 
   listFriends: {
     method: 'GET', path: '/friends', auth: 'user', status: 200, answer: FriendList,
@@ -170,16 +186,20 @@ export const ENDPOINTS = {
     method: 'GET', path: '/resorts/:id/reports', auth: 'user', params: ByResort, status: 200, answer: v.array(FeedReport),
     summary: 'Live reports, newest first',
   },
+  listReportChanges: {
+    method: 'GET', path: '/resorts/:id/reports/changes', auth: 'user', params: ByResort, query: ReportChangesQuery, status: 200, answer: ReportChanges,
+    summary: 'What changed in them since a revision',
+  },
   postReport: {
-    method: 'POST', path: '/resorts/:id/reports', auth: 'user', params: ByResort, body: NewReport, status: 201, answer: FeedReport,
+    method: 'POST', path: '/resorts/:id/reports', auth: 'user', params: ByResort, body: NewReport, status: 201, answer: WrittenReport,
     summary: 'Report the condition of a slope or lift',
   },
   confirmReport: {
-    method: 'POST', path: '/reports/:id/confirm', auth: 'user', params: ById, status: 200, answer: FeedReport,
+    method: 'POST', path: '/reports/:id/confirm', auth: 'user', params: ById, status: 200, answer: WrittenReport,
     summary: 'Say that a report is still true. Counts once per user',
   },
   flagReport: {
-    method: 'POST', path: '/reports/:id/flag', auth: 'user', params: ById, status: 200, answer: FeedReport,
+    method: 'POST', path: '/reports/:id/flag', auth: 'user', params: ById, status: 200, answer: WrittenReport,
     summary: 'Flag a report as false or abusive. Counts once per user',
   },
   withdrawReport: {

@@ -1,13 +1,32 @@
 import * as v from 'valibot';
 import type {ApiError} from './errors';
 import {Friend, FriendRequest, Position, PositionUpdate} from './friends';
-import {ByUser, Instant, Key, Uuid} from './primitives';
+import {ByUser, feedStep, Instant, Key, Uuid} from './primitives';
 import {NewReport, Report} from './reports';
 import {ResortStatus} from './resorts';
 import {SosAlert} from './sos';
 
 /** Open to guests. It takes `resort:watch` and carries only `status:changed`. */
 export const STATUS_NAMESPACE = '/status';
+
+/** In the handshake's `auth.known`: spares the replay of requests, and of positions if none has changed. */
+export const AlreadyKnown = v.object({positionsSum: v.number()});
+export type AlreadyKnown = v.InferOutput<typeof AlreadyKnown>;
+
+export function positionsSum(
+  friends: {position: {at: string} | null}[],
+): number {
+  return friends.reduce(
+    (sum, {position}) => sum + (position ? Date.parse(position.at) : 0),
+    0,
+  );
+}
+
+/** The acknowledgement's `data` for `resort:watch`; see `retryWaitMs`. */
+export const Watching = v.object({spreadMs: v.number()});
+
+/** The user's own data of which `session:ready` gives a version. */
+export type Subject = 'profile' | 'friends' | 'sos' | 'skiRoom' | 'itineraries';
 
 export const CLIENT_EVENTS = {
   'position:update': PositionUpdate,
@@ -18,12 +37,18 @@ export const CLIENT_EVENTS = {
 };
 
 export const SERVER_EVENTS = {
-  /** Sent on each connection, before open requests, positions and SOS alerts are replayed. */
-  'session:ready': v.object({serverTime: Instant}),
+  /** Sent on each connection and whenever events were lost, before SOS alerts, open requests and positions are replayed. */
+  'session:ready': v.object({
+    serverTime: Instant,
+    /** A text for each `Subject`, which changes when that does. */
+    versions: v.optional(v.record(v.string(), v.string())),
+  }),
   /** The server closes the socket after this. */
   'session:ended': v.object({reason: v.picklist(['signed_out', 'deleted'])}),
   /** Something of the user's own has changed, perhaps on another of their phones. Fetch it again. */
-  'me:changed': v.object({subject: v.picklist(['profile', 'skiRoom', 'sos'])}),
+  'me:changed': v.object({
+    subject: v.picklist(['profile', 'skiRoom', 'sos', 'blocks']),
+  }),
   'friend:position': Position,
   'friend:request': FriendRequest,
   /** A new friend, or one who changed their name, paused or resumed. */
@@ -31,12 +56,16 @@ export const SERVER_EVENTS = {
   /** Forget this person: their request, entry, position and SOS alerts. */
   'friend:gone': ByUser,
   /** Posted, confirmed, flagged, hidden or restored. */
-  'report:changed': Report,
+  'report:changed': v.object({...Report.entries, ...feedStep}),
   /** Erased along with their author's account. */
-  'report:gone': v.object({resortId: v.string(), ids: v.array(Uuid)}),
+  'report:gone': v.object({
+    resortId: v.string(),
+    ids: v.array(Uuid),
+    ...feedStep,
+  }),
   'sos:alert': SosAlert,
-  /** Only the entries just set; see `mergeStatus`. */
-  'status:changed': ResortStatus,
+  /** Only the entries just set. */
+  'status:changed': v.object({...ResortStatus.entries, ...feedStep}),
 };
 
 export type ClientEvent = keyof typeof CLIENT_EVENTS;

@@ -20,6 +20,20 @@ export const Amount = within(0, 10_000_000);
 /** How long ago a write was made on the phone; see `ageOfWrite`. */
 export const AgeMs = v.optional(within(0, 1e13), 0);
 
+/** A point in the history of a resort's reports or status. Later ones are greater. */
+export const Revision = v.number();
+
+/** In a query: the revision that the caller holds. */
+export const Since = v.optional(
+  v.pipe(v.string(), v.digits(), v.maxLength(16), v.transform(Number)),
+);
+
+/** An event's place in that history. Whoever held revision `after` holds `revision` with this event. */
+export const feedStep = {
+  revision: v.optional(Revision),
+  after: v.optional(Revision),
+};
+
 export const ById = v.object({id: Uuid});
 export const ByUser = v.object({userId: Uuid});
 export const ByResort = v.object({id: Key});

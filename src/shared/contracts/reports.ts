@@ -1,7 +1,7 @@
 import * as v from 'valibot';
 import {CONDITIONS, REPORT_STATES, TARGET_TYPES} from '../rules/reports';
 import {ReportComment} from './inputs';
-import {AgeMs, Instant, Key, Uuid} from './primitives';
+import {AgeMs, Instant, Key, Revision, Since, Uuid} from './primitives';
 
 const subject = {
   targetType: v.picklist(TARGET_TYPES, 'required'),
@@ -41,3 +41,31 @@ export const FeedReport = v.object({
   flaggedByMe: v.boolean(),
 });
 export type FeedReport = v.InferOutput<typeof FeedReport>;
+
+/** The answer to a post or a vote. It is at least as new as `revision`. */
+export const WrittenReport = v.object({
+  ...FeedReport.entries,
+  revision: Revision,
+});
+export type WrittenReport = v.InferOutput<typeof WrittenReport>;
+
+/** Both come from the caller's last answer. Without them the answer is whole. */
+export const ReportChangesQuery = v.object({
+  since: Since,
+  view: v.optional(Key),
+});
+export type ReportChangesQuery = v.InferOutput<typeof ReportChangesQuery>;
+
+export const ReportChanges = v.object({
+  revision: Revision,
+  /** Changes with the people whom the caller has blocked. */
+  view: Key,
+  /** Whether `reports` replaces all that the caller holds. */
+  isWhole: v.boolean(),
+  reports: v.array(Report),
+  goneIds: v.array(Uuid),
+  /** All of the caller's votes on live reports. */
+  confirmedIds: v.array(Uuid),
+  flaggedIds: v.array(Uuid),
+});
+export type ReportChanges = v.InferOutput<typeof ReportChanges>;

@@ -2,7 +2,7 @@ import * as v from 'valibot';
 import {ResortInfoSchema, VillagesSchema} from '../package/manifest';
 import {STATUSES} from '../resort/vocabulary';
 import {TARGET_TYPES} from '../rules/reports';
-import {Instant} from './primitives';
+import {Instant, Revision, Since} from './primitives';
 
 /** A `ResortInfo`, with the package that the server offers for it. */
 export const Resort = v.object({
@@ -44,3 +44,14 @@ export const ResortStatus = v.object({
   entries: v.array(StatusEntry),
 });
 export type ResortStatus = v.InferOutput<typeof ResortStatus>;
+
+export const StatusChangesQuery = v.object({since: Since});
+
+/** Entries are as the operator set them: see `statusNow`. */
+export const StatusChanges = v.object({
+  ...ResortStatus.entries,
+  revision: Revision,
+  /** Whether `entries` replaces all that the caller holds. */
+  isWhole: v.boolean(),
+});
+export type StatusChanges = v.InferOutput<typeof StatusChanges>;

@@ -23,20 +23,11 @@ export function statusesNow(
   );
 }
 
-interface Board {
-  updatedAt: string | null;
-  entries: {targetId: string; updatedAt: string}[];
-}
-
-/** Joins two views of a resort's status. Each slope or lift takes its later entry, so their order does not matter. */
-export function mergeStatus<T extends Board>(known: T | undefined, news: T): T {
-  const entries = [...(known?.entries ?? []), ...news.entries].sort(
-    (a, b) => Date.parse(a.updatedAt) - Date.parse(b.updatedAt),
-  );
-  const latest = new Map(entries.map(entry => [entry.targetId, entry]));
-  return {
-    ...news,
-    updatedAt: entries[entries.length - 1]?.updatedAt ?? null,
-    entries: [...latest.values()],
-  };
+/** Each slope or lift takes its entry from the news, if that has one. */
+export function withEntries<T extends {targetId: string}>(
+  known: T[],
+  news: T[],
+): T[] {
+  const changed = new Set(news.map(({targetId}) => targetId));
+  return [...known.filter(({targetId}) => !changed.has(targetId)), ...news];
 }

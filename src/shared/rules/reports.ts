@@ -93,3 +93,14 @@ export function reportedClosedIds(
       .map(each => each.targetId),
   );
 }
+
+export const MAX_LISTED_REPORTS = 1000;
+
+/** Of a resort's live reports, newest first, the newest and every "closed" one: routes must warn of those. */
+export function listedReports<T extends {condition: Condition}>(
+  newestFirst: T[],
+): T[] {
+  return newestFirst.filter(
+    ({condition}, at) => at < MAX_LISTED_REPORTS || condition === 'closed',
+  );
+}

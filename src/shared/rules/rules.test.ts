@@ -2,7 +2,9 @@ import fc from 'fast-check';
 import {ageOfWrite, clockOffsetMs} from './clocks';
 import {DAY_MS, HOUR_MS, MINUTE_MS} from '../time/durations';
 import {friendPresence} from './friends';
-import {mergeStatus, statusesNow} from './officialStatus';
+import {FeedCursor} from './FeedCursor';
+import {statusesNow} from './officialStatus';
+import {retryWaitMs} from './reconnecting';
 import {isUploadDue, resortAt} from './positionSharing';
 import {confirmedExpiry, newReportLife, reportedClosedIds} from './reports';
 import {hasRoomFor, withoutPoint, withPoint} from './skiRoom';
@@ -89,24 +91,48 @@ it('lets a cached "open" lapse', () => {
   expect(statusesNow(entries, 10)).toEqual({a: 'unknown', b: 'closed'});
 });
 
-it('takes the later status of each lift, whichever news came first', () => {
-  const entry = (targetId, status, at) => ({
-    targetId,
-    status,
-    updatedAt: iso(at),
-  });
-  const morning = {
-    updatedAt: iso(1),
-    entries: [entry('a', 'open', 1), entry('b', 'open', 1)],
-  };
-  const noon = {updatedAt: iso(2), entries: [entry('a', 'closed', 2)]};
-  const merged = {
-    updatedAt: iso(2),
-    entries: [entry('a', 'closed', 2), entry('b', 'open', 1)],
-  };
-  expect(mergeStatus(morning, noon)).toEqual(merged);
-  expect(mergeStatus(noon, morning)).toEqual(merged);
-  expect(mergeStatus(undefined, noon)).toEqual(noon);
+it('takes the later state of each item, whichever news came first', () => {
+  const change = fc.constantFrom('a', 'b', 'c');
+  const histories = fc
+    .array(change, {minLength: 1, maxLength: 12})
+    .map(ids => ids.map((id, after) => ({id, after, revision: after + 1})))
+    .chain(all =>
+      fc.tuple(fc.constant(all), fc.shuffledSubarray([...all, ...all])),
+    );
+  fc.assert(
+    fc.property(histories, ([all, arriving]) => {
+      const cursor = new FeedCursor();
+      const held = {};
+      const latest = news =>
+        Object.fromEntries(news.map(({id, revision}) => [id, revision]));
+      cursor.reset(0);
+      for (const news of arriving) {
+        if (cursor.accept(news.id, news.revision))
+          held[news.id] = news.revision;
+        cursor.advance(news);
+      }
+      expect(held).toEqual(
+        latest(arriving.toSorted((a, b) => a.revision - b.revision)),
+      );
+      // What the server would send for this cursor completes the copy.
+      const missed = all.slice(Number(cursor.since));
+      expect({...held, ...latest(missed)}).toEqual(latest(all));
+    }),
+  );
+});
+
+it('retries within 30 s, and spreads a crowd’s first try', () => {
+  const span = (failures, spreadMs) =>
+    [0, 1].map(chance => retryWaitMs(failures, chance, spreadMs));
+  expect([span(0), span(2), span(50)]).toEqual([
+    [500, 1000],
+    [2000, 4000],
+    [15_000, 30_000],
+  ]);
+  expect([span(0, 25_000), span(50, 1e9)]).toEqual([
+    [500, 25_500],
+    [5000, 30_000],
+  ]);
 });
 
 it('keeps at most ten points and exactly one default per resort through any edits', () => {

@@ -2,6 +2,7 @@
 // connection, kept live by events and the user's own edits, and fetched again after a failure.
 import {createStore, type StoreApi} from 'zustand';
 import {shallow} from 'zustand/shallow';
+import type {Subject} from '../../../shared/contracts/events';
 import {MINUTE_MS, SECOND_MS} from '../../../shared/time/durations';
 import type {Core} from '../core/createCore';
 import type {Realtime} from './realtime';
@@ -23,9 +24,12 @@ export interface Mirror<State> {
   link: StoreApi<{isOffline: boolean}>;
   /** Never rejects. */
   refresh(): Promise<void>;
+  /** For a sign that something was missed. Does nothing if a fetch is under way or owed. */
   refreshUnlessFetching(): void;
+  /** Fetches all of it, for when the copy lacks something that the server has not changed. */
+  reload(): void;
   /** Changes the copy, and any answer that is on its way, which may predate the change. */
-  edit(change: Edit<State>): void;
+  edit(change: Edit<State>, options?: {isOutsideVersion: true}): void;
   /** For a change of subject: answers on their way are ignored, and a new one is fetched. */
   restart(): void;
 }
@@ -34,6 +38,10 @@ export interface MirrorSource<State> {
   store: StoreApi<State>;
   /** Gives the edit that brings the copy up to date, which runs once. Null when there is nothing to ask for. */
   fetch(): Promise<Edit<State>> | null;
+  /** For a `fetch` that asks only for changes: the next one must ask for everything. */
+  forgetProgress?(): void;
+  /** A connection that finds this unchanged fetches nothing. */
+  subject?: Subject;
   /** Guests have this copy too. */
   isPublic?: boolean;
   /** What a sign-out or a restart leaves. Without it the copy stays. */
@@ -56,8 +64,9 @@ export function createMirror<State extends object>(
   core: Core,
   session: Session,
   realtime: Realtime,
-  {store, fetch, isPublic, empty, tidy, stamp}: MirrorSource<State>,
+  source: MirrorSource<State>,
 ): Mirror<State> {
+  const {store, fetch, subject, isPublic, empty, tidy, stamp} = source;
   const {lifecycle} = core.services;
   const link = createStore(() => ({isOffline: false}));
   const retrier = createRetrier(core, () => void refresh());
@@ -65,6 +74,10 @@ export function createMirror<State extends object>(
   let underWay: Edit<State>[][] = [];
   /** When the last answer came, as long as no event can have been missed since. */
   let liveSince: number | null = null;
+  /** The server's version of the subject, while the copy is known to be just that. */
+  let version: string | undefined;
+  let editCount = 0;
+  let hasTried = false;
   const isWanted = (): boolean =>
     isPublic || session.store.getState().user !== null;
   const isConnected = (): boolean => realtime.store.getState().isConnected;
@@ -86,20 +99,26 @@ export function createMirror<State extends object>(
     if (isOffline !== link.getState().isOffline) link.setState({isOffline});
   }
 
-  async function refresh(): Promise<void> {
+  async function fetchAt(announced: string | undefined): Promise<void> {
     const wasConnected = isConnected();
     const fetching = isWanted() && fetch();
     if (!fetching) return;
+    hasTried = true;
     const edits: Edit<State>[] = [];
     underWay.push(edits);
+    const editCountBefore = editCount;
     const answer = await fetching.catch(() => null);
     const place = underWay.indexOf(edits);
     // A later fetch has settled first, or the subject has changed.
     if (place < 0) return;
     underWay = underWay.slice(place + 1);
     if (answer) {
+      const isEdited = editCount !== editCountBefore;
       retrier.rest();
       liveSince = wasConnected && isConnected() ? Date.now() : null;
+      // What an answer shows offline may be undone again with no event to say so.
+      if (liveSince === null) version = undefined;
+      else if (announced !== undefined && !isEdited) version = announced;
       save(answer, stamp?.(Date.now()), ...edits);
     } else {
       stampIfLive();
@@ -109,18 +128,40 @@ export function createMirror<State extends object>(
     markOffline(answer === null);
   }
 
+  function refresh(): Promise<void> {
+    return fetchAt(undefined);
+  }
+
+  function catchUp(versions?: Record<string, string>): void {
+    const announced = subject && versions?.[subject];
+    if (announced === undefined || announced !== version) {
+      version = undefined;
+      return void fetchAt(announced);
+    }
+    retrier.rest();
+    liveSince = Date.now();
+    save(stamp?.(liveSince));
+    markOffline(false);
+  }
+
+  function reload(): void {
+    version = undefined;
+    source.forgetProgress?.();
+    void refresh();
+  }
+
   function restart(): void {
     underWay = [];
     liveSince = null;
     retrier.rest();
     if (empty && !shallow(store.getState(), empty)) store.setState(empty);
     markOffline(false);
-    void refresh();
+    reload();
   }
 
-  if (isPublic) realtime.onConnect(() => void refresh());
+  if (isPublic) realtime.onConnect(() => catchUp());
   else {
-    realtime.on('session:ready', () => void refresh());
+    realtime.on('session:ready', ({versions}) => catchUp(versions));
     session.onSignIn(() => void refresh());
     session.onSignOut(restart);
   }
@@ -128,36 +169,51 @@ export function createMirror<State extends object>(
     if (isConnected) return;
     stampIfLive();
     liveSince = null;
-    if (isUnreachable && isWanted()) markOffline(true);
+    if (!isUnreachable || !isWanted()) return;
+    markOffline(true);
+    // Some networks pass calls but no socket.
+    if (!hasTried) void refresh();
+  });
+  // By a clock that was ahead, `tidy` dropped what had not expired.
+  core.clock.store.subscribe(({offsetMs}, before) => {
+    if (tidy && offsetMs < before.offsetMs - MINUTE_MS) reload();
   });
   lifecycle.onForegroundChange(isForeground => {
     // An app in the background may be ended without notice.
     stampIfLive();
     save();
     if (isForeground) void refresh();
+    else core.stores.saveAll();
   });
   let tickedAt = Date.now();
   setInterval(() => {
-    // The phone slept or its clock was set, and only an answer tells which.
-    const hasJumped = Math.abs(Date.now() - tickedAt) > MINUTE_MS;
+    const passedMs = Date.now() - tickedAt;
     tickedAt = Date.now();
-    if (hasJumped && lifecycle.isForeground()) void refresh();
+    if (passedMs < -MINUTE_MS) reload();
+    // The phone slept or its clock was set, and only an answer tells which.
+    else if (passedMs > MINUTE_MS && lifecycle.isForeground()) void refresh();
     save();
   }, TIDY_EVERY_MS);
 
   // The sign-in may have ended before this was built.
   if (!isWanted()) restart();
   save();
-  void refresh();
 
   return {
     store,
     link,
     refresh,
     restart,
-    refreshUnlessFetching: () => void (underWay.length === 0 && refresh()),
-    edit(change) {
+    reload,
+    refreshUnlessFetching() {
+      if (underWay.length === 0 && !link.getState().isOffline) void refresh();
+    },
+    edit(change, options) {
       if (empty && !isWanted()) return;
+      if (!options?.isOutsideVersion) {
+        version = undefined;
+        editCount += 1;
+      }
       for (const edits of underWay) edits.push(change);
       save(change);
     },

@@ -54,6 +54,7 @@ export function createProfile(
   session.onSignIn(user => edit(adopt(user)));
   const {edit, refresh} = createMirror(core, session, realtime, {
     store: session.store,
+    subject: 'profile',
     fetch: () =>
       renewSignIn()
         .then(() => session.call('getMe', {}))

@@ -1,7 +1,10 @@
 import EventEmitter from 'eventemitter3';
+import * as v from 'valibot';
 import {createStore, type StoreApi} from 'zustand';
 import {
   SERVER_EVENTS,
+  Watching,
+  type AlreadyKnown,
   type ServerEvent,
   type ServerPayload,
 } from '../../../shared/contracts/events';
@@ -28,6 +31,8 @@ export interface Realtime {
   ): Unsubscribe;
   /** Called on each connection, a guest's too: the moment to fetch what was missed. */
   onConnect(listener: () => void): Unsubscribe;
+  /** Names what tells each new connection how much it need not replay. */
+  setKnown(read: () => AlreadyKnown): void;
   /** Dropped while disconnected, and then resolves to null. */
   emit: Link['emit'];
 }
@@ -41,10 +46,16 @@ export function createRealtime(core: Core, session: Session): Realtime {
     core.resorts.store.getState().pkg?.resort.id;
   let link: Link | null = null;
   let heardAt = 0;
+  let spreadMs = 0;
+  let readKnown: (() => AlreadyKnown) | undefined;
 
   function watchResort(): void {
     const id = resortId();
-    if (id !== undefined) void link?.emit('resort:watch', {resortId: id});
+    if (id === undefined) return;
+    void link?.emit('resort:watch', {resortId: id}).then(reply => {
+      if (reply?.ok && v.is(Watching, reply.data))
+        spreadMs = reply.data.spreadMs;
+    });
   }
 
   function disconnect(isUnreachable: boolean): void {
@@ -57,29 +68,33 @@ export function createRealtime(core: Core, session: Session): Realtime {
     disconnect(false);
     const token = session.token();
     if (token === null && resortId() === undefined) return;
-    link = core.services.sockets.open(token, {
-      onOpen() {
-        retrier.rest();
-        heardAt = Date.now();
-        watchResort();
-        store.setState({isConnected: true});
-        events.emit('connect');
+    link = core.services.sockets.open(
+      token,
+      {
+        onOpen() {
+          retrier.rest();
+          heardAt = Date.now();
+          watchResort();
+          store.setState({isConnected: true});
+          events.emit('connect');
+        },
+        onHeartbeat() {
+          // One that waited while the phone slept says nothing of the present.
+          if (Date.now() - heardAt > LONGEST_SILENCE_MS) startAfresh();
+          else heardAt = Date.now();
+        },
+        onEvent(event, payload) {
+          const checked = parseKnown(SERVER_EVENTS[event], payload);
+          if (checked.success) events.emit(event, checked.output);
+        },
+        onClose(refusal) {
+          disconnect(!store.getState().isConnected);
+          retrier.later(spreadMs);
+          if (refusal === 'unauthorized') session.refuse(token);
+        },
       },
-      onHeartbeat() {
-        // One that waited while the phone slept says nothing of the present.
-        if (Date.now() - heardAt > LONGEST_SILENCE_MS) startAfresh();
-        else heardAt = Date.now();
-      },
-      onEvent(event, payload) {
-        const checked = parseKnown(SERVER_EVENTS[event], payload);
-        if (checked.success) events.emit(event, checked.output);
-      },
-      onClose(refusal) {
-        disconnect(!store.getState().isConnected);
-        retrier.later();
-        if (refusal === 'unauthorized') session.refuse(token);
-      },
-    });
+      readKnown?.(),
+    );
   }
 
   function startAfresh(): void {
@@ -112,6 +127,7 @@ export function createRealtime(core: Core, session: Session): Realtime {
   return {
     store,
     heardAt: () => heardAt,
+    setKnown: read => void (readKnown = read),
     on: listen,
     onConnect: listener => listen('connect', listener),
     emit: async (event, payload) => link?.emit(event, payload) ?? null,

@@ -1,12 +1,9 @@
-import {SECOND_MS} from '../../../shared/time/durations';
+import {LONGEST_WAIT_MS, retryWaitMs} from '../../../shared/rules/reconnecting';
 import type {Core} from '../core/createCore';
 
-const FIRST_WAIT_MS = SECOND_MS;
-const LONGEST_WAIT_MS = 30 * SECOND_MS;
-
 export interface Retrier {
-  /** Asks for another try. Each wait is about twice the one before. */
-  later(): void;
+  /** Asks for another try. See `retryWaitMs`. */
+  later(spreadMs?: number): void;
   /** No try is owed any more, and the next wait is short again. */
   rest(): void;
 }
@@ -40,11 +37,9 @@ export function createRetrier(
   });
 
   return {
-    later() {
+    later(spreadMs) {
       if (dueAt !== null) return;
-      const limit = Math.min(LONGEST_WAIT_MS, FIRST_WAIT_MS * 2 ** failures);
-      // Chance spreads out a whole resort's phones after the server restarts.
-      const waitMs = (limit * (1 + Math.random())) / 2;
+      const waitMs = retryWaitMs(failures, Math.random(), spreadMs);
       failures += 1;
       dueAt = Date.now() + waitMs;
       timer = setTimeout(retryIfOwed, waitMs);

@@ -1,5 +1,6 @@
 import * as v from 'valibot';
 import {createStore, type StoreApi} from 'zustand';
+import {MINUTE_MS} from '../../../shared/time/durations';
 import type {KeyValueStorage} from '../../services/types';
 
 interface StoreDeclaration<State> {
@@ -9,6 +10,8 @@ interface StoreDeclaration<State> {
   schema: v.GenericSchema<unknown, State>;
   initial: State;
   migrate?: (state: unknown, fromVersion: number) => unknown;
+  /** A large copy of the server's data, which is saved once a minute at most, and on `saveAll`. */
+  isCostlyCopy?: (state: State) => boolean;
 }
 
 export interface DeviceStores {
@@ -16,6 +19,8 @@ export interface DeviceStores {
   open<State extends object>(
     declaration: StoreDeclaration<State>,
   ): StoreApi<State>;
+  /** Saves what is waiting to be saved. */
+  saveAll(): void;
   /** The present state of every store, by key. */
   contents(): Record<string, object>;
   /** Returns these stores to their initial state and leaves nothing of them on the device, but for any members that `keptOf` names. */
@@ -48,6 +53,7 @@ export function createDeviceStores(storage: KeyValueStorage): DeviceStores {
     string,
     {read: () => object; reset: (kept: string[]) => void}
   >();
+  const unsaved = new Map<string, () => void>();
 
   return {
     open(declaration) {
@@ -60,9 +66,20 @@ export function createDeviceStores(storage: KeyValueStorage): DeviceStores {
         storage.set(setAsideKey(key), saved);
 
       const store = createStore(() => restored ?? initial);
-      store.subscribe(state =>
-        storage.set(key, JSON.stringify({version, state})),
-      );
+      let savedAt = -Infinity;
+      let timer: ReturnType<typeof setTimeout> | undefined;
+      function save(): void {
+        clearTimeout(timer);
+        unsaved.delete(key);
+        savedAt = Date.now();
+        storage.set(key, JSON.stringify({version, state: store.getState()}));
+      }
+      store.subscribe(state => {
+        const waitMs = MINUTE_MS - Math.abs(Date.now() - savedAt);
+        if (waitMs <= 0 || !declaration.isCostlyCopy?.(state)) return save();
+        if (!unsaved.has(key)) timer = setTimeout(save, waitMs);
+        unsaved.set(key, save);
+      });
       opened.set(key, {
         read: store.getState,
         reset(kept) {
@@ -73,6 +90,7 @@ export function createDeviceStores(storage: KeyValueStorage): DeviceStores {
       });
       return store;
     },
+    saveAll: () => unsaved.forEach(save => save()),
     contents: () =>
       Object.fromEntries([...opened].map(([key, {read}]) => [key, read()])),
     erase(keys, keptOf = () => []) {

@@ -1,8 +1,8 @@
 import * as v from 'valibot';
 import {createStore, type StoreApi} from 'zustand';
-import type {ResortStatus} from '../../../shared/contracts/resorts';
 import type {HoursById, StatusById} from '../../../shared/resort/model';
-import {mergeStatus, statusesNow} from '../../../shared/rules/officialStatus';
+import {FeedCursor} from '../../../shared/rules/FeedCursor';
+import {statusesNow, withEntries} from '../../../shared/rules/officialStatus';
 import type {Account} from '../account/createAccount';
 import type {Edit} from '../account/mirror';
 import type {Core} from '../core/createCore';
@@ -91,32 +91,52 @@ export function createStatuses(
     };
   }
 
-  const {edit, restart} = account.mirror<Cache>({
+  const cursor = new FeedCursor();
+  const {edit, restart, refreshUnlessFetching} = account.mirror<Cache>({
     store: cache,
     isPublic: true,
     fetch() {
       const id = openId();
       if (id === undefined) return null;
+      const since = cache.getState().byResort[id] && cursor.since;
       return api
-        .call('getStatus', {params: {id}})
-        .then(status => onBoard(() => ({...status, checkedAt: clock.now()})));
+        .call('getStatusChanges', {params: {id}, query: {since}})
+        .then(({revision, isWhole, entries, ...status}) =>
+          onBoard(known => {
+            cursor.reset(revision);
+            const held = isWhole ? [] : (known?.entries ?? []);
+            return {
+              ...status,
+              entries: withEntries(held, entries),
+              checkedAt: clock.now(),
+            };
+          }),
+        );
     },
+    forgetProgress: () => cursor.reset(),
     stamp(at) {
       const checkedAt = at + clock.store.getState().offsetMs;
       return onBoard(known => known && {...known, checkedAt});
     },
   });
 
-  account.realtime.on('status:changed', news => {
+  account.realtime.on('status:changed', ({revision, after, ...news}) => {
     if (news.resortId !== openId()) return;
     edit(
-      onBoard(known =>
-        mergeStatus(known, {
-          checkedAt: known?.checkedAt ?? clock.now(),
+      onBoard(known => {
+        const entries = news.entries.filter(({targetId}) =>
+          cursor.accept(targetId, revision),
+        );
+        cursor.advance({revision, after});
+        if (entries.length === 0) return undefined;
+        return {
           ...news,
-        }),
-      ),
+          entries: withEntries(known?.entries ?? [], entries),
+          checkedAt: known?.checkedAt ?? clock.now(),
+        };
+      }),
     );
+    if (!cursor.advance({revision, after})) refreshUnlessFetching();
   });
   resorts.store.subscribe(({pkg}, before) => {
     if (pkg === before.pkg) return;

@@ -15,7 +15,7 @@ type Item = DeparturePoint | Itinerary;
 type Save<T> = T & {changed: Changed<T>};
 
 interface Declaration<T extends Item> {
-  key: string;
+  key: 'skiRoom' | 'itineraries';
   schema: v.GenericSchema<unknown, T>;
   list: () => Promise<{items: T[]; deletedIds: string[]}>;
   save: 'saveDeparturePoint' | 'saveItinerary';
@@ -106,7 +106,7 @@ export function createSyncedList<T extends Item>(
     };
   }
 
-  const {edit, refresh} = account.mirror({store, fetch});
+  const {edit, refresh} = account.mirror({store, fetch, subject: key});
   const drop = (id: string): void =>
     edit(({items}) => ({
       items: tidy(

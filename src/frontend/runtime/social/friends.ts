@@ -5,6 +5,7 @@ import type {
   Position,
   SentRequest,
 } from '../../../shared/contracts/friends';
+import {positionsSum} from '../../../shared/contracts/events';
 import {friendPresence} from '../../../shared/rules/friends';
 import type {Account} from '../account/createAccount';
 import {keepOnly, type Mirror} from '../account/mirror';
@@ -112,6 +113,7 @@ export function createFriends(needs: Core & {account: Account}): Friends {
   const {link, refresh, refreshUnlessFetching, edit} =
     account.mirror<FriendsState>({
       store,
+      subject: 'friends',
       empty: NOBODY,
       fetch: () =>
         account
@@ -125,6 +127,9 @@ export function createFriends(needs: Core & {account: Account}): Friends {
     });
   const forget = (userId: string): void => edit(without(userId));
 
+  realtime.setKnown(() => ({
+    positionsSum: positionsSum(store.getState().friends),
+  }));
   realtime.on('friend:changed', friend => edit(withFriend(friend)));
   realtime.on('friend:gone', ({userId}) => edit(without(userId)));
   realtime.on('friend:request', request =>
@@ -138,7 +143,7 @@ export function createFriends(needs: Core & {account: Account}): Friends {
     })),
   );
   realtime.on('friend:position', position => {
-    edit(withPosition(position));
+    edit(withPosition(position), {isOutsideVersion: true});
     // It may have overtaken the news of a friendship.
     if (
       !store.getState().friends.some(({userId}) => userId === position.userId)

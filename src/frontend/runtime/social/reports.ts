@@ -1,17 +1,14 @@
 import {defineMessages} from 'react-intl';
 import * as v from 'valibot';
 import {ERRORS} from '../../../shared/contracts/errors';
-import type {
-  FeedReport,
-  NewReport,
-  Report,
-} from '../../../shared/contracts/reports';
+import type {NewReport, Report} from '../../../shared/contracts/reports';
 import {isReportLive, REPORT_INTERVAL_MS} from '../../../shared/rules/reports';
 import {ApiFailure} from '../../services/api/ApiFailure';
 import type {Account} from '../account/createAccount';
 import {keepOnly, type Mirror} from '../account/mirror';
 import type {Core} from '../core/createCore';
 import {StoredReport} from '../core/storedRecords';
+import {createReportFeed} from './reportFeed';
 import {unsentRemovals} from './unsentRemovals';
 
 const m = defineMessages({
@@ -50,60 +47,41 @@ const dropping =
     reports: keepOnly(reports, each => !isDropped(each)),
   });
 
-/** An event does not say how this user voted, so what is known of that stays. */
-const withReport =
-  (report: Report) =>
-  ({reports}: ReportsState) => ({
-    reports: reports.some(({id}) => id === report.id)
-      ? reports.map(each =>
-          each.id === report.id ? {...each, ...report} : each,
-        )
-      : [{confirmedByMe: false, flaggedByMe: false, ...report}, ...reports],
-  });
-
-/** An event may have overtaken the answer to a vote, so nothing that it says is undone. */
-const withVote =
-  (answer: FeedReport) =>
-  ({reports}: ReportsState) => ({
-    reports: reports.map(each => {
-      if (each.id !== answer.id) return each;
-      const {confirmedByMe, flaggedByMe} = answer;
-      const newer = each.confirmations > answer.confirmations ? each : answer;
-      return {...newer, confirmedByMe, flaggedByMe};
-    }),
-  });
-
 /** The live reports of the open resort, and of no other: a copy that is not kept up would keep erased ones. */
 export function createReports(needs: Core & {account: Account}): Reports {
   const {account, clock, stores, resorts, notices, language, services} = needs;
   const {outbox, realtime} = account;
   const openId = (): string | null => resorts.library.getState().currentId;
-  const {store, link, refresh, edit, restart} = account.mirror<ReportsState>({
-    store: stores.open({
-      key: 'reports',
-      version: 1,
-      schema: ReportsSchema,
-      initial: NONE,
-    }),
-    empty: NONE,
-    fetch() {
-      const id = openId();
-      if (id === null) return null;
-      return account
-        .call('listReports', {params: {id}})
-        .then(reports => () => ({reports}));
-    },
-    stamp: updatedAt => () => ({updatedAt}),
-    tidy(state) {
-      const blocked = unsentRemovals(outbox, 'block');
-      return dropping(
-        report =>
-          report.resortId !== openId() ||
-          !isReportLive(report, clock.now()) ||
-          blocked.includes(report.authorId),
-      )(state);
-    },
-  });
+  const feed = createReportFeed();
+  const {store, link, refresh, refreshUnlessFetching, reload, edit, restart} =
+    account.mirror<ReportsState>({
+      store: stores.open({
+        key: 'reports',
+        version: 1,
+        schema: ReportsSchema,
+        initial: NONE,
+        isCostlyCopy: ({reports}) => reports.length > 20,
+      }),
+      empty: NONE,
+      fetch() {
+        const id = openId();
+        if (id === null) return null;
+        return account
+          .call('listReportChanges', {params: {id}, query: feed.query()})
+          .then(feed.withAnswer);
+      },
+      forgetProgress: feed.forgetProgress,
+      stamp: updatedAt => () => ({updatedAt}),
+      tidy(state) {
+        const blocked = unsentRemovals(outbox, 'block');
+        return dropping(
+          report =>
+            report.resortId !== openId() ||
+            !isReportLive(report, clock.now()) ||
+            blocked.includes(report.authorId),
+        )(state);
+      },
+    });
   const forgetAuthor = (userId: string): void =>
     edit(dropping(({authorId}) => authorId === userId));
   /** The posts whose form is still open, and will show a refusal itself. */
@@ -112,13 +90,20 @@ export function createReports(needs: Core & {account: Account}): Reports {
   resorts.library.subscribe(({currentId}, before) => {
     if (currentId !== before.currentId) restart();
   });
-  realtime.on('report:changed', report => edit(withReport(report)));
-  realtime.on('report:gone', ({ids}) =>
-    edit(dropping(({id}) => ids.includes(id))),
+  for (const name of ['report:changed', 'report:gone'] as const) {
+    realtime.on(name, event => {
+      if (event.resortId !== openId()) return;
+      edit(feed.withEvent(event));
+      if (feed.hasMissed(event)) refreshUnlessFetching();
+    });
+  }
+  realtime.on(
+    'me:changed',
+    ({subject}) => subject === 'blocks' && void refresh(),
   );
 
   outbox.onOutcome('postReport', ({answer}, {input}) => {
-    if (answer) edit(withReport(answer));
+    if (answer) edit(feed.withWritten(answer));
     else if (!watched.has(input.body.clientId))
       notices.show(
         language.store.getState().intl.formatMessage(m.refusedLate),
@@ -127,7 +112,7 @@ export function createReports(needs: Core & {account: Account}): Reports {
   });
   for (const write of ['confirmReport', 'flagReport'] as const) {
     outbox.onOutcome(write, ({answer, refusal}, entry) => {
-      if (answer) return edit(withVote(answer));
+      if (answer) return edit(feed.withWritten(answer));
       if (refusal !== 'not_found' && refusal !== 'report_expired') return;
       edit(dropping(({id}) => id === entry.input.params.id));
       // The report has gone, which is all that a flag asks.
@@ -136,9 +121,9 @@ export function createReports(needs: Core & {account: Account}): Reports {
   }
   outbox.onOutcome('block', ({refusal}, {input}) => {
     if (refusal === null) forgetAuthor(input.params.userId);
-    else void refresh();
+    else reload();
   });
-  outbox.onOutcome('unblock', () => void refresh());
+  outbox.onOutcome('unblock', reload);
 
   /** Spares someone with no signal a refusal that would come much later. */
   function isKnownToBeTooSoon(resortId: string, targetId: string): boolean {

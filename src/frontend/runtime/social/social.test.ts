@@ -397,9 +397,9 @@ describe('every mirror', () => {
 
   test.each([
     'getMe',
-    'getStatus',
+    'getStatusChanges',
     'listFriends',
-    'listReports',
+    'listReportChanges',
     'listSosAlerts',
     'listDeparturePoints',
     'listItineraries',

@@ -98,6 +98,7 @@ export function createFriendAlerts(
 
   const {edit} = account.mirror<typeof NONE>({
     store,
+    subject: 'sos',
     empty: NONE,
     fetch: () =>
       account.call('listSosAlerts', {}).then(listed => ({alerts}) => ({

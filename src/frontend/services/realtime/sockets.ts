@@ -21,7 +21,7 @@ const Reply = v.variant('ok', [
 
 export function createSockets(serverUrl: string): Sockets {
   return {
-    open(token, listener) {
+    open(token, listener, known) {
       // Socket.IO's own reconnection waits on timers, which Android pauses in the background.
       const manager = new Manager(serverUrl, {
         transports: ['websocket'],
@@ -29,7 +29,8 @@ export function createSockets(serverUrl: string): Sockets {
         timeout: TIMEOUT_MS,
       });
       const status = manager.socket(STATUS_NAMESPACE);
-      const user = token === null ? null : manager.socket('/', {auth: {token}});
+      const user =
+        token === null ? null : manager.socket('/', {auth: {token, known}});
       const channels = user ? [status, user] : [status];
 
       function close(): void {

@@ -1,6 +1,7 @@
 import type {ErrorCode} from '../../../shared/contracts/errors';
 import type {
   Acknowledgement,
+  AlreadyKnown,
   ClientEvent,
   ClientPayload,
   ServerEvent,
@@ -29,5 +30,9 @@ export interface Link {
 
 export interface Sockets {
   /** Without a token, the link carries only the status of slopes and lifts. */
-  open(token: string | null, listener: LinkListener): Link;
+  open(
+    token: string | null,
+    listener: LinkListener,
+    known?: AlreadyKnown,
+  ): Link;
 }
