@@ -6,6 +6,7 @@ import {
   useCallback,
   useContext,
   useEffect,
+  useState,
   type ReactElement,
   type ReactNode,
 } from 'react';
@@ -27,6 +28,9 @@ export const InsideSheet = createContext(false);
 
 /** Hears how much of the screen's bottom the open sheet covers, which is 0 once it has closed. */
 export const SheetCover = createContext<(height: number) => void>(() => {});
+
+/** What a sheet over the map leaves in sight, however large the text. It scrolls instead. */
+const LEAST_MAP_HEIGHT = 190;
 
 interface Props {
   title: string;
@@ -52,6 +56,15 @@ export function Sheet({
   const isTab = useContext(BottomTabBarHeightContext) !== undefined;
   useCovering(!passThrough);
   const reportCover = useContext(SheetCover);
+  const topInset = insets.top + size.header;
+  const [room, setRoom] = useState(0);
+  const [contentHeight, setContentHeight] = useState(0);
+  const maxHeight =
+    passThrough && room > 0
+      ? Math.max(room - topInset - LEAST_MAP_HEIGHT, room / 2)
+      : undefined;
+  const cover = Math.min(contentHeight, maxHeight ?? Infinity);
+  useEffect(() => reportCover(cover), [reportCover, cover]);
   useEffect(() => () => reportCover(0), [reportCover]);
   useFocusEffect(
     useCallback(() => lifecycle.takeBackButton(onClose), [lifecycle, onClose]),
@@ -61,6 +74,7 @@ export function Sheet({
     <View
       accessibilityViewIsModal={!passThrough}
       onAccessibilityEscape={onClose}
+      onLayout={({nativeEvent}) => setRoom(nativeEvent.layout.height)}
       style={styles.layer}>
       {!passThrough && (
         <Pressable
@@ -76,7 +90,8 @@ export function Sheet({
         accessibilityLabel={null}
         enablePanDownToClose
         keyboardBlurBehavior="restore"
-        topInset={insets.top + size.header}
+        topInset={topInset}
+        maxDynamicContentSize={maxHeight}
         handleComponent={null}
         backgroundComponent={SheetBackground}
         onClose={onClose}>
@@ -84,7 +99,9 @@ export function Sheet({
           <View
             role="dialog"
             aria-label={title}
-            onLayout={({nativeEvent}) => reportCover(nativeEvent.layout.height)}
+            onLayout={({nativeEvent}) =>
+              setContentHeight(nativeEvent.layout.height)
+            }
             style={[styles.content, !isTab && {marginBottom: insets.bottom}]}>
             <View style={styles.grip} />
             <View style={styles.heading}>

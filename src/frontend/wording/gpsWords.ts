@@ -2,8 +2,10 @@ import {defineMessages, type IntlShape} from 'react-intl';
 import {distanceToBboxM} from '../../shared/geo/bbox';
 import type {Fix} from '../../shared/geo/types';
 import type {ResortPackage} from '../../shared/resort/model';
+import {MINUTE_MS} from '../../shared/time/durations';
 import type {GpsState} from '../lib/gpsStates';
 import {formatAge, formatDistance} from './format';
+import {resortName} from './resortWords';
 import {whereText} from './whereWords';
 
 const m = defineMessages({
@@ -36,8 +38,12 @@ export function gpsHeadline(
 ): string {
   if (state === 'good' || state === 'pretend')
     return fix ? whereText(intl, pkg, fix, 'skier') : '';
+  // "Last known position, just now" would contradict itself.
+  if (state === 'old' && fix && now - fix.at < MINUTE_MS) {
+    return intl.formatMessage(headlines.searching);
+  }
   return intl.formatMessage(headlines[state], {
-    resort: pkg.resort.name,
+    resort: resortName(intl, pkg.resort),
     age: fix && formatAge(intl, now - fix.at),
     distance:
       fix && formatDistance(intl, distanceToBboxM(pkg.resort.bbox, fix)),

@@ -1,5 +1,5 @@
 import {useQuery} from '@tanstack/react-query';
-import {useMemo} from 'react';
+import {useCallback, useMemo} from 'react';
 import {useStore} from 'zustand';
 import type {Resort} from '../../../shared/contracts/resorts';
 import {CATALOGUE} from '../../../shared/resort/catalogue';
@@ -13,13 +13,15 @@ interface ResortList {
 }
 
 /** The fixed list, completed by what is on the phone and what the server offers. */
-export function useResortList(): ResortList {
+export function useResortList(refreshEveryMs?: number): ResortList {
   const {services, resorts: library} = useRuntime();
   const downloaded = useStore(library.library, state => state.downloaded);
   const {data, isError, refetch} = useQuery({
     queryKey: ['resorts'],
     queryFn: () => services.api.call('listResorts', {}),
+    refetchInterval: refreshEveryMs,
   });
+  const refresh = useCallback(async () => (await refetch()).data, [refetch]);
 
   const resorts = useMemo(() => {
     const listed = CATALOGUE.map(info => ({
@@ -34,6 +36,6 @@ export function useResortList(): ResortList {
   return {
     resorts,
     state: isError ? 'offline' : data ? 'known' : 'loading',
-    refresh: async () => (await refetch()).data,
+    refresh,
   };
 }

@@ -38,13 +38,28 @@ export interface Resorts {
   restored: Promise<void>;
   /** Opens a resort, downloading it first if need be. A failure shows in `problems`. */
   open(resort: Resort): Promise<boolean>;
+  /** The skier has moved on: a download that `open` began is stored when it ends, but not opened. */
+  keepCurrent(): void;
   /** Downloads the server's package, and replaces the old one only once it is verified. */
-  update(resort: Resort): Promise<void>;
+  update(resort: Resort): Promise<boolean>;
+  /** Ends a download, leaving what was stored before it. */
+  cancel(resortId: string): void;
   remove(resortId: string): Promise<void>;
 }
 
 const fileOf = ({id, package: file}: Resort): string =>
   `${id}-${file?.sha256}.skp`;
+
+export function isOutdated(
+  stored: Resort | undefined,
+  offered: Resort,
+): boolean {
+  return Boolean(
+    stored &&
+    offered.package &&
+    stored.package?.sha256 !== offered.package.sha256,
+  );
+}
 
 function problemOf(error: unknown): PackageProblem {
   if (error instanceof ApiFailure) return 'offline';
@@ -69,6 +84,10 @@ export function createResorts(
     problems: {},
   }));
   let wantedId: string | null = null;
+  const downloads = new Map<
+    string,
+    {control: AbortController; done: Promise<ResortPackage | null>}
+  >();
 
   const setProgress = (id: string, share?: number): void =>
     store.setState(({progress}) => ({progress: {...progress, [id]: share}}));
@@ -85,7 +104,14 @@ export function createResorts(
     return decodePackage(bytes);
   }
 
+  function cancel(id: string): void {
+    downloads.get(id)?.control.abort();
+    downloads.delete(id);
+    setProgress(id, undefined);
+  }
+
   async function remove(id: string): Promise<void> {
+    cancel(id);
     const {currentId, downloaded} = library.getState();
     const {[id]: removed, ...kept} = downloaded;
     library.setState({downloaded: kept});
@@ -108,29 +134,56 @@ export function createResorts(
     }
   }
 
-  async function download(resort: Resort): Promise<ResortPackage> {
+  /** Null once cancelled, whichever step it had reached. */
+  async function fetchAndStore(
+    resort: Resort,
+    signal: AbortSignal,
+  ): Promise<ResortPackage | null> {
     const {id} = resort;
-    setProgress(id, 0);
-    try {
-      const bytes = await api.downloadPackage(resort, received =>
-        setProgress(id, received / (resort.package?.sizeBytes ?? received)),
-      );
-      const pkg = await verify(bytes, resort);
-      await packageFiles.write(fileOf(resort), bytes);
-      const {downloaded} = library.getState();
-      library.setState({downloaded: {...downloaded, [id]: resort}});
-      const old = downloaded[id];
-      if (old && fileOf(old) !== fileOf(resort))
-        await packageFiles.remove(fileOf(old));
-      return pkg;
-    } finally {
-      setProgress(id, undefined);
+    const showProgress = (received: number): void => {
+      if (signal.aborted) return;
+      setProgress(id, received / (resort.package?.sizeBytes ?? received));
+    };
+    const bytes = await api.downloadPackage(resort, showProgress, signal);
+    const pkg = await verify(bytes, resort);
+    if (signal.aborted) return null;
+    await packageFiles.write(fileOf(resort), bytes);
+
+    const {downloaded} = library.getState();
+    const old = downloaded[id];
+    const isOtherFile = !old || fileOf(old) !== fileOf(resort);
+    if (signal.aborted) {
+      // A second try may be writing the same file.
+      if (isOtherFile && !downloads.has(id))
+        await packageFiles.remove(fileOf(resort));
+      return null;
     }
+    library.setState({downloaded: {...downloaded, [id]: resort}});
+    downloads.delete(id);
+    setProgress(id, undefined);
+    if (old && isOtherFile) await packageFiles.remove(fileOf(old));
+    return pkg;
+  }
+
+  /** A second call joins the download that is under way. */
+  function download(resort: Resort): Promise<ResortPackage | null> {
+    const {id} = resort;
+    const underWay = downloads.get(id);
+    if (underWay) return underWay.done;
+    const control = new AbortController();
+    setProgress(id, 0);
+    const done = fetchAndStore(resort, control.signal).catch(error => {
+      if (control.signal.aborted) return null;
+      cancel(id);
+      throw error;
+    });
+    downloads.set(id, {control, done});
+    return done;
   }
 
   async function attempt(
     id: string,
-    load: () => Promise<ResortPackage>,
+    load: () => Promise<ResortPackage | null>,
   ): Promise<ResortPackage | null> {
     setProblem(id, undefined);
     try {
@@ -168,11 +221,14 @@ export function createResorts(
     store,
     restored: restore(),
     open,
+    keepCurrent: () => void (wantedId = null),
+    cancel,
     remove,
     async update(resort) {
       const pkg = await attempt(resort.id, () => download(resort));
       if (pkg && library.getState().currentId === resort.id)
         store.setState({pkg});
+      return pkg !== null;
     },
   };
 }

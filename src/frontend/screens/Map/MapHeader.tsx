@@ -15,6 +15,7 @@ import {ResumeBar} from '../../sharedComponents/guidance/ResumeBar';
 import {GpsAdvice} from '../../sharedComponents/gps/GpsAdvice';
 import {GpsPill} from './GpsPill';
 import {StaleStatus} from './StaleStatus';
+import {UpdateOffer} from './UpdateOffer';
 import {useGps} from '../../hooks/useGps';
 
 const m = defineMessages({
@@ -55,6 +56,7 @@ function FocusChip(): ReactElement | null {
 
 interface Props {
   tools: ReactNode;
+  hasRoomForAdvice: boolean;
   onDetails: () => void;
   onPretend: () => void;
   /** Hears the height of the cards that cover the map's whole width. */
@@ -64,6 +66,7 @@ interface Props {
 /** What lies under the resort's name: the position, guidance under way, a filter, and the tools beside them. */
 export function MapHeader({
   tools,
+  hasRoomForAdvice,
   onDetails,
   onPretend,
   onCover,
@@ -72,7 +75,10 @@ export function MapHeader({
   const gps = useGps();
   const [dismissed, setDismissed] = useState<GpsState | null>(null);
   const hasCard =
-    gps.isKnown && CARD_STATES.includes(gps.state) && gps.state !== dismissed;
+    hasRoomForAdvice &&
+    gps.isKnown &&
+    CARD_STATES.includes(gps.state) &&
+    gps.state !== dismissed;
   return (
     <>
       <View
@@ -104,6 +110,7 @@ export function MapHeader({
           {gps.isKnown && !hasCard && <GpsPill gps={gps} onPress={onDetails} />}
           <StaleStatus />
           <FocusChip />
+          <UpdateOffer />
         </View>
         {tools}
       </View>

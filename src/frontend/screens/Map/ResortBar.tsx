@@ -4,6 +4,7 @@ import {defineMessages, useIntl} from 'react-intl';
 import {StyleSheet, View} from 'react-native';
 import {useResort} from '../../hooks/useResort';
 import {colours, radius, shadows, size, space} from '../../lib/theme';
+import {resortName} from '../../wording/resortWords';
 import {Icon} from '../../sharedComponents/Icon';
 import {GlyphButton} from '../../sharedComponents/GlyphButton';
 import {Tappable} from '../../sharedComponents/Tappable';
@@ -18,9 +19,10 @@ const LONG_NAME = 17;
 
 /** The resort's name, which opens the picker, and the way into search. */
 export function ResortBar(): ReactElement {
-  const {formatMessage} = useIntl();
+  const intl = useIntl();
+  const {formatMessage} = intl;
   const navigation = useNavigation();
-  const {name} = useResort().resort;
+  const name = resortName(intl, useResort().resort);
   return (
     <View style={styles.bar}>
       <Tappable

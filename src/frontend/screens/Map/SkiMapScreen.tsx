@@ -8,6 +8,7 @@ import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {useStore} from 'zustand';
 import type {LatLng} from '../../../shared/geo/types';
 import {useRuntime} from '../../contexts/RuntimeContext';
+import {useIsLargeText} from '../../hooks/useIsLargeText';
 import {useResort} from '../../hooks/useResort';
 import {useStableCallback} from '../../hooks/useStableCallback';
 import {useTiedPlaces} from '../../hooks/useTiedPlaces';
@@ -30,8 +31,8 @@ const m = defineMessages({
   chosenPoint: {id: 'map.chosenPoint', defaultMessage: 'Chosen point'},
 });
 
-/** The resort's name, the tools and the buttons, one above the other. Under a tall card the tools give way. */
-const ROOM_FOR_TOOLS = 390;
+/** A map lower than this has no room for a card of advice. The position's pill opens the same advice. */
+const ROOM_FOR_ADVICE = 660;
 
 /** The skier steers this map, so a new route must not move it. */
 const OWN_FRAMING: LatLng[] = [];
@@ -45,6 +46,7 @@ function HomeMap({navigation, route}: TabProps<'Map'>): ReactElement {
   const {formatMessage} = useIntl();
   const pkg = useResort();
   const insets = useSafeAreaInsets();
+  const isLargeText = useIsLargeText();
   const isFocused = useIsFocused();
   const onlyCategory = useStore(
     useRuntime().map.focus,
@@ -122,7 +124,8 @@ function HomeMap({navigation, route}: TabProps<'Map'>): ReactElement {
   // The layers lie over a dimmed map, which may stay as it is.
   const isBesideSheet =
     topic !== null && topic.kind !== 'layers' && sheetHeight > 0;
-  const hasRoomForTools = height - insets.top - cardsHeight >= ROOM_FOR_TOOLS;
+  const hasRoomForAdvice =
+    height - insets.top >= ROOM_FOR_ADVICE && !isLargeText;
   const top = insets.top + size.header + (isBesideSheet ? 0 : cardsHeight);
   return (
     <View
@@ -156,14 +159,13 @@ function HomeMap({navigation, route}: TabProps<'Map'>): ReactElement {
           <ResortBar />
           <View style={[styles.passive, isBesideSheet && styles.hidden]}>
             <MapHeader
+              hasRoomForAdvice={hasRoomForAdvice}
               tools={
-                hasRoomForTools && (
-                  <MapTools
-                    rig={rig}
-                    onLayers={() => setTopic({kind: 'layers'})}
-                    onTurn={() => follow === 'heading' && setFollow('position')}
-                  />
-                )
+                <MapTools
+                  rig={rig}
+                  onLayers={() => setTopic({kind: 'layers'})}
+                  onTurn={() => follow === 'heading' && setFollow('position')}
+                />
               }
               onDetails={() => setTopic({kind: 'gps'})}
               onPretend={followPretence}

@@ -4,6 +4,9 @@ import {defineMessages, useIntl} from 'react-intl';
 import {FlatList, StyleSheet, View} from 'react-native';
 import {bboxContains} from '../../../shared/geo/bbox';
 import {distanceM} from '../../../shared/geo/measure';
+import type {Lift, Slope} from '../../../shared/resort/model';
+import {pisteOf} from '../../../shared/resort/pistes';
+import {statusOf} from '../../../shared/resort/status';
 import {
   lengthOf,
   spotOf,
@@ -12,9 +15,12 @@ import {
 import {useRuntime} from '../../contexts/RuntimeContext';
 import {useFeatureSearch} from '../../hooks/useFeatureSearch';
 import {useResort} from '../../hooks/useResort';
+import {useStatuses} from '../../hooks/useStatuses';
 import {common} from '../../wording/commonMessages';
 import {featureEnd, featureKind} from '../../wording/featureWords';
 import {formatDistance, formatMetres} from '../../wording/format';
+import {resortName} from '../../wording/resortWords';
+import {statusNames} from '../../wording/skiWords';
 import {space} from '../../lib/theme';
 import type {StackProps} from '../../Navigation/params';
 import {EmptyState} from '../../sharedComponents/EmptyState';
@@ -37,6 +43,7 @@ const m = defineMessages({
   },
   length: {id: 'mapSearch.length', defaultMessage: '{length} long'},
   height: {id: 'mapSearch.height', defaultMessage: 'at {height}'},
+  partlyClosed: {id: 'mapSearch.partlyClosed', defaultMessage: 'Partly closed'},
   nothing: {id: 'mapSearch.nothing', defaultMessage: 'Nothing matches'},
   nothingText: {
     id: 'mapSearch.nothingText',
@@ -54,6 +61,26 @@ export function MapSearchScreen({
   const [query, setQuery] = useState('');
   const results = useFeatureSearch(query);
 
+  const {statusById} = useStatuses();
+
+  function closureOf(found: Found): string | false {
+    const pieces: (Lift | Slope)[] =
+      found.kind === 'lift'
+        ? [found.lift]
+        : found.kind === 'slope'
+          ? pisteOf(pkg, found.slope.id)!.slopes
+          : [];
+    const closed = pieces.filter(
+      piece => statusOf(piece, statusById) === 'closed',
+    );
+    return (
+      closed.length > 0 &&
+      formatMessage(
+        closed.length < pieces.length ? m.partlyClosed : statusNames.closed,
+      )
+    );
+  }
+
   function renderResult({item: feature}: {item: Found}): ReactElement {
     const show = featureEnd(intl, pkg, feature);
     const {fix} = position.store.getState();
@@ -64,6 +91,7 @@ export function MapSearchScreen({
     );
     // These tell namesakes apart.
     const facts = [
+      closureOf(feature),
       featureKind(intl, feature),
       lengthM
         ? formatMessage(m.length, {length: formatDistance(intl, lengthM)})
@@ -105,13 +133,14 @@ export function MapSearchScreen({
       <FlatList
         tabIndex={0}
         data={results}
+        extraData={statusById}
         renderItem={renderResult}
         keyboardShouldPersistTaps="handled"
         keyboardDismissMode="on-drag"
         ListEmptyComponent={
           <EmptyState
             icon="map-search-outline"
-            title={formatMessage(title, {resort: pkg.resort.name})}
+            title={formatMessage(title, {resort: resortName(intl, pkg.resort)})}
             text={formatMessage(text)}
           />
         }

@@ -33,6 +33,7 @@ import {Identity} from './Identity';
 import {LanguageSheet, languageWords} from './LanguageSheet';
 import {SignOutSheet, signOutWords} from './SignOutSheet';
 import {Unsent} from './Unsent';
+import {resortName} from '../../wording/resortWords';
 
 const m = defineMessages({
   title: {id: 'profile.title', defaultMessage: 'Profile'},
@@ -50,7 +51,8 @@ const m = defineMessages({
 type SheetName = 'name' | 'level' | 'language' | 'signOut' | DeletionScope;
 
 export function ProfileScreen(): ReactElement {
-  const {formatMessage} = useIntl();
+  const intl = useIntl();
+  const {formatMessage} = intl;
   const {navigate} = useNavigation();
   const {account, language} = useRuntime();
   const user = useUser();
@@ -79,7 +81,7 @@ export function ProfileScreen(): ReactElement {
         <Row
           icon="image-filter-hdr"
           title={formatMessage(m.resort)}
-          detail={resort.name}
+          detail={resortName(intl, resort)}
           onPress={() => navigate('ResortPicker')}
         />
         <Row

@@ -1,4 +1,6 @@
-import {screen, waitFor} from '@testing-library/react-native';
+import {once} from 'node:events';
+import {createServer} from 'node:http';
+import {render, screen, waitFor} from '@testing-library/react-native';
 import {createIntl} from 'react-intl';
 import {hasRealData} from '../../../../testing/realData';
 import {REAL_RESORT_IDS, realManifest} from '../../../../testing/realPackages';
@@ -11,7 +13,9 @@ import {
   serverForTests,
   type,
 } from '../../../../testing/phone/launchApp';
+import {settle} from '../../../../testing/phone/process';
 import {LANDMARKS} from '../../../importer/practice/landmarks';
+import {App} from '../../App';
 import {inks} from '../../lib/mapTheme';
 import {createApi} from '../../services/api/api';
 import {arrangeResorts, villagesOf} from './arrangeResorts';
@@ -100,6 +104,7 @@ test('a cut download stores nothing, and a retry succeeds', async () => {
   await onboard('Not now', {api: {...real, downloadPackage}});
   await press(PRACTICE);
   await screen.findByText(/damaged or was altered/);
+  expect(screen.queryByText(/needs to be downloaded/)).toBeNull();
   expect(device.files.size).toBe(0);
   await press('Try again');
   await screen.findByLabelText('Map');
@@ -115,6 +120,106 @@ test('an update that fails its check leaves the old package in use', async () =>
   expect(resorts.store.getState().problems.practice).toBe('damaged');
   const restarted = await launchApp();
   expect(restarted.resorts.store.getState().pkg.resort.id).toBe('practice');
+});
+
+describe('a slow download', () => {
+  /** Each download waits, once it has its bytes, until the test lets it end. */
+  function slowLine() {
+    const real = createApi(server.url);
+    const line = {isSlow: false, finish: null};
+    line.api = {
+      ...real,
+      async downloadPackage(...request) {
+        const bytes = await real.downloadPackage(...request);
+        if (line.isSlow) await new Promise(resolve => (line.finish = resolve));
+        return bytes;
+      },
+    };
+    return line;
+  }
+  async function letEnd(line) {
+    await waitFor(() => expect(line.finish).not.toBeNull());
+    line.finish();
+    await settle();
+  }
+
+  test('is stored but not opened once the skier has left the picker', async () => {
+    const line = slowLine();
+    const {resorts} = await openResort({services: {api: line.api}});
+    const open = resorts.store.getState().pkg;
+    const {practice} = resorts.library.getState().downloaded;
+    // The practice area stands in for a second one.
+    const elsewhere = {...open, resort: {...open.resort, id: 'laax'}};
+    resorts.store.setState({pkg: elsewhere});
+    resorts.library.setState({currentId: 'laax', downloaded: {}});
+    line.isSlow = true;
+    await press(/change ski area/);
+    await press(PRACTICE);
+    await press('Back');
+    await letEnd(line);
+    expect(resorts.store.getState().pkg).toBe(elsewhere);
+    expect(resorts.library.getState().downloaded).toMatchObject({practice});
+  });
+
+  test('can be cancelled, and then leaves nothing', async () => {
+    const line = slowLine();
+    line.isSlow = true;
+    const {resorts} = await onboard('Not now', {api: line.api});
+    await press(PRACTICE);
+    await waitFor(() => expect(line.finish).not.toBeNull());
+    await press(/^Cancel the download/);
+    await letEnd(line);
+    expect(screen.queryByRole('progressbar')).toBeNull();
+    expect(resorts.store.getState()).toMatchObject({pkg: null, problems: {}});
+    expect(device.files.size).toBe(0);
+  });
+
+  test('does not bring back an area that was removed meanwhile', async () => {
+    const line = slowLine();
+    const {resorts} = await openResort({
+      services: {api: line.api},
+      mounted: false,
+    });
+    line.isSlow = true;
+    const updated = resorts.update(
+      resorts.library.getState().downloaded.practice,
+    );
+    await waitFor(() => expect(line.finish).not.toBeNull());
+    await resorts.remove('practice');
+    await letEnd(line);
+    expect(await updated).toBe(false);
+    expect(resorts.library.getState().downloaded).toEqual({});
+    expect(device.files.size).toBe(0);
+  });
+});
+
+test('a Wi-Fi login page is a fault of the connection, not a damaged map', async () => {
+  const portal = createServer((_, reply) =>
+    reply.setHeader('content-type', 'text/html').end('<h1>Sign in</h1>'),
+  );
+  await once(portal.listen(0, '127.0.0.1'), 'listening');
+  const {downloadPackage} = createApi(
+    `http://127.0.0.1:${portal.address().port}`,
+  );
+  await onboard('Not now', {api: {...createApi(server.url), downloadPackage}});
+  await press(PRACTICE);
+  await screen.findByText(/may want you to sign in first/);
+  expect(screen.queryByText(/damaged|downloaded again/)).toBeNull();
+  portal.closeAllConnections();
+  portal.close();
+});
+
+test('the map offers a newer package, and takes it', async () => {
+  const runtime = await openResort({mounted: false});
+  const {library} = runtime.resorts;
+  const {practice} = library.getState().downloaded;
+  const older = {...practice, package: {...practice.package, sha256: 'older'}};
+  library.setState({downloaded: {practice: older}});
+  await render(<App runtime={runtime} />);
+  await press('Update the map');
+  await screen.findByText('The map is up to date.');
+  expect(library.getState().downloaded).toMatchObject({practice});
+  expect(screen.queryByText('Update the map')).toBeNull();
 });
 
 test('the open resort has a badge, and removing it deletes its file and returns to the picker', async () => {

@@ -1,16 +1,21 @@
 // The ski areas by country, the nearest first. Choosing one downloads and opens
 // it.
-import {StackActions, useNavigation} from '@react-navigation/native';
-import {useMemo, useState, type ReactElement} from 'react';
+import {
+  StackActions,
+  useFocusEffect,
+  useNavigation,
+} from '@react-navigation/native';
+import {useCallback, useMemo, useState, type ReactElement} from 'react';
 import {defineMessages, useIntl} from 'react-intl';
-import {SectionList, StyleSheet, View} from 'react-native';
+import {ActivityIndicator, SectionList, StyleSheet, View} from 'react-native';
 import {useStore} from 'zustand';
 import type {Resort} from '../../../shared/contracts/resorts';
 import {useRuntime} from '../../contexts/RuntimeContext';
 import {useResortList} from '../../hooks/server/resorts';
 import {usePosition} from '../../hooks/usePosition';
 import {common} from '../../wording/commonMessages';
-import {space} from '../../lib/theme';
+import {resortName} from '../../wording/resortWords';
+import {colours, space} from '../../lib/theme';
 import {Banner} from '../../sharedComponents/Banner';
 import {ConfirmSheet} from '../../sharedComponents/ConfirmSheet';
 import {EmptyState} from '../../sharedComponents/EmptyState';
@@ -32,6 +37,7 @@ const m = defineMessages({
     defaultMessage:
       'Offline. Downloaded areas still open; the others need a connection.',
   },
+  loading: {id: 'resortPicker.loading', defaultMessage: 'Looking for maps'},
   damaged: {
     id: 'resortPicker.damaged',
     defaultMessage: 'The map of {name} needs to be downloaded again.',
@@ -67,7 +73,12 @@ export function ResortPickerScreen(): ReactElement {
     () => arrangeResorts(intl, resorts, query, from),
     [intl, resorts, query, from],
   );
-  const damaged = resorts.find(({id}) => problems[id] === 'damaged');
+  // A map that failed at launch brought the skier here, and its row may be out of sight.
+  const [problemsOnArrival] = useState(problems);
+  const damaged = resorts.find(
+    ({id}) => problems[id] === 'damaged' && problemsOnArrival[id] === 'damaged',
+  );
+  useFocusEffect(useCallback(() => packages.keepCurrent, [packages]));
 
   /** After a failure the server may have a newer package than the one that was tried. */
   async function latest(resort: Resort): Promise<Resort> {
@@ -117,7 +128,16 @@ export function ResortPickerScreen(): ReactElement {
               {damaged && (
                 <Banner
                   tone="warning"
-                  text={formatMessage(m.damaged, {name: damaged.name})}
+                  text={formatMessage(m.damaged, {
+                    name: resortName(intl, damaged),
+                  })}
+                  style={styles.banner}
+                />
+              )}
+              {state === 'loading' && (
+                <ActivityIndicator
+                  aria-label={formatMessage(m.loading)}
+                  color={colours.action}
                   style={styles.banner}
                 />
               )}
@@ -148,7 +168,9 @@ export function ResortPickerScreen(): ReactElement {
       </Page>
       {toRemove && (
         <ConfirmSheet
-          title={formatMessage(m.removeTitle, {name: toRemove.name})}
+          title={formatMessage(m.removeTitle, {
+            name: resortName(intl, toRemove),
+          })}
           text={formatMessage(m.removeText)}
           confirmLabel={formatMessage(m.remove)}
           onConfirm={() => {

@@ -6,10 +6,11 @@ import {useStore} from 'zustand';
 import type {Resort} from '../../../shared/contracts/resorts';
 import {distanceToBboxM} from '../../../shared/geo/bbox';
 import type {LatLng} from '../../../shared/geo/types';
-import type {PackageProblem} from '../../runtime/resorts/resorts';
+import {isOutdated, type PackageProblem} from '../../runtime/resorts/resorts';
 import {useRuntime} from '../../contexts/RuntimeContext';
 import {common} from '../../wording/commonMessages';
 import {formatDistance} from '../../wording/format';
+import {resortName} from '../../wording/resortWords';
 import {colours, space} from '../../lib/theme';
 import {Banner} from '../../sharedComponents/Banner';
 import {Icon} from '../../sharedComponents/Icon';
@@ -32,6 +33,10 @@ const m = defineMessages({
     id: 'resortRow.downloading',
     defaultMessage: 'Downloading {name}',
   },
+  cancel: {
+    id: 'resortRow.cancel',
+    defaultMessage: 'Cancel the download of {name}',
+  },
   update: {id: 'resortRow.update', defaultMessage: 'Update'},
   updateNamed: {id: 'resortRow.updateNamed', defaultMessage: 'Update {name}'},
   remove: {id: 'resortRow.remove', defaultMessage: 'Remove {name}'},
@@ -40,7 +45,8 @@ const m = defineMessages({
 const problemTexts = defineMessages<PackageProblem>({
   offline: {
     id: 'resortRow.problem.offline',
-    defaultMessage: 'The download did not finish. Check your connection.',
+    defaultMessage:
+      'The download did not finish. Check your connection. A Wi-Fi network may want you to sign in first.',
   },
   damaged: {
     id: 'resortRow.problem.damaged',
@@ -82,13 +88,13 @@ export function ResortRow({
   const intl = useIntl();
   const {formatMessage} = intl;
   const {resorts} = useRuntime();
-  const {id, name, package: offered} = resort;
+  const {id, package: offered} = resort;
+  const name = resortName(intl, resort);
   const stored = useStore(resorts.library, state => state.downloaded[id]);
   const progress = useStore(resorts.store, state => state.progress[id]);
   const problem = useStore(resorts.store, state => state.problems[id]);
   const isBusy = progress !== undefined;
-  const hasUpdate =
-    stored && offered && stored.package?.sha256 !== offered.sha256;
+  const hasUpdate = isOutdated(stored, resort);
   const awayM = from && distanceToBboxM(resort.bbox, from);
 
   const facts = [
@@ -111,27 +117,37 @@ export function ResortRow({
             ? formatMessage(m.practice)
             : villagesOf(resort, query)
         }
-        onPress={(stored || offered) && !isBusy ? onOpen : undefined}
+        onPress={stored || offered ? onOpen : undefined}
         trailing={
-          stored && (
+          (stored || isBusy) && (
             <>
-              {hasUpdate && (
-                <PillButton
-                  compact
-                  variant="outlined"
-                  busy={isBusy}
-                  label={formatMessage(m.update)}
-                  accessibleName={formatMessage(m.updateNamed, {name})}
-                  onPress={onUpdate}
+              {isBusy ? (
+                <GlyphButton
+                  icon="close"
+                  label={formatMessage(m.cancel, {name})}
+                  onPress={() => resorts.cancel(id)}
+                  style={!stored && styles.remove}
+                />
+              ) : (
+                hasUpdate && (
+                  <PillButton
+                    compact
+                    variant="outlined"
+                    label={formatMessage(m.update)}
+                    accessibleName={formatMessage(m.updateNamed, {name})}
+                    onPress={onUpdate}
+                  />
+                )
+              )}
+              {stored && (
+                <GlyphButton
+                  icon="delete-outline"
+                  colour={colours.muted}
+                  label={formatMessage(m.remove, {name})}
+                  onPress={onRemove}
+                  style={styles.remove}
                 />
               )}
-              <GlyphButton
-                icon="delete-outline"
-                colour={colours.muted}
-                label={formatMessage(m.remove, {name})}
-                onPress={onRemove}
-                style={styles.remove}
-              />
             </>
           )
         }>

@@ -6,6 +6,7 @@ import type {LatLng} from '../../../shared/geo/types';
 import {ALIASES} from '../../../shared/resort/catalogue';
 import {COUNTRIES, type Country} from '../../../shared/resort/vocabulary';
 import {nameMatcher} from '../../../shared/text/NameIndex';
+import {resortName} from '../../wording/resortWords';
 
 const countryNames = defineMessages<Country>({
   FR: {id: 'country.FR', defaultMessage: 'France'},
@@ -76,7 +77,8 @@ export function arrangeResorts(
   const matches = nameMatcher(query);
   const found = resorts
     .filter(resort => {
-      const {id, name, country, secondCountry} = resort;
+      const {id, country, secondCountry} = resort;
+      const name = resortName(intl, resort);
       const countries = [country, secondCountry].map(countryOf).join(' ');
       return [`${name} ${countries}`, id, ...partsOf(resort).flat()].some(
         matches,

@@ -21,6 +21,7 @@ import {Row} from '../../sharedComponents/Row';
 import {SectionTitle} from '../../sharedComponents/SectionTitle';
 import {NewPointSheet} from '../../sharedComponents/saved/NewPointSheet';
 import {PointSheet} from '../../sharedComponents/saved/PointSheet';
+import {resortName} from '../../wording/resortWords';
 
 const m = defineMessages({
   title: {id: 'skiRoom.title', defaultMessage: 'Ski room'},
@@ -105,7 +106,7 @@ export function SkiRoomScreen({navigation}: TabProps<'SkiRoom'>): ReactElement {
             text={formatMessage(m.noneText)}
           />
         ) : (
-          <SectionTitle>{pkg.resort.name}</SectionTitle>
+          <SectionTitle>{resortName(intl, pkg.resort)}</SectionTitle>
         )}
         {points.map(point => (
           <Row

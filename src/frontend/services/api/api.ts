@@ -33,6 +33,7 @@ export interface Api {
   downloadPackage(
     resort: Resort,
     onBytes: (received: number) => void,
+    signal?: AbortSignal,
   ): Promise<Uint8Array<ArrayBuffer>>;
   /** Tells the one listener the server's time at each answer. */
   onServerTime(listener: (serverTime: string) => void): void;
@@ -80,7 +81,11 @@ export function createApi(serverUrl: string): Api {
       tellTime?.(serverTime);
       return answer.output as Answer<Endpoints[typeof name]>;
     },
-    async downloadPackage({id, packageVersion, package: file}, onBytes) {
+    async downloadPackage(
+      {id, packageVersion, package: file},
+      onBytes,
+      signal,
+    ) {
       const response = await send({
         url: fillPath(ENDPOINTS.getPackage.path, {id}),
         params: {v: packageVersion, sha256: file?.sha256},
@@ -88,7 +93,11 @@ export function createApi(serverUrl: string): Api {
         maxContentLength: MAX_PACKAGE_BYTES,
         timeout: DOWNLOAD_TIMEOUT_MS,
         onDownloadProgress: ({loaded}) => onBytes(loaded),
+        signal,
       });
+      // A Wi-Fi network's login page answers in the server's place.
+      if (/html/.test(String(response.headers['content-type'])))
+        throw new ApiFailure();
       return new Uint8Array(response.data as ArrayBuffer);
     },
     onServerTime: listener => void (tellTime = listener),

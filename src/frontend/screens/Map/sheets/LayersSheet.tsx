@@ -77,11 +77,13 @@ export function LayersSheet({onWholeArea, onClose}: Props): ReactElement {
   const shown = only ? [only] : layers.categories;
 
   function toggle(category: PoiCategory): void {
-    map.layers.setState({
-      categories: shown.includes(category)
-        ? shown.filter(other => other !== category)
-        : [...shown, category],
-    });
+    // "Toilets only" is a passing filter. Leaving it brings the usual places back.
+    if (category !== only) {
+      const others = layers.categories.filter(other => other !== category);
+      map.layers.setState({
+        categories: shown.includes(category) ? others : [...others, category],
+      });
+    }
     map.showOnly(null);
   }
 

@@ -4,6 +4,7 @@ import {defineMessages, useIntl} from 'react-intl';
 import {StyleSheet, View} from 'react-native';
 import type {SlopeOrLift} from '../../../../shared/resort/model';
 import {CONDITION_FACTS} from '../../../../shared/rules/reports';
+import {useStartingPoint} from '../../../hooks/usePlanning';
 import {useReports} from '../../../hooks/useReports';
 import {useResort} from '../../../hooks/useResort';
 import {common} from '../../../wording/commonMessages';
@@ -35,6 +36,7 @@ export function LineActions({feature}: {feature: SlopeOrLift}): ReactElement {
   const intl = useIntl();
   const navigation = useNavigation();
   const pkg = useResort();
+  const {here, chosen} = useStartingPoint();
   const to = useMemo(
     () => featureEnd(intl, pkg, feature),
     [intl, pkg, feature],
@@ -64,12 +66,14 @@ export function LineActions({feature}: {feature: SlopeOrLift}): ReactElement {
           />
         </Tappable>
       )}
-      <View>
-        <Txt variant="smallLabel" tone="muted">
-          {intl.formatMessage(m.way, {kind: feature.kind})}
-        </Txt>
-        <TripLine to={to} />
-      </View>
+      {(chosen ?? here) && (
+        <View>
+          <Txt variant="smallLabel" tone="muted">
+            {intl.formatMessage(m.way, {kind: feature.kind})}
+          </Txt>
+          <TripLine to={to} />
+        </View>
+      )}
       <View style={styles.buttons}>
         <PillButton
           icon="directions"
