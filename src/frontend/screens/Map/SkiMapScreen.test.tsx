@@ -282,6 +282,25 @@ test('layers fade and hide, and dashes are in each platform’s own unit', async
   expect(places()).toBeLessThan(before);
 });
 
+test('unticking the one category that Nearby showed brings the usual places back', async () => {
+  const {map} = await openResort();
+  const usual = map.layers.getState().categories;
+  map.showOnly('toilet');
+  await press('Layers and legend');
+  await press('Toilets', 'checkbox');
+  expect(map.focus.getState().category).toBeNull();
+  expect(map.layers.getState().categories).toEqual(usual);
+});
+
+test('search says what is closed, and without a position a sheet promises no way there', async () => {
+  await openResort();
+  await setStatus('w1', 'closed');
+  await press('Search');
+  await type('Village, piste, lift or place', 'chamois');
+  await press(/^1 Chamois.*Closed · Blue piste/);
+  expect((await sheet('1 Chamois')).queryByText(/^Your way/)).toBeNull();
+});
+
 test('status changes live, is kept with its age while offline, and “open” lapses at midnight', async () => {
   const {map, account} = await openResort();
   await waitFor(() =>

@@ -149,11 +149,15 @@ describe('a slow download', () => {
     const open = resorts.store.getState().pkg;
     const {practice} = resorts.library.getState().downloaded;
     // The practice area stands in for a second one.
-    const elsewhere = {...open, resort: {...open.resort, id: 'laax'}};
+    const elsewhere = {
+      ...open,
+      resort: {...open.resort, id: 'laax', isPractice: false, name: 'Laax'},
+    };
     resorts.store.setState({pkg: elsewhere});
     resorts.library.setState({currentId: 'laax', downloaded: {}});
     line.isSlow = true;
     await press(/change ski area/);
+    await screen.findByText(/ kB/);
     await press(PRACTICE);
     await press('Back');
     await letEnd(line);
