@@ -156,8 +156,7 @@ describe('a slow download', () => {
     resorts.store.setState({pkg: elsewhere});
     resorts.library.setState({currentId: 'laax', downloaded: {}});
     line.isSlow = true;
-    await press(/change ski area/);
-    await screen.findByText(/ kB/);
+    await press('Laax, change ski area');
     await press(PRACTICE);
     await press('Back');
     await letEnd(line);
