@@ -1,9 +1,10 @@
 import {rulerAt} from '../src/shared/geo/measure';
 import type {Fix} from '../src/shared/geo/types';
-import {beginGuidance, guide} from '../src/shared/guidance/guide';
+import {guide} from '../src/shared/guidance/guide';
+import {beginTrip} from '../src/shared/guidance/trip';
 import type {
   GuidanceEvent,
-  GuidanceState,
+  TripState,
   GuidanceUpdate,
 } from '../src/shared/guidance/types';
 import type {ResortPackage} from '../src/shared/resort/model';
@@ -53,18 +54,20 @@ export function replay(
   {route, fixes}: {route: Route; fixes: Fix[]},
   around: (
     handle: () => GuidanceUpdate,
-    before: GuidanceState,
+    before: TripState,
   ) => GuidanceUpdate = handle => handle(),
 ) {
-  let {state} = beginGuidance(pkg, route, fixes.at(-1)!);
-  const turns = state.course!.cues.slice(0, -1);
-  const events: (GuidanceEvent & {fix: Fix})[] = [];
+  const surroundings = {pkg, conditions: ANY_PISTE};
+  const goal = {kind: 'place', to: fixes.at(-1)!, via: []} as const;
+  const begun = beginTrip(goal, route, surroundings);
+  let {state} = begun;
+  const turns = state.progress!.course.cues.slice(0, -1);
+  const events: (GuidanceEvent & {fix: Fix})[] = begun.events
+    .filter(({type}) => type === 'instruction')
+    .map(event => ({...event, fix: fixes[0]!}));
   for (const fix of fixes) {
-    if (state.hasArrived) break;
-    const outcome = around(
-      () => guide(state, fix, {pkg, conditions: ANY_PISTE}),
-      state,
-    );
+    if (state.status === 'arrived') break;
+    const outcome = around(() => guide(state, fix, surroundings), state);
     state = outcome.state;
     events.push(...outcome.events.map(event => ({...event, fix})));
   }
@@ -74,8 +77,8 @@ export function replay(
   const announced = new Set(marks.map(mark => mark.split(':')[1]));
   return {
     events,
-    hasArrived: state.hasArrived,
-    hours: (state.trail.at(-1)!.at - fixes[0]!.at) / 3_600_000,
+    hasArrived: state.status === 'arrived',
+    hours: (state.track.trail.at(-1)!.at - fixes[0]!.at) / 3_600_000,
     reroutes: events.filter(({type}) => ['route', 'no_route'].includes(type)),
     repeats: marks.length - new Set(marks).size,
     junctions: route.junctions.length,

@@ -25,7 +25,7 @@ export function createRuntime(services: Services): Runtime {
   const map = createMapStores({...core, account});
   const social = createSocial({...core, account});
   const planning = createPlanning({...core, account, map, social});
-  const guidance = createGuidance({...core, account, planning, social});
   const sos = createSos({...core, account, social});
+  const guidance = createGuidance({...core, account, planning, social, sos});
   return {...core, account, map, social, planning, guidance, sos};
 }

@@ -1,16 +1,15 @@
 import {defineMessages, type IntlShape} from 'react-intl';
 import type {
   Cue,
-  GuidanceEvent,
+  EndCue,
   Instruction,
-  StepToFollow,
+  Onward,
 } from '../../shared/guidance/types';
-import type {ResortInfo} from '../../shared/resort/model';
+import {hasSign} from '../../shared/resort/joinPistes';
+import type {WayAhead} from '../../shared/routing/describe/ways';
 import type {Leg, LiftLeg, SlopeLeg, Turn} from '../../shared/routing/types';
-import {stuckReason} from './refusalWords';
 import {targetTitle} from './routeWords';
 import {liftKind, slopeTitle} from './skiWords';
-import {warningText} from './warningWords';
 
 // These are spoken, so units are written out and each is a whole sentence.
 const m = defineMessages({
@@ -76,37 +75,54 @@ const m = defineMessages({
       '{side, select, left {It is to your left.} right {It is to your right.} other {It is behind you.}}',
   },
   noPath: {id: 'guide.noPath', defaultMessage: 'There may be no path.'},
-  route: {
-    id: 'guide.route',
+  farStop: {
+    id: 'guide.farStop',
     defaultMessage:
-      '{why, select, start {Guidance started.} closure {The way ahead has closed. New route.} other {Off route. New route.}}',
+      '{isOnLift, select, true {In {metres} metres, get off the lift at your stop.} other {In {metres} metres, you reach your stop.}}',
   },
-  noRoute: {id: 'guide.noRoute', defaultMessage: 'No route from here.'},
-  keepsTrying: {
-    id: 'guide.keepsTrying',
-    defaultMessage: '{reason}. Guidance keeps trying.',
+  walkToStop: {
+    id: 'guide.walkToStop',
+    defaultMessage: 'Walk {metres} metres to your stop.',
   },
-  rejoined: {
-    id: 'guide.rejoined',
-    defaultMessage: 'You are back on the route.',
+  towards: {id: 'guide.towards', defaultMessage: 'It leads to {name}.'},
+  keepGoing: {
+    id: 'guide.keepGoing',
+    defaultMessage: 'Keep going for {distance}.',
   },
-  arrived: {id: 'guide.arrived', defaultMessage: 'You have arrived.'},
+  distance: {
+    id: 'guide.distance',
+    defaultMessage:
+      '{unit, select, km {{km, plural, one {# kilometre} other {# kilometres}}} other {{metres} metres}}',
+  },
 });
+
+/** With longer to go than this, silence could be taken for a fault. */
+const LONG_M = 600;
 
 /** What the skier does at a cue, as the messages and icons select it. */
 export type Move = Turn | 'alight' | 'finish' | 'finish_on_lift';
 
+/** What the section that is being guided ends with. */
+type End = EndCue['action'];
+
 export function moveOf(cue: Cue): Move {
-  if (cue.action === 'finish')
-    return cue.isOnLift ? 'finish_on_lift' : 'finish';
-  return cue.action === 'alight' ? 'alight' : cue.turn;
+  if ('turn' in cue) return cue.action === 'alight' ? 'alight' : cue.turn;
+  return cue.isOnLift ? 'finish_on_lift' : 'finish';
 }
 
 const roundMetres = (metres: number): number =>
   Math.max(10, Math.round(metres / 10) * 10);
 
 const isUnnamed = (leg: Leg): boolean =>
-  leg.kind === 'slope' && !leg.slope.name && !leg.slope.ref;
+  leg.kind === 'slope' && !hasSign(leg.slope);
+
+export function spokenDistance(intl: IntlShape, metres: number): string {
+  return intl.formatMessage(m.distance, {
+    unit: metres < 950 ? 'm' : 'km',
+    metres: metres < 200 ? roundMetres(metres) : Math.round(metres / 50) * 50,
+    km: Math.round(metres / 100) / 10,
+  });
+}
 
 type Manner = 'take' | 'stay' | 'follow';
 
@@ -139,62 +155,64 @@ function liftSentences(intl: IntlShape, step: LiftLeg): string[] {
 
 function waySentences(
   intl: IntlShape,
-  {step, following}: StepToFollow,
-  manner: Manner,
+  {leg, towards}: WayAhead,
+  {manner, clearM, end}: {manner: Manner; clearM: number; end: End},
 ): string[] {
-  if (step.kind === 'slope') return [pisteSentence(intl, step, manner)];
-  if (step.kind === 'lift') return liftSentences(intl, step);
-  const goal = following?.kind === 'walk' ? null : following;
-  const walk = intl.formatMessage(m.walk, {
-    metres: roundMetres(step.lengthM),
-    to: !goal ? 'destination' : isUnnamed(goal) ? 'unnamed' : 'named',
-    name: goal && targetTitle(intl, goal),
-  });
-  return step.isOffNetwork ? [walk, intl.formatMessage(m.noPath)] : [walk];
+  if (leg.kind === 'lift') return liftSentences(intl, leg);
+  const name = towards && towards.kind !== 'walk' && targetTitle(intl, towards);
+  if (leg.kind === 'slope') {
+    const distance = spokenDistance(intl, clearM);
+    return [
+      pisteSentence(intl, leg, manner),
+      ...(name ? [intl.formatMessage(m.towards, {name})] : []),
+      ...(clearM > LONG_M ? [intl.formatMessage(m.keepGoing, {distance})] : []),
+    ];
+  }
+  const walk = intl.formatMessage(
+    !towards && end === 'stop' ? m.walkToStop : m.walk,
+    {
+      metres: roundMetres(leg.lengthM),
+      to: !towards ? 'destination' : isUnnamed(towards) ? 'unnamed' : 'named',
+      name,
+    },
+  );
+  return leg.isOffNetwork ? [walk, intl.formatMessage(m.noPath)] : [walk];
 }
 
-function instructionSentences(
+export function onwardSentences(
   intl: IntlShape,
-  {cue, stage, distanceM, then}: Instruction,
+  {side, way, clearM}: Onward,
+  end: End,
 ): string[] {
-  const metres = roundMetres(Math.min(distanceM, 100));
-  const opening = intl.formatMessage(m[stage], {move: moveOf(cue), metres});
-  if (cue.action === 'finish') return [opening];
-  const next = (move: string) => intl.formatMessage(m.then, {move});
   return [
-    opening,
-    ...(cue.action === 'alight' ? [next(cue.turn)] : []),
-    ...waySentences(intl, cue, cue.action === 'stay' ? 'stay' : 'take'),
-    ...(then ? [next(moveOf(then))] : []),
+    ...(side ? [intl.formatMessage(m.side, {side})] : []),
+    ...(way ? waySentences(intl, way, {manner: 'follow', clearM, end}) : []),
   ];
 }
 
-/** The first sentence is a notification's title. */
-export function eventSentences(
+export function instructionSentences(
   intl: IntlShape,
-  event: GuidanceEvent,
-  resort: ResortInfo,
+  {cue, stage, distanceM, then, clearM}: Instruction,
+  end: End,
 ): string[] {
-  switch (event.type) {
-    case 'instruction':
-      return instructionSentences(intl, event);
-    case 'route':
-      return [
-        intl.formatMessage(m.route, {why: event.why}),
-        ...(event.side ? [intl.formatMessage(m.side, {side: event.side})] : []),
-        ...waySentences(intl, event.way, 'follow'),
-        ...event.warnings.map(warning =>
-          warningText(intl, warning, resort.timezone),
-        ),
-      ];
-    case 'no_route': {
-      const reason = stuckReason(intl, event.refusal, resort.name);
-      return [
-        intl.formatMessage(m.noRoute),
-        intl.formatMessage(m.keepsTrying, {reason}),
-      ];
-    }
-    default:
-      return [intl.formatMessage(m[event.type])];
+  const metres = roundMetres(
+    distanceM <= 110 ? Math.min(distanceM, 100) : distanceM,
+  );
+  const opening = intl.formatMessage(m[stage], {move: moveOf(cue), metres});
+  if (!('turn' in cue)) {
+    const isOnLift = String(cue.isOnLift);
+    return [
+      cue.action === 'stop'
+        ? intl.formatMessage(m.farStop, {isOnLift, metres})
+        : opening,
+    ];
   }
+  const next = (move: string) => intl.formatMessage(m.then, {move});
+  const manner = cue.action === 'stay' ? 'stay' : 'take';
+  return [
+    opening,
+    ...(cue.action === 'alight' ? [next(cue.turn)] : []),
+    ...waySentences(intl, cue.way, {manner, clearM, end}),
+    ...(then ? [next(moveOf(then))] : []),
+  ];
 }

@@ -1,9 +1,18 @@
+// Lays a route out for following, one section at a time: from its start or a stop to the next.
+
+import {courseDeg, gapM, turnDeg, type Scale} from '../geo/lines';
+import {bearingDeg} from '../geo/measure';
 import type {Vertex} from '../geo/types';
-import type {StatusById} from '../resort/model';
-import {courseDeg, gapM, type Scale} from '../geo/lines';
-import {wayAhead} from '../routing/describe/ways';
-import type {Leg, LiftLeg, Route} from '../routing/types';
-import type {Cue, StepToFollow} from './types';
+import type {ResortPackage} from '../resort/model';
+import {endOf, ONE_MOVE_M, wayAhead} from '../routing/describe/ways';
+import {networkOf} from '../routing/network/network';
+import type {Leg, LiftLeg, Route, SkierSpot} from '../routing/types';
+import {MOVING_MPS} from './track';
+import type {Cue, Progress, Side} from './types';
+
+/** The point this far along a route shows which way it sets off. */
+const SETS_OFF_M = 40;
+const ROUNDING_M = 0.01;
 
 /** A straight piece of the route, in metres east and north. */
 export interface Segment {
@@ -17,18 +26,55 @@ export interface Segment {
   ride: LiftLeg | null;
 }
 
-/** A route laid out for following. */
+/** One section of a route. Its distances count from the start of the whole route. */
 export interface Course {
   route: Route;
+  /** How many of the route's stops lie behind. */
+  section: number;
+  startM: number;
+  endM: number;
   scale: Scale;
   segments: Segment[];
-  /** In order. The last is the destination. */
+  /** In order. The last is the stop or the destination. */
   cues: Cue[];
+  /** Where it set off, for a skier who was moving some other way. */
+  side: Side | null;
 }
 
-export function courseOf(route: Route, scale: Scale): Course {
-  const segments = route.legs.flatMap(leg => segmentsOf(leg, scale));
-  return {route, scale, segments, cues: cuesOf(route)};
+/** The skier at the start of a section. */
+export function setOff(
+  pkg: ResortPackage,
+  route: Route,
+  section: number,
+  skier: SkierSpot,
+  now: number,
+): Progress {
+  const {scale} = networkOf(pkg);
+  const startM = route.stops[section - 1]?.atM ?? 0;
+  const endM = route.stops[section]?.atM ?? route.distanceM;
+  const within = route.legs.filter(
+    leg => leg.startM > startM - ROUNDING_M && endOf(leg) < endM + ROUNDING_M,
+  );
+  // Two stops may be one place.
+  const legs = within.length > 0 ? within : [wayAhead(route, startM).leg];
+  const segments = legs.flatMap(leg => segmentsOf(leg, scale));
+  const end: Cue = {
+    key: 'end',
+    atM: endM,
+    action: section < route.stops.length ? 'stop' : 'finish',
+    isOnLift: legs.some(
+      leg => leg.kind === 'lift' && endOf(leg) > endM - ONE_MOVE_M,
+    ),
+  };
+  const cues = [...turnsOf(route, startM, endM), end];
+  const side = sideOf(skier, segments, startM, scale);
+  return {
+    course: {route, section, startM, endM, scale, segments, cues, side},
+    alongM: startM,
+    placedAt: skier,
+    plannedAt: now,
+    changedAt: -Infinity,
+  };
 }
 
 function segmentsOf(leg: Leg, scale: Scale): Segment[] {
@@ -54,30 +100,44 @@ function segmentsOf(leg: Leg, scale: Scale): Segment[] {
   });
 }
 
-export function wayAt(route: Route, atM: number): StepToFollow {
-  const {leg, towards} = wayAhead(route, atM);
-  return {step: leg, following: towards};
+function turnsOf(route: Route, startM: number, endM: number): Cue[] {
+  return route.junctions
+    .filter(({atM}) => atM >= startM && atM < endM)
+    .map(({at, atM, turn, action}) => {
+      const way = wayAhead(route, atM, endM);
+      return {key: keyOf(at, way.leg), atM, turn, action, way};
+    });
 }
 
-function cuesOf(route: Route): Cue[] {
-  const turns = route.junctions.map(({at, atM, turn, action}) => {
-    const way = wayAt(route, atM);
-    return {key: keyOf(at, way.step), atM, turn, action, ...way};
-  });
-  const isOnLift = route.steps.at(-1)!.kind === 'lift';
-  return [
-    ...turns,
-    {key: 'finish', atM: route.distanceM, action: 'finish', isOnLift},
-  ];
+function keyOf([lng, lat]: Vertex, leg: Leg): string {
+  const id =
+    leg.kind === 'walk'
+      ? 'walk'
+      : leg.kind === 'lift'
+        ? leg.lift.id
+        : leg.slope.id;
+  return `${lat.toFixed(5)},${lng.toFixed(5)},${id}`;
 }
 
-function keyOf([lng, lat]: Vertex, step: Leg): string {
-  return `${lat.toFixed(5)},${lng.toFixed(5)},${idOf(step) ?? 'walk'}`;
-}
-
-function idOf(leg: Leg): string | null {
-  if (leg.kind === 'walk') return null;
-  return leg.kind === 'lift' ? leg.lift.id : leg.slope.id;
+function sideOf(
+  skier: SkierSpot,
+  segments: Segment[],
+  startM: number,
+  {kx, ky}: Scale,
+): Side | null {
+  const {headingDeg, speedMps} = skier;
+  if (headingDeg == null || (speedMps ?? 0) < MOVING_MPS) return null;
+  const atM = startM + SETS_OFF_M;
+  const {x, y, dx, dy, ride, ...segment} = segments
+    .filter(each => each.startM <= atM)
+    .at(-1)!;
+  if (ride) return null;
+  const share = Math.min(1, (atM - segment.startM) / (segment.lengthM || 1));
+  const ahead = {lng: (x + dx * share) / kx, lat: (y + dy * share) / ky};
+  const angle = turnDeg(headingDeg, bearingDeg(skier, ahead));
+  if (Math.abs(angle) < 45) return null;
+  if (Math.abs(angle) > 135) return 'behind';
+  return angle < 0 ? 'left' : 'right';
 }
 
 /** The index of the segment that holds a distance along the route. */
@@ -89,20 +149,4 @@ export function segmentAt({segments}: Course, alongM: number): number {
     else high = middle - 1;
   }
   return low;
-}
-
-/** Whether a piste or lift that the skier has yet to enter is closed. */
-export function isClosedAhead(
-  {route}: Course,
-  alongM: number,
-  statusById: StatusById = {},
-): boolean {
-  // A route that starts on a closed piste knows so, and leaves it as soon as it can.
-  const escape = route.warnings.find(({type}) => type === 'starts_closed');
-  const escapeM = escape && 'lengthM' in escape ? escape.lengthM : 0;
-  return route.legs.some(
-    leg =>
-      leg.startM > Math.max(alongM, escapeM) &&
-      statusById[idOf(leg) ?? ''] === 'closed',
-  );
 }

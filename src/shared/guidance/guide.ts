@@ -1,117 +1,232 @@
-// Guidance as a state machine: a state and a fix give the next state, and what to tell the skier.
-import {isWeakFix} from '../geo/fixQuality';
-import type {Fix, Spot} from '../geo/types';
-import type {ResortPackage} from '../resort/model';
-import {networkOf} from '../routing/network/network';
-import type {Route} from '../routing/types';
-import {SECOND_MS} from '../time/durations';
+// Guidance as a state machine: a trip's state and a fix give the next state, and what to tell
+// the skier. docs/guidance.md has the states and the rules.
+import {distanceM} from '../geo/measure';
+import type {Fix} from '../geo/types';
 import {hasReached} from './arrival';
-import {awaitRoute} from './awaitRoute';
-import {courseOf, isClosedAhead, wayAt, type Course} from './course';
-import {instruct, stillTold} from './instructions';
-import {isComingBack, locate, rideAt, type Sighting} from './locate';
-import {apartM, extendTrail, GAP_MS, motionOf} from './motion';
-import {reroute} from './reroute';
-import {strayRideOf} from './strayRide';
-import type {GuidanceState, GuidanceUpdate, Surroundings} from './types';
-
-const OFF_ROUTE_MS = 10 * SECOND_MS;
-/** Someone who is about to be back on the route is given until then. */
-const LONGEST_OFF_MS = 2 * OFF_ROUTE_MS;
-const RETRY_MS = 10 * SECOND_MS;
-/** What a gap in the fixes adds to the time off the route, so that sparse fixes still reroute in the end. */
-const GAP_COUNTS_MS = 4 * SECOND_MS;
-
-export function beginGuidance(
-  pkg: ResortPackage,
-  route: Route,
-  to: Spot,
-): GuidanceUpdate {
-  const course = courseOf(route, networkOf(pkg).scale);
-  return {
-    state: {...awaitRoute(to), course},
-    events: [
-      {
-        type: 'route',
-        why: 'start',
-        way: wayAt(route, 0),
-        side: null,
-        warnings: [],
-      },
-    ],
-  };
-}
+import {isClosedAhead, warnOfReports} from './closures';
+import {setOff} from './course';
+import {deviationAfter} from './deviation';
+import {instruct, onwardFrom, reminder, stillTold} from './instructions';
+import {locate, movesWithRoute, rideAt, type Sighting} from './locate';
+import {isCertain, otherRideOf} from './otherRide';
+import {reasonToReroute, reroute, RETRY_MS} from './reroute';
+import {extendTrail, motionOf, weigh} from './track';
+import type {
+  Following,
+  GuidanceEvent,
+  GuidanceUpdate,
+  Surroundings,
+  TripState,
+} from './types';
 
 export function guide(
-  before: GuidanceState,
+  before: TripState,
   fix: Fix,
   surroundings: Surroundings,
 ): GuidanceUpdate {
-  const previous = before.trail.at(-1);
-  if (before.hasArrived || isWeakFix(fix) || fix.at === previous?.at) {
-    return {state: before, events: []};
+  if (before.status === 'arrived') return {state: before, events: []};
+  const {signal, believed} = weigh(before.track, fix);
+  if (signal.kind === 'lost') return loseSignal(before);
+
+  let state: TripState = {...before, track: {...before.track, signal}};
+  const events: GuidanceEvent[] = [];
+  for (const each of believed) {
+    if (state.status === 'arrived') break;
+    const update = withAdvice(advance(state, each, surroundings), surroundings);
+    state = update.state;
+    events.push(...update.events);
   }
+  if (before.track.signal.kind !== 'lost') return {state, events};
+  const news = events.length > 0 ? events : reminder(state);
+  return {state, events: [{type: 'gps_back'}, ...news]};
+}
+
+/** Fixes have been weak, or have not come, for too long. Indoors at a stop, that is to be expected. */
+export function loseSignal(state: TripState): GuidanceUpdate {
+  const isExpected =
+    state.status === 'arrived' ||
+    state.track.signal.kind === 'lost' ||
+    (state.status === 'following' && state.deviation.kind === 'resting');
+  if (isExpected) return {state, events: []};
+  return {
+    state: {...state, track: {...state.track, signal: {kind: 'lost'}}},
+    events: [{type: 'gps_lost'}],
+  };
+}
+
+/** Adds the warning and the instruction that are due to someone on the route. */
+export function withAdvice(
+  {state, events}: GuidanceUpdate,
+  surroundings: Surroundings,
+): GuidanceUpdate {
+  if (state.status !== 'following') return {state, events};
+  const {deviation, track} = state;
+  if (deviation.kind === 'off_route' || isCertain(track.otherRide)) {
+    return {state, events};
+  }
+  return instruct(warnOfReports({state, events}, surroundings));
+}
+
+function advance(
+  before: TripState,
+  fix: Fix,
+  surroundings: Surroundings,
+): GuidanceUpdate {
   const {pkg, conditions} = surroundings;
-  const {scale} = networkOf(pkg);
-  const {course, placedBy, stuck} = before;
-  const trail = extendTrail(before.trail, fix);
-  const motion = motionOf(scale, trail);
-  const sighting = {
+  const sinceMs = Math.max(0, fix.at - (before.track.trail.at(-1) ?? fix).at);
+  const {state, sighting, isOnRoute, isCarried} = place(
+    before,
+    fix,
+    sinceMs,
+    surroundings,
+  );
+  const {goal, track, progress} = state;
+  if (
+    !isCarried &&
+    hasReached(pkg, track.trail, progress, goal.via[0] ?? goal.to)
+  ) {
+    return reach(state, sighting, surroundings);
+  }
+
+  switch (state.status) {
+    case 'following': {
+      const deviation = deviationAfter(state.deviation, {
+        at: fix,
+        isOnRoute,
+        sinceMs,
+      });
+      const next = {...state, deviation};
+      const why = reasonToReroute(
+        next,
+        state.deviation,
+        sighting,
+        surroundings,
+      );
+      return why ? reroute(next, why, surroundings) : {state: next, events: []};
+    }
+    case 'stuck': {
+      const {told, warnedIds} = state;
+      const isClosed =
+        progress && isClosedAhead(progress, conditions.statusById);
+      if (progress && isOnRoute && !isClosed) {
+        const deviation = {kind: 'none'} as const;
+        return {
+          state: {
+            status: 'following',
+            goal,
+            track,
+            told,
+            warnedIds,
+            progress,
+            deviation,
+          },
+          events: [{type: 'rejoined'}],
+        };
+      }
+      if (Math.abs(fix.at - state.triedAt) < RETRY_MS)
+        return {state, events: []};
+      return reroute(state, state.why, surroundings);
+    }
+    case 'planning':
+      return reroute(state, state.why, surroundings);
+    case 'arrived':
+      return {state, events: []};
+  }
+}
+
+/** Puts the skier on the route, if they are on it, or on some other lift. */
+function place(
+  before: TripState,
+  fix: Fix,
+  sinceMs: number,
+  {pkg}: Surroundings,
+) {
+  const trail = extendTrail(before.track.trail, fix);
+  const motion = motionOf(trail);
+  const {progress} = before;
+  const sighting: Sighting = {
     fix,
     motion,
-    lastAlongM: before.alongM,
-    movedM: placedBy ? apartM(scale, placedBy, fix) : 0,
+    lastAlongM: progress?.alongM ?? 0,
+    movedM: progress ? distanceM(progress.placedAt, fix) : 0,
   };
-  const found = course && locate(course, sighting);
-  const isAboard = course && found !== null && rideAt(course, found);
-  const strayRide = isAboard ? null : strayRideOf(pkg, before, fix, motion);
-  const offMs = found === null ? timeOffRoute(before, fix) : null;
-  let state = {...before, trail, strayRide, offMs};
+  const found = progress && locate(progress.course, sighting);
+  const isOnRoute = progress !== null && found !== null;
+  const isAboard = isOnRoute && rideAt(progress.course, found) !== null;
+  const isExplained =
+    isOnRoute && movesWithRoute(progress.course, found, motion);
+  const otherRide = isAboard
+    ? null
+    : otherRideOf(pkg, before, sighting, isExplained ? 0 : sinceMs);
 
-  if (!isAboard && !strayRide && hasReached(scale, trail, state.to)) {
-    return {state: {...state, hasArrived: true}, events: [{type: 'arrived'}]};
+  let state: TripState = {
+    ...before,
+    track: {...before.track, trail, otherRide},
+  };
+  if (isOnRoute && state.progress && !isCertain(otherRide)) {
+    const isGoingBack = found < progress.alongM;
+    state = {
+      ...state,
+      told: isGoingBack
+        ? stillTold(state.told, progress.course, found)
+        : state.told,
+      progress: {...progress, alongM: found, placedAt: fix},
+    };
   }
-  const isPlaced = course && found !== null && !strayRide;
-  if (isPlaced) {
-    const isGoingBack = found < state.alongM;
-    const told = isGoingBack
-      ? stillTold(state.told, course, found)
-      : state.told;
-    state = {...state, alongM: found, placedBy: fix, told};
-  }
+  return {
+    state,
+    sighting,
+    isOnRoute,
+    isCarried: isAboard || otherRide !== null,
+  };
+}
 
-  const isClosed =
-    course && isClosedAhead(course, state.alongM, conditions.statusById);
-  if (!course || isClosed || hasStrayed(course, sighting, offMs ?? 0)) {
-    const isWaiting = stuck && Math.abs(fix.at - stuck.triedAt) < RETRY_MS;
-    if (isWaiting) return {state, events: []};
-    const why = isClosed ? 'closure' : 'strayed';
-    return reroute(
-      state,
-      {...fix, ...(strayRide ?? motion)},
-      why,
-      surroundings,
-    );
+/** At a stop, the same route goes on with its next section. */
+function reach(
+  state: TripState,
+  {fix, motion}: Sighting,
+  surroundings: Surroundings,
+): GuidanceUpdate {
+  const {track, told, warnedIds, progress: old} = state;
+  const [stop, ...via] = state.goal.via;
+  const trip = {goal: {...state.goal, via}, track, warnedIds};
+  if (!stop) {
+    return {
+      state: {...trip, told, status: 'arrived', progress: old},
+      events: [{type: 'arrived'}],
+    };
   }
-  if (!isPlaced) return {state, events: []};
-
-  return instruct(
-    {state: {...state, stuck: null}, events: stuck ? [{type: 'rejoined'}] : []},
-    trail.length > 1 ? apartM(scale, previous!, fix) : 0,
+  const reached = {type: 'stop', at: stop} as const;
+  if (state.status !== 'following') {
+    return {
+      state: {
+        ...trip,
+        told: [],
+        status: 'planning',
+        why: 'asked',
+        progress: null,
+      },
+      events: [reached],
+    };
+  }
+  const {route, section} = state.progress.course;
+  const progress = setOff(
+    surroundings.pkg,
+    route,
+    section + 1,
+    {...fix, ...motion},
+    fix.at,
   );
-}
-
-function hasStrayed(
-  course: Course,
-  sighting: Sighting,
-  offMs: number,
-): boolean {
-  if (offMs < OFF_ROUTE_MS) return false;
-  return offMs >= LONGEST_OFF_MS || !isComingBack(course, sighting);
-}
-
-function timeOffRoute({offMs, trail}: GuidanceState, fix: Fix): number {
-  if (offMs === null) return 0;
-  const sinceMs = Math.max(0, fix.at - trail.at(-1)!.at);
-  return offMs + (sinceMs > GAP_MS ? GAP_COUNTS_MS : sinceMs);
+  const deviation = {kind: 'resting', at: stop, since: fix.at} as const;
+  const next: Following = {
+    ...trip,
+    told: [],
+    status: 'following',
+    progress,
+    deviation,
+  };
+  return {
+    state: next,
+    events: [reached, {type: 'reminder', onward: onwardFrom(progress)}],
+  };
 }

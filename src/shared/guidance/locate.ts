@@ -4,7 +4,7 @@ import type {Fix} from '../geo/types';
 import type {LiftLeg} from '../routing/types';
 import {CARPET_MPS} from '../routing/network/whereAmI';
 import {segmentAt, type Course, type Segment} from './course';
-import {MOVING_MPS, type Motion} from './motion';
+import {MOVING_MPS, type Motion} from './track';
 
 const OFF_ROUTE_M = 40;
 /** A cabin's walls throw fixes about, and nobody leaves one between stations. */
@@ -111,6 +111,19 @@ export function isAtEntry(ride: LiftLeg, alongM: number): boolean {
 function isAtStation(ride: LiftLeg, alongM: number): boolean {
   const leftM = ride.startM + ride.lengthM - alongM;
   return isAtEntry(ride, alongM) || leftM < PLATFORM_M;
+}
+
+/** Whether someone this far along the route stands still, or goes its way. */
+export function movesWithRoute(
+  course: Course,
+  alongM: number,
+  motion: Motion | null,
+): boolean {
+  return (
+    motion === null ||
+    motion.speedMps < CARPET_MPS ||
+    movesWith(course.segments[segmentAt(course, alongM)]!, motion)
+  );
 }
 
 function movesWith(segment: Segment, {headingDeg, speedMps}: Motion): boolean {

@@ -1,59 +1,175 @@
-import {bearingDeg} from '../geo/measure';
-import type {Fix} from '../geo/types';
-import {turnDeg} from '../geo/lines';
-import {subjectOf} from '../routing/describe/warnings';
-import {networkOf} from '../routing/network/network';
-import {planRoute} from '../routing/planRoute';
+// Decides when a trip needs a new route, plans it, and decides whether that is worth saying.
+
+import {distanceM} from '../geo/measure';
+import {findRoute, planRoute} from '../routing/planRoute';
 import type {Route, RouteWarning} from '../routing/types';
-import {SECOND_MS} from '../time/durations';
-import {awaitRoute} from './awaitRoute';
-import {courseOf, wayAt, type Course} from './course';
-import {instruct, stillTold} from './instructions';
-import {MOVING_MPS} from './motion';
+import {MINUTE_MS, SECOND_MS} from '../time/durations';
+import {ARRIVAL_M} from './arrival';
+import {isClosedAhead} from './closures';
+import {setOff} from './course';
+import {isTold, nextCue, onwardFrom, stillTold} from './instructions';
+import {isComingBack, type Sighting} from './locate';
+import {requestFrom} from './request';
 import {routePointAt} from './routePoint';
-import type {GuidanceState, GuidanceUpdate, Surroundings} from './types';
+import type {
+  Deviation,
+  Following,
+  GuidanceUpdate,
+  Progress,
+  RouteReason,
+  Surroundings,
+  TripState,
+} from './types';
 
-/** Someone who crosses open ground is rerouted again and again, and needs no telling each time. */
-const QUIET_MS = 60 * SECOND_MS;
-/** The point this far along a route shows which way it sets off. */
-const SETS_OFF_M = 40;
+const OFF_ROUTE_MS = 10 * SECOND_MS;
+/** Someone who is about to be back on the route is given until then. */
+const LONGEST_OFF_MS = 2 * OFF_ROUTE_MS;
+export const RETRY_MS = 10 * SECOND_MS;
+/** After a longer stay at a stop, lifts may have closed. */
+const LONG_REST_MS = 5 * MINUTE_MS;
+/** A route that ends further than this from the destination may not arrive. */
+const DRIFT_M = ARRIVAL_M - 5;
+/** Someone who crosses open ground, or follows a friend, needs no telling of each new route. */
+const QUIET_MS = MINUTE_MS;
+/** Two routes set off alike if, this far on, they are no further apart than a piste is wide. */
+const ALIKE = {aheadM: 150, apartM: 45};
 
-/** Plans from the fix, whose motion shows whether the skier is on a lift. */
+/** `before` is the deviation at the fix before this one. */
+export function reasonToReroute(
+  {goal, progress, deviation}: Following,
+  before: Deviation,
+  sighting: Sighting,
+  {conditions}: Surroundings,
+): RouteReason | null {
+  const {course, plannedAt} = progress;
+  const {at} = sighting.fix;
+  if (isClosedAhead(progress, conditions.statusById)) return 'closure';
+  if (deviation.kind === 'resting') return null;
+  if (before.kind === 'resting' && at - before.since > LONG_REST_MS)
+    return 'outdated';
+  if (deviation.kind === 'off_route') {
+    const {forMs} = deviation;
+    const hasStrayed =
+      forMs >= LONGEST_OFF_MS ||
+      (forMs >= OFF_ROUTE_MS && !isComingBack(course, sighting));
+    return hasStrayed ? 'strayed' : null;
+  }
+  const hasMoved =
+    goal.kind !== 'place' && distanceM(course.route.end, goal.to) > DRIFT_M;
+  return hasMoved && Math.abs(at - plannedAt) >= RETRY_MS ? 'outdated' : null;
+}
+
+/** Plans from the last believed fix. */
 export function reroute(
-  state: GuidanceState,
-  fix: Fix,
-  why: 'strayed' | 'closure',
+  state: TripState,
+  why: RouteReason,
   {pkg, conditions}: Surroundings,
 ): GuidanceUpdate {
-  const {to, stuck, reroutedAt} = state;
-  const {route, refusal} = planRoute(pkg, {...conditions, from: fix, to});
-  if (refusal) {
+  const {goal, track, warnedIds, progress: old} = state;
+  const request = requestFrom(state, conditions);
+  const now = track.trail.at(-1)?.at ?? 0;
+  const canWait =
+    state.status === 'following' && why === 'outdated' && canKeepRoute(state);
+  // Explaining a refusal takes many searches, so it is done only when it will be said.
+  const {route, refusal} =
+    canWait || state.status === 'stuck'
+      ? {route: findRoute(pkg, request), refusal: undefined}
+      : planRoute(pkg, request);
+  if (!route) {
+    if (!refusal) return {state: triedAgain(state, now), events: []};
+    const progress = why === 'strayed' || why === 'closure' ? old : null;
+    const trip = {goal, track, warnedIds, told: state.told, progress};
     return {
-      state: {...state, stuck: {refusal, triedAt: fix.at}},
-      events: stuck ? [] : [{type: 'no_route', refusal}],
+      state: {...trip, status: 'stuck', why, refusal, triedAt: now},
+      events: [{type: 'no_route', refusal}],
     };
   }
 
-  const course = courseOf(route, networkOf(pkg).scale);
-  const old = state.course?.route;
-  const warnings = newWarnings(old, route);
-  const isRepeat =
-    why === 'strayed' &&
-    reroutedAt !== null &&
-    fix.at - reroutedAt < QUIET_MS &&
-    route.edgeIds.every(id => old?.edgeIds.includes(id));
-  const isSilent = !stuck && warnings.length === 0 && (isRepeat || !old);
-  const next = {
-    ...awaitRoute(to, stillTold(state.told, course, 0)),
-    course,
-    placedBy: fix,
-    trail: state.trail,
-    reroutedAt: old ? fix.at : null,
+  const fresh = setOff(pkg, route, 0, request.from, now);
+  const warnings = newWarnings(old?.course.route, route);
+  const isRecent = old !== null && Math.abs(now - old.changedAt) < QUIET_MS;
+  const isNews =
+    state.status === 'stuck' ||
+    warnings.length > 0 ||
+    isWorthSaying(state, why, fresh, isRecent);
+  if (isNews && canWait && isRecent)
+    return {state: triedAgain(state, now), events: []};
+
+  const changedAt =
+    isNews || why === 'strayed' ? now : (old?.changedAt ?? -Infinity);
+  // A side that is not said is not shown either.
+  const course = isNews ? fresh.course : {...fresh.course, side: null};
+  const progress = {...fresh, course, changedAt};
+  const told = stillTold(state.told, course, 0);
+  return {
+    state: {
+      status: 'following',
+      goal,
+      track,
+      told,
+      warnedIds,
+      progress,
+      deviation: {kind: 'none'},
+    },
+    events: isNews
+      ? [{type: 'route', why, onward: onwardFrom(progress), warnings}]
+      : [],
   };
-  const way = wayAt(route, 0);
-  const side = sideOf(fix, course);
-  const event = {type: 'route', why, way, side, warnings} as const;
-  return instruct({state: next, events: isSilent ? [] : [event]}, 0);
+}
+
+/** The route to where a friend was will do for a while, unless it is about to end. */
+function canKeepRoute({goal, progress: {course, alongM}}: Following): boolean {
+  return (
+    goal.kind === 'friend' &&
+    distanceM(course.route.end, goal.to) > DRIFT_M &&
+    course.route.distanceM - alongM > ALIKE.aheadM
+  );
+}
+
+function triedAgain(state: TripState, now: number): TripState {
+  if (state.status === 'stuck') return {...state, triedAt: now};
+  return state.status === 'following'
+    ? {...state, progress: {...state.progress, plannedAt: now}}
+    : state;
+}
+
+function isWorthSaying(
+  {progress: old, told}: TripState,
+  why: RouteReason,
+  fresh: Progress,
+  isRecent: boolean,
+): boolean {
+  if (why === 'resumed') return false;
+  if (old && why === 'outdated') return !setsOffAlike(old, fresh, told);
+  if (old && why === 'strayed' && isRecent) {
+    const known = new Set(old.course.route.edgeIds);
+    return !fresh.course.route.edgeIds.every(id => known.has(id));
+  }
+  return true;
+}
+
+/** Whether someone who goes on as they were told will find themselves on the new route. */
+function setsOffAlike(
+  old: Progress,
+  {course}: Progress,
+  told: string[],
+): boolean {
+  const cue = nextCue(old.course, old.alongM);
+  const isTakenBack =
+    'turn' in cue &&
+    cue.atM > old.alongM &&
+    isTold(told, cue) &&
+    !course.cues.some(({key}) => key === cue.key);
+  const aheadM = Math.min(
+    ALIKE.aheadM,
+    old.course.endM - old.alongM,
+    course.endM,
+  );
+  const apartM = distanceM(
+    routePointAt(old.course, old.alongM + aheadM),
+    routePointAt(course, aheadM),
+  );
+  return !isTakenBack && apartM <= ALIKE.apartM;
 }
 
 function newWarnings(old: Route | undefined, route: Route): RouteWarning[] {
@@ -61,15 +177,15 @@ function newWarnings(old: Route | undefined, route: Route): RouteWarning[] {
   if (!old)
     return route.warnings.filter(({type}) => type.startsWith('starts_'));
   const known = old.warnings.map(subjectOf);
-  return route.warnings.filter(each => !known.includes(subjectOf(each)));
+  // Reports are warned of as they come, with a way round.
+  return route.warnings.filter(
+    each => each.type !== 'reported_closed' && !known.includes(subjectOf(each)),
+  );
 }
 
-function sideOf(fix: Fix, course: Course): 'left' | 'right' | 'behind' | null {
-  if (fix.headingDeg === null || (fix.speedMps ?? 0) < MOVING_MPS) return null;
-  const ahead = routePointAt(course, SETS_OFF_M);
-  if (ahead.leg.kind === 'lift') return null;
-  const angle = turnDeg(fix.headingDeg, bearingDeg(fix, ahead));
-  if (Math.abs(angle) < 45) return null;
-  if (Math.abs(angle) > 135) return 'behind';
-  return angle < 0 ? 'left' : 'right';
+function subjectOf(warning: RouteWarning): string {
+  if ('lift' in warning) return `${warning.type}:${warning.lift.id}`;
+  return 'slope' in warning
+    ? `${warning.type}:${warning.slope.pisteId}`
+    : warning.type;
 }

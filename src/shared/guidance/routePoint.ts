@@ -1,10 +1,11 @@
 import {vertexSpot} from '../geo/measure';
-import type {Spot} from '../geo/types';
+import type {LatLng} from '../geo/types';
 import {pointBeyond} from '../geo/lines';
 import type {Leg} from '../routing/types';
 import {segmentAt, type Course} from './course';
 
-interface RoutePoint extends Spot {
+interface RoutePoint extends LatLng {
+  altitudeM: number;
   headingDeg: number;
   leg: Leg;
 }

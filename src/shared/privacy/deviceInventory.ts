@@ -85,6 +85,7 @@ export const DEVICE_INVENTORY: Record<string, DeviceCategory> = {
     fields: {
       resortId: plain('skiArea', 'guidance'),
       to: {...plain('destination', 'guidance'), shown: withoutPerson},
+      via: {...plain('stopsAhead', 'guidance'), shown: stops => (stops as unknown[]).map(withoutPerson)},
       options: plain('routeSettings', 'guidance'),
       startedAt: time('started', 'guidance'),
       aliveAt: time('lastUpdated', 'guidance'),

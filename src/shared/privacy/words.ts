@@ -153,6 +153,7 @@ export const LABELS = defineMessages({
   followingPosition: {id: 'dataLabel.followingPosition', defaultMessage: 'Following your position'},
   started: {id: 'dataLabel.started', defaultMessage: 'Started'},
   lastUpdated: {id: 'dataLabel.lastUpdated', defaultMessage: 'Last updated'},
+  stopsAhead: {id: 'dataLabel.stopsAhead', defaultMessage: 'Stops still to be made'},
   lastJunctionsAnnounced: {id: 'dataLabel.lastJunctionsAnnounced', defaultMessage: 'Last junctions announced'},
   backgroundOffered: {id: 'dataLabel.backgroundOffered', defaultMessage: 'Background location was offered'},
   lapsedAccount: {id: 'dataLabel.lapsedAccount', defaultMessage: 'Account that was signed out'},

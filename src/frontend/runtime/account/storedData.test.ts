@@ -245,7 +245,7 @@ describe('what release 1.0.0 stored', () => {
     }
     expect(app.guidance.store.getState()).toMatchObject({
       isRunning: true,
-      to: {kind: 'home', name: 'Hôtel des Neiges'},
+      plan: {to: {kind: 'home', name: 'Hôtel des Neiges'}, via: []},
     });
   });
 });

@@ -8,6 +8,8 @@ const SPEECH_PATIENCE_MS = 4 * SECOND_MS;
 export interface Announcer {
   /** The first sentence is a notification's title. Resolves once it is handed to the device. */
   announce(sentences: string[], isUrgent: boolean): Promise<void>;
+  /** For a skier who asks to hear something, whichever way they chose. */
+  speak(sentences: string[]): Promise<void>;
   /** To be called on each fix, since Android pauses timers in the background. */
   checkSpeech(): Promise<void>;
   /** Asks for notifications once `ready` resolves, and holds them until the answer is in. */
@@ -45,25 +47,34 @@ export function createAnnouncer(
     await notify(sentences);
   }
 
+  async function speak(
+    sentences: string[],
+    interrupts: boolean,
+  ): Promise<void> {
+    latest = sentences;
+    unheard = {sentences, since: unheard?.since ?? Date.now()};
+    if (isFailing) void giveUpOnSpeech();
+    await voice
+      .say({
+        text: sentences.join(' '),
+        language: language.store.getState().intl.locale,
+        interrupts,
+        onHeard: () => setFailing(false),
+        onFailed: () => void giveUpOnSpeech(),
+      })
+      .catch(() => void giveUpOnSpeech());
+  }
+
   return {
-    async announce(sentences, interrupts) {
-      latest = sentences;
-      if (preferences.store.getState().guidanceMode === 'notification') {
-        unheard = null;
-        return notify(sentences);
+    announce(sentences, isUrgent) {
+      if (preferences.store.getState().guidanceMode === 'audio') {
+        return speak(sentences, isUrgent);
       }
-      unheard = {sentences, since: unheard?.since ?? Date.now()};
-      if (isFailing) void giveUpOnSpeech();
-      await voice
-        .say({
-          text: sentences.join(' '),
-          language: language.store.getState().intl.locale,
-          interrupts,
-          onHeard: () => setFailing(false),
-          onFailed: () => void giveUpOnSpeech(),
-        })
-        .catch(() => void giveUpOnSpeech());
+      latest = sentences;
+      unheard = null;
+      return notify(sentences);
     },
+    speak: sentences => speak(sentences, true),
     async checkSpeech() {
       if (unheard && Date.now() - unheard.since >= SPEECH_PATIENCE_MS) {
         await giveUpOnSpeech();

@@ -1,46 +1,38 @@
 // Runs a trip: it feeds fixes to the pure rules in shared/guidance, and speaks
 // or notifies what they decide, whether or not a screen is shown.
-import {defineMessages, type MessageDescriptor} from 'react-intl';
 import {createStore, type StoreApi} from 'zustand';
 import type {Fix} from '../../../shared/geo/types';
-import {awaitRoute} from '../../../shared/guidance/awaitRoute';
-import {beginGuidance, guide} from '../../../shared/guidance/guide';
+import {guide, loseSignal} from '../../../shared/guidance/guide';
+import {reminder} from '../../../shared/guidance/instructions';
 import {currentNews} from '../../../shared/guidance/news';
+import {
+  beginTrip,
+  moveDestination,
+  replan,
+  resumeTrip,
+  skipStop,
+} from '../../../shared/guidance/trip';
 import type {
   GuidanceEvent,
-  GuidanceState,
   GuidanceUpdate,
+  Surroundings,
+  TripState,
 } from '../../../shared/guidance/types';
 import type {Route} from '../../../shared/routing/types';
 import {HOUR_MS, MINUTE_MS, SECOND_MS} from '../../../shared/time/durations';
-import {eventSentences} from '../../wording/guidanceWords';
-import type {RouteEnd} from '../../lib/routeEnd';
+import {
+  endingText,
+  newsSentences,
+  type Ending,
+} from '../../wording/guidanceNews';
 import type {Account} from '../account/createAccount';
-import type {Social} from '../social/createSocial';
-import {onFriendGone} from '../social/onFriendGone';
-import type {Core} from '../core/createCore';
-import type {RouteOptions} from '../planning/conditions';
 import type {Planning} from '../planning/createPlanning';
+import {onFriendGone} from '../social/onFriendGone';
 import {createAnnouncer} from './announcer';
+import {latestEnd, personAt, type PeopleNeeds} from './people';
 import {createRehearsal, type Rehearsal} from './rehearsal';
-import {openSavedGuidance} from './savedTrip';
+import {goalOf, openSavedGuidance, toStored, type TripPlan} from './savedTrip';
 import {createTracking, type Tracking} from './tracking';
-
-const m = defineMessages({
-  expired: {
-    id: 'guidance.expired',
-    defaultMessage: 'Guidance has been on for {hours} hours, and has stopped.',
-  },
-  leftResort: {
-    id: 'guidance.leftResort',
-    defaultMessage: 'Guidance has stopped, as its ski area is no longer open.',
-  },
-  friendGone: {
-    id: 'guidance.friendGone',
-    defaultMessage:
-      'Guidance has stopped, as this person is no longer your friend.',
-  },
-});
 
 /** Forgotten guidance must not track someone for ever. */
 const LONGEST_HOURS = 10;
@@ -49,12 +41,16 @@ const RESUMES_WITHIN_MS = 30 * MINUTE_MS;
 const HEARTBEAT_MS = 5 * MINUTE_MS;
 /** The device first hands over its last known position, which may be from another run. */
 const STALE_MS = 30 * SECOND_MS;
+/** With no fix at all for this long, the signal is lost. */
+const SILENCE_MS = 30 * SECOND_MS;
 
 interface State {
   isRunning: boolean;
-  /** These two outlast an arrival, until `stop`. */
-  to: RouteEnd | null;
-  progress: GuidanceState | null;
+  /** These two outlast an arrival, until `stop`. The plan has only the stops still to be made. */
+  plan: TripPlan | null;
+  trip: TripState | null;
+  /** Why guidance stopped by itself, in words, until `stop`. */
+  ending: string | null;
   canNotify: boolean;
   isSpeechFailing: boolean;
 }
@@ -62,17 +58,22 @@ interface State {
 export interface Guidance {
   store: StoreApi<State>;
   /** Replaces any guidance under way. */
-  start(trip: {route: Route; to: RouteEnd; options: RouteOptions}): void;
+  start(trip: Omit<TripPlan, 'via'> & Partial<TripPlan> & {route: Route}): void;
   stop(): void;
+  /** Speaks the last instruction again, as it stands now. */
+  repeat(): void;
+  skipStop(): void;
+  /** Takes a way round a lift or piste for the rest of this trip. */
+  avoid(id: string): void;
   tracking: Omit<Tracking, 'run'>;
   rehearsal: Rehearsal;
 }
 
 export function createGuidance(
-  needs: Core & {account: Account; planning: Planning; social: Social},
+  needs: PeopleNeeds & {account: Account; planning: Planning},
 ): Guidance {
   const {services, position, resorts, language, account, planning} = needs;
-  const ended = {isRunning: false, to: null, progress: null};
+  const ended = {isRunning: false, plan: null, trip: null, ending: null};
   const store = createStore<State>(() => ({
     ...ended,
     canNotify: true,
@@ -83,13 +84,18 @@ export function createGuidance(
   const announcer = createAnnouncer(needs, isSpeechFailing =>
     store.setState({isSpeechFailing}),
   );
-  const rehearsal = createRehearsal(position, () => store.getState().progress);
+  const rehearsal = createRehearsal(
+    position,
+    () => store.getState().trip?.progress ?? null,
+  );
   let unsaid: GuidanceEvent[] = [];
   let lastFixAt = 0;
   let telling = Promise.resolve();
+  let silenceTimer: ReturnType<typeof setTimeout> | undefined;
 
   function finish(): void {
     rehearsal.turn(false);
+    clearTimeout(silenceTimer);
     if (saved.getState().trip) saved.setState({trip: null});
     store.setState({isRunning: false});
   }
@@ -102,28 +108,56 @@ export function createGuidance(
     void tracking.run(false);
   }
 
-  async function tell(): Promise<void> {
-    const {progress} = store.getState();
-    const resort = resorts.store.getState().pkg?.resort;
-    const news = progress ? currentNews(unsaid.splice(0), progress) : [];
-    if (!resort || news.length === 0) return announcer.checkSpeech();
+  function sentencesOf(events: GuidanceEvent[]): string[] {
+    const {plan, trip} = store.getState();
+    const {pkg} = resorts.store.getState();
     const {intl} = language.store.getState();
-    await announcer.announce(
-      news.flatMap(event => eventSentences(intl, event, resort)),
-      news.some(
-        event => event.type !== 'instruction' || event.stage === 'near',
-      ),
-    );
+    if (!pkg || !plan || !trip) return [];
+    return newsSentences(intl, currentNews(events, trip), {pkg, ...plan});
   }
 
-  function take({state, events}: GuidanceUpdate): void {
-    store.setState({progress: state});
+  async function tell(): Promise<void> {
+    const events = unsaid.splice(0);
+    const sentences = sentencesOf(events);
+    if (sentences.length === 0) return announcer.checkSpeech();
+    await announcer.announce(sentences, events.some(isUrgent));
+  }
+
+  /** Makes one change to the trip, saves what a restart would need, and tells the skier. */
+  function apply(
+    change: (trip: TripState, surroundings: Surroundings) => GuidanceUpdate,
+    newPlan?: TripPlan,
+  ): void {
+    const {trip, plan: oldPlan} = store.getState();
+    const plan = newPlan ?? oldPlan;
+    const {pkg} = resorts.store.getState();
+    if (!trip || !plan || !pkg) return;
+    const conditions = planning.conditions(plan.options);
+    const {state, events} = change(trip, {pkg, conditions});
+    const made = plan.via.length - state.goal.via.length;
+    const rest = made > 0 ? {...plan, via: plan.via.slice(made)} : plan;
+    store.setState({trip: state, plan: rest});
     unsaid.push(...events);
     // This waits for the rest of a batch of fixes, which may overtake what is to be said.
     telling = Promise.resolve().then(tell);
-    if (!state.hasArrived) return;
-    finish();
-    stopTrackingAfter(telling);
+
+    const now = Date.now();
+    const stored = saved.getState().trip;
+    if (state.status === 'arrived') {
+      finish();
+      return stopTrackingAfter(telling);
+    }
+    const isSaved = stored && events.length === 0 && rest === oldPlan;
+    if (isSaved && now - stored.aliveAt < HEARTBEAT_MS) return;
+    saved.setState({
+      trip: {
+        ...toStored(rest),
+        resortId: pkg.resort.id,
+        startedAt: stored?.startedAt ?? now,
+        aliveAt: now,
+        told: state.told,
+      },
+    });
   }
 
   /** iOS suspends the app soon after its fixes stop, so the last words go first. */
@@ -133,48 +167,68 @@ export function createGuidance(
     });
   }
 
+  /** Android pauses this timer in the background, where only weak fixes are noticed. */
+  function expectFix(): void {
+    clearTimeout(silenceTimer);
+    silenceTimer = setTimeout(() => apply(loseSignal), SILENCE_MS);
+  }
+
   function follow(fix: Fix): void {
-    const {progress} = store.getState();
-    const {trip} = saved.getState();
-    const {pkg} = resorts.store.getState();
-    if (!trip || !progress || !pkg) return;
+    const {trip} = store.getState();
+    const stored = saved.getState().trip;
+    if (!trip || !stored) return;
     const now = Date.now();
-    if (now - trip.startedAt > LONGEST_HOURS * HOUR_MS)
-      return stopAloud(m.expired);
+    if (now - stored.startedAt > LONGEST_HOURS * HOUR_MS)
+      return stopAloud('expired');
     // Old fixes that follow each other closely are fresh ones, on a phone whose clock is wrong.
     const isLeftOver = now - fix.at > STALE_MS && fix.at - lastFixAt > STALE_MS;
     lastFixAt = fix.at;
-    if (isLeftOver && progress.trail.length === 0) return;
-
-    const conditions = planning.conditions(trip.options);
-    const outcome = guide(progress, fix, {pkg, conditions});
-    const {told} = outcome.state;
-    if (outcome.events.length > 0 || now - trip.aliveAt > HEARTBEAT_MS) {
-      saved.setState({trip: {...trip, told, aliveAt: now}});
-    }
-    take(outcome);
+    if (isLeftOver && trip.track.trail.length === 0) return;
+    expectFix();
+    apply((state, surroundings) => guide(state, fix, surroundings));
   }
 
-  function stopAloud(why: MessageDescriptor): void {
+  function followPerson(): void {
+    const {plan, trip} = store.getState();
+    if (!plan || !personAt(plan.to)) return;
+    if (trip?.status === 'arrived' && plan.to.kind === 'friend') return;
+    const to = latestEnd(needs, plan.to);
+    if (to.lat === plan.to.lat && to.lng === plan.to.lng) return;
+    apply((state, surroundings) => moveDestination(state, to, surroundings), {
+      ...plan,
+      to,
+    });
+    // A correction has undone the arrival.
+    if (!store.getState().isRunning && saved.getState().trip) void run();
+  }
+
+  function stopAloud(why: Ending): void {
+    const {intl} = language.store.getState();
+    const ending = endingText(intl, why, LONGEST_HOURS);
     finish();
-    store.setState(ended);
-    const {formatMessage} = language.store.getState().intl;
-    const words = formatMessage(why, {hours: LONGEST_HOURS});
-    stopTrackingAfter(announcer.announce([words], true));
+    store.setState({...ended, ending});
+    stopTrackingAfter(announcer.announce([ending], true));
+  }
+
+  function run(): Promise<void> {
+    store.setState({isRunning: true, ending: null});
+    expectFix();
+    return tracking.run(true);
   }
 
   function resume(): void {
     // Guidance may have been started while the resort was opening.
     if (store.getState().isRunning) return;
-    const {trip} = saved.getState();
+    const stored = saved.getState().trip;
     const isLive =
-      trip !== null &&
-      trip.resortId === resorts.store.getState().pkg?.resort.id &&
-      Date.now() - trip.aliveAt < RESUMES_WITHIN_MS;
+      stored !== null &&
+      stored.resortId === resorts.store.getState().pkg?.resort.id &&
+      Date.now() - stored.aliveAt < RESUMES_WITHIN_MS;
     if (!isLive) return stop();
-    const progress = awaitRoute(trip.to, trip.told);
-    store.setState({isRunning: true, to: trip.to, progress});
-    void tracking.run(true);
+    const plan = {to: stored.to, via: stored.via, options: stored.options};
+    store.setState({plan, trip: resumeTrip(goalOf(plan), stored.told)});
+    void run();
+    followPerson();
     recheckNotifications();
   }
 
@@ -194,19 +248,23 @@ export function createGuidance(
     if (!before.pkg || pkg?.resort.id === before.pkg.resort.id) return;
     if (store.getState().isRunning) {
       const {intl} = language.store.getState();
-      needs.notices.show(intl.formatMessage(m.leftResort), 'warning');
+      needs.notices.show(
+        endingText(intl, 'leftResort', LONGEST_HOURS),
+        'warning',
+      );
     }
     stop();
   });
 
+  needs.social.friends.store.subscribe(followPerson);
+  needs.sos.friendAlerts.store.subscribe(followPerson);
   // A route to a friend holds their name and position, which go when they do.
-  const friendId = (): string | undefined => {
-    const to = store.getState().to ?? saved.getState().trip?.to;
-    return to?.kind === 'friend' || to?.kind === 'sos' ? to.id : undefined;
-  };
   onFriendGone(needs.social, userId => {
-    if (userId !== friendId()) return;
-    if (store.getState().isRunning) stopAloud(m.friendGone);
+    if (
+      userId !== personAt((store.getState().plan ?? saved.getState().trip)?.to)
+    )
+      return;
+    if (store.getState().isRunning) stopAloud('friendGone');
     else stop();
   });
   account.onSignOut(reason => {
@@ -218,34 +276,51 @@ export function createGuidance(
     stop,
     tracking,
     rehearsal,
-    start({route, to: end, options}) {
-      const {pkg} = resorts.store.getState();
-      if (!pkg) return;
-      const {kind, id, name, lat, lng, altitudeM} = end;
-      const to = {kind, id, name, lat, lng, altitudeM};
-      const now = Date.now();
+    start({route, to, via = [], options}) {
+      if (!resorts.store.getState().pkg) return;
+      const plan = {
+        to,
+        via,
+        options: {...options, maxDifficulty: route.maxDifficulty},
+      };
+      const goal = goalOf(plan);
       unsaid = [];
       lastFixAt = 0;
-      rehearsal.turn(false);
-      saved.setState({
-        trip: {
-          resortId: pkg.resort.id,
-          to,
-          options: {...options, maxDifficulty: route.maxDifficulty},
-          startedAt: now,
-          aliveAt: now,
-          told: [],
-        },
-      });
-      store.setState({isRunning: true, to});
+      finish();
+      store.setState({plan, trip: resumeTrip(goal, [])});
       // Android starts the task only while no permission dialog covers the app.
-      const isTracked = tracking.run(true);
       void announcer
-        .register(isTracked)
+        .register(run())
         .then(canNotify => store.setState({canNotify}));
-      take(beginGuidance(pkg, route, to));
+      apply((_, surroundings) => beginTrip(goal, route, surroundings));
       const {fix} = position.store.getState();
       if (fix) follow(fix);
+      followPerson();
+    },
+    repeat() {
+      const {trip} = store.getState();
+      const sentences = trip ? sentencesOf(reminder(trip)) : [];
+      if (sentences.length > 0) void announcer.speak(sentences);
+    },
+    skipStop: () => apply(skipStop),
+    avoid(id) {
+      const {plan} = store.getState();
+      if (!plan) return;
+      const avoidedIds = [
+        ...(planning.conditions(plan.options).avoidedIds ?? []),
+        id,
+      ];
+      const options = {...plan.options, avoidedIds};
+      apply((state, surroundings) => replan(state, 'asked', surroundings), {
+        ...plan,
+        options,
+      });
     },
   };
+}
+
+/** What may cut short whatever is being said. */
+function isUrgent(event: GuidanceEvent): boolean {
+  if (event.type === 'instruction') return event.stage === 'near';
+  return event.type !== 'reported';
 }

@@ -1,7 +1,7 @@
 import {createStore, type StoreApi} from 'zustand';
 import type {Course} from '../../../shared/guidance/course';
 import {routePointAt} from '../../../shared/guidance/routePoint';
-import type {GuidanceState} from '../../../shared/guidance/types';
+import type {Progress} from '../../../shared/guidance/types';
 import type {PositionTracker} from '../position/position';
 
 const TICK_MS = 500;
@@ -17,7 +17,7 @@ export interface Rehearsal {
 /** Moves the pretend position along the route. */
 export function createRehearsal(
   position: PositionTracker,
-  progress: () => GuidanceState | null,
+  progress: () => Progress | null,
 ): Rehearsal {
   const store = createStore(() => ({isOn: false}));
   let timer: ReturnType<typeof setInterval> | undefined;

@@ -3,6 +3,7 @@ import type {StoreApi} from 'zustand';
 import type {Account} from '../account/createAccount';
 import type {Core} from '../core/createCore';
 import {createFriends, type Friends} from './friends';
+import {createWhereToJoin, type WhereToJoin} from './meetings';
 import {watchReportedClosed} from './reportedClosed';
 import {createReports, type Reports} from './reports';
 import {alertOfRequests} from './requestAlerts';
@@ -10,6 +11,7 @@ import {createSharing, type Sharing} from './sharing';
 
 export interface Social {
   friends: Friends;
+  whereToJoin: WhereToJoin;
   sharing: Sharing;
   reports: Reports;
   /** The slopes and lifts that routes warn of. */
@@ -27,6 +29,7 @@ export function createSocial(needs: Core & {account: Account}): Social {
 
   return {
     friends,
+    whereToJoin: createWhereToJoin(friends.store),
     sharing: createSharing(needs, friends.store),
     reports,
     reportedClosed: watchReportedClosed(needs, reports.store),

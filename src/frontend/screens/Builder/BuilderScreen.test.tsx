@@ -165,7 +165,7 @@ describe('the builder', () => {
     await press('Start guidance');
     expect(guidance.store.getState()).toMatchObject({
       isRunning: true,
-      to: {name: 'Chalet'},
+      plan: {to: {name: 'Chalet'}},
     });
   });
 

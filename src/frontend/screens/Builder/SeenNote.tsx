@@ -2,7 +2,9 @@ import type {ReactElement} from 'react';
 import {defineMessages, useIntl} from 'react-intl';
 import {MINUTE_MS} from '../../../shared/time/durations';
 import {useNow} from '../../hooks/useNow';
+import {useResort} from '../../hooks/useResort';
 import {formatAge} from '../../wording/format';
+import {onLiftText} from '../../wording/guidanceNews';
 import {Remark} from '../../sharedComponents/Remark';
 import type {End} from '../../sharedComponents/routes/ends';
 
@@ -17,14 +19,16 @@ const m = defineMessages({
 /** Time enough to ski a whole run. */
 const LONG_AGO_MS = 5 * MINUTE_MS;
 
-/** The age of a person's position, for an end that is one. */
+/** The age of a person's position, and the lift that they are on, for an end that is one. */
 export function SeenNote({end}: {end: End}): ReactElement | null {
   const intl = useIntl();
   const now = useNow();
+  const pkg = useResort();
   if (end === 'here' || end.seenAt === undefined) return null;
   const ageMs = now - end.seenAt;
   const isOld = ageMs >= LONG_AGO_MS;
-  return (
+  const onLift = onLiftText(intl, pkg, end);
+  const seen = (
     <Remark
       icon="account-clock"
       tone={isOld ? 'warning' : 'muted'}
@@ -33,5 +37,13 @@ export function SeenNote({end}: {end: End}): ReactElement | null {
         age: formatAge(intl, ageMs),
       })}
     />
+  );
+  return onLift ? (
+    <>
+      <Remark icon="gondola" tone="muted" text={onLift} />
+      {seen}
+    </>
+  ) : (
+    seen
   );
 }

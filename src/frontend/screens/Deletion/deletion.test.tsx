@@ -163,7 +163,7 @@ test('acceptance check 11: deleting the account signs the user out and takes the
   );
   expect(runtime.guidance.store.getState()).toMatchObject({
     isRunning: false,
-    to: null,
+    plan: null,
   });
   expect(device.storageConfig.encryptionKey).not.toBe(oldKey);
   expect(device.storageConfig.encryptionKey).toBe(

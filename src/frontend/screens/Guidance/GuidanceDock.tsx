@@ -2,12 +2,15 @@ import type {ReactElement} from 'react';
 import {defineMessages, useIntl} from 'react-intl';
 import {StyleSheet, View} from 'react-native';
 import {outlookOf} from '../../../shared/guidance/outlook';
-import type {GuidanceState} from '../../../shared/guidance/types';
+import type {TripState} from '../../../shared/guidance/types';
+import {SECOND_MS} from '../../../shared/time/durations';
 import {useRuntime} from '../../contexts/RuntimeContext';
 import {useIsLargeText} from '../../hooks/useIsLargeText';
+import {useNow} from '../../hooks/useNow';
 import {usePreferences} from '../../hooks/usePreferences';
-import {formatDistance, formatMinutes} from '../../wording/format';
-import {stepTitle} from '../../wording/routeWords';
+import {useResort} from '../../hooks/useResort';
+import {formatClock, formatDistance, formatMinutes} from '../../wording/format';
+import {wayTitle} from '../../sharedComponents/guidance/headline';
 import {space} from '../../lib/theme';
 import {ChipChoice} from '../../sharedComponents/Chip';
 import {GlyphButton} from '../../sharedComponents/GlyphButton';
@@ -26,7 +29,7 @@ const m = defineMessages({
   },
   stop: {id: 'guidance.stop', defaultMessage: 'Stop'},
   stopName: {id: 'guidance.stopName', defaultMessage: 'Stop guidance'},
-  done: {id: 'guidance.done', defaultMessage: 'Done'},
+  arrival: {id: 'guidance.arrival', defaultMessage: 'Arrive {time}'},
 });
 
 const MODES = ['audio', 'notification'] as const;
@@ -35,11 +38,7 @@ const MODE_ICONS = {
   notification: 'bell-outline',
 } as const;
 
-export function GuidanceDock({
-  progress,
-}: {
-  progress: GuidanceState;
-}): ReactElement {
+export function GuidanceDock({trip}: {trip: TripState}): ReactElement {
   const intl = useIntl();
   const {formatMessage} = intl;
   const {guidance, preferences} = useRuntime();
@@ -47,10 +46,9 @@ export function GuidanceDock({
   const isLarge = useIsLargeText();
   const choose = (mode: typeof guidanceMode): void =>
     preferences.change({guidanceMode: mode});
-  if (progress.hasArrived) {
-    return <PillButton label={formatMessage(m.done)} onPress={guidance.stop} />;
-  }
-  const outlook = progress.stuck ? null : outlookOf(progress);
+  const {timezone} = useResort().resort;
+  const now = useNow();
+  const outlook = trip.status === 'following' ? outlookOf(trip) : null;
 
   return (
     <>
@@ -61,15 +59,24 @@ export function GuidanceDock({
               <Txt variant="heading" maxFontSizeMultiplier={1.3}>
                 {`${formatMinutes(intl, outlook.remainingS / 60)} · ${formatDistance(intl, outlook.remainingM)}`}
               </Txt>
+              <Txt variant="small" maxFontSizeMultiplier={1.3}>
+                {formatMessage(m.arrival, {
+                  time: formatClock(
+                    intl,
+                    now + (outlook.remainingS + outlook.staysS) * SECOND_MS,
+                    timezone,
+                  ),
+                })}
+              </Txt>
               <View style={styles.step}>
-                <StepMark step={outlook.step} size={18} />
+                <StepMark step={outlook.way.leg} size={18} />
                 <Txt
                   variant="small"
                   tone="muted"
                   numberOfLines={1}
                   maxFontSizeMultiplier={1.3}
                   style={styles.figures}>
-                  {stepTitle(intl, outlook.step)}
+                  {wayTitle(intl, outlook.way)}
                 </Txt>
               </View>
             </>

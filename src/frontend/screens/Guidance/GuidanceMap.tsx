@@ -4,7 +4,7 @@ import {StyleSheet, View} from 'react-native';
 import {useStore} from 'zustand';
 import {nextCue} from '../../../shared/guidance/instructions';
 import {routePointAt} from '../../../shared/guidance/routePoint';
-import type {GuidanceState} from '../../../shared/guidance/types';
+import type {TripState} from '../../../shared/guidance/types';
 import {useRuntime} from '../../contexts/RuntimeContext';
 import {space} from '../../lib/theme';
 import {GlyphButton} from '../../sharedComponents/GlyphButton';
@@ -13,29 +13,36 @@ import {ResortMap} from '../../sharedComponents/ResortMap/ResortMap';
 import type {MapPin} from '../../sharedComponents/ResortMap/types';
 import {mayPretend} from '../../sharedComponents/gps/GpsAdvice';
 import {useGps} from '../../hooks/useGps';
+import type {TripPlan} from '../../runtime/guidance/savedTrip';
 import {GuidanceNote} from './GuidanceNote';
+import {ReportAhead} from './ReportAhead';
 
 const m = defineMessages({
   junction: {id: 'guidance.junction', defaultMessage: 'Next junction'},
   recentre: {id: 'guidance.recentre', defaultMessage: 'Follow my position'},
+  repeat: {id: 'guidance.repeat', defaultMessage: 'Repeat the instruction'},
+  skipStop: {id: 'guidance.skipStop', defaultMessage: 'Skip this stop'},
   rehearse: {id: 'guidance.rehearse', defaultMessage: 'Pretend to ski it'},
   pause: {id: 'guidance.pauseRehearsal', defaultMessage: 'Pause'},
 });
 
 export function GuidanceMap({
-  progress,
+  trip,
+  plan,
 }: {
-  progress: GuidanceState;
+  trip: TripState;
+  plan: TripPlan;
 }): ReactElement {
   const {formatMessage} = useIntl();
   const {guidance, position, services} = useRuntime();
   const gps = useGps();
   const [wantsToFollow, setWantsToFollow] = useState(true);
   const isRehearsing = useStore(guidance.rehearsal.store, state => state.isOn);
-  const {course, alongM, hasArrived} = progress;
+  const {course, alongM = 0} = trip.progress ?? {};
+  const hasArrived = trip.status === 'arrived';
   const cue = course && nextCue(course, alongM);
   const pins = useMemo((): MapPin[] => {
-    if (!course || !cue || cue.action === 'finish') return [];
+    if (!course || !cue || !('turn' in cue)) return [];
     const {lat, lng} = routePointAt(course, cue.atM);
     return [
       {id: 'turn', look: 'turn', name: formatMessage(m.junction), lat, lng},
@@ -59,6 +66,9 @@ export function GuidanceMap({
       {!hasArrived && (
         <View style={styles.notes}>
           <GuidanceNote />
+          {trip.status === 'following' && (
+            <ReportAhead trip={trip} options={plan.options} />
+          )}
         </View>
       )}
       <View style={styles.tools}>
@@ -68,6 +78,23 @@ export function GuidanceMap({
             icon="crosshairs-gps"
             label={formatMessage(m.recentre)}
             onPress={() => setWantsToFollow(true)}
+          />
+        )}
+        {(trip.status === 'following' || trip.status === 'stuck') && (
+          <GlyphButton
+            floating
+            icon="replay"
+            label={formatMessage(m.repeat)}
+            onPress={guidance.repeat}
+          />
+        )}
+        {plan.via.length > 0 && (
+          <PillButton
+            compact
+            variant="outlined"
+            icon="skip-next"
+            label={formatMessage(m.skipStop)}
+            onPress={guidance.skipStop}
           />
         )}
         {canRehearse && course && !hasArrived && (
@@ -93,7 +120,7 @@ const over = {
 
 const styles = StyleSheet.create({
   fill: {flex: 1, overflow: 'hidden'},
-  notes: {...over, top: space.s},
+  notes: {...over, top: space.s, gap: space.s},
   // Above the map's credits.
   tools: {...over, bottom: space.xl, alignItems: 'flex-end', gap: space.s},
 });

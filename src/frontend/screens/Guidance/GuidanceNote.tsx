@@ -3,8 +3,10 @@ import {defineMessages, useIntl} from 'react-intl';
 import {useStore} from 'zustand';
 import {useRuntime} from '../../contexts/RuntimeContext';
 import {usePreferences} from '../../hooks/usePreferences';
+import {useResort} from '../../hooks/useResort';
 import {useStoreOnScreen} from '../../hooks/useStoreOnScreen';
 import {common} from '../../wording/commonMessages';
+import {onLiftText} from '../../wording/guidanceNews';
 import {Banner} from '../../sharedComponents/Banner';
 import {LocationRemedy} from '../../sharedComponents/gps/LocationRemedy';
 import {PillButton} from '../../sharedComponents/PillButton';
@@ -30,13 +32,15 @@ const m = defineMessages({
 /** Any larger, and it hides the skier on a small phone's map. */
 const LOOK = {tone: 'warning', maxGrowth: 1.25} as const;
 
-/** The one thing that most stands in the way of guidance, if any. */
+/** The one thing that most stands in the way of guidance, or else which lift the friend is on. */
 export function GuidanceNote(): ReactElement | null {
-  const {formatMessage} = useIntl();
+  const intl = useIntl();
+  const {formatMessage} = intl;
+  const pkg = useResort();
   const {guidance, services} = useRuntime();
   const {guidanceMode} = usePreferences();
   const gps = useGps();
-  const {canNotify, isSpeechFailing, progress} = useStoreOnScreen(
+  const {canNotify, isSpeechFailing, trip, plan} = useStoreOnScreen(
     guidance.store,
     state => state,
   );
@@ -68,14 +72,22 @@ export function GuidanceNote(): ReactElement | null {
     hasFailed ||
     (!services.backgroundLocation.worksWhenLocked &&
       !services.messaging.isDesk);
+  const isOffRoute =
+    trip?.status === 'following' &&
+    trip.deviation.kind === 'off_route' &&
+    trip.deviation.forMs > 0;
   const message =
-    (progress?.offMs && !progress.stuck && m.offRoute) ||
+    (isOffRoute && m.offRoute) ||
     (guidanceMode === 'audio' && isSpeechFailing && m.noSpeech) ||
     (needsScreen && m.screenOnly);
-  return message ? (
-    <Banner
-      {...LOOK}
-      text={formatMessage(message, {canNotify: String(canNotify)})}
-    />
-  ) : null;
+  if (message) {
+    return (
+      <Banner
+        {...LOOK}
+        text={formatMessage(message, {canNotify: String(canNotify)})}
+      />
+    );
+  }
+  const onLift = plan && onLiftText(intl, pkg, plan.to);
+  return onLift ? <Banner {...LOOK} tone="info" text={onLift} /> : null;
 }

@@ -8,7 +8,9 @@ import {useResort} from '../../hooks/useResort';
 import {useStoreOnScreen} from '../../hooks/useStoreOnScreen';
 import {endTitle} from '../../wording/placeWords';
 import type {StackProps} from '../../Navigation/params';
+import {EmptyState} from '../../sharedComponents/EmptyState';
 import {Page} from '../../sharedComponents/Page';
+import {PillButton} from '../../sharedComponents/PillButton';
 import {AlwaysSheet} from './AlwaysSheet';
 import {GuidanceDock} from './GuidanceDock';
 import {GuidanceMap} from './GuidanceMap';
@@ -17,6 +19,8 @@ import {InstructionCard} from './InstructionCard';
 
 const m = defineMessages({
   title: {id: 'guidance.title', defaultMessage: 'To: {destination}'},
+  stopped: {id: 'guidance.stopped', defaultMessage: 'Guidance has stopped'},
+  done: {id: 'guidance.done', defaultMessage: 'Done'},
 });
 
 export function GuidanceScreen({
@@ -25,31 +29,45 @@ export function GuidanceScreen({
   const intl = useIntl();
   const pkg = useResort();
   const {guidance} = useRuntime();
-  const {to, progress} = useStoreOnScreen(guidance.store, state => state);
+  const {plan, trip, ending} = useStoreOnScreen(guidance.store, state => state);
   // Guidance goes on, and the map has a bar that leads back to it.
   const toMap = useCallback(
     () => navigation.popTo('Home', {screen: 'Map'}),
     [navigation],
   );
-  const isOver = progress === null;
+  const isOver = trip === null && ending === null;
   useFocusEffect(
     useCallback(() => {
       if (isOver) toMap();
     }, [isOver, toMap]),
   );
-  if (!to || !progress) return null;
+  const done = (
+    <PillButton label={intl.formatMessage(m.done)} onPress={guidance.stop} />
+  );
+  if (ending) {
+    return (
+      <Page
+        title={intl.formatMessage(m.stopped)}
+        onBack={guidance.stop}
+        dock={done}>
+        <EmptyState icon="alert-outline" title={ending} />
+      </Page>
+    );
+  }
+  if (!plan || !trip) return null;
+  const hasArrived = trip.status === 'arrived';
 
   return (
     <>
       <Page
         title={intl.formatMessage(m.title, {
-          destination: endTitle(intl, pkg, to),
+          destination: endTitle(intl, pkg, plan.via[0] ?? plan.to),
         })}
         layout="fixed"
-        onBack={progress.hasArrived ? guidance.stop : toMap}
-        dock={<GuidanceDock progress={progress} />}>
-        <InstructionCard {...headlineOf(intl, progress, pkg.resort.name)} />
-        <GuidanceMap progress={progress} />
+        onBack={hasArrived ? guidance.stop : toMap}
+        dock={hasArrived ? done : <GuidanceDock trip={trip} />}>
+        <InstructionCard {...headlineOf(intl, trip, pkg.resort.name)} />
+        <GuidanceMap trip={trip} plan={plan} />
       </Page>
       <AlwaysSheet />
     </>

@@ -1,12 +1,15 @@
 import type {ReactElement} from 'react';
 import {useIntl} from 'react-intl';
 import {StyleSheet, View} from 'react-native';
-import {stepDetail, stepTitle} from '../../wording/routeWords';
+import {stepDetail} from '../../wording/routeWords';
 import {colours, space} from '../../lib/theme';
 import {Icon} from '../../sharedComponents/Icon';
 import {StepMark} from '../../sharedComponents/marks/StepMark';
 import {Txt} from '../../sharedComponents/Txt';
-import type {Headline} from '../../sharedComponents/guidance/headline';
+import {
+  wayTitle,
+  type Headline,
+} from '../../sharedComponents/guidance/headline';
 
 /** Its text is large already, and must leave room for the map. */
 const GROWTH = 1.3;
@@ -44,17 +47,17 @@ export function InstructionCard({
       {next && (
         <View style={styles.next}>
           <View style={styles.mark}>
-            <StepMark step={next} size={32} />
+            <StepMark step={next.leg} size={32} />
           </View>
           <View style={styles.fill}>
             <Txt
               variant="heading"
               numberOfLines={2}
               maxFontSizeMultiplier={GROWTH}>
-              {stepTitle(intl, next)}
+              {wayTitle(intl, next)}
             </Txt>
             <Txt variant="small" tone="muted" maxFontSizeMultiplier={GROWTH}>
-              {stepDetail(intl, next)}
+              {stepDetail(intl, next.leg)}
             </Txt>
           </View>
         </View>

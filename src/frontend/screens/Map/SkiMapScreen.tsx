@@ -54,8 +54,8 @@ function HomeMap({navigation, route}: TabProps<'Map'>): ReactElement {
   );
   const guidedRoute = useStore(
     useRuntime().guidance.store,
-    ({isRunning, progress}) =>
-      isRunning ? progress?.course?.route : undefined,
+    ({isRunning, trip}) =>
+      isRunning ? trip?.progress?.course.route : undefined,
   );
   const {rig, follow, setFollow, isSkierHere, remember} = useHomeCamera();
   const [topic, setTopic] = useState<Topic | null>(null);

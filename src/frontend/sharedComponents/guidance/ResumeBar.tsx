@@ -5,32 +5,32 @@ import {StyleSheet, View} from 'react-native';
 import {useRuntime} from '../../contexts/RuntimeContext';
 import {useResort} from '../../hooks/useResort';
 import {useStoreOnScreen} from '../../hooks/useStoreOnScreen';
-import {stepTitle} from '../../wording/routeWords';
 import {colours, radius, shadows, size, space} from '../../lib/theme';
 import {Icon} from '../Icon';
 import {Tappable} from '../Tappable';
 import {Txt} from '../Txt';
-import {headlineOf} from './headline';
+import {endingHeadline, headlineOf, wayTitle} from './headline';
 
 const m = defineMessages({
   resume: {id: 'guidance.resume', defaultMessage: 'Back to guidance'},
 });
 
-/** Shows that guidance is running, and leads back to it. */
+/** Shows that guidance is running, or has stopped by itself, and leads back to it. */
 export function ResumeBar(): ReactElement | null {
   const intl = useIntl();
   const navigation = useNavigation();
   const {resort} = useResort();
-  const progress = useStoreOnScreen(useRuntime().guidance.store, state =>
-    state.isRunning ? state.progress : null,
+  const {isRunning, trip, ending} = useStoreOnScreen(
+    useRuntime().guidance.store,
+    state => state,
   );
-  if (!progress) return null;
-  const {icon, title, text, next, tone} = headlineOf(
-    intl,
-    progress,
-    resort.name,
-  );
-  const detail = [text, next && stepTitle(intl, next)]
+  const headline =
+    isRunning && trip
+      ? headlineOf(intl, trip, resort.name)
+      : ending && endingHeadline(ending);
+  if (!headline) return null;
+  const {icon, title, text, next, tone} = headline;
+  const detail = [text, next && wayTitle(intl, next)]
     .filter(Boolean)
     .join(' · ');
 

@@ -1,13 +1,14 @@
 import {defineMessages, type IntlShape} from 'react-intl';
 import {outlookOf} from '../../../shared/guidance/outlook';
-import type {GuidanceState, TurnCue} from '../../../shared/guidance/types';
-import type {Leg} from '../../../shared/routing/types';
+import type {TripState} from '../../../shared/guidance/types';
+import type {WayAhead} from '../../../shared/routing/describe/ways';
 import {formatDistance} from '../../wording/format';
 import {LIFT_ICONS} from '../../lib/mapIcons';
 import {stuckReason} from '../../wording/refusalWords';
+import {stepTitle, targetTitle} from '../../wording/routeWords';
 import {liftKind} from '../../wording/skiWords';
 import type {IconName} from '../Icon';
-import {moveIcon, moveText} from './moves';
+import {moveShown, sideShown} from './moves';
 
 const m = defineMessages({
   arrived: {id: 'guidance.arrived', defaultMessage: 'You have arrived'},
@@ -17,6 +18,7 @@ const m = defineMessages({
     defaultMessage: '{reason}. Still trying.',
   },
   waiting: {id: 'guidance.waiting', defaultMessage: 'Waiting for GPS'},
+  towards: {id: 'guidance.towards', defaultMessage: 'Towards {name}'},
   now: {id: 'guidance.now', defaultMessage: 'Now'},
   board: {id: 'guidance.board', defaultMessage: 'Take the lift'},
 });
@@ -28,29 +30,31 @@ export interface Headline {
   /** Large: the distance, or else how things stand. */
   title: string;
   text: string | null;
-  /** The step that the next junction leads onto. */
-  next: Leg | null;
+  /** The way that the next junction leads onto. */
+  next: WayAhead | null;
   tone: 'brand' | 'success' | 'warning';
 }
 
-/** At a fork, part of the step is already behind. */
-function restOf({step, atM}: TurnCue): Leg {
-  return {...step, lengthM: step.startM + step.lengthM - atM};
+/** A piste without a sign goes by where it leads. */
+export function wayTitle(intl: IntlShape, {leg, towards}: WayAhead): string {
+  return leg.kind === 'slope' && towards && towards.kind !== 'walk'
+    ? intl.formatMessage(m.towards, {name: targetTitle(intl, towards)})
+    : stepTitle(intl, leg);
 }
 
 /** What the card and the Map tab's bar say. */
 export function headlineOf(
   intl: IntlShape,
-  progress: GuidanceState,
+  trip: TripState,
   resortName: string,
 ): Headline {
   const plain = {text: null, next: null};
-  if (progress.hasArrived) {
+  if (trip.status === 'arrived') {
     const title = intl.formatMessage(m.arrived);
     return {...plain, icon: 'flag-checkered', title, tone: 'success'};
   }
-  if (progress.stuck) {
-    const reason = stuckReason(intl, progress.stuck.refusal, resortName);
+  if (trip.status === 'stuck') {
+    const reason = stuckReason(intl, trip.refusal, resortName);
     return {
       icon: 'map-marker-question',
       title: intl.formatMessage(m.noRoute),
@@ -59,29 +63,41 @@ export function headlineOf(
       tone: 'warning',
     };
   }
-  const outlook = outlookOf(progress);
-  if (!outlook) {
+  if (trip.status === 'planning') {
     const title = intl.formatMessage(m.waiting);
     return {...plain, icon: 'crosshairs-question', title, tone: 'brand'};
   }
-  const {cue, toCueM, toBoard} = outlook;
+  const {way, side, cue, toCueM, toBoard} = outlookOf(trip);
+  if (side) {
+    const title = intl.formatMessage(m.now);
+    return {...sideShown(intl, side), title, next: way, tone: 'brand'};
+  }
   if (toBoard) {
     return {
       icon: LIFT_ICONS[liftKind(toBoard.lift)],
       title: intl.formatMessage(m.now),
       text: intl.formatMessage(m.board),
-      next: toBoard,
+      next: {leg: toBoard, towards: null},
       tone: 'brand',
     };
   }
   return {
-    icon: moveIcon(cue),
+    ...moveShown(intl, cue),
     title:
       toCueM < NOW_M
         ? intl.formatMessage(m.now)
         : formatDistance(intl, Math.round(toCueM / 5) * 5),
-    text: moveText(intl, cue),
-    next: cue.action === 'finish' ? null : restOf(cue),
+    next: 'turn' in cue ? cue.way : null,
     tone: 'brand',
+  };
+}
+
+export function endingHeadline(ending: string): Headline {
+  return {
+    icon: 'alert-outline',
+    title: ending,
+    text: null,
+    next: null,
+    tone: 'warning',
   };
 }

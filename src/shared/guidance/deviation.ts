@@ -1,0 +1,25 @@
+// Notices that the skier has left the route. What to do about it is for `reroute.ts`.
+
+import {distanceM} from '../geo/measure';
+import type {LatLng} from '../geo/types';
+import {SECOND_MS} from '../time/durations';
+import {GAP_MS} from './track';
+import type {Deviation} from './types';
+
+/** A restaurant, its terrace and its toilets. */
+const STOP_REACH_M = 100;
+/** What a gap in the fixes adds to the time off the route, so that sparse fixes still reroute in the end. */
+const GAP_COUNTS_MS = 4 * SECOND_MS;
+
+export function deviationAfter(
+  before: Deviation,
+  {at, isOnRoute, sinceMs}: {at: LatLng; isOnRoute: boolean; sinceMs: number},
+): Deviation {
+  if (before.kind === 'resting' && distanceM(before.at, at) <= STOP_REACH_M) {
+    return before;
+  }
+  if (isOnRoute) return {kind: 'none'};
+  if (before.kind !== 'off_route') return {kind: 'off_route', forMs: 0};
+  const addedMs = sinceMs > GAP_MS ? GAP_COUNTS_MS : sinceMs;
+  return {kind: 'off_route', forMs: before.forMs + addedMs};
+}
