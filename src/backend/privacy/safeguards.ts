@@ -95,7 +95,10 @@ export async function forgetSafeguards(
     .where(or(eq(safeguards.userId, userId), eq(safeguards.otherId, userId)))
     .returning();
   const noted = notes.flatMap(({id, changedAt, copiedAt}) =>
-    [changedAt, copiedAt ?? changedAt].map(at => ({at: +at, hash: id})),
+    [...new Set([+changedAt, +(copiedAt ?? changedAt)])].map(at => ({
+      at,
+      hash: id,
+    })),
   );
   const strays = ledger.strays.flatMap(({entry, people}) =>
     people.includes(userId) ? entry : [],
