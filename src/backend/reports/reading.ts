@@ -70,11 +70,18 @@ export async function reportChangesOf(
   viewerId: string,
   query: ReportChangesQuery,
 ): Promise<ReportChanges> {
-  const {feed, isShown, blockedIds, ...votes} = await readAs(
-    context,
-    resortId,
-    viewerId,
-  );
+  const {
+    feed,
+    isShown: isPublic,
+    blockedIds,
+    ...votes
+  } = await readAs(context, resortId, viewerId);
+  // An author is told of their own hidden reports.
+  const isShown = (report?: Report): report is Report =>
+    (report?.authorId === viewerId &&
+      report.state === 'hidden' &&
+      Date.parse(report.expiresAt) > +context.now()) ||
+    isPublic(report);
   // A block hides or shows reports that have not changed themselves.
   const view = hashSecret(blockedIds.join()).slice(0, 12);
   const news = query.view === view ? feed.changesSince(query.since) : null;

@@ -193,6 +193,36 @@ describe('posting', () => {
   });
 });
 
+describe('taking a report back', () => {
+  it('is for its author alone, and no retry or confirmation brings it back', async () => {
+    const [author, other] = await server.skiers(2);
+    const clientId = randomUUID();
+    const report = await server.post(author, {clientId});
+    await act('withdrawReport', other, report);
+    await act('withdrawReport', other, {id: clientId});
+    expect(await feedOf(other)).toHaveLength(1);
+
+    await act('withdrawReport', author, {id: clientId});
+    await act('withdrawReport', author, report);
+    expect(await tryPost(author, {clientId})).toMatchObject({
+      id: report.id,
+      state: 'expired',
+    });
+    await act('confirmReport', other, report);
+    expect(await feedOf(other)).toEqual([]);
+  });
+
+  it('frees the target at once, unless the report was flagged', async () => {
+    const [author, other] = await server.skiers(2);
+    await act('withdrawReport', author, await server.post(author));
+    const second = await server.post(author);
+    await act('flagReport', other, second);
+    await act('withdrawReport', author, second);
+    await tryPost(author);
+    expect(await feedOf(other)).toEqual([]);
+  });
+});
+
 describe('who hears of a report', () => {
   it('leaves out other resorts, guests, and those who blocked its author', async () => {
     const [author, reader, away, early, late] = await server.skiers(5);

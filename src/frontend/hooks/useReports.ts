@@ -5,8 +5,10 @@ import {
   reportTargetsOf,
   type ReportTarget,
 } from '../../shared/resort/reportTargets';
+import type {Condition, TargetType} from '../../shared/rules/reports';
 import {useRuntime} from '../contexts/RuntimeContext';
-import {useOutbox} from './useAccount';
+import {isPostOf} from '../runtime/social/reports';
+import {useOutbox, useUser} from './useAccount';
 import {useResort} from './useResort';
 
 export interface ShownReport extends FeedReport {
@@ -14,12 +16,30 @@ export interface ShownReport extends FeedReport {
   target: ReportTarget | undefined;
 }
 
-/** The open resort's live reports, newest first, with the user's votes that still wait counted as made. */
-export function useReports(): ShownReport[] {
+export interface WaitingReport {
+  /** Its `clientId`. */
+  id: string;
+  resortId: string;
+  targetType: TargetType;
+  /** Missing while another resort is open, and `targetTitle` then names it. */
+  target: ReportTarget | undefined;
+  targetTitle: string | null;
+  condition: Condition;
+  comment: string;
+}
+
+export const isPosted = (
+  report: ShownReport | WaitingReport,
+): report is ShownReport => 'authorId' in report;
+
+/** The open resort's live reports, newest first, with the user's votes that still wait counted as made. Only the user's own can be `hidden`. */
+export function useReports(
+  state: 'visible' | 'hidden' = 'visible',
+): ShownReport[] {
   const pkg = useResort();
   const reports = useStore(
     useRuntime().social.reports.store,
-    state => state.reports,
+    copy => copy.reports,
   );
   const confirmations = useOutbox('confirmReport');
   const flags = useOutbox('flagReport');
@@ -27,6 +47,7 @@ export function useReports(): ShownReport[] {
     const waits = (votes: typeof confirmations | typeof flags, id: string) =>
       votes.some(({input, refusal}) => !refusal && input.params.id === id);
     return reports
+      .filter(report => report.state === state)
       .map(report => ({
         ...report,
         target: reportTargetsOf(pkg).byPieceId.get(report.targetId),
@@ -34,5 +55,35 @@ export function useReports(): ShownReport[] {
         flaggedByMe: report.flaggedByMe || waits(flags, report.id),
       }))
       .sort((a, b) => Date.parse(b.createdAt) - Date.parse(a.createdAt));
-  }, [pkg, reports, confirmations, flags]);
+  }, [pkg, reports, confirmations, flags, state]);
+}
+
+/** The user's posts that wait in the outbox, from every resort, newest first. */
+export function useWaitingReports(): WaitingReport[] {
+  const pkg = useResort();
+  const {clock} = useRuntime();
+  const myId = useUser()?.id;
+  const posted = useReports();
+  const posts = useOutbox('postReport');
+  return useMemo(() => {
+    const mine = posted.filter(({authorId}) => authorId === myId);
+    return posts
+      .filter(
+        post =>
+          !post.refusal && !mine.some(report => isPostOf(post, report, clock)),
+      )
+      .map(({id, label, input: {params, body}}) => ({
+        id: body.clientId ?? id,
+        resortId: params.id,
+        targetType: body.targetType,
+        target:
+          params.id === pkg.resort.id
+            ? reportTargetsOf(pkg).byPieceId.get(body.targetId)
+            : undefined,
+        targetTitle: label,
+        condition: body.condition,
+        comment: body.comment ?? '',
+      }))
+      .reverse();
+  }, [pkg, clock, myId, posted, posts]);
 }

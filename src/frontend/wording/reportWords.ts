@@ -19,13 +19,16 @@ export const reportWords = defineMessages({
     id: 'reports.unknownTarget',
     defaultMessage: 'Not on your map',
   },
+  withdraw: {id: 'report.withdraw', defaultMessage: 'Take back'},
+  withdrawOf: {id: 'report.withdrawOf', defaultMessage: 'Take back: {report}'},
   headline: {id: 'reports.headline', defaultMessage: '{target}: {condition}'},
 });
 
-export function titleOf(
-  intl: IntlShape,
-  target: ReportTarget | undefined,
-): string {
+/** A slope or lift on the open map, or else the title that it was reported under, if that is known. */
+type Named = ReportTarget | string | null | undefined;
+
+export function titleOf(intl: IntlShape, target: Named): string {
+  if (typeof target === 'string') return target;
   return target
     ? targetTitle(intl, target.feature)
     : intl.formatMessage(reportWords.unknownTarget);
@@ -34,7 +37,7 @@ export function titleOf(
 /** "Chamois: Icy". */
 export function headline(
   intl: IntlShape,
-  target: ReportTarget | undefined,
+  target: Named,
   condition: Condition,
 ): string {
   return intl.formatMessage(reportWords.headline, {

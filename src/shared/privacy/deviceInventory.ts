@@ -158,6 +158,7 @@ export const DEVICE_INVENTORY: Record<string, DeviceCategory> = {
       id: plain('recordNumber', 'linking'),
       name: plain('writeKind', 'offline'),
       input: plain('content', 'offline'),
+      label: plain('slopeOrLift', 'offline'),
       key: plain('replaces', 'linking'),
       ownerId: plain('accountNumber', 'linking'),
       writtenAt: time('written', 'offline'),

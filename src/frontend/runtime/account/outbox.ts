@@ -35,6 +35,7 @@ export interface Outbox {
   submit<Name extends WriteName>(
     name: Name,
     input: WriteInput<Name>,
+    label?: string,
   ): Promise<'sent' | 'waiting'>;
   /** The present person's waiting and refused writes. */
   entries<Name extends WriteName>(name: Name): OutboxEntry<Name>[];
@@ -164,6 +165,7 @@ export function createOutbox(core: Core, session: Session): Outbox {
     name: WriteName,
     input: WriteInput<WriteName>,
     key: string | null,
+    label: string | null = null,
   ): string | null {
     const needsAccount = ENDPOINTS[name].auth === 'user';
     const lapsedId = session.store.getState().lapsed?.id ?? null;
@@ -174,7 +176,16 @@ export function createOutbox(core: Core, session: Session): Outbox {
       ...entries.filter(
         old => key === null || old.key !== key || old.ownerId !== ownerId,
       ),
-      {id, name, input, key, ownerId, writtenAt: Date.now(), refusal: null},
+      {
+        id,
+        name,
+        input,
+        label,
+        key,
+        ownerId,
+        writtenAt: Date.now(),
+        refusal: null,
+      },
     ]);
     return id;
   }
@@ -198,8 +209,8 @@ export function createOutbox(core: Core, session: Session): Outbox {
       const id = add(name, input, key ?? null);
       if (id !== null) void tryNow(id, laneOf(name));
     },
-    async submit(name, input) {
-      const id = add(name, input, null);
+    async submit(name, input, label) {
+      const id = add(name, input, null, label);
       if (id !== null) await atMost(FORM_PATIENCE_MS, tryNow(id, laneOf(name)));
       const entry = id === null ? undefined : find(id);
       const code = id === null ? 'unauthorized' : entry?.refusal;

@@ -13,6 +13,8 @@ export interface OutboxEntry<Name extends WriteName = WriteName> {
   id: string;
   name: Name;
   input: WriteInput<Name>;
+  /** What it is about, in words, for when the map that names it is not open. */
+  label: string | null;
   /** A later write with the same key replaces this one. */
   key: string | null;
   /** Null for a guest's write, which is sent with no token whoever signs in. */
@@ -36,6 +38,7 @@ export const OutboxSchema = v.object({
       input: v.custom<WriteInput<WriteName>>(input =>
         v.is(v.object({}), input),
       ),
+      label: v.optional(v.nullable(v.string()), null),
       key: v.nullable(v.string()),
       ownerId: v.nullable(v.string()),
       writtenAt: v.number(),

@@ -6,12 +6,17 @@ import {isReportLive, REPORT_INTERVAL_MS} from '../../../shared/rules/reports';
 import {ApiFailure} from '../../services/api/ApiFailure';
 import type {Account} from '../account/createAccount';
 import {keepOnly, type Mirror} from '../account/mirror';
+import type {OutboxEntry} from '../account/outboxEntry';
 import type {Core} from '../core/createCore';
 import {StoredReport} from '../core/storedRecords';
 import {createReportFeed} from './reportFeed';
 import {unsentRemovals} from './unsentRemovals';
 
 const m = defineMessages({
+  hidden: {
+    id: 'reports.hiddenNotice',
+    defaultMessage: 'One of your reports was hidden. See Reports.',
+  },
   refusedLate: {
     id: 'reports.refusedLate',
     defaultMessage:
@@ -34,11 +39,33 @@ export interface Reports extends Pick<
   'store' | 'link' | 'refresh'
 > {
   /** Rejects with an `ApiFailure` if it is refused now. A later refusal stays in the outbox. */
-  post(resortId: string, draft: ReportDraft): Promise<'sent' | 'waiting'>;
+  post(
+    resortId: string,
+    draft: ReportDraft,
+    targetTitle: string,
+  ): Promise<'sent' | 'waiting'>;
+  /** Takes back the user's own report by its id, or one that waits by its `clientId`. */
+  withdraw(id: string): void;
   confirm(reportId: string): void;
   flag(reportId: string): void;
   /** Drops someone's reports from the phone only. */
   forgetAuthor(userId: string): void;
+}
+
+/** Whether the server took a post that still waits, and only its answer was lost. `report` is the user's own. */
+export function isPostOf(
+  {input: {body}, writtenAt}: OutboxEntry<'postReport'>,
+  report: Report,
+  clock: Core['clock'],
+): boolean {
+  const createdAt =
+    Date.parse(report.createdAt) - clock.store.getState().offsetMs;
+  return (
+    report.targetId === body.targetId &&
+    report.condition === body.condition &&
+    report.comment === body.comment &&
+    Math.abs(createdAt - writtenAt) < REPORT_INTERVAL_MS
+  );
 }
 
 const dropping =
@@ -47,11 +74,15 @@ const dropping =
     reports: keepOnly(reports, each => !isDropped(each)),
   });
 
-/** The live reports of the open resort, and of no other: a copy that is not kept up would keep erased ones. */
+/** The live reports of the open resort, with the user's own hidden ones, and of no other: a copy that is not kept up would keep erased ones. */
 export function createReports(needs: Core & {account: Account}): Reports {
   const {account, clock, stores, resorts, notices, language, services} = needs;
   const {outbox, realtime} = account;
   const openId = (): string | null => resorts.library.getState().currentId;
+  const isMyHidden = ({state, authorId, expiresAt}: Report): boolean =>
+    state === 'hidden' &&
+    authorId === account.session.getState().user?.id &&
+    Date.parse(expiresAt) > clock.now();
   const feed = createReportFeed();
   const {store, link, refresh, refreshUnlessFetching, reload, edit, restart} =
     account.mirror<ReportsState>({
@@ -74,10 +105,15 @@ export function createReports(needs: Core & {account: Account}): Reports {
       stamp: updatedAt => () => ({updatedAt}),
       tidy(state) {
         const blocked = unsentRemovals(outbox, 'block');
+        const withdrawn = outbox
+          .entries('withdrawReport')
+          .filter(({refusal}) => !refusal)
+          .map(({input}) => input.params.id);
         return dropping(
           report =>
             report.resortId !== openId() ||
-            !isReportLive(report, clock.now()) ||
+            !(isReportLive(report, clock.now()) || isMyHidden(report)) ||
+            withdrawn.includes(report.id) ||
             blocked.includes(report.authorId),
         )(state);
       },
@@ -119,6 +155,18 @@ export function createReports(needs: Core & {account: Account}): Reports {
       if (write === 'flagReport') outbox.dismiss(entry.id);
     });
   }
+  outbox.onOutcome('withdrawReport', ({refusal}, {input}) => {
+    if (refusal !== null) return reload();
+    edit(dropping(({id}) => id === input.params.id));
+  });
+  store.subscribe(({reports}, before) => {
+    const known = before.reports.filter(isMyHidden).map(({id}) => id);
+    if (reports.some(each => isMyHidden(each) && !known.includes(each.id)))
+      notices.show(
+        language.store.getState().intl.formatMessage(m.hidden),
+        'warning',
+      );
+  });
   outbox.onOutcome('block', ({refusal}, {input}) => {
     if (refusal === null) forgetAuthor(input.params.userId);
     else reload();
@@ -152,7 +200,7 @@ export function createReports(needs: Core & {account: Account}): Reports {
     link,
     refresh,
     forgetAuthor,
-    async post(resortId, draft) {
+    async post(resortId, draft, targetTitle) {
       if (isKnownToBeTooSoon(resortId, draft.targetId))
         throw new ApiFailure({
           code: 'report_too_soon',
@@ -161,11 +209,28 @@ export function createReports(needs: Core & {account: Account}): Reports {
       const clientId = services.cryptography.uuid();
       watched.add(clientId);
       return outbox
-        .submit('postReport', {
-          params: {id: resortId},
-          body: {...draft, clientId},
-        })
+        .submit(
+          'postReport',
+          {
+            params: {id: resortId},
+            body: {...draft, clientId},
+          },
+          targetTitle,
+        )
         .finally(() => watched.delete(clientId));
+    },
+    withdraw(id) {
+      const posted = store.getState().reports.find(each => each.id === id);
+      for (const post of outbox.entries('postReport')) {
+        if (
+          post.input.body.clientId === id ||
+          (posted && isPostOf(post, posted, clock))
+        )
+          outbox.dismiss(post.id);
+      }
+      // Even a post that still waits may have arrived, with only its answer lost.
+      outbox.enqueue('withdrawReport', {params: {id}}, `withdraw:${id}`);
+      edit(dropping(each => each.id === id));
     },
     confirm: id =>
       outbox.enqueue('confirmReport', {params: {id}}, `confirm:${id}`),

@@ -18,7 +18,7 @@ import {SubmitDock} from '../../sharedComponents/forms/SubmitDock';
 import {GuestPage} from './GuestPage';
 import {PostingRules} from './PostingRules';
 import {ReportFields, ReportForm} from './ReportFields';
-import {reportWords} from '../../wording/reportWords';
+import {reportWords, titleOf} from '../../wording/reportWords';
 import {TargetChooser} from './TargetChooser';
 
 const m = defineMessages({
@@ -34,7 +34,8 @@ export function NewReportScreen({
   navigation,
   route,
 }: StackProps<'NewReport'>): ReactElement {
-  const {formatMessage} = useIntl();
+  const intl = useIntl();
+  const {formatMessage} = intl;
   const {social, notices} = useRuntime();
   const user = useUser();
   const pkg = useResort();
@@ -55,7 +56,11 @@ export function NewReportScreen({
         targetType: target.feature.kind,
         targetId: target.id,
       };
-      const state = await social.reports.post(pkg.resort.id, draft);
+      const state = await social.reports.post(
+        pkg.resort.id,
+        draft,
+        titleOf(intl, target),
+      );
       notices.show(
         formatMessage(m[state]),
         state === 'sent' ? 'success' : 'info',

@@ -8,6 +8,7 @@ import {
   type,
 } from '../../../../testing/phone/launchApp';
 import {openTab} from '../../../../testing/phone/planning';
+import {settle} from '../../../../testing/phone/process';
 import {
   loseSignal,
   openSignedIn,
@@ -207,6 +208,71 @@ test('posts wait across a restart and go once, and a late refusal is shown', asy
   await until(() =>
     expect(screen.queryByText(/Offline|Waiting|Wind/)).toBeNull(),
   );
+});
+
+test('a mistaken report is taken back, and can be put right at once', async () => {
+  const [ana, ben] = await registerSkiers(server, 'Ana', 'Ben');
+  await ana.report(CRETES, 'closed');
+  const app = await openFeed(ana);
+  await press('Take back: Crêtes: Closed');
+  await press('Take back');
+  await untilListed([]);
+  expect(app.planning.conditions().reportedClosedIds).toEqual([]);
+  await post('cretes', /Crêtes/, 'Crowded');
+  await formHasClosed();
+  expect(await ben.feed()).toMatchObject([{condition: 'crowded'}]);
+});
+
+test('a waiting report has a pin, keeps its name in another area, and is taken back though the server had it', async () => {
+  const [ana, ben] = await registerSkiers(server, 'Ana', 'Ben');
+  const app = await openFeed(ana);
+  await loseSignal(server, app, 'lose_replies');
+  await post('cretes', /Crêtes/, 'Closed');
+  await formHasClosed();
+  await server.stopAnswering('refuse');
+  expect(await ben.feed()).toHaveLength(1);
+  await openTab('Map');
+  await press('Crêtes: Closed');
+  await screen.findByText('Waiting for a connection');
+
+  const {pkg} = app.resorts.store.getState();
+  app.resorts.library.setState({currentId: 'laax'});
+  app.resorts.store.setState({
+    pkg: {...pkg, resort: {...pkg.resort, id: 'laax', name: 'Laax'}},
+  });
+  await settle();
+  await openTab('Reports');
+  await screen.findByText('Practice area (invented)');
+  await press('Take back: Crêtes: Closed');
+  await press('Take back');
+  await until(() => expect(screen.queryByText(/^Waiting/)).toBeNull());
+  await regainSignal(server);
+  await until(async () => expect(await ben.feed()).toEqual([]));
+});
+
+test('an author is told that flags hid their report, also after a restart', async () => {
+  const [ana, ...others] = await registerSkiers(
+    server,
+    'Ana',
+    'Ben',
+    'Cleo',
+    'Dan',
+  );
+  const {id} = await ana.report(CRETES, 'closed');
+  const app = await openFeed(ana);
+  for (const other of others) await other.send('POST', `/reports/${id}/flag`);
+  await screen.findByText(/^One of your reports was hidden/);
+  expect(app.planning.conditions().reportedClosedIds).toEqual([]);
+
+  const again = await launchApp();
+  await again.social.reports.refresh();
+  await openTab('Reports');
+  await screen.findByText(/^Your report “Crêtes: Closed” was hidden/);
+  expect(listed()).toEqual([]);
+  await press('Take back: Crêtes: Closed');
+  await settle();
+  await again.social.reports.refresh();
+  expect(screen.queryByText(/was hidden/)).toBeNull();
 });
 
 test('a guest is asked to sign in on both tabs', async () => {

@@ -7,7 +7,13 @@ import {reportTargetsOf} from '../../../shared/resort/reportTargets';
 import {useRuntime} from '../../contexts/RuntimeContext';
 import {useUser} from '../../hooks/useAccount';
 import {useMirror} from '../../hooks/useMirror';
-import {useReports, type ShownReport} from '../../hooks/useReports';
+import {
+  isPosted,
+  useReports,
+  useWaitingReports,
+  type ShownReport,
+  type WaitingReport,
+} from '../../hooks/useReports';
 import {useResort} from '../../hooks/useResort';
 import {useServerNow} from '../../hooks/useServerNow';
 import type {TabProps} from '../../Navigation/params';
@@ -17,17 +23,13 @@ import {OfflineNote} from '../../sharedComponents/account/OfflineNote';
 import {Page} from '../../sharedComponents/Page';
 import {PillButton} from '../../sharedComponents/PillButton';
 import {FeedFilter, type Kind} from './FeedFilter';
-import {FlagSheet} from '../../sharedComponents/reports/FlagSheet';
+import {ObjectionSheet} from '../../sharedComponents/reports/ObjectionSheet';
 import {GuestPage} from './GuestPage';
 import {ReportItem} from '../../sharedComponents/reports/ReportItem';
 import {reportWords} from '../../wording/reportWords';
 import {TargetChooser} from './TargetChooser';
-import {
-  LateRefusals,
-  useWaitingReports,
-  WaitingItem,
-  type WaitingReport,
-} from './UnsentReports';
+import {WaitingItem} from '../../sharedComponents/reports/WaitingItem';
+import {Setbacks} from './Setbacks';
 
 const m = defineMessages({
   title: {id: 'reports.title', defaultMessage: 'Reports'},
@@ -53,9 +55,9 @@ export function ReportsScreen({
   const waiting = useWaitingReports();
   const [kind, setKind] = useState<Kind>('all');
   const [isChoosing, setIsChoosing] = useState(false);
-  const [flaggingId, setFlaggingId] = useState<string | null>(null);
-  const flagging = posted.find(({id}) => id === flaggingId);
-  if (flaggingId !== null && !flagging) setFlaggingId(null);
+  const [objectedId, setObjectedId] = useState<string | null>(null);
+  const objected = [...waiting, ...posted].find(({id}) => id === objectedId);
+  if (objectedId !== null && !objected) setObjectedId(null);
   const title = formatMessage(m.title);
 
   if (!user) return <GuestPage title={title} />;
@@ -107,15 +109,15 @@ export function ReportsScreen({
           data={shown}
           keyExtractor={({id}) => id}
           renderItem={({item}) =>
-            'authorId' in item ? (
-              <ReportItem report={item} now={now} onFlag={setFlaggingId} />
+            isPosted(item) ? (
+              <ReportItem report={item} now={now} onObject={setObjectedId} />
             ) : (
-              <WaitingItem report={item} />
+              <WaitingItem report={item} onObject={setObjectedId} />
             )
           }
           ListHeaderComponent={
             <>
-              <LateRefusals />
+              <Setbacks />
               <FeedFilter
                 kind={kind}
                 target={target}
@@ -143,8 +145,8 @@ export function ReportsScreen({
           }
         />
       </Page>
-      {flagging && (
-        <FlagSheet report={flagging} onClose={() => setFlaggingId(null)} />
+      {objected && (
+        <ObjectionSheet report={objected} onClose={() => setObjectedId(null)} />
       )}
     </>
   );

@@ -18,11 +18,14 @@ const m = defineMessages({
 });
 
 /** The slope's or lift's name, which leads to it on the map. */
-function TargetLink({target}: Pick<Props, 'target'>): ReactElement {
+function TargetLink({
+  target,
+  targetTitle,
+}: Pick<Props, 'target' | 'targetTitle'>): ReactElement {
   const intl = useIntl();
   const navigation = useNavigation();
   const pkg = useResort();
-  const name = titleOf(intl, target);
+  const name = titleOf(intl, target ?? targetTitle);
   if (!target) return <Txt variant="subheading">{name}</Txt>;
   return (
     <Tappable
@@ -42,6 +45,7 @@ function TargetLink({target}: Pick<Props, 'target'>): ReactElement {
 
 interface Props {
   target: ReportTarget | undefined;
+  targetTitle?: string | null;
   condition: Condition;
   comment: string | null | undefined;
   /** For a sheet whose title names the slope or lift. */
@@ -52,6 +56,7 @@ interface Props {
 /** What a report says, whether posted or waiting. */
 export function ReportBody({
   target,
+  targetTitle,
   condition,
   comment,
   isInSheet,
@@ -61,7 +66,7 @@ export function ReportBody({
   const tone = condition === 'closed' ? 'danger' : 'brand';
   return (
     <View style={[styles.item, !isInSheet && styles.inList]}>
-      {!isInSheet && <TargetLink target={target} />}
+      {!isInSheet && <TargetLink target={target} targetTitle={targetTitle} />}
       <View style={styles.named}>
         <Icon
           name={CONDITION_FACTS[condition].icon}

@@ -10,6 +10,7 @@ import {PillButton} from '../PillButton';
 import {Remark} from '../Remark';
 import {Txt} from '../Txt';
 import {ReportBody} from './ReportBody';
+import {WithdrawButton} from './WithdrawButton';
 import {headline} from '../../wording/reportWords';
 
 const m = defineMessages({
@@ -35,14 +36,15 @@ interface Props {
   /** By the server's clock. */
   now: number;
   isInSheet?: boolean;
-  onFlag: (reportId: string) => void;
+  /** To flag it, or take it back. */
+  onObject: (reportId: string) => void;
 }
 
 export function ReportItem({
   report,
   now,
   isInSheet,
-  onFlag,
+  onObject,
 }: Props): ReactElement {
   const intl = useIntl();
   const {formatMessage} = intl;
@@ -65,7 +67,9 @@ export function ReportItem({
           count: report.confirmations,
         })}
       </Txt>
-      {!isMine && (
+      {isMine ? (
+        <WithdrawButton {...named} onPress={() => onObject(id)} />
+      ) : (
         <View style={styles.votes}>
           {confirmedByMe ? (
             <Remark
@@ -92,7 +96,7 @@ export function ReportItem({
               flaggedByMe ? m.flaggedOf : m.flagOf,
               named,
             )}
-            onPress={() => onFlag(id)}
+            onPress={() => onObject(id)}
             style={styles.flag}
           />
         </View>

@@ -2,14 +2,15 @@ import {useNavigation} from '@react-navigation/native';
 import {useState, type ReactElement} from 'react';
 import {defineMessages, useIntl} from 'react-intl';
 import type {ReportTarget} from '../../../shared/resort/reportTargets';
-import {useReports} from '../../hooks/useReports';
+import {isPosted, useReports, useWaitingReports} from '../../hooks/useReports';
 import {useServerNow} from '../../hooks/useServerNow';
 import {PillButton} from '../PillButton';
 import {Sheet} from '../Sheet';
-import {FlagSheet} from './FlagSheet';
+import {ObjectionSheet} from './ObjectionSheet';
 import {ReportItem} from './ReportItem';
 import {reportWords, titleOf} from '../../wording/reportWords';
 import {TargetMark} from './TargetMark';
+import {WaitingItem} from './WaitingItem';
 
 const m = defineMessages({
   all: {id: 'targetReports.all', defaultMessage: 'See all {count} reports'},
@@ -31,11 +32,13 @@ export function TargetReportsSheet({
   const intl = useIntl();
   const navigation = useNavigation();
   const now = useServerNow();
-  const reports = useReports().filter(report => report.target === target);
+  const reports = [...useWaitingReports(), ...useReports()].filter(
+    report => report.target === target,
+  );
   const lead = reports.find(({id}) => id === leadId);
-  const [flaggingId, setFlaggingId] = useState<string | null>(null);
-  const flagging = reports.find(({id}) => id === flaggingId);
-  if (flagging) return <FlagSheet report={flagging} onClose={onClose} />;
+  const [objectedId, setObjectedId] = useState<string | null>(null);
+  const objected = reports.find(({id}) => id === objectedId);
+  if (objected) return <ObjectionSheet report={objected} onClose={onClose} />;
 
   return (
     <Sheet
@@ -43,8 +46,16 @@ export function TargetReportsSheet({
       title={titleOf(intl, target)}
       leading={<TargetMark target={target} />}
       onClose={onClose}>
-      {lead && (
-        <ReportItem isInSheet report={lead} now={now} onFlag={setFlaggingId} />
+      {lead && !isPosted(lead) && (
+        <WaitingItem isInSheet report={lead} onObject={setObjectedId} />
+      )}
+      {lead && isPosted(lead) && (
+        <ReportItem
+          isInSheet
+          report={lead}
+          now={now}
+          onObject={setObjectedId}
+        />
       )}
       {reports.length > 1 ? (
         <PillButton

@@ -7,15 +7,17 @@ import {
 import {headline} from '../../../wording/reportWords';
 import {TargetReportsSheet} from '../../../sharedComponents/reports/TargetReportsSheet';
 import type {MapPin} from '../../../sharedComponents/ResortMap/types';
-import {useReports, type ShownReport} from '../../../hooks/useReports';
+import {useReports, useWaitingReports} from '../../../hooks/useReports';
 
-/** One pin for each reported slope or lift. It shows a closure if one is reported, else the newest report. */
+/** One pin for each reported slope or lift, also by a post that still waits. It shows a closure if one is reported, else the newest report. */
 export function useReportPins(): MapPin[] {
   const intl = useIntl();
-  const reports = useReports();
+  const posted = useReports();
+  const waiting = useWaitingReports();
   return useMemo(() => {
+    const reports = [...waiting, ...posted];
     const closures = reports.filter(({condition}) => condition === 'closed');
-    const leads = new Map<ReportTarget, ShownReport>();
+    const leads = new Map<ReportTarget, (typeof reports)[number]>();
     for (const report of [...closures, ...reports]) {
       if (report.target && !leads.has(report.target))
         leads.set(report.target, report);
@@ -29,5 +31,5 @@ export function useReportPins(): MapPin[] {
         <TargetReportsSheet target={target} leadId={id} onClose={onClose} />
       ),
     }));
-  }, [intl, reports]);
+  }, [intl, posted, waiting]);
 }
