@@ -26,6 +26,7 @@ const IMPERSONAL_TABLES = {
     'status',
     'updated_at',
     'lapses_at',
+    'hours',
   ],
   ledger_identity: ['slot', 'id'],
   // Hashes that last an hour at most, and go with the account.

@@ -1,7 +1,6 @@
 import {randomUUID} from 'node:crypto';
 import {and, desc, eq, gt, inArray, lt, or} from 'drizzle-orm';
 import type {NewReport, WrittenReport} from '../../shared/contracts/reports';
-import {momentOnLocalDay} from '../../shared/time/localTime';
 import {
   LONGEST_LIFE_MS,
   newReportLife,
@@ -14,6 +13,7 @@ import type {Database} from '../database/types';
 import {recordChange} from '../feeds/changeLog';
 import {spend} from '../limits';
 import {RequestRefused} from '../RequestRefused';
+import {lastRideAt} from '../resorts/status';
 import {tally} from './feed';
 import {announceAndFind} from './liveFeed';
 import {reports} from './tables';
@@ -75,18 +75,14 @@ export async function postReport(
   {ageMs, ...post}: NewReport,
 ): Promise<WrittenReport> {
   const {db, now, library, limits} = context;
-  const {timezone} = library.find(resortId);
-  const target = (await library.targetsOf(resortId)).find(
-    ({type, id}) => type === post.targetType && id === post.targetId,
-  );
-  if (!target) throw new RequestRefused('unknown_target');
+  const target = (await library.targetsOf(resortId)).byId.get(post.targetId);
+  if (target?.type !== post.targetType)
+    throw new RequestRefused('unknown_target');
 
   const createdAt = before(now(), Math.min(ageMs, LONGEST_LIFE_MS));
   const {expiresAt, latestExpiry} = newReportLife(
     +createdAt,
-    target.closesAt
-      ? momentOnLocalDay(timezone, +createdAt, target.closesAt)
-      : null,
+    await lastRideAt(context, resortId, target, +createdAt),
   );
   const row: NewRow = {
     ...post,

@@ -13,7 +13,7 @@ import {
 import {CATALOGUE} from '../../shared/resort/catalogue';
 import {faultOf, type Log} from '../log';
 import {RequestRefused} from '../RequestRefused';
-import {targetsIn, type Target} from './targets';
+import {targetsIn, type Targets} from './targets';
 
 /** An import changes the folder's time and shows at once; a file copied over another shows after this long. */
 const RESCAN_MS = 5000;
@@ -22,7 +22,7 @@ const RESCAN_MS = 5000;
 export class ResortLibrary {
   private readonly folder: string;
   private scan = {at: -Infinity, folderTime: 0, resorts: [] as Resort[]};
-  private readonly targets = new Map<string, {sha256: string; all: Target[]}>();
+  private readonly targets = new Map<string, {sha256: string; all: Targets}>();
   /** Each area's current package, so that a rush on it shares one copy. */
   private readonly files = new Map<
     string,
@@ -74,7 +74,7 @@ export class ResortLibrary {
     }
   }
 
-  async targetsOf(resortId: string): Promise<Target[]> {
+  async targetsOf(resortId: string): Promise<Targets> {
     const {package: offered, packageVersion} = this.find(resortId);
     if (!offered) throw new RequestRefused('no_package');
     const known = this.targets.get(resortId);

@@ -1,7 +1,7 @@
 // Ski areas: serves the packages that `import` wrote into the data folder, and the official
 // status of lifts and pistes, which the operator sets by name.
 import type {Handlers} from '../http/handlers';
-import {listTargets, setStatus} from './status';
+import {listTargets, loadList, setStatus} from './status';
 import {statusChangesOf, statusOf} from './statusFeed';
 
 export const resortRoutes = {
@@ -23,6 +23,8 @@ export const resortRoutes = {
   },
 
   listTargets: (context, {params}) => listTargets(context, params.id),
+  loadList: (context, {params, body}) =>
+    loadList(context, params.id, body.rows),
   setStatus: (context, {params, body}) =>
     setStatus(context, params.id, body.changes),
 } satisfies Partial<Handlers>;

@@ -25,6 +25,7 @@ function toEntry(row: typeof officialStatuses.$inferSelect): StatusEntry {
     status: row.status,
     updatedAt: row.updatedAt.toISOString(),
     lapsesAt: row.lapsesAt?.toISOString() ?? null,
+    ...(row.hours && {hours: row.hours}),
   };
 }
 

@@ -1,4 +1,5 @@
-import {pgTable, primaryKey, text} from 'drizzle-orm/pg-core';
+import {jsonb, pgTable, primaryKey, text} from 'drizzle-orm/pg-core';
+import type {Span} from '../../shared/resort/model';
 import {STATUSES} from '../../shared/resort/vocabulary';
 import {TARGET_TYPES} from '../../shared/rules/reports';
 import {instant} from '../database/columns';
@@ -13,6 +14,8 @@ export const officialStatuses = pgTable(
     status: text({enum: STATUSES}).notNull(),
     updatedAt: instant().notNull(),
     lapsesAt: instant(),
+    /** A lift's, in place of its package's. */
+    hours: jsonb().$type<Span[]>(),
   },
   table => [
     primaryKey({columns: [table.resortId, table.targetType, table.targetId]}),

@@ -1,52 +1,43 @@
-import type {Line} from '../../shared/geo/types';
-import {knownOfLift, knownOfPiste} from '../../shared/resort/knownNames';
+import {ListMatcher} from '../../shared/lists/matchList';
 import type {Lift, ResortPackage, Slope} from '../../shared/resort/model';
 import {reportTargetsOf} from '../../shared/resort/reportTargets';
-import {liftKind, liftTitle, pisteTitle} from '../../shared/resort/titles';
+import {liftTitle, pisteTitle} from '../../shared/resort/titles';
 import type {Status} from '../../shared/resort/vocabulary';
 import type {TargetType} from '../../shared/rules/reports';
-import type {Known} from '../../shared/text/NameIndex';
 
 /** A slope or lift, as far as reports and official status need it. */
 export interface Target {
   type: TargetType;
   id: string;
-  /** Every piece of the same piste, first the one that stands for it. A lift has one. */
+  /** Every piece of the same piste, this one included. A lift has one. */
   pieceIds: string[];
   /** Its title. */
   name: string;
-  known: Known;
-  /** Its colour or its kind of lift. */
-  sort: string;
   statusInPackage: Status;
-  closesAt: string | null;
-  geometry: Line;
+  lift: Lift | null;
 }
 
-function common({id, status, geometry}: Slope | Lift) {
-  return {id, statusInPackage: status, geometry};
+/** What the server keeps of a package. */
+export interface Targets {
+  byId: ReadonlyMap<string, Target>;
+  /** Only operators need it, so it is made on first use. */
+  matcher(): ListMatcher;
 }
 
-export function targetsIn(pkg: ResortPackage): Target[] {
+export function targetsIn(pkg: ResortPackage): Targets {
+  const {lifts, slopes, listedNames} = pkg;
   const {byPieceId} = reportTargetsOf(pkg);
-  return [
-    ...pkg.lifts.map(lift => ({
-      ...common(lift),
-      type: 'lift' as const,
-      pieceIds: [lift.id],
-      name: liftTitle(lift),
-      known: knownOfLift(lift),
-      sort: liftKind(lift),
-      closesAt: lift.closesAt,
-    })),
-    ...pkg.slopes.map(slope => ({
-      ...common(slope),
-      type: 'slope' as const,
-      pieceIds: byPieceId.get(slope.id)?.pieceIds ?? [slope.id],
-      name: pisteTitle(slope),
-      known: knownOfPiste(slope),
-      sort: slope.difficulty,
-      closesAt: null,
-    })),
-  ];
+  const all = [...lifts, ...slopes].map((piece: Lift | Slope): Target => {
+    const {id, status} = piece;
+    const pieceIds = byPieceId.get(id)?.pieceIds ?? [id];
+    const common = {id, pieceIds, statusInPackage: status};
+    return 'type' in piece
+      ? {...common, type: 'lift', name: liftTitle(piece), lift: piece}
+      : {...common, type: 'slope', name: pisteTitle(piece), lift: null};
+  });
+  let matcher: ListMatcher | undefined;
+  return {
+    byId: new Map(all.map(target => [target.id, target])),
+    matcher: () => (matcher ??= new ListMatcher({lifts, slopes, listedNames})),
+  };
 }

@@ -1,9 +1,12 @@
 import {Argument, InvalidArgumentError, Option, type Command} from 'commander';
 import type {StatusChange, TargetStatus} from '../../shared/contracts/admin';
 import type {Report} from '../../shared/contracts/reports';
+import {readSpans} from '../../shared/lists/typedHours';
+import type {Span} from '../../shared/resort/model';
 import {STATUSES, type Status} from '../../shared/resort/vocabulary';
 import {TARGET_TYPES, type TargetType} from '../../shared/rules/reports';
-import {formatTable, print, printJson} from '../support/output';
+import {CommandError} from '../support/errors';
+import {formatTable, note, print, printJson} from '../support/output';
 import {choiceOption, choiceParser, parseAddress} from '../support/parsers';
 import {dataFolderOf, parsePath} from '../support/paths';
 import type {AdminClient} from './adminClient';
@@ -19,6 +22,15 @@ function parseTime(typed: string): string {
   throw new InvalidArgumentError('Give a date such as 2027-01-31.');
 }
 
+function parseHours(typed: string): Span[] | 'default' {
+  if (typed.trim().toLowerCase() === 'default') return 'default';
+  try {
+    return readSpans(typed || 'nothing');
+  } catch (error) {
+    throw new InvalidArgumentError(`${(error as Error).message}.`);
+  }
+}
+
 /** Prints an answer as JSON if asked, else as text. */
 function show<T>(command: Command, items: T[], asText: (items: T[]) => string) {
   if (command.optsWithGlobals().json) printJson(items);
@@ -27,12 +39,13 @@ function show<T>(command: Command, items: T[], asText: (items: T[]) => string) {
 
 const statusTable = (targets: TargetStatus[]) =>
   formatTable(
-    ['Type', 'Id', 'Name', 'Status'],
+    ['Type', 'Id', 'Name', 'Status', 'Hours today'],
     targets.map(each => [
       each.targetType,
       each.targetId,
       each.name,
       each.status,
+      each.hours === '' ? 'none' : (each.hours ?? ''),
     ]),
   );
 
@@ -76,7 +89,7 @@ async function applyStatus(
 function addStatusCommands(admin: Command): void {
   admin
     .command('status <resort>')
-    .description('list the lifts and slopes with their ids and status')
+    .description('list the lifts and slopes with their ids, status and hours')
     .action(async (id: string, _, command: Command) => {
       const call = await connect(command);
       show(command, await call('listTargets', {params: {id}}), statusTable);
@@ -106,17 +119,57 @@ function addStatusCommands(admin: Command): void {
     );
 
   admin
+    .command('set-hours')
+    .description('set a lift’s hours for every day from now on')
+    .argument('<resort>', 'the id of the ski area')
+    .argument('<lift>', 'its id, name or number')
+    .argument(
+      '<hours>',
+      '"09:00-12:00, 13:30-16:30", or "default" for the package’s',
+      parseHours,
+    )
+    .action(
+      async (
+        id: string,
+        target: string,
+        typed: Span[] | 'default',
+        _,
+        command: Command,
+      ) => {
+        const call = await connect(command);
+        const hours = typed === 'default' ? null : typed;
+        const {changed, problems} = await call('loadList', {
+          params: {id},
+          body: {rows: [{target, type: 'lift', hours}]},
+        });
+        if (changed.length === 0) {
+          throw new CommandError(
+            `${problems[0]?.text ?? `"${target}" is no lift on the map`}.`,
+          );
+        }
+        show(command, changed, statusTable);
+      },
+    );
+
+  admin
     .command('load-status')
-    .description('set many from a CSV file: all of them, or none')
+    .description('set status and hours from the rows of a list that are clear')
     .argument('<resort>', 'the id of the ski area')
     .argument(
       '<file>',
-      'columns: name or id, status, optionally type',
+      'CSV with a name or id, and a status, hours or both',
       parsePath,
     )
     .action(async (id: string, file: string, _, command: Command) => {
-      const {readStatusFile} = await import('./adminStatusFile');
-      await applyStatus(command, id, await readStatusFile(file));
+      const {loadStatusFile} = await import('./adminList');
+      const {changed, remarks, failure} = await loadStatusFile(
+        await connect(command),
+        id,
+        file,
+      );
+      if (changed.length > 0 || !failure) show(command, changed, statusTable);
+      remarks.forEach(note);
+      if (failure) throw new CommandError(failure);
     });
 }
 
@@ -170,7 +223,7 @@ function addModerationCommands(admin: Command): void {
 export function addAdminCommand(program: Command): void {
   const admin = program
     .command('admin')
-    .description('set lift and slope status, moderate reports, read feedback')
+    .description('set status and lift hours, moderate reports, read feedback')
     .addOption(
       new Option('--server <url>', 'a server other than the data folder’s')
         .env('SKI_GUIDE_ADMIN_SERVER')

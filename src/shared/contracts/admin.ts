@@ -1,11 +1,14 @@
 import * as v from 'valibot';
+import {MAX_LIST_ROWS} from '../lists/settleList';
 import {STATUSES} from '../resort/vocabulary';
 import {TARGET_TYPES} from '../rules/reports';
+import {TYPES} from '../text/nameVocabulary';
 import type {Endpoint} from './endpoint';
 import {ById, ByResort, Instant, Uuid} from './primitives';
 import {Report} from './reports';
+import {Span} from './resorts';
 
-const MAX_STATUS_CHANGES = 5000;
+const MAX_SESSIONS = 12;
 
 const StatusChange = v.object({
   /** An id, a name or a piste number. */
@@ -22,7 +25,25 @@ const StatusChanges = v.object({
   changes: v.pipe(
     v.array(StatusChange),
     v.nonEmpty(),
-    v.maxLength(MAX_STATUS_CHANGES),
+    v.maxLength(MAX_LIST_ROWS),
+  ),
+});
+
+const ListRows = v.object({
+  rows: v.pipe(
+    v.array(
+      v.object({
+        ...v.pick(StatusChange, ['target', 'line']).entries,
+        /** As the list's own column or heading gives it. */
+        type: v.optional(v.picklist(TYPES)),
+        status: v.optional(v.picklist(STATUSES)),
+        /** For every day from now on. Null goes back to the package's. */
+        hours: v.nullish(
+          v.pipe(v.array(Span), v.nonEmpty(), v.maxLength(MAX_SESSIONS)),
+        ),
+      }),
+    ),
+    v.maxLength(MAX_LIST_ROWS),
   ),
 });
 
@@ -31,8 +52,23 @@ const TargetStatus = v.object({
   targetId: v.string(),
   name: v.string(),
   status: v.picklist(STATUSES),
+  /** Today's, such as "09:00–16:30". Empty if it does not run today, and null if unknown. */
+  hours: v.nullable(v.string()),
 });
 export type TargetStatus = v.InferOutput<typeof TargetStatus>;
+
+const Remarks = v.array(
+  v.object({line: v.optional(v.number()), text: v.string()}),
+);
+
+const LoadedList = v.object({
+  changed: v.array(TargetStatus),
+  /** Rows that were not applied as written. */
+  problems: Remarks,
+  /** Matches that are worth a glance. */
+  notes: Remarks,
+});
+export type LoadedList = v.InferOutput<typeof LoadedList>;
 
 const Feedback = v.object({
   id: Uuid,
@@ -51,6 +87,10 @@ export const ADMIN_ENDPOINTS = {
   setStatus: {
     method: 'PATCH', path: '/admin/resorts/:id/status', auth: 'operator', params: ByResort, body: StatusChanges, maxBodyBytes: 1_048_576, status: 200, answer: v.array(TargetStatus),
     summary: 'Set the status of lifts and slopes: all of them, or none if one is unclear',
+  },
+  loadList: {
+    method: 'POST', path: '/admin/resorts/:id/list', auth: 'operator', params: ByResort, body: ListRows, maxBodyBytes: 1_048_576, status: 200, answer: LoadedList,
+    summary: 'Set status and hours from the rows of a list that are clear, and name the others',
   },
   listFlagged: {
     method: 'GET', path: '/admin/reports', auth: 'operator', status: 200, answer: v.array(Report),

@@ -27,6 +27,11 @@ export const PackageQuery = v.object({
   sha256: v.optional(v.string()),
 });
 
+const Clock = v.pipe(v.string(), v.regex(/^(([01]\d|2[0-3]):[0-5]\d|24:00)$/));
+
+/** A lift's session, on the resort's clocks. A closing before its opening is past midnight. */
+export const Span = v.object({opensAt: Clock, closesAt: Clock});
+
 export const StatusEntry = v.object({
   targetType: v.picklist(TARGET_TYPES),
   targetId: v.string(),
@@ -34,6 +39,8 @@ export const StatusEntry = v.object({
   updatedAt: Instant,
   /** When an `open` turns into `unknown`; see `statusesNow`. */
   lapsesAt: v.nullable(Instant),
+  /** Where the operator has set them in place of the package's. */
+  hours: v.optional(v.array(Span)),
 });
 export type StatusEntry = v.InferOutput<typeof StatusEntry>;
 

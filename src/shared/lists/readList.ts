@@ -3,12 +3,12 @@
 // for `hours.csv` and `admin load-status` alike.
 import {decodeHTML} from 'entities';
 import type {Span} from '../resort/model';
-import {readCsvTable, type CsvRow} from '../text/csvTable';
+import {CsvError, readCsvTable, type CsvRow} from '../text/csvTable';
 import {foldText} from '../text/fold';
 import {parseName} from '../text/names';
 import type {TypeWord} from '../text/nameVocabulary';
 import {HEADINGS, statusOfWord} from './listWords';
-import type {ListRow, Remark} from './settleList';
+import {MAX_LIST_ROWS, type ListRow, type Remark} from './settleList';
 import {HoursError, readSpan, readSpans} from './typedHours';
 
 export type ListPurpose = 'hours' | 'status';
@@ -60,10 +60,11 @@ type Cells = CsvRow<keyof ReturnType<typeof columnsFor>>['cells'];
 /** A value that cannot be read costs only itself: a closure still counts beside a mistyped time. */
 export function readList(text: string, purpose: ListPurpose): List {
   const list: List = {rows: [], problems: []};
-  for (const {line, cells, problem} of readCsvTable(
-    text,
-    columnsFor(purpose),
-  )) {
+  const table = readCsvTable(text, columnsFor(purpose));
+  if (table.length > MAX_LIST_ROWS) {
+    throw new CsvError(`it has more than ${MAX_LIST_ROWS} rows, the limit.`);
+  }
+  for (const {line, cells, problem} of table) {
     const complain = (about: string): undefined =>
       void list.problems.push({line, text: about});
     const target = targetOf(cells);

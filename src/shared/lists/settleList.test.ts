@@ -5,6 +5,8 @@ import {REAL_RESORT_IDS, realPackage} from '../../../testing/realPackages';
 import {sketchResort} from '../../../testing/sketchResort';
 import {pistesOf} from '../resort/pistes';
 import {pisteTitle, signText} from '../resort/titles';
+import {arrivalAt} from '../routing/ends/arrival';
+import {planRoute} from '../routing/planRoute';
 import {ListMatcher} from './matchList';
 import {readList} from './readList';
 import {settleList} from './settleList';
@@ -173,6 +175,36 @@ describe.skipIf(!hasRealData)('real ski areas', () => {
       expect(notes.filter(note => note.includes('rows around'))).toEqual([]);
     },
   );
+
+  it('with its list, Les 3 Vallées refuses a late route and names the lift', () => {
+    const real = realPackage('les-3-vallees');
+    const {changes} = settleList(
+      new ListMatcher(real),
+      rowsOf('les-3-vallees'),
+    );
+    const hoursById = Object.fromEntries(
+      [...changes].map(([{id}, {hours}]) => [id, hours]),
+    );
+    const [from, to] = ['Courchevel', 'Méribel'].map(village =>
+      arrivalAt(
+        real,
+        real.landmarks.find(({name}) => name === village),
+      ),
+    );
+    const leaving = time =>
+      planRoute(real, {
+        from,
+        to,
+        hoursById,
+        level: 'intermediate',
+        departAt: Date.parse(`2027-01-12T${time}+01:00`),
+      });
+    expect(leaving('10:00').refusal).toBeFalsy();
+    expect(leaving('17:30').refusal).toMatchObject({
+      reason: 'lift_hours',
+      lift: {name: expect.stringMatching(/\w/)},
+    });
+  });
 
   it.each([
     ['les-3-vallees', 'Altiport.', 'drag', 6.63],

@@ -29,6 +29,8 @@ export interface Settled {
   notes: Remark[];
 }
 
+export const MAX_LIST_ROWS = 5000;
+
 export const NAMES_ADVICE =
   'To settle a name for good, add it to names.csv in the resort’s sources, with the id that it means or "none", and import again.';
 

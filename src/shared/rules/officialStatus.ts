@@ -1,10 +1,11 @@
-import type {StatusById} from '../resort/model';
+import type {HoursById, Span, StatusById} from '../resort/model';
 import type {Status} from '../resort/vocabulary';
 
 interface Entry {
   targetId: string;
   status: Status;
   lapsesAt: string | null;
+  hours?: Span[];
 }
 
 /** An operator's `open` lapses at the resort's midnight, also in a phone's cached copy. */
@@ -20,6 +21,13 @@ export function statusesNow(
 ): StatusById {
   return Object.fromEntries(
     entries.map(entry => [entry.targetId, statusNow(entry, now)]),
+  );
+}
+
+/** Hours stay until the operator changes them. */
+export function hoursOf(entries: readonly Entry[]): HoursById {
+  return Object.fromEntries(
+    entries.flatMap(({targetId, hours}) => (hours ? [[targetId, hours]] : [])),
   );
 }
 

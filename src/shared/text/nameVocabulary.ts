@@ -1,15 +1,17 @@
 /** The words that names are compared without, or under one spelling. All are as `foldText` gives them. */
 
 /** What a word in a name says the thing is. `lift` is a lift of any type. */
-export type TypeWord =
-  | 'piste'
-  | 'lift'
-  | 'chair'
-  | 'gondola'
-  | 'cable'
-  | 'funicular'
-  | 'drag'
-  | 'carpet';
+export const TYPES = [
+  'piste',
+  'lift',
+  'chair',
+  'gondola',
+  'cable',
+  'funicular',
+  'drag',
+  'carpet',
+] as const;
+export type TypeWord = (typeof TYPES)[number];
 
 function byWord<Meaning extends string>(
   table: Record<Meaning, string>,

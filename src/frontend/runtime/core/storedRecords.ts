@@ -94,6 +94,7 @@ export const StoredResortStatus = v.object({
       status: v.picklist(STATUSES),
       updatedAt: text,
       lapsesAt: textOrNull,
+      hours: v.optional(v.array(v.object({opensAt: text, closesAt: text}))),
     }),
   ),
   checkedAt: number,

@@ -2,7 +2,11 @@ import * as v from 'valibot';
 import {createStore, type StoreApi} from 'zustand';
 import type {HoursById, StatusById} from '../../../shared/resort/model';
 import {FeedCursor} from '../../../shared/rules/FeedCursor';
-import {statusesNow, withEntries} from '../../../shared/rules/officialStatus';
+import {
+  hoursOf,
+  statusesNow,
+  withEntries,
+} from '../../../shared/rules/officialStatus';
 import type {Account} from '../account/createAccount';
 import type {Edit} from '../account/mirror';
 import type {Core} from '../core/createCore';
@@ -38,6 +42,11 @@ const NONE: Statuses = {
 /** Longer delays overflow a timer. */
 const LONGEST_WAIT_MS = 2 ** 31 - 1;
 
+/** The same object spares the map and every route a recomputation. */
+function keptIfSame<T>(before: T, after: T): T {
+  return JSON.stringify(before) === JSON.stringify(after) ? before : after;
+}
+
 /** The open resort's official status: cached on the device, fetched on each connection and kept live by the socket. */
 export function createStatuses(
   {stores, resorts, clock, services: {api}}: Core,
@@ -60,14 +69,10 @@ export function createStatuses(
     if (!known) return store.setState(NONE);
     const {entries, updatedAt, checkedAt} = known;
     const now = clock.now();
-    const statusById = statusesNow(entries, now);
-    const before = store.getState().statusById;
+    const before = store.getState();
     store.setState({
-      // The same object spares the map and every route a recomputation.
-      statusById:
-        JSON.stringify(statusById) === JSON.stringify(before)
-          ? before
-          : statusById,
+      statusById: keptIfSame(before.statusById, statusesNow(entries, now)),
+      hoursById: keptIfSame(before.hoursById, hoursOf(entries)),
       updatedAt: updatedAt === null ? null : Date.parse(updatedAt),
       updatedAtById: Object.fromEntries(
         entries.map(entry => [entry.targetId, Date.parse(entry.updatedAt)]),

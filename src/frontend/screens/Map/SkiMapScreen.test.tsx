@@ -301,6 +301,23 @@ test('search says what is closed, and without a position a sheet promises no way
   expect((await sheet('1 Chamois')).queryByText(/^Your way/)).toBeNull();
 });
 
+test('hours that the operator sets reach the lift’s sheet and the routes', async () => {
+  const {planning} = await openResort();
+  const hours = [
+    {opensAt: '09:00', closesAt: '12:00'},
+    {opensAt: '13:30', closesAt: '16:00'},
+  ];
+  await server.must('POST', '/admin/resorts/practice/list', {
+    token: server.operatorToken,
+    body: {rows: [{target: 'TK du Lac', hours}]},
+  });
+  await press('Search');
+  await type('Village, piste, lift or place', 'teleski du lac');
+  await press(/^Téléski du Lac/);
+  await screen.findByText('Runs 09:00–12:00, 13:30–16:00');
+  expect(planning.conditions().hoursById).toEqual({w101: hours});
+});
+
 test('status changes live, is kept with its age while offline, and “open” lapses at midnight', async () => {
   const {map, account} = await openResort();
   await waitFor(() =>

@@ -1,0 +1,1 @@
+ALTER TABLE "official_statuses" ADD COLUMN "hours" jsonb;
