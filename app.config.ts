@@ -1,4 +1,5 @@
 import type {ExpoConfig} from 'expo/config';
+import mapChoice from './expo-config-plugins/mapChoice';
 import {version} from './package.json';
 
 const VARIANTS = {
@@ -30,15 +31,23 @@ function readServerUrl(isDevelopment: boolean): string {
   );
 }
 
+function mapPlugins(): [string, object][] {
+  if (mapChoice() === 'relief') return [];
+  const keys = {
+    androidGoogleMapsApiKey: process.env.GOOGLE_MAPS_ANDROID_KEY,
+    iosGoogleMapsApiKey: process.env.GOOGLE_MAPS_IOS_KEY,
+  };
+  return [
+    ['./expo-config-plugins/requireMapKeys', keys],
+    ['react-native-maps', keys],
+  ];
+}
+
 export default function configure(): ExpoConfig {
   const variant = readVariant();
   const isDevelopment = variant === 'development';
   const {nameSuffix, idSuffix} = VARIANTS[variant];
   const id = (process.env.SKI_GUIDE_APP_ID ?? 'app.skiguide') + idSuffix;
-  const mapKeys = {
-    androidGoogleMapsApiKey: process.env.GOOGLE_MAPS_ANDROID_KEY,
-    iosGoogleMapsApiKey: process.env.GOOGLE_MAPS_IOS_KEY,
-  };
 
   return {
     name: `Ski Guide${nameSuffix}`,
@@ -91,8 +100,7 @@ export default function configure(): ExpoConfig {
       ].map(name => `android.permission.${name}`),
     },
     plugins: [
-      ['./expo-config-plugins/requireMapKeys', mapKeys],
-      ['react-native-maps', mapKeys],
+      ...mapPlugins(),
       './expo-config-plugins/excludeFromBackup',
       ['expo-dev-client', {addGeneratedScheme: isDevelopment}],
       [

@@ -17,6 +17,7 @@ const DEVICE_AND_NETWORK = [
   '@react-native-community/netinfo',
   'react-native-device-info',
   'react-native-mmkv',
+  'expo-asset',
   'expo-audio',
   'expo-constants',
   'expo-crypto',

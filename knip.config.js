@@ -5,8 +5,11 @@ module.exports = {
   // Files that a bundler, a test runner or a child process loads by name.
   entry: [
     'index.web.ts',
-    'src/**/*.{web,android}.{ts,tsx}',
+    'src/**/*.{web,android,relief}.{ts,tsx}',
     'web/offlineWorker.ts',
+    'src/frontend/sharedComponents/ResortMap/relief/page.tsx',
+    'scripts/{writeReliefPage,checkBundles}.ts',
+    'react-native.config.js',
     'expo-config-plugins/*.js',
     'bench/*.bench.ts',
     'bench/support/{bareRelay,firstRoute}.ts',
@@ -14,8 +17,9 @@ module.exports = {
     'testing/phone/mocks/*.ts',
   ],
   drizzle: {config: 'src/backend/database/drizzle.config.ts'},
-  playwright: {config: 'playwright.config.mts', entry: ['e2e/*.spec.ts']},
+  playwright: {config: 'playwright.config.mts', entry: ['e2e/**/*.spec.ts']},
   // The font is named by its path, in app.config.ts and web/frame.css.
   ignoreDependencies: ['@expo-google-fonts/rubik'],
+  ignoreUnresolved: [/generated\//],
   ignoreExportsUsedInFile: true,
 };

@@ -14,7 +14,7 @@ module.exports = (config, keys) =>
         mod => {
           if (keys[key]) return mod;
           throw new Error(
-            `Set ${setting} to a Google Maps key for ${platform}. See docs/phones.md.`,
+            `Set ${setting} to a Google Maps key for ${platform}, or SKI_GUIDE_MAP=relief for the map that needs none. See docs/phones.md.`,
           );
         },
       ]),

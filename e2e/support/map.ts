@@ -31,6 +31,11 @@ export async function pixelsOf(page: Page, colour: string) {
   const picture = await page.screenshot({
     clip: {x: 0, y: 130, width: 320, height: 480},
   });
+  return countPixels(page, picture, colour);
+}
+
+/** The page is only there to decode the picture. */
+export function countPixels(page: Page, picture: Buffer, colour: string) {
   return page.evaluate(
     async ([bytes, hex]) => {
       const image = await createImageBitmap(

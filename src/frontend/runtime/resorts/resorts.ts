@@ -45,6 +45,8 @@ export interface Resorts {
   /** Ends a download, leaving what was stored before it. */
   cancel(resortId: string): void;
   remove(resortId: string): Promise<void>;
+  /** The file that an opened package was read from. */
+  bytesOf(pkg: ResortPackage): Uint8Array;
 }
 
 const fileOf = ({id, package: file}: Resort): string =>
@@ -83,6 +85,7 @@ export function createResorts(
     progress: {},
     problems: {},
   }));
+  const files = new WeakMap<ResortPackage, Uint8Array>();
   let wantedId: string | null = null;
   const downloads = new Map<
     string,
@@ -101,7 +104,9 @@ export function createResorts(
     if ((await cryptography.sha256(bytes)) !== resort.package?.sha256) {
       throw corrupt('its hash is wrong');
     }
-    return decodePackage(bytes);
+    const pkg = decodePackage(bytes);
+    files.set(pkg, bytes);
+    return pkg;
   }
 
   function cancel(id: string): void {
@@ -224,6 +229,7 @@ export function createResorts(
     keepCurrent: () => void (wantedId = null),
     cancel,
     remove,
+    bytesOf: pkg => files.get(pkg)!,
     async update(resort) {
       const pkg = await attempt(resort.id, () => download(resort));
       if (pkg && library.getState().currentId === resort.id)

@@ -170,12 +170,19 @@ export function ReliefMap({
 
   const {width, height} = viewport;
   useLayoutEffect(() => {
-    const {clientWidth = 0, clientHeight = 0} = container.current ?? {};
-    const canvas = created.current?.getCanvas();
-    const hasChanged =
-      canvas?.clientWidth !== clientWidth ||
-      canvas.clientHeight !== clientHeight;
-    if (isAwake && clientHeight > 0 && hasChanged) created.current?.resize();
+    if (!isAwake) return;
+    function fit(): void {
+      const {clientWidth = 0, clientHeight = 0} = container.current ?? {};
+      const canvas = created.current?.getCanvas();
+      const hasChanged =
+        canvas?.clientWidth !== clientWidth ||
+        canvas.clientHeight !== clientHeight;
+      if (clientHeight > 0 && hasChanged) created.current?.resize();
+    }
+    fit();
+    // A web view may take its new size after the news of it.
+    addEventListener('resize', fit);
+    return () => removeEventListener('resize', fit);
   }, [width, height, isAwake]);
   useEffect(() => {
     created.current?.getCanvas().setAttribute('aria-label', name);
