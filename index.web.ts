@@ -7,7 +7,10 @@ import {createServices} from './src/frontend/services/createServices';
 
 const runtime = createRuntime(createServices());
 const root = document.getElementById('root');
-if (root) createRoot(root).render(createElement(App, {runtime}));
+// The address may name a screen of the resort, which must be open first.
+void runtime.resorts.restored.then(() => {
+  if (root) createRoot(root).render(createElement(App, {runtime}));
+});
 
 const declareLanguage = (): void => {
   document.documentElement.lang = runtime.language.store.getState().intl.locale;

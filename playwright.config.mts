@@ -4,6 +4,10 @@ import {launchOptions} from './scripts/launch/chromium.mjs';
 
 export default defineConfig({
   testDir: 'e2e',
+  projects: [
+    {name: 'app', testIgnore: 'relief/**'},
+    {name: 'relief', testDir: 'e2e/relief'},
+  ],
   outputDir: process.env.SKI_GUIDE_TEST_OUTPUT ?? 'test-results',
   // Without a graphics card the map is drawn by the processor, which takes two cores a browser.
   workers: Math.max(1, Math.floor(availableParallelism() / 2)),

@@ -2,10 +2,12 @@ import {spawnSync} from 'node:child_process';
 import {cpSync, mkdtempSync, readFileSync, rmSync, symlinkSync} from 'node:fs';
 import {tmpdir} from 'node:os';
 import {join, resolve} from 'node:path';
+import configure from '../app.config';
 
 const PROJECT_FILES = [
   'package.json',
   'app.config.ts',
+  'react-native.config.js',
   'assets',
   'expo-config-plugins',
   'messages',
@@ -16,7 +18,9 @@ const SETTINGS = {
   GOOGLE_MAPS_ANDROID_KEY: 'android-placeholder',
   GOOGLE_MAPS_IOS_KEY: 'ios-placeholder',
 };
-const folders = [];
+/** Expo keeps the icons that it has scaled here, which spares a second prebuild that work. */
+const cache = mkdtempSync(join(tmpdir(), 'ski-guide-icons-'));
+const folders = [cache];
 
 /** Writes the native projects as text, in a copy, so that a developer's own stay untouched. */
 function prebuild(settings, ...options) {
@@ -25,10 +29,9 @@ function prebuild(settings, ...options) {
   for (const file of PROJECT_FILES)
     cpSync(file, join(folder, file), {recursive: true});
   symlinkSync(resolve('node_modules'), join(folder, 'node_modules'));
-  const {status, stdout, stderr} = spawnSync(
-    process.execPath,
-    ['node_modules/expo/bin/cli', 'prebuild', '--no-install', ...options],
-    {
+  symlinkSync(cache, join(folder, '.expo'));
+  const expo = (...parameters) =>
+    spawnSync(process.execPath, parameters, {
       cwd: folder,
       encoding: 'utf8',
       env: {
@@ -39,25 +42,45 @@ function prebuild(settings, ...options) {
         ...SETTINGS,
         ...settings,
       },
-    },
+    });
+  const {status, stdout, stderr} = expo(
+    'node_modules/expo/bin/cli',
+    'prebuild',
+    '--no-install',
+    ...options,
   );
+  const read = file => readFileSync(join(folder, file), 'utf8');
   return {
     status,
     output: stdout + stderr,
-    read: file => readFileSync(join(folder, file), 'utf8'),
+    read,
+    readPlist: file => read(file).replace(/>\s+</g, '><'),
+    /** The React Native libraries that Gradle or CocoaPods would link. */
+    linked: platform =>
+      Object.keys(
+        JSON.parse(
+          expo(
+            'node_modules/expo/bin/autolinking',
+            'react-native-config',
+            '--json',
+            '--platform',
+            platform,
+          ).stdout,
+        ).dependencies,
+      ),
   };
 }
 
 afterAll(() => folders.forEach(folder => rmSync(folder, {recursive: true})));
 
 describe('a release prebuild', () => {
-  let manifest, plist, read;
+  let manifest, plist, read, linked;
   beforeAll(() => {
     const result = prebuild({});
     expect(result.status, result.output).toBe(0);
-    read = result.read;
+    ({read, linked} = result);
     manifest = read('android/app/src/main/AndroidManifest.xml');
-    plist = read('ios/SkiGuide/Info.plist').replace(/>\s+</g, '><');
+    plist = result.readPlist('ios/SkiGuide/Info.plist');
   });
 
   test('gives Android the permissions that guidance needs, and blocks the rest', () => {
@@ -111,6 +134,32 @@ describe('a release prebuild', () => {
     );
   });
 
+  test('starts React Native from a scene, as Xcode 27 demands', () => {
+    expect(plist).toMatch(
+      /UIApplicationSceneManifest.*<string>EXExpoAppSceneDelegate</,
+    );
+    const delegate = read('ios/SkiGuide/AppDelegate.swift');
+    expect(delegate).toContain('ExpoReactNativeFactoryProvider');
+    expect(delegate).not.toContain('startReactNative');
+  });
+
+  test('gives every purpose in every language, motion included', () => {
+    const purposes = plist.match(/NS(Location|Motion)\w*UsageDescription/g);
+    expect(purposes).toContain('NSMotionUsageDescription');
+    for (const language of ['fr', 'de', 'it', 'es']) {
+      const strings = read(
+        `ios/SkiGuide/Supporting/${language}.lproj/InfoPlist.strings`,
+      );
+      expect(strings.match(/NS\w+UsageDescription/g).sort()).toEqual(
+        purposes.sort(),
+      );
+    }
+  });
+
+  test('leaves package.json as it was', () => {
+    expect(read('package.json')).toBe(readFileSync('package.json', 'utf8'));
+  });
+
   test('allows HTTPS only', () => {
     expect(manifest).toContain('android:usesCleartextTraffic="false"');
     expect(plist).toContain('<key>NSAllowsArbitraryLoads</key><false/>');
@@ -130,21 +179,68 @@ describe('a release prebuild', () => {
     expect(read('ios/SkiGuide/AppDelegate.swift')).toContain(
       'GMSServices.provideAPIKey("ios-placeholder")',
     );
+    expect(linked('android')).toContain('react-native-maps');
     expect(read('android/gradle.properties')).toContain(
       '@notifee/react-native/android/libs',
     );
   });
 });
 
-test.each([
-  ['no map key', {GOOGLE_MAPS_ANDROID_KEY: ''}, 'Set GOOGLE_MAPS_ANDROID_KEY'],
-  [
-    'a plain HTTP server',
-    {SKI_GUIDE_SERVER_URL: 'http://ski.example'},
-    'Set SKI_GUIDE_SERVER_URL',
-  ],
-])('a prebuild with %s stops and says what to set', (_, settings, message) => {
-  const {status, output} = prebuild(settings, '--platform', 'android');
+describe('a development prebuild with the relief map and no keys', () => {
+  let result;
+  beforeAll(() => {
+    result = prebuild({
+      SKI_GUIDE_VARIANT: 'development',
+      SKI_GUIDE_MAP: 'relief',
+      GOOGLE_MAPS_ANDROID_KEY: '',
+      GOOGLE_MAPS_IOS_KEY: '',
+    });
+    expect(result.status, result.output).toBe(0);
+  });
+
+  test('holds nothing of Google’s map', () => {
+    for (const file of [
+      'android/app/src/main/AndroidManifest.xml',
+      'ios/SkiGuideDev/Info.plist',
+      'ios/SkiGuideDev/AppDelegate.swift',
+      'ios/Podfile',
+    ])
+      expect(result.read(file)).not.toMatch(
+        /geo\.API_KEY|GMS|GoogleMaps|react-native-maps/,
+      );
+    for (const platform of ['ios', 'android']) {
+      const linked = result.linked(platform);
+      expect(linked).toContain('react-native-screens');
+      expect(linked).not.toContain('react-native-maps');
+    }
+    expect(result.read('ios/SkiGuideDev/Info.plist')).toContain(
+      'EXExpoAppSceneDelegate',
+    );
+  });
+
+  test('asks for no entitlement, so that a free Apple ID can sign it', () => {
+    expect(
+      result.readPlist('ios/SkiGuideDev/SkiGuideDev.entitlements'),
+    ).not.toContain('<key>');
+  });
+});
+
+test('a prebuild with no map key stops, and names both ways on', () => {
+  const {status, output} = prebuild(
+    {GOOGLE_MAPS_ANDROID_KEY: ''},
+    '--platform',
+    'android',
+  );
   expect(status).not.toBe(0);
-  expect(output).toContain(message);
+  expect(output).toMatch(/Set GOOGLE_MAPS_ANDROID_KEY.*SKI_GUIDE_MAP=relief/);
+});
+
+test.each([
+  ['SKI_GUIDE_SERVER_URL', 'http://ski.example'],
+  ['SKI_GUIDE_MAP', 'osm'],
+])('the configuration refuses %s=%s and says what to set', (name, value) => {
+  onTestFinished(() => void vi.unstubAllEnvs());
+  for (const setting of Object.entries({...SETTINGS, [name]: value}))
+    vi.stubEnv(...setting);
+  expect(configure).toThrow(`Set ${name}`);
 });

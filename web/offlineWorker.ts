@@ -32,8 +32,10 @@ self.addEventListener('activate', event =>
 );
 self.addEventListener('fetch', event => {
   const {pathname} = new URL(event.request.url);
-  if (event.request.method === 'GET' && PATHS.includes(pathname)) {
-    event.respondWith(answer(pathname, event.request));
+  // The app's screens are all the one page.
+  const path = pathname.startsWith('/app/') ? '/' : pathname;
+  if (event.request.method === 'GET' && PATHS.includes(path)) {
+    event.respondWith(answer(path, event.request));
   }
 });
 

@@ -71,11 +71,12 @@ for (const [name, start] of Object.entries({
 async function drive({run, click}, pixelsOf) {
   const packageBytes = realPackageBytes(hasRealData ? 'ischgl' : 'practice');
   const pkg = decodePackage(packageBytes);
+  const fall = ({geometry}) => geometry[0][2] - geometry.at(-1)[2];
   const slope = pkg.slopes
     .filter(
       ({difficulty, geometry}) => difficulty === 'red' && geometry.length > 20,
     )
-    .reduce((a, b) => (b.lengthM > a.lengthM ? b : a));
+    .reduce((a, b) => (fall(b) > fall(a) ? b : a));
   const along = share =>
     vertexSpot(slope.geometry[Math.floor((slope.geometry.length - 1) * share)]);
   const [top, middle, foot] = [0.2, 0.5, 1].map(along);

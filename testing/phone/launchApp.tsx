@@ -81,7 +81,11 @@ export async function startSecondPhone({username, password}) {
       compact() {},
       changeKey() {},
     },
-    secrets: {...kept(secrets), get: key => secrets.get(key) ?? null},
+    secrets: {
+      ...real.secrets,
+      ...kept(secrets),
+      get: key => secrets.get(key) ?? null,
+    },
     notifier: recordingNotifier(),
     location: {
       ...real.location,

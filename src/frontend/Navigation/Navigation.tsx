@@ -20,6 +20,7 @@ import {mapScreens} from './mapScreens';
 import {planningScreens} from './planningScreens';
 import {socialScreens} from './socialScreens';
 import {Stack} from './stack';
+import {useLinking} from './useLinking';
 
 const THEME = {
   ...DefaultTheme,
@@ -36,7 +37,10 @@ export function Navigation(): ReactElement {
   const resortId = useStore(resorts.store, state => state.pkg?.resort.id);
 
   return (
-    <NavigationContainer theme={THEME} documentTitle={{enabled: false}}>
+    <NavigationContainer
+      {...useLinking()}
+      theme={THEME}
+      documentTitle={{enabled: false}}>
       <Stack.Navigator
         // From iOS 26 a swipe anywhere would go back, even one that pans a map.
         screenOptions={{

@@ -15,6 +15,7 @@ import {SheetScope} from '../sharedComponents/BehindSheets';
 import {Icon, type IconName} from '../sharedComponents/Icon';
 import {Txt} from '../sharedComponents/Txt';
 import type {TabParams} from './params';
+import {TABS_GO_BACK_TO} from './useLinking';
 
 const names = defineMessages<keyof TabParams>({
   Map: {id: 'tabs.map', defaultMessage: 'Map'},
@@ -46,6 +47,7 @@ export function Tabs(): ReactElement {
   const labelStyle = {minWidth: width / Object.keys(names).length};
   return (
     <Tab.Navigator
+      backBehavior={TABS_GO_BACK_TO}
       screenLayout={({children}) => <SheetScope>{children}</SheetScope>}
       screenOptions={({route: {name}}) => ({
         headerShown: false,

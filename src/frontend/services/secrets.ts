@@ -11,5 +11,6 @@ export function createSecrets(): Secrets {
     get: name => SecureStore.getItem(name, OPTIONS),
     set: (name, value) => SecureStore.setItem(name, value, OPTIONS),
     remove: name => SecureStore.deleteItemAsync(name, OPTIONS),
+    exclusively: work => work(),
   };
 }

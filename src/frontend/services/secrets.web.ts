@@ -6,5 +6,6 @@ export function createSecrets(): Secrets {
     get: name => localStorage.getItem(`secret:${name}`),
     set: (name, value) => localStorage.setItem(`secret:${name}`, value),
     remove: async name => localStorage.removeItem(`secret:${name}`),
+    exclusively: async work => navigator.locks.request('secrets', work),
   };
 }

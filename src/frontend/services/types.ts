@@ -32,6 +32,8 @@ export interface Secrets {
   get(name: SecretName): string | null;
   set(name: SecretName, value: string): void;
   remove(name: SecretName): Promise<void>;
+  /** A browser's tabs share the secrets. This does the work while no other tab is doing such work. */
+  exclusively(work: () => Promise<void>): Promise<void>;
 }
 
 export interface PackageFiles {

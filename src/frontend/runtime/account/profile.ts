@@ -44,10 +44,7 @@ export function createProfile(
   async function renewSignIn(): Promise<void> {
     const {renewedAt} = session.store.getState();
     if (Math.abs(Date.now() - (renewedAt ?? 0)) <= DAY_MS) return;
-    await (renewing ??= session
-      .call('refresh', {})
-      .then(({token}) => session.renew(token))
-      .finally(() => (renewing = null)));
+    await (renewing ??= session.renew().finally(() => (renewing = null)));
   }
 
   // Before the mirror asks, so that its answer has the last word.

@@ -46,7 +46,8 @@ export interface Session {
   refuse(token: string | null): void;
   /** For work that ends this sign-in and begins another, so that the refusal in between is no lapse. */
   replace(work: () => Promise<void>): Promise<void>;
-  renew(token: string): void;
+  /** Exchanges the token for a new one, unless another tab just has. */
+  renew(): Promise<void>;
   onSignIn(listener: (user: User) => void): Unsubscribe;
   onSignOut(listener: (reason: SignOutReason) => void): Unsubscribe;
 }
@@ -65,6 +66,7 @@ export function createSession(core: Core): Session {
   });
   const events = new EventEmitter<{in: [User]; out: [SignOutReason]}>();
   let token = store.getState().user ? secrets.get('token') : null;
+  let erasureKey = token && secrets.get('erasureKey');
   /** Rises whenever the person changes, which makes the calls under way void. */
   let signInCount = 0;
   let replacements = 0;
@@ -103,12 +105,21 @@ export function createSession(core: Core): Session {
     );
   }
 
-  function refuse(refused: string | null): void {
-    if (replacements === 0 && refused !== null && refused === token)
-      end('lapsed');
+  /** Takes up a token that another tab of the browser has stored. The erasure key tells that it is the same person's. */
+  function adoptStoredToken(): boolean {
+    const stored = token && secrets.get('token');
+    if (!stored || stored === token || secrets.get('erasureKey') !== erasureKey)
+      return false;
+    keep(stored);
+    return true;
   }
 
-  function renew(renewed: string): void {
+  function refuse(refused: string | null): void {
+    if (replacements > 0 || refused === null || refused !== token) return;
+    if (!adoptStoredToken()) end('lapsed');
+  }
+
+  function keep(renewed: string): void {
     secrets.set('token', renewed);
     token = renewed;
     store.setState({renewedAt: Date.now()});
@@ -127,9 +138,10 @@ export function createSession(core: Core): Session {
     } catch (error) {
       if (signInCount !== signInCountAtCall) throw signInLost();
       if (failureCode(error) !== 'unauthorized') throw error;
-      // The token was renewed while this call was on its way.
-      if (used !== null && used !== token) return call(name, input);
       refuse(used);
+      // The token was renewed, by this tab or another, while this call was on its way.
+      if (used !== null && token !== null && used !== token)
+        return call(name, input);
     }
     throw signInLost();
   };
@@ -155,7 +167,10 @@ export function createSession(core: Core): Session {
       replacements += 1;
       return work().finally(() => (replacements -= 1));
     },
-    renew,
+    renew: () =>
+      secrets.exclusively(async () => {
+        if (!adoptStoredToken()) keep((await call('refresh', {})).token);
+      }),
     begin(signIn) {
       const before = store.getState().user ?? store.getState().lapsed;
       // Not through `end`, whose removals from the keychain could land after the new keys.
@@ -166,8 +181,9 @@ export function createSession(core: Core): Session {
           events.emit('out', 'left');
         });
       signInCount += 1;
-      secrets.set('erasureKey', signIn.erasureKey);
-      renew(signIn.token);
+      erasureKey = signIn.erasureKey;
+      secrets.set('erasureKey', erasureKey);
+      keep(signIn.token);
       store.setState({user: signIn.user, lapsed: null});
       events.emit('in', signIn.user);
     },
