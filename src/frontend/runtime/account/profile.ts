@@ -47,6 +47,10 @@ export function createProfile(
     await (renewing ??= session.renew().finally(() => (renewing = null)));
   }
 
+  // The mirror fetches nothing while the profile is unchanged, which may be for weeks.
+  realtime.onConnect(() => {
+    if (session.token()) renewSignIn().catch(() => undefined);
+  });
   // Before the mirror asks, so that its answer has the last word.
   session.onSignIn(user => edit(adopt(user)));
   const {edit, refresh} = createMirror(core, session, realtime, {
