@@ -1,6 +1,6 @@
 import {fireEvent, screen} from '@testing-library/react-native';
 import {momentOnLocalDay} from '../../src/shared/time/localTime';
-import {openResort, press} from './launchApp';
+import {openResort, press, type} from './launchApp';
 
 /** Sets the phone's clock to a time of day in the practice area. It keeps ticking. */
 export function setClock(clock: string) {
@@ -15,6 +15,11 @@ export async function openNearby(category: RegExp, options = {}) {
   await press('Nearby');
   await press(category, 'radio');
   return runtime;
+}
+
+export async function searchNearby(name: string) {
+  await press('Search by name');
+  await type('Search by name', name);
 }
 
 /** Opens the builder on any spot, by making it home. */

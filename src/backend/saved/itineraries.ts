@@ -1,5 +1,5 @@
 import {and, asc, eq, ne} from 'drizzle-orm';
-import type {Itinerary} from '../../shared/contracts/saved';
+import type {Itinerary, ItineraryFields} from '../../shared/contracts/saved';
 import {MAX_SAVED_ITINERARIES} from '../../shared/rules/skiRoom';
 import {lockUsers} from '../accounts/users';
 import {before, type Context} from '../context';
@@ -35,7 +35,7 @@ export async function itinerariesOf(
 export async function saveItinerary(
   {db, now, library}: Context,
   userId: string,
-  {ageMs, ...route}: Omit<Itinerary, 'createdAt'> & {ageMs: number},
+  {ageMs, changed, ...route}: ItineraryFields & {id: string},
 ): Promise<Itinerary> {
   library.find(route.resortId);
   return inTransaction(db, async tx => {
@@ -48,7 +48,10 @@ export async function saveItinerary(
     const [row] = await tx
       .insert(table)
       .values({...route, userId, createdAt: before(now(), ageMs)})
-      .onConflictDoUpdate({target: [table.userId, table.id], set: route})
+      .onConflictDoUpdate({
+        target: [table.userId, table.id],
+        set: changed ? {savedName: route.savedName} : route,
+      })
       .returning();
     return toItinerary(row as Row);
   });

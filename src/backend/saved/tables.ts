@@ -42,6 +42,8 @@ export const itineraries = pgTable(
     resortId: text().notNull(),
     startLatLng: jsonb().$type<Itinerary['startLatLng']>().notNull(),
     endLatLng: jsonb().$type<Itinerary['endLatLng']>().notNull(),
+    stops: jsonb().$type<Itinerary['stops']>().notNull().default([]),
+    choices: jsonb().$type<Itinerary['choices']>(),
     maxDifficulty: text({enum: DIFFICULTIES}).notNull(),
     edgeIds: jsonb().$type<string[]>().notNull(),
     distanceM: doublePrecision().notNull(),

@@ -2,7 +2,8 @@ import {type Command, InvalidArgumentError} from 'commander';
 import type {ResortInfo} from '../../shared/resort/model';
 import {liftTitle, pisteTitle} from '../../shared/resort/titles';
 import {wayAhead} from '../../shared/routing/describe/ways';
-import {type Leg, MAX_STOPS, type Route} from '../../shared/routing/types';
+import type {Leg, Route} from '../../shared/routing/types';
+import {MAX_STOPS} from '../../shared/rules/skiRoom';
 import {localClock} from '../../shared/time/localTime';
 import {
   conditionsFrom,

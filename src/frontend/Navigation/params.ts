@@ -7,6 +7,7 @@ import type {NativeStackScreenProps} from '@react-navigation/native-stack';
 import type {LatLng} from '../../shared/geo/types';
 import type {PoiCategory} from '../../shared/resort/vocabulary';
 import type {RouteEnd} from '../lib/routeEnd';
+import type {Draft} from '../runtime/planning/draft';
 
 export type TabParams = {
   /** `show` flies there and opens its sheet. `frame` brings these points into view. */
@@ -25,9 +26,12 @@ export type StackParams = {
 
   MapSearch: undefined;
 
-  Nearby: {category?: PoiCategory} | undefined;
+  /** With `along`, it ranks places by the minutes that they add to that route. */
+  Nearby: {category?: PoiCategory; along?: Draft} | undefined;
   /** Without `from`, it starts at the current position. */
-  Builder: {to?: RouteEnd; from?: RouteEnd; itineraryId?: string} | undefined;
+  Builder:
+    | {to?: RouteEnd; from?: RouteEnd; itineraryId?: string; draft?: Draft}
+    | undefined;
   SavedItineraries: undefined;
   Guidance: undefined;
 

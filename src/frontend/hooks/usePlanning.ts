@@ -12,35 +12,44 @@ import {useRuntime} from '../contexts/RuntimeContext';
 import type {RouteEnd} from '../lib/routeEnd';
 import {useNow} from './useNow';
 import {usePreferences} from './usePreferences';
+import {useResort} from './useResort';
 import {useStatuses} from './useStatuses';
 import {useStoreOnScreen} from './useStoreOnScreen';
 
 /** `planning.conditions`, as a value that changes only when one of them does, or the minute. */
-export function useConditions({
-  maxDifficulty,
-  avoidDragLifts,
-  isPlanningOnly,
-}: RouteOptions = {}): FullConditions {
+export function useConditions(options: RouteOptions = {}): FullConditions {
+  const {social, planning} = useRuntime();
   const preferences = usePreferences();
+  const notes = useStore(planning.wayNotes.store);
+  const {timezone} = useResort().resort;
   const {statusById, hoursById} = useStatuses();
-  const {ids: reportedClosedIds} = useStore(useRuntime().social.reportedClosed);
-  const departAt = Math.round(useNow() / MINUTE_MS) * MINUTE_MS;
+  const {ids: reportedClosedIds} = useStore(social.reportedClosed);
+  const now = Math.round(useNow() / MINUTE_MS) * MINUTE_MS;
+  const [asked, setAsked] = useState(options);
+  if (JSON.stringify(asked) !== JSON.stringify(options)) setAsked(options);
   return useMemo(
     () =>
       conditionsFor(
-        preferences,
-        {statusById, hoursById, reportedClosedIds, departAt},
-        {maxDifficulty, avoidDragLifts, isPlanningOnly},
+        {
+          preferences,
+          notes,
+          timezone,
+          now,
+          statusById,
+          hoursById,
+          reportedClosedIds,
+        },
+        asked,
       ),
     [
       preferences,
+      notes,
+      timezone,
+      now,
       statusById,
       hoursById,
       reportedClosedIds,
-      departAt,
-      maxDifficulty,
-      avoidDragLifts,
-      isPlanningOnly,
+      asked,
     ],
   );
 }

@@ -3,7 +3,7 @@ import {useStore, type StoreApi} from 'zustand';
 import type {DeparturePoint, Itinerary} from '../../shared/contracts/saved';
 import {waitingPoints} from '../../shared/rules/skiRoom';
 import {useRuntime} from '../contexts/RuntimeContext';
-import type {RouteEnd} from '../lib/routeEnd';
+import {pointEnd, type RouteEnd} from '../lib/routeEnd';
 import {useResort} from './useResort';
 
 function useOfResort<T extends {resortId: string}>(
@@ -32,11 +32,6 @@ export function useDeparturePoints(): DeparturePoint[] {
 
 export function useItineraries(): Itinerary[] {
   return useOfResort(useRuntime().planning.itineraries.store);
-}
-
-export function pointEnd(point: DeparturePoint): RouteEnd {
-  const {id, name, lat, lng, altitudeM} = point;
-  return {kind: 'home', id, name, lat, lng, altitudeM};
 }
 
 /** The default point of the open resort's ski room. */

@@ -66,7 +66,7 @@ export function poiEnd(
   pkg: ResortPackage,
   poi: Poi,
 ): RouteEnd {
-  const {id, lat, lng, altitudeM} = poi;
+  const {id, category, lat, lng, altitudeM} = poi;
   const name = placeTitle(intl, pkg, poi);
-  return {kind: 'poi', id, name, lat, lng, altitudeM};
+  return {kind: 'poi', id, category, name, lat, lng, altitudeM};
 }

@@ -1,7 +1,7 @@
 import {defineMessages, type IntlShape} from 'react-intl';
 import type {SlopeOrLift} from '../../shared/resort/model';
-import type {Leg, Route} from '../../shared/routing/types';
-import {formatDistance} from './format';
+import type {Leg, Route, StepFigures} from '../../shared/routing/types';
+import {formatDistance, formatMetres, formatMinutes} from './format';
 import {liftKind, liftTitle, liftTypeNames, slopeTitle} from './skiWords';
 
 const m = defineMessages({
@@ -36,6 +36,8 @@ const m = defineMessages({
     defaultMessage:
       '{getOffAt, select, top {{type} to the top} bottom {{type} down to the bottom} other {{type} to a later station}}. {stations, plural, one {Stay on at the mid-station.} other {Stay on at # stations.}}',
   },
+  descent: {id: 'builder.descent', defaultMessage: '{height} down'},
+  moment: {id: 'step.moment', defaultMessage: 'under 1 min'},
   longWalk: {id: 'trip.walk', defaultMessage: '{length} on foot'},
   lifts: {
     id: 'trip.lifts',
@@ -65,8 +67,39 @@ export function stepTitle(intl: IntlShape, step: Leg): string {
     : title;
 }
 
-export function stepDetail(intl: IntlShape, step: Leg): string {
-  const length = formatDistance(intl, step.lengthM);
+function descentText(intl: IntlShape, descentM: number): string {
+  return intl.formatMessage(m.descent, {height: formatMetres(intl, descentM)});
+}
+
+export function routeFigures(intl: IntlShape, route: Route): string[] {
+  return [
+    formatDistance(intl, route.distanceM),
+    descentText(intl, route.descentM),
+    liftCountText(intl, route.liftCount),
+  ];
+}
+
+export function stepTime(intl: IntlShape, {minutes}: StepFigures): string {
+  return minutes > 0
+    ? formatMinutes(intl, minutes)
+    : intl.formatMessage(m.moment);
+}
+
+/** With its figures, it gives every length and drop, so that the steps add up to the summary. */
+export function stepDetail(
+  intl: IntlShape,
+  step: Leg,
+  figures?: StepFigures,
+): string {
+  const length = formatDistance(intl, (figures ?? step).lengthM);
+  return [
+    stepKind(intl, step, length),
+    ...(figures && step.kind === 'lift' ? [length] : []),
+    ...(figures?.descentM ? [descentText(intl, figures.descentM)] : []),
+  ].join(' · ');
+}
+
+function stepKind(intl: IntlShape, step: Leg, length: string): string {
   switch (step.kind) {
     case 'walk': {
       const isOffNetwork = String(step.isOffNetwork);

@@ -1,5 +1,6 @@
 import {defineMessages, type IntlShape} from 'react-intl';
-import type {RouteRefusal, RouteWarning} from '../../shared/routing/types';
+import type {Slope} from '../../shared/resort/model';
+import type {RouteWarning} from '../../shared/routing/types';
 import {formatClock, formatDistance} from './format';
 import {liftHoursValues, slopeValues} from './refusalWords';
 import {targetTitle} from './routeWords';
@@ -73,12 +74,14 @@ const m = defineMessages({
     defaultMessage:
       '{name} ({colour, select, blue {blue} red {red} other {black}})',
   },
-  noWayBack: {
-    id: 'warning.noWayBack',
-    defaultMessage:
-      '{hasHome, select, true {No way back to {home}.} other {No way back to where you start.}} {why, select, blue {It needs a blue piste.} red {It needs a red piste.} black {It needs a black piste.} closed {The way is closed.} lift_hours {A lift will have stopped.} drag_lift {It needs a drag lift.} other {No piste or lift leads there.}}',
-  },
 });
+
+export function pisteWithColour(intl: IntlShape, slope: Slope): string {
+  return intl.formatMessage(m.pisteWithColour, {
+    ...slopeValues(intl, slope),
+    colour: slope.difficulty,
+  });
+}
 
 export function warningText(
   intl: IntlShape,
@@ -110,26 +113,12 @@ export function warningText(
     });
   }
   const others = ('then' in warning ? warning.then : []).map(slope =>
-    intl.formatMessage(m.pisteWithColour, {
-      ...slopeValues(intl, slope),
-      colour: slope.difficulty,
-    }),
+    pisteWithColour(intl, slope),
   );
   return intl.formatMessage(others.length > 0 ? m.thenTooHard : message, {
     ...slopeValues(intl, warning.slope),
     others: others.join(', '),
     colour: warning.slope.difficulty,
     length: 'lengthM' in warning ? formatDistance(intl, warning.lengthM) : '',
-  });
-}
-
-export function noWayBackText(
-  intl: IntlShape,
-  {home, refusal}: {home: {name?: string} | null; refusal: RouteRefusal},
-): string {
-  return intl.formatMessage(m.noWayBack, {
-    hasHome: String(home !== null),
-    home: home?.name,
-    why: refusal.reason === 'too_hard' ? refusal.needed : refusal.reason,
   });
 }

@@ -1,5 +1,6 @@
 import * as v from 'valibot';
-import {DIFFICULTIES} from '../resort/vocabulary';
+import {DIFFICULTIES, POI_CATEGORIES} from '../resort/vocabulary';
+import {MAX_STOPS, SAVED_END_KINDS} from '../rules/skiRoom';
 import {ItineraryName, PointName} from './inputs';
 import {
   AgeMs,
@@ -13,6 +14,8 @@ import {
 } from './primitives';
 
 const MAX_EDGES = 2000;
+export const MAX_CHOSEN_WAYS = 100;
+const MAX_STAY_MIN = 24 * 60;
 
 const place = {lat: Latitude, lng: Longitude};
 
@@ -39,7 +42,41 @@ export const DeparturePoint = v.object({
 });
 export type DeparturePoint = v.InferOutput<typeof DeparturePoint>;
 
-const SavedEnd = v.object({...place, altitudeM: Altitude});
+const SavedEnd = v.object({
+  ...place,
+  altitudeM: Altitude,
+  /** What it stands for, so that it can be named again. */
+  of: v.optional(
+    v.object({
+      kind: v.picklist(SAVED_END_KINDS),
+      id: Key,
+      category: v.optional(v.picklist(POI_CATEGORIES)),
+    }),
+  ),
+});
+
+const Stops = v.pipe(
+  v.array(
+    v.object({
+      ...SavedEnd.entries,
+      stayMin: v.pipe(Amount, v.maxValue(MAX_STAY_MIN)),
+    }),
+  ),
+  v.maxLength(MAX_STOPS),
+);
+
+const WayIds = v.pipe(v.array(Key), v.maxLength(MAX_CHOSEN_WAYS));
+
+/** Null for an itinerary that was saved without them. */
+const Choices = v.nullable(
+  v.object({
+    avoidDragLifts: v.boolean(),
+    rideDown: v.boolean(),
+    avoidedIds: WayIds,
+    allowedIds: WayIds,
+    departAt: v.nullable(Instant),
+  }),
+);
 
 const route = {
   resortId: Key,
@@ -52,9 +89,24 @@ const route = {
   savedName: v.nullish(ItineraryName, null),
 };
 
-export const ItineraryFields = v.object({...route, ageMs: AgeMs});
+export const ItineraryFields = v.object({
+  ...route,
+  /** These two stay as they are stored when they are left out. */
+  stops: v.optional(Stops),
+  choices: v.optional(Choices),
+  /** With this, only the name of a stored itinerary changes. */
+  changed: v.optional(v.pipe(v.array(v.literal('savedName')), v.length(1))),
+  ageMs: AgeMs,
+});
+export type ItineraryFields = v.InferOutput<typeof ItineraryFields>;
 
-export const Itinerary = v.object({id: Uuid, ...route, createdAt: Instant});
+export const Itinerary = v.object({
+  id: Uuid,
+  ...route,
+  stops: v.optional(Stops, []),
+  choices: v.optional(Choices, null),
+  createdAt: Instant,
+});
 export type Itinerary = v.InferOutput<typeof Itinerary>;
 
 /** Oldest first, with the ids that were deleted on any phone; see `mergeSaved`. */

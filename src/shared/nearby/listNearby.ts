@@ -60,7 +60,7 @@ export function listNearby(
       leaveBy,
       wayHome: homeward && homeward.from(place, arriveAt),
       detour: detourTo ? detourTo(place) : null,
-      isHere: distanceM <= HERE.distanceM && arrival.ms <= HERE.ms,
+      isHere: isHere(distanceM, arrival.ms / 1000),
       hasExposedWalk: (traits & EXPOSED) !== 0,
       isReportedClosed: (traits & REPORTED) !== 0,
     };
@@ -96,6 +96,10 @@ const COMPARE: Record<NearbyOrder, (a: NearbyRow, b: NearbyRow) => number> = {
     (a.trip?.detour?.addedMin ?? Number.MAX_VALUE) -
       (b.trip?.detour?.addedMin ?? Number.MAX_VALUE) || COMPARE.quickest(a, b),
 };
+
+export function isHere(distanceM: number, seconds: number): boolean {
+  return distanceM <= HERE.distanceM && seconds * 1000 <= HERE.ms;
+}
 
 export function orderRows(
   rows: readonly NearbyRow[],

@@ -77,8 +77,16 @@ export const DEVICE_INVENTORY: Record<string, DeviceCategory> = {
   itineraries: {
     label: 'savedItineraries', retention: 'person', store: 'itineraries', part: 'items',
     fields: sameAs(itineraries, [
-      'id', 'savedName', 'resortId', 'startLatLng', 'endLatLng', 'maxDifficulty', 'edgeIds', 'distanceM', 'etaMin', 'createdAt',
+      'id', 'savedName', 'resortId', 'startLatLng', 'endLatLng', 'stops', 'choices', 'maxDifficulty', 'edgeIds', 'distanceM', 'etaMin', 'createdAt',
     ]),
+  },
+  wayNotes: {
+    label: 'wayNotes', retention: 'person', store: 'wayNotes',
+    fields: {avoided: plain('avoidedToday', 'routing'), closings: plain('closingTimes', 'routing')},
+  },
+  lastLift: {
+    label: 'lastLift', retention: 'person', store: 'lastLift',
+    fields: {leaveAt: time('lastLiftTold', 'routing')},
   },
   trip: {
     label: 'guidanceUnderWay', retention: 'guidance', store: 'guidance', part: 'trip',

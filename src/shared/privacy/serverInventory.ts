@@ -144,6 +144,8 @@ export const SERVER_INVENTORY = {
       resortId: plain('skiArea', 'sync'),
       startLatLng: plain('start', 'sync'),
       endLatLng: plain('destination', 'sync'),
+      stops: plain('stops', 'sync'),
+      choices: plain('routeSettings', 'sync'),
       maxDifficulty: plain('hardestColour', 'sync'),
       edgeIds: plain('routeSteps', 'sync'),
       distanceM: plain('distanceMetres', 'sync'),

@@ -37,8 +37,6 @@ export interface Conditions {
   closingById?: Readonly<Record<string, string>>;
 }
 
-export const MAX_STOPS = 5;
-
 export interface Stop extends Spot {
   /** It moves the clock for the lifts that follow, and is no part of the route's time. */
   stayMin?: number;

@@ -1,4 +1,13 @@
 export const MAX_POINTS_PER_RESORT = 10;
+export const MAX_STOPS = 5;
+/** What a saved route's end may stand for. Never a person. */
+export const SAVED_END_KINDS = [
+  'poi',
+  'slope',
+  'lift',
+  'landmark',
+  'home',
+] as const;
 export const MAX_SAVED_ITINERARIES = 200;
 
 interface Point {

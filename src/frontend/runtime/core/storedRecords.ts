@@ -5,6 +5,7 @@ import * as v from 'valibot';
 import {
   DIFFICULTIES,
   LEVELS,
+  POI_CATEGORIES,
   STATUSES,
 } from '../../../shared/resort/vocabulary';
 import {
@@ -12,6 +13,7 @@ import {
   REPORT_STATES,
   TARGET_TYPES,
 } from '../../../shared/rules/reports';
+import {SAVED_END_KINDS} from '../../../shared/rules/skiRoom';
 
 const [text, number, flag] = [v.string(), v.number(), v.boolean()];
 const [textOrNull, numberOrNull] = [v.nullable(text), v.nullable(number)];
@@ -108,11 +110,35 @@ export const StoredDeparturePoint = v.object({
   isDefault: flag,
 });
 
+const savedEnd = {
+  ...spot,
+  of: v.optional(
+    v.object({
+      kind: v.picklist(SAVED_END_KINDS),
+      id: text,
+      category: v.optional(v.picklist(POI_CATEGORIES)),
+    }),
+  ),
+};
+
 export const StoredItinerary = v.object({
   id: text,
   resortId: text,
-  startLatLng: v.object(spot),
-  endLatLng: v.object(spot),
+  startLatLng: v.object(savedEnd),
+  endLatLng: v.object(savedEnd),
+  stops: v.optional(v.array(v.object({...savedEnd, stayMin: number})), []),
+  choices: v.optional(
+    v.nullable(
+      v.object({
+        avoidDragLifts: flag,
+        rideDown: flag,
+        avoidedIds: v.array(text),
+        allowedIds: v.array(text),
+        departAt: textOrNull,
+      }),
+    ),
+    null,
+  ),
   maxDifficulty: v.picklist(DIFFICULTIES),
   edgeIds: v.array(text),
   distanceM: number,

@@ -1,16 +1,15 @@
 import * as v from 'valibot';
 import type {StoreApi} from 'zustand';
 import type {Goal} from '../../../shared/guidance/types';
-import type {Stop} from '../../../shared/routing/types';
-import {DIFFICULTIES} from '../../../shared/resort/vocabulary';
+import {POI_CATEGORIES} from '../../../shared/resort/vocabulary';
 import type {RouteEnd} from '../../lib/routeEnd';
 import type {DeviceStores} from '../core/deviceStores';
-import type {RouteOptions} from '../planning/conditions';
+import {RouteOptions} from '../planning/conditions';
 
 /** What the skier asked for. */
 export interface TripPlan {
   to: RouteEnd;
-  via: readonly (RouteEnd & Stop)[];
+  via: readonly RouteEnd[];
   options: RouteOptions;
 }
 
@@ -32,6 +31,7 @@ const EndSchema = v.object({
     'sos',
   ]),
   id: v.optional(v.string()),
+  category: v.optional(v.picklist(POI_CATEGORIES)),
   name: v.optional(v.string()),
   lat: v.number(),
   lng: v.number(),
@@ -44,11 +44,7 @@ const TripSchema = v.object({
   to: EndSchema,
   /** The stops still to be made. */
   via: v.optional(v.array(EndSchema), []),
-  options: v.object({
-    maxDifficulty: v.optional(v.picklist(DIFFICULTIES)),
-    avoidDragLifts: v.optional(v.boolean()),
-    isPlanningOnly: v.optional(v.boolean()),
-  }),
+  options: RouteOptions,
   startedAt: v.number(),
   /** When guidance was last known to be running. */
   aliveAt: v.number(),

@@ -1,30 +1,68 @@
+import * as v from 'valibot';
+import {DIFFICULTIES} from '../../../shared/resort/vocabulary';
 import type {Conditions} from '../../../shared/routing/types';
+import {localDay} from '../../../shared/time/localTime';
 import {usualMaximum, type PreferencesState} from '../core/preferences';
+import {avoidedAt, closingsAt, type NotesState} from './wayNotes';
 
-/** What one route does differently from the skier's preferences. */
-export type RouteOptions = Pick<
-  Conditions,
-  'maxDifficulty' | 'avoidDragLifts' | 'isPlanningOnly'
+const flag = v.optional(v.boolean());
+const ids = v.optional(v.pipe(v.array(v.string()), v.readonly()));
+
+/** What one route does differently from the skier's preferences and notes. Guidance stores it. */
+export const RouteOptions = v.object({
+  maxDifficulty: v.optional(v.picklist(DIFFICULTIES)),
+  avoidDragLifts: flag,
+  isPlanningOnly: flag,
+  rideDown: flag,
+  /** Pistes that are allowed above the maximum. */
+  allowedIds: ids,
+  /** Lifts and pistes that it avoids, besides those avoided for today. */
+  avoidedIds: ids,
+  /** Those that it uses though they are avoided. */
+  exemptIds: ids,
+  /** Counts only while it is ahead. */
+  departAt: v.optional(v.number()),
+});
+export type RouteOptions = v.InferOutput<typeof RouteOptions>;
+
+export type FullConditions = Required<Conditions>;
+
+type News = Pick<
+  FullConditions,
+  'statusById' | 'hoursById' | 'reportedClosedIds'
 >;
 
-export type FullConditions = Conditions &
-  Required<
-    Omit<Conditions, 'rideDown' | 'avoidedIds' | 'allowedIds' | 'closingById'>
-  >;
+/** All that routes depend on and that is not a route's own. */
+export interface Circumstances extends News {
+  preferences: PreferencesState;
+  notes: NotesState;
+  timezone: string;
+  now: number;
+}
 
 export function conditionsFor(
-  preferences: PreferencesState,
-  moment: Pick<
-    FullConditions,
-    'statusById' | 'hoursById' | 'reportedClosedIds' | 'departAt'
-  >,
+  {preferences, notes, timezone, now, ...news}: Circumstances,
   options: RouteOptions,
 ): FullConditions {
+  const departAt = Math.max(now, options.departAt ?? now);
+  const avoided = [...avoidedAt(notes, now), ...(options.avoidedIds ?? [])];
   return {
     level: preferences.level,
     maxDifficulty: options.maxDifficulty ?? usualMaximum(preferences),
     avoidDragLifts: options.avoidDragLifts ?? preferences.avoidDragLifts,
     isPlanningOnly: options.isPlanningOnly ?? false,
-    ...moment,
+    rideDown: options.rideDown ?? false,
+    allowedIds: options.allowedIds ?? [],
+    avoidedIds: [...new Set(avoided)].filter(
+      id => !options.exemptIds?.includes(id),
+    ),
+    closingById: closingsAt(notes, now),
+    departAt,
+    ...news,
+    // In the evening every lift is closed, which says nothing of tomorrow.
+    ...(localDay(timezone, departAt) > localDay(timezone, now) && {
+      statusById: {},
+      reportedClosedIds: [],
+    }),
   };
 }

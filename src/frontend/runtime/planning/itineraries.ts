@@ -1,18 +1,26 @@
 import type {StoreApi} from 'zustand';
-import type {Itinerary} from '../../../shared/contracts/saved';
+import {MAX_CHOSEN_WAYS, type Itinerary} from '../../../shared/contracts/saved';
 import {vertexSpot} from '../../../shared/geo/measure';
-import type {Spot} from '../../../shared/geo/types';
 import {MAX_SAVED_ITINERARIES} from '../../../shared/rules/skiRoom';
 import {etaMinutes} from '../../../shared/routing/network/pace';
 import type {Route} from '../../../shared/routing/types';
+import type {RouteEnd} from '../../lib/routeEnd';
 import type {Account} from '../account/createAccount';
 import type {Core} from '../core/createCore';
 import {StoredItinerary} from '../core/storedRecords';
+import type {FullConditions} from './conditions';
 import {createSyncedList} from './syncedList';
 
-export interface Plan {
-  from: Spot;
-  to: Spot;
+interface Choices {
+  stops: RouteEnd[];
+  conditions: FullConditions;
+  /** Its departure is still to come. */
+  isForLater: boolean;
+}
+
+export interface Plan extends Choices {
+  from: RouteEnd;
+  to: RouteEnd;
   route: Route;
 }
 
@@ -33,7 +41,44 @@ export interface Itineraries {
   sync(): Promise<void>;
 }
 
-const kept = ({lat, lng, altitudeM = null}: Spot) => ({lat, lng, altitudeM});
+function kept(end: RouteEnd): Itinerary['endLatLng'] {
+  const {kind, id, category, lat, lng, altitudeM = null} = end;
+  const isThing = id && kind !== 'point' && kind !== 'friend' && kind !== 'sos';
+  return {lat, lng, altitudeM, ...(isThing && {of: {kind, id, category}})};
+}
+
+function choicesOf({stops, conditions, isForLater}: Choices) {
+  const {maxDifficulty, avoidDragLifts, rideDown, departAt} = conditions;
+  return {
+    stops: stops.map(stop => ({...kept(stop), stayMin: stop.stayMin ?? 0})),
+    maxDifficulty,
+    choices: {
+      avoidDragLifts,
+      rideDown,
+      avoidedIds: conditions.avoidedIds.slice(0, MAX_CHOSEN_WAYS),
+      allowedIds: conditions.allowedIds.slice(0, MAX_CHOSEN_WAYS),
+      departAt: isForLater ? new Date(departAt).toISOString() : null,
+    },
+  };
+}
+
+/** Whether saving these choices would change nothing. A departure that has passed is no choice any more. */
+export function hasChoicesOf(saved: Itinerary, chosen: Choices): boolean {
+  const latest = choicesOf(chosen);
+  const gist = ({stops, maxDifficulty, choices}: typeof latest): string =>
+    JSON.stringify([
+      stops.map(({lat, lng, stayMin}) => [lat, lng, stayMin]),
+      maxDifficulty,
+      choices.avoidDragLifts,
+      choices.rideDown,
+      [...choices.avoidedIds].sort(),
+      [...choices.allowedIds].sort(),
+      Date.parse(choices.departAt ?? '') > Date.now() && choices.departAt,
+    ]);
+  return (
+    gist(latest) === gist({...saved, choices: saved.choices ?? latest.choices})
+  );
+}
 
 export function createItineraries(
   needs: Core & {account: Account},
@@ -56,7 +101,8 @@ export function createItineraries(
     store: list.store,
     sync: list.sync,
     remove: list.remove,
-    save({id, resortId, name, from, to, route}) {
+    save(plan) {
+      const {id, resortId, name, from, to, route} = plan;
       const old = find(id);
       if (!old && all().length >= MAX_SAVED_ITINERARIES) return null;
       // Reopened on another day, it could not start in mid-air.
@@ -65,9 +111,11 @@ export function createItineraries(
       const itinerary: Itinerary = {
         id: old?.id ?? needs.services.cryptography.uuid(),
         resortId,
-        startLatLng: kept(ride ? vertexSpot(ride.geometry.at(-1)!) : from),
+        startLatLng: kept(
+          ride ? {kind: 'point', ...vertexSpot(ride.geometry.at(-1)!)} : from,
+        ),
         endLatLng: kept(to),
-        maxDifficulty: route.maxDifficulty,
+        ...choicesOf(plan),
         edgeIds: route.edgeIds.slice(ride ? 1 : 0),
         distanceM: Math.round(route.distanceM - (ride?.lengthM ?? 0)),
         etaMin: etaMinutes((route.seconds - (ride?.seconds ?? 0)) * 1000),
@@ -79,7 +127,7 @@ export function createItineraries(
     },
     rename(id, savedName) {
       const itinerary = find(id);
-      if (itinerary) list.put({...itinerary, savedName});
+      if (itinerary) list.put({...itinerary, savedName}, ['savedName']);
     },
   };
 }

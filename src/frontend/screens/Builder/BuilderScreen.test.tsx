@@ -72,7 +72,7 @@ describe('the builder', () => {
     await see(/^The lift Vieux Sapin is closed/);
     await screen.findByRole('button', {name: 'Go somewhere else'});
     await setStatus(server, 'Vieux Sapin', 'open');
-    await see('Chairlift to the top');
+    await see(/^Chairlift to the top · /);
   });
 
   test('after a lift’s hours, the route is for planning only and cannot be started', async () => {
@@ -92,7 +92,7 @@ describe('the builder', () => {
     await press('Avoid drag lifts', 'switch');
     await see('No route without a drag lift');
     await press('Allow drag lifts once');
-    await see('Drag lift to the top');
+    await see(/^Drag lift to the top · /);
     expect(preferences.store.getState().avoidDragLifts).toBe(true);
   });
 

@@ -1,5 +1,5 @@
-// The itinerary builder: choose two ends and a hardest colour, see the route or
-// why there is none, then start guidance or save it.
+// The itinerary builder: choose two ends, any stops and a hardest colour, see the
+// route or why there is none, then start guidance or save it.
 import {useNavigation} from '@react-navigation/native';
 import {useState, type ReactElement} from 'react';
 import {defineMessages, useIntl} from 'react-intl';
@@ -8,12 +8,20 @@ import {useRuntime} from '../../contexts/RuntimeContext';
 import {useStartingPoint} from '../../hooks/usePlanning';
 import {useResort} from '../../hooks/useResort';
 import {useItineraries} from '../../hooks/useSaved';
+import {useSavedDraft} from '../../hooks/useSavedDraft';
+import type {End} from '../../lib/routeEnd';
 import type {StackParams, StackProps} from '../../Navigation/params';
-import {withEnds, type Draft} from './draft';
+import {
+  newDraft,
+  withEnds,
+  withStop,
+  type Draft,
+} from '../../runtime/planning/draft';
 import {EndChooser} from '../../sharedComponents/routes/EndChooser';
-import type {Choice, End} from '../../sharedComponents/routes/ends';
+import type {Choice} from '../../sharedComponents/routes/ends';
+import {Row} from '../../sharedComponents/Row';
 import {PlanView} from './PlanView';
-import {useEndsOf} from '../../hooks/useEndsOf';
+import {StopShortcuts} from './StopShortcuts';
 import {useLatestEnd} from './useLatestEnd';
 
 const m = defineMessages({
@@ -21,11 +29,16 @@ const m = defineMessages({
     id: 'builder.friendLost',
     defaultMessage: 'Your friend’s position is no longer known.',
   },
+  saved: {id: 'endChooser.saved', defaultMessage: 'Saved itineraries'},
 });
 
 export function BuilderScreen({route}: StackProps<'Builder'>): ReactElement {
   // A new request, such as a friend's SOS, may arrive while the builder is open.
-  return <Builder key={JSON.stringify(route.params)} asked={route.params} />;
+  const [shown, setShown] = useState({asked: route.params, count: 0});
+  if (shown.asked !== route.params) {
+    setShown({asked: route.params, count: shown.count + 1});
+  }
+  return <Builder key={shown.count} asked={shown.asked} />;
 }
 
 function Builder({asked}: {asked: StackParams['Builder']}): ReactElement {
@@ -34,17 +47,14 @@ function Builder({asked}: {asked: StackParams['Builder']}): ReactElement {
   const {startingPoint} = useRuntime().planning;
   const pkg = useResort();
   const {here, chosen} = useStartingPoint();
-  const endsOf = useEndsOf();
+  const savedDraft = useSavedDraft();
   const itineraries = useItineraries();
 
   const [draft, setDraft] = useState((): Draft => {
     const itinerary = itineraries.find(({id}) => id === asked?.itineraryId);
-    if (itinerary) {
-      const {id: itineraryId, maxDifficulty} = itinerary;
-      return {...endsOf(itinerary), eased: {maxDifficulty}, itineraryId};
-    }
+    if (itinerary) return savedDraft(itinerary);
     const from = asked?.from ?? chosen ?? 'here';
-    return {from, to: asked?.to ?? null, eased: {}};
+    return asked?.draft ?? newDraft(from, asked?.to ?? null);
   });
   const [wanted, setWanted] = useState<Choice | null>(null);
   const from = useLatestEnd(draft.from);
@@ -63,12 +73,18 @@ function Builder({asked}: {asked: StackParams['Builder']}): ReactElement {
 
   const choice = wanted ?? {end: from ? 'destination' : 'start'};
   const isStart = choice.end === 'start';
-  const present = isStart ? from : to;
+  const isStop = choice.end === 'stop';
+  const present = isStart ? from : ((!isStop && to) || from);
+
+  function change(next: Draft): void {
+    setWanted(null);
+    setDraft(next);
+  }
 
   function pick(picked: End): void {
-    setWanted(null);
-    if (!isStart) return setDraft(withEnds(draft, draft.from, picked));
-    setDraft(withEnds(draft, picked, draft.to));
+    if (isStop && picked !== 'here') return change(withStop(draft, picked));
+    if (!isStart) return change(withEnds(draft, draft.from, picked));
+    change(withEnds(draft, picked, draft.to));
     // With no position in the resort, the next route most likely starts there too.
     const isLost = !here || !bboxContains(pkg.resort.bbox, here);
     if (picked === 'here' || isLost) startingPoint.choose(picked);
@@ -79,15 +95,20 @@ function Builder({asked}: {asked: StackParams['Builder']}): ReactElement {
       key={choice.end}
       {...choice}
       present={(present === 'here' ? here : present) ?? undefined}
-      offersHere={(isStart ? to : from) !== 'here'}
+      offersHere={!isStop && (isStart ? to : from) !== 'here'}
       note={!wanted && draft.to ? formatMessage(m.friendLost) : undefined}
-      onSaved={
-        !draft.to && itineraries.length > 0
-          ? () => navigation.navigate('SavedItineraries')
-          : undefined
-      }
       onPick={pick}
-      onCancel={wanted ? () => setWanted(null) : navigation.goBack}
-    />
+      onCancel={wanted ? () => setWanted(null) : navigation.goBack}>
+      {!draft.to && itineraries.length > 0 && (
+        <Row
+          icon="bookmark-outline"
+          title={formatMessage(m.saved)}
+          onPress={() => navigation.navigate('SavedItineraries')}
+        />
+      )}
+      {isStop && from && to && (
+        <StopShortcuts draft={draft} ends={{from, to}} onChange={change} />
+      )}
+    </EndChooser>
   );
 }

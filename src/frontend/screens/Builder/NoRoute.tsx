@@ -2,8 +2,6 @@ import type {ReactElement} from 'react';
 import {defineMessages, useIntl} from 'react-intl';
 import {StyleSheet, View} from 'react-native';
 import {ARRIVAL_M} from '../../../shared/guidance/arrival';
-import type {Difficulty} from '../../../shared/resort/vocabulary';
-import type {RouteRefusal} from '../../../shared/routing/types';
 import {useResort} from '../../hooks/useResort';
 import {formatDistance} from '../../wording/format';
 import {refusalWords} from '../../wording/refusalWords';
@@ -11,15 +9,22 @@ import {colours, space} from '../../lib/theme';
 import {Icon} from '../../sharedComponents/Icon';
 import {Tappable} from '../../sharedComponents/Tappable';
 import {Txt} from '../../sharedComponents/Txt';
-import {useNoPositionWords, type End} from '../../sharedComponents/routes/ends';
+import {useNoPositionWords} from '../../sharedComponents/routes/ends';
 import {GreensNote} from '../../sharedComponents/routes/GreensNote';
+import {AllowOnly} from './AllowOnly';
+import {sideEffects} from './remedy';
 import type {PanelState} from './RoutePanel';
+import type {Planned} from './types';
 
 const m = defineMessages({
   needless: {
     id: 'builder.needless',
     defaultMessage:
       '{isSkier, select, true {You are already there} other {No route is needed}}',
+  },
+  toStop: {
+    id: 'builder.toStop',
+    defaultMessage: 'This is about your stop at {name}.',
   },
   needlessText: {
     id: 'builder.needlessText',
@@ -28,23 +33,18 @@ const m = defineMessages({
 });
 
 interface Props {
-  /** Without one, the route is needless or the position is missing. */
-  refusal: RouteRefusal | undefined;
+  plan: Planned;
+  /** Unless it is needless or refused, the position is missing. */
   isNeedless: boolean;
-  ends: {from: End; to: End};
-  maximum: Difficulty;
   panel: PanelState;
 }
 
-export function NoRoute({
-  refusal,
-  isNeedless,
-  ends,
-  maximum,
-  panel,
-}: Props): ReactElement {
+export function NoRoute({plan, isNeedless, panel}: Props): ReactElement {
   const intl = useIntl();
   const {name} = useResort().resort;
+  const {ends, trip, draft, conditions} = plan;
+  const refusal = trip?.refusal;
+  const stop = draft.stops[refusal?.stopIndex ?? -1];
   const noPosition = useNoPositionWords();
   const otherwise = ends.to === 'here' ? 'destination' : null;
   const skierAt = ends.from === 'here' ? 'start' : otherwise;
@@ -56,8 +56,18 @@ export function NoRoute({
   };
   const unrefused = isNeedless ? needless : noPosition;
   const {title, text} = refusal
-    ? refusalWords(intl, refusal, name, skierAt)
+    ? refusalWords(
+        intl,
+        refusal,
+        name,
+        stop && skierAt === 'destination' ? null : skierAt,
+      )
     : unrefused;
+  const sentences = [
+    ...(stop ? [intl.formatMessage(m.toStop, {name: plan.titleOf(stop)})] : []),
+    text,
+    ...(refusal ? sideEffects(intl, refusal) : []),
+  ];
   return (
     <>
       <Tappable
@@ -77,9 +87,14 @@ export function NoRoute({
             colour={colours.actionText}
           />
         </View>
-        <Txt maxFontSizeMultiplier={1.75}>{text}</Txt>
+        <Txt maxFontSizeMultiplier={1.75}>{sentences.join(' ')}</Txt>
       </Tappable>
-      {refusal?.reason === 'too_hard' && <GreensNote maximum={maximum} />}
+      {trip?.refusal?.reason === 'too_hard' && (
+        <>
+          <GreensNote maximum={conditions.maxDifficulty} />
+          <AllowOnly plan={plan} request={trip.request} />
+        </>
+      )}
     </>
   );
 }

@@ -1,44 +1,49 @@
 import {useNavigation} from '@react-navigation/native';
 import {useState, type ReactElement} from 'react';
-import {defineMessages, useIntl} from 'react-intl';
+import {useIntl} from 'react-intl';
 import {StyleSheet, View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
-import type {Route} from '../../../shared/routing/types';
-import type {Plan} from '../../runtime/planning/itineraries';
-import {useRuntime} from '../../contexts/RuntimeContext';
+import type {SlopeOrLift} from '../../../shared/resort/model';
 import {useConditions, useStartingPoint} from '../../hooks/usePlanning';
 import {useResort} from '../../hooks/useResort';
 import {useItineraries} from '../../hooks/useSaved';
 import {useTrip} from '../../hooks/useTrip';
-import {endTitle} from '../../wording/placeWords';
+import type {End} from '../../lib/routeEnd';
 import {colours, space} from '../../lib/theme';
-import {PositionNote} from '../../sharedComponents/gps/PositionNote';
-import {Toggle} from '../../sharedComponents/Toggle';
-import {BuilderDock} from './BuilderDock';
-import {Cautions} from './Cautions';
-import {easedBy, optionsOf, withEnds, withMaximum, type Draft} from './draft';
 import {
-  type Choice,
-  endWords,
-  type End,
-} from '../../sharedComponents/routes/ends';
+  choosing,
+  optionsOf,
+  reversed,
+  type Draft,
+} from '../../runtime/planning/draft';
+import type {Plan} from '../../runtime/planning/itineraries';
+import {PositionNote} from '../../sharedComponents/gps/PositionNote';
+import {endWords, type Choice} from '../../sharedComponents/routes/ends';
+import {endTitle} from '../../wording/placeWords';
+import {Cautions} from './Cautions';
+import {DepartureSheet} from './DepartureSheet';
 import {EndsHeader} from './EndsHeader';
 import {isThere} from './isThere';
 import {MaximumChoice} from './MaximumChoice';
 import {NoRoute} from './NoRoute';
-import {remedyFor, type Remedy} from './remedy';
+import {PlanDock} from './PlanDock';
+import {RouteChoices} from './RouteChoices';
 import {RouteMap} from './RouteMap';
 import {RoutePanel} from './RoutePanel';
 import {RouteSteps} from './RouteSteps';
 import {RouteSummary} from './RouteSummary';
 import {SaveSheet} from './SaveSheet';
 import {SeenNote} from './SeenNote';
+import {StepSheet} from './StepSheet';
+import {StopSheet} from './StopSheet';
+import type {Planned} from './types';
 
-const m = defineMessages({
-  guide: {id: 'builder.guide', defaultMessage: 'Start guidance'},
-  saveForLater: {id: 'builder.saveForLater', defaultMessage: 'Save for later'},
-  avoidDrags: {id: 'builder.avoidDrags', defaultMessage: 'Avoid drag lifts'},
-});
+type Opened =
+  | {sheet: 'departure'}
+  | {sheet: 'step'; way: SlopeOrLift}
+  | {sheet: 'stop'; index: number}
+  // The plan is kept as it was, since the skier may move on while naming it.
+  | {sheet: 'save'; plan: Plan};
 
 interface Props {
   draft: Draft;
@@ -56,82 +61,36 @@ export function PlanView({
   onChoose,
 }: Props): ReactElement {
   const intl = useIntl();
-  const {formatMessage} = intl;
   const navigation = useNavigation();
   const {top, bottom} = useSafeAreaInsets();
-  const {guidance, preferences} = useRuntime();
   const pkg = useResort();
   const {here} = useStartingPoint();
-  const options = optionsOf(draft);
-  const conditions = useConditions(options);
+  const conditions = useConditions(optionsOf(draft));
   const saved = useItineraries().find(({id}) => id === draft.itineraryId);
-  // Kept as it was, since the skier may move on while naming it.
-  const [toSave, setToSave] = useState<Plan | null>(null);
+  const [opened, open] = useState<Opened | null>(null);
+  const onClose = (): void => open(null);
 
   const from = ends.from === 'here' ? here : ends.from;
   const to = ends.to === 'here' ? here : ends.to;
-  const planned = useTrip(from, to, conditions);
-  const isNeedless = !!from && !!to && isThere(from, to, planned?.route);
-  const trip = isNeedless ? null : planned;
+  const found = useTrip(from, to, conditions, draft.stops);
+  const isNeedless =
+    !!from && !!to && draft.stops.length === 0 && isThere(from, to, found?.route);
+  const trip = isNeedless ? null : found;
   const route = trip?.route;
   const titleOf = (end: End): string =>
-    end === 'here' ? formatMessage(endWords.here) : endTitle(intl, pkg, end);
-  const destination = titleOf(ends.to);
-
-  function guideAlong(route: Route): void {
-    const end =
-      ends.to === 'here' ? {kind: 'point' as const, ...route.end} : ends.to;
-    guidance.start({
-      route,
-      to: end,
-      options: {...options, isPlanningOnly: false},
-    });
-    navigation.navigate('Guidance');
-  }
-
-  function dock(): ReactElement | null {
-    const onSave = (): void =>
-      setToSave(from && to && route ? {from, to, route} : null);
-    // Where someone was is theirs, and is not to be kept in another's account.
-    const isOfPerson = [ends.from, ends.to].some(
-      end => end !== 'here' && end.seenAt !== undefined,
-    );
-    if (route?.warnings.some(({type}) => type === 'outside_hours')) {
-      if (isOfPerson) return null;
-      const label = formatMessage(m.saveForLater);
-      return (
-        <BuilderDock
-          main={{label, icon: 'bookmark-outline', onPress: onSave}}
-        />
-      );
-    }
-    if (route) {
-      const label = formatMessage(m.guide);
-      const isSaved = saved?.maxDifficulty === route.maxDifficulty;
-      return (
-        <BuilderDock
-          main={{
-            label,
-            icon: 'navigation-variant',
-            onPress: () => guideAlong(route),
-          }}
-          save={isOfPerson ? undefined : {isSaved, onPress: onSave}}
-        />
-      );
-    }
-    const {chooseStart, chooseDestination} = endWords;
-    const remedy: Remedy = trip?.refusal
-      ? remedyFor(intl, trip.refusal)
-      : {
-          label: formatMessage(from ? chooseDestination : chooseStart),
-          choose: {end: from ? 'destination' : 'start'},
-        };
-    const onPress = (): void =>
-      'ease' in remedy
-        ? onChange(easedBy(draft, remedy.ease))
-        : onChoose(remedy.choose);
-    return <BuilderDock main={{label: remedy.label, onPress}} />;
-  }
+    end === 'here' ? intl.formatMessage(endWords.here) : endTitle(intl, pkg, end);
+  const plan: Planned = {
+    draft,
+    ends,
+    conditions,
+    trip,
+    saved,
+    isForLater: conditions.departAt === draft.chosen.departAt,
+    titleOf,
+    onChange,
+  };
+  const openStep = (way: SlopeOrLift): void => open({sheet: 'step', way});
+  const openStop = (index: number): void => open({sheet: 'stop', index});
 
   return (
     <>
@@ -139,14 +98,14 @@ export function PlanView({
         <View style={styles.question}>
           <EndsHeader
             start={titleOf(ends.from)}
-            destination={destination}
+            destination={titleOf(ends.to)}
             onChoose={end => onChoose({end})}
-            onSwap={() => onChange(withEnds(draft, ends.to, ends.from))}
+            onSwap={() => onChange(reversed(draft, ends.from, ends.to))}
             onBack={navigation.goBack}
           />
           <MaximumChoice
             value={conditions.maxDifficulty}
-            onChange={maximum => onChange(withMaximum(draft, maximum))}
+            onChange={maxDifficulty => onChange(choosing(draft, {maxDifficulty}))}
           />
         </View>
         <RoutePanel
@@ -157,55 +116,46 @@ export function PlanView({
           head={panel => (
             <>
               {route ? (
-                <RouteSummary route={route} panel={panel} />
+                <RouteSummary {...{plan, route, panel}} onLift={openStep} />
               ) : (
-                <NoRoute
-                  refusal={trip?.refusal}
-                  isNeedless={isNeedless}
-                  ends={ends}
-                  panel={panel}
-                  maximum={conditions.maxDifficulty}
-                />
+                <NoRoute {...{plan, isNeedless, panel}} />
               )}
               <SeenNote end={ends.from} />
               <SeenNote end={ends.to} />
-              {route && (
-                <Cautions
-                  route={route}
-                  noWayBack={trip.noWayBack}
-                  saved={
-                    ends.from === 'here' || ends.to === 'here'
-                      ? undefined
-                      : saved
-                  }
-                />
-              )}
-              {(route || isNeedless) && ends.from === 'here' && (
-                <PositionNote />
-              )}
+              {trip?.route && <Cautions plan={plan} trip={trip} />}
+              {(route || isNeedless) && ends.from === 'here' && <PositionNote />}
             </>
           )}>
-          <View style={styles.option}>
-            <Toggle
-              label={formatMessage(m.avoidDrags)}
-              value={conditions.avoidDragLifts}
-              onChange={avoidDragLifts => {
-                preferences.change({avoidDragLifts});
-                onChange(easedBy(draft, {avoidDragLifts: undefined}));
-              }}
-            />
-          </View>
-          {route && <RouteSteps route={route} destination={destination} />}
+          <RouteChoices
+            plan={plan}
+            onAddStop={() => onChoose({end: 'stop'})}
+            onDeparture={() => open({sheet: 'departure'})}
+            onStop={openStop}
+          />
+          {route && (
+            <RouteSteps {...{plan, route}} onStep={openStep} onStop={openStop} />
+          )}
         </RoutePanel>
-        {dock()}
+        <PlanDock
+          plan={plan}
+          hasStart={from !== null}
+          onChoose={onChoose}
+          onSave={toSave => open({sheet: 'save', plan: toSave})}
+        />
       </View>
-      {toSave && (
+      {opened?.sheet === 'departure' && <DepartureSheet {...{plan, onClose}} />}
+      {opened?.sheet === 'step' && (
+        <StepSheet {...{plan, onClose}} way={opened.way} />
+      )}
+      {opened?.sheet === 'stop' && (
+        <StopSheet {...{plan, onClose}} index={opened.index} />
+      )}
+      {opened?.sheet === 'save' && (
         <SaveSheet
-          plan={toSave}
+          plan={opened.plan}
           saved={saved}
-          destination={destination}
           onSaved={itineraryId => onChange({...draft, itineraryId})}
-          onClose={() => setToSave(null)}
+          onClose={onClose}
         />
       )}
     </>
@@ -215,11 +165,4 @@ export function PlanView({
 const styles = StyleSheet.create({
   screen: {flex: 1, backgroundColor: colours.ground},
   question: {paddingBottom: space.s},
-  option: {
-    marginBottom: space.m,
-    paddingHorizontal: space.l,
-    borderTopWidth: 1,
-    borderBottomWidth: 1,
-    borderColor: colours.divider,
-  },
 });

@@ -8,7 +8,7 @@ import type {RouteRefusal, RouteResult} from '../../../shared/routing/types';
 import {useResort} from '../../hooks/useResort';
 import {ResortMap} from '../../sharedComponents/ResortMap/ResortMap';
 import type {MapPin} from '../../sharedComponents/ResortMap/types';
-import type {Draft} from './draft';
+import type {Draft} from '../../runtime/planning/draft';
 
 const names = defineMessages({
   start: {id: 'builder.startPin', defaultMessage: 'Start'},
@@ -52,17 +52,24 @@ export function RouteMap({
       ['start', draft.from === 'here' ? null : from],
       ['destination', to],
     ] as const;
-    return ends.flatMap(([look, spot]) => {
+    const stops = draft.stops.map(({lat, lng, name = ''}, index): MapPin => {
+      const label = `${index + 1}. ${name}`;
+      return {id: `stop:${index}`, look: 'point', name: label, label, lat, lng};
+    });
+    const unrouted = ends.flatMap(([look, spot]) => {
       if (route || !spot) return [];
       const {lat, lng} = spot;
       return {id: look, look, name: formatMessage(names[look]), lat, lng};
     });
+    return [...unrouted, ...stops];
   }, [draft, from, to, route, formatMessage]);
 
   const pointsInView = (): LatLng[] | undefined => {
     const points = route
       ? route.legs.flatMap(({geometry}) => geometry.map(vertexSpot))
-      : [from, to].flatMap(end => (end && bboxContains(bbox, end) ? end : []));
+      : [from, ...draft.stops, to].flatMap(end =>
+          end && bboxContains(bbox, end) ? end : [],
+        );
     return points.length > 0 ? points : undefined;
   };
   // The camera moves for a new question or an end far from where it was, not with each fix or minute.

@@ -6,7 +6,7 @@ import {useResort} from '../../hooks/useResort';
 import {formatAge} from '../../wording/format';
 import {onLiftText} from '../../wording/guidanceNews';
 import {Remark} from '../../sharedComponents/Remark';
-import type {End} from '../../sharedComponents/routes/ends';
+import type {End} from '../../lib/routeEnd';
 
 const m = defineMessages({
   seen: {id: 'builder.seen', defaultMessage: '{name} was there {age}.'},

@@ -1,6 +1,6 @@
 import {useMemo} from 'react';
 import {useFriendEnds} from '../../hooks/useFriends';
-import type {End} from '../../sharedComponents/routes/ends';
+import type {End} from '../../lib/routeEnd';
 
 /** A friend moves with their latest position, and is null once they have none or are a friend no more. */
 export function useLatestEnd(end: End | null): End | null {

@@ -14,6 +14,7 @@ import {Txt} from '../../sharedComponents/Txt';
 import {ResumeBar} from '../../sharedComponents/guidance/ResumeBar';
 import {GpsAdvice} from '../../sharedComponents/gps/GpsAdvice';
 import {GpsPill} from './GpsPill';
+import {LastLiftChip} from './LastLiftChip';
 import {StaleStatus} from './StaleStatus';
 import {UpdateOffer} from './UpdateOffer';
 import {useGps} from '../../hooks/useGps';
@@ -108,6 +109,7 @@ export function MapHeader({
       <View style={styles.row}>
         <View style={styles.pills}>
           {gps.isKnown && !hasCard && <GpsPill gps={gps} onPress={onDetails} />}
+          <LastLiftChip />
           <StaleStatus />
           <FocusChip />
           <UpdateOffer />

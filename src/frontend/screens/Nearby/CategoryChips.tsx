@@ -1,15 +1,18 @@
 import {useRef, type ReactElement} from 'react';
 import {defineMessages, useIntl} from 'react-intl';
 import {ScrollView, StyleSheet, View} from 'react-native';
+import {placesOf} from '../../../shared/nearby/likelyPlaces';
 import {CATEGORIES} from '../../../shared/resort/categories';
 import type {Poi} from '../../../shared/resort/model';
 import {
   POI_CATEGORIES,
   type PoiCategory,
 } from '../../../shared/resort/vocabulary';
+import {useResort} from '../../hooks/useResort';
 import {space} from '../../lib/theme';
 import {Chip} from '../../sharedComponents/Chip';
 import {categoryCounts} from '../../wording/categoryWords';
+import {categoryNames} from '../../wording/skiWords';
 
 const m = defineMessages({
   category: {id: 'nearby.category', defaultMessage: 'Category'},
@@ -27,6 +30,7 @@ interface Props {
 
 export function CategoryChips({places, value, onChange}: Props): ReactElement {
   const {formatMessage} = useIntl();
+  const pkg = useResort();
   const strip = useRef<ScrollView>(null);
   const starts = useRef(new Map<PoiCategory | null, number>());
   const reveal = (category: PoiCategory | null, animated: boolean): void =>
@@ -34,6 +38,15 @@ export function CategoryChips({places, value, onChange}: Props): ReactElement {
       x: Math.max(0, (starts.current.get(category) ?? 0) - PEEK),
       animated,
     });
+
+  function labelOf(category: PoiCategory | null): string {
+    if (!category) return formatMessage(m.all);
+    const count = places.filter(poi => poi.category === category).length;
+    // Only mapped places are counted, and a nought would hide the likely ones.
+    return count === 0 && placesOf(pkg, category).some(({likely}) => likely)
+      ? formatMessage(categoryNames[category])
+      : formatMessage(categoryCounts[category], {count});
+  }
 
   return (
     <ScrollView
@@ -54,14 +67,7 @@ export function CategoryChips({places, value, onChange}: Props): ReactElement {
             }}>
             <Chip
               icon={category ? CATEGORIES[category].icon : undefined}
-              label={
-                category
-                  ? formatMessage(categoryCounts[category], {
-                      count: places.filter(poi => poi.category === category)
-                        .length,
-                    })
-                  : formatMessage(m.all)
-              }
+              label={labelOf(category)}
               selected={category === value}
               onPress={() => {
                 onChange(category);

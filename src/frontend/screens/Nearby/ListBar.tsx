@@ -13,13 +13,13 @@ const m = defineMessages({
   order: {id: 'nearby.order', defaultMessage: 'Order'},
   nearest: {id: 'nearby.nearest', defaultMessage: 'Nearest'},
   quickest: {id: 'nearby.quickest', defaultMessage: 'Quickest'},
+  on_the_way: {id: 'nearby.onTheWay', defaultMessage: 'On the way'},
   search: {id: 'nearby.search', defaultMessage: 'Search by name'},
   map: {id: 'nearby.map', defaultMessage: 'Show these on the map'},
 });
 
-const ORDERS = ['nearest', 'quickest'] as const;
-
 interface Props {
+  orders: NearbyOrder[];
   order: NearbyOrder;
   onOrder: (order: NearbyOrder) => void;
   /** Null while the search is closed. */
@@ -30,6 +30,7 @@ interface Props {
 
 /** The order, with search and the map beside it. The search field takes its place when opened. */
 export function ListBar({
+  orders,
   order,
   onOrder,
   query,
@@ -62,7 +63,7 @@ export function ListBar({
         role="radiogroup"
         aria-label={formatMessage(m.order)}
         style={styles.orders}>
-        {ORDERS.map(each => (
+        {orders.map(each => (
           <Tappable
             key={each}
             role="radio"
@@ -70,7 +71,7 @@ export function ListBar({
             onPress={() => onOrder(each)}
             style={[styles.order, each === order && styles.chosen]}>
             <Txt
-              variant="label"
+              variant={orders.length > 2 ? 'smallLabel' : 'label'}
               tone={each === order ? 'actionText' : 'muted'}
               maxFontSizeMultiplier={1.3}
               centred>

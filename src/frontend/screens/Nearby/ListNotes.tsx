@@ -1,6 +1,7 @@
-import type {ReactElement} from 'react';
+import {useMemo, type ReactElement} from 'react';
 import {defineMessages, useIntl} from 'react-intl';
-import {StyleSheet} from 'react-native';
+import {StyleSheet, View} from 'react-native';
+import {listNotes} from '../../../shared/nearby/listNotes';
 import type {NearbyRow} from '../../../shared/nearby/types';
 import type {PoiCategory} from '../../../shared/resort/vocabulary';
 import type {SkierSpot} from '../../../shared/routing/types';
@@ -10,6 +11,7 @@ import {refusalWords} from '../../wording/refusalWords';
 import {space} from '../../lib/theme';
 import {Banner} from '../../sharedComponents/Banner';
 import {PillButton} from '../../sharedComponents/PillButton';
+import {Remark} from '../../sharedComponents/Remark';
 import {endWords} from '../../sharedComponents/routes/ends';
 import {GreensNote} from '../../sharedComponents/routes/GreensNote';
 
@@ -17,6 +19,20 @@ const m = defineMessages({
   emergency: {
     id: 'nearby.emergency',
     defaultMessage: 'In an emergency, hold SOS.',
+  },
+  thin: {
+    id: 'nearby.thin',
+    defaultMessage:
+      'The map knows few of these here, so there may be a nearer one.',
+  },
+  likely: {
+    id: 'nearby.likely',
+    defaultMessage:
+      '{category, select, first_aid {Lift staff can call the ski patrol.} other {“Likely” toilets are not mapped, but restaurants and cabin stations usually have them.}}',
+  },
+  oneWay: {
+    id: 'nearby.oneWay',
+    defaultMessage: 'No lift leads back to this start.',
   },
   trouble: {id: 'nearby.trouble', defaultMessage: '{title}. {text}'},
 });
@@ -42,17 +58,32 @@ export function ListNotes({
 }: Props): ReactElement {
   const intl = useIntl();
   const {formatMessage} = intl;
-  const {name} = useResort().resort;
+  const pkg = useResort();
+  const {name} = pkg.resort;
+  const {isThin, isQuickestFar, isStartOneWay} = useMemo(
+    () => listNotes(pkg, rows, category),
+    [pkg, rows, category],
+  );
+  const hasLikely = rows.some(({poi}) => poi.likely);
+  const notes = [
+    category === 'first_aid' && m.emergency,
+    hasLikely ? m.likely : (isThin || isQuickestFar) && m.thin,
+    isStartOneWay && m.oneWay,
+  ].flatMap(note => (note ? formatMessage(note, {category}) : []));
   const refusal = rows.find(isStartAtFault)?.refusal;
   const skierAt = 'accuracyM' in request.from ? 'start' : null;
   return (
     <>
-      {category === 'first_aid' && (
-        <Banner
-          icon="phone-alert"
-          text={formatMessage(m.emergency)}
-          style={styles.note}
-        />
+      {notes.length > 0 && (
+        <View style={styles.remarks}>
+          <Remark
+            tone="muted"
+            icon={
+              category === 'first_aid' ? 'phone-alert' : 'information-outline'
+            }
+            text={notes.join(' ')}
+          />
+        </View>
       )}
       {refusal ? (
         <Banner
@@ -76,4 +107,7 @@ export function ListNotes({
   );
 }
 
-const styles = StyleSheet.create({note: {margin: space.s}});
+const styles = StyleSheet.create({
+  note: {margin: space.s},
+  remarks: {paddingVertical: space.s, paddingHorizontal: space.l},
+});

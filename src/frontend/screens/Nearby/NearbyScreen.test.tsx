@@ -1,10 +1,11 @@
 import {
+  act,
   fireEvent,
   screen,
   waitFor,
   within,
 } from '@testing-library/react-native';
-import {device, moveTo} from '../../../../testing/phone/device';
+import {device, moveTo, setAppState} from '../../../../testing/phone/device';
 import {dragMap, drawn, mapCamera} from '../../../../testing/phone/googleMap';
 import {
   openResort,
@@ -14,15 +15,19 @@ import {
 } from '../../../../testing/phone/launchApp';
 import {
   openNearby,
+  searchNearby,
   see,
   setClock,
   setStatus,
 } from '../../../../testing/phone/planning';
 import {LANDMARKS} from '../../../importer/practice/landmarks';
 import {distanceM} from '../../../shared/geo/measure';
+import {placesOf} from '../../../shared/nearby/likelyPlaces';
+import {placeTitle} from '../../../shared/nearby/placeTitle';
 
 const server = serverForTests();
 const {village, hamlet, belvedere, blueStart} = LANDMARKS;
+const FIRST_ROWS = 8;
 const MINUTES = /^\d+ min$/;
 
 beforeEach(() => setClock('10:00'));
@@ -37,6 +42,14 @@ const names = () => rows().map(nameOf);
 const rowOf = name => rows().find(row => nameOf(row) === name);
 const textOf = (row, text) =>
   String(within(row).getByText(text).props.children);
+const scrollTo = y =>
+  fireEvent.scroll(screen.getByTestId('nearby.list'), {
+    nativeEvent: {
+      contentOffset: {x: 0, y},
+      contentSize: {width: 360, height: 900},
+      layoutMeasurement: {width: 360, height: 450},
+    },
+  });
 
 test('acceptance check 12: toilets are sorted by distance, and Route opens the builder on that one, offline', async () => {
   const {resorts} = await openResort({at: blueStart});
@@ -44,11 +57,11 @@ test('acceptance check 12: toilets are sorted by distance, and Route opens the b
   await press('Nearby');
   await press('Toilets 6', 'radio');
 
-  const expected = resorts.store
-    .getState()
-    .pkg.pois.filter(({category}) => category === 'toilet')
+  const {pkg} = resorts.store.getState();
+  const expected = [...placesOf(pkg, 'toilet')]
     .sort((a, b) => distanceM(blueStart, a) - distanceM(blueStart, b))
-    .map(({name}) => expect.stringContaining(name || 'Toilets, top of Crêtes'));
+    .slice(0, FIRST_ROWS)
+    .map(poi => placeTitle(pkg, poi));
   await waitFor(() => expect(names()).toEqual(expected));
 
   const time = textOf(rowOf('Toilettes du Plateau'), MINUTES);
@@ -116,6 +129,7 @@ test('rows say what stands in the way, and whether a place is open', async () =>
 test('a place with no way back warns in its row and in the builder, of home if there is one', async () => {
   await setStatus(server, 'Funiculaire du Hameau', 'closed');
   const {planning} = await openNearby(/^Toilets/, {at: blueStart});
+  await searchNearby('Toilettes du Hameau');
   await see('No way back from there');
   planning.skiRoom.add('practice', 'Chalet', village);
   await see('No way back to Chalet');
@@ -128,14 +142,6 @@ test('a place with no way back warns in its row and in the builder, of home if t
 test('it follows the skier, but not under a finger or while scrolled', async () => {
   const {planning} = await openNearby(/^Toilets/, {at: village});
   const list = await screen.findByTestId('nearby.list');
-  const scrollTo = y =>
-    fireEvent.scroll(list, {
-      nativeEvent: {
-        contentOffset: {x: 0, y},
-        contentSize: {width: 360, height: 900},
-        layoutMeasurement: {width: 360, height: 450},
-      },
-    });
   const arriveAt = async spot => {
     moveTo(spot);
     await waitFor(() =>
@@ -155,10 +161,10 @@ test('it follows the skier, but not under a finger or while scrolled', async () 
 
   await scrollTo(0);
   await fireEvent(list, 'touchStart');
-  await arriveAt(village);
+  await arriveAt(belvedere);
   await fireEvent(list, 'touchEnd');
   expect(names()[0]).toBe('Toilettes du Hameau');
-  await waitFor(() => expect(names()[0]).toBe('Toilettes du Village'));
+  await waitFor(() => expect(names()[0]).toBe('Toilettes du Belvédère'));
 });
 
 test('with no position a start is chosen, and search ignores accents', async () => {
@@ -192,11 +198,15 @@ test('a start chosen from afar gives way to the position on arrival', async () =
   expect(screen.queryByText(/^From:/)).toBeNull();
 });
 
-test('an empty first aid list points to SOS', async () => {
+test('with no first aid mapped, the list points to SOS and to lift staff, who never pass for it', async () => {
   const {resorts} = await openNearby(/^First aid/, {at: village});
   resorts.store.setState(({pkg}) => ({pkg: {...pkg, pois: []}}));
-  await see('No first aid recorded');
-  await see(/hold the red SOS button/);
+  await see('In an emergency, hold SOS. Lift staff can call the ski patrol.');
+  await waitFor(() => expect(names()[0]).toMatch(/^Lift staff, foot of /));
+  await fireEvent.press(
+    screen.getAllByRole('button', {name: /^Lift staff/})[0],
+  );
+  await see(/^This is no first aid post/);
 });
 
 test('a place’s sheet calls it and opens its website', async () => {
@@ -225,10 +235,36 @@ test('a closure that skiers report is warned of in the list and the builder, and
     },
   });
   account.begin(await server.register('Ana'));
+  await searchNearby('Toilettes du Hameau');
   await waitFor(() =>
     expect(rowOf('Toilettes du Hameau')).toHaveTextContent(/Closure reported/),
   );
   await press('Route to Toilettes du Hameau');
   await see('Skiers report that 2 Myrtilles is closed.');
-  await see('2 Myrtilles');
+  expect(screen.getByRole('button', {name: /^2 Myrtilles/})).toHaveTextContent(
+    /Skiers report: Closed/,
+  );
+});
+
+test('a place that closes before the skier arrives says so in its row, sheet and route', async () => {
+  setClock('15:25');
+  await openNearby(/^Restaurant/, {at: village});
+  await press(/^Le Grand Plateau.*Closes before you arrive/);
+  await within(screen.getByRole('dialog')).findByText(
+    'Closes before you arrive',
+  );
+  await press('Route');
+  await screen.findByRole('button', {name: /Arrive.*Closes before you arrive/});
+});
+
+test('a scrolled list offers an update once a closing time has passed', async () => {
+  setClock('15:00');
+  await openNearby(/^Restaurant/, {at: LANDMARKS.plateau});
+  await see('Open until 15:30');
+  await scrollTo(200);
+  expect(screen.queryByRole('button', {name: 'Update list'})).toBeNull();
+  setClock('15:31');
+  await act(() => setAppState('active'));
+  await press('Update list');
+  expect(screen.queryByText('Open until 15:30')).toBeNull();
 });

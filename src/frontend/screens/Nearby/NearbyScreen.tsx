@@ -10,16 +10,19 @@ import {defineMessages, useIntl} from 'react-intl';
 import {Keyboard, ScrollView, StyleSheet, View} from 'react-native';
 import {useStore} from 'zustand';
 import {bboxContains} from '../../../shared/geo/bbox';
-import type {NearbyOrder} from '../../../shared/nearby/types';
+import {placesOf} from '../../../shared/nearby/likelyPlaces';
+import type {NearbyOrder, NearbyRow} from '../../../shared/nearby/types';
 import type {Poi} from '../../../shared/resort/model';
 import {nameMatcher} from '../../../shared/text/NameIndex';
 import {useRuntime} from '../../contexts/RuntimeContext';
+import {useGuidedDraft} from '../../hooks/useGuidedDraft';
 import {useStartingPoint} from '../../hooks/usePlanning';
 import {useResort} from '../../hooks/useResort';
 import {endTitle, placeTitle, poiEnd} from '../../wording/placeWords';
 import {refusalWords} from '../../wording/refusalWords';
 import {colours, space} from '../../lib/theme';
 import type {StackProps} from '../../Navigation/params';
+import {hasRoomForStop, withStop} from '../../runtime/planning/draft';
 import {EmptyState} from '../../sharedComponents/EmptyState';
 import {Page} from '../../sharedComponents/Page';
 import {PillButton} from '../../sharedComponents/PillButton';
@@ -54,7 +57,15 @@ export function NearbyScreen({
   const noPosition = useNoPositionWords();
   const {category} = useStore(map.focus);
   const readHours = useOpeningHours(pkg.pois.some(poi => poi.openingHours));
-  const [order, setOrder] = useState<NearbyOrder>('nearest');
+  const [wanted, setOrder] = useState<NearbyOrder>(
+    route.params?.along ? 'on_the_way' : 'nearest',
+  );
+  const guided = useGuidedDraft();
+  const openRoute = route.params?.along ?? guided;
+  const orders: NearbyOrder[] = ['nearest', 'quickest'];
+  if (openRoute && hasRoomForStop(openRoute)) orders.push('on_the_way');
+  const order = orders.includes(wanted) ? wanted : 'nearest';
+  const along = order === 'on_the_way' ? openRoute : null;
   const [query, setQuery] = useState<string | null>(null);
   const [opened, setOpened] = useState<Poi | null>(null);
   const [isChoosing, setIsChoosing] = useState(false);
@@ -62,22 +73,30 @@ export function NearbyScreen({
   const asked = route.params?.category;
   useEffect(() => asked && map.showOnly(asked), [map, asked]);
 
-  const places = useMemo(() => {
-    if (!query) return pkg.pois;
-    const isMatch = nameMatcher(query);
-    return pkg.pois.filter(poi =>
-      [placeTitle(intl, pkg, poi), ...poi.otherNames].some(isMatch),
-    );
+  const isMatch = useMemo(() => {
+    const isName = query ? nameMatcher(query) : null;
+    return (poi: Poi): boolean =>
+      !isName || [placeTitle(intl, pkg, poi), ...poi.otherNames].some(isName);
   }, [intl, pkg, query]);
-  const matches = useMemo(() => new Set(places), [places]);
+  const places = useMemo(() => pkg.pois.filter(isMatch), [pkg, isMatch]);
+  const listed = useMemo(
+    () => placesOf(pkg, category ?? undefined).filter(isMatch),
+    [pkg, category, isMatch],
+  );
+  const matches = useMemo(() => new Set(listed), [listed]);
 
   const open = useCallback((poi: Poi) => {
     Keyboard.dismiss();
     setOpened(poi);
   }, []);
   const routeTo = useCallback(
-    (poi: Poi) => navigation.navigate('Builder', {to: poiEnd(intl, pkg, poi)}),
-    [navigation, intl, pkg],
+    ({poi, trip}: NearbyRow) => {
+      const to = poiEnd(intl, pkg, poi);
+      if (!along) return navigation.navigate('Builder', {to});
+      const draft = withStop(along, to, trip?.detour?.stopIndex);
+      navigation.navigate('Builder', {draft}, {pop: true});
+    },
+    [navigation, intl, pkg, along],
   );
   const chooseStart = (): void => setIsChoosing(true);
 
@@ -95,8 +114,9 @@ export function NearbyScreen({
   }
 
   const isInside = here && bboxContains(pkg.resort.bbox, here);
-  const from = chosen ?? (isInside ? here : null);
-  const listed = places.filter(poi => !category || poi.category === category);
+  const start = along ? (along.from === 'here' ? null : along.from) : chosen;
+  const from = start ?? (isInside ? here : null);
+  const drawn = listed.filter(({likely}) => !likely);
   const isEmpty = listed.length === 0;
   const outside = {reason: 'outside_area', end: 'start'} as const;
 
@@ -109,6 +129,7 @@ export function NearbyScreen({
           onChange={map.showOnly}
         />
         <ListBar
+          orders={orders}
           order={order}
           onOrder={setOrder}
           query={query}
@@ -116,7 +137,9 @@ export function NearbyScreen({
           onMap={() =>
             navigation.popTo('Home', {
               screen: 'Map',
-              params: isEmpty ? undefined : {frame: nearestView(listed, from)},
+              params: isEmpty
+                ? undefined
+                : {frame: nearestView(drawn.length > 0 ? drawn : listed, from)},
             })
           }
         />
@@ -129,6 +152,7 @@ export function NearbyScreen({
               category={category}
               matches={matches}
               order={order}
+              along={along}
               readHours={readHours}
               isCovered={opened !== null}
               onOpen={open}
@@ -139,7 +163,7 @@ export function NearbyScreen({
         ) : (
           <ScrollView tabIndex={0} keyboardShouldPersistTaps="handled">
             {isEmpty ? (
-              <NoPlaces category={category} onCategory={map.showOnly} />
+              <NoPlaces category={category} />
             ) : (
               <EmptyState
                 icon="crosshairs-question"
@@ -154,7 +178,7 @@ export function NearbyScreen({
             )}
           </ScrollView>
         )}
-        {chosen ? (
+        {chosen && !along ? (
           <Tappable onPress={chooseStart} style={styles.start}>
             <View style={styles.fill}>
               <Txt numberOfLines={1} maxFontSizeMultiplier={1.3}>
@@ -166,7 +190,7 @@ export function NearbyScreen({
             </Txt>
           </Tappable>
         ) : (
-          from && <PositionNote />
+          from && !start && <PositionNote />
         )}
       </Page>
       {opened && (

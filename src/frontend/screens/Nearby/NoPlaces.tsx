@@ -1,10 +1,10 @@
 import type {ReactElement} from 'react';
 import {defineMessages, useIntl} from 'react-intl';
+import {placesOf} from '../../../shared/nearby/likelyPlaces';
 import {CATEGORIES} from '../../../shared/resort/categories';
 import type {PoiCategory} from '../../../shared/resort/vocabulary';
 import {useResort} from '../../hooks/useResort';
 import {EmptyState} from '../../sharedComponents/EmptyState';
-import {PillButton} from '../../sharedComponents/PillButton';
 import {categoryAbsences} from '../../wording/categoryWords';
 
 const m = defineMessages({
@@ -19,10 +19,6 @@ const m = defineMessages({
     defaultMessage:
       'In an emergency, hold the red SOS button at the top for 2 seconds. Staff at any lift can call the ski patrol.',
   },
-  tryRestaurants: {
-    id: 'nearby.tryRestaurants',
-    defaultMessage: 'Try a restaurant',
-  },
   noMatch: {id: 'nearby.noMatch', defaultMessage: 'No place matches'},
   noMatchText: {
     id: 'nearby.noMatchText',
@@ -32,13 +28,12 @@ const m = defineMessages({
 
 interface Props {
   category: PoiCategory | null;
-  onCategory: (category: PoiCategory) => void;
 }
 
-export function NoPlaces({category, onCategory}: Props): ReactElement {
+export function NoPlaces({category}: Props): ReactElement {
   const {formatMessage} = useIntl();
-  const {pois, resort} = useResort();
-  if (pois.some(poi => !category || poi.category === category)) {
+  const pkg = useResort();
+  if (placesOf(pkg, category ?? undefined).length > 0) {
     return (
       <EmptyState
         icon="magnify"
@@ -53,15 +48,8 @@ export function NoPlaces({category, onCategory}: Props): ReactElement {
       title={formatMessage(category ? categoryAbsences[category] : m.none)}
       text={formatMessage(
         category === 'first_aid' ? m.noFirstAidText : m.noneText,
-        {resort: resort.name},
-      )}>
-      {category === 'toilet' &&
-        pois.some(poi => poi.category === 'restaurant') && (
-          <PillButton
-            label={formatMessage(m.tryRestaurants)}
-            onPress={() => onCategory('restaurant')}
-          />
-        )}
-    </EmptyState>
+        {resort: pkg.resort.name},
+      )}
+    />
   );
 }

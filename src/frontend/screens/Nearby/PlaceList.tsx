@@ -7,16 +7,17 @@ import {
   orderRows,
   quickestRow,
 } from '../../../shared/nearby/listNearby';
+import {openOnArrival, staleAt} from '../../../shared/nearby/arrivalHours';
 import type {ReadOpenState} from '../../../shared/nearby/openingHours';
 import type {NearbyOrder, NearbyRow} from '../../../shared/nearby/types';
 import type {Poi} from '../../../shared/resort/model';
 import type {PoiCategory} from '../../../shared/resort/vocabulary';
-import {SECOND_MS} from '../../../shared/time/durations';
 import type {SkierSpot} from '../../../shared/routing/types';
 import {useConditions} from '../../hooks/usePlanning';
 import {useResort} from '../../hooks/useResort';
 import {useHome} from '../../hooks/useSaved';
 import {shadows, space} from '../../lib/theme';
+import {optionsOf, type Draft} from '../../runtime/planning/draft';
 import {PillButton} from '../../sharedComponents/PillButton';
 import {SectionTitle} from '../../sharedComponents/SectionTitle';
 import {ListNotes} from './ListNotes';
@@ -39,11 +40,13 @@ interface Props {
   /** The places that match the search. */
   matches: ReadonlySet<Poi>;
   order: NearbyOrder;
+  /** The route that places are ranked as stops on. */
+  along: Draft | null;
   readHours: ReadOpenState;
   /** Something lies over the list. */
   isCovered: boolean;
   onOpen: (poi: Poi) => void;
-  onRoute: (poi: Poi) => void;
+  onRoute: (row: NearbyRow) => void;
   onChooseStart: () => void;
 }
 
@@ -53,6 +56,7 @@ export function PlaceList({
   category,
   matches,
   order,
+  along,
   readHours,
   isCovered,
   onOpen,
@@ -62,19 +66,19 @@ export function PlaceList({
   const {formatMessage} = useIntl();
   const pkg = useResort();
   const usualHome = useHome();
-  const conditions = useConditions();
+  const conditions = useConditions(along ? optionsOf(along) : undefined);
+  const to = along?.to === 'here' ? from : along?.to;
+  const via = along?.stops;
   const list = useRef<FlatList<NearbyRow>>(null);
   const {isTouched, isScrolled, touchHandlers, onScroll} = useStillness();
   const isHeld = !useIsFocused() || isCovered || isTouched || isScrolled;
 
-  const latest = useMemo(() => ({...conditions, from}), [conditions, from]);
+  const latest = useMemo(
+    () => ({...conditions, from, along: to ? {to, via} : undefined}),
+    [conditions, from, to, via],
+  );
   const [request, setRequest] = useState(latest);
   if (!isHeld && request !== latest) setRequest(latest);
-  const isBehind =
-    request.from !== from ||
-    request.statusById !== conditions.statusById ||
-    request.hoursById !== conditions.hoursById ||
-    request.reportedClosedIds !== conditions.reportedClosedIds;
 
   const all = useMemo(() => {
     const only = category ?? undefined;
@@ -83,14 +87,30 @@ export function PlaceList({
   const {rows, quickest, tag} = useMemo(() => {
     const found = all.filter(({poi}) => matches.has(poi));
     // The quickest place is no answer if its door is shut on arrival.
-    const quickest = orderRows(found, 'quickest').find(({poi, trip}) => {
-      const arriveAt = request.departAt + (trip?.seconds ?? 0) * SECOND_MS;
-      return trip && readHours(poi, pkg.resort, arriveAt)?.isOpen !== false;
-    });
+    const quickest = orderRows(found, 'quickest').find(
+      ({poi, trip}) =>
+        trip &&
+        openOnArrival(readHours, pkg, poi, request.departAt, trip.arriveAt)
+          ?.isOpen !== false,
+    );
     const tag =
       quickest === quickestRow(found) ? m.quickest : m.quickestNotClosed;
-    return {rows: orderRows(found, order), quickest, tag};
+    return {
+      rows: orderRows(found, order),
+      quickest: order === 'on_the_way' ? undefined : quickest,
+      tag,
+    };
   }, [all, matches, order, pkg, readHours, request.departAt]);
+  const goodUntil = useMemo(
+    () => staleAt(readHours, pkg, rows, request.departAt) ?? Infinity,
+    [readHours, pkg, rows, request.departAt],
+  );
+  const isBehind =
+    request.from !== from ||
+    request.statusById !== conditions.statusById ||
+    request.hoursById !== conditions.hoursById ||
+    request.reportedClosedIds !== conditions.reportedClosedIds ||
+    conditions.departAt >= goodUntil;
   const isCalledOut = order === 'nearest' && quickest !== rows[0];
 
   const rowFor = (row: NearbyRow, isQuickest: boolean): ReactElement => (
@@ -98,7 +118,8 @@ export function PlaceList({
       row={row}
       tag={isQuickest ? formatMessage(tag) : undefined}
       departAt={request.departAt}
-      homeName={row.trip?.wayHome?.to === 'home' ? usualHome?.name : undefined}
+      homeName={usualHome?.name}
+      isStop={along !== null}
       onOpen={onOpen}
       onRoute={onRoute}
     />
@@ -125,7 +146,7 @@ export function PlaceList({
         ListHeaderComponent={
           <>
             <ListNotes
-              rows={rows}
+              rows={all}
               category={category}
               request={request}
               onChooseStart={onChooseStart}

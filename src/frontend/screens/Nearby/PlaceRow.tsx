@@ -3,15 +3,21 @@ import {defineMessages, useIntl, type IntlShape} from 'react-intl';
 import {StyleSheet, View} from 'react-native';
 import type {NearbyRow} from '../../../shared/nearby/types';
 import type {Poi} from '../../../shared/resort/model';
-import {SECOND_MS} from '../../../shared/time/durations';
+import {isMissed} from '../../../shared/routing/search/lastLifts';
 import {useIsLargeText} from '../../hooks/useIsLargeText';
 import {useResort} from '../../hooks/useResort';
 import {common} from '../../wording/commonMessages';
-import {formatDistance, formatMetres} from '../../wording/format';
+import {
+  formatDistance,
+  formatMetres,
+  formatMinutes,
+} from '../../wording/format';
+import {leaveByNote, wayBackNote} from '../../wording/lastLiftWords';
 import {placeTitle} from '../../wording/placeWords';
 import {colours, size, space} from '../../lib/theme';
 import {Icon} from '../../sharedComponents/Icon';
-import {MapSymbol} from '../../sharedComponents/marks/MapSymbol';
+import {PlaceMark} from '../../sharedComponents/marks/PlaceMark';
+import {TimeRemark} from '../../sharedComponents/routes/TimeRemark';
 import {Remark} from '../../sharedComponents/Remark';
 import {Tappable} from '../../sharedComponents/Tappable';
 import {
@@ -29,13 +35,17 @@ const m = defineMessages({
       '{direction, select, n {{distance} north} ne {{distance} NE} e {{distance} east} se {{distance} SE} s {{distance} south} sw {{distance} SW} w {{distance} west} nw {{distance} NW} other {{distance} away}} · {side, select, above {{height} above} below {{height} below} other {same height}}',
   },
   routeTo: {id: 'placeRow.routeTo', defaultMessage: 'Route to {name}'},
-  noWayBack: {
-    id: 'placeRow.noWayBack',
-    defaultMessage: 'No way back from there',
+  addStop: {id: 'placeRow.addStop', defaultMessage: 'Add {name} as a stop'},
+  add: {id: 'placeRow.add', defaultMessage: 'Add stop'},
+  adds: {
+    id: 'placeRow.adds',
+    defaultMessage:
+      '{isAny, select, true {Adds {time}} other {Right on your way}}',
   },
-  noWayHome: {
-    id: 'placeRow.noWayHome',
-    defaultMessage: 'No way back to {home}',
+  noDetour: {id: 'placeRow.noDetour', defaultMessage: 'No way on from there'},
+  exposed: {
+    id: 'placeRow.exposed',
+    defaultMessage: 'A long walk off the pistes',
   },
   reported: {
     id: 'placeRow.reported',
@@ -67,17 +77,19 @@ interface Props {
   /** Marks the row as the answer. */
   tag?: string;
   departAt: number;
-  /** What the way back is reckoned to, if not to the start. */
-  homeName?: string;
+  homeName: string | undefined;
+  /** It is offered as a stop on a route. */
+  isStop: boolean;
   onOpen: (poi: Poi) => void;
-  onRoute: (poi: Poi) => void;
+  onRoute: (row: NearbyRow) => void;
 }
 
 export const PlaceRow = memo(function PlaceRow({
   row,
   tag,
   departAt,
-  homeName: home,
+  homeName,
+  isStop,
   onOpen,
   onRoute,
 }: Props): ReactElement {
@@ -86,8 +98,22 @@ export const PlaceRow = memo(function PlaceRow({
   const isLarge = useIsLargeText();
   const {poi, trip, refusal} = row;
   const isQuickest = tag !== undefined;
-  const name = placeTitle(intl, useResort(), poi);
-  const symbol = <MapSymbol name={`poi_${poi.category}`} size={32} />;
+  const pkg = useResort();
+  const {timezone} = pkg.resort;
+  const name = placeTitle(intl, pkg, poi);
+  const symbol = <PlaceMark poi={poi} size={32} />;
+  const warnings = [
+    trip?.isReportedClosed && formatMessage(m.reported),
+    trip?.hasExposedWalk && formatMessage(m.exposed),
+    isStop && trip && !trip.detour && formatMessage(m.noDetour),
+    trip?.leaveBy &&
+      isMissed(trip.leaveBy, departAt) &&
+      leaveByNote(intl, trip.leaveBy, timezone, departAt).text,
+  ].filter(text => typeof text === 'string');
+  const back =
+    trip?.wayHome && !isStop
+      ? wayBackNote(intl, {...trip.wayHome, homeName}, timezone, trip.arriveAt)
+      : null;
 
   return (
     <View style={[styles.row, isQuickest && styles.quickest]}>
@@ -102,37 +128,32 @@ export const PlaceRow = memo(function PlaceRow({
           <Txt variant="label" numberOfLines={isLarge ? 3 : 2}>
             {name}
           </Txt>
-          {trip && <TripFigures trip={trip} />}
+          {trip?.detour ? (
+            <Txt variant="subheading" tone="brand">
+              {formatMessage(m.adds, {
+                isAny: String(trip.detour.addedMin > 0),
+                time: formatMinutes(intl, trip.detour.addedMin),
+              })}
+            </Txt>
+          ) : (
+            trip && <TripFigures trip={trip} />
+          )}
           {refusal && !isStartAtFault(row) && <OutOfReach refusal={refusal} />}
           <Txt variant="small" tone="muted">
             {whereText(intl, row)}
           </Txt>
-          <OpenState
-            poi={poi}
-            now={departAt}
-            arriveAt={departAt + (trip?.seconds ?? 0) * SECOND_MS}
-          />
-          {trip?.isReportedClosed && (
-            <Remark
-              tone="warning"
-              icon="alert"
-              text={formatMessage(m.reported)}
-            />
-          )}
-          {trip?.wayHome && trip.wayHome.state !== 'open' && (
-            <Remark
-              tone="warning"
-              icon="alert"
-              text={formatMessage(home ? m.noWayHome : m.noWayBack, {home})}
-            />
-          )}
+          <OpenState poi={poi} now={departAt} arriveAt={trip?.arriveAt} />
+          {warnings.map(text => (
+            <Remark key={text} tone="warning" icon="alert" text={text} />
+          ))}
+          <TimeRemark note={back} />
         </View>
       </Tappable>
       <View style={styles.side}>
         {isLarge && <View style={styles.symbol}>{symbol}</View>}
         <Tappable
-          aria-label={formatMessage(m.routeTo, {name})}
-          onPress={() => onRoute(poi)}
+          aria-label={formatMessage(isStop ? m.addStop : m.routeTo, {name})}
+          onPress={() => onRoute(row)}
           style={styles.route}>
           <View
             style={[
@@ -141,7 +162,7 @@ export const PlaceRow = memo(function PlaceRow({
               isQuickest && styles.first,
             ]}>
             <Icon
-              name="directions"
+              name={isStop ? 'map-marker-plus' : 'directions'}
               size={28}
               colour={
                 colours[isQuickest ? 'onFill' : trip ? 'actionText' : 'muted']
@@ -151,8 +172,9 @@ export const PlaceRow = memo(function PlaceRow({
           <Txt
             variant="tinyLabel"
             tone={trip ? 'actionText' : 'muted'}
+            centred
             maxFontSizeMultiplier={1.25}>
-            {formatMessage(common.route)}
+            {formatMessage(isStop ? m.add : common.route)}
           </Txt>
         </Tappable>
       </View>

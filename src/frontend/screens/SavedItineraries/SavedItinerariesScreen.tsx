@@ -5,7 +5,6 @@ import {useCallback, useMemo, useState, type ReactElement} from 'react';
 import {defineMessages, useIntl} from 'react-intl';
 import {FlatList} from 'react-native';
 import type {Itinerary} from '../../../shared/contracts/saved';
-import {planRoute} from '../../../shared/routing/planRoute';
 import {useRuntime} from '../../contexts/RuntimeContext';
 import {useConditions} from '../../hooks/usePlanning';
 import {useResort} from '../../hooks/useResort';
@@ -22,7 +21,9 @@ import {
   OutOfReach,
   TripFigures,
 } from '../../sharedComponents/routes/TripFigures';
-import {useEndsOf} from '../../hooks/useEndsOf';
+import {useSavedDraft} from '../../hooks/useSavedDraft';
+import {useTrip} from '../../hooks/useTrip';
+import {optionsOf} from '../../runtime/planning/draft';
 import {OnlyOnPhone} from '../../sharedComponents/saved/OnlyOnPhone';
 
 const m = defineMessages({
@@ -35,7 +36,6 @@ const m = defineMessages({
   },
   plan: {id: 'itineraries.plan', defaultMessage: 'Plan a route'},
   unnamed: {id: 'itineraries.unnamed', defaultMessage: 'Itinerary'},
-  ends: {id: 'itineraries.ends', defaultMessage: '{start} → {destination}'},
   edit: {id: 'itineraries.edit', defaultMessage: 'Rename or delete {name}'},
 });
 
@@ -117,20 +117,17 @@ function ItineraryRow({
 }: RowProps): ReactElement {
   const intl = useIntl();
   const pkg = useResort();
-  const {id, maxDifficulty, startLatLng, endLatLng} = itinerary;
-  const {from, to} = useEndsOf()(itinerary);
-  const conditions = useConditions({maxDifficulty});
-  const {route, refusal} = useMemo(
-    () => planRoute(pkg, {...conditions, from: startLatLng, to: endLatLng}),
-    [pkg, conditions, startLatLng, endLatLng],
-  );
+  const {id} = itinerary;
+  const savedDraft = useSavedDraft();
+  const draft = useMemo(() => savedDraft(itinerary), [savedDraft, itinerary]);
+  const {from, to, stops} = draft;
+  const trip = useTrip(from, to, useConditions(optionsOf(draft)), stops)!;
   return (
     <Row
       title={name}
-      detail={intl.formatMessage(m.ends, {
-        start: endTitle(intl, pkg, from),
-        destination: endTitle(intl, pkg, to),
-      })}
+      detail={[from, ...stops, to]
+        .map(end => endTitle(intl, pkg, end))
+        .join(' → ')}
       trailing={
         <GlyphButton
           icon="dots-vertical"
@@ -139,7 +136,11 @@ function ItineraryRow({
         />
       }
       onPress={onOpen}>
-      {route ? <TripFigures trip={route} /> : <OutOfReach refusal={refusal} />}
+      {trip.route ? (
+        <TripFigures trip={trip.route} />
+      ) : (
+        <OutOfReach refusal={trip.refusal} />
+      )}
       <OnlyOnPhone write="saveItinerary" id={id} />
     </Row>
   );

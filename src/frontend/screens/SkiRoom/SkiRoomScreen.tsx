@@ -17,6 +17,7 @@ import {Page} from '../../sharedComponents/Page';
 import {PillButton} from '../../sharedComponents/PillButton';
 import {Remark} from '../../sharedComponents/Remark';
 import {MapPointPicker} from '../../sharedComponents/ResortMap/MapPointPicker';
+import {HomeDeadline} from '../../sharedComponents/routes/HomeDeadline';
 import {Row} from '../../sharedComponents/Row';
 import {SectionTitle} from '../../sharedComponents/SectionTitle';
 import {NewPointSheet} from '../../sharedComponents/saved/NewPointSheet';
@@ -63,6 +64,8 @@ export function SkiRoomScreen({navigation}: TabProps<'SkiRoom'>): ReactElement {
   const pkg = useResort();
   const {points, waiting} = useSkiRoom();
   const home = useHome();
+  // The time to leave for home rests on the position.
+  useFocusEffect(position.hold);
   const count = useItineraries().length;
   const hasFix = usePosition(({fix}) => fix !== null);
   const [isPicking, setIsPicking] = useState(false);
@@ -92,11 +95,14 @@ export function SkiRoomScreen({navigation}: TabProps<'SkiRoom'>): ReactElement {
         layout="rows"
         dock={
           home && (
-            <PillButton
-              icon="home"
-              label={formatMessage(m.goHome)}
-              onPress={() => navigation.navigate('Builder', {to: home})}
-            />
+            <>
+              <HomeDeadline />
+              <PillButton
+                icon="home"
+                label={formatMessage(m.goHome)}
+                onPress={() => navigation.navigate('Builder', {to: home})}
+              />
+            </>
           )
         }>
         {points.length === 0 ? (

@@ -6,16 +6,17 @@ import type {Poi} from '../../../shared/resort/model';
 import {useRuntime} from '../../contexts/RuntimeContext';
 import {useNow} from '../../hooks/useNow';
 import {useResort} from '../../hooks/useResort';
+import {useTripTo} from '../../hooks/useTrip';
 import {common} from '../../wording/commonMessages';
 import {formatMetres} from '../../wording/format';
 import {placeTitle, poiEnd} from '../../wording/placeWords';
 import {whereText} from '../../wording/whereWords';
 import {categoryNames} from '../../wording/skiWords';
 import {space} from '../../lib/theme';
-import {MapSymbol} from '../marks/MapSymbol';
+import {PlaceMark} from '../marks/PlaceMark';
 import {PillButton} from '../PillButton';
 import {Sheet} from '../Sheet';
-import {TripLine} from '../routes/TripLine';
+import {TripFacts} from '../routes/TripLine';
 import {Txt} from '../Txt';
 import {OpenState} from './OpenState';
 
@@ -27,6 +28,11 @@ const m = defineMessages({
   notOpened: {
     id: 'placeSheet.notOpened',
     defaultMessage: 'Nothing was opened for {address}.',
+  },
+  likely: {
+    id: 'placeSheet.likely',
+    defaultMessage:
+      '{category, select, first_aid {This is no first aid post. Lift staff can call the ski patrol.} other {No toilets are mapped here, but such places usually have them.}}',
   },
   forGuests: {
     id: 'placeSheet.forGuests',
@@ -54,9 +60,10 @@ export function PlaceSheet({poi, onClose, onShowOnMap}: Props): ReactElement {
   const {services, notices} = useRuntime();
   const pkg = useResort();
   const now = useNow();
+  const trip = useTripTo(poi);
   const {phone, website} = poi;
   const facts = [
-    formatMessage(categoryNames[poi.category]),
+    !poi.likely && formatMessage(categoryNames[poi.category]),
     formatMetres(intl, poi.altitudeM),
     poi.name && whereText(intl, pkg, poi, 'place'),
   ];
@@ -69,16 +76,21 @@ export function PlaceSheet({poi, onClose, onShowOnMap}: Props): ReactElement {
   return (
     <Sheet
       title={placeTitle(intl, pkg, poi)}
-      leading={<MapSymbol name={`poi_${poi.category}`} size={40} />}
+      leading={<PlaceMark poi={poi} size={40} />}
       passThrough={!onShowOnMap}
       onClose={onClose}>
       <View style={styles.facts}>
         <Txt tone="muted">{facts.filter(Boolean).join(' · ')}</Txt>
+        {poi.likely && (
+          <Txt tone="warning">
+            {formatMessage(m.likely, {category: poi.category})}
+          </Txt>
+        )}
         {poi.isInsideVenue && (
           <Txt tone="muted">{formatMessage(m.forGuests)}</Txt>
         )}
-        <OpenState poi={poi} now={now} />
-        <TripLine to={poi} />
+        <OpenState poi={poi} now={now} arriveAt={trip?.route?.arriveAt} />
+        <TripFacts trip={trip} />
       </View>
       <PillButton
         icon="directions"

@@ -1,4 +1,4 @@
-import {useMemo, useState, type ReactElement} from 'react';
+import {useMemo, useState, type ReactElement, type ReactNode} from 'react';
 import {defineMessages, useIntl} from 'react-intl';
 import {FlatList, StyleSheet, View} from 'react-native';
 import {bboxContains} from '../../../shared/geo/bbox';
@@ -8,6 +8,7 @@ import {NameIndex} from '../../../shared/text/NameIndex';
 import {useStartingPoint} from '../../hooks/usePlanning';
 import {useResort} from '../../hooks/useResort';
 import {formatDistance, formatMetres} from '../../wording/format';
+import type {End} from '../../lib/routeEnd';
 import {space} from '../../lib/theme';
 import {Banner} from '../Banner';
 import {EmptyState} from '../EmptyState';
@@ -16,7 +17,7 @@ import {MapPointPicker} from '../ResortMap/MapPointPicker';
 import {Row} from '../Row';
 import {SearchField} from '../SearchField';
 import {SectionTitle} from '../SectionTitle';
-import {endWords, type Choice, type End} from './ends';
+import {endWords, type Choice} from './ends';
 import {namedEnds, type NamedEnd} from './namedEnds';
 import {OwnEnds, useOwnEnds} from './OwnEnds';
 
@@ -28,9 +29,9 @@ const m = defineMessages({
   onMap: {id: 'endChooser.onMap', defaultMessage: 'Choose on the map'},
   confirm: {
     id: 'endChooser.confirm',
-    defaultMessage: '{end, select, start {Start here} other {Route here}}',
+    defaultMessage:
+      '{end, select, start {Start here} stop {Stop here} other {Route here}}',
   },
-  saved: {id: 'endChooser.saved', defaultMessage: 'Saved itineraries'},
   places: {
     id: 'endChooser.places',
     defaultMessage: 'Villages, places and lifts',
@@ -48,8 +49,8 @@ interface Props extends Choice {
   /** Where that end is now, for the map to open on. */
   present?: Spot;
   offersHere?: boolean;
-  /** Offers the saved itineraries too. */
-  onSaved?: () => void;
+  /** Further rows, above the ski room. */
+  children?: ReactNode;
   /** Says why the choice is needed. */
   note?: string;
   onPick: (end: End) => void;
@@ -62,7 +63,7 @@ export function EndChooser({
   isOnMap: startsOnMap = false,
   present,
   offersHere = true,
-  onSaved,
+  children,
   note,
   onPick,
   onCancel,
@@ -73,7 +74,9 @@ export function EndChooser({
   const {here} = useStartingPoint();
   const [isOnMap, setIsOnMap] = useState(startsOnMap);
   const [query, setQuery] = useState('');
-  const own = useOwnEnds(query);
+  const {homes, friends} = useOwnEnds(query);
+  // A friend moves, and a stop does not.
+  const own = {homes, friends: end === 'stop' ? [] : friends};
   const {bbox, centre} = pkg.resort;
   // Kept from the opening, so that the rows stay in their order.
   const [near] = useState(here && bboxContains(bbox, here) ? here : null);
@@ -82,10 +85,12 @@ export function EndChooser({
     [intl, pkg, near, centre],
   );
   const index = useMemo(() => new NameIndex(all, ({known}) => known), [all]);
-  const {chooseStart, chooseDestination} = endWords;
-  const title = formatMessage(
-    end === 'start' ? chooseStart : chooseDestination,
-  );
+  const {
+    chooseStart: start,
+    chooseStop: stop,
+    chooseDestination: destination,
+  } = endWords;
+  const title = formatMessage({start, stop, destination}[end]);
 
   if (isOnMap) {
     return (
@@ -154,13 +159,7 @@ export function EndChooser({
                 onPress={() => setIsOnMap(true)}
               />
             )}
-            {!query && onSaved && (
-              <Row
-                icon="bookmark-outline"
-                title={formatMessage(m.saved)}
-                onPress={onSaved}
-              />
-            )}
+            {!query && children}
             <OwnEnds {...own} onPick={onPick} />
             {found.length > 0 && (
               <SectionTitle>{formatMessage(m.places)}</SectionTitle>

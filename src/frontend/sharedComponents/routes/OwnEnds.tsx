@@ -3,9 +3,9 @@ import {defineMessages, useIntl} from 'react-intl';
 import {nameMatcher} from '../../../shared/text/NameIndex';
 import {useFriendEnds} from '../../hooks/useFriends';
 import {useNow} from '../../hooks/useNow';
-import {pointEnd, useDeparturePoints} from '../../hooks/useSaved';
+import {useDeparturePoints} from '../../hooks/useSaved';
 import {formatAge} from '../../wording/format';
-import type {RouteEnd} from '../../lib/routeEnd';
+import {pointEnd, type RouteEnd} from '../../lib/routeEnd';
 import {Row} from '../Row';
 import {SectionTitle} from '../SectionTitle';
 

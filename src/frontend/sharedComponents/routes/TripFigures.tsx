@@ -11,17 +11,25 @@ import {Remark} from '../Remark';
 import {Txt} from '../Txt';
 
 const m = defineMessages({
+  here: {id: 'trip.here', defaultMessage: 'Right here'},
   onFoot: {id: 'trip.onFoot', defaultMessage: 'On foot'},
 });
 
 interface Props {
-  trip: Pick<Route, 'etaMin' | 'liftCount' | 'hardest'>;
+  trip: Pick<Route, 'etaMin' | 'liftCount' | 'hardest'> & {isHere?: boolean};
 }
 
 /** The time first, then the lifts and the hardest colour on the way. */
 export function TripFigures({trip}: Props): ReactElement {
   const intl = useIntl();
   const {etaMin, liftCount, hardest} = trip;
+  if (trip.isHere) {
+    return (
+      <Txt variant="subheading" tone="brand">
+        {intl.formatMessage(m.here)}
+      </Txt>
+    );
+  }
   return (
     <View style={styles.line}>
       <Txt variant="subheading" tone="brand">

@@ -1,13 +1,9 @@
 import {defineMessages, useIntl} from 'react-intl';
 import {usePosition} from '../../hooks/usePosition';
-import type {RouteEnd} from '../../lib/routeEnd';
-
-/** `here` is the skier's position, and moves with them. */
-export type End = RouteEnd | 'here';
 
 /** Which end the skier is choosing. */
 export interface Choice {
-  end: 'start' | 'destination';
+  end: 'start' | 'stop' | 'destination';
   /** Goes straight to the map. */
   isOnMap?: boolean;
 }
@@ -15,6 +11,7 @@ export interface Choice {
 export const endWords = defineMessages({
   here: {id: 'ends.here', defaultMessage: 'My position'},
   chooseStart: {id: 'ends.chooseStart', defaultMessage: 'Choose a start'},
+  chooseStop: {id: 'builder.addStop', defaultMessage: 'Add a stop'},
   chooseDestination: {
     id: 'ends.chooseDestination',
     defaultMessage: 'Choose a destination',

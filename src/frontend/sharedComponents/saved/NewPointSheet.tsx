@@ -37,7 +37,7 @@ interface Props {
 export function NewPointSheet({spot, onClose}: Props): ReactElement {
   const intl = useIntl();
   const {formatMessage} = intl;
-  const {planning} = useRuntime();
+  const {planning, services} = useRuntime();
   const pkg = useResort();
   const points = useDeparturePoints();
   const isOutOfReach = useMemo(() => {
@@ -63,9 +63,12 @@ export function NewPointSheet({spot, onClose}: Props): ReactElement {
           ? formatMessage(m.home)
           : (whereText(intl, pkg, spot, 'title') ?? ''))
       }
-      onSave={name =>
-        planning.skiRoom.add(pkg.resort.id, name, spot) && onClose()
-      }
+      onSave={name => {
+ if (!planning.skiRoom.add(pkg.resort.id, name, spot)) return;
+// For the last lift home.
+void services.notifier.registerDevice();
+onClose();
+}}
       onClose={onClose}>
       {spot.accuracyM !== undefined && <PositionNote />}
       {isOutOfReach && (

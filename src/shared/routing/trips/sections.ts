@@ -4,7 +4,8 @@ import {type Origin, originAt, originOf} from '../ends/origin';
 import {type Place, placeOf} from '../ends/place';
 import type {Network} from '../network/network';
 import {later, type Rules} from '../search/rules';
-import {MAX_STOPS, type RouteRequest} from '../types';
+import {MAX_STOPS} from '../../rules/skiRoom';
+import type {RouteRequest} from '../types';
 import {type Trip, Trips} from './Trips';
 
 /** A trip from the start or a stop, to the next stop or the destination. */

@@ -3,20 +3,21 @@ import {useMemo, type ReactElement} from 'react';
 import {defineMessages, useIntl} from 'react-intl';
 import {StyleSheet, View} from 'react-native';
 import type {SlopeOrLift} from '../../../../shared/resort/model';
-import {CONDITION_FACTS} from '../../../../shared/rules/reports';
 import {useStartingPoint} from '../../../hooks/usePlanning';
-import {useReports} from '../../../hooks/useReports';
 import {useResort} from '../../../hooks/useResort';
 import {common} from '../../../wording/commonMessages';
 import {featureEnd} from '../../../wording/featureWords';
 import {space} from '../../../lib/theme';
 import {PillButton} from '../../../sharedComponents/PillButton';
-import {Remark} from '../../../sharedComponents/Remark';
+import {
+  ReportedOn,
+  useReportedOn,
+} from '../../../sharedComponents/reports/ReportedOn';
 import {Tappable} from '../../../sharedComponents/Tappable';
 import {TripLine} from '../../../sharedComponents/routes/TripLine';
 import {Txt} from '../../../sharedComponents/Txt';
-import {conditionNames} from '../../../wording/reportWords';
 import {LeadsTo} from './LeadsTo';
+import {OwnNotes} from './OwnNotes';
 
 const m = defineMessages({
   report: {id: 'mapSheet.report', defaultMessage: 'Report'},
@@ -24,10 +25,6 @@ const m = defineMessages({
     id: 'mapSheet.way',
     defaultMessage:
       '{kind, select, lift {Your way to its foot} other {Your way to its top}}',
-  },
-  reported: {
-    id: 'mapSheet.reported',
-    defaultMessage: 'Skiers report: {conditions}',
   },
 });
 
@@ -42,28 +39,17 @@ export function LineActions({feature}: {feature: SlopeOrLift}): ReactElement {
     [intl, pkg, feature],
   );
   const {id: targetId} = feature.kind === 'lift' ? feature.lift : feature.slope;
-  const conditions = useReports()
-    .filter(({target}) => target?.pieceIds.includes(targetId))
-    .map(({condition}) => condition);
-  const names = [...new Set(conditions)].map(condition =>
-    intl.formatMessage(conditionNames[condition]),
-  );
+  const isReported = useReportedOn([targetId]).length > 0;
   return (
     <>
       <LeadsTo feature={feature} />
-      {conditions[0] && (
+      {isReported && (
         <Tappable
           onPress={() =>
             navigation.navigate('Home', {screen: 'Reports', params: {targetId}})
           }
           style={styles.reports}>
-          <Remark
-            tone="warning"
-            icon={CONDITION_FACTS[conditions[0]].icon}
-            text={intl.formatMessage(m.reported, {
-              conditions: names.join(', '),
-            })}
-          />
+          <ReportedOn wayIds={[targetId]} />
         </Tappable>
       )}
       {(chosen ?? here) && (
@@ -95,6 +81,7 @@ export function LineActions({feature}: {feature: SlopeOrLift}): ReactElement {
           style={styles.minor}
         />
       </View>
+      <OwnNotes way={feature} />
     </>
   );
 }

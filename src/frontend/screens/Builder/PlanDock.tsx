@@ -1,0 +1,102 @@
+import {useNavigation} from '@react-navigation/native';
+import type {ReactElement} from 'react';
+import {defineMessages, useIntl} from 'react-intl';
+import {useRuntime} from '../../contexts/RuntimeContext';
+import {isPerson, type End, type RouteEnd} from '../../lib/routeEnd';
+import type {Spot} from '../../../shared/geo/types';
+import {optionsOf} from '../../runtime/planning/draft';
+import {hasChoicesOf, type Plan} from '../../runtime/planning/itineraries';
+import {endWords, type Choice} from '../../sharedComponents/routes/ends';
+import {BuilderDock} from './BuilderDock';
+import {remedyFor, type Offer} from './remedy';
+import type {Planned} from './types';
+
+const m = defineMessages({
+  guide: {id: 'builder.guide', defaultMessage: 'Start guidance'},
+  saveForLater: {id: 'builder.saveForLater', defaultMessage: 'Save for later'},
+});
+
+interface Props {
+  plan: Planned;
+  hasStart: boolean;
+  onChoose: (choice: Choice) => void;
+  onSave: (plan: Plan) => void;
+}
+
+function fixed(end: End, {lat, lng, altitudeM}: Spot): RouteEnd {
+  return end === 'here' ? {kind: 'point', lat, lng, altitudeM} : end;
+}
+
+/** The one thing to do next: set off, save a plan, or mend a refusal. */
+export function PlanDock({
+  plan,
+  hasStart,
+  onChoose,
+  onSave,
+}: Props): ReactElement | null {
+  const intl = useIntl();
+  const {formatMessage} = intl;
+  const navigation = useNavigation();
+  const {guidance} = useRuntime();
+  const {draft, ends, conditions, trip, saved, isForLater} = plan;
+
+  if (!trip?.route) {
+    const {chooseStart, chooseDestination} = endWords;
+    const offer: Offer = trip
+      ? remedyFor(intl, plan, trip.refusal)
+      : {
+          label: formatMessage(hasStart ? chooseDestination : chooseStart),
+          choose: {end: hasStart ? 'destination' : 'start'},
+        };
+    const onPress = (): void =>
+      'draft' in offer ? plan.onChange(offer.draft) : onChoose(offer.choose);
+    return <BuilderDock main={{label: offer.label, onPress}} />;
+  }
+
+  const {route, request} = trip;
+  const toSave: Plan = {
+    from: fixed(ends.from, request.from),
+    to: fixed(ends.to, request.to),
+    stops: draft.stops,
+    conditions,
+    isForLater,
+    route,
+  };
+  const isSaved = saved !== undefined && hasChoicesOf(saved, toSave);
+  // Where someone was is theirs, and is not to be kept in another's account.
+  const save = [ends.from, ends.to].some(isPerson)
+    ? undefined
+    : {isSaved, onPress: () => onSave(toSave)};
+
+  if (isForLater || route.warnings.some(({type}) => type === 'outside_hours')) {
+    return save ? (
+      <BuilderDock
+        main={{
+          label: formatMessage(m.saveForLater),
+          icon: isSaved ? 'bookmark-check' : 'bookmark-outline',
+          onPress: save.onPress,
+        }}
+      />
+    ) : null;
+  }
+
+  function guide(): void {
+    guidance.start({
+      route,
+      to: toSave.to,
+      via: draft.stops,
+      options: {...optionsOf(draft), isPlanningOnly: false},
+    });
+    navigation.navigate('Guidance');
+  }
+  return (
+    <BuilderDock
+      main={{
+        label: formatMessage(m.guide),
+        icon: 'navigation-variant',
+        onPress: guide,
+      }}
+      save={save}
+    />
+  );
+}
