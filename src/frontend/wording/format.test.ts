@@ -17,7 +17,7 @@ test.each([
 
 test.each([
   [0.2, '1 min'],
-  [59.6, '1 h 0 min'],
+  [59.6, '1 h'],
   [85, '1 h 25 min'],
 ])('%d minutes read %s', (minutes, text) => {
   expect(formatMinutes(intl, minutes)).toBe(text);

@@ -5,7 +5,10 @@ const m = defineMessages({
   metres: {id: 'format.metres', defaultMessage: '{metres, number}\u00a0m'},
   kilometres: {id: 'format.kilometres', defaultMessage: '{km, number}\u00a0km'},
   minutes: {id: 'format.minutes', defaultMessage: '{minutes} min'},
-  hours: {id: 'format.hours', defaultMessage: '{hours} h {minutes} min'},
+  hours: {
+    id: 'format.hours',
+    defaultMessage: '{hours} h{minutes, plural, =0 {} other { # min}}',
+  },
   justNow: {id: 'format.justNow', defaultMessage: 'just now'},
   minutesAgo: {id: 'format.minutesAgo', defaultMessage: '{minutes} min ago'},
   hoursAgo: {id: 'format.hoursAgo', defaultMessage: '{hours} h ago'},

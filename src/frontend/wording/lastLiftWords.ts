@@ -15,7 +15,7 @@ const m = defineMessages({
   leaveBy: {
     id: 'lastLift.leaveBy',
     defaultMessage:
-      '{isMissed, select, true {Leave now} other {Leave by {time}}} for {closing}',
+      '{when, select, over {Probably too late} now {Leave now} other {Leave by {time}}} for {closing}',
   },
   none: {
     id: 'wayBack.none',
@@ -73,10 +73,11 @@ export function leaveByNote(
   timezone: string,
   now: number,
 ): TimeNote {
+  const soonest = isMissed(leaveBy, now) ? 'now' : 'later';
   return {
     text: intl.formatMessage(m.leaveBy, {
       ...valuesOf(intl, leaveBy, timezone),
-      isMissed: String(isMissed(leaveBy, now)),
+      when: now >= leaveBy.closesAt ? 'over' : soonest,
     }),
     isWarning: leaveBy.at - now <= SOON_MS,
   };
@@ -92,7 +93,8 @@ export function wayBackNote(
   const {to, homeName: home, refusal} = way;
   if (way.state === 'none') {
     const text = intl.formatMessage(m.none, {to, home});
-    const why = refusal?.reason === 'too_hard' ? refusal.needed : refusal?.reason;
+    const why =
+      refusal?.reason === 'too_hard' ? refusal.needed : refusal?.reason;
     return {
       text: why ? intl.formatMessage(m.why, {text, why}) : text,
       isWarning: true,

@@ -108,6 +108,7 @@ export function whereText(
   if (isPerson && on) place = onText(intl, on);
   else if (neighbour) place = neighbourText(intl, neighbour);
   else if (isPerson && !isInVillage) place = formatMessage(m.offPistes);
+  else if (detail === 'title' && isInVillage) return village.village.name;
   else return village && formatMessage(m.village, villageValues(village));
 
   if (detail === 'title') return place;

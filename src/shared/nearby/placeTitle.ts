@@ -7,6 +7,7 @@ import {
   type TitleWords,
 } from '../resort/titles';
 import type {PoiCategory} from '../resort/vocabulary';
+import {villageNear} from './locality';
 import {neighbourOf, type Neighbour} from './neighbour';
 
 /** What a place's title needs in the reader's language. */
@@ -78,7 +79,10 @@ export function placeTitle(
     return isToilet && !SAYS_TOILETS.test(name) ? words.toiletsAt(name) : name;
   }
   const near = neighbourOf(pkg, poi);
-  return near
-    ? words.located(category, near.relation, neighbourTitle(near, words))
+  if (near)
+    return words.located(category, near.relation, neighbourTitle(near, words));
+  const around = villageNear(pkg, poi);
+  return around && around.relation !== 'above'
+    ? words.located(category, 'near', around.village.name)
     : category;
 }

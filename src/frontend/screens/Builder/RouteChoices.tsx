@@ -84,7 +84,8 @@ export function RouteChoices({
   return (
     <View style={styles.choices}>
       <View style={styles.actions}>
-        {hasRoomForStop(draft) && action('map-marker-plus', m.addStop, onAddStop)}
+        {hasRoomForStop(draft) &&
+          action('map-marker-plus', m.addStop, onAddStop)}
         {action('clock-outline', m.departure, onDeparture)}
         {route &&
           action('share-variant', m.share, () => {
@@ -143,5 +144,5 @@ const styles = StyleSheet.create({
     borderColor: colours.divider,
   },
   actions: {flexDirection: 'row', gap: space.s},
-  action: {flex: 1, alignItems: 'center', paddingTop: space.s, gap: 2},
+  action: {flex: 1, alignItems: 'center', paddingVertical: space.s, gap: 2},
 });

@@ -17,7 +17,11 @@ const m = defineMessages({
     id: 'builder.onTheWayDetail',
     defaultMessage: 'Lunch or a toilet, by the minutes that it adds',
   },
-  andBack: {id: 'builder.andBack', defaultMessage: 'Then back to {name}'},
+  andBack: {
+    id: 'builder.andBack',
+    defaultMessage:
+      '{kind, select, home {Then back to {name}} other {Then back to the start}}',
+  },
   andBackDetail: {
     id: 'builder.andBackDetail',
     defaultMessage: '{name} becomes a stop',
@@ -70,6 +74,7 @@ export function StopShortcuts({draft, ends, onChange}: Props): ReactElement {
                 back.kind === 'home' ? 'home-import-outline' : 'backup-restore'
               }
               title={formatMessage(m.andBack, {
+                kind: back.kind,
                 name: endTitle(intl, pkg, back),
               })}
               detail={formatMessage(m.andBackDetail, {

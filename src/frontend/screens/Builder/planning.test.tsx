@@ -61,7 +61,7 @@ describe('stops', () => {
     await press('Route to La Table du Berger');
     await press('Add a stop');
     await press(/^Then back to Chalet/);
-    await see('Via La Table du Berger (1 h 0 min there)');
+    await see('Via La Table du Berger (1 h there)');
     await press(/^La Table du Berger/);
     await press('30 min', 'radio');
     await press('Close');
@@ -241,17 +241,29 @@ describe('the last lift home', () => {
     await see(stranded);
   });
 
+  test('when it is late from everywhere, the list says so once', async () => {
+    setClock('16:30');
+    const {planning} = await openNearby(/^Hotel/, {at: hamlet});
+    await act(() => planning.skiRoom.add('practice', 'Chalet', plateau));
+    expect(
+      await screen.findAllByText(/^You may not get back to Chalet/),
+    ).toHaveLength(1);
+    expect(screen.getAllByTestId('nearby.row').length).toBeGreaterThan(1);
+    expect(screen.queryByText(/^Leave now/)).toBeNull();
+    await screen.findAllByText(/^Probably too late for Funiculaire/);
+  });
+
   test('shows from early afternoon, and is notified once, across a restart too', async () => {
     const notifier = recordingNotifier();
     await notifier.registerDevice();
     const services = {notifier};
     const {planning} = await openResort({at: hamlet, services});
     await act(() => planning.skiRoom.add('practice', 'Chalet', village));
-    expect(screen.queryByText(/^Leave by/)).toBeNull();
+    expect(screen.queryByText(/^Last lift home/)).toBeNull();
 
     setClock('13:05');
     await act(() => moveTo(hamlet));
-    await see(/^Leave by 15:\d\d for Chalet \(assumed\)$/);
+    await see(/^Last lift home: leave by 15:\d\d \(hours assumed\)$/);
     await openTab('Ski room');
     await see(LEAVE_BY);
     expect(notifier.notified).toEqual([]);
@@ -263,7 +275,7 @@ describe('the last lift home', () => {
     }
     await launchApp(services);
     await act(() => moveTo(hamlet));
-    await see(/^Leave by 15:\d\d for Chalet/);
+    await see(/^Last lift home: leave by 15:/);
     expect(notifier.notified).toMatchObject([
       {title: 'Last lift to Chalet', body: expect.stringMatching(LEAVE_BY)},
     ]);

@@ -17,7 +17,7 @@ const m = defineMessages({
   leave: {
     id: 'map.lastLift',
     defaultMessage:
-      '{isMissed, select, true {Leave now} other {Leave by {time}}} for {home}{isAssumed, select, true { (assumed)} other {}}',
+      'Last lift home: {isMissed, select, true {leave now} other {leave by {time}}}{isAssumed, select, true { (hours assumed)} other {}}',
   },
 });
 
@@ -40,7 +40,6 @@ export function LastLiftChip(): ReactElement | null {
         icon="home-clock"
         maxGrowth={1.3}
         text={intl.formatMessage(m.leave, {
-          home: home.name,
           time: formatClock(intl, leaveBy.at, timezone),
           isMissed: String(isMissed(leaveBy, now)),
           isAssumed: String(leaveBy.isAssumed),

@@ -7,6 +7,7 @@ import type {PoiCategory} from '../../../shared/resort/vocabulary';
 import type {SkierSpot} from '../../../shared/routing/types';
 import type {FullConditions} from '../../runtime/planning/conditions';
 import {useResort} from '../../hooks/useResort';
+import {wayBackNote, type WayBack} from '../../wording/lastLiftWords';
 import {refusalWords} from '../../wording/refusalWords';
 import {space} from '../../lib/theme';
 import {Banner} from '../../sharedComponents/Banner';
@@ -46,6 +47,8 @@ interface Props {
   rows: NearbyRow[];
   category: PoiCategory | null;
   request: FullConditions & {from: SkierSpot};
+  /** The way back from the nearest place, when it is late from every one. */
+  lateFromAll: WayBack | null;
   onChooseStart: () => void;
 }
 
@@ -54,6 +57,7 @@ export function ListNotes({
   rows,
   category,
   request,
+  lateFromAll,
   onChooseStart,
 }: Props): ReactElement {
   const intl = useIntl();
@@ -64,6 +68,9 @@ export function ListNotes({
     () => listNotes(pkg, rows, category),
     [pkg, rows, category],
   );
+  const late =
+    lateFromAll &&
+    wayBackNote(intl, lateFromAll, pkg.resort.timezone, request.departAt);
   const hasLikely = rows.some(({poi}) => poi.likely);
   const notes = [
     category === 'first_aid' && m.emergency,
@@ -74,6 +81,7 @@ export function ListNotes({
   const skierAt = 'accuracyM' in request.from ? 'start' : null;
   return (
     <>
+      {late && <Banner tone="warning" text={late.text} style={styles.note} />}
       {notes.length > 0 && (
         <View style={styles.remarks}>
           <Remark

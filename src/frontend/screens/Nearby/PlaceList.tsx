@@ -20,6 +20,7 @@ import {shadows, space} from '../../lib/theme';
 import {optionsOf, type Draft} from '../../runtime/planning/draft';
 import {PillButton} from '../../sharedComponents/PillButton';
 import {SectionTitle} from '../../sharedComponents/SectionTitle';
+import type {WayBack} from '../../wording/lastLiftWords';
 import {ListNotes} from './ListNotes';
 import {PlaceRow} from './PlaceRow';
 import {useStillness} from './useStillness';
@@ -113,12 +114,21 @@ export function PlaceList({
     conditions.departAt >= goodUntil;
   const isCalledOut = order === 'nearest' && quickest !== rows[0];
 
+  const wayBackOf = ({trip}: NearbyRow): WayBack | null =>
+    trip?.wayHome ? {...trip.wayHome, homeName: usualHome?.name} : null;
+  const reached = all.filter(({trip}) => trip);
+  const lateFromAll =
+    reached.length > 1 &&
+    reached.every(({trip}) => trip?.wayHome?.state === 'late')
+      ? wayBackOf(reached[0]!)
+      : null;
+
   const rowFor = (row: NearbyRow, isQuickest: boolean): ReactElement => (
     <PlaceRow
       row={row}
       tag={isQuickest ? formatMessage(tag) : undefined}
       departAt={request.departAt}
-      homeName={usualHome?.name}
+      wayBack={along || lateFromAll ? null : wayBackOf(row)}
       isStop={along !== null}
       onOpen={onOpen}
       onRoute={onRoute}
@@ -149,6 +159,7 @@ export function PlaceList({
               rows={all}
               category={category}
               request={request}
+              lateFromAll={lateFromAll}
               onChooseStart={onChooseStart}
             />
             {quickest && isCalledOut && (

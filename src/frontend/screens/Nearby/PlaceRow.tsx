@@ -12,7 +12,11 @@ import {
   formatMetres,
   formatMinutes,
 } from '../../wording/format';
-import {leaveByNote, wayBackNote} from '../../wording/lastLiftWords';
+import {
+  leaveByNote,
+  wayBackNote,
+  type WayBack,
+} from '../../wording/lastLiftWords';
 import {placeTitle} from '../../wording/placeWords';
 import {colours, size, space} from '../../lib/theme';
 import {Icon} from '../../sharedComponents/Icon';
@@ -77,7 +81,8 @@ interface Props {
   /** Marks the row as the answer. */
   tag?: string;
   departAt: number;
-  homeName: string | undefined;
+  /** Null where the list says it once for all its rows. */
+  wayBack: WayBack | null;
   /** It is offered as a stop on a route. */
   isStop: boolean;
   onOpen: (poi: Poi) => void;
@@ -88,7 +93,7 @@ export const PlaceRow = memo(function PlaceRow({
   row,
   tag,
   departAt,
-  homeName,
+  wayBack,
   isStop,
   onOpen,
   onRoute,
@@ -106,14 +111,13 @@ export const PlaceRow = memo(function PlaceRow({
     trip?.isReportedClosed && formatMessage(m.reported),
     trip?.hasExposedWalk && formatMessage(m.exposed),
     isStop && trip && !trip.detour && formatMessage(m.noDetour),
-    trip?.leaveBy &&
+    !isStop &&
+      trip?.leaveBy &&
       isMissed(trip.leaveBy, departAt) &&
       leaveByNote(intl, trip.leaveBy, timezone, departAt).text,
   ].filter(text => typeof text === 'string');
   const back =
-    trip?.wayHome && !isStop
-      ? wayBackNote(intl, {...trip.wayHome, homeName}, timezone, trip.arriveAt)
-      : null;
+    wayBack && trip && wayBackNote(intl, wayBack, timezone, trip.arriveAt);
 
   return (
     <View style={[styles.row, isQuickest && styles.quickest]}>
