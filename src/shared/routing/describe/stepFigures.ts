@@ -20,13 +20,22 @@ export function stepFiguresOf(
   >,
 ): StepFigures[] {
   const {steps, legs, pieces} = route;
-  let next = 0;
-  const descents = steps.map((_, i) => {
-    const first = next;
-    const endM = (steps[i + 1]?.startM ?? Infinity) - ROUNDING_M;
-    while (next < legs.length && legs[next]!.startM < endM) next++;
-    return descentOf(legs.slice(first, next));
-  });
+  // A scrap of piste that is folded into a ride or a walk gives its metres to a piste beside it.
+  const descents = steps.map(() => 0);
+  let step = Math.max(
+    0,
+    steps.findIndex(({kind}) => kind === 'slope'),
+  );
+  for (const leg of legs) {
+    for (
+      let i = step;
+      i < steps.length && steps[i]!.startM < leg.startM + ROUNDING_M;
+      i++
+    ) {
+      if (steps[i]!.kind === 'slope') step = i;
+    }
+    descents[step]! += descentOf([leg]);
+  }
   const minutes = apportion(
     route.etaMin,
     steps.map(step => step.seconds / 60),

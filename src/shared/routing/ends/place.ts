@@ -11,6 +11,7 @@ import type {SkierSpot, RouteRefusal, WhichEnd} from '../types';
 import {type Setting, settingOf} from './villages';
 import {
   isEvenGround,
+  isVillageWalk,
   isWalkable,
   MAX_VILLAGE_WALK_M,
   MAX_WALK_M,
@@ -39,7 +40,7 @@ export interface Place {
   isMidPiste: boolean;
 }
 
-interface Surroundings extends Pick<Place, 'point' | 'isOnFoot' | 'setting'> {
+interface Surroundings extends Pick<Place, 'point' | 'isOnFoot'> {
   /** The network's closest points, whatever their height. */
   closest: Projection[];
 }
@@ -62,11 +63,14 @@ export function placeOf(network: Network, spot: SkierSpot): Place {
       pistesNear(network, spot, ON_FOOT_M).length === 0);
 
   const setting = settingOf(network, point);
-  const surroundings = {point, closest, isOnFoot, setting};
+  const surroundings = {point, closest, isOnFoot};
   const found = sensiblePoints(network, surroundings);
   const isMidPiste =
     offNetworkM <= ON_PISTE_M &&
     found.every(({edge}) => network.edges[edge]!.kind !== 'lift');
+  if (setting === 'village' && !isMidPiste) {
+    found.push(...stationsAcrossVillage(network, point));
+  }
 
   // A stray piste or a nursery lift next door must not cut a place off from the ski area.
   const {reachedFrom, leadsTo} = network.mainNetwork;
@@ -129,7 +133,7 @@ function around(
 /** The nearest point within a walk, and those not much further. People will go further for a lift. */
 function sensiblePoints(
   network: Network,
-  {point, closest, isOnFoot, setting}: Surroundings,
+  {point, closest, isOnFoot}: Surroundings,
   accepts: (edge: number) => boolean = () => true,
 ): Projection[] {
   const spot = vertexSpot(point);
@@ -148,23 +152,25 @@ function sensiblePoints(
       : firstFound(WALK_RADII_M, radiusM =>
           around(network, spot, radiusM, filter).filter(isEven),
         );
-  const acrossVillage =
-    isOnFoot && setting === 'village'
-      ? network.stations
-          .within(spot, MAX_VILLAGE_WALK_M, {
-            accepts,
-            fits: (distanceM, heightM) =>
-              distanceM > MAX_WALK_M &&
-              isWalkable(distanceM, heightM - point[2], true),
-          })
-          .filter(to => settingOf(network, to.point) === 'village')
-      : [];
-  if (!nearest) return acrossVillage.filter(isEven);
+  if (!nearest) return [];
   const toPistesM = nearest.distanceM * 1.5 + 25;
   const toStationsM = isOnFoot ? MAX_WALK_M : nearest.distanceM * 3 + 100;
   return [
     ...network.ground.within(spot, Math.min(MAX_WALK_M, toPistesM), filter),
     ...network.stations.within(spot, Math.min(MAX_WALK_M, toStationsM), filter),
-    ...acrossVillage,
   ].filter(isEven);
+}
+
+/** A village's lifts may start far apart, with streets between them. */
+function stationsAcrossVillage(network: Network, point: Vertex): Projection[] {
+  return network.stations
+    .within(vertexSpot(point), MAX_VILLAGE_WALK_M, {
+      fits: (distanceM, heightM) =>
+        isVillageWalk(distanceM, heightM - point[2]),
+    })
+    .filter(
+      to =>
+        settingOf(network, to.point) === 'village' &&
+        isEvenGround(network, point, to.point),
+    );
 }

@@ -51,9 +51,11 @@ export function isWalkable(
 ): boolean {
   return lengthM <= MAX_WALK_M
     ? Math.abs(riseM) <= 15 + lengthM / 10
-    : isInVillage &&
-        lengthM <= MAX_VILLAGE_WALK_M &&
-        Math.abs(riseM) <= 15 + lengthM / 25;
+    : isInVillage && isVillageWalk(lengthM, riseM);
+}
+
+export function isVillageWalk(lengthM: number, riseM: number): boolean {
+  return lengthM <= MAX_VILLAGE_WALK_M && Math.abs(riseM) <= 15 + lengthM / 25;
 }
 
 /** `unavoidableM` is the distance to the network, which is walked whatever the route. */
