@@ -45,7 +45,12 @@ export function slopeName(slope: Slope): string {
 
 function liftName(lift: Lift): string {
   const kind = ENGLISH_TITLE_WORDS.liftKind(liftKind(lift)).toLowerCase();
-  if (lift.name) return `the ${liftTitle(lift)} ${kind}`;
+  if (lift.name) {
+    const title = liftTitle(lift);
+    return title.toLowerCase().includes(kind)
+      ? `the ${title}`
+      : `the ${title} ${kind}`;
+  }
   return lift.ref ? liftTitle(lift) : `the unnamed ${kind}`;
 }
 

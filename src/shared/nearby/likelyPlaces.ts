@@ -8,7 +8,7 @@ import type {PoiCategory} from '../resort/vocabulary';
 
 /** Stations this close share a building, or at least their staff. */
 const SAME_STATION_M = 60;
-const SAME_LEVEL_M = 15;
+const SAME_LEVEL_M = 20;
 /** A mapped place this close is the one that was likely. */
 const SAME_PLACE_M = 40;
 
@@ -77,12 +77,12 @@ function stationsOf(lift: Lift): Station[] {
   const {geometry, midStations} = lift;
   return [
     {lift, at: geometry[0]!, relation: 'foot_of'},
+    {lift, at: geometry.at(-1)!, relation: 'top_of'},
     ...midStations.map((index): Station => ({
       lift,
       at: geometry[index]!,
       relation: 'mid_station_of',
     })),
-    {lift, at: geometry.at(-1)!, relation: 'top_of'},
   ];
 }
 

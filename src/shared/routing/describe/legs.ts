@@ -13,6 +13,8 @@ import type {Leg, LiftLeg} from '../types';
 /** Below these lengths, nobody would mention it. */
 const SCRAP_M = {anything: 25, piste: 50, unnamedPiste: 300};
 const AT_STATION_M = 5;
+/** Maps draw a cable on past its last platform, to the wheel. A station this near the end is the end. */
+const OVERRUN_M = 100;
 
 export function legsOf(network: Network, stretches: Stretch[]): Leg[] {
   let startM = 0;
@@ -148,15 +150,22 @@ function exitOf(
 ): Pick<LiftLeg, 'getOffAt' | 'stationsPassed'> {
   const isAt = (a: Vertex, b: Vertex) => gapM(scale, a, b) < AT_STATION_M;
   const [entry, exit] = [ride[0]!, ride.at(-1)!];
-  const stations = lift.midStations.map(index => lift.geometry[index]!);
+  const [foot, top] = [lift.geometry[0]!, lift.geometry.at(-1)!];
+  const isEnd = (station: Vertex, end: Vertex, otherEnd: Vertex) =>
+    gapM(scale, station, end) <
+    Math.min(OVERRUN_M, gapM(scale, station, otherEnd) / 4);
+  const stations = lift.midStations
+    .map(index => lift.geometry[index]!)
+    .filter(
+      station => !isEnd(station, top, foot) && !isEnd(station, foot, top),
+    );
   const stationsPassed = stations.filter(
     station =>
       !isAt(station, entry) &&
       !isAt(station, exit) &&
       ride.some(vertex => isAt(vertex, station)),
   ).length;
-  if (isAt(exit, lift.geometry.at(-1)!))
-    return {getOffAt: 'top', stationsPassed};
-  const getOffAt = isAt(exit, lift.geometry[0]!) ? 'bottom' : 'mid_station';
+  if (isEnd(exit, top, foot)) return {getOffAt: 'top', stationsPassed};
+  const getOffAt = isEnd(exit, foot, top) ? 'bottom' : 'mid_station';
   return {getOffAt, stationsPassed};
 }

@@ -44,11 +44,12 @@ function withTraits(tally: Tally, traits: number): Tally {
 export function tallyOf(rules: Rules, stretches: readonly Stretch[]): Tally {
   let tally = NOTHING;
   let elapsedMs = 0;
-  for (const {edge, geometry, ms, isExposed} of stretches) {
+  for (const {edge, geometry, ms, walk} of stretches) {
     if (edge >= 0) {
       const isWhole = geometry === rules.network.edges[edge]!.geometry;
       tally = withEdge(rules, tally, edge, isWhole ? elapsedMs : null);
-    } else if (isExposed) tally = withTraits(tally, tally.traits | EXPOSED);
+    } else if (walk?.isExposed)
+      tally = withTraits(tally, tally.traits | EXPOSED);
     elapsedMs += ms;
   }
   return tally;

@@ -46,7 +46,7 @@ export function warningsFor(
     ...byPiste('allowed_piste', onNetwork, stretch =>
       allowedPiste(rules, stretch),
     ),
-    ...byPiste('stand_in_walk', onNetwork, stretch => stretch.standsInFor),
+    ...byPiste('stand_in_walk', stretches, stretch => stretch.standsInFor),
     ...doubtfulPistes(legs),
   ];
 }
@@ -62,7 +62,7 @@ export function subjectOf(warning: RouteWarning): string {
 
 function exposedWalks(stretches: Stretch[]): RouteWarning[] {
   return stretches
-    .filter(({isExposed}) => isExposed)
+    .filter(({walk}) => walk?.isExposed)
     .map(({lengthM, geometry}) => ({
       type: 'exposed_walk',
       lengthM,

@@ -12,14 +12,15 @@ export interface Stretch {
   geometry: Line;
   lengthM: number;
   ms: number;
-  /** A long walk off the pistes, high on the mountain. */
-  isExposed?: boolean;
-  /** For a link, the barred piste that it takes the skier past. */
+  /** For a walk off the network. */
+  walk?: Walk;
+  /** For a walk, the barred piste that it takes the skier past. */
   standsInFor?: Slope;
 }
 
-export function walkStretch({from, to, lengthM, ms, isExposed}: Walk): Stretch {
-  return {edge: -1, geometry: [from, to], lengthM, ms, isExposed};
+export function walkStretch(walk: Walk): Stretch {
+  const {from, to, lengthM, ms} = walk;
+  return {edge: -1, geometry: [from, to], lengthM, ms, walk};
 }
 
 export function edgeStretch({network, costs}: Rules, edge: number): Stretch {

@@ -6,6 +6,7 @@ import {ON_PISTE_M} from '../network/groundHeight';
 import {courseAt, courseDeg, gapM, pointAt, turnDeg} from '../../geo/lines';
 import {type Network, pistesNear, poiAt} from '../network/network';
 import {walkMs} from '../network/pace';
+import {CLOSED} from '../network/traits';
 import {allows, type Rules} from '../search/rules';
 
 export const MAX_WALK_M = 1000;
@@ -22,6 +23,7 @@ export const STEPS_M = 30;
 /** The reach of a building's forecourt, within which a level walk is nobody's piste. */
 const FORECOURT_M = 80;
 const LEVEL_DROP_M = 3;
+const LEVEL_GRADIENT = 0.05;
 const DESCENT_M = 8;
 const ALONGSIDE_M = 20;
 const ALONGSIDE_DEG = 40;
@@ -42,6 +44,8 @@ export interface Walk {
   isExposed: boolean;
   /** At its ends and at points along it, the piste edges whose work it does. Found when first asked for. */
   pistes: number[][] | undefined;
+  /** The same walk the other way, and the piste that it would start on. Found when first asked for. */
+  back?: {walk: Walk; ground: number[]};
 }
 
 export function isWalkable(
@@ -85,15 +89,43 @@ export function isEvenGround(network: Network, a: Vertex, b: Vertex): boolean {
   );
 }
 
-/** Whether a walk would stand in for a piste that is closed or too hard. */
-export function replacesPiste(rules: Rules, walk: Walk): boolean {
+/** The edges of the first barred piste whose work a walk does, if there is one. */
+export function barredPisteUnder(
+  rules: Rules,
+  walk: Walk,
+): number[] | undefined {
   const pistes = (walk.pistes ??= [
     ...pistesAtEnds(rules.network, walk),
     ...pistesAlong(rules.network, walk),
   ]);
+  return pistes.length > 0
+    ? pistes.find(group => isBarred(rules, group))
+    : undefined;
+}
+
+function isBarred(rules: Rules, group: number[]): boolean {
+  return group.length > 0 && !group.some(edge => allows(rules, edge));
+}
+
+/**
+ * Whether a walk would stand in for a piste that is closed or too hard. A level
+ * walk that is allowed one way is allowed back, unless it would end on such a
+ * piste or follow a closed one.
+ */
+export function replacesPiste(rules: Rules, walk: Walk): boolean {
+  if (!barredPisteUnder(rules, walk)) return false;
+  const {from, to, lengthM} = walk;
+  if (Math.abs(from[2] - to[2]) > LEVEL_DROP_M + lengthM * LEVEL_GRADIENT)
+    return true;
+  walk.back ??= {
+    walk: {...walk, from: to, to: from, pistes: undefined},
+    ground: groundAt(rules.network, to),
+  };
+  const closures = {...rules, barred: CLOSED};
   return (
-    pistes.length > 0 &&
-    pistes.some(group => !group.some(edge => allows(rules, edge)))
+    isBarred(rules, walk.back.ground) ||
+    barredPisteUnder(rules, walk.back.walk) !== undefined ||
+    barredPisteUnder(closures, walk) !== undefined
   );
 }
 

@@ -124,6 +124,7 @@ function isRiding(
     isAloft ||
     (ride.distanceM <= EXACTLY_ON_CABLE_M &&
       pistes.length === 0 &&
+      stations.within(position, PLATFORM_M).length === 0 &&
       !poiAt(network, position))
   );
 }
