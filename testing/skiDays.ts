@@ -40,7 +40,7 @@ export function recordedDays(resortId: string): Fix[][] {
 }
 
 /** The fix nearest to a station, for each time that the skier came by it. */
-function visits(day: Fix[], station: LatLng): number[] {
+export function visits(day: Fix[], station: LatLng): number[] {
   const ruler = rulerAt(station.lat);
   const away = day.map(({lat, lng}) =>
     ruler.distance([lng, lat], [station.lng, station.lat]),

@@ -15,10 +15,10 @@ export const LIFT_WAIT_MS = 3 * MINUTE_MS;
 
 /** Nine times in ten, a real trip takes less than this many times its estimate. Nobody keeps to an expert's pace all day. */
 export const SLOWNESS: Record<Level, number> = {
-  beginner: 1.35,
-  intermediate: 1.35,
-  advanced: 1.45,
-  expert: 1.5,
+  beginner: 1.3,
+  intermediate: 1.4,
+  advanced: 1.55,
+  expert: 1.7,
 };
 
 /** People come to ski, so the search counts this on top of a ride down that takes `ms`. */

@@ -14,7 +14,7 @@ import type {LeaveBy} from '../types';
 import type {Rules} from './rules';
 
 /** For the queue, and a lift that shuts its gate early. */
-const MARGIN_MS = 5 * MINUTE_MS;
+const MARGIN_MS = 10 * MINUTE_MS;
 
 function isClosingKnown({opensAt, closesAt}: Lift, hours: DayHours): boolean {
   const hasOnlyOpening =
