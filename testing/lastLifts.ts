@@ -1,5 +1,5 @@
 import {scaleAt} from '../src/shared/geo/lines';
-import {distanceM, vertexSpot} from '../src/shared/geo/measure';
+import {vertexSpot} from '../src/shared/geo/measure';
 import {nearestOnLine} from '../src/shared/geo/nearest';
 import type {Fix} from '../src/shared/geo/types';
 import type {GraphEdge, ResortPackage} from '../src/shared/resort/model';
@@ -11,8 +11,7 @@ import {recordedDays, visits} from './skiDays';
 
 const UNDER_CABLE_M = 60;
 const SLOWEST_LIFT_MPS = 1;
-/** Someone who stays this long in one place has stopped for lunch, and is not on their way home. */
-const BREAK = {ms: 10 * MINUTE_MS, withinM: 50};
+const LONGEST_QUEUE_MS = 10 * MINUTE_MS;
 
 interface Ride {
   edge: GraphEdge;
@@ -35,7 +34,7 @@ function ridesIn(pkg: ResortPackage, day: Fix[]): Ride[] {
         if (boarded === undefined) return [];
         const isRide =
           day[left]!.at - day[boarded]!.at <
-            (lengthM / SLOWEST_LIFT_MPS) * 1000 + BREAK.ms &&
+            (lengthM / SLOWEST_LIFT_MPS) * 1000 + LONGEST_QUEUE_MS &&
           day
             .slice(boarded, left)
             .every(({lng, lat}) =>
@@ -50,14 +49,6 @@ function ridesIn(pkg: ResortPackage, day: Fix[]): Ride[] {
     if (ride.boarded >= (rides.at(-1)?.left ?? 0) - 10) rides.push(ride);
   }
   return rides;
-}
-
-function hasBreak(fixes: Fix[]): boolean {
-  let since = fixes[0]!;
-  return fixes.some(fix => {
-    if (distanceM(since, fix) > BREAK.withinM) since = fix;
-    return fix.at - since.at > BREAK.ms;
-  });
 }
 
 /**
@@ -92,12 +83,8 @@ export function sparesAtThirdLift(pkg: ResortPackage, level: Level) {
       );
       if (taken?.join() !== lifts.map(({edge}) => edge.refId).join()) return [];
       const {at, closesAt} = route!.leaveBy!;
-      const fixes = day.slice(rides[i]!.left, third.boarded + 1);
-      const tookMs = fixes.at(-1)!.at - fixes[0]!.at;
-      return {
-        spareMin: (closesAt - at - tookMs) / MINUTE_MS,
-        hasBreak: hasBreak(fixes),
-      };
+      const tookMs = day[third.boarded]!.at - day[rides[i]!.left]!.at;
+      return (closesAt - at - tookMs) / MINUTE_MS;
     });
   });
 }

@@ -17,7 +17,8 @@ const ask = (command, ...more) =>
   );
 const json = async (...args) =>
   JSON.parse((await ask(...args, '--json')).stdout);
-const ascending = values => [...values].sort((a, b) => a - b);
+const ascending = values =>
+  [...values].sort((a, b) => (a ?? Infinity) - (b ?? Infinity));
 
 test('lists one category by distance, or by time', async () => {
   const nearest = await json('nearby', '--category', 'toilet');
@@ -25,8 +26,13 @@ test('lists one category by distance, or by time', async () => {
     new Set(['toilet']),
   );
   expect(Object.keys(nearest[0]).join()).toBe(
-    'id,name,category,distanceM,etaMin',
+    'id,name,category,distanceM,etaMin,isLikely,isOpen,phone',
   );
+  expect(new Set(nearest.map(row => row.isLikely))).toEqual(
+    new Set([true, false]),
+  );
+  for (const {name, isLikely} of nearest)
+    expect(name.startsWith('Likely')).toBe(isLikely);
   const distances = nearest.map(row => row.distanceM);
   expect(distances).toEqual(ascending(distances));
 

@@ -34,7 +34,7 @@ test('prints JSON whose legs add up', async () => {
     '--json',
   );
   const {distanceM, etaMin, legs, junctions, ...rest} = JSON.parse(stdout);
-  expect(rest).toEqual({});
+  expect(rest).toEqual({descentM: expect.any(Number), leaveBy: '15:49'});
   expect(junctions).toEqual([
     {
       atM: expect.any(Number),
@@ -53,6 +53,7 @@ test('prints JSON whose legs add up', async () => {
     name: '1 Chamois',
     difficulty: 'blue',
     lengthM: expect.any(Number),
+    dropM: expect.any(Number),
     seconds: expect.closeTo(piste.lengthM / 4, 0),
   });
 });
@@ -67,7 +68,7 @@ test.each([
   [
     at('timedLiftTop'),
     ['--at', '17:00'],
-    /runs only from 09:00 until 16:15.*--planning-only/,
+    /runs only 09:00–16:15.*--planning-only/,
   ],
   [
     at('timedLiftTop'),
@@ -96,7 +97,7 @@ test('planning only gives the route, with a warning apart from it', async () => 
     '--planning-only',
   );
   expect(exitCode).toBe(0);
-  expect(stderr).toMatch(/warning: .* runs only from 09:00/);
+  expect(stderr).toMatch(/warning: .* runs only 09:00/);
 });
 
 test('at night, a lift with unknown hours brings a warning with the time', async () => {
@@ -113,4 +114,65 @@ test('a time that is none is a usage error', async () => {
   );
   expect(exitCode).toBe(2);
   expect(stderr).toContain('such as 09:30');
+});
+
+test('stops are listed, and the steps add up to the summary', async () => {
+  const {stdout} = await route(
+    at('village'),
+    at('village'),
+    '--via',
+    at('fork'),
+    '--via',
+    at('plateau'),
+  );
+  expect(stdout).toMatch(
+    /^Leave by \d\d:\d\d for the .+, closing at 16:00 \(assumed\)\.$/m,
+  );
+  expect(stdout).toMatch(/^Stop 1[^]*^Stop 2/m);
+  const minutes = [...stdout.matchAll(/ (\d+) min$/gm)].map(([, n]) =>
+    Number(n),
+  );
+  expect(minutes.reduce((a, b) => a + b)).toBe(parseInt(stdout));
+});
+
+test('a sixth stop, and a lift that does not exist, are usage errors', async () => {
+  const six = Array(6)
+    .fill(['--via', at('fork')])
+    .flat();
+  for (const more of [six, ['--avoid', 'Nowhere']]) {
+    const {exitCode, stderr} = await route(at('village'), at('fork'), ...more);
+    expect(exitCode).toBe(2);
+    expect(stderr).toMatch(/at most 5 stops|No lift or piste .* "Nowhere"/);
+  }
+});
+
+test('a piste is avoided or allowed by its name', async () => {
+  const trip = [at('village'), at('fork'), '--level', 'beginner'] as const;
+  expect((await route(...trip)).stdout).toContain('Forêt');
+  expect((await route(...trip, '--avoid', 'foret')).stdout).not.toContain(
+    'Forêt',
+  );
+
+  const hut = [at('village'), at('blackOnlyHut')] as const;
+  expect((await route(...hut)).stderr).toMatch(
+    /--allow for 9 Vallon Perdu \(black\) alone/,
+  );
+  const {exitCode, stderr} = await route(...hut, '--allow', 'Vallon Perdu');
+  expect(exitCode).toBe(0);
+  expect(stderr).toMatch(/on 9 Vallon Perdu \(black\), above your maximum/);
+});
+
+test('with a home up the mountain, a late descent warns of being stranded', async () => {
+  const down = [
+    at('belvedere'),
+    at('village'),
+    '--home',
+    at('belvedere'),
+  ] as const;
+  expect((await route(...down)).stderr).toMatch(
+    /To get home, leave there by 15:\d\d/,
+  );
+  expect((await route(...down, '--at', '15:50')).stderr).toMatch(
+    /stranded there: too late to get home/,
+  );
 });

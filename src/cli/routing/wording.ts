@@ -71,7 +71,7 @@ export function describeStep(step: Leg): string {
     case 'slope':
       return `Ski ${slopeName(step.slope)}`;
     case 'lift':
-      return `${step.isUnderWay ? 'Stay on' : 'Take'} ${liftName(step.lift)}${EXIT_WORDS[step.getOffAt]}`;
+      return `${step.isUnderWay ? 'Stay on' : 'Take'} ${liftName(step.lift)}${step.getOffAt === 'mid_station' && step.dropM > 0 ? ' down' : ''}${EXIT_WORDS[step.getOffAt]}`;
     case 'walk':
       if (step.standsInFor) return `Walk past ${slopeName(step.standsInFor)}`;
       return step.isOffNetwork ? 'Walk (there may be no path)' : 'Walk';

@@ -3,7 +3,7 @@ import {lift, sketch, walk, type Point} from '../../../testing/network/sketch';
 describe('the operator’s checked walks', () => {
   const [west, east]: Point[] = [
     [0, 0, 1000],
-    [250, 0, 1005],
+    [250, 0, 1012],
   ];
   const summit: Point = [0, 2000, 1600];
   const village = (...walks) =>
@@ -19,7 +19,7 @@ describe('the operator’s checked walks', () => {
     const net = village(
       walk('street', [
         [10, -10, 1000],
-        [245, -20, 1005],
+        [245, -20, 1012],
       ]),
     );
     expect(net.leads(west, east, onFoot)).toBe(true);

@@ -89,11 +89,11 @@ describe('long links', () => {
   });
 
   it('adds none between parts that are already joined', () => {
-    expect(valleys([280, 0, 1005], summit).links).toEqual([]);
+    expect(valleys([280, 0, 1012], summit).links).toEqual([]);
   });
 
   it('takes the shorter of two gaps', () => {
-    const net = valleys([280, 0, 1005], [200, 2000, 1600]);
+    const net = valleys([280, 0, 1012], [200, 2000, 1600]);
     expect(net.links.map(link => Math.round(link.lengthM))).toEqual([200, 200]);
   });
 

@@ -19,6 +19,9 @@ describe('transfers between lifts', () => {
       run('home', 'blue', [summit, [-900, -15, 1150], [-5, -15, 1001]]),
     );
     expect(net.leads(west, east, onFoot)).toBe(true);
+    const from = (at: Point) =>
+      net.links.filter(({geometry}) => geometry[0]![2] === at[2]);
+    expect(Math.max(...from(west).map(link => link.lengthM))).toBeLessThan(151);
   });
 
   it('links two level stations both ways, though lifts join them already', () => {

@@ -1,13 +1,20 @@
+import {sparesAtThirdLift} from '../../../testing/lastLifts';
+import {answersAtLiftTops} from '../../../testing/liftTops';
 import {hasRealData} from '../../../testing/realData';
-import {realPackage} from '../../../testing/realPackages';
+import {
+  REAL_RESORT_IDS,
+  realDataFolder,
+  realPackage,
+} from '../../../testing/realPackages';
 import {seeded, spotsIn} from '../../../testing/sampleSpots';
 import {winterDayAt} from '../../../testing/sketchResort';
+import {recordedResortIds} from '../../../testing/skiDays';
 import {vertexSpot} from '../geo/measure';
 import {LEVELS} from '../resort/vocabulary';
 import {networkOf, pistesNear} from '../routing/network/network';
-import {planRoute} from '../routing/planRoute';
+import {findRoute, planRoute} from '../routing/planRoute';
 import {listNearby} from './listNearby';
-import {returnRefusal} from './returnTrip';
+import {wayHomeAfter} from './wayHome';
 
 const departAt = winterDayAt('10:00');
 const shareWithTrip = rows =>
@@ -34,6 +41,7 @@ describe
               return (
                 trip?.seconds !== built.route?.seconds ||
                 trip?.liftCount !== built.route?.liftCount ||
+                trip?.leaveBy?.at !== built.route?.leaveBy?.at ||
                 trip?.hardest !== built.route?.hardest ||
                 refusal?.reason !== built.refusal?.reason ||
                 refusal?.etaMin !== built.refusal?.etaMin
@@ -49,11 +57,11 @@ describe
       for (const home of seeded(spotsIn(pkg, 80), 5)) {
         const request = {from: home, home, level: 'beginner', departAt};
         const differing = listNearby(pkg, request).filter(({poi, trip}) => {
-          if (!trip) return false;
+          if (trip?.wayHome?.to !== 'home') return false;
           const {route} = planRoute(pkg, {...request, from: poi, to: home});
           const isAtLevel =
             !!route && route.warnings[0]?.type !== 'starts_too_hard';
-          return trip.hasWayBack !== isAtLevel;
+          return (trip.wayHome.state !== 'none') !== isAtLevel;
         });
         expect(differing.map(({poi}) => poi.id)).toEqual([]);
       }
@@ -63,13 +71,53 @@ describe
       for (const from of seeded(spotsIn(pkg, 20), 6)) {
         const request = {from, level: 'beginner', departAt};
         const differing = listNearby(pkg, request).filter(({poi, trip}) => {
-          if (!trip) return false;
+          if (!trip?.wayHome) return false;
           const outing = {...request, to: poi};
           const {route} = planRoute(pkg, outing);
-          return trip.hasWayBack !== !returnRefusal(pkg, outing, route, null);
+          const way = wayHomeAfter(pkg, outing, route, null);
+          return (
+            way.state !== trip.wayHome.state ||
+            way.leaveBy?.at !== trip.wayHome.leaveBy?.at ||
+            (way.state === 'none') !== !!way.refusal
+          );
         });
         expect(differing.map(({poi}) => poi.id)).toEqual([]);
       }
+    });
+
+    test('a likely place’s row, and what it adds to a route, agree with the builder', () => {
+      const spots = seeded(spotsIn(pkg, 20), 12);
+      const differences = [0, 3, 6, 9].flatMap(i => {
+        const [from, stop, to] = spots.slice(i);
+        const request = {
+          from,
+          to,
+          via: [stop],
+          level: 'intermediate',
+          departAt,
+        };
+        const usual = findRoute(pkg, request);
+        if (!usual) return [];
+        return listNearby(pkg, {
+          ...request,
+          category: 'first_aid',
+          along: request,
+        })
+          .filter(({trip}, index) => trip?.detour && index % 4 === 0)
+          .flatMap(({poi, trip}) => {
+            const via = request.via.toSpliced(trip.detour.stopIndex, 0, poi);
+            const addedMin = Math.max(
+              0,
+              findRoute(pkg, {...request, via}).etaMin - usual.etaMin,
+            );
+            const direct = findRoute(pkg, {...request, via: [], to: poi});
+            return [
+              addedMin - trip.detour.addedMin,
+              direct.seconds - trip.seconds,
+            ];
+          });
+      });
+      expect(new Set(differences)).toEqual(new Set([0]));
     });
 
     test('an expert reaches nearly every place by the main network’s pistes', () => {
@@ -90,3 +138,25 @@ describe
     });
   },
 );
+
+describe.skipIf(!hasRealData)('over all the real areas', () => {
+  beforeAll(() => void realDataFolder());
+
+  test('nearly every lift top has toilets and help within a quarter of an hour', () => {
+    const tops = REAL_RESORT_IDS.flatMap(id =>
+      answersAtLiftTops(realPackage(id)),
+    );
+    expect(
+      tops.filter(({both}) => both).length / tops.length,
+    ).toBeGreaterThanOrEqual(0.92);
+  });
+
+  test('leaving at “leave by” makes the third lift of a recorded stretch, and not by much', () => {
+    const spares = recordedResortIds()
+      .flatMap(id => sparesAtThirdLift(realPackage(id), 'intermediate'))
+      .sort((a, b) => a - b);
+    expect(spares.length).toBeGreaterThan(100);
+    expect(spares[Math.floor(spares.length / 10)]).toBeGreaterThanOrEqual(0);
+    expect(spares[spares.length >> 1]).toBeLessThanOrEqual(30);
+  });
+});

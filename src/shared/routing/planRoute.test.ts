@@ -222,7 +222,10 @@ describe('lift hours', () => {
   });
 
   test('are never invented, but a lift reached after 16:00 is warned of', () => {
-    expect(leaving(hill({Easy}), '15:54').route.warnings).toEqual([]);
+    expect(leaving(hill({Easy}), '15:42').route.warnings).toEqual([]);
+    expect(leaving(hill({Easy}), '15:54').route.warnings).toMatchObject([
+      {type: 'tight_lift'},
+    ]);
     expect(leaving(hill({Easy}), '15:55').route.warnings).toMatchObject([
       {type: 'late_lift', reachedAt: winterDayAt('16:00') + 12_500},
     ]);

@@ -77,9 +77,69 @@ describe('a first or last walk', () => {
     ]);
   });
 
-  test('is at most 1 km', () => {
-    expect(plan(hill, TOP, spotAt(-990, 0)).route).toBeDefined();
-    expect(plan(hill, TOP, spotAt(-1200, 0)).refusal).toEqual({
+  test('within a village is at most 2 km, on the level, and allowed back', () => {
+    const [hotel, church] = [spotAt(-1900, 0), spotAt(-300, 0)];
+    for (const [a, b] of [
+      [hotel, church],
+      [church, hotel],
+    ]) {
+      expect(plan(hill, a, b).route).toMatchObject({
+        legs: [{kind: 'walk'}],
+        warnings: [],
+      });
+    }
+    expect(plan(hill, hotel, TOP).route).toBeDefined();
+    expect(plan(hill, spotAt(-2100, 0), TOP).refusal.reason).toBe('too_far');
+    expect(plan(hill, spotAt(-1500, -500), TOP).refusal.reason).toBe('too_far');
+  });
+
+  test('joins a village’s two lifts, so that nobody tours the mountain to cross it', () => {
+    const pkg = sketchResort({
+      points: {...points, east: [1800, 0, 1000]},
+      pistes: sketch.pistes,
+      lifts: {...sketch.lifts, Other: {via: 'east top'}},
+    });
+    expect(waysOf(plan(pkg, TOP, spotAt(1800, 0)).route.legs)).toEqual([
+      'Easy',
+      'walk',
+    ]);
+  });
+
+  test('of over 300 m, high on the mountain, is a warning', () => {
+    expect(plan(hill, FOOT, spotAt(-290, 2000)).route.warnings).toEqual([]);
+    expect(plan(hill, FOOT, spotAt(-700, 2000)).route.warnings).toEqual([
+      {
+        type: 'exposed_walk',
+        lengthM: expect.closeTo(700),
+        altitudeM: expect.closeTo(1400),
+      },
+    ]);
+  });
+
+  test('on the level beside a harder piste is allowed both ways, but not beside a closed one', () => {
+    const pkg = sketchResort({
+      points: {
+        a: [0, 0, 1004],
+        b: [140, 0, 1000],
+        topA: [0, 2000, 1400],
+        topB: [900, 2000, 1400],
+      },
+      pistes: {Road: {via: 'a b', difficulty: 'black'}},
+      lifts: {A: {via: 'a topA'}, B: {via: 'b topB'}},
+    });
+    const [a, b] = [spotAt(0, 0), spotAt(140, 0)];
+    expect(waysOf(plan(pkg, b, a).route.legs)).toEqual(['walk']);
+    expect(plan(pkg, a, b).route.warnings).toMatchObject([
+      {type: 'stand_in_walk', slope: {id: 'Road'}},
+    ]);
+    expect(
+      plan(pkg, a, b, {statusById: {Road: 'closed'}}).route,
+    ).toBeUndefined();
+  });
+
+  test('is otherwise at most 1 km', () => {
+    expect(plan(hill, FOOT, spotAt(-990, 2000)).route).toBeDefined();
+    expect(plan(hill, FOOT, spotAt(-1200, 2000)).refusal).toEqual({
       reason: 'too_far',
       end: 'destination',
       distanceM: expect.closeTo(1200),
