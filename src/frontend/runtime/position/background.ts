@@ -32,19 +32,22 @@ export function createBackgroundFixes(
   const wanted = new Set<Want>();
   const launches: Promise<unknown>[] = [];
   const works: (() => Promise<unknown>)[] = [];
+  let started: Notice | null = null;
   let matching = Promise.resolve();
 
   async function match(): Promise<void> {
     const [first] = wanted;
     if (!first) {
+      started = null;
       store.setState({task: 'off'});
       return backgroundLocation.stop();
     }
     // After a restart in the background the system runs the task already, and Android refuses to start it.
-    if (!lifecycle.isForeground()) return;
+    if (first.notice === started || !lifecycle.isForeground()) return;
     const {permission} = await location.access();
     if (permission !== 'precise' && permission !== 'approximate') return;
     await backgroundLocation.start(first.notice());
+    started = first.notice;
     store.setState({task: 'on'});
   }
 
@@ -64,7 +67,11 @@ export function createBackgroundFixes(
   });
 
   // Starting again mends a task whose service the system ended, or that had no permission before.
-  const mend = (): void => void (wanted.size > 0 && settle());
+  function mend(): void {
+    if (wanted.size === 0) return;
+    matching = matching.then(() => void (started = null));
+    void settle();
+  }
   lifecycle.onForegroundChange(isShown => isShown && mend());
   position.store.subscribe(({permission, servicesOn}, before) => {
     if (permission !== before.permission || servicesOn !== before.servicesOn)

@@ -51,6 +51,7 @@ export function createOwnAlerts({
   const {edit, refresh} = account.mirror<State>({
     store,
     empty: NONE,
+    subject: 'sos',
     async fetch() {
       // Read before asking: a write that lands meanwhile may be missing from the answer.
       const [unsent, ending] = [unsentIds(), endingIds()];
