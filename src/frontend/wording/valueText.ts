@@ -26,7 +26,7 @@ const m = defineMessages({
   yes: {id: 'dataValue.yes', defaultMessage: 'Yes'},
   no: {id: 'dataValue.no', defaultMessage: 'No'},
   empty: {id: 'dataValue.empty', defaultMessage: 'Not set'},
-  person: {id: 'dataValue.person', defaultMessage: '{displayName}{isYou, select, true { (you)} other {}}'},
+  you: {id: 'dataValue.you', defaultMessage: '{displayName} (you)'},
   secret: {id: 'dataValue.secret', defaultMessage: 'Secret, not shown'},
   others: {id: 'dataValue.others', defaultMessage: '{count, number} (not shown here)'},
 });
@@ -104,8 +104,7 @@ function nameOf(
   code: string,
 ): string {
   const person = people.find(({id}) => id === code);
-  // The account's own record gives its number.
-  if (person && name !== 'id') return intl.formatMessage(m.person, person);
+  if (person && !person.isYou) return person.displayName;
   const word = WORDS[name]?.[code];
   if (word) return intl.formatMessage(word);
   if (name === 'chosen') return LANGUAGE_NAMES[code as LanguageCode];
@@ -154,6 +153,8 @@ export function valueText(
   const {kind} = field;
   if (field === DEVICE_INVENTORY.outbox?.fields.name)
     return intl.formatMessage(writeNames[value as WriteName]);
+  const you = wording.people.find(({id, isYou}) => isYou && id === value);
+  if (kind === 'person' && you) return intl.formatMessage(m.you, you);
   if (kind === 'secret') return intl.formatMessage(m.secret);
   if (kind === 'others' && value !== 0)
     return intl.formatMessage(m.others, {count: Number(value)});

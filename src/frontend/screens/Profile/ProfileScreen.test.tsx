@@ -99,7 +99,7 @@ test('a code that was skipped is not lost unwarned, and the password and the cod
     (await screen.findByText(/^(\w{4}-){4}\w{4}$/)).props.children;
 
   await press('Change password');
-  await type('Password', ana.password);
+  await type('Current password', ana.password);
   await type('New password', 'spring corn snow');
   await press('Change password');
   const first = await shownCode();

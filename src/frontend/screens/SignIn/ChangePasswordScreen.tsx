@@ -46,7 +46,7 @@ export function ChangePasswordScreen({
       <PasswordField
         control={form.control}
         name="password"
-        purpose="enter"
+        purpose="prove"
         onSubmitEditing={() => form.setFocus('newPassword')}
       />
       <PasswordField

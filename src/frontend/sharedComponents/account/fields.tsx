@@ -14,6 +14,10 @@ export const fieldWords = defineMessages({
     id: 'accountFields.newPassword',
     defaultMessage: 'New password',
   },
+  currentPassword: {
+    id: 'accountFields.currentPassword',
+    defaultMessage: 'Current password',
+  },
   passwordHint: {
     id: 'accountFields.passwordHint',
     defaultMessage: 'At least {min} characters.',
@@ -54,23 +58,28 @@ export function UsernameField<Values extends FieldValues, Output>(
   );
 }
 
+const PASSWORD_LABELS = {
+  enter: fieldWords.password,
+  prove: fieldWords.currentPassword,
+  choose: fieldWords.password,
+  replace: fieldWords.newPassword,
+};
+
 export function PasswordField<Values extends FieldValues, Output>({
   purpose,
   ...props
 }: Props<Values, Output> & {
-  purpose: 'enter' | 'choose' | 'replace';
+  purpose: keyof typeof PASSWORD_LABELS;
 }): ReactElement {
   const {formatMessage} = useIntl();
   const [isShown, setIsShown] = useState(false);
-  const isNew = purpose !== 'enter';
+  const isNew = purpose === 'choose' || purpose === 'replace';
   const rule = isNew ? inputRules.newPassword : inputRules.password;
   return (
     <View>
       <FormField
         {...props}
-        label={formatMessage(
-          purpose === 'replace' ? fieldWords.newPassword : fieldWords.password,
-        )}
+        label={formatMessage(PASSWORD_LABELS[purpose])}
         rule={formatMessage(rule, LENGTHS.password)}
         hint={
           isNew
