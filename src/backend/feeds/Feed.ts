@@ -14,9 +14,16 @@ export interface News<Item> {
   item: Item | undefined;
 }
 
+/** Whose items a change that names none took away. It is announced, and never stored. */
+export interface ErasureHint {
+  revision: number;
+  ownerId: string;
+}
+
 export interface Topic<Item> {
   name: TopicName;
   idOf(item: Item): string;
+  ownerOf?(item: Item): string;
   /** Those of these items that exist, or without ids all that have not expired. */
   load(db: Database, resortId: string, ids?: string[]): Promise<Item[]>;
   hasExpired?(item: Item): boolean;
@@ -38,6 +45,7 @@ export class Feed<Item> {
   private log: Change[] = [];
   private unsent: Change[] = [];
   private sentUpTo = 0;
+  private hints: ErasureHint[] = [];
 
   /** The first changes of a feed that `isNew` are news. Any other's are history. */
   constructor(
@@ -60,6 +68,11 @@ export class Feed<Item> {
     );
     this.sendUnsent().catch(this.onFault);
   });
+
+  /** Spares the next refresh a comparison of every item. */
+  expectErasure(hint: ErasureHint): void {
+    if (this.isLoaded && hint.revision > this.revision) this.hints.push(hint);
+  }
 
   all(): Item[] {
     return (this.sorted ??= [...this.items.values()].sort(this.topic.order));
@@ -127,15 +140,36 @@ export class Feed<Item> {
     this.isLoaded = true;
   }
 
+  /** The items that these changes erased, or null if one of them names no item and has no hint. */
+  private erasedBy(changes: Change[]): (Change & {itemId: string})[] | null {
+    const hints = changes
+      .filter(({itemId}) => itemId === null)
+      .map(change =>
+        this.hints.find(({revision}) => revision === change.revision),
+      );
+    if (!hints.every(hint => hint !== undefined)) return null;
+    return hints.flatMap(({revision, ownerId}) =>
+      [...this.items.values()]
+        .filter(item => this.topic.ownerOf?.(item) === ownerId)
+        .map(item => ({revision, itemId: this.topic.idOf(item)})),
+    );
+  }
+
   private async follow(tx: Database): Promise<void> {
     const read = await this.readLog(tx, this.revision);
     // The log lacks this server's revision after a restore, or an hour without the database.
     const isUnbroken = !this.revision || read[0]?.revision === this.revision;
     const changes = read.filter(({revision}) => revision > this.revision);
     const ids = changes.flatMap(({itemId}) => itemId ?? []);
-    if (isUnbroken && ids.length === changes.length) {
-      this.replace(ids, await this.topic.load(tx, this.resortId, ids));
-      return this.append(changes);
+    const erased = isUnbroken && this.erasedBy(changes);
+    if (erased) {
+      const loaded = await this.topic.load(tx, this.resortId, ids);
+      this.replace([...ids, ...erased.map(({itemId}) => itemId)], loaded);
+      return this.append(
+        [...changes, ...erased].sort(
+          (one, other) => one.revision - other.revision,
+        ),
+      );
     }
 
     // Nothing says which items changed, so all are compared.
@@ -158,5 +192,6 @@ export class Feed<Item> {
     this.log = this.log.concat(changes);
     this.unsent = this.unsent.concat(toSend);
     this.revision = changes.at(-1)?.revision ?? this.revision;
+    this.hints = this.hints.filter(({revision}) => revision > this.revision);
   }
 }

@@ -2,7 +2,7 @@ import type {Context} from '../context';
 import type {Database} from '../database/types';
 import {faultOf, type Log} from '../log';
 import {loggedFeeds, pruneChangeLog} from './changeLog';
-import {Feed, type Topic} from './Feed';
+import {Feed, type ErasureHint, type Topic} from './Feed';
 
 /** One topic's feed for each resort. */
 export class Feeds<Item> {
@@ -25,6 +25,10 @@ export class Feeds<Item> {
     this.byResort.set(resortId, feed);
     await feed.refresh();
     return feed;
+  }
+
+  expectErasure(resortId: string, hint: ErasureHint): void {
+    this.byResort.get(resortId)?.expectErasure(hint);
   }
 
   /** As far as this server has read. */

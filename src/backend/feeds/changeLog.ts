@@ -1,4 +1,4 @@
-import {and, asc, eq, gte, sql} from 'drizzle-orm';
+import {and, asc, eq, gte, max, sql} from 'drizzle-orm';
 import {preparedOnce} from '../database/prepared';
 import type {Database} from '../database/types';
 import {feedChanges, type TopicName} from './tables';
@@ -31,17 +31,24 @@ export async function recordChange(
        from feed_changes where topic = ${topic} and resort_id = ${resortId}) as log`);
 }
 
-/** The same for items that are deleted for good, whose ids must leave the log too. */
+/** The same for items that are deleted for good, whose ids must leave the log too. Gives its revision. */
 export async function recordErasure(
   tx: Database,
   topic: TopicName,
   resortId: string,
   itemIds: string[],
-): Promise<void> {
+): Promise<number> {
   await recordChange(tx, topic, resortId, [null]);
   await tx.execute(sql`
     update feed_changes set item_id = null
     where topic = ${topic} and resort_id = ${resortId} and item_id = any(${sql.param(itemIds)}::text[])`);
+  const [latest] = await tx
+    .select({revision: max(feedChanges.revision)})
+    .from(feedChanges)
+    .where(
+      and(eq(feedChanges.topic, topic), eq(feedChanges.resortId, resortId)),
+    );
+  return latest!.revision!;
 }
 
 const changesFromRevision = preparedOnce(db =>

@@ -33,7 +33,8 @@ onBothDatabases('account deletion', server => {
   }
 
   it('leaves no marker in any table or log, and changes nobody else’s data', async () => {
-    const {marked, friend, report, markersIn} = await markedAccount(server);
+    const {marked, friend, report, friendsReport, markersIn} =
+      await markedAccount(server);
     const socket = await server.listen(marked);
     const {token} = marked;
 
@@ -80,8 +81,10 @@ onBothDatabases('account deletion', server => {
     expect(after.logs.filter(line => line.includes('P0001'))).toHaveLength(2);
     expect(after.logs.join()).not.toContain('127.0.0.1');
     for (const [name, rows] of Object.entries(before)) {
-      // The change log keeps a blank line where a report was named.
+      // The change log keeps a blank line where a report was named, and notes that a friend's lost her votes.
       const left = after.tables[name].filter(row => row.item_id !== null);
+      if (name === 'feed_changes')
+        expect(left.pop().item_id).toBe(friendsReport.id);
       expect(left, name).toEqual(rows.filter(row => !isHers(row)));
     }
   });
@@ -158,6 +161,18 @@ onBothDatabases('account deletion', server => {
     expect((await server.register('Another', {username})).user.id).not.toBe(
       marked.user.id,
     );
+  });
+
+  it('reads only the reports that it changes, however many a resort has', async () => {
+    const {marked, friend, friendsReport} = await markedAccount(server);
+    const load = vi.spyOn(server.context.feeds.reports.topic, 'load');
+    await server.ask('deleteMe', marked);
+    expect(load.mock.calls.map(([, , ids]) => ids)).toEqual([
+      [friendsReport.id],
+    ]);
+    expect(
+      await server.ask('listReports', friend, {params: PRACTICE}),
+    ).toMatchObject([{id: friendsReport.id, confirmations: 0}]);
   });
 
   describe('when things go wrong', () => {

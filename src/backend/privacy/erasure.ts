@@ -14,7 +14,7 @@ import {inTransaction} from '../database/transaction';
 import {announceParting} from '../friends/announcements';
 import {friendships} from '../friends/tables';
 import {involves, otherThan} from '../friends/ties';
-import {announceReports, recordUserErasure} from '../reports/liveFeed';
+import {recordUserErasure} from '../reports/liveFeed';
 import {RequestRefused} from '../RequestRefused';
 import {hashUserId} from './ErasureLedger';
 import {countData} from './myData';
@@ -60,16 +60,17 @@ export async function eraseAccount(
       .where(involves(userId));
     await forgetSafeguards(context, tx, userId);
     await forgetGuessesAbout(tx, user);
-    const resortIds = await recordUserErasure(tx, userId, now(), () =>
+    const feeds = await recordUserErasure(tx, userId, now(), () =>
       tx.delete(users).where(isUser),
     );
-    return {counts, contactIds: contacts.map(({id}) => id), resortIds};
+    return {counts, contactIds: contacts.map(({id}) => id), feeds};
   });
   if (!erased) return receipt(context);
 
   hub.endUser(userId, 'deleted');
   await announceParting(context, userId, erased.contactIds);
-  await announceReports(context, erased.resortIds);
+  for (const feed of erased.feeds)
+    await hub.announce('feed', {topic: 'reports', ...feed});
   return receipt(context, erased.counts);
 }
 

@@ -6,6 +6,7 @@ import {
   type ServerEvent,
   type ServerPayload,
 } from '../../shared/contracts/events';
+import type {ErasureHint} from '../feeds/Feed';
 import type {TopicName} from '../feeds/tables';
 import {faultOf, type Log} from '../log';
 import {PostgresRelay} from './PostgresRelay';
@@ -20,7 +21,7 @@ type EndReason = ServerPayload<'session:ended'>['reason'];
 interface Announcements {
   event: {userIds: string[]; event: ServerEvent; payload: unknown};
   end: {room: string; reason: EndReason};
-  feed: {topic: TopicName; resortId: string};
+  feed: {topic: TopicName; resortId: string; erasure?: ErasureHint};
   /** How someone appears to these people, or without `toIds` to all their friends. */
   person: {userId: string; toIds?: string[]; hasParted?: boolean};
   blocks: {userId: string};

@@ -128,7 +128,10 @@ export function followAnnouncements(context: Context): Promise<void> {
   const catchAllUp = coalesced(() => catchEveryoneUp(context));
   return context.hub.start(
     {
-      feed: ({topic, resortId}) => context.feeds[topic].read(resortId),
+      feed: ({topic, resortId, erasure}) => {
+        if (erasure) context.feeds[topic].expectErasure(resortId, erasure);
+        return context.feeds[topic].read(resortId);
+      },
       person: body => showPerson(context, body),
       blocks: body => applyBlocks(context, body),
     },

@@ -1,10 +1,10 @@
 // A resort's reports as a feed: how changes enter it, and what phones are sent from it.
-import {and, eq, inArray, or, sql} from 'drizzle-orm';
+import {and, eq, inArray, sql} from 'drizzle-orm';
 import type {Report, WrittenReport} from '../../shared/contracts/reports';
 import type {Context} from '../context';
 import type {Database} from '../database/types';
 import {recordChange, recordErasure} from '../feeds/changeLog';
-import type {News, Topic} from '../feeds/Feed';
+import type {ErasureHint, News, Topic} from '../feeds/Feed';
 import {fanOut, type Broadcast} from '../realtime/fanOut';
 import {ROOM} from '../realtime/rooms';
 import {
@@ -53,6 +53,7 @@ export function reportsTopic({
   return {
     name: 'reports',
     idOf: ({id}) => id,
+    ownerOf: ({authorId}) => authorId,
     async load(db, resortId, ids) {
       const wanted = ids
         ? sql`${reports.id} = any(${sql.param(ids)}::uuid[])`
@@ -87,14 +88,12 @@ export async function announceAndFind(
   return {...withoutHiddenComment(report), revision};
 }
 
-/** The resorts of some reports, each with the ids of those that this user wrote. */
-function byResort(tx: Database, userId: string, where: ReturnType<typeof and>) {
+/** The ids of some reports, by resort. */
+function byResort(tx: Database, where: ReturnType<typeof and>) {
   return tx
     .select({
       resortId: reports.resortId,
-      ids: sql<
-        string[]
-      >`coalesce(array_agg(${reports.id}::text) filter (where ${reports.authorId} = ${userId}), '{}')`,
+      ids: sql<string[]>`array_agg(${reports.id}::text)`,
     })
     .from(reports)
     .where(where)
@@ -109,34 +108,52 @@ export async function recordRenaming(
   now: Date,
 ): Promise<string[]> {
   const isShown = and(eq(reports.authorId, userId), isUnexpired(now));
-  const found = await byResort(tx, userId, isShown);
+  const found = await byResort(tx, isShown);
   for (const {resortId, ids} of found)
     await recordChange(tx, 'reports', resortId, ids);
   return found.map(({resortId}) => resortId);
 }
 
-/** Runs `erase`, which deletes a user with their reports and votes. Gives the resorts to announce. */
+/** Runs `erase`, which deletes a user with their reports and votes. Gives what to announce. */
 export async function recordUserErasure(
   tx: Database,
   userId: string,
   now: Date,
   erase: () => Promise<unknown>,
-): Promise<string[]> {
-  const voted = tx
+): Promise<{resortId: string; erasure: ErasureHint}[]> {
+  const ownVotes = tx
     .select({id: votes.reportId})
     .from(votes)
     .where(eq(votes.userId, userId));
-  const found = await byResort(
+  const written = await byResort(tx, eq(reports.authorId, userId));
+  const voted = await byResort(
     tx,
-    userId,
-    or(
-      eq(reports.authorId, userId),
-      and(inArray(reports.id, voted), isUnexpired(now)),
-    ),
+    and(inArray(reports.id, ownVotes), isUnexpired(now)),
   );
   // First, since it may be slow, and the log's lock holds up a whole resort's reports.
   await erase();
-  for (const {resortId, ids} of found)
-    await recordErasure(tx, 'reports', resortId, ids);
-  return found.map(({resortId}) => resortId);
+
+  const changed = [];
+  // In one order for everyone, as each resort's log has a lock.
+  for (const resortId of new Set(
+    [...written, ...voted].map(each => each.resortId).sort(),
+  )) {
+    const idsIn = (found: typeof voted): string[] =>
+      found.find(each => each.resortId === resortId)?.ids ?? [];
+    const revision = await recordErasure(
+      tx,
+      'reports',
+      resortId,
+      idsIn(written),
+    );
+    // Under the log's lock, so that a report whose author leaves at this moment is not named again.
+    const [left] = await byResort(
+      tx,
+      sql`${reports.id} = any(${sql.param(idsIn(voted))}::uuid[])`,
+    );
+    if (left) await recordChange(tx, 'reports', resortId, left.ids);
+    const erasure = {revision, ownerId: userId};
+    changed.push({resortId, erasure});
+  }
+  return changed;
 }
