@@ -30,7 +30,7 @@ const m = defineMessages({
   late: {
     id: 'wayBack.late',
     defaultMessage:
-      '{to, select, home {You may not get back to {home}} other {You may not get back}}: you need {closing}',
+      '{to, select, home {You may not get back to {home}} other {You may not get back}}{isBrief, select, true {} other {: you need {closing}}}',
   },
   open: {
     id: 'wayBack.open',
@@ -46,7 +46,7 @@ const WORTH_SAYING_MS = 120 * MINUTE_MS;
 
 export type WayBack = WayHome & {
   homeName: string | undefined;
-  /** Why there is none. A row has no room for it. */
+  /** Why there is none. */
   refusal?: RouteRefusal | null;
 };
 
@@ -89,6 +89,7 @@ export function wayBackNote(
   way: WayBack,
   timezone: string,
   arriveAt: number,
+  isBrief = false,
 ): TimeNote | null {
   const {to, homeName: home, refusal} = way;
   if (way.state === 'none') {
@@ -107,7 +108,7 @@ export function wayBackNote(
       ...valuesOf(intl, way.leaveBy, timezone),
       to,
       home,
-      isBrief: String(refusal === undefined),
+      isBrief: String(isBrief),
     }),
     isWarning: spareMs <= SOON_MS,
   };

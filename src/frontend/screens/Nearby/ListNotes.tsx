@@ -47,8 +47,8 @@ interface Props {
   rows: NearbyRow[];
   category: PoiCategory | null;
   request: FullConditions & {from: SkierSpot};
-  /** The way back from the nearest place, when it is late from every one. */
-  lateFromAll: WayBack | null;
+  /** The way back from the nearest place, when it is late even from there. */
+  lateAlready: WayBack | null;
   onChooseStart: () => void;
 }
 
@@ -57,7 +57,7 @@ export function ListNotes({
   rows,
   category,
   request,
-  lateFromAll,
+  lateAlready,
   onChooseStart,
 }: Props): ReactElement {
   const intl = useIntl();
@@ -69,8 +69,8 @@ export function ListNotes({
     [pkg, rows, category],
   );
   const late =
-    lateFromAll &&
-    wayBackNote(intl, lateFromAll, pkg.resort.timezone, request.departAt);
+    lateAlready &&
+    wayBackNote(intl, lateAlready, pkg.resort.timezone, request.departAt);
   const hasLikely = rows.some(({poi}) => poi.likely);
   const notes = [
     category === 'first_aid' && m.emergency,

@@ -117,18 +117,17 @@ export function PlaceList({
   const wayBackOf = ({trip}: NearbyRow): WayBack | null =>
     trip?.wayHome ? {...trip.wayHome, homeName: usualHome?.name} : null;
   const reached = all.filter(({trip}) => trip);
-  const lateFromAll =
-    reached.length > 1 &&
-    reached.every(({trip}) => trip?.wayHome?.state === 'late')
-      ? wayBackOf(reached[0]!)
-      : null;
+  const isLate = ({trip}: NearbyRow) => trip?.wayHome?.state === 'late';
+  const [nearest] = reached;
+  const isSaidOnce =
+    along !== null || (reached.length > 1 && reached.every(isLate));
 
   const rowFor = (row: NearbyRow, isQuickest: boolean): ReactElement => (
     <PlaceRow
       row={row}
       tag={isQuickest ? formatMessage(tag) : undefined}
       departAt={request.departAt}
-      wayBack={along || lateFromAll ? null : wayBackOf(row)}
+      wayBack={isSaidOnce ? null : wayBackOf(row)}
       isStop={along !== null}
       onOpen={onOpen}
       onRoute={onRoute}
@@ -159,7 +158,9 @@ export function PlaceList({
               rows={all}
               category={category}
               request={request}
-              lateFromAll={lateFromAll}
+              lateAlready={
+                nearest && isLate(nearest) ? wayBackOf(nearest) : null
+              }
               onChooseStart={onChooseStart}
             />
             {quickest && isCalledOut && (

@@ -117,7 +117,9 @@ export const PlaceRow = memo(function PlaceRow({
       leaveByNote(intl, trip.leaveBy, timezone, departAt).text,
   ].filter(text => typeof text === 'string');
   const back =
-    wayBack && trip && wayBackNote(intl, wayBack, timezone, trip.arriveAt);
+    wayBack &&
+    trip &&
+    wayBackNote(intl, wayBack, timezone, trip.arriveAt, true);
 
   return (
     <View style={[styles.row, isQuickest && styles.quickest]}>

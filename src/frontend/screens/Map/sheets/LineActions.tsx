@@ -42,7 +42,6 @@ export function LineActions({feature}: {feature: SlopeOrLift}): ReactElement {
   const isReported = useReportedOn([targetId]).length > 0;
   return (
     <>
-      <LeadsTo feature={feature} />
       {isReported && (
         <Tappable
           onPress={() =>
@@ -81,6 +80,7 @@ export function LineActions({feature}: {feature: SlopeOrLift}): ReactElement {
           style={styles.minor}
         />
       </View>
+      <LeadsTo feature={feature} />
       <OwnNotes way={feature} />
     </>
   );
