@@ -1,5 +1,4 @@
 import {and, eq} from 'drizzle-orm';
-import {users} from '../accounts/tables';
 import type {Context} from '../context';
 import {inTransaction} from '../database/transaction';
 import {copySafeguards, noteSafeguard} from '../privacy/safeguards';

@@ -7,7 +7,7 @@ import {statusesNow} from './officialStatus';
 import {retryWaitMs} from './reconnecting';
 import {isUploadDue, resortAt} from './positionSharing';
 import {confirmedExpiry, newReportLife, reportedClosedIds} from './reports';
-import {hasRoomFor, withoutPoint, withPoint} from './skiRoom';
+import {waitingPoints, hasRoomFor, withoutPoint, withPoint} from './skiRoom';
 import {mergeSaved} from './sync';
 
 const iso = ms => new Date(ms).toISOString();
@@ -184,4 +184,44 @@ it('merges saved items without losing a guest’s or reviving a deleted one', ()
     'guest: phone',
   ]);
   expect(merged.toUpload).toEqual(from('phone', ['guest']));
+});
+
+it('merges a queued edit without undoing what another phone did to other fields', () => {
+  const point = fc.record({
+    id: fc.constant('a'),
+    name: fc.string(),
+    isDefault: fc.boolean(),
+  });
+  const edits = fc.array(fc.subarray(['name', 'isDefault']), {maxLength: 3});
+  fc.assert(
+    fc.property(point, point, edits, (here, there, lists) => {
+      const saves = lists.map(changed => ({id: 'a', changed}));
+      const {items} = mergeSaved(
+        [here],
+        {items: [there], deletedIds: []},
+        {saves, deletedIds: []},
+      );
+      for (const field of ['name', 'isDefault']) {
+        const source = lists.flat().includes(field) ? here : there;
+        expect(items[0][field]).toBe(source[field]);
+      }
+    }),
+  );
+});
+
+it('makes exactly the points after each resort’s tenth wait', () => {
+  fc.assert(
+    fc.property(
+      fc.array(fc.constantFrom('a', 'b'), {maxLength: 30, size: 'max'}),
+      resorts => {
+        const points = resorts.map((resortId, at) => ({id: `${at}`, resortId}));
+        for (const resort of 'ab') {
+          const isThere = ({resortId}) => resortId === resort;
+          expect(waitingPoints(points).filter(isThere)).toEqual(
+            points.filter(isThere).slice(10),
+          );
+        }
+      },
+    ),
+  );
 });

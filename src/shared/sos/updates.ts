@@ -1,4 +1,3 @@
-import type {SosAlert} from '../contracts/sos';
 import {distanceM} from '../geo/measure';
 import type {Fix} from '../geo/types';
 import {MINUTE_MS, SECOND_MS} from '../time/durations';
@@ -33,8 +32,10 @@ export function isWorthSending(
   );
 }
 
+type Alerted = Record<'lat' | 'lng', number | null>;
+
 /** Whether a friend who set off for the position in `told` would miss the sender. */
-export function isElsewhere(alert: SosAlert, told: SosAlert): boolean {
+export function isElsewhere(alert: Alerted, told: Alerted): boolean {
   const [now, then] = [alert, told].map(({lat, lng}) =>
     lat === null || lng === null ? null : {lat, lng},
   );

@@ -7,6 +7,7 @@ import {
   startRuntime,
   startSecondPhone,
 } from '../../../../testing/phone/launchApp';
+import {openTab} from '../../../../testing/phone/planning';
 import {LANDMARKS} from '../../../importer/practice/landmarks';
 import {planRoute} from '../../../shared/routing/planRoute';
 
@@ -32,6 +33,10 @@ const putElsewhere = ({token}, name, id = crypto.randomUUID()) =>
     body: {...hamlet, name, resortId: 'practice'},
   });
 
+/** Leaving the phone revoked their token. */
+const signInAgain = ({username, password}) =>
+  server.must('POST', '/auth/login', {body: {username, password}});
+
 function saveItinerary({planning, resorts}, name) {
   const ends = {from: belvedere, to: hamlet};
   const {route} = planRoute(resorts.store.getState().pkg, {
@@ -42,6 +47,9 @@ function saveItinerary({planning, resorts}, name) {
     resortId: 'practice',
     name,
     ...ends,
+    stops: [],
+    conditions: planning.conditions(),
+    isForLater: false,
     route,
   });
 }
@@ -175,9 +183,10 @@ test('one person’s points and itineraries never reach the next, and wait for t
   expect(await onServer(ben)).toEqual([]);
   expect(await onServer(ben, '/itineraries')).toEqual([]);
 
-  app.account.begin(ana);
+  app.account.begin(await signInAgain(ana));
   await settle(app);
-  expect(labels(points(app))).toEqual(['Hotel*', 'Unsent']);
+  await until(() => expect(labels(points(app))).toEqual(['Hotel*', 'Unsent']));
+  await settle(app);
   expect(itineraries(app)).toMatchObject([{savedName: 'Unsent too'}]);
 });
 
@@ -208,13 +217,18 @@ test('a guest’s point that the account has no room for is kept, and goes up on
   await settle(app);
   expect(points(app)).toEqual([]);
 
-  app.account.begin(ana);
+  const returned = await signInAgain(ana);
+  app.account.begin(returned);
   await settle(app);
   expect(labels(points(app))).toEqual(['A*', ...'BCDEFGHIJ', 'Car']);
 
   app.planning.skiRoom.remove(idOf(app, 'J'));
   await settle(app);
-  expect(labels(await onServer(ana))).toEqual(['A*', ...'BCDEFGHI', 'Car']);
+  expect(labels(await onServer(returned))).toEqual([
+    'A*',
+    ...'BCDEFGHI',
+    'Car',
+  ]);
 });
 
 test('a point that waits for a place cannot be the default until it has one', async () => {
@@ -224,7 +238,7 @@ test('a point that waits for a place cannot be the default until it has one', as
   add(app, 'Car', 'Bar');
   app.account.begin(ana);
   await screen.findByText(/^Your account has no room for some/);
-  await press('Ski room');
+  await openTab('Ski room');
   await screen.findByText('Waiting for a place');
   await press(/^Car/);
   await screen.findByRole('button', {name: 'Rename'});
