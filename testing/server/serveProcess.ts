@@ -33,6 +33,7 @@ export async function serveProcess(dataFolder, environment = {}) {
   });
   return {
     url,
+    signal: name => child.kill(name),
     /** Gives the exit code. */
     async stop(signal = 'SIGTERM') {
       child.kill(signal);

@@ -50,6 +50,7 @@ export async function startTestServer({
   clock = testClock(),
   environment = {},
   webFolder = null,
+  heartbeatMs,
 }) {
   const dataFolder = givenFolder ?? (await practiceDataFolder());
   const logs = [];
@@ -68,6 +69,7 @@ export async function startTestServer({
     host: '127.0.0.1',
     port: 0,
     webFolder,
+    heartbeatMs,
   });
   return {
     ...apiClient(server.url),

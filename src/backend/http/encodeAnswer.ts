@@ -3,6 +3,7 @@ import {promisify} from 'node:util';
 import {gzip} from 'node:zlib';
 import type {FastifyReply} from 'fastify';
 import {LRUCache} from 'lru-cache';
+import Negotiator from 'negotiator';
 
 const compress = promisify(gzip);
 
@@ -35,10 +36,9 @@ export class AnswerEncoder {
       if (key) this.kept.set(key, encoded);
     }
     reply.type('application/json; charset=utf-8');
-    const takesGzip = /\bgzip\b(?!;\s*q=0(\.0*)?(,|$))/.test(
-      reply.request.headers['accept-encoding'] ?? '',
-    );
-    if (!takesGzip || encoded.json.length < SMALL_BYTES) return encoded.json;
+    if (encoded.json.length < SMALL_BYTES) return encoded.json;
+    const takesGzip = new Negotiator(reply.request).encoding(['gzip']);
+    if (!takesGzip) return encoded.json;
     reply.header('content-encoding', 'gzip').header('vary', 'accept-encoding');
     return (encoded.gzipped ??= compress(encoded.json, {level: 3}));
   }

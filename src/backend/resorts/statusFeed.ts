@@ -80,9 +80,9 @@ export async function statusChangesOf(
   const feed = await feeds.status.read(library.find(resortId).id);
   const news = feed.changesSince(since);
   return {
+    revision: feed.revision,
     ...toBoard(resortId, feed.all()),
     ...(news && {entries: news.flatMap(({item}) => item ?? [])}),
-    revision: feed.revision,
     isWhole: news === null,
   };
 }

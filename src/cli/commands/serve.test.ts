@@ -1,4 +1,4 @@
-import {mkdtemp, rm, stat} from 'node:fs/promises';
+import {mkdtemp, rm, stat, utimes} from 'node:fs/promises';
 import {tmpdir} from 'node:os';
 import {join} from 'node:path';
 import {runCli} from '../../../testing/runCli';
@@ -34,7 +34,13 @@ it('starts on an empty folder, keeps a second server out, and keeps its data', a
   expect(await runCli('admin', 'flagged', '--data', dataFolder)).toMatchObject({
     exitCode: 0,
   });
+  // Suspended for so long that its lock has lapsed.
+  first.signal('SIGSTOP');
+  const {atime, mtime} = await stat(join(dataFolder, 'database.lock'));
+  await utimes(join(dataFolder, 'database.lock'), 0, 0);
   await expect(serve()).rejects.toThrow('Another server is using');
+  await utimes(join(dataFolder, 'database.lock'), atime, mtime);
+  first.signal('SIGCONT');
 
   expect(await first.stop()).toBe(0);
   expect(await (await serve()).must('GET', '/me', {token})).toEqual(user);

@@ -4,6 +4,7 @@ import {
   untilConnected,
 } from '../../../../testing/phone/accounts';
 import {
+  device,
   moveTo,
   readingAt,
   setAppState,
@@ -31,6 +32,7 @@ import {
   shiftPhoneClock,
 } from '../../../../testing/phone/social';
 import {CHAMOIS, CRETES, registerSkiers} from '../../../../testing/social';
+import {LightPhone} from '../../../../bench/morning/LightPhone';
 import {LANDMARKS} from '../../../importer/practice/landmarks';
 import {
   DAY_MS,
@@ -40,6 +42,7 @@ import {
 } from '../../../shared/time/durations';
 import {planRoute} from '../../../shared/routing/planRoute';
 import {ApiFailure} from '../../services/api/ApiFailure';
+import {createServices} from '../../services/createServices';
 import {toFix} from '../../services/location/toFix';
 
 const server = serverForTests();
@@ -440,5 +443,130 @@ describe('every mirror', () => {
     shiftPhoneClock(HOUR_MS);
     sockets.heartbeat();
     expect(minutesOld()).toEqual([60, 60]);
+  });
+});
+
+describe('the report feed', () => {
+  /** The real network services, noting all that goes out. */
+  function recorded() {
+    const {api, sockets} = createServices();
+    const asked = [];
+    const note = (...what) => void asked.push(JSON.stringify(what));
+    const {call} = api;
+    api.call = (name, input, token) => (
+      note(name, input),
+      call(name, input, token)
+    );
+    function open(token, listener, known) {
+      note('connect', known);
+      const link = sockets.open(token, listener, known);
+      return {
+        ...link,
+        emit: (...event) => (note(...event), link.emit(...event)),
+      };
+    }
+    return {
+      services: {api, sockets: {open}},
+      take: () => asked.splice(0).sort(),
+    };
+  }
+
+  test('a reconnect asks only for changes, as the load benchmark’s phones do', async () => {
+    const [ana, ben, cleo] = await registerSkiers(server, 'Ana', 'Ben', 'Cleo');
+    await server.befriend(ana, ben);
+    await ben.report(CRETES, 'closed');
+    const [real, light] = [recorded(), recorded()];
+    const app = await openSignedIn(ana, {
+      mounted: false,
+      services: real.services,
+    });
+    const phone = new LightPhone({
+      ...light.services,
+      token: ana.token,
+      resortId: 'practice',
+    });
+    await phone.connect();
+
+    async function askedAfter(meanwhile) {
+      await settle();
+      phone.close();
+      await loseSignal(server, app);
+      await meanwhile();
+      await settle();
+      [real, light].forEach(({take}) => take());
+      await regainSignal(server);
+      await Promise.all([untilConnected(app), phone.connect()]);
+      await until(() =>
+        expect(app.social.reports.link.getState().isOffline).toBe(false),
+      );
+      await settle();
+      const asked = real.take();
+      expect(light.take()).toEqual(asked);
+      return asked.map(line => JSON.parse(line)[0]);
+    }
+    const always = [
+      'connect',
+      'getStatusChanges',
+      'listReportChanges',
+      'resort:watch',
+    ];
+    await ben.moveTo(hamlet);
+    await until(() => expect(friendsOn(app)[0].position).not.toBeNull());
+    expect(await askedAfter(() => cleo.report(CHAMOIS, 'icy'))).toEqual(always);
+    expect(reportsOn(app)).toHaveLength(2);
+    expect(app.social.friends.link.getState().isOffline).toBe(false);
+    expect(await askedAfter(() => server.befriend(ana, cleo))).toEqual(
+      [...always, 'listFriends'].sort(),
+    );
+    phone.close();
+  });
+
+  async function withFeed() {
+    const [ana, ben] = await registerSkiers(server, 'Ana', 'Ben');
+    await ben.report(CRETES, 'closed');
+    const sockets = memorySockets();
+    sockets.admit(ana.token);
+    const app = await openSignedIn(ana, {mounted: false, services: {sockets}});
+    const {revision, reports} = await ana.send(
+      'GET',
+      '/resorts/practice/reports/changes',
+    );
+    return {app, ben, sockets, revision, report: reports[0]};
+  }
+
+  test('an event older than an answer changes nothing, and a gap is filled', async () => {
+    const {app, ben, sockets, revision, report} = await withFeed();
+    await ben.send('DELETE', `/reports/${report.id}`);
+    await app.social.reports.refresh();
+    sockets.send('report:changed', {...report, revision, after: 0});
+    expect(reportsOn(app)).toEqual([]);
+
+    await ben.report(CHAMOIS, 'icy');
+    const later = revision * 2;
+    sockets.send('report:gone', {
+      resortId: 'practice',
+      ids: [],
+      after: later,
+      revision: later + 1,
+    });
+    await until(() =>
+      expect(reportsOn(app)).toMatchObject([{condition: 'icy'}]),
+    );
+  });
+
+  test('a large one is stored once a minute and on leaving the app, not at each event', async () => {
+    const {sockets, report} = await withFeed();
+    const storedCount = () =>
+      JSON.parse(device.storage.get('reports')).state.reports.length;
+    const post = () =>
+      sockets.send('report:changed', {...report, id: crypto.randomUUID()});
+    for (let count = 1; count < 100; count++) post();
+    expect(storedCount()).toBe(20);
+    shiftPhoneClock(MINUTE_MS);
+    post();
+    post();
+    expect(storedCount()).toBe(101);
+    setAppState('background');
+    expect(storedCount()).toBe(102);
   });
 });

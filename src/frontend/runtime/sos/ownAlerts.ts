@@ -50,6 +50,7 @@ export function createOwnAlerts({
 
   const {edit, refresh} = account.mirror<State>({
     store,
+    subject: 'sos',
     empty: NONE,
     subject: 'sos',
     async fetch() {
