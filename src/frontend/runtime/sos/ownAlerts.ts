@@ -52,7 +52,6 @@ export function createOwnAlerts({
     store,
     subject: 'sos',
     empty: NONE,
-    subject: 'sos',
     async fetch() {
       // Read before asking: a write that lands meanwhile may be missing from the answer.
       const [unsent, ending] = [unsentIds(), endingIds()];
