@@ -1,10 +1,4 @@
-import {
-  act,
-  fireEvent,
-  screen,
-  waitFor,
-  within,
-} from '@testing-library/react-native';
+import {act, fireEvent, screen, within} from '@testing-library/react-native';
 import {Share} from 'react-native';
 import {moveTo} from '../../../../testing/phone/device';
 import {
@@ -231,12 +225,10 @@ describe('the last lift home', () => {
     const stranded =
       'You may not get back to Chalet: you need Funiculaire du Hameau, closing at 16:00 (assumed)';
     await searchNearby('Toilettes du Hameau');
-    await press(/^Toilettes du Hameau.*You may not get back to Chalet/);
-    await waitFor(() =>
-      expect(screen.getByRole('dialog')).toHaveTextContent(stranded, {
-        exact: false,
-      }),
-    );
+    await press(/Toilettes du Hameau.*You may not get back to Chalet/);
+    await within(
+      await screen.findByLabelText('Toilettes du Hameau'),
+    ).findByText(stranded);
     await press('Route');
     await see(stranded);
   });

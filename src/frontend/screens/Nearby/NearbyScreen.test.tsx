@@ -250,9 +250,12 @@ test('a place that closes before the skier arrives says so in its row, sheet and
   setClock('15:25');
   await openNearby(/^Restaurant/, {at: village});
   await press(/^Le Grand Plateau.*Closes before you arrive/);
-  await within(screen.getByRole('dialog')).findByText(
-    'Closes before you arrive',
-  );
+  await screen.findByRole('button', {name: 'Show on map'});
+  expect(
+    within(screen.getByLabelText('Le Grand Plateau')).getByText(
+      'Closes before you arrive',
+    ),
+  ).toBeVisible();
   await press('Route');
   await screen.findByRole('button', {name: /Arrive.*Closes before you arrive/});
 });
