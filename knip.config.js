@@ -13,7 +13,7 @@ module.exports = {
     'expo-config-plugins/*.js',
     'bench/*.bench.ts',
     'bench/support/firstRoute.ts',
-    'bench/morning/bareRelay.ts',
+    'bench/morning/{bareRelay,phonesWorker}.ts',
     'testing/server/standInProcess.ts',
     'testing/phone/mocks/*.ts',
   ],

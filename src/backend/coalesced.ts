@@ -1,13 +1,26 @@
+import {setTimeout as sleep} from 'node:timers/promises';
+
+/** Under load, runs that begin this far apart serve many callers each, and nobody notices the wait. */
+export const GATHERING_MS = 10;
+
 /**
- * Lets any number of callers share runs of `work`, one run at a time. Each caller waits for
- * a run that began after the call, so it never gets a result that predates it.
+ * Lets any number of callers share runs of `work`, one run at a time and at least `gapMs` apart.
+ * Each caller waits for a run that began after the call, so it never gets a result that predates it.
  */
-export function coalesced(work: () => Promise<void>): () => Promise<void> {
+export function coalesced<Result>(
+  work: () => Promise<Result>,
+  gapMs = 0,
+): () => Promise<Result> {
   let latest: Promise<unknown> = Promise.resolve();
-  let next: Promise<void> | null = null;
+  let next: Promise<Result> | null = null;
+  let beganAt = -Infinity;
   return () => {
-    next ??= latest.then(() => {
+    if (next) return next;
+    next = latest.then(async () => {
+      const waitMs = beganAt + gapMs - performance.now();
+      if (waitMs > 0) await sleep(waitMs);
       next = null;
+      beganAt = performance.now();
       return work();
     });
     latest = next.catch(() => undefined);

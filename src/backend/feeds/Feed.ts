@@ -2,7 +2,7 @@
 // database's change log, so every server tells its sockets the same things in the same
 // order, and a phone that names its last revision is sent only what changed since.
 import {isDeepStrictEqual} from 'node:util';
-import {coalesced} from '../coalesced';
+import {coalesced, GATHERING_MS} from '../coalesced';
 import type {Database} from '../database/types';
 import {changesFrom, type Change} from './changeLog';
 import type {TopicName} from './tables';
@@ -67,7 +67,7 @@ export class Feed<Item> {
       {isolationLevel: 'repeatable read', accessMode: 'read only'},
     );
     this.sendUnsent().catch(this.onFault);
-  });
+  }, GATHERING_MS);
 
   /** Spares the next refresh a comparison of every item. */
   expectErasure(hint: ErasureHint): void {

@@ -8,39 +8,48 @@ import {
 } from '../../shared/rules/positionSharing';
 import {sessions, users} from '../accounts/tables';
 import {before, type Caller, type Context} from '../context';
-import {preparedOnce, USER_ID} from '../database/prepared';
+import {batched} from '../database/batched';
+import {preparedOnce} from '../database/prepared';
 import {RequestRefused} from '../RequestRefused';
 import {toPosition} from './friendList';
 import {separate} from './requests';
 import {friendships, positions} from './tables';
 import {isFriendshipOf, otherThan} from './ties';
 
-/** Read for every position, so that a removal or a sign-out on any server holds at once. */
-const audienceOf = preparedOnce(db =>
+type Row = typeof positions.$inferSelect;
+
+const audiences = preparedOnce(db =>
   db
     .select({
+      sessionId: sessions.id,
       sharingPaused: users.sharingPaused,
-      friendIds: sql<string[]>`array(
-        select ${otherThan(USER_ID)}::text from ${friendships} where ${isFriendshipOf(USER_ID)})`,
+      friendIds: sql<string>`array_to_string(array(
+        select ${otherThan(users.id)} from ${friendships} where ${isFriendshipOf(users.id)}), ' ')`,
     })
     .from(sessions)
     .innerJoin(users, eq(users.id, sessions.userId))
-    .where(eq(sessions.id, sql.placeholder('sessionId')))
-    .prepare('position_audience'),
+    .where(sql`${sessions.id} = any(${sql.placeholder('ids')}::uuid[])`)
+    .prepare('position_audiences'),
 );
 
-const storeIfNewest = preparedOnce(db =>
+/** Read for every position, so that a removal or a sign-out on any server holds at once. */
+const readAudiences = batched(async (db, ids: string[]) => {
+  const rows = await audiences(db).execute({ids});
+  return new Map(rows.map(row => [row.sessionId, row]));
+});
+
+/** Only an account that is being erased is locked against this, and it must not hold up the others. */
+const upsert = preparedOnce(db =>
   db
     .insert(positions)
-    .values({
-      userId: USER_ID,
-      resortId: sql.placeholder('resortId'),
-      lat: sql.placeholder('lat'),
-      lng: sql.placeholder('lng'),
-      altitudeM: sql.placeholder('altitudeM'),
-      accuracyM: sql.placeholder('accuracyM'),
-      at: sql.placeholder('at'),
-    })
+    .select(
+      sql`
+      select "userId", "resortId", lat, lng, "altitudeM", "accuracyM", at
+      from json_to_recordset(${sql.placeholder('rows')}::text::json) as given(
+        "userId" uuid, "resortId" text, lat float8, lng float8, "altitudeM" float8, "accuracyM" float8, at timestamptz)
+      where exists (select from users where id = "userId" for key share skip locked)
+      order by "userId"`,
+    )
     .onConflictDoUpdate({
       target: positions.userId,
       set: {
@@ -54,8 +63,18 @@ const storeIfNewest = preparedOnce(db =>
       setWhere: sql`${positions.at} <= excluded.at`,
     })
     .returning({userId: positions.userId})
-    .prepare('position_store'),
+    .prepare('positions_store'),
 );
+
+/** Gives the rows that were the newest of their users. */
+const storeNewest = batched(async (db, rows: Row[]) => {
+  rows.sort((one, other) => +one.at - +other.at);
+  const newest = new Map(rows.map(row => [row.userId, row]));
+  const stored = await upsert(db).execute({
+    rows: JSON.stringify([...newest.values()]),
+  });
+  return new Set(stored.map(({userId}) => newest.get(userId)));
+});
 
 export async function sharePosition(
   context: Context,
@@ -67,10 +86,12 @@ export async function sharePosition(
   const at = before(now(), ageMs);
   for (const removedId of update.removedFriendIds)
     await separate(context, caller.userId, removedId);
-  const [audience] = await audienceOf(db).execute({...caller});
+  const {sessionId} = caller;
+  const audience = (await readAudiences(db, sessionId)).get(sessionId);
   if (!audience) throw new RequestRefused('unauthorized');
 
-  const {sharingPaused, friendIds} = audience;
+  const {sharingPaused} = audience;
+  const friendIds = audience.friendIds.split(' ').filter(Boolean);
   const resorts = library.list();
   const refusal =
     sharerRefusal({sharingPaused, hasFriends: friendIds.length > 0}) ??
@@ -88,8 +109,7 @@ export async function sharePosition(
     accuracyM,
     at,
   };
-  const stored = await storeIfNewest(db).execute(row);
-  if (stored.length > 0) {
+  if ((await storeNewest(db, row)).has(row)) {
     hub.toUsers(friendIds, 'friend:position', toPosition(row));
   }
 }

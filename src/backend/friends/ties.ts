@@ -1,11 +1,19 @@
-import {and, eq, or, sql, type Placeholder, type SQL} from 'drizzle-orm';
+import {
+  and,
+  eq,
+  or,
+  sql,
+  type Column,
+  type Placeholder,
+  type SQL,
+} from 'drizzle-orm';
 import {REQUEST_LIFE_MS} from '../../shared/rules/friends';
 import {before} from '../context';
 import {friendships} from './tables';
 
 // The conditions that say who is whose friend, for every query that needs them.
 
-type UserId = string | Placeholder;
+type UserId = string | Placeholder | Column;
 
 const {userA, userB, state} = friendships;
 

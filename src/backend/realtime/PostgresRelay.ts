@@ -1,7 +1,7 @@
 import {randomUUID} from 'node:crypto';
 import pRetry from 'p-retry';
 import pg from 'pg';
-import {coalesced} from '../coalesced';
+import {coalesced, GATHERING_MS} from '../coalesced';
 import {faultOf, type Log} from '../log';
 
 const CHANNEL = 'ski_guide';
@@ -97,7 +97,7 @@ export class PostgresRelay<Message> {
       retries: 2,
       minTimeout: 50,
     }).catch(this.report);
-  });
+  }, GATHERING_MS);
 
   private receive({from, number, messages}: Notice<Message>): void {
     this.silentBeats = 0;

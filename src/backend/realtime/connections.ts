@@ -1,7 +1,6 @@
 // Sockets: admits a connection, tells it what it missed, and takes its events. Features send
 // through `Hub`, which reaches the sockets of every server that shares the database.
 import type {Server} from 'node:http';
-import pLimit from 'p-limit';
 import type {Socket} from 'socket.io';
 import type * as v from 'valibot';
 import {
@@ -24,16 +23,12 @@ import {RequestRefused} from '../RequestRefused';
 import {postReport} from '../reports/posting';
 import {vote} from '../reports/voting';
 import {validate} from '../validate';
+import {createAdmission, gatherWrites} from './admission';
 import {catchEveryoneUp, catchUp} from './catchUp';
 import {spreadMs} from './crowd';
-import {gatherWrites} from './fanOut';
 import {ROOM} from './rooms';
 
 const MAX_SOCKETS_PER_USER = 20;
-
-/** New connections take turns at the database, and past this many are told to come back later. */
-const ADMITTING_AT_ONCE = 8;
-const MAX_WAITING_FOR_ADMISSION = 500;
 
 function refusalFor(
   {log}: Context,
@@ -141,10 +136,10 @@ export function followAnnouncements(context: Context): Promise<void> {
 
 export function acceptSockets(context: Context, server: Server): void {
   const {io, statusChannel} = context.hub;
-  const inTurn = pLimit(ADMITTING_AT_ONCE);
+  const {wait, inTurn} = createAdmission();
   io.attach(server, {
     allowRequest: (_request, answer) =>
-      answer(null, inTurn.pendingCount < MAX_WAITING_FOR_ADMISSION),
+      void wait().then(isAdmitted => answer(null, isAdmitted)),
   });
   io.engine.on('connection', gatherWrites);
   io.use(async (socket, next) => {
