@@ -74,6 +74,7 @@ const FOLDER_ORDER = {
     'readSources.ts',
     'places',
     'landmarks',
+    'cover',
     'normalise',
     'heights',
     'graph',

@@ -166,7 +166,8 @@ export function sketchResort(sketch: Sketch): ResortPackage {
       ...{timezone: 'Europe/Zurich', isPractice: true},
     },
     ...{slopes: joinPistes(slopes), lifts, pois, landmarks, edges},
-    terrain: {bbox, columns: GRID, rows: GRID, heights},
+    terrain: {bbox, columns: GRID, rows: GRID, isSurveyed: true, heights},
+    cover: {shapes: []},
     listedNames: [],
     ...{credits: [], notice: '', dataDate: null},
   };

@@ -2,9 +2,11 @@
 // The same files always give the same package.
 
 import type {ResortPackage} from '../shared/resort/model';
+import {findCover} from './cover/findCover';
 import {creditsFor} from './credits';
 import {buildNetwork, type NetworkNote} from './graph/buildNetwork';
 import {addHeights} from './heights/addHeights';
+import {raiseSummits} from './heights/raiseSummits';
 import {findLandmarks} from './landmarks/findLandmarks';
 import {normalise} from './normalise/normalise';
 import {applyLists} from './operator/liftLists';
@@ -40,10 +42,13 @@ export function buildPackage(
   const {slopes, lifts, edges, notes} = buildNetwork(model, terrain);
   const listed = applyLists({lifts, slopes}, sources);
   const {resort, skippedRows} = normalised;
-  const {landmarks, origins} = findLandmarks(
-    sources.maps.flatMap(map => map.features),
-    {resort, slopes, lifts, terrain},
-  );
+  const {scenery} = normalised;
+  const {landmarks, origins} = findLandmarks(scenery, {
+    resort,
+    slopes,
+    lifts,
+    terrain,
+  });
   return {
     pkg: {
       resort,
@@ -53,7 +58,8 @@ export function buildPackage(
       landmarks,
       listedNames: listed.listedNames,
       edges,
-      terrain,
+      terrain: raiseSummits({terrain, landmarks, slopes, lifts, pois}),
+      cover: findCover(scenery, terrain.bbox),
       ...creditsFor(facts, sources, origins),
     },
     report: {

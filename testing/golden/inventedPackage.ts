@@ -105,8 +105,10 @@ export const FORMAT_1_PACKAGE: ResortPackage = {
     bbox: [-0.1, 46, 7.1, 46.1],
     columns: 3,
     rows: 2,
+    isSurveyed: false,
     heights: Int16Array.of(2400, 32767, 2100, -32768, 0, 1500),
   },
+  cover: {shapes: []},
   credits: ['© Nobody', 'Invented'],
   notice: 'Invented for tests.',
   dataDate: '2027-01-06',
@@ -143,6 +145,29 @@ export const INVENTED_PACKAGE: ResortPackage = {
     {name: 'TK 0.', ids: ['way/10']},
     {name: 'Tapis', ids: []},
   ],
+  terrain: {...FORMAT_1_PACKAGE.terrain, isSurveyed: true},
+  cover: {
+    shapes: (
+      [
+        'glacier',
+        'rock',
+        'forest',
+        'water',
+        'building',
+        'cliff',
+        'stream',
+        'street',
+        'road',
+      ] as const
+    ).map((kind, i) => ({
+      kind,
+      lines: Array.from({length: kind === 'forest' ? 2 : 1}, () => [
+        [7.01001, 46.05],
+        [-0.00001, 46.06],
+        [i, 46.07],
+      ]),
+    })),
+  },
   landmarks: (['village', 'peak', 'pass'] as const).map((kind, i) => ({
     id: `node/2${i}`,
     kind,

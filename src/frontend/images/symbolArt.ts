@@ -14,7 +14,7 @@ import {
 import {CONDITIONS, type Condition} from '../../shared/rules/reports';
 import {inks, mapColours} from '../lib/mapTheme';
 import {colours} from '../lib/theme';
-import type {SymbolName} from './symbolName';
+import {GROUP_COUNTS, type GroupCount, type SymbolName} from './symbolName';
 
 export interface Art {
   width: number;
@@ -121,15 +121,14 @@ const GRADE_PATHS: Record<Difficulty, string> = {
   black: 'M12 0 24 12 12 24 0 12Z',
 };
 
-/** A piste's sign, with room right of its shape for a number of so many characters. */
-export function signArt(difficulty: Difficulty, characters: number): Art {
+/** A piste's sign, with room right of its shape or cross for a number of so many characters. */
+export function signArt(ink: Difficulty | 'closed', characters: number): Art {
   const width = 17 + 7 * characters;
-  return art(
-    width + 6,
-    22,
-    rimmed(box(3, 3, width, 16, 6), inks[difficulty], 2.4) +
-      placed(filled(GRADE_PATHS[difficulty], WHITE), 10.5, 11, 8),
-  );
+  const [fill, shape] =
+    ink === 'closed'
+      ? [mapColours.stale, traced('M3 3l18 18m0-18L3 21', WHITE, 5)]
+      : [inks[ink], filled(GRADE_PATHS[ink], WHITE)];
+  return art(width + 6, 22, rimmed(box(3, 3, width, 16, 6), fill, 2.4) + placed(shape, 10.5, 11, 8));
 }
 
 function arrowArt(fill: string, rim: string): Art {
@@ -137,14 +136,34 @@ function arrowArt(fill: string, rim: string): Art {
   return art(16, 16, traced(path, rim, 2.4) + filled(path, fill));
 }
 
-/** A drop whose tip is at the bottom of the image. */
+/** Its tip is at the bottom of the image. */
+const DROP = 'M19 43C16 36 4 29 4 18a15 15 0 0 1 30 0c0 11-12 18-15 25Z';
+
 function pinArt(fill: string, path: string, ink: string = WHITE): Art {
-  const drop = 'M19 43C16 36 4 29 4 18a15 15 0 0 1 30 0c0 11-12 18-15 25Z';
   return art(
     38,
     46,
-    rimmed(drop, fill, 4) + placed(filled(path, ink), 19, 18, 20),
+    rimmed(DROP, fill, 4) + placed(filled(path, ink), 19, 18, 20),
   );
+}
+
+/** A count in strokes, since no font is at hand where the phones' images are drawn. On a 24-point grid. */
+// prettier-ignore
+const COUNTS: Record<GroupCount, string> = {
+  2: 'M7 8q1-4.5 5-4.5t5 4.5q0 3-4 6l-6 6.5h10.5',
+  3: 'M7 6.5q1.5-3 5-3 4.5 0 4.5 4T11.5 11.5q5.5 0 5.5 4.5t-5 4.5q-4 0-5.5-3',
+  4: 'M15 20.5v-17L5.5 16H18.5',
+  5: 'M16.5 3.5H8.5L7.5 11.5q2-1.5 4.5-1.5 5 0 5 5.2T12 20.5q-3.5 0-5-2.5',
+  6: 'M16 5q-1.5-1.5-3.5-1.5Q7 3.5 7 13q0 7.5 5 7.5t5-5-5-5q-3.5 0-5 3',
+  7: 'M6.5 3.5h11L10.5 20.5',
+  8: 'M12 11.5q-4.3 0-4.3-4t4.3-4 4.3 4-4.3 4q-5 0-5 4.5t5 4.5 5-4.5-5-4.5',
+  9: 'M8 19q1.5 1.5 3.5 1.5Q17 20.5 17 11q0-7.5-5-7.5t-5 5 5 5q3.5 0 5-3',
+  many: 'M2 19q1.5 1.5 3.5 1.5Q11 20.5 11 11q0-7.5-5-7.5t-5 5 5 5q3.5 0 5-3M20 8v8M16 12h8',
+};
+
+/** Several people as one pin. */
+function groupArt(fill: string, count: GroupCount): Art {
+  return art(38, 46, rimmed(DROP, fill, 4) + placed(traced(COUNTS[count], WHITE, 3.2), 19, 18, 18));
 }
 
 function reportArt(condition: Condition): Art {
@@ -164,6 +183,8 @@ const dotArt = (fill: string): Art =>
     `<g opacity="0.22">${filled(disc(22, 22, 21), fill)}</g>` +
       rimmed(disc(22, 22, 9), fill, 7),
   );
+
+const SADDLE = 'M3.5 3q4.5 4 0 8M12.5 3q-4.5 4 0 8';
 
 const HEADING = `<radialGradient id="g" gradientUnits="userSpaceOnUse" cx="48" cy="48" r="48"><stop offset="0.2" stop-color="${mapColours.skier}" stop-opacity="0.75"/><stop offset="1" stop-color="${mapColours.skier}" stop-opacity="0"/></radialGradient>${filled('M48 56 22 8A48 48 0 0 1 74 8Z', 'url(#g)')}`;
 
@@ -196,7 +217,14 @@ export const SYMBOL_ART = Object.fromEntries([
     `pin_report_${condition}`,
     reportArt(condition),
   ]),
+  ...GROUP_COUNTS.flatMap(count => [
+    [`pin_friends_${count}`, groupArt(mapColours.friend, count)],
+    [`pin_friends_stale_${count}`, groupArt(mapColours.stale, count)],
+  ]),
   ...Object.entries({
+    peak: art(16, 14, traced('M8 2.5 14 12H2Z', WHITE, 3) + filled('M8 2.5 14 12H2Z', mapColours.landmark) + filled('M8 4.8 9.9 7.8 8.8 7.3 8 8.3 7.2 7.3 6.1 7.8Z', WHITE)),
+    pass: art(16, 14, traced(SADDLE, WHITE, 4.6) + traced(SADDLE, mapColours.landmark, 1.8)),
+    route_start: art(28, 28, rimmed(disc(14, 14, 11), mapColours.route) + filled('M11 8.5 19.5 14 11 19.5Z', WHITE)),
     arrow_route: arrowArt(WHITE, mapColours.route),
     station: art(
       12,

@@ -1,3 +1,4 @@
+import type {CoverKind} from '../../shared/resort/vocabulary';
 import type {Ink, Pen} from '../../shared/scene/types';
 import {ZOOM} from '../../shared/scene/zooms';
 import {colours, pisteColours} from './theme';
@@ -5,6 +6,8 @@ import {colours, pisteColours} from './theme';
 export const mapColours = {
   route: '#A912D6',
   lift: '#463F55',
+  landmark: '#2B3A5E',
+  village: colours.brand,
   casing: colours.ground,
   skier: colours.action,
   stale: '#74778A',
@@ -22,17 +25,33 @@ export const mapColours = {
   sunlight: '#FFFFFF',
   sky: '#8FBDF0',
   haze: '#DCE9F8',
+  rock: '#9C958F',
+  rockShade: '#5C6480',
 } as const;
+
+/** Quiet and translucent, so that the relief shows through and no piste is outdone. */
+export const coverColours: Record<CoverKind, string> = {
+  glacier: 'rgba(120, 205, 235, 0.24)',
+  rock: 'rgba(112, 104, 104, 0.42)',
+  forest: 'rgba(58, 112, 104, 0.3)',
+  water: 'rgba(130, 182, 222, 0.8)',
+  building: '#A08F86',
+  cliff: 'rgba(92, 86, 92, 0.6)',
+  stream: 'rgba(110, 165, 212, 0.55)',
+  street: '#CFC6BC',
+  road: '#CDB48F',
+};
 
 export const inks: Record<Ink, string> = {
   ...pisteColours,
-  faded_green: '#A9D0B6',
-  faded_blue: '#ABC6EE',
-  faded_red: '#EFB5B8',
-  faded_black: '#B4B7C2',
+  faded_green: '#63AE7C',
+  faded_blue: '#6C9DE6',
+  faded_red: '#E87C82',
+  faded_black: '#3D3F4C',
   off_piste: '#D97400',
   closed: '#9A9DAB',
   lift: mapColours.lift,
+  landmark: mapColours.landmark,
   route: mapColours.route,
   route_done: '#CDB3D8',
   selection: '#FFD83D',
@@ -66,18 +85,38 @@ type LinePen = Exclude<Pen, 'area'>;
 export const PENS: Record<LinePen, {trim?: Pass; body: Pass}> = {
   halo: {body: {widths: [9, 14, 22]}},
   dashed: {body: {widths: [1, 2, 3.2], dash: [2.5, 1.6]}},
+  faint: {body: {widths: [0.4, 1.2, 2.2]}},
+  barred: {
+    trim: {widths: [1.6, 5.4, 9], colour: mapColours.casing},
+    body: {widths: [1, 3, 5.5], dash: [1.2, 0.9]},
+  },
   piste: {
-    trim: {widths: [3, 5.4, 9], colour: mapColours.casing},
-    body: {widths: [1.6, 3, 5.5]},
+    trim: {widths: [0.9, 5.2, 9], colour: mapColours.casing},
+    body: {widths: [0.6, 2.8, 5.5]},
   },
   cable: {
-    trim: {widths: [2, 4.6, 7.5], dash: [0.28, 2.6]},
-    body: {widths: [1, 1.6, 2.3]},
+    trim: {widths: [0.4, 4.6, 7.5], dash: [0.28, 2.6]},
+    body: {widths: [0.4, 1.6, 2.3]},
   },
-  walk: {body: {widths: [3, 4.5, 6], dash: [1, 0.8]}},
+  trunk: {
+    trim: {widths: [2, 5.6, 8], dash: [0.28, 2.2]},
+    body: {widths: [2.1, 2.5, 3]},
+  },
+  walk: {
+    trim: {widths: [6, 8, 10], colour: mapColours.casing},
+    body: {widths: [3.5, 4.5, 6], dash: [1, 0.8]},
+  },
+  ride: {
+    trim: {widths: [8, 11, 14], dash: [0.3, 1.1]},
+    body: {widths: [3.5, 4.5, 6]},
+  },
   route: {
-    trim: {widths: [10, 12, 16], colour: mapColours.casing},
-    body: {widths: [6.5, 8, 11]},
+    trim: {widths: [10.5, 14, 20], colour: mapColours.casing},
+    body: {widths: [8.5, 11.5, 17]},
+  },
+  route_piste: {
+    trim: {widths: [5.4, 7.4, 11], colour: mapColours.casing},
+    body: {widths: [3.6, 5, 7.6]},
   },
 };
 

@@ -36,6 +36,10 @@ it.each([
   ['a funicular', way({railway: 'funicular'})],
   ['a rack railway', way({railway: 'narrow_gauge', rack: 'abt'})],
   ['a railway halt', node({railway: 'halt'})],
+  ['a forest', relation({type: 'multipolygon', landuse: 'forest'})],
+  ['a glacier', way({natural: 'glacier'})],
+  ['a building', way({building: 'chalet'})],
+  ['a road', way({highway: 'primary'})],
   ['a village', node({place: 'village'})],
   ['a peak', node({natural: 'peak'})],
   ['a saddle', node({natural: 'saddle'})],
@@ -47,9 +51,9 @@ it('brings a way that only its route makes a piste', () => {
   expect(brought(...elements)).toEqual(elements);
 });
 
-it('leaves roads, look-alike tags and other valleys on the server', () => {
+it('leaves footpaths, look-alike tags and other valleys on the server', () => {
   expect(
-    brought(way({highway: 'primary'}), node({amenity: 'parking_entrance'}), {
+    brought(way({highway: 'path'}), node({amenity: 'parking_entrance'}), {
       ...node({amenity: 'toilets'}),
       lat: 6.2,
       lon: 45.5,

@@ -72,6 +72,7 @@ export function modelGround(
       bbox,
       columns: grid.columns,
       rows: grid.rows,
+      isSurveyed: tiled !== null && tiled.tiledShare > 0.5,
       heights: Int16Array.from(surface.heights, (sample, i) =>
         Math.round(sample + (correction?.heights[i] ?? 0)),
       ),
@@ -109,7 +110,7 @@ function tiledSurface(
   grid: Grid,
   known: readonly Vertex[],
   fromTiles: TileSampler,
-): Surface | null {
+): (Surface & {tiledShare: number}) | null {
   const samples: Vertex[] = [];
   const surface = surfaceOf(grid, (lng, lat) => {
     const height = fromTiles(lng, lat);
@@ -117,14 +118,15 @@ function tiledSurface(
     return height ?? NaN;
   });
   if (samples.length === 0) return null;
-  if (samples.length === surface.heights.length) return surface;
+  const tiledShare = samples.length / surface.heights.length;
+  if (tiledShare === 1) return {...surface, tiledShare};
 
   const inVoids = known.filter(([lng, lat]) => fromTiles(lng, lat) === null);
   const bridge = fitSurface(grid, [...samples, ...inVoids], MOUNTAIN);
   const heights = surface.heights.map((height, i) =>
     Number.isNaN(height) ? bridge.heights[i]! : height,
   );
-  return {...surface, heights};
+  return {...surface, heights, tiledShare};
 }
 
 function differences(known: readonly Vertex[], surface: Surface): Vertex[] {

@@ -8,8 +8,8 @@ import {nameKey} from '../../shared/text/names';
 import {byId} from '../select/draft';
 import {namesInTags, titleAndOthers} from '../read/nameTags';
 import {positionOf, taggedHeightM} from '../read/position';
-import type {SourceFeature} from '../read/mapData';
-import {landmarkKindOf} from './kinds';
+import {kindByTags, type SourceFeature} from '../read/mapData';
+import {LANDMARK_TAGS} from './kinds';
 import {bestKnown, languagesOf} from './oneLanguage';
 import {ranked, type SkiArea, type Unranked} from './rank';
 
@@ -41,7 +41,7 @@ export function findLandmarks(
   const isOutline = (feature: SourceFeature) =>
     Number(feature.shape !== 'point');
   const found = features
-    .filter(({tags}) => tags.name && landmarkKindOf(tags))
+    .filter(({tags}) => tags.name && kindByTags(LANDMARK_TAGS, tags))
     .sort((a, b) => isOutline(a) - isOutline(b) || byId(a, b))
     .flatMap(feature => toLandmark(feature, area) ?? [])
     .sort((a, b) => Number(a.isHeightEstimated) - Number(b.isHeightEstimated));
@@ -69,7 +69,7 @@ function toLandmark(
     given !== undefined && Math.abs(given - onGround) < MAX_TAG_ERROR_M;
   return {
     id,
-    kind: landmarkKindOf(tags)!,
+    kind: kindByTags(LANDMARK_TAGS, tags)!,
     ...titleAndOthers([name, ...languages, ...namesInTags(tags).slice(1)]),
     ...spot,
     altitudeM: Math.round(isGiven ? given : onGround),

@@ -32,6 +32,8 @@ export interface Normalised {
   places: SourcePlace[];
   /** All that lies in the area, routed or not: any of it may carry heights. */
   features: SourceFeature[];
+  /** Everything on the map, since the view reaches beyond the area. */
+  scenery: SourceFeature[];
   leftOut: LeftOut[];
   /** The operator's rows that were not used. */
   skippedRows: SkippedRow[];
@@ -71,6 +73,7 @@ export function normalise(facts: ResortFacts, sources: Sources): Normalised {
       leaveOut,
     }),
     features: features.filter(({parts}) => parts.every(isInResort)),
+    scenery: features,
     leftOut,
     skippedRows: [sources.places, typed, sources.names, sources.links, links]
       .flat()

@@ -1,8 +1,10 @@
 import {CATEGORIES} from '../../shared/resort/categories';
+import {COVER_TAGS} from '../cover/kinds';
 import {LANDMARK_TAGS} from '../landmarks/kinds';
+import type {TagSet} from '../read/mapData';
 
 /** A download needs every OSM object that has one of these keys, with one of its values. */
-export const WANTED_TAGS: Record<string, readonly string[] | 'any'> = {
+export const WANTED_TAGS: TagSet = {
   'piste:type': 'any',
   aerialway: 'any',
   rack: 'any',
@@ -11,15 +13,16 @@ export const WANTED_TAGS: Record<string, readonly string[] | 'any'> = {
   ...merged([
     ...Object.values(CATEGORIES).map(({tags}) => tags),
     ...Object.values(LANDMARK_TAGS),
+    ...Object.values(COVER_TAGS),
   ]),
 };
 
-function merged(
-  tagSets: readonly Record<string, readonly string[]>[],
-): Record<string, string[]> {
-  const wanted: Record<string, string[]> = {};
+function merged(tagSets: readonly TagSet[]): TagSet {
+  const wanted: Record<string, TagSet[string]> = {};
   for (const [key, values] of tagSets.flatMap(tags => Object.entries(tags))) {
-    (wanted[key] ??= []).push(...values);
+    const before = wanted[key] ?? [];
+    wanted[key] =
+      before === 'any' || values === 'any' ? 'any' : [...before, ...values];
   }
   return wanted;
 }

@@ -15,6 +15,7 @@ import {
 } from './layout';
 import {PLACES, VILLAGES_AND_PEAKS} from './places';
 import {practiceRelief} from './relief';
+import {SCENERY} from './scenery';
 
 interface PracticeArea {
   resort: ResortInfo;
@@ -64,6 +65,14 @@ function features(): Feature[] {
       wayFeature(lift, {
         type: 'LineString',
         coordinates: lift.through.map(toVertex),
+      }),
+    ),
+    ...SCENERY.map(({tags, through, isCurved}, index) =>
+      feature(`way/${1000 + index}`, tags, {
+        type: 'LineString',
+        coordinates: (isCurved ? curveThrough(through) : through).map(at =>
+          toVertex(at).slice(0, 2),
+        ),
       }),
     ),
     ...[...PLACES, ...midStations, ...VILLAGES_AND_PEAKS].map(

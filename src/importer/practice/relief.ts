@@ -63,5 +63,11 @@ export function practiceRelief(groomed: readonly Point[]): Terrain {
       smoothHeightM(point) + wildness(point) * cragHeightM(point),
     );
   });
-  return {bbox: toBbox([WEST, SOUTH], [EAST, NORTH]), columns, rows, heights};
+  return {
+    bbox: toBbox([WEST, SOUTH], [EAST, NORTH]),
+    columns,
+    rows,
+    isSurveyed: true,
+    heights,
+  };
 }

@@ -90,6 +90,25 @@ export function valuesOf(tag: string | undefined): string[] {
   return tag?.split(';').map(value => value.trim()) ?? [];
 }
 
+/** The values wanted of each key, or `any` for all but "no". */
+export type TagSet = Readonly<Record<string, readonly string[] | 'any'>>;
+
+/** The first kind in the table whose tags a feature has. */
+export function kindByTags<Kind extends string>(
+  table: Record<Kind, TagSet>,
+  tags: Tags,
+): Kind | undefined {
+  for (const kind in table) {
+    for (const key in table[kind]) {
+      const wanted = table[kind][key]!;
+      const isWanted = (value: string) =>
+        wanted === 'any' ? value !== 'no' : wanted.includes(value);
+      if (tags[key] && valuesOf(tags[key]).some(isWanted)) return kind;
+    }
+  }
+  return undefined;
+}
+
 /** A few characters that stay the same for as long as the value does. */
 export function shortHash(value: unknown): string {
   const hash = createHash('sha256').update(JSON.stringify(value));

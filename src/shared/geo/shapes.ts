@@ -1,3 +1,5 @@
+import simplify from 'simplify-js';
+import {scaleAt} from './lines';
 import type {LngLat, Vertex} from './types';
 
 /** How far from `a` to `b` the segment from `c` to `d` crosses, if it does so between the ends of both. */
@@ -23,4 +25,14 @@ export function ringContains(ring: readonly LngLat[], [x, y]: Vertex): boolean {
     a = b;
   }
   return isInside;
+}
+
+/** Those of a line's points that keep it within the tolerance of its course. */
+export function simplifiedLine<At extends LngLat>(
+  line: readonly At[],
+  toleranceM: number,
+): At[] {
+  const {kx, ky} = scaleAt(line[0]![1]);
+  const points = line.map(at => ({x: at[0] * kx, y: at[1] * ky, at}));
+  return (simplify(points, toleranceM) as typeof points).map(({at}) => at);
 }

@@ -18,7 +18,8 @@ const sectionsOf = bytes =>
 /** What is wrong with the bytes, terrain included, or null. Any other error fails the test. */
 function problemWith(bytes) {
   try {
-    return decodePackage(bytes).terrain.heights && null;
+    const {terrain, cover} = decodePackage(bytes);
+    return terrain.heights && cover.shapes && null;
   } catch (error) {
     if (error instanceof PackageError) return error.problem;
     throw error;
@@ -99,7 +100,13 @@ test('the ground is the same whether one band of it is decoded, or all', () => {
     {length: columns * rows},
     (_, i) => (i * i) % 3000,
   );
-  const terrain = {bbox: [6, 45, 7, 46], columns, rows, heights};
+  const terrain = {
+    bbox: [6, 45, 7, 46],
+    columns,
+    rows,
+    isSurveyed: true,
+    heights,
+  };
   const bytes = encodePackage({...INVENTED_PACKAGE, terrain});
   for (let lat = 45; lat <= 46; lat += 0.01) {
     const spot = {lat, lng: 6.3};
@@ -146,7 +153,7 @@ describe('bad bytes', () => {
     const sections = sectionsOf(GOLDEN);
     const change = (bytes, at, value) => bytes.with(at % bytes.length, value);
     fc.assert(
-      fc.property(fc.nat(3), fc.nat(), fc.nat(255), (index, at, value) => {
+      fc.property(fc.nat(4), fc.nat(), fc.nat(255), (index, at, value) => {
         const changed = sections.with(
           index,
           change(sections[index], at, value),

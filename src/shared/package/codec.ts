@@ -5,6 +5,7 @@ import {joinPistes} from '../resort/joinPistes';
 import type {ResortPackage} from '../resort/model';
 import type {Sink} from './columns';
 import {packSections, type Section, unpackSections} from './container';
+import {decodeCover, encodeCover} from './cover';
 import {tables} from './layout';
 import {corrupt} from './PackageError';
 import {unpackIntegers} from './packedIntegers';
@@ -25,17 +26,19 @@ export function encodePackage(pkg: ResortPackage): Uint8Array {
     {raw: strToU8(JSON.stringify([...sink.strings.keys()])), isText: true},
     {raw: sink.vertices.finish()},
     {raw: sink.numbers.finish()},
+    {raw: encodeCover(pkg.cover)},
     ...encodeBands(pkg.terrain).map(raw => ({raw})),
   ]);
 }
 
 /**
  * Throws a `PackageError` for bytes that are no whole package; their hash is the caller's to check.
- * Lines share their vertices, so treat the result as read-only. The terrain is decoded on first use.
+ * Lines share their vertices, so treat the result as read-only. Terrain and cover are decoded on first use.
  */
 export function decodePackage(bytes: Uint8Array): ResortPackage {
   const {format, sections} = unpackSections(bytes);
   const [strings, vertices, records, ...bands] = sections;
+  const cover = format === 1 ? undefined : bands.shift();
   if (!strings || !vertices || !records) throw corrupt('a section is missing');
   const unpack = format === 1 ? unpackVarints : unpackIntegers;
   const numbersOf = (section: Section) => new NumberReader(unpack(section()));
@@ -52,6 +55,7 @@ export function decodePackage(bytes: Uint8Array): ResortPackage {
   return {
     ...content,
     slopes: format === 1 ? joinPistes(content.slopes) : content.slopes,
+    cover: cover ? decodeCover(() => numbersOf(cover)) : {shapes: []},
     terrain: decodeTerrain(
       content.terrain,
       bands.map(band => () => numbersOf(band)),

@@ -148,9 +148,9 @@ const edge = record<GraphEdge>({
   geometry: line,
 });
 
-/** A package without the terrain's heights, which have a section of their own. */
-type Tables = Omit<ResortPackage, 'terrain'> & {
-  terrain: Omit<Terrain, 'heights'>;
+/** A package without the terrain's heights and the ground's cover, which have sections of their own. */
+type Tables = Omit<ResortPackage, 'terrain' | 'cover'> & {
+  terrain: Omit<Terrain, 'heights' | 'heightsAround'>;
 };
 
 export const tables = record<Tables>({
@@ -165,7 +165,12 @@ export const tables = record<Tables>({
     [],
   ),
   edges: list(edge),
-  terrain: record({bbox, columns: integer, rows: integer}),
+  terrain: record({
+    bbox,
+    columns: integer,
+    rows: integer,
+    isSurveyed: since(2, flag, false),
+  }),
   credits: list(text),
   notice: text,
   dataDate: optionalText,

@@ -59,7 +59,7 @@ export function encodeBands({columns, rows, heights}: Terrain): Uint8Array[] {
 }
 
 export function decodeTerrain(
-  {bbox, columns, rows}: Omit<Terrain, 'heights'>,
+  {bbox, columns, rows, isSurveyed}: Omit<Terrain, 'heights'>,
   bands: readonly (() => NumberReader)[],
   bandRows: number,
 ): Terrain {
@@ -89,6 +89,7 @@ export function decodeTerrain(
     bbox,
     columns,
     rows,
+    isSurveyed,
     get heights() {
       for (const index of waiting.keys()) fill(index);
       return heights;

@@ -1,7 +1,8 @@
 // What a ski area consists of. A package holds one, and everything else is derived from it.
 
-import type {Bbox, LatLng, Line} from '../geo/types';
+import type {Bbox, LatLng, Line, LngLat} from '../geo/types';
 import type {
+  CoverKind,
   Difficulty,
   LandmarkKind,
   LiftType,
@@ -155,6 +156,8 @@ export interface Terrain {
   bbox: Bbox;
   columns: number;
   rows: number;
+  /** From elevation tiles. Otherwise it is interpolated between pistes and peaks, and its steepness means little. */
+  isSurveyed: boolean;
   heights: Int16Array;
   /** The same array, with only this row and the next sure to be filled. It spares decoding the rest. */
   heightsAround?: (row: number) => Int16Array;
@@ -168,6 +171,17 @@ export interface ListedName {
   ids: readonly string[];
 }
 
+export interface CoverShape {
+  kind: CoverKind;
+  /** One line, or an area's outline and then its holes. A ring does not repeat its first point. */
+  lines: LngLat[][];
+}
+
+/** Forest, rock, water, buildings and roads, where the sources have them. Only the map uses it. */
+export interface Cover {
+  readonly shapes: readonly CoverShape[];
+}
+
 export interface ResortPackage {
   resort: ResortInfo;
   slopes: Slope[];
@@ -177,6 +191,7 @@ export interface ResortPackage {
   listedNames: readonly ListedName[];
   edges: GraphEdge[];
   terrain: Terrain;
+  cover: Cover;
   /** Short lines for the map's corner, such as "© OpenStreetMap contributors". */
   credits: string[];
   /** The licence notice that travels with the data. */

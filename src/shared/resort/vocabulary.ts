@@ -39,3 +39,18 @@ export type PoiCategory = (typeof POI_CATEGORIES)[number];
 
 export const LANDMARK_KINDS = ['village', 'peak', 'pass'] as const;
 export type LandmarkKind = (typeof LANDMARK_KINDS)[number];
+
+const COVER_AREAS = ['glacier', 'rock', 'forest', 'water', 'building'] as const;
+/** What the map draws under the pistes: the areas, then the lines. */
+export const COVER_KINDS = [
+  ...COVER_AREAS,
+  'cliff',
+  'stream',
+  'street',
+  'road',
+] as const;
+export type CoverKind = (typeof COVER_KINDS)[number];
+
+export function isCoverArea(kind: CoverKind): boolean {
+  return (COVER_AREAS as readonly CoverKind[]).includes(kind);
+}

@@ -3,7 +3,9 @@
 import {CATEGORIES} from '../resort/categories';
 import type {Poi, ResortPackage} from '../resort/model';
 import type {PoiCategory} from '../resort/vocabulary';
+import {landmarkMarks} from './landmarkScene';
 import {liftScene, type LiftChoices} from './liftScene';
+import {inwardSide} from './outlook';
 import {slopeScene, type SlopeChoices} from './slopeScene';
 import type {Mark, Scene} from './types';
 import {ZOOM} from './zooms';
@@ -18,9 +20,12 @@ export interface SceneChoices extends SlopeChoices, LiftChoices {
 const PRECEDENCE: Record<Mark['kind'], number> = {
   /** The one category that is shown alone. */
   poi: 0,
+  start: 0,
+  main_village: 19,
   lift: 20,
   cross: 21,
   summit: 22,
+  village: 23,
   grade: 40,
   station: 41,
 };
@@ -53,13 +58,17 @@ export function buildScene(pkg: ResortPackage, choices: SceneChoices): Scene {
       poiMark(poi, onlyCategory ? 0 : ZOOM[CATEGORIES[poi.category].shownFrom]),
     );
 
+  const sideOf = inwardSide(pkg);
+  const landmarks = landmarkMarks(pkg, choices.formatHeight).map(mark => ({...mark, captionSide: sideOf(mark)}));
+
   const tiers: Mark[][] = [];
-  for (const mark of [...places, ...lifts.marks, ...slopes.marks]) {
+  for (const mark of [...places, ...landmarks, ...lifts.marks, ...slopes.marks]) {
     const {kind, feature} = mark;
     const precedence =
-      feature.kind === 'poi' && !onlyCategory
+      feature?.kind === 'poi' && !onlyCategory
         ? CATEGORIES[feature.poi.category].precedence
         : PRECEDENCE[kind];
+    if (precedence < PRECEDENCE.main_village) mark.isUrgent = true;
     (tiers[precedence] ??= []).push(mark);
   }
   return {

@@ -84,7 +84,7 @@ export function featureAt(
     if (minZoom > detail || (kind !== 'poi' && kind !== 'lift')) continue;
     const distance = Math.hypot(xOf(lng, lat), yOf(lng, lat));
     if (distance < FINGER && distance - SYMBOL_RADIUS < gap) {
-      [nearest, gap] = [feature, distance - SYMBOL_RADIUS];
+      [nearest, gap] = [feature ?? null, distance - SYMBOL_RADIUS];
     }
   }
   if (gap <= 0) return nearest;

@@ -3,10 +3,11 @@ import {RADIANS, type Point} from './camera';
 /** In points, but for `longest`, which counts characters. */
 export const LABEL = {height: 18, drop: 16, lift: 4, longest: 26} as const;
 
-/** Wide enough for any ordinary name at the map's text size. */
-export function labelWidth(text: string): number {
+/** Wide enough for any ordinary name at the map's text size. A main village's is a third larger. */
+export function labelWidth(text: string, kind?: string): number {
   const longest = Math.max(...text.split('\n').map(({length}) => length));
-  return longest * (text === text.toUpperCase() ? 8.4 : 7.2) + 12;
+  const scale = kind === 'main_village' ? 4 / 3 : 1;
+  return longest * (text === text.toUpperCase() ? 8.4 : 7.2) * scale + 12;
 }
 
 export function shortened(text: string): string {

@@ -11,8 +11,9 @@ import type {Vertex} from '../geo/types';
 import type {Lift, ResortPackage, StatusById} from '../resort/model';
 import {inwardSide} from './outlook';
 import {statusOf} from '../resort/status';
+import {trunkLiftsOf} from './trunkLifts';
 import type {Mark, Scene} from './types';
-import {ZOOM, zoomToSpan} from './zooms';
+import {LEAST_SPAN, ZOOM, zoomToSpan} from './zooms';
 
 export interface LiftChoices {
   statusById: StatusById;
@@ -28,7 +29,7 @@ const ICON_UP_M = 220;
 
 const topOf = ({geometry}: Lift): Vertex => geometry.at(-1)!;
 
-/** They give the overview its landmarks, since the data names no peaks. The highest comes first. */
+/** They give the overview its heights where the data names no peaks. The highest comes first. */
 function summitLifts(scale: Scale, lifts: Lift[]): Lift[] {
   const byHeight = lifts
     .filter(lift => topOf(lift)[2] - lift.geometry[0]![2] >= SUMMIT_RISE_M)
@@ -43,7 +44,7 @@ function summitLifts(scale: Scale, lifts: Lift[]): Lift[] {
   );
 }
 
-/** Lifts with their icons, stations and names, the longest first. */
+/** Lifts with their icons, stations and names: the trunk lifts, then the others, the longest first. */
 export function liftScene(
   pkg: ResortPackage,
   {statusById, formatHeight}: LiftChoices,
@@ -52,7 +53,9 @@ export function liftScene(
   const {lat} = resort.centre;
   const sideOf = inwardSide(pkg);
   const scale = scaleAt(lat);
-  const summits = summitLifts(scale, lifts);
+  const hasPeaks = pkg.landmarks.some(({kind}) => kind === 'peak');
+  const summits = hasPeaks ? [] : summitLifts(scale, lifts);
+  const trunks = trunkLiftsOf(pkg);
   const scene: Scene = {strokes: [], marks: [], trails: []};
   const markOf = (
     lift: Lift,
@@ -81,7 +84,7 @@ export function liftScene(
 
   const measured = lifts
     .map(lift => ({lift, lengthM: lineLengthM(scale, lift.geometry)}))
-    .sort((a, b) => b.lengthM - a.lengthM);
+    .sort((a, b) => Number(trunks.has(b.lift.id)) - Number(trunks.has(a.lift.id)) || b.lengthM - a.lengthM);
   for (const {lift, lengthM} of measured) {
     const {id: key, geometry: line, name, ref} = lift;
     const status = statusOf(lift, statusById);
@@ -89,10 +92,11 @@ export function liftScene(
     const bbox = lineBbox(line);
     const zoomFor = (points: number, least: number): number =>
       Math.min(ZOOM.piste, Math.max(least, zoomToSpan(lengthM, points, lat)));
-    const minZoom = Math.min(ZOOM.sector, zoomFor(8, 0));
+    const isTrunk = trunks.has(key);
+    const minZoom = isTrunk ? 0 : Math.min(ZOOM.hillside, zoomFor(LEAST_SPAN, 0));
     scene.strokes.push({
       key,
-      pen: 'cable',
+      pen: isTrunk ? 'trunk' : 'cable',
       ink,
       line,
       bbox,
@@ -107,7 +111,7 @@ export function liftScene(
       key: `lift:${key}`,
       kind: 'lift',
       symbol: `lift_${lift.isFunicular ? 'funicular' : lift.type}_${status}`,
-      minZoom: zoomFor(60, ZOOM.valley),
+      minZoom: isTrunk ? zoomFor(40, ZOOM.valley) : zoomFor(60, ZOOM.hillside),
     });
     const stations = [0, ...lift.midStations];
     if (!summits.includes(lift)) stations.push(line.length - 1);
@@ -117,7 +121,7 @@ export function liftScene(
         key: `station:${key}:${index}`,
         kind: 'station',
         symbol: 'station',
-        minZoom: zoomFor(60, ZOOM.sector - 0.8),
+        minZoom: isTrunk ? 0 : zoomFor(60, ZOOM.sector - 0.8),
       });
     }
     if (status === 'closed') {
@@ -126,7 +130,7 @@ export function liftScene(
         key: `cross:${key}`,
         kind: 'cross',
         symbol: 'cross',
-        minZoom: zoomFor(20, 0),
+        minZoom: Math.max(minZoom, zoomFor(20, 0)),
       });
     }
     scene.trails.push({

@@ -3,9 +3,10 @@ import {isHarder} from '../resort/levels';
 import type {ResortPackage, Slope, StatusById} from '../resort/model';
 import type {Difficulty} from '../resort/vocabulary';
 import {statusOf} from '../resort/status';
+import {isSignNumber} from '../resort/titles';
 import {runAlong, runsOf, type Run} from './runs';
 import type {Ink, Pen, Scene} from './types';
-import {ZOOM, zoomToSpan} from './zooms';
+import {LEAST_SPAN, ZOOM, zoomToSpan} from './zooms';
 
 export interface SlopeChoices {
   statusById: StatusById;
@@ -16,6 +17,7 @@ export interface SlopeChoices {
 
 const GRADE_EVERY_M = 1100;
 const CROSS_EVERY_M = 300;
+const CROSSES_PER_SIGN = 3;
 /** Longer numbers are lists or codes, which go with the name instead. */
 export const SIGN_CHARACTERS = 5;
 
@@ -26,9 +28,17 @@ function inkOf({kind, difficulty}: Slope, fadeAbove: Difficulty | null): Ink {
     : difficulty;
 }
 
-function penOf({shape, kind}: Slope): Pen {
+function penOf({shape, kind}: Slope, ink: Ink): Pen {
   if (shape === 'area') return 'area';
-  return kind === 'piste' ? 'piste' : 'dashed';
+  if (kind !== 'piste') return 'dashed';
+  if (ink === 'closed') return 'barred';
+  return ink.startsWith('faded') ? 'faint' : 'piste';
+}
+
+/** What its sign shows. A code from the operator's plans is on no sign, so it stands in only for a missing name. */
+function numberOf({name, ref}: Slope): string | undefined {
+  const fits = ref && ref.length <= SIGN_CHARACTERS;
+  return fits && (!name || isSignNumber(ref)) ? ref : undefined;
 }
 
 /** The run, cut wherever it turns from open to closed or back. */
@@ -58,15 +68,23 @@ export function slopeScene(
   const isClosed = (slope: Slope): boolean =>
     statusOf(slope, statusById) === 'closed';
 
+  const drawnM = new Map<string, number>();
+  for (const {slopes, lengthM} of runsOf(pkg)) {
+    const {pisteId} = slopes[0];
+    drawnM.set(pisteId, (drawnM.get(pisteId) ?? 0) + lengthM);
+  }
+
   function addStretch({slopes, line, bbox, lengthM}: Run): void {
     const [slope] = slopes;
     const {id: key, difficulty, kind, name, ref} = slope;
-    const pen = penOf(slope);
     const ink = isClosed(slope) ? 'closed' : inkOf(slope, fadeAbove);
+    const pen = penOf(slope, ink);
     const zoomFor = (points: number, least: number): number =>
       Math.max(least, zoomToSpan(lengthM, points, lat));
+    // All of a piste appears at once, however its strokes are cut.
+    const wholeZoom = zoomToSpan(drawnM.get(slope.pisteId)!, LEAST_SPAN, lat);
     const minZoom =
-      pen === 'piste' ? 0 : pen === 'dashed' ? ZOOM.valley : ZOOM.valley + 1;
+      pen === 'area' ? ZOOM.hillside : Math.min(ZOOM.hillside, Math.max(wholeZoom, pen === 'dashed' ? ZOOM.valley : 0));
     const features = slopes.map(slope => ({kind: 'slope' as const, slope}));
     scene.strokes.push({key, pen, ink, line, bbox, minZoom, features});
     if (pen === 'area') return;
@@ -74,7 +92,10 @@ export function slopeScene(
     const feature = {kind: 'slope', slope} as const;
     const spaced = (everyM: number) =>
       anchorsAlong(scale, line, lengthM, Math.ceil(lengthM / everyM));
-    const number = ref && ref.length <= SIGN_CHARACTERS ? ref : undefined;
+    const betweenCrosses = () =>
+      anchorsAlong(scale, line, lengthM, 3 * Math.ceil(lengthM / CROSS_EVERY_M))
+        .filter((_, i) => i % (3 * CROSSES_PER_SIGN) === 2);
+    const number = numberOf(slope);
     if (ink === 'closed') {
       scene.marks.push(
         ...spaced(CROSS_EVERY_M).map(({lat, lng}, i, {length}) => ({
@@ -91,16 +112,19 @@ export function slopeScene(
           feature,
         })),
       );
-    } else if (ink === difficulty) {
+    }
+    // A closed piste keeps its number, between its crosses, and a faded one its grade too.
+    if (ink === 'closed' ? number : kind !== 'off_piste') {
+      const places = ink === 'closed' ? betweenCrosses() : spaced(GRADE_EVERY_M);
       scene.marks.push(
-        ...spaced(GRADE_EVERY_M).map(({lat, lng}, i, {length}) => ({
+        ...places.map(({lat, lng}, i, {length}) => ({
           key: `grade:${key}:${i}`,
           kind: 'grade' as const,
-          symbol: `grade_${difficulty}` as const,
-          minZoom: zoomFor(70, i === length >> 1 ? ZOOM.valley : ZOOM.sector),
+          symbol: ink === 'closed' ? ('cross' as const) : (`grade_${difficulty}` as const),
+          minZoom: zoomFor(70, i === length >> 1 && pen !== 'faint' ? ZOOM.hillside : ZOOM.sector),
           lat,
           lng,
-          ink,
+          ink: ink === 'closed' ? ink : difficulty,
           number,
           feature,
         })),

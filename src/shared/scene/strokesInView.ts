@@ -1,6 +1,5 @@
-import simplify from 'simplify-js';
 import {bboxesMeet} from '../geo/bbox';
-import {scaleAt} from '../geo/lines';
+import {simplifiedLine} from '../geo/shapes';
 import type {Line} from '../geo/types';
 import {groundInView, projectionOf, type Camera, type Viewport} from './camera';
 import type {Pen, Stroke} from './types';
@@ -15,7 +14,7 @@ export interface StrokeInView {
 }
 
 /** The pens that take two lines: a casing or ticks, and the line itself. */
-const TRIMMED_PENS: ReadonlySet<Pen> = new Set(['piste', 'cable', 'route']);
+const TRIMMED_PENS: ReadonlySet<Pen> = new Set(['barred', 'piste', 'cable', 'trunk', 'walk', 'ride', 'route', 'route_piste']);
 
 /** Lines this far off the screen are there before a drag reveals them, if there is room. */
 const OVERSCAN = 140;
@@ -35,15 +34,7 @@ function simplified(line: Line, zoom: number): Line {
   if (!detail || line.length < 5) return line;
   let simple = detail.lines.get(line);
   if (!simple) {
-    const {kx, ky} = scaleAt(line[0]![1]);
-    const points = line.map(vertex => ({
-      x: vertex[0] * kx,
-      y: vertex[1] * ky,
-      vertex,
-    }));
-    simple = (simplify(points, detail.toleranceM) as typeof points).map(
-      ({vertex}) => vertex,
-    );
+    simple = simplifiedLine(line, detail.toleranceM);
     detail.lines.set(line, simple);
   }
   return simple;

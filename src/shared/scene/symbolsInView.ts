@@ -12,7 +12,7 @@ import {Crowd} from './crowd';
 import {footprint, LABEL, labelWidth, shortened} from './labels';
 import {anchorsOf} from './trailAnchors';
 import type {Ink, MapFeature, Mark, Scene, SceneSymbol, Trail} from './types';
-import {detailZoom, metresPerPoint} from './zooms';
+import {detailZoom, metresPerPoint, ZOOM} from './zooms';
 
 export interface Icon extends LatLng {
   key: string;
@@ -22,10 +22,12 @@ export interface Icon extends LatLng {
   feature?: MapFeature;
 }
 
+type VillageKind = 'main_village' | 'village';
+
 export interface Label extends LatLng {
   key: string;
-  /** A name lies beside its line, a caption under its symbol, and a sign on its piste. */
-  kind: 'name' | 'caption' | 'sign';
+  /** A name lies beside its line, a caption under its symbol, and a sign or a village on its place. */
+  kind: 'name' | 'caption' | 'sign' | VillageKind;
   text: string;
   ink: Ink;
   /** Clockwise on the screen, and never upside down. */
@@ -46,9 +48,13 @@ const RADII: Record<Mark['kind'], number> = {
   lift: 14,
   cross: 9,
   summit: 6,
+  start: 12,
+  main_village: 12,
+  village: 9,
   station: 5,
   grade: 15,
 };
+const isLandmark = ({kind}: Mark): boolean => kind === 'main_village' || kind === 'village' || kind === 'summit';
 const MINOR_KINDS: ReadonlySet<Mark['kind']> = new Set(['grade', 'station']);
 /** The share of the markers that may be in use after each step, so that no kind starves the rest. */
 const SHARES = {majors: 0.55, names: 0.7, grades: 0.78, stations: 0.86};
@@ -96,7 +102,7 @@ export function symbolsInView(
     share: number,
   ): typeof candidates {
     return candidates.filter(({mark, point}) => {
-      if (!isWanted(mark) || !hasRoom(share)) return false;
+      if (!isWanted(mark) || isLandmark(mark) || !hasRoom(share)) return false;
       if (!crowd.claim([point], RADII[mark.kind])) return false;
       const {key, lat, lng, symbol, number, ink, feature} = mark;
       if (number && hasTextRoom(share)) {
@@ -110,19 +116,19 @@ export function symbolsInView(
           turnDeg: 0,
           feature,
         });
-      } else icons.push({key, symbol, lat, lng, feature});
+      } else if (symbol) icons.push({key, symbol, lat, lng, feature});
       return true;
     });
   }
 
-  function caption({mark, point}: (typeof candidates)[number]): void {
+  function caption({mark, point}: (typeof candidates)[number], ownRoom: Point[] = []): boolean {
     const {key, lat, lng, ink, feature, captionZoom = 0} = mark;
     if (
       !mark.caption ||
       captionZoom > zoom ||
       !hasTextRoom(SHARES.majors + 0.1)
     )
-      return;
+      return false;
     const text = shortened(mark.caption);
     const discs = text
       .split('\n')
@@ -134,7 +140,7 @@ export function symbolsInView(
           LABEL.drop + (row + 0.5) * LABEL.height,
         ),
       );
-    if (!crowd.claim(discs, LABEL.height / 2)) return;
+    if (!crowd.claim([...ownRoom, ...discs], LABEL.height / 2)) return false;
     labels.push({
       key: `caption:${key}`,
       kind: 'caption',
@@ -145,6 +151,21 @@ export function symbolsInView(
       turnDeg: 0,
       feature,
     });
+    return true;
+  }
+
+  /** A landmark is its name, so it shows whole or not at all. */
+  function landmark(candidate: (typeof candidates)[number]): void {
+    const {key, kind, symbol, lat, lng, ink, feature} = candidate.mark;
+    if (!hasTextRoom(SHARES.majors)) return;
+    if (kind === 'main_village' || kind === 'village') {
+      const text = shortened(candidate.mark.caption ?? '');
+      const discs = footprint(candidate.point, labelWidth(text, kind), 0, 0);
+      if (crowd.claim(discs, RADII[kind])) labels.push({key, kind, text, lat, lng, ink, turnDeg: 0});
+      else caption(candidate);
+    } else if (symbol && caption(candidate, [candidate.point])) {
+      icons.push({key, symbol, lat, lng, feature});
+    }
   }
 
   function name(trail: Trail): void {
@@ -216,8 +237,14 @@ export function symbolsInView(
   }
 
   const near = trails.filter(({bbox}) => bboxesMeet(bbox, ground));
+  const landmarks = candidates.filter(({mark}) => isLandmark(mark));
+  const isClose = zoom > ZOOM.hillside;
+  const urgent = place(({isUrgent = false}) => isUrgent, SHARES.majors);
+  // From afar names explain the map. Close up, lifts and places matter more.
+  if (!isClose) landmarks.forEach(landmark);
   const majors = place(({kind}) => !MINOR_KINDS.has(kind), SHARES.majors);
-  majors.forEach(caption);
+  if (isClose) landmarks.forEach(landmark);
+  [...urgent, ...majors].forEach(placed => caption(placed));
   near.forEach(name);
   place(({kind}) => kind === 'grade', SHARES.grades);
   place(({kind}) => kind === 'station', SHARES.stations);

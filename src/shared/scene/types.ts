@@ -16,13 +16,25 @@ export type Ink =
   | 'off_piste'
   | 'closed'
   | 'lift'
+  | 'landmark'
   | 'route'
   | 'route_done'
   | 'selection';
 
 /** A way of drawing a line. */
 export type Pen =
-  'area' | 'halo' | 'dashed' | 'piste' | 'cable' | 'route' | 'walk';
+  | 'area'
+  | 'halo'
+  | 'dashed'
+  | 'faint'
+  | 'barred'
+  | 'piste'
+  | 'cable'
+  | 'trunk'
+  | 'walk'
+  | 'ride'
+  | 'route'
+  | 'route_piste';
 
 export interface Stroke {
   key: string;
@@ -40,14 +52,20 @@ export type SceneSymbol =
   | `lift_${LiftType | 'funicular'}_${Status}`
   | `grade_${Difficulty}`
   | `arrow_${Difficulty | 'route'}`
+  | 'peak'
+  | 'pass'
+  | 'route_start'
   | 'station'
   | 'cross';
 
 /** Something drawn at one point. */
 export interface Mark extends LatLng {
   key: string;
-  kind: 'poi' | 'lift' | 'cross' | 'summit' | 'station' | 'grade';
-  symbol: SceneSymbol;
+  kind: 'poi' | 'lift' | 'cross' | 'summit' | 'station' | 'grade' | 'main_village' | 'village' | 'start';
+  /** A village has only its name. */
+  symbol?: SceneSymbol;
+  /** First aid, toilets and the one category shown alone: no name may hide them. */
+  isUrgent?: boolean;
   minZoom: number;
   ink: Ink;
   /** A piste's number, on a sign in place of its symbol. */
@@ -57,11 +75,10 @@ export interface Mark extends LatLng {
   captionZoom?: number;
   /** Keeps the caption on the screen when the whole area fills it. */
   captionSide?: 'left' | 'right';
-  /** What a tap on it opens. */
-  feature: MapFeature;
+  /** What a tap on it opens. A tap on a landmark is told by its place. */
+  feature?: MapFeature;
 }
 
-/** A point on a line, with the line's course there. */
 /** A name or direction arrows, set along a line wherever there is room. */
 export interface Trail {
   key: string;

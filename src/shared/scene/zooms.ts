@@ -31,3 +31,6 @@ export function zoomToSpan(
 export function detailZoom(zoom: number): number {
   return Math.floor(zoom) + 0.5;
 }
+
+/** Further out than a hillside's zoom, a piste or lift that spans fewer points is clutter, and waits. */
+export const LEAST_SPAN = 24;

@@ -9,6 +9,7 @@ import {shallow} from 'zustand/shallow';
 import {vertexSpot} from '../../../shared/geo/measure';
 import type {LatLng, Spot} from '../../../shared/geo/types';
 import {terrainHeightAt} from '../../../shared/package/terrain';
+import type {Landmark} from '../../../shared/resort/model';
 import type {PoiCategory} from '../../../shared/resort/vocabulary';
 import type {Leg, Route} from '../../../shared/routing/types';
 import type {Camera} from '../../../shared/scene/camera';
@@ -47,6 +48,8 @@ interface Props {
   /** The user moved the map, which ends following. */
   onFollowEnd?: () => void;
   onTap?: (at: Spot, feature: MapFeature | null) => void;
+  /** Without it, a tap on a landmark's name is one on the map there. */
+  onLandmarkPress?: (landmark: Landmark) => void;
   onLongPress?: (at: Spot) => void;
   onPinPress?: (pin: MapPin) => void;
   onCameraRest?: (camera: Camera) => void;
@@ -169,9 +172,12 @@ export function SteeredMap({
           rig.release();
           handlers.onFollowEnd?.();
         })}
-        onTap={useStableCallback((at, feature) =>
-          handlers.onTap?.(spotAt(at), feature),
-        )}
+        onTap={useStableCallback((at, feature) => {
+          // A tap on a mark comes at the mark's very place.
+          const landmark = pkg.landmarks.find(({lat, lng}) => lat === at.lat && lng === at.lng);
+          if (landmark && handlers.onLandmarkPress) handlers.onLandmarkPress(landmark);
+          else handlers.onTap?.(spotAt(at), feature);
+        })}
         onLongPress={useStableCallback(at =>
           handlers.onLongPress?.(spotAt(at)),
         )}

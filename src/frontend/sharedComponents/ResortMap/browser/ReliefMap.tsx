@@ -22,6 +22,7 @@ import {featureAt} from '../../../../shared/scene/featureAt';
 import type {Scene} from '../../../../shared/scene/types';
 import {ZOOM} from '../../../../shared/scene/zooms';
 import {useStableCallback} from '../../../hooks/useStableCallback';
+import {coverGeoJson} from './coverLayers';
 import type {SourceName} from './expressions';
 import {mapStyle} from './mapStyle';
 import {MapContext, PinMarker} from './PageMarkers';
@@ -190,6 +191,11 @@ export function ReliefMap({
   useSource(map, 'scene', scene);
   useSource(map, 'names', scene);
   useSource(map, 'overlay', overlay);
+  // The pistes come first: a large area's cover takes a while to decode and cut into tiles.
+  useEffect(() => {
+    if (!isDrawn || pkg.cover.shapes.length === 0) return;
+    void map?.getSource<GeoJSONSource>('cover')?.setData(coverGeoJson(pkg.cover));
+  }, [map, isDrawn, pkg]);
 
   return (
     <div ref={container} data-testid="map" aria-busy={!isDrawn} style={FILL}>

@@ -3,13 +3,16 @@ import type {
   LayerSpecification,
   StyleSpecification,
 } from 'maplibre-gl';
+import type {Pen} from '../../../../shared/scene/types';
 import {
   AREA_OPACITY,
+  LINE_PENS,
   mapColours,
   PENS,
   WIDTH_ZOOMS,
   type Pass,
 } from '../../../lib/mapTheme';
+import {COVER_LAYERS} from './coverLayers';
 import {byZoom, parts, type SourceName} from './expressions';
 import type {ServedRelief} from './reliefProtocol';
 import {SYMBOL_LAYERS} from './symbolLayers';
@@ -37,6 +40,8 @@ function lineLayers(
     }));
 }
 
+const OVERLAY_PENS = new Set<Pen>(['halo', 'walk', 'ride', 'route', 'route_piste']);
+
 const EMPTY: GeoJSONSourceSpecification = {
   type: 'geojson',
   data: {type: 'FeatureCollection', features: []},
@@ -49,6 +54,7 @@ export function mapStyle({ground, snow}: ServedRelief): StyleSpecification {
     sources: {
       ground,
       snow,
+      cover: {...EMPTY, maxzoom: 15, tolerance: 0.8},
       names: {...EMPTY, maxzoom: 16, tolerance: 0.4},
       scene: {...EMPTY, maxzoom: 16, tolerance: 0.6},
       overlay: {...EMPTY, maxzoom: 16},
@@ -74,6 +80,7 @@ export function mapStyle({ground, snow}: ServedRelief): StyleSpecification {
         source: 'snow',
         paint: {'raster-fade-duration': 0},
       },
+      ...COVER_LAYERS,
       {
         id: 'scene-area',
         type: 'fill',
@@ -85,12 +92,7 @@ export function mapStyle({ground, snow}: ServedRelief): StyleSpecification {
           'fill-antialias': false,
         },
       },
-      ...lineLayers('overlay', 'halo'),
-      ...lineLayers('scene', 'dashed'),
-      ...lineLayers('scene', 'piste'),
-      ...lineLayers('scene', 'cable'),
-      ...lineLayers('overlay', 'walk'),
-      ...lineLayers('overlay', 'route'),
+      ...LINE_PENS.flatMap(pen => lineLayers(OVERLAY_PENS.has(pen) ? 'overlay' : 'scene', pen)),
       ...SYMBOL_LAYERS,
     ],
   };

@@ -39,6 +39,7 @@ export function toGeoJson({strokes, marks, trails}: Scene): FeatureCollection {
             number,
             caption,
             captionSide,
+            isUrgent,
           },
           rank,
         ) =>
@@ -46,8 +47,9 @@ export function toGeoJson({strokes, marks, trails}: Scene): FeatureCollection {
             {type: 'Point', coordinates: [lng, lat]},
             {
               part: number ? 'sign' : kind,
+              isUrgent: isUrgent ?? false,
               key,
-              symbol: number ? `sign_${ink}_${number.length}` : symbol,
+              symbol: number ? `sign_${ink}_${number.length}` : (symbol ?? ''),
               text: number ?? caption ?? '',
               side: captionSide ?? '',
               minZoom,

@@ -4,6 +4,7 @@ import type {
   SymbolLayerSpecification,
 } from 'maplibre-gl';
 import {ZOOM} from '../../../../shared/scene/zooms';
+import {mapColours} from '../../../lib/mapTheme';
 import {colours, HEADING_FONT} from '../../../lib/theme';
 import {byZoom, parts, type SourceName} from './expressions';
 
@@ -11,6 +12,9 @@ import {byZoom, parts, type SourceName} from './expressions';
 export const TAPPABLE_LAYERS = [
   'scene-icons',
   'scene-far',
+  'scene-urgent',
+  'scene-main_village',
+  'scene-village',
   'scene-summits',
   'scene-signs',
 ];
@@ -88,12 +92,72 @@ const fromValley = (layer: LayerSpecification): LayerSpecification => ({
   minzoom: ZOOM.valley,
 });
 
+/** A name near the edge of the area leans inwards, so that it stays on the screen. */
+function anchors(left: unknown[], right: unknown[], free: unknown[]): ExpressionSpecification {
+  return ['match', ['get', 'side'], 'left', ['literal', left], 'right', ['literal', right], ['literal', free]];
+}
+
+const villages = (part: 'main_village' | 'village', size: ExpressionSpecification): LayerSpecification =>
+  symbols(
+    'scene',
+    part,
+    parts(part),
+    {
+      'text-field': ['get', 'text'],
+      'text-size': size,
+      'text-max-width': 7,
+      'text-line-height': 1,
+      'text-padding': part === 'village' ? 5 : 1,
+      // prettier-ignore
+      'text-variable-anchor-offset': anchors(
+        ['right', [0.6, 0], 'top-right', [0.6, 0.5], 'bottom-right', [0.6, -0.5]],
+        ['left', [-0.6, 0], 'top-left', [-0.6, 0.5], 'bottom-left', [-0.6, -0.5]],
+        ['center', [0, 0], 'top', [0, 0.5], 'bottom', [0, -0.5], 'left', [1, 0], 'right', [-1, 0], 'top', [0, 1.4]],
+      ),
+    },
+    {'text-color': mapColours.village, 'text-halo-width': part === 'village' ? 1.8 : 2.4},
+  );
+
+const icons = (name: string, filter: ExpressionSpecification): LayerSpecification =>
+  symbols('scene', name, filter, {
+    ...ICON,
+    'icon-size': byZoom(ZOOM.valley, 0.72, ZOOM.piste, 1),
+    'icon-padding': 0,
+    'text-field': ['step', ['zoom'], '', Math.floor(ZOOM.piste), ['get', 'text']],
+    'text-anchor': 'top',
+    'text-offset': [0, 1.25],
+    'text-max-width': 8,
+    'text-line-height': 1.1,
+    'text-optional': true,
+  });
+
+const IS_URGENT: ExpressionSpecification = ['==', ['get', 'isUrgent'], true];
+const FROM_AFAR: ExpressionSpecification = ['<', ['get', 'minZoom'], ZOOM.valley];
+const afar = (layer: LayerSpecification): LayerSpecification => ({...layer, maxzoom: ZOOM.valley});
+
 /** A later layer wins where symbols would overlap. */
 export const SYMBOL_LAYERS: LayerSpecification[] = [
+  afar(
+    symbols('scene', 'far-stations', ['all', parts('station'), FROM_AFAR], {
+      ...ICON,
+      'icon-size': 0.55,
+      'icon-overlap': 'always',
+      'icon-ignore-placement': true,
+    }),
+  ),
+  afar(
+    symbols('scene', 'far-crosses', ['all', parts('cross'), FROM_AFAR], {
+      ...ICON,
+      'icon-size': 0.55,
+      'icon-overlap': 'always',
+      'icon-ignore-placement': true,
+    }),
+  ),
   ...[
     arrows('scene', byZoom(ZOOM.sector, 0.9, 16, 1.6)),
     symbols('scene', 'stations', parts('station'), {
       ...ICON,
+      'icon-size': byZoom(ZOOM.valley, 0.7, ZOOM.sector, 1),
       'icon-padding': 0,
     }),
     symbols('scene', 'grades', parts('grade'), {...ICON, 'icon-padding': 6}),
@@ -114,51 +178,35 @@ export const SYMBOL_LAYERS: LayerSpecification[] = [
     ),
   ].map(fromValley),
   arrows('overlay', byZoom(10, 0.6, 16, 1)),
-  symbols('scene', 'summits', parts('summit'), {
-    ...ICON,
-    'text-field': ['get', 'text'],
-    'text-size': byZoom(10, 11, ZOOM.sector, 13),
-    'text-variable-anchor-offset': [
-      'match',
-      ['get', 'side'],
-      'left',
-      ['literal', ['bottom-right', [0, -0.4], 'right', [-0.7, 0]]],
-      'right',
-      ['literal', ['bottom-left', [0, -0.4], 'left', [0.7, 0]]],
-      ['literal', ['bottom', [0, -0.6], 'left', [0.7, 0], 'right', [-0.7, 0]]],
-    ],
-    'text-justify': 'auto',
-    'text-line-height': 1.1,
-    'text-padding': 10,
-  }),
-  {
-    ...symbols(
-      'scene',
-      'far',
-      ['all', parts('poi', 'cross'), ['<', ['get', 'minZoom'], ZOOM.valley]],
-      {...ICON, 'icon-size': ['match', ['get', 'part'], 'cross', 0.6, 0.8]},
-    ),
-    maxzoom: ZOOM.valley,
-  },
-  fromValley(
-    symbols('scene', 'icons', parts('poi', 'lift', 'cross'), {
+  fromValley(icons('icons', ['all', parts('poi', 'lift', 'cross'), ['!', IS_URGENT]])),
+  villages('village', byZoom(10, 11, ZOOM.sector, 14)),
+  symbols(
+    'scene',
+    'summits',
+    parts('summit'),
+    {
       ...ICON,
-      'icon-size': byZoom(ZOOM.valley, 0.75, ZOOM.piste, 1),
       'icon-padding': 0,
-      'text-field': [
-        'step',
-        ['zoom'],
-        '',
-        Math.floor(ZOOM.piste),
-        ['get', 'text'],
-      ],
-      'text-anchor': 'top',
-      'text-offset': [0, 1.25],
-      'text-max-width': 8,
-      'text-line-height': 1.1,
-      'text-optional': true,
-    }),
+      'text-field': ['get', 'text'],
+      'text-size': byZoom(10, 10, ZOOM.sector, 12.5),
+      // prettier-ignore
+      'text-variable-anchor-offset': anchors(
+        ['bottom-right', [0.6, -0.6], 'right', [-0.8, 0]],
+        ['bottom-left', [-0.6, -0.6], 'left', [0.8, 0]],
+        ['bottom', [0, -0.7], 'left', [0.8, 0], 'right', [-0.8, 0]],
+      ),
+      'text-justify': 'auto',
+      'text-line-height': 1.05,
+      'text-padding': 4,
+    },
+    {'text-color': mapColours.landmark, 'text-halo-width': 1.5},
   ),
+  villages('main_village', byZoom(10, 15.5, ZOOM.sector, 19)),
+  afar(
+    symbols('scene', 'far', ['all', parts('poi'), FROM_AFAR], {...ICON, 'icon-size': 0.8}),
+  ),
+  fromValley(icons('urgent', ['all', parts('poi'), IS_URGENT])),
+  symbols('overlay', 'start', parts('start'), {...ICON, 'icon-overlap': 'always'}),
   symbols('overlay', 'selected', parts('poi'), {
     ...ICON,
     'icon-size': 1.45,

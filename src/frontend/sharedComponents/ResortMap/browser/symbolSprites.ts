@@ -2,6 +2,7 @@ import type {Map as MapLibre} from 'maplibre-gl';
 import {DIFFICULTIES} from '../../../../shared/resort/vocabulary';
 import {SIGN_CHARACTERS} from '../../../../shared/scene/slopeScene';
 import {artUri, signArt, SYMBOL_ART, type Art} from '../../../images/symbolArt';
+import {TREES, treesArt} from './coverLayers';
 
 const pixelRatio = Math.max(2, Math.ceil(devicePixelRatio));
 
@@ -28,7 +29,8 @@ export async function addSprites(
     ...Object.entries(SYMBOL_ART)
       .filter(([name]) => !/^(pin|skier|heading)/.test(name))
       .map(([name, art]) => draw(name, art)),
-    ...DIFFICULTIES.flatMap(grade =>
+    draw(TREES, treesArt()),
+    ...[...DIFFICULTIES, 'closed' as const].flatMap(grade =>
       Array.from({length: SIGN_CHARACTERS}, (_, i) =>
         draw(`sign_${grade}_${i + 1}`, signArt(grade, i + 1)),
       ),

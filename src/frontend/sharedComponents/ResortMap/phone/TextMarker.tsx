@@ -15,7 +15,10 @@ const SHAPES: Partial<Record<Label['ink'], string>> = {
   blue: '■',
   red: '▲',
   black: '◆',
-} satisfies Record<Difficulty, string>;
+  closed: '✕',
+} satisfies Record<Difficulty | 'closed', string>;
+
+const MAIN_LINE_HEIGHT = 22;
 
 interface Props extends Omit<Label, 'key'> {
   id: string;
@@ -43,16 +46,18 @@ export const TextMarker = memo(function TextMarker({
   const isSign = kind === 'sign';
   const shown = isSign ? `${SHAPES[ink]} ${text}` : text;
   const rows = shown.split('\n').length;
-  const gap = {name: LABEL.lift, caption: drop, sign: 0}[kind];
+  const isMain = kind === 'main_village';
+  const gap = kind === 'name' ? LABEL.lift : kind === 'caption' ? drop : 0;
+  const lineHeight = isMain ? MAIN_LINE_HEIGHT : LABEL.height;
   const size = {
-    width: labelWidth(shown) + 6,
-    height: rows * LABEL.height + gap,
+    width: labelWidth(shown, kind) + 6,
+    height: rows * lineHeight + gap,
   };
   return (
     <ViewMarker
       identifier={id}
       coordinate={toCoordinate({lat, lng})}
-      anchor={{x: 0.5, y: {name: 1, caption: 0, sign: 0.5}[kind]}}
+      anchor={{x: 0.5, y: kind === 'name' ? 1 : kind === 'caption' ? 0 : 0.5}}
       rotation={turnDeg}
       zIndex={MARKER_ORDER.label}
       style={size}
@@ -63,15 +68,16 @@ export const TextMarker = memo(function TextMarker({
         collapsable={false}
         style={[size, styles.frame, kind === 'caption' && {paddingTop: gap}]}>
         <Txt
-          variant="tinyLabel"
+          variant={isMain ? 'label' : 'tinyLabel'}
           centred
           maxFontSizeMultiplier={1}
           numberOfLines={rows}
           style={[
             styles.text,
+            {lineHeight},
             isSign
-              ? {color: colours.onFill, backgroundColor: inks[ink]}
-              : {color: textInk(ink)},
+              ? {color: colours.onFill, backgroundColor: ink === 'closed' ? mapColours.stale : inks[ink]}
+              : {color: isMain ? mapColours.village : textInk(ink)},
           ]}>
           {shown}
         </Txt>
@@ -83,7 +89,6 @@ export const TextMarker = memo(function TextMarker({
 const styles = StyleSheet.create({
   frame: {alignItems: 'center'},
   text: {
-    lineHeight: LABEL.height,
     paddingHorizontal: 4,
     borderRadius: 5,
     overflow: 'hidden',
