@@ -29,9 +29,29 @@ import lift_funicular_unknown from './symbols/lift_funicular_unknown.png';
 import lift_gondola_closed from './symbols/lift_gondola_closed.png';
 import lift_gondola_open from './symbols/lift_gondola_open.png';
 import lift_gondola_unknown from './symbols/lift_gondola_unknown.png';
+import pass from './symbols/pass.png';
+import peak from './symbols/peak.png';
 import pin_destination from './symbols/pin_destination.png';
 import pin_friend from './symbols/pin_friend.png';
 import pin_friend_stale from './symbols/pin_friend_stale.png';
+import pin_friends_2 from './symbols/pin_friends_2.png';
+import pin_friends_3 from './symbols/pin_friends_3.png';
+import pin_friends_4 from './symbols/pin_friends_4.png';
+import pin_friends_5 from './symbols/pin_friends_5.png';
+import pin_friends_6 from './symbols/pin_friends_6.png';
+import pin_friends_7 from './symbols/pin_friends_7.png';
+import pin_friends_8 from './symbols/pin_friends_8.png';
+import pin_friends_9 from './symbols/pin_friends_9.png';
+import pin_friends_many from './symbols/pin_friends_many.png';
+import pin_friends_stale_2 from './symbols/pin_friends_stale_2.png';
+import pin_friends_stale_3 from './symbols/pin_friends_stale_3.png';
+import pin_friends_stale_4 from './symbols/pin_friends_stale_4.png';
+import pin_friends_stale_5 from './symbols/pin_friends_stale_5.png';
+import pin_friends_stale_6 from './symbols/pin_friends_stale_6.png';
+import pin_friends_stale_7 from './symbols/pin_friends_stale_7.png';
+import pin_friends_stale_8 from './symbols/pin_friends_stale_8.png';
+import pin_friends_stale_9 from './symbols/pin_friends_stale_9.png';
+import pin_friends_stale_many from './symbols/pin_friends_stale_many.png';
 import pin_home from './symbols/pin_home.png';
 import pin_point from './symbols/pin_point.png';
 import pin_report_closed from './symbols/pin_report_closed.png';
@@ -52,6 +72,7 @@ import poi_parking from './symbols/poi_parking.png';
 import poi_restaurant from './symbols/poi_restaurant.png';
 import poi_toilet from './symbols/poi_toilet.png';
 import poi_viewpoint from './symbols/poi_viewpoint.png';
+import route_start from './symbols/route_start.png';
 import skier from './symbols/skier.png';
 import skier_old from './symbols/skier_old.png';
 import station from './symbols/station.png';
@@ -86,9 +107,29 @@ export const SYMBOL_IMAGES: Record<SymbolName, number> = {
   lift_gondola_closed,
   lift_gondola_open,
   lift_gondola_unknown,
+  pass,
+  peak,
   pin_destination,
   pin_friend,
   pin_friend_stale,
+  pin_friends_2,
+  pin_friends_3,
+  pin_friends_4,
+  pin_friends_5,
+  pin_friends_6,
+  pin_friends_7,
+  pin_friends_8,
+  pin_friends_9,
+  pin_friends_many,
+  pin_friends_stale_2,
+  pin_friends_stale_3,
+  pin_friends_stale_4,
+  pin_friends_stale_5,
+  pin_friends_stale_6,
+  pin_friends_stale_7,
+  pin_friends_stale_8,
+  pin_friends_stale_9,
+  pin_friends_stale_many,
   pin_home,
   pin_point,
   pin_report_closed,
@@ -109,6 +150,7 @@ export const SYMBOL_IMAGES: Record<SymbolName, number> = {
   poi_restaurant,
   poi_toilet,
   poi_viewpoint,
+  route_start,
   skier,
   skier_old,
   station,

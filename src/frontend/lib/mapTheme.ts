@@ -6,7 +6,7 @@ import {colours, pisteColours} from './theme';
 export const mapColours = {
   route: '#A912D6',
   lift: '#463F55',
-  landmark: '#2B3A5E',
+  landmark: '#232C45',
   village: colours.brand,
   casing: colours.ground,
   skier: colours.action,
@@ -20,13 +20,13 @@ export const mapColours = {
   goodFix: '#4CD964',
   poorFix: '#FFC21A',
   snow: '#EBF1F9',
-  plain: '#D6E4F4',
+  plain: '#D3E1F0',
   shade: '#7C9ACB',
   sunlight: '#FFFFFF',
   sky: '#8FBDF0',
   haze: '#DCE9F8',
-  rock: '#9C958F',
-  rockShade: '#5C6480',
+  rock: '#9A9694',
+  rockShade: '#626C8A',
 } as const;
 
 /** Quiet and translucent, so that the relief shows through and no piste is outdone. */
@@ -91,8 +91,8 @@ export const PENS: Record<LinePen, {trim?: Pass; body: Pass}> = {
     body: {widths: [1, 3, 5.5], dash: [1.2, 0.9]},
   },
   piste: {
-    trim: {widths: [0.9, 5.2, 9], colour: mapColours.casing},
-    body: {widths: [0.6, 2.8, 5.5]},
+    trim: {widths: [1.1, 5.2, 9], colour: mapColours.casing},
+    body: {widths: [0.85, 2.8, 5.5]},
   },
   cable: {
     trim: {widths: [0.4, 4.6, 7.5], dash: [0.28, 2.6]},

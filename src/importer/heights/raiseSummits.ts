@@ -1,19 +1,22 @@
-import {SpatialIndex} from '../../shared/geo/SpatialIndex';
-import {distanceM} from '../../shared/geo/measure';
 import {paddedBbox} from '../../shared/geo/bbox';
-import type {LngLat} from '../../shared/geo/types';
+import {scaleAt} from '../../shared/geo/lines';
+import {SpatialIndex} from '../../shared/geo/SpatialIndex';
+import type {LatLng, LngLat} from '../../shared/geo/types';
 import {terrainHeightAt} from '../../shared/package/terrain';
 import type {Landmark, ResortPackage, Terrain} from '../../shared/resort/model';
 
-/** Metres of fall for each metre from the top: a tile lacks only the last crag, and interpolation the whole mountain. */
-const FLANK = {surveyed: 1.25, interpolated: 0.62};
+/** How far a summit's flanks reach. A tile lacks only the last crag, and interpolation the whole mountain. */
+const REACH = {
+  surveyed: {leastM: 150, perMissingM: 0.95},
+  interpolated: {leastM: 1500, perMissingM: 2.8},
+};
 
 /** Ground this near to where people go keeps its height. Beyond, it may rise this steeply. */
 const UNTOUCHED_M = 90;
-const STEEPEST_RISE = 1.1;
+const STEEPEST_RISE = {surveyed: 1.4, interpolated: 0.6};
 
-/** A peak that a tile puts this far below ground nearby is mapped in the wrong place. */
-const MISPLACED = {withinM: 300, belowM: 90};
+/** On a tile, even a flattened summit stands this steeply above the ground around. If not, it is mapped in the wrong place. */
+const LEAST_PROMINENCE = 0.08;
 
 type Area = Pick<
   ResortPackage,
@@ -28,85 +31,105 @@ export function raiseSummits({
   lifts,
   pois,
 }: Area): Terrain {
-  const {bbox, columns, rows, isSurveyed} = terrain;
-  const flank = isSurveyed ? FLANK.surveyed : FLANK.interpolated;
+  const kind = terrain.isSurveyed ? 'surveyed' : 'interpolated';
+  const spots = [...pois, ...landmarks.filter(({kind}) => kind !== 'peak')];
   const visited = new SpatialIndex<LngLat>(
     [
       ...[...slopes, ...lifts].flatMap(({geometry}) => geometry),
-      ...[...pois, ...landmarks.filter(({kind}) => kind !== 'peak')].map(
-        ({lng, lat}): LngLat => [lng, lat],
-      ),
+      ...spots.map(({lng, lat}): LngLat => [lng, lat]),
     ],
     at => [at],
   );
-  const stepLng = (bbox[2] - bbox[0]) / (columns - 1);
-  const stepLat = (bbox[3] - bbox[1]) / (rows - 1);
   const heights = terrain.heights.slice();
 
   for (const peak of landmarks) {
-    if (peak.kind !== 'peak' || peak.isHeightEstimated) continue;
     const missingM = peak.altitudeM - terrainHeightAt(terrain, peak);
-    if (missingM <= 0 || (isSurveyed && isMisplaced(terrain, peak))) continue;
-    const reachM = (3 * missingM) / flank;
-    const [west, south, east, north] = paddedBbox(
-      [peak.lng, peak.lat, peak.lng, peak.lat],
-      reachM,
+    if (peak.kind !== 'peak' || peak.isHeightEstimated || missingM <= 0)
+      continue;
+    const reachM = Math.max(
+      REACH[kind].leastM,
+      missingM * REACH[kind].perMissingM,
     );
-    const within = (from: number, to: number, count: number) =>
-      [
-        Math.max(0, Math.ceil(from)),
-        Math.min(count - 1, Math.floor(to)),
-      ] as const;
-    const [left, right] = within(
-      (west - bbox[0]) / stepLng,
-      (east - bbox[0]) / stepLng,
-      columns,
-    );
-    const [top, bottom] = within(
-      (bbox[3] - north) / stepLat,
-      (bbox[3] - south) / stepLat,
-      rows,
-    );
-    for (let row = top; row <= bottom; row++) {
-      for (let column = left; column <= right; column++) {
-        const at = {
-          lng: bbox[0] + column * stepLng,
-          lat: bbox[3] - row * stepLat,
-        };
-        // The rise is laid on the ground that is there, so its ridges carry on to the top.
-        const riseM =
-          missingM * Math.max(0, 1 - distanceM(at, peak) / reachM) ** 3;
-        const i = row * columns + column;
-        if (terrain.heights[i]! + riseM < heights[i]! + 1) continue;
-        const [nearest] = visited.nearest(
-          [at.lng, at.lat],
-          UNTOUCHED_M + riseM / STEEPEST_RISE,
-          1,
-        );
-        const allowedM = nearest
-          ? Math.max(0, nearest.distanceM - UNTOUCHED_M) * STEEPEST_RISE
-          : riseM;
-        const raised = Math.min(peak.altitudeM, terrain.heights[i]! + allowedM);
-        heights[i] = Math.max(heights[i]!, Math.round(raised));
-      }
+    if (terrain.isSurveyed && !standsOut(terrain, peak, reachM)) continue;
+
+    const {kx, ky} = scaleAt(peak.lat);
+    for (const {index, lng, lat} of samplesAround(terrain, peak, reachM)) {
+      const [east, north] = [(lng - peak.lng) * kx, (lat - peak.lat) * ky];
+      const share = Math.hypot(east, north) / reachM;
+      // Each line runs from the top to the ground at its foot, so real ridges carry on up as arêtes.
+      const footM = heightToward(
+        terrain,
+        peak,
+        Math.atan2(east, north),
+        reachM,
+      );
+      const wantedM = peak.altitudeM + (footM - peak.altitudeM) * share ** 0.9;
+      if (share >= 1 || footM > peak.altitudeM || wantedM < heights[index]! + 1)
+        continue;
+
+      const groundM = terrain.heights[index]!;
+      const [nearest] = visited.nearest(
+        [lng, lat],
+        UNTOUCHED_M + (wantedM - groundM) / STEEPEST_RISE[kind],
+        1,
+      );
+      const allowedM = nearest
+        ? groundM +
+          Math.max(0, nearest.distanceM - UNTOUCHED_M) * STEEPEST_RISE[kind]
+        : wantedM;
+      heights[index] = Math.max(heights[index]!, Math.round(allowedM));
     }
   }
   return {...terrain, heights};
 }
 
-function isMisplaced(terrain: Terrain, {lng, lat}: Landmark): boolean {
-  const [west, south, east, north] = paddedBbox(
-    [lng, lat, lng, lat],
-    MISPLACED.withinM,
+function heightToward(
+  terrain: Terrain,
+  {lng, lat}: LatLng,
+  radians: number,
+  metres: number,
+): number {
+  const {kx, ky} = scaleAt(lat);
+  return terrainHeightAt(terrain, {
+    lng: lng + (Math.sin(radians) * metres) / kx,
+    lat: lat + (Math.cos(radians) * metres) / ky,
+  });
+}
+
+function standsOut(terrain: Terrain, peak: Landmark, reachM: number): boolean {
+  const around = Array.from({length: 8}, (_, i) =>
+    heightToward(terrain, peak, (i * Math.PI) / 4, reachM),
   );
-  const around = [
-    {lng: west, lat},
-    {lng: east, lat},
-    {lng, lat: south},
-    {lng, lat: north},
-  ];
-  const here = terrainHeightAt(terrain, {lng, lat});
-  return around.some(
-    at => terrainHeightAt(terrain, at) > here + MISPLACED.belowM,
-  );
+  const meanM = around.reduce((sum, heightM) => sum + heightM) / around.length;
+  return terrainHeightAt(terrain, peak) - meanM > LEAST_PROMINENCE * reachM;
+}
+
+/** The grid's samples in the square that reaches so far from a point. */
+function* samplesAround(
+  {bbox, columns, rows}: Terrain,
+  {lng, lat}: LatLng,
+  reachM: number,
+): Generator<LatLng & {index: number}> {
+  const [west, south, east, north] = paddedBbox([lng, lat, lng, lat], reachM);
+  const stepLng = (bbox[2] - bbox[0]) / (columns - 1);
+  const stepLat = (bbox[3] - bbox[1]) / (rows - 1);
+  const lastRow = Math.min(rows - 1, (bbox[3] - south) / stepLat);
+  const lastColumn = Math.min(columns - 1, (east - bbox[0]) / stepLng);
+  for (
+    let row = Math.max(0, Math.ceil((bbox[3] - north) / stepLat));
+    row <= lastRow;
+    row++
+  ) {
+    for (
+      let column = Math.max(0, Math.ceil((west - bbox[0]) / stepLng));
+      column <= lastColumn;
+      column++
+    ) {
+      yield {
+        index: row * columns + column,
+        lng: bbox[0] + column * stepLng,
+        lat: bbox[3] - row * stepLat,
+      };
+    }
+  }
 }

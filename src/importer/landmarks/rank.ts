@@ -87,7 +87,7 @@ const WEIGHTS: Record<LandmarkKind, Weight> = {
   // A resort's size shows in the lifts that leave it, more than in who lives there.
   village(village, {title, lifts, signs}) {
     const {place = '', population} = village.tags;
-    const people = Math.max(1, Math.log10(Number(population) || 400) - 1);
+    const people = Math.max(1, Math.log10(Number(population) || 200) - 1);
     const served = 0.5 + liftsNear(village, lifts, 0, VILLAGE_REACH_M);
     const fame = mentions(title, village)
       ? 3

@@ -6,36 +6,62 @@ import {ZOOM} from './zooms';
 
 /** How many of each kind may show from the overview, from a valley's zoom and from a hillside's. The rest wait for a sector's. */
 const SHOWN: Record<LandmarkKind, readonly [number, number, number]> = {
-  village: [10, 24, Infinity],
-  peak: [7, 20, 60],
-  pass: [2, 6, 20],
+  village: [12, 24, Infinity],
+  peak: [5, 16, 60],
+  pass: [1, 5, 20],
 };
 const FROM_ZOOMS = [0, ZOOM.valley, ZOOM.hillside];
 
-const MAIN_VILLAGES = 6;
-const MAIN_VILLAGE_TO_LIFT_M = 1500;
+const MAIN_VILLAGES = {most: 6, amongFirst: 8, toLiftM: 1500, apartM: 2400};
 
-/** The few villages that skiers steer by: ranked high, and with a lift of their own. */
+/** The few villages that skiers steer by: ranked high, with a lift of their own, and not next door to a better one. */
 export function mainVillagesOf({landmarks, lifts}: ResortPackage): Landmark[] {
-  return landmarks.filter(
-    village =>
+  const {most, amongFirst, toLiftM, apartM} = MAIN_VILLAGES;
+  const main: Landmark[] = [];
+  for (const village of landmarks) {
+    if (
       village.kind === 'village' &&
-      village.rank < MAIN_VILLAGES &&
-      lifts.some(({geometry}) => distanceM(village, latLngOf(geometry[0]!)) < MAIN_VILLAGE_TO_LIFT_M),
-  );
+      village.rank < amongFirst &&
+      main.length < most &&
+      main.every(other => distanceM(other, village) > apartM) &&
+      lifts.some(
+        ({geometry}) => distanceM(village, latLngOf(geometry[0]!)) < toLiftM,
+      )
+    ) {
+      main.push(village);
+    }
+  }
+  return main;
 }
 
 /** Villages, peaks and passes, each kind by rank. */
-export function landmarkMarks(pkg: ResortPackage, formatHeight: (metres: number) => string): Mark[] {
+export function landmarkMarks(
+  pkg: ResortPackage,
+  formatHeight: (metres: number) => string,
+): Mark[] {
   const main = mainVillagesOf(pkg);
   return pkg.landmarks.map(landmark => {
-    const {id, kind, name, lat, lng, rank, altitudeM, isHeightEstimated} = landmark;
-    const minZoom = FROM_ZOOMS[SHOWN[kind].findIndex(count => rank < count)] ?? ZOOM.sector;
-    const common = {key: `landmark:${id}`, lat, lng, minZoom, ink: 'landmark'} as const;
+    const {id, kind, name, lat, lng, rank, altitudeM, isHeightEstimated} =
+      landmark;
+    const minZoom =
+      FROM_ZOOMS[SHOWN[kind].findIndex(count => rank < count)] ?? ZOOM.sector;
+    const common = {
+      key: `landmark:${id}`,
+      lat,
+      lng,
+      minZoom,
+      ink: 'landmark',
+    } as const;
     if (kind === 'village') {
-      return {...common, kind: main.includes(landmark) ? 'main_village' : kind, caption: name};
+      return {
+        ...common,
+        kind: main.includes(landmark) ? 'main_village' : kind,
+        caption: name,
+      };
     }
-    const caption = isHeightEstimated ? name : `${name}\n${formatHeight(altitudeM)}`;
+    const caption = isHeightEstimated
+      ? name
+      : `${name}\n${formatHeight(altitudeM)}`;
     return {...common, kind: 'summit', symbol: kind, caption};
   });
 }

@@ -4,10 +4,11 @@ import {terrainHeightAt} from '../package/terrain';
 import type {ResortPackage} from '../resort/model';
 import {RADIANS} from './camera';
 import {scaleAt} from '../geo/lines';
+import {mainVillagesOf} from './landmarkScene';
 import {runsOf} from './runs';
 
 const BEARING_STEP_DEG = 15;
-const PORTRAIT_ASPECT = 2.2;
+const PORTRAIT_ASPECT = 1.9;
 /** How much looking at the slopes' faces counts against filling the screen. */
 const FACING_WEIGHT = 1;
 
@@ -25,7 +26,8 @@ export function outlineOf(pkg: ResortPackage): LatLng[] {
       .map(({line}) => line),
   ];
   const ends = lines.flatMap(line => [line[0]!, line.at(-1)!]).map(vertexSpot);
-  return ends.length > 0 ? ends : [pkg.resort.centre];
+  const villages = mainVillagesOf(pkg);
+  return ends.length > 0 ? [...ends, ...villages] : [pkg.resort.centre];
 }
 
 /**

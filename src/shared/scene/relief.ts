@@ -10,7 +10,7 @@ export interface TileAddress {
   y: number;
 }
 
-/** The four samples that a cubic B-spline mixes for one row or column of a tile. */
+/** The four samples that a cubic spline mixes for one row or column of a tile. */
 interface Taps {
   indexes: number[];
   weights: number[];
@@ -20,8 +20,23 @@ interface Taps {
   swell: number;
 }
 
+/** The Mitchell–Netravali family: a sharpness of 0 is the smooth B-spline, and 0.5 passes through every sample. */
+function splineWeight(x: number, c: number): number {
+  const b = 1 - 2 * c;
+  return x < 1
+    ? ((2 - 1.5 * b - c) * x + (2 * b + c - 3)) * x * x + 1 - b / 3
+    : (((-b / 6 - c) * x + b + 5 * c) * x - 2 * b - 8 * c) * x +
+        (4 * b) / 3 +
+        4 * c;
+}
+
 /** Outside the grid the heights are mirrored, which continues the ground with no step. */
-function tapsAt(position: number, count: number, cellM: number): Taps {
+function tapsAt(
+  position: number,
+  count: number,
+  cellM: number,
+  sharpness: number,
+): Taps {
   const first = Math.floor(position);
   const t = position - first;
   const last = Math.max(1, count - 1);
@@ -29,12 +44,9 @@ function tapsAt(position: number, count: number, cellM: number): Taps {
     Math.min(count - 1, last - Math.abs((Math.abs(index) % (2 * last)) - last));
   return {
     indexes: [-1, 0, 1, 2].map(offset => mirror(first + offset)),
-    weights: [
-      (1 - t) ** 3 / 6,
-      (3 * t ** 3 - 6 * t ** 2 + 4) / 6,
-      (-3 * t ** 3 + 3 * t ** 2 + 3 * t + 1) / 6,
-      t ** 3 / 6,
-    ],
+    weights: [1 + t, t, 1 - t, 2 - t].map(away =>
+      splineWeight(away, sharpness),
+    ),
     beyondM: Math.max(0, -position, position - last) * cellM,
     swell:
       0.5 +
@@ -45,7 +57,7 @@ function tapsAt(position: number, count: number, cellM: number): Taps {
 
 /** The height of the plain around the data. */
 export function plainHeightM({heights}: Terrain): number {
-  const sorted = heights.slice().sort();
+  const sorted = heights.filter((_, i) => i % 7 === 0).sort();
   return sorted[Math.floor(sorted.length * 0.05)]!;
 }
 
@@ -62,6 +74,7 @@ export function reliefTile(
 ): Float32Array {
   const size = tileSize + 2 * border;
   const {bbox, columns, rows, heights} = terrain;
+  const sharpness = terrain.isSurveyed ? 0.35 : 0;
   const [west, south, east, north] = bbox;
   const {kx, ky} = scaleAt((south + north) / 2);
   const cellLng = (east - west) / Math.max(1, columns - 1);
@@ -71,21 +84,25 @@ export function reliefTile(
 
   const across = Array.from({length: size}, (_, pixel) => {
     const lng = shareOfWorld(x, pixel) * 360 - 180;
-    return tapsAt((lng - west) / cellLng, columns, cellLng * kx);
+    return tapsAt((lng - west) / cellLng, columns, cellLng * kx, sharpness);
   });
   const tile = new Float32Array(size * size).fill(plainM);
   const line = new Float32Array(columns);
+  const used = across.flatMap(({indexes, beyondM}) =>
+    beyondM < SKIRT_M ? indexes : [],
+  );
+  const [first, last] = [Math.min(...used), Math.max(...used)];
   for (let row = 0; row < size; row++) {
     const radians = Math.atan(
       Math.sinh(Math.PI * (1 - 2 * shareOfWorld(y, row))),
     );
     const lat = (radians * 180) / Math.PI;
-    const down = tapsAt((north - lat) / cellLat, rows, cellLat * ky);
+    const down = tapsAt((north - lat) / cellLat, rows, cellLat * ky, sharpness);
     if (down.beyondM >= SKIRT_M) continue;
     line.fill(0);
     down.indexes.forEach((index, tap) => {
       const weight = down.weights[tap]!;
-      for (let column = 0; column < columns; column++) {
+      for (let column = first; column <= last; column++) {
         line[column]! += heights[index * columns + column]! * weight;
       }
     });

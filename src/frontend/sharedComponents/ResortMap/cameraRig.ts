@@ -4,6 +4,7 @@ import type {LatLng} from '../../../shared/geo/types';
 import {terrainHeightAt} from '../../../shared/package/terrain';
 import type {ResortPackage} from '../../../shared/resort/model';
 import {
+  fillingCamera,
   frameCamera,
   type Camera,
   type Viewport,
@@ -15,7 +16,7 @@ import type {SurfaceHandle, SurfaceTraits} from './types';
 const FLIGHT_MS = 700;
 const MARGIN = {x: 36, y: 44};
 /** The whole area fills the width, between the Map tab's pill and its buttons. */
-const AREA_MARGIN = {x: 16, y: 84, shareOfHeight: 0.15};
+const AREA_MARGIN = {x: 10, y: 92, shareOfHeight: 0.15};
 /** Clears that tab's pill, filter chip, tools and buttons. */
 const CONTROLS_MARGIN = {x: 80, y: 136, shareOfHeight: 0.27};
 export const OVERVIEW_BELOW_ZOOM = ZOOM.valley + 1;
@@ -78,9 +79,9 @@ export function createCameraRig({
   }
 
   const framing =
-    (places: readonly LatLng[], margin = MARGIN): Aim =>
+    (places: readonly LatLng[], margin = MARGIN, fit = frameCamera): Aim =>
     from =>
-      frameCamera(places, {
+      fit(places, {
         bearingDeg: from.bearingDeg,
         pitchDeg: from.pitchDeg,
         viewport,
@@ -115,7 +116,11 @@ export function createCameraRig({
       steer(from => framing(places, fitted(CONTROLS_MARGIN))(from)),
     frameArea: () =>
       steer(from =>
-        framing(outlineOf(pkg), fitted(AREA_MARGIN))({...from, bearingDeg}),
+        framing(
+          outlineOf(pkg),
+          fitted(AREA_MARGIN),
+          fillingCamera,
+        )({...from, bearingDeg, pitchDeg: from.pitchDeg > 0 ? tiltDeg : 0}),
       ),
     tilt: isTilted => steer(() => ({pitchDeg: isTilted ? tiltDeg : 0})),
     attach(next) {

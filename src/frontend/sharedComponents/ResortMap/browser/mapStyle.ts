@@ -4,6 +4,7 @@ import type {
   StyleSpecification,
 } from 'maplibre-gl';
 import type {Pen} from '../../../../shared/scene/types';
+import {ZOOM} from '../../../../shared/scene/zooms';
 import {
   AREA_OPACITY,
   LINE_PENS,
@@ -29,6 +30,7 @@ function lineLayers(
       type: 'line',
       source,
       filter: parts(pen),
+      minzoom: pen === 'dashed' ? ZOOM.valley : 0,
       layout: {'line-cap': dash ? 'butt' : 'round', 'line-join': 'round'},
       paint: {
         'line-color': colour ?? ['get', 'colour'],
@@ -40,7 +42,13 @@ function lineLayers(
     }));
 }
 
-const OVERLAY_PENS = new Set<Pen>(['halo', 'walk', 'ride', 'route', 'route_piste']);
+const OVERLAY_PENS = new Set<Pen>([
+  'halo',
+  'walk',
+  'ride',
+  'route',
+  'route_piste',
+]);
 
 const EMPTY: GeoJSONSourceSpecification = {
   type: 'geojson',
@@ -92,7 +100,9 @@ export function mapStyle({ground, snow}: ServedRelief): StyleSpecification {
           'fill-antialias': false,
         },
       },
-      ...LINE_PENS.flatMap(pen => lineLayers(OVERLAY_PENS.has(pen) ? 'overlay' : 'scene', pen)),
+      ...LINE_PENS.flatMap(pen =>
+        lineLayers(OVERLAY_PENS.has(pen) ? 'overlay' : 'scene', pen),
+      ),
       ...SYMBOL_LAYERS,
     ],
   };

@@ -6,8 +6,9 @@ import {
   reliefTile,
   type TileAddress,
 } from '../../../../shared/scene/relief';
+import {IN_THE_SUN_M, shadeDepths} from '../../../../shared/scene/shadows';
 import {metresPerPoint} from '../../../../shared/scene/zooms';
-import {addGrain, GRAIN_ZOOM} from './snowGrain';
+import {GRAIN_ZOOM, grainTile} from './snowGrain';
 import {paintSnow} from './snowPaint';
 
 const TILE_SIZE = 256;
@@ -49,19 +50,26 @@ export function serveRelief(pkg: ResortPackage): ServedRelief {
   const {terrain, resort} = pkg;
   const plainM = plainHeightM(terrain);
   const sunDeg = outlookDeg(pkg) + SUN_FROM_OUTLOOK_DEG;
+  const {isSurveyed} = terrain;
+  const shade = isSurveyed ? shadeDepths(terrain, sunDeg) : null;
   const ids = [++lastId, ++lastId] as const;
   painters.set(ids[0], address =>
     encodeHeights(reliefTile(terrain, plainM, address, TILE_SIZE)),
   );
   painters.set(ids[1], address => {
-    const heights = reliefTile(terrain, plainM, address, TILE_SIZE, 1);
-    addGrain(heights, plainM, address);
+    const tile = {
+      heights: reliefTile(terrain, plainM, address, TILE_SIZE, 1),
+      grain: grainTile(address, TILE_SIZE, isSurveyed),
+      shadeDepths:
+        shade && reliefTile(shade, IN_THE_SUN_M, address, TILE_SIZE, 1),
+    };
     const pixelM = metresPerPoint(address.z - 1, resort.centre.lat);
-    return paintSnow(heights, {
+    return paintSnow(tile, {
+      isSurveyed,
       sunDeg,
       pixelM,
       plainM,
-      boost: 0.75 + 0.3 * (GRAIN_ZOOM - address.z),
+      boost: 0.9 + 0.2 * (GRAIN_ZOOM - address.z),
     });
   });
   const tiles = (id: number, maxzoom: number) => ({

@@ -6,15 +6,14 @@ import type {TileAddress} from '../../../../shared/scene/relief';
 const SIDE = 512;
 /** The zoom at which one sample of the grain is one pixel of a tile. */
 export const GRAIN_ZOOM = 13;
-/** Cells across the pattern, and the height of each octave's ridges in metres. */
-const OCTAVES = [
-  [2, 230],
-  [5, 130],
-  [11, 62],
-  [23, 27],
-  [47, 11],
-  [97, 4],
-] as const;
+/** Cells across the pattern, and the height of each octave's ridges in metres. Surveyed terrain has its own large ridges. */
+// prettier-ignore
+const OCTAVES = {
+  surveyed: [[19, 26], [43, 15], [97, 6]],
+  interpolated: [[3, 170], [7, 100], [17, 44], [43, 14], [97, 4]],
+} as const;
+
+type Pattern = keyof typeof OCTAVES;
 
 function slopeAt(column: number, row: number, cells: number): number {
   const mixed = Math.imul(
@@ -25,10 +24,10 @@ function slopeAt(column: number, row: number, cells: number): number {
 }
 
 /** Ridged gradient noise that repeats at its edges. */
-function drawGrain(): Float32Array {
+function drawGrain(pattern: Pattern): Float32Array {
   const grain = new Float32Array(SIDE * SIDE);
   const ease = (t: number): number => t * t * t * (t * (t * 6 - 15) + 10);
-  for (const [cells, heightM] of OCTAVES) {
+  for (const [cells, heightM] of OCTAVES[pattern]) {
     const angles = Array.from({length: (cells + 1) ** 2}, (_, i) =>
       slopeAt(i % (cells + 1), Math.floor(i / (cells + 1)), cells),
     );
@@ -58,12 +57,16 @@ function drawGrain(): Float32Array {
   return grain;
 }
 
-const levels: Float32Array[] = [];
+const levelsOf: Record<Pattern, Float32Array[]> = {
+  surveyed: [],
+  interpolated: [],
+};
 
 /** The grain at half the size for each zoom further out. */
-function grainAt(level: number): Float32Array {
-  if (level === 0) return (levels[0] ??= drawGrain());
-  const finer = grainAt(level - 1);
+function grainAt(pattern: Pattern, level: number): Float32Array {
+  const levels = levelsOf[pattern];
+  if (level === 0) return (levels[0] ??= drawGrain(pattern));
+  const finer = grainAt(pattern, level - 1);
   const side = SIDE >> level;
   return (levels[level] ??= Float32Array.from({length: side * side}, (_, i) => {
     const first = Math.floor(i / side) * 4 * side + (i % side) * 2;
@@ -75,31 +78,23 @@ function grainAt(level: number): Float32Array {
   }));
 }
 
-/** The grain grows with height above the plain, up to this much. */
-const FULL_GRAIN_M = 1100;
-
-/** Roughens a tile's heights, the more the higher they lie. They have a border of one pixel. */
-export function addGrain(
-  heights: Float32Array,
-  plainM: number,
+/** The grain's heights under a tile of so many pixels a side, with a border of one. */
+export function grainTile(
   {z, x, y}: TileAddress,
-): void {
+  size: number,
+  isSurveyed: boolean,
+): Float32Array {
   const level = Math.min(Math.log2(SIDE), GRAIN_ZOOM - z);
-  const grain = grainAt(level);
+  const grain = grainAt(isSurveyed ? 'surveyed' : 'interpolated', level);
   const side = SIDE >> level;
   // From afar it would be a speckle that hides the real valleys.
-  const strength = 1 / (1 + 0.3 * level);
-  const across = Math.sqrt(heights.length);
-  const wrap = (tile: number, pixel: number): number =>
-    (tile * (across - 2) + pixel - 1) & (side - 1);
-  for (let row = 0, i = 0; row < across; row++) {
-    const first = wrap(y, row) * side;
-    for (let column = 0; column < across; column++, i++) {
-      const share = Math.max(
-        0,
-        Math.min(1, (heights[i]! - plainM) / FULL_GRAIN_M),
-      );
-      heights[i]! += grain[first + wrap(x, column)]! * share * strength;
+  const strength = 1 / (1 + (isSurveyed ? 0 : 0.2 * level));
+  const tile = new Float32Array((size + 2) ** 2);
+  for (let row = -1, i = 0; row <= size; row++) {
+    const first = ((y * size + row) & (side - 1)) * side;
+    for (let column = -1; column <= size; column++) {
+      tile[i++] = grain[first + ((x * size + column) & (side - 1))]! * strength;
     }
   }
+  return tile;
 }

@@ -8,17 +8,6 @@ import {mapColours} from '../../../lib/mapTheme';
 import {colours, HEADING_FONT} from '../../../lib/theme';
 import {byZoom, parts, type SourceName} from './expressions';
 
-/** The layers whose symbols open something when tapped. */
-export const TAPPABLE_LAYERS = [
-  'scene-icons',
-  'scene-far',
-  'scene-urgent',
-  'scene-main_village',
-  'scene-village',
-  'scene-summits',
-  'scene-signs',
-];
-
 function symbols(
   source: SourceName,
   name: string,
@@ -92,16 +81,35 @@ const fromValley = (layer: LayerSpecification): LayerSpecification => ({
   minzoom: ZOOM.valley,
 });
 
+type Filter = ExpressionSpecification | true;
+
 /** A name near the edge of the area leans inwards, so that it stays on the screen. */
-function anchors(left: unknown[], right: unknown[], free: unknown[]): ExpressionSpecification {
-  return ['match', ['get', 'side'], 'left', ['literal', left], 'right', ['literal', right], ['literal', free]];
+function anchors(
+  left: unknown[],
+  right: unknown[],
+  free: unknown[],
+): ExpressionSpecification {
+  return [
+    'match',
+    ['get', 'side'],
+    'left',
+    ['literal', left],
+    'right',
+    ['literal', right],
+    ['literal', free],
+  ];
 }
 
-const villages = (part: 'main_village' | 'village', size: ExpressionSpecification): LayerSpecification =>
+const villages = (
+  part: 'main_village' | 'village',
+  range: string,
+  filter: Filter,
+  size: ExpressionSpecification,
+): LayerSpecification =>
   symbols(
     'scene',
-    part,
-    parts(part),
+    `${range}-${part}`,
+    ['all', parts(part), filter],
     {
       'text-field': ['get', 'text'],
       'text-size': size,
@@ -115,15 +123,52 @@ const villages = (part: 'main_village' | 'village', size: ExpressionSpecificatio
         ['center', [0, 0], 'top', [0, 0.5], 'bottom', [0, -0.5], 'left', [1, 0], 'right', [-1, 0], 'top', [0, 1.4]],
       ),
     },
-    {'text-color': mapColours.village, 'text-halo-width': part === 'village' ? 1.8 : 2.4},
+    {
+      'text-color': mapColours.village,
+      'text-halo-width': part === 'village' ? 1.8 : 2.4,
+    },
   );
 
-const icons = (name: string, filter: ExpressionSpecification): LayerSpecification =>
+const landmarks = (range: string, filter: Filter): LayerSpecification[] => [
+  villages('village', range, filter, byZoom(10, 11, ZOOM.sector, 14)),
+  symbols(
+    'scene',
+    `${range}-summits`,
+    ['all', parts('summit'), filter],
+    {
+      ...ICON,
+      'icon-padding': 0,
+      'text-field': ['get', 'text'],
+      'text-size': byZoom(10, 10.5, ZOOM.sector, 12.5),
+      // prettier-ignore
+      'text-variable-anchor-offset': anchors(
+        ['bottom-right', [0.6, -0.6], 'right', [-0.8, 0]],
+        ['bottom-left', [-0.6, -0.6], 'left', [0.8, 0]],
+        ['bottom', [0, -0.7], 'left', [0.8, 0], 'right', [-0.8, 0]],
+      ),
+      'text-justify': 'auto',
+      'text-line-height': 1.05,
+      'text-padding': 4,
+    },
+    {'text-color': mapColours.landmark, 'text-halo-width': 1.6},
+  ),
+];
+
+const icons = (
+  name: string,
+  filter: ExpressionSpecification,
+): LayerSpecification =>
   symbols('scene', name, filter, {
     ...ICON,
     'icon-size': byZoom(ZOOM.valley, 0.72, ZOOM.piste, 1),
     'icon-padding': 0,
-    'text-field': ['step', ['zoom'], '', Math.floor(ZOOM.piste), ['get', 'text']],
+    'text-field': [
+      'step',
+      ['zoom'],
+      '',
+      Math.floor(ZOOM.piste),
+      ['get', 'text'],
+    ],
     'text-anchor': 'top',
     'text-offset': [0, 1.25],
     'text-max-width': 8,
@@ -132,8 +177,15 @@ const icons = (name: string, filter: ExpressionSpecification): LayerSpecificatio
   });
 
 const IS_URGENT: ExpressionSpecification = ['==', ['get', 'isUrgent'], true];
-const FROM_AFAR: ExpressionSpecification = ['<', ['get', 'minZoom'], ZOOM.valley];
-const afar = (layer: LayerSpecification): LayerSpecification => ({...layer, maxzoom: ZOOM.valley});
+const FROM_AFAR: ExpressionSpecification = [
+  '<',
+  ['get', 'minZoom'],
+  ZOOM.valley,
+];
+const afar = (layer: LayerSpecification): LayerSpecification => ({
+  ...layer,
+  maxzoom: ZOOM.valley,
+});
 
 /** A later layer wins where symbols would overlap. */
 export const SYMBOL_LAYERS: LayerSpecification[] = [
@@ -178,38 +230,31 @@ export const SYMBOL_LAYERS: LayerSpecification[] = [
     ),
   ].map(fromValley),
   arrows('overlay', byZoom(10, 0.6, 16, 1)),
-  fromValley(icons('icons', ['all', parts('poi', 'lift', 'cross'), ['!', IS_URGENT]])),
-  villages('village', byZoom(10, 11, ZOOM.sector, 14)),
-  symbols(
-    'scene',
-    'summits',
-    parts('summit'),
-    {
-      ...ICON,
-      'icon-padding': 0,
-      'text-field': ['get', 'text'],
-      'text-size': byZoom(10, 10, ZOOM.sector, 12.5),
-      // prettier-ignore
-      'text-variable-anchor-offset': anchors(
-        ['bottom-right', [0.6, -0.6], 'right', [-0.8, 0]],
-        ['bottom-left', [-0.6, -0.6], 'left', [0.8, 0]],
-        ['bottom', [0, -0.7], 'left', [0.8, 0], 'right', [-0.8, 0]],
-      ),
-      'text-justify': 'auto',
-      'text-line-height': 1.05,
-      'text-padding': 4,
-    },
-    {'text-color': mapColours.landmark, 'text-halo-width': 1.5},
+  fromValley(
+    icons('icons', ['all', parts('poi', 'lift', 'cross'), ['!', IS_URGENT]]),
   ),
-  villages('main_village', byZoom(10, 15.5, ZOOM.sector, 19)),
+  ...landmarks('near', true).map(fromValley),
+  ...landmarks('far', FROM_AFAR).map(afar),
+  villages('main_village', 'all', true, byZoom(10, 15.5, ZOOM.sector, 19)),
   afar(
-    symbols('scene', 'far', ['all', parts('poi'), FROM_AFAR], {...ICON, 'icon-size': 0.8}),
+    symbols('scene', 'far', ['all', parts('poi'), FROM_AFAR], {
+      ...ICON,
+      'icon-size': 0.8,
+    }),
   ),
   fromValley(icons('urgent', ['all', parts('poi'), IS_URGENT])),
-  symbols('overlay', 'start', parts('start'), {...ICON, 'icon-overlap': 'always'}),
+  symbols('overlay', 'start', parts('start'), {
+    ...ICON,
+    'icon-overlap': 'always',
+  }),
   symbols('overlay', 'selected', parts('poi'), {
     ...ICON,
     'icon-size': 1.45,
     'icon-overlap': 'always',
   }),
 ];
+
+/** The layers whose symbols open something when tapped. */
+export const TAPPABLE_LAYERS = SYMBOL_LAYERS.map(({id}) => id).filter(id =>
+  /^scene-.*(icons|urgent|far|signs|summits|village)$/.test(id),
+);
