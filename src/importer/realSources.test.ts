@@ -8,7 +8,9 @@ import {
 } from '../../testing/realPackages';
 import {bboxContains} from '../shared/geo/bbox';
 import {distanceM} from '../shared/geo/measure';
+import {SpatialIndex} from '../shared/geo/SpatialIndex';
 import {terrainHeightAt} from '../shared/package/terrain';
+import {COVER_KINDS} from '../shared/resort/vocabulary';
 import {surfaceOf} from './heights/grid';
 import {normalise} from './normalise/normalise';
 import {readResortFacts} from './operator/resortJson';
@@ -60,7 +62,15 @@ describe.skipIf(!hasRealData)('real sources', () => {
       const {heights, columns, rows, bbox} = terrain;
       const spacingM =
         distanceM({lng: 0, lat: bbox[1]}, {lng: 0, lat: bbox[3]}) / (rows - 1);
+      // A summit is raised to its mapped height, which neither tiles nor pistes know.
       const tiled = tileHeights(id, terrain);
+      const peaks = new SpatialIndex(
+        landmarks.filter(({kind}) => kind === 'peak'),
+        ({lng, lat}) => [[lng, lat]],
+      );
+      const nearSummit = surfaceOf(terrain, (lng, lat) =>
+        Number(peaks.hasNear([lng, lat], 900)),
+      ).heights;
       let steepestGuess = 0;
       for (let i = columns; i < heights.length; i++) {
         if (!Number.isNaN(tiled[i]) || !Number.isNaN(tiled[i - columns]))
@@ -73,7 +83,7 @@ describe.skipIf(!hasRealData)('real sources', () => {
       // The pistes' own heights correct a tile, but only by a little.
       const tileMisses = tiled
         .map((height, i) => Math.abs(height - heights[i]))
-        .filter(miss => !Number.isNaN(miss))
+        .filter((miss, i) => !Number.isNaN(miss) && !nearSummit[i])
         .sort();
       expect(tileMisses.length > 0).toBe(
         credits.some(credit => /Terrain/.test(credit)),
@@ -127,6 +137,20 @@ describe.skipIf(!hasRealData)('real sources', () => {
     expect(Math.min(...village.map(poi => poi.altitudeM))).toBeGreaterThan(
       1590,
     );
+  });
+
+  it('the Matterhorn, which its tile flattens by 870 m, stands at nearly its height', () => {
+    const {landmarks, terrain} = realPackage('zermatt-cervinia');
+    const peak = landmarks.find(({name}) => name === 'Matterhorn');
+    expect(terrainHeightAt(terrain, peak)).toBeGreaterThan(4380);
+  });
+
+  it('Malbun has its ground, and an area whose sources have none is given none', () => {
+    const kinds = new Set(
+      realPackage('malbun').cover.shapes.map(({kind}) => kind),
+    );
+    expect([...kinds]).toEqual(COVER_KINDS.filter(kind => kind !== 'glacier'));
+    expect(realPackage('les-3-vallees').cover.shapes).toEqual([]);
   });
 
   it('Grandvalira has its places from tags alone', () => {

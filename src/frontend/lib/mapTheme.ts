@@ -25,8 +25,8 @@ export const mapColours = {
   sunlight: '#FFFFFF',
   sky: '#8FBDF0',
   haze: '#DCE9F8',
-  rock: '#9A9694',
-  rockShade: '#626C8A',
+  rock: '#B9B0A6',
+  rockShade: '#59617C',
 } as const;
 
 /** Quiet and translucent, so that the relief shows through and no piste is outdone. */

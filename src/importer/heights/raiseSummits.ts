@@ -64,8 +64,7 @@ export function raiseSummits({
         reachM,
       );
       const wantedM = peak.altitudeM + (footM - peak.altitudeM) * share ** 0.9;
-      if (share >= 1 || footM > peak.altitudeM || wantedM < heights[index]! + 1)
-        continue;
+      if (share >= 1 || wantedM < heights[index]! + 1) continue;
 
       const groundM = terrain.heights[index]!;
       const [nearest] = visited.nearest(

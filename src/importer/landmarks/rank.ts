@@ -26,6 +26,8 @@ const PLACE_WEIGHT: Partial<Record<string, number>> = {
   hamlet: 0.45,
 };
 
+/** A larger figure is often that of a whole valley's municipality. */
+const MOST_PEOPLE = 1500;
 const VILLAGE_REACH_M = 1500;
 const SUMMIT_REACH_M = 500;
 /** Nearer than this to one that ranks higher, a landmark tells a skier less. */
@@ -87,7 +89,10 @@ const WEIGHTS: Record<LandmarkKind, Weight> = {
   // A resort's size shows in the lifts that leave it, more than in who lives there.
   village(village, {title, lifts, signs}) {
     const {place = '', population} = village.tags;
-    const people = Math.max(1, Math.log10(Number(population) || 200) - 1);
+    const people = Math.max(
+      1,
+      Math.log10(Math.min(MOST_PEOPLE, Number(population) || 300)) - 1,
+    );
     const served = 0.5 + liftsNear(village, lifts, 0, VILLAGE_REACH_M);
     const fame = mentions(title, village)
       ? 3

@@ -84,10 +84,14 @@ export function groundInView(
   return lineBbox(corners.map(({lng, lat}) => [lng, lat, 0]));
 }
 
+/** Free points around the places. `lift` takes so many from above them, and gives them below. */
+export interface Margin extends Point {
+  lift?: number;
+}
+
 interface Framing extends Pick<Camera, 'bearingDeg' | 'pitchDeg'> {
   viewport: Viewport;
-  /** Free points around the places. */
-  margin: Point;
+  margin: Margin;
   maxZoom: number;
   /** For a map with true relief, where height moves a place up the screen. */
   heightAt?: (place: LatLng) => number;
@@ -135,7 +139,10 @@ export function frameCamera(
     const zoom = camera.zoom + Math.log2(fit) * (round < 2 ? 0.7 : 1);
     camera = {
       ...camera,
-      ...toGround({x: (left + right) / 2, y: (upper + lower) / 2}),
+      ...toGround({
+        x: (left + right) / 2,
+        y: (upper + lower) / 2 + (margin.lift ?? 0),
+      }),
       zoom: Math.max(ZOOM.least, Math.min(maxZoom, zoom)),
     };
   }

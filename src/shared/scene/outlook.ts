@@ -8,7 +8,7 @@ import {mainVillagesOf} from './landmarkScene';
 import {runsOf} from './runs';
 
 const BEARING_STEP_DEG = 15;
-const PORTRAIT_ASPECT = 1.9;
+const PORTRAIT_ASPECT = 2.2;
 /** How much looking at the slopes' faces counts against filling the screen. */
 const FACING_WEIGHT = 1;
 

@@ -1,7 +1,7 @@
 import {screen} from '@testing-library/react-native';
 import {phoneDump, until} from '../../../../testing/phone/accounts';
 import {moveTo, setAppState} from '../../../../testing/phone/device';
-import {drawn} from '../../../../testing/phone/googleMap';
+import {dragMap, drawn} from '../../../../testing/phone/googleMap';
 import {
   launchApp,
   openResort,
@@ -210,4 +210,31 @@ test('a withdrawn request is not called expired', async () => {
   await ben.send('DELETE', `/friends/${ana.id}`);
   await press('Accept Ben');
   await screen.findByText(/^That request was withdrawn/);
+});
+
+test('friends who stand together are one pin with a count, which opens to their names', async () => {
+  const [ana, ...others] = await registerSkiers(
+    server,
+    'Ana',
+    'Ben',
+    'Cleo',
+    'Dan',
+  );
+  for (const [i, friend] of others.entries()) {
+    await server.befriend(ana, friend);
+    await friend.moveTo({...hamlet, lat: hamlet.lat + (i === 2 ? 0.001 : 0)});
+  }
+  await openSignedIn(ana, {at: belvedere});
+  await dragMap({...hamlet, zoom: 16});
+  await screen.findByRole('button', {name: '2 friends here'});
+  expect(pinOf(others[2])).toBeDefined();
+
+  await dragMap({...hamlet, zoom: 13});
+  await press('3 friends here');
+  const friendPins = drawn('Marker').filter(({identifier}) =>
+    identifier.startsWith('friend'),
+  );
+  expect(friendPins).toHaveLength(1);
+  await press('Cleo');
+  await screen.findByRole('heading', {name: 'Cleo'});
 });

@@ -11,6 +11,7 @@ import type {MapPin} from '../../sharedComponents/ResortMap/types';
 import {PlaceSheet} from '../../sharedComponents/places/PlaceSheet';
 import {NewPointSheet} from '../../sharedComponents/saved/NewPointSheet';
 import {GpsSheet} from './sheets/GpsSheet';
+import {HuddleSheet} from './sheets/HuddleSheet';
 import {LayersSheet} from './sheets/LayersSheet';
 import {LiftSheet} from './sheets/LiftSheet';
 import {SlopeSheet} from './sheets/SlopeSheet';
@@ -21,6 +22,7 @@ export type Topic =
   | MapFeature
   | {kind: 'spot' | 'new_point'; spot: RouteEnd}
   | {kind: 'pin'; id: string}
+  | {kind: 'huddle'; ids: readonly string[]}
   | {kind: 'layers' | 'gps'};
 
 export function featureOf(topic: Topic | null): MapFeature | null {
@@ -114,6 +116,14 @@ export function OpenSheet({
         <SpotSheet
           spot={topic.spot}
           onSave={() => onChange({kind: 'new_point', spot: topic.spot})}
+          onClose={close}
+        />
+      );
+    case 'huddle':
+      return (
+        <HuddleSheet
+          members={pins.filter(({id}) => topic.ids.includes(id))}
+          onChoose={({id}) => onChange({kind: 'pin', id})}
           onClose={close}
         />
       );

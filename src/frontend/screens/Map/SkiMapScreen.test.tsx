@@ -4,7 +4,7 @@ import {
   waitFor,
   within,
 } from '@testing-library/react-native';
-import {PixelRatio, Platform} from 'react-native';
+import {PixelRatio, Platform, StyleSheet} from 'react-native';
 import {
   device,
   moveTo,
@@ -463,3 +463,21 @@ test('a development build offers a pretend position, which can be moved and ende
     }
   },
 );
+
+test('the overview names villages and peaks and brings out the main lifts, and a village opens', async () => {
+  await openResort();
+  await dragMap({...LANDMARKS.plateau, zoom: 11});
+  const [[village], [peak]] = await Promise.all(
+    ['Saint-Flocon', /^(Tête Blanche|Pic Frimas|Mont Grésil)\s2,7\d\d\sm$/].map(
+      text => screen.findAllByText(text, {includeHiddenElements: true}),
+    ),
+  );
+  const sizeOf = ({props}) => StyleSheet.flatten(props.style).fontSize;
+  expect(sizeOf(village)).toBeGreaterThan(sizeOf(peak));
+  const [gondola, drag, carpet] = ['w102', 'w101', 'w108'].map(line);
+  expect(gondola.strokeWidth).toBeGreaterThan(2 * drag.strokeWidth);
+  expect(carpet).toBeUndefined();
+
+  await fireEvent.press(village);
+  await screen.findByRole('heading', {name: 'Saint-Flocon'});
+});

@@ -19,12 +19,14 @@ import {BehindSheets} from '../../sharedComponents/BehindSheets';
 import {SteeredMap} from '../../sharedComponents/ResortMap/ResortMap';
 import type {MapPin} from '../../sharedComponents/ResortMap/types';
 import {SheetCover} from '../../sharedComponents/Sheet';
+import {featureEnd} from '../../wording/featureWords';
 import {MapActions} from './MapActions';
 import {MapHeader} from './MapHeader';
 import {MapTools} from './MapTools';
 import {extentOf, featureOf, OpenSheet, topicOf, type Topic} from './OpenSheet';
 import {ResortBar} from './ResortBar';
 import {useHomeCamera} from './useHomeCamera';
+import {useHuddledPins} from './pins/useHuddledPins';
 import {useMapPins} from './pins/useMapPins';
 
 const m = defineMessages({
@@ -43,7 +45,8 @@ export function SkiMapScreen(props: TabProps<'Map'>): ReactElement {
 }
 
 function HomeMap({navigation, route}: TabProps<'Map'>): ReactElement {
-  const {formatMessage} = useIntl();
+  const intl = useIntl();
+  const {formatMessage} = intl;
   const pkg = useResort();
   const insets = useSafeAreaInsets();
   const isLargeText = useIsLargeText();
@@ -66,12 +69,13 @@ function HomeMap({navigation, route}: TabProps<'Map'>): ReactElement {
   useTiedPlaces();
 
   const featurePins = useMapPins();
+  const huddledPins = useHuddledPins(featurePins, rig);
   const spot = topic && 'spot' in topic ? topic.spot : null;
   const pins = useMemo((): MapPin[] => {
-    if (!spot) return featurePins;
+    if (!spot) return huddledPins;
     const {lat, lng} = spot;
     return [
-      ...featurePins,
+      ...huddledPins,
       {
         id: 'chosen',
         lat,
@@ -80,7 +84,7 @@ function HomeMap({navigation, route}: TabProps<'Map'>): ReactElement {
         name: formatMessage(m.chosenPoint),
       },
     ];
-  }, [featurePins, spot, formatMessage]);
+  }, [huddledPins, spot, formatMessage]);
 
   function open(next: Topic, {lat, lng}: LatLng): void {
     setFollow(null);
@@ -151,9 +155,19 @@ function HomeMap({navigation, route}: TabProps<'Map'>): ReactElement {
           onLongPress={at =>
             open({kind: 'spot', spot: {kind: 'point', ...at}}, at)
           }
-          onPinPress={pin =>
-            pin.renderSheet && open({kind: 'pin', id: pin.id}, pin)
+          onLandmarkPress={landmark =>
+            open(
+              {
+                kind: 'spot',
+                spot: featureEnd(intl, pkg, {kind: 'landmark', landmark}),
+              },
+              landmark,
+            )
           }
+          onPinPress={pin => {
+            if (pin.memberIds) open({kind: 'huddle', ids: pin.memberIds}, pin);
+            else if (pin.renderSheet) open({kind: 'pin', id: pin.id}, pin);
+          }}
         />
         <View style={[styles.top, {top: insets.top}]}>
           <ResortBar />

@@ -7,6 +7,7 @@ import {
   fillingCamera,
   frameCamera,
   type Camera,
+  type Margin,
   type Viewport,
 } from '../../../shared/scene/camera';
 import {facingDeg, outlineOf, outlookDeg} from '../../../shared/scene/outlook';
@@ -14,11 +15,11 @@ import {ZOOM} from '../../../shared/scene/zooms';
 import type {SurfaceHandle, SurfaceTraits} from './types';
 
 const FLIGHT_MS = 700;
-const MARGIN = {x: 36, y: 44};
+const MARGIN: Margin = {x: 36, y: 44};
 /** The whole area fills the width, between the Map tab's pill and its buttons. */
-const AREA_MARGIN = {x: 10, y: 92, shareOfHeight: 0.15};
+const AREA_MARGIN = {x: 10, y: 100, lift: 40, shareOfHeight: 0.15};
 /** Clears that tab's pill, filter chip, tools and buttons. */
-const CONTROLS_MARGIN = {x: 80, y: 136, shareOfHeight: 0.27};
+const CONTROLS_MARGIN = {x: 80, y: 136, lift: 0, shareOfHeight: 0.27};
 export const OVERVIEW_BELOW_ZOOM = ZOOM.valley + 1;
 const CLOSEST_FRAME = ZOOM.piste + 0.7;
 
@@ -70,6 +71,12 @@ export function createCameraRig({
     pitchDeg: setup.isTilted ? tiltDeg : 0,
   };
   const store = createStore(() => goal);
+  /** The pitch that the overview chose for itself, which a closer view does not keep. */
+  let overviewPitchDeg = NaN;
+  const closerPitchDeg = ({pitchDeg}: Camera): number =>
+    pitchDeg > 0 && Math.abs(pitchDeg - overviewPitchDeg) < 1
+      ? tiltDeg
+      : pitchDeg;
 
   function steer(next: Aim, durationMs = FLIGHT_MS): void {
     aim = next;
@@ -93,35 +100,48 @@ export function createCameraRig({
       });
 
   /** A low map keeps most of its height for what is shown. */
-  function fitted({x, y, shareOfHeight}: typeof AREA_MARGIN): typeof MARGIN {
+  function fitted({x, y, lift, shareOfHeight}: typeof AREA_MARGIN): Margin {
     const {height, top, bottom} = viewport;
-    return {x, y: Math.min(y, (height - top - bottom) * shareOfHeight)};
+    const kept = Math.min(1, ((height - top - bottom) * shareOfHeight) / y);
+    return {x, y: y * kept, lift: lift * kept};
   }
 
   return {
     store,
     facingDeg: view =>
       view.zoom < OVERVIEW_BELOW_ZOOM ? bearingDeg : facingDeg(pkg, view),
-    moveTo: changes => steer(() => changes),
+    moveTo: changes =>
+      steer(from =>
+        changes.zoom === undefined
+          ? changes
+          : {pitchDeg: closerPitchDeg(from), ...changes},
+      ),
     frame(places, mostPitchDeg = 90) {
       if (places.length === 0) return;
       steer(from =>
         framing(places)({
           ...from,
-          pitchDeg: Math.min(from.pitchDeg, mostPitchDeg),
+          pitchDeg: Math.min(closerPitchDeg(from), mostPitchDeg),
         }),
       );
     },
     frameClear: places =>
       steer(from => framing(places, fitted(CONTROLS_MARGIN))(from)),
     frameArea: () =>
-      steer(from =>
-        framing(
+      steer(from => {
+        const fill = framing(
           outlineOf(pkg),
           fitted(AREA_MARGIN),
           fillingCamera,
-        )({...from, bearingDeg, pitchDeg: from.pitchDeg > 0 ? tiltDeg : 0}),
-      ),
+        );
+        const camera = fill({
+          ...from,
+          bearingDeg,
+          pitchDeg: from.pitchDeg > 0 ? tiltDeg : 0,
+        });
+        overviewPitchDeg = camera.pitchDeg ?? NaN;
+        return camera;
+      }),
     tilt: isTilted => steer(() => ({pitchDeg: isTilted ? tiltDeg : 0})),
     attach(next) {
       surface = next;

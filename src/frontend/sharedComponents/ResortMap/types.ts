@@ -15,6 +15,8 @@ export interface MapPin extends LatLng {
   name: string;
   /** Written under the pin. */
   label?: string;
+  /** For one pin that stands for several. */
+  memberIds?: readonly string[];
   /** The sheet that a tap opens on the Map tab. */
   renderSheet?: (onClose: () => void) => ReactElement;
 }

@@ -25,6 +25,10 @@ const m = defineMessages({
   downhill: {id: 'legend.downhill', defaultMessage: 'Downhill'},
   station: {id: 'legend.station', defaultMessage: 'Station'},
   route: {id: 'legend.route', defaultMessage: 'Your route'},
+  ride: {id: 'legend.ride', defaultMessage: 'Your route by lift'},
+  walk: {id: 'legend.walk', defaultMessage: 'Your route on foot'},
+  faded: {id: 'legend.faded', defaultMessage: 'Above your level'},
+  trunk: {id: 'legend.trunk', defaultMessage: 'Main lift'},
   you: {id: 'legend.you', defaultMessage: 'You'},
   friend: {id: 'legend.friend', defaultMessage: 'Friend'},
   home: {id: 'legend.home', defaultMessage: 'Ski room point'},
@@ -34,6 +38,8 @@ const m = defineMessages({
 interface Entry {
   name: MessageDescriptor;
   line?: [Pen, Ink];
+  /** Drawn over the line. */
+  core?: [Pen, Ink];
   symbol?: SymbolName;
 }
 
@@ -49,7 +55,8 @@ const GROUPS: [MessageDescriptor, Entry[]][] = [
       {name: m.skiRoute, line: ['dashed', 'black']},
       {name: m.offPiste, line: ['dashed', 'off_piste']},
       {name: m.area, line: ['area', 'blue']},
-      {name: statusNames.closed, line: ['piste', 'closed'], symbol: 'cross'},
+      {name: m.faded, line: ['faint', 'faded_black']},
+      {name: statusNames.closed, line: ['barred', 'closed'], symbol: 'cross'},
       {name: m.downhill, line: ['piste', 'blue'], symbol: 'arrow_blue'},
     ],
   ],
@@ -64,13 +71,16 @@ const GROUPS: [MessageDescriptor, Entry[]][] = [
       {name: statusNames.closed, symbol: 'lift_chair_closed'},
       {name: statusNames.unknown, symbol: 'lift_chair_unknown'},
       {name: m.station, line: ['cable', 'lift'], symbol: 'station'},
+      {name: m.trunk, line: ['trunk', 'lift']},
     ],
   ],
   [
     m.yours,
     [
       {name: m.you, symbol: 'skier'},
-      {name: m.route, line: ['route', 'route']},
+      {name: m.route, line: ['route', 'route'], core: ['route_piste', 'blue']},
+      {name: m.ride, line: ['ride', 'route']},
+      {name: m.walk, line: ['walk', 'route']},
       {name: m.friend, symbol: 'pin_friend'},
       {name: m.home, symbol: 'pin_home'},
       {name: m.report, symbol: 'pin_report_powder'},
@@ -129,10 +139,11 @@ export function Legend(): ReactElement {
             style={styles.title}>
             {formatMessage(title)}
           </Txt>
-          {entries.map(({name, line, symbol}) => (
+          {entries.map(({name, line, core, symbol}) => (
             <View key={name.id} style={styles.entry}>
               <View style={styles.sample}>
                 {line && <LineSample line={line} />}
+                {core && <LineSample line={core} />}
                 {symbol && (
                   <View style={symbol.startsWith('arrow') && styles.sideways}>
                     <MapSymbol name={symbol} size={line ? 18 : SAMPLE.height} />

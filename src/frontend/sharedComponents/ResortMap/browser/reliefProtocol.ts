@@ -69,7 +69,7 @@ export function serveRelief(pkg: ResortPackage): ServedRelief {
       sunDeg,
       pixelM,
       plainM,
-      boost: 0.9 + 0.2 * (GRAIN_ZOOM - address.z),
+      boost: 0.9 + (isSurveyed ? 0.2 : 0.55) * (GRAIN_ZOOM - address.z),
     });
   });
   const tiles = (id: number, maxzoom: number) => ({

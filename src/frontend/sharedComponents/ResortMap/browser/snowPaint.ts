@@ -103,9 +103,10 @@ export function paintSnow(
         colour += (SUNLIGHT[part]! - colour) * light * (0.55 + 0.45 * snow);
         colour += (SHADE[part]! - colour) * shade;
         if (rock > 0) {
+          const facing = 0.5 + 0.5 * Math.sign(turn) * strength;
           const stone =
             ROCK[part]! +
-            (ROCK_SHADE[part]! - ROCK[part]!) * (shade / DEEPEST_SHADE);
+            (ROCK_SHADE[part]! - ROCK[part]!) * Math.max(facing, 0.75 * cast);
           colour += (stone - colour) * rock;
         }
         data[at + part] = colour;
