@@ -192,7 +192,7 @@ export interface ResortPackage {
   edges: GraphEdge[];
   terrain: Terrain;
   cover: Cover;
-  /** Short lines for the map's corner, such as "© OpenStreetMap contributors". */
+  /** Short lines. The first is for the map's corner, such as "© OpenStreetMap contributors". */
   credits: string[];
   /** The licence notice that travels with the data. */
   notice: string;

@@ -51,7 +51,7 @@ interface Props {
   hasScale: boolean;
 }
 
-/** The scale and the credits, just above whatever covers the map's bottom. */
+/** The scale and the main credit, just above whatever covers the map's bottom. Layers has all the credits. */
 export function MapFooter({
   rig,
   credits,
@@ -62,7 +62,7 @@ export function MapFooter({
     <View style={[styles.footer, {bottom}]}>
       {hasScale && <ScaleBar rig={rig} />}
       <Txt tone="muted" maxFontSizeMultiplier={1} style={styles.credits}>
-        {credits.join(' · ')}
+        {credits[0]}
       </Txt>
     </View>
   );
