@@ -36,3 +36,22 @@ export function footprint(
     return {x: x + along * cos - below * sin, y: y + along * sin + below * cos};
   });
 }
+
+export function lineHeightOf(kind: string): number {
+  return kind === 'main_village' ? 22 : LABEL.height;
+}
+
+/** Discs that cover level lines of text, which start `drop` under a point, end so far above it, or are centred on it. */
+export function blockFootprint(
+  point: Point,
+  text: string,
+  kind: string,
+  drop: number,
+): Point[] {
+  const lines = text.split('\n');
+  const lineHeight = lineHeightOf(kind);
+  const top = drop - (lines.length * lineHeight * (1 - Math.sign(drop))) / 2;
+  return lines.flatMap((line, row) =>
+    footprint(point, labelWidth(line, kind), 0, top + (row + 0.5) * lineHeight),
+  );
+}

@@ -9,7 +9,14 @@ import {
   type Viewport,
 } from './camera';
 import {Crowd} from './crowd';
-import {footprint, LABEL, labelWidth, shortened} from './labels';
+import {
+  blockFootprint,
+  footprint,
+  LABEL,
+  labelWidth,
+  lineHeightOf,
+  shortened,
+} from './labels';
 import {anchorsOf} from './trailAnchors';
 import type {Ink, MapFeature, Mark, Scene, SceneSymbol, Trail} from './types';
 import {detailZoom, metresPerPoint, ZOOM} from './zooms';
@@ -30,6 +37,8 @@ export interface Label extends LatLng {
   kind: 'name' | 'caption' | 'sign' | VillageKind;
   text: string;
   ink: Ink;
+  /** Moves it so far under its point, or above it if negative. */
+  drop?: number;
   /** Clockwise on the screen, and never upside down. */
   turnDeg: number;
   feature?: MapFeature;
@@ -38,6 +47,11 @@ export interface Label extends LatLng {
 export interface SymbolsInView {
   icons: Icon[];
   labels: Label[];
+}
+
+interface Candidate {
+  mark: Mark;
+  point: Point;
 }
 
 export const MAX_LABELS = 44;
@@ -49,15 +63,18 @@ const RADII: Record<Mark['kind'], number> = {
   cross: 9,
   summit: 6,
   start: 12,
-  main_village: 12,
-  village: 9,
+  main_village: 0,
+  village: 0,
   station: 5,
   grade: 15,
 };
-const isLandmark = ({kind}: Mark): boolean => kind === 'main_village' || kind === 'village' || kind === 'summit';
+const isLandmark = ({kind}: Mark): boolean =>
+  kind === 'main_village' || kind === 'village' || kind === 'summit';
 const MINOR_KINDS: ReadonlySet<Mark['kind']> = new Set(['grade', 'station']);
 /** The share of the markers that may be in use after each step, so that no kind starves the rest. */
 const SHARES = {majors: 0.55, names: 0.7, grades: 0.78, stations: 0.86};
+const VILLAGE_DROPS = [0, LABEL.drop, -LABEL.drop, 2 * LABEL.drop];
+const SUMMIT_DROPS = [-8, 8];
 const ARROW_EVERY = 130;
 const NAME_PLACES = 5;
 
@@ -91,7 +108,7 @@ export function symbolsInView(
       : null;
   }
 
-  const candidates: {mark: Mark; point: Point}[] = [];
+  const candidates: Candidate[] = [];
   for (const mark of marks) {
     const point = mark.minZoom <= zoom && pointOf(mark);
     if (point) candidates.push({mark, point});
@@ -100,7 +117,7 @@ export function symbolsInView(
   function place(
     isWanted: (mark: Mark) => boolean,
     share: number,
-  ): typeof candidates {
+  ): Candidate[] {
     return candidates.filter(({mark, point}) => {
       if (!isWanted(mark) || isLandmark(mark) || !hasRoom(share)) return false;
       if (!crowd.claim([point], RADII[mark.kind])) return false;
@@ -121,49 +138,53 @@ export function symbolsInView(
     });
   }
 
-  function caption({mark, point}: (typeof candidates)[number], ownRoom: Point[] = []): boolean {
-    const {key, lat, lng, ink, feature, captionZoom = 0} = mark;
-    if (
-      !mark.caption ||
-      captionZoom > zoom ||
-      !hasTextRoom(SHARES.majors + 0.1)
-    )
-      return false;
-    const text = shortened(mark.caption);
-    const discs = text
-      .split('\n')
-      .flatMap((line, row) =>
-        footprint(
-          point,
-          labelWidth(line),
-          0,
-          LABEL.drop + (row + 0.5) * LABEL.height,
-        ),
-      );
-    if (!crowd.claim([...ownRoom, ...discs], LABEL.height / 2)) return false;
+  /** Sets a mark's words at the first of these drops that has room. */
+  function write(
+    {mark, point}: Candidate,
+    kind: Label['kind'],
+    drops: readonly number[],
+    ownRoom: Point[] = [],
+  ): boolean {
+    const {key, lat, lng, ink, feature} = mark;
+    const text = shortened(mark.caption ?? '');
+    const drop = drops.find(each =>
+      crowd.claim(
+        [...ownRoom, ...blockFootprint(point, text, kind, each)],
+        lineHeightOf(kind) / 2,
+      ),
+    );
+    if (drop === undefined) return false;
     labels.push({
       key: `caption:${key}`,
-      kind: 'caption',
+      kind,
       text,
       lat,
       lng,
       ink,
       turnDeg: 0,
+      drop,
       feature,
     });
     return true;
   }
 
+  function caption(candidate: Candidate): void {
+    const {caption: text, captionZoom = 0} = candidate.mark;
+    if (text && captionZoom <= zoom && hasTextRoom(SHARES.majors + 0.1)) {
+      write(candidate, 'caption', [LABEL.drop]);
+    }
+  }
+
   /** A landmark is its name, so it shows whole or not at all. */
-  function landmark(candidate: (typeof candidates)[number]): void {
-    const {key, kind, symbol, lat, lng, ink, feature} = candidate.mark;
+  function landmark(candidate: Candidate): void {
+    const {key, kind, symbol, lat, lng, feature} = candidate.mark;
     if (!hasTextRoom(SHARES.majors)) return;
-    if (kind === 'main_village' || kind === 'village') {
-      const text = shortened(candidate.mark.caption ?? '');
-      const discs = footprint(candidate.point, labelWidth(text, kind), 0, 0);
-      if (crowd.claim(discs, RADII[kind])) labels.push({key, kind, text, lat, lng, ink, turnDeg: 0});
-      else caption(candidate);
-    } else if (symbol && caption(candidate, [candidate.point])) {
+    if (kind === 'main_village' || kind === 'village')
+      write(candidate, kind, VILLAGE_DROPS);
+    else if (
+      symbol &&
+      write(candidate, 'caption', SUMMIT_DROPS, [candidate.point])
+    ) {
       icons.push({key, symbol, lat, lng, feature});
     }
   }
@@ -244,7 +265,7 @@ export function symbolsInView(
   if (!isClose) landmarks.forEach(landmark);
   const majors = place(({kind}) => !MINOR_KINDS.has(kind), SHARES.majors);
   if (isClose) landmarks.forEach(landmark);
-  [...urgent, ...majors].forEach(placed => caption(placed));
+  [...urgent, ...majors].forEach(caption);
   near.forEach(name);
   place(({kind}) => kind === 'grade', SHARES.grades);
   place(({kind}) => kind === 'station', SHARES.stations);

@@ -466,7 +466,7 @@ test('a development build offers a pretend position, which can be moved and ende
 
 test('the overview names villages and peaks and brings out the main lifts, and a village opens', async () => {
   await openResort();
-  await dragMap({...LANDMARKS.plateau, zoom: 11});
+  await dragMap({...LANDMARKS.plateau, zoom: 11.4});
   const [[village], [peak]] = await Promise.all(
     ['Saint-Flocon', /^(Tête Blanche|Pic Frimas|Mont Grésil)\s2,7\d\d\sm$/].map(
       text => screen.findAllByText(text, {includeHiddenElements: true}),

@@ -70,7 +70,7 @@ interface Props {
 export function LayersSheet({onWholeArea, onClose}: Props): ReactElement {
   const {formatMessage, formatDate} = useIntl();
   const {map} = useRuntime();
-  const {notice, dataDate} = useResort();
+  const {credits, notice, dataDate} = useResort();
   const layers = useStore(map.layers);
   const only = useStore(map.focus, state => state.category);
   const maximum = usualMaximum(usePreferences());
@@ -136,7 +136,7 @@ export function LayersSheet({onWholeArea, onClose}: Props): ReactElement {
       <Txt variant="caption" tone="muted">
         {dataDate &&
           `${formatMessage(m.dataDate, {date: formatDate(dataDate, {dateStyle: 'long', timeZone: 'UTC'})})}\n`}
-        {notice}
+        {`${credits.join(' · ')}\n${notice}`}
       </Txt>
     </Sheet>
   );

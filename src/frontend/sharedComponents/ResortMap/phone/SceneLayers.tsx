@@ -53,7 +53,7 @@ export const SceneLayers = memo(function SceneLayers({
       ))}
       {shown.labels.map(({key, ...label}) => (
         <TextMarker
-          key={[key, label.text, label.ink].join()}
+          key={[key, label.text, label.ink, label.drop].join()}
           id={key}
           {...label}
           onTap={onTap}

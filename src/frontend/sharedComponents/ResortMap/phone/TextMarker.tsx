@@ -1,7 +1,7 @@
 import {memo, type ReactElement} from 'react';
 import {StyleSheet, View} from 'react-native';
 import type {Difficulty} from '../../../../shared/resort/vocabulary';
-import {LABEL, labelWidth} from '../../../../shared/scene/labels';
+import {LABEL, labelWidth, lineHeightOf} from '../../../../shared/scene/labels';
 import type {Label} from '../../../../shared/scene/symbolsInView';
 import {inks, mapColours, textInk} from '../../../lib/mapTheme';
 import {colours} from '../../../lib/theme';
@@ -18,17 +18,13 @@ const SHAPES: Partial<Record<Label['ink'], string>> = {
   closed: '✕',
 } satisfies Record<Difficulty | 'closed', string>;
 
-const MAIN_LINE_HEIGHT = 22;
-
 interface Props extends Omit<Label, 'key'> {
   id: string;
-  /** How far under its point a caption starts. */
-  drop?: number;
   onTap: MarkerTap;
 }
 
 /**
- * Words on the map. A change of text or colour needs a new key.
+ * Words on the map. A change of text, colour or drop needs a new key.
  * Its size is stated outright, since the New Architecture clips markers that it has to measure.
  */
 export const TextMarker = memo(function TextMarker({
@@ -39,7 +35,7 @@ export const TextMarker = memo(function TextMarker({
   lng,
   ink,
   turnDeg,
-  drop = LABEL.drop,
+  drop = kind === 'name' ? -LABEL.lift : kind === 'caption' ? LABEL.drop : 0,
   feature,
   onTap,
 }: Props): ReactElement {
@@ -47,17 +43,16 @@ export const TextMarker = memo(function TextMarker({
   const shown = isSign ? `${SHAPES[ink]} ${text}` : text;
   const rows = shown.split('\n').length;
   const isMain = kind === 'main_village';
-  const gap = kind === 'name' ? LABEL.lift : kind === 'caption' ? drop : 0;
-  const lineHeight = isMain ? MAIN_LINE_HEIGHT : LABEL.height;
+  const lineHeight = lineHeightOf(kind);
   const size = {
     width: labelWidth(shown, kind) + 6,
-    height: rows * lineHeight + gap,
+    height: rows * lineHeight + Math.abs(drop),
   };
   return (
     <ViewMarker
       identifier={id}
       coordinate={toCoordinate({lat, lng})}
-      anchor={{x: 0.5, y: kind === 'name' ? 1 : kind === 'caption' ? 0 : 0.5}}
+      anchor={{x: 0.5, y: (1 - Math.sign(drop)) / 2}}
       rotation={turnDeg}
       zIndex={MARKER_ORDER.label}
       style={size}
@@ -66,7 +61,7 @@ export const TextMarker = memo(function TextMarker({
       <View
         aria-hidden
         collapsable={false}
-        style={[size, styles.frame, kind === 'caption' && {paddingTop: gap}]}>
+        style={[size, styles.frame, {paddingTop: Math.max(0, drop)}]}>
         <Txt
           variant={isMain ? 'label' : 'tinyLabel'}
           centred
@@ -76,7 +71,11 @@ export const TextMarker = memo(function TextMarker({
             styles.text,
             {lineHeight},
             isSign
-              ? {color: colours.onFill, backgroundColor: ink === 'closed' ? mapColours.stale : inks[ink]}
+              ? {
+                  color: colours.onFill,
+                  backgroundColor:
+                    ink === 'closed' ? mapColours.stale : inks[ink],
+                }
               : {color: isMain ? mapColours.village : textInk(ink)},
           ]}>
           {shown}
