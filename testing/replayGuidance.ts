@@ -3,6 +3,7 @@ import type {Fix} from '../src/shared/geo/types';
 import {guide} from '../src/shared/guidance/guide';
 import {beginTrip} from '../src/shared/guidance/trip';
 import type {
+  Cue,
   GuidanceEvent,
   TripState,
   GuidanceUpdate,
@@ -48,6 +49,16 @@ export function routeBeside(pkg: ResortPackage, fixes: Fix[]) {
   return {route, fixes, apartM};
 }
 
+function cuesPassed(
+  {progress: from}: TripState,
+  {progress: to}: TripState,
+): Cue[] {
+  if (!from || from.course !== to?.course) return [];
+  return from.course.cues
+    .slice(0, -1)
+    .filter(({atM}) => atM >= from.alongM && atM < to.alongM);
+}
+
 /** Guides along recorded fixes. `around` wraps the handling of each. */
 export function replay(
   pkg: ResortPackage,
@@ -65,9 +76,11 @@ export function replay(
   const events: (GuidanceEvent & {fix: Fix})[] = begun.events
     .filter(({type}) => type === 'instruction')
     .map(event => ({...event, fix: fixes[0]!}));
+  const passed: Cue[] = [];
   for (const fix of fixes) {
     if (state.status === 'arrived') break;
     const outcome = around(() => guide(state, fix, surroundings), state);
+    passed.push(...cuesPassed(state, outcome.state));
     state = outcome.state;
     events.push(...outcome.events.map(event => ({...event, fix})));
   }
@@ -82,6 +95,9 @@ export function replay(
     reroutes: events.filter(({type}) => ['route', 'no_route'].includes(type)),
     repeats: marks.length - new Set(marks).size,
     junctions: route.junctions.length,
+    /** Of whichever route was being guided at the time. */
+    passedUntold: passed.filter(({key}) => !announced.has(key)),
+    /** Of the first route, even where another has replaced it. */
     unannounced: turns.filter(({key}) => !announced.has(key)),
   };
 }

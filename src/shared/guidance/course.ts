@@ -115,7 +115,7 @@ function keyOf([lng, lat]: Vertex, leg: Leg): string {
       ? 'walk'
       : leg.kind === 'lift'
         ? leg.lift.id
-        : leg.slope.id;
+        : leg.slope.pisteId;
   return `${lat.toFixed(5)},${lng.toFixed(5)},${id}`;
 }
 

@@ -7,7 +7,13 @@ import {isClosedAhead, warnOfReports} from './closures';
 import {setOff} from './course';
 import {deviationAfter} from './deviation';
 import {instruct, onwardFrom, reminder, stillTold} from './instructions';
-import {locate, movesWithRoute, rideAt, type Sighting} from './locate';
+import {
+  locate,
+  locateBeside,
+  movesWithRoute,
+  rideAt,
+  type Sighting,
+} from './locate';
 import {isCertain, otherRideOf} from './otherRide';
 import {reasonToReroute, reroute, RETRY_MS} from './reroute';
 import {extendTrail, motionOf, weigh} from './track';
@@ -54,16 +60,16 @@ export function loseSignal(state: TripState): GuidanceUpdate {
   };
 }
 
-/** Adds the warning and the instruction that are due to someone on the route. */
+/** Adds the warning and the instruction that are due to someone on the route, or close beside it. */
 export function withAdvice(
   {state, events}: GuidanceUpdate,
   surroundings: Surroundings,
 ): GuidanceUpdate {
   if (state.status !== 'following') return {state, events};
-  const {deviation, track} = state;
-  if (deviation.kind === 'off_route' || isCertain(track.otherRide)) {
-    return {state, events};
-  }
+  const {deviation, track, progress} = state;
+  const isAstray =
+    deviation.kind === 'off_route' && progress.placedAt !== track.trail.at(-1);
+  if (isAstray || isCertain(track.otherRide)) return {state, events};
   return instruct(warnOfReports({state, events}, surroundings));
 }
 
@@ -134,7 +140,7 @@ function advance(
   }
 }
 
-/** Puts the skier on the route, if they are on it, or on some other lift. */
+/** Puts the skier on the route or beside it, or on some other lift. */
 function place(
   before: TripState,
   fix: Fix,
@@ -163,14 +169,14 @@ function place(
     ...before,
     track: {...before.track, trail, otherRide},
   };
-  if (isOnRoute && state.progress && !isCertain(otherRide)) {
-    const isGoingBack = found < progress.alongM;
+  const alongM = found ?? (progress && locateBeside(progress.course, sighting));
+  if (alongM !== null && state.progress && !isCertain(otherRide)) {
+    const {course} = state.progress;
+    const isGoingBack = alongM < state.progress.alongM;
     state = {
       ...state,
-      told: isGoingBack
-        ? stillTold(state.told, progress.course, found)
-        : state.told,
-      progress: {...progress, alongM: found, placedAt: fix},
+      told: isGoingBack ? stillTold(state.told, course, alongM) : state.told,
+      progress: {...state.progress, alongM, placedAt: fix},
     };
   }
   return {

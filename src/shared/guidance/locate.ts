@@ -7,6 +7,8 @@ import {segmentAt, type Course, type Segment} from './course';
 import {MOVING_MPS, type Motion} from './track';
 
 const OFF_ROUTE_M = 40;
+/** Someone this near may be on a piste that is wide, or drawn off its true line. */
+const BESIDE_M = 80;
 /** A cabin's walls throw fixes about, and nobody leaves one between stations. */
 const OFF_CABLE_M = 150;
 /** This near a lift's ends, the skier may be on it or beside it. */
@@ -64,6 +66,24 @@ export function locate(course: Course, sighting: Sighting): number | null {
     nearest(course, sighting, ground) ??
     nearest(course, sighting, {...ground, fromM: toM, toM: Infinity})
   );
+}
+
+/** How far along the route someone is who is off it, but skis on beside it. Else null. */
+export function locateBeside(
+  course: Course,
+  sighting: Sighting,
+): number | null {
+  const {motion, lastAlongM, movedM} = sighting;
+  return nearest(course, sighting, {
+    fromM: lastAlongM,
+    toM: lastAlongM + BESIDE_M + 2 * movedM,
+    withinM: BESIDE_M,
+    admits: (segment, alongM) =>
+      !segment.ride &&
+      alongM >= lastAlongM &&
+      motion !== null &&
+      movesWith(segment, motion),
+  });
 }
 
 /** Whether a few seconds more of the same motion would end on the route. */
