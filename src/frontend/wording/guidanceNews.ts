@@ -36,6 +36,7 @@ const m = defineMessages({
     id: 'guide.keepsTrying',
     defaultMessage: '{reason}. Guidance keeps trying.',
   },
+  off_route: {id: 'guide.offRoute', defaultMessage: 'You are off the route.'},
   rejoined: {
     id: 'guide.rejoined',
     defaultMessage: 'You are back on the route.',

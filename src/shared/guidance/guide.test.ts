@@ -135,6 +135,14 @@ describe('leaving the route', () => {
     expect(me.state.progress.plannedAt).toBeGreaterThan(me.events[0].at);
   });
 
+  test('someone on the far side of a wide piste still gets its instructions', () => {
+    const me = skier(TOP, HUT);
+    me.go([0, 2000], [-30, 1340], 8);
+    me.go([-50, 1335], [-50, 1280], 8);
+    expect(me.state.deviation.kind).toBe('off_route');
+    expect(me.heard()).toEqual(['far enter Side']);
+  });
+
   test('a missed fork gives a route from the piste taken', () => {
     const me = skier(TOP, HUT);
     me.go([0, 2000], [0, 1000], 8);

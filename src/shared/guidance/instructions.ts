@@ -122,8 +122,9 @@ export function instruct({
 export function reminder(state: TripState): GuidanceEvent[] {
   if (state.status === 'stuck')
     return [{type: 'no_route', refusal: state.refusal}];
-  if (state.status !== 'following' || state.deviation.kind === 'off_route')
-    return [];
+  if (state.status !== 'following') return [];
+  if (state.track.signal.kind === 'lost') return [{type: 'gps_lost'}];
+  if (state.deviation.kind === 'off_route') return [{type: 'off_route'}];
   const {progress, told} = state;
   const cue = nextCue(progress.course, progress.alongM);
   if (!isTold(told, cue))

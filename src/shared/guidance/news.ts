@@ -9,6 +9,7 @@ const TOPICS: Record<GuidanceEvent['type'], string> = {
   stop: 'goal',
   route: 'route',
   no_route: 'route',
+  off_route: 'route',
   rejoined: 'route',
   reminder: 'route',
   arrived: 'route',

@@ -24,5 +24,6 @@ describe.skipIf(!hasRealData).each(RESORTS)('recorded in %s', id => {
     expect(runs.filter(run => !run.hasArrived || run.repeats > 0)).toEqual([]);
     const close = runs.filter(({apartM}) => apartM <= 40);
     expect(close.flatMap(({reroutes}) => reroutes)).toEqual([]);
+    expect(close.flatMap(({passedUntold}) => passedUntold)).toEqual([]);
   });
 });

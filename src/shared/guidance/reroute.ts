@@ -70,18 +70,16 @@ export function reroute(
   const now = track.trail.at(-1)?.at ?? 0;
   const canWait =
     state.status === 'following' && why === 'outdated' && canKeepRoute(state);
-  // Explaining a refusal takes many searches, so it is done only when it will be said.
-  const {route, refusal} =
-    canWait || state.status === 'stuck'
-      ? {route: findRoute(pkg, request), refusal: undefined}
-      : planRoute(pkg, request);
+  // Explaining a refusal takes many searches, which a route that is kept can do without.
+  const quick = canWait ? findRoute(pkg, request) : null;
+  if (canWait && !quick) return keepRoute(state, now);
+  const {route, refusal} = quick ? {route: quick} : planRoute(pkg, request);
   if (!route) {
-    if (!refusal) return {state: triedAgain(state, now), events: []};
     const progress = why === 'strayed' || why === 'closure' ? old : null;
     const trip = {goal, track, warnedIds, told: state.told, progress};
     return {
       state: {...trip, status: 'stuck', why, refusal, triedAt: now},
-      events: [{type: 'no_route', refusal}],
+      events: state.status === 'stuck' ? [] : [{type: 'no_route', refusal}],
     };
   }
 
@@ -92,8 +90,7 @@ export function reroute(
     state.status === 'stuck' ||
     warnings.length > 0 ||
     isWorthSaying(state, why, fresh, isRecent);
-  if (isNews && canWait && isRecent)
-    return {state: triedAgain(state, now), events: []};
+  if (isNews && canWait && isRecent) return keepRoute(state, now);
 
   const changedAt =
     isNews || why === 'strayed' ? now : (old?.changedAt ?? -Infinity);
@@ -126,11 +123,11 @@ function canKeepRoute({goal, progress: {course, alongM}}: Following): boolean {
   );
 }
 
-function triedAgain(state: TripState, now: number): TripState {
-  if (state.status === 'stuck') return {...state, triedAt: now};
-  return state.status === 'following'
-    ? {...state, progress: {...state.progress, plannedAt: now}}
-    : state;
+function keepRoute(state: Following, now: number): GuidanceUpdate {
+  return {
+    state: {...state, progress: {...state.progress, plannedAt: now}},
+    events: [],
+  };
 }
 
 function isWorthSaying(

@@ -24,6 +24,8 @@ export function beginTrip(
   route: Route,
   surroundings: Surroundings,
 ): GuidanceUpdate {
+  // The terrain is decoded on first use, which must not fall on a fix that needs a new route.
+  void surroundings.pkg.terrain.heights;
   const progress = setOff(surroundings.pkg, route, 0, route.start, -Infinity);
   const trip = {goal, track: NO_TRACK, told: [], warnedIds: []};
   return withAdvice(

@@ -150,6 +150,7 @@ export type GuidanceEvent =
   /** `warnings` are those that the skier has not had for an earlier route. */
   | {type: 'route'; why: RouteReason; onward: Onward; warnings: RouteWarning[]}
   | {type: 'no_route'; refusal: RouteRefusal}
+  | {type: 'off_route'}
   | {type: 'rejoined'}
   /** `addedMin` is what a way round costs, or null when there is none. */
   | {type: 'reported'; target: SlopeOrLift; addedMin: number | null}
