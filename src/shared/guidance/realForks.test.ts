@@ -134,7 +134,7 @@ function faultsOf(pkg, route, to, options) {
 }
 
 describe.skipIf(!hasRealData)('on real routes', () => {
-  const count = Number(process.env.FORK_ROUTES ?? 3);
+  const count = Number(process.env.FORK_ROUTES ?? 4);
 
   test.each(REAL_RESORT_IDS)(
     'in %s every fork is told, also from 25 m above it, and no name is wrong',

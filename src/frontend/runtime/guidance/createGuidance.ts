@@ -306,11 +306,12 @@ export function createGuidance(
     avoid(id) {
       const {plan} = store.getState();
       if (!plan) return;
-      const avoidedIds = [
-        ...(planning.conditions(plan.options).avoidedIds ?? []),
-        id,
-      ];
-      const options = {...plan.options, avoidedIds};
+      const {avoidedIds = [], exemptIds = []} = plan.options;
+      const options = {
+        ...plan.options,
+        avoidedIds: [...avoidedIds, id],
+        exemptIds: exemptIds.filter(other => other !== id),
+      };
       apply((state, surroundings) => replan(state, 'asked', surroundings), {
         ...plan,
         options,

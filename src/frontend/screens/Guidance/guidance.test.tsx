@@ -222,7 +222,7 @@ describe('on screen', () => {
     await screen.findByRole('button', {name: 'Nearby'});
   });
 
-  test.skip('shows the arrival time, repeats the instruction, and warns of a report with a way round', async () => {
+  test('shows the arrival time, repeats the instruction, and warns of a report with a way round', async () => {
     pocket.always.isGranted = true;
     const [ana, ben] = await registerSkiers(server, 'Ana', 'Ben');
     const {planning, guidance} = await openSignedIn(ana, {
@@ -424,7 +424,7 @@ describe('in a pocket', () => {
     expect(pocket.notified).toHaveLength(1);
   });
 
-  test.skip('a stop is announced, and a restart keeps the rest and every choice', async () => {
+  test('a stop is announced, and a restart keeps the rest and every choice', async () => {
     const via = [
       {kind: 'point', name: 'Bench', ...aboveFork(400)},
       {kind: 'point', name: 'View', stayMin: 20, ...aboveFork(-200)},

@@ -47,15 +47,15 @@ export function junctionsOf(
       courseDeg(scale, line[from.index]!, to),
     );
   const ownAngle = (joint: Joint) => angleTo(joint, beyond(joint, COURSE_M));
-  // At the line's first point there is no course yet to keep left or right of.
-  const rivalsAt = (joint: Joint): Vertex[] =>
-    joint.index > 0 && joint.branches.length > 0
-      ? joint.branches.filter(
-          branch =>
-            Math.abs(angleTo(joint, branch)) <
-            Math.max(TEMPTING_DEG, Math.abs(ownAngle(joint))),
-        )
-      : [];
+  function rivalsAt(joint: Joint): Vertex[] {
+    const {index, atM, branches} = joint;
+    // At the line's first point there is no course yet to keep left or right of.
+    if (index === 0 || branches.length === 0) return [];
+    // Someone who has just set off has no speed to carry them past a side turning.
+    if (atM <= COURSE_M) return branches;
+    const widestDeg = Math.max(TEMPTING_DEG, Math.abs(ownAngle(joint)));
+    return branches.filter(to => Math.abs(angleTo(joint, to)) < widestDeg);
+  }
 
   const junctions: Junction[] = [];
   const lastM = endOf(legs.at(-1)!) - ONE_MOVE_M;
