@@ -29,8 +29,11 @@ export function hasReached(
   if (heightM === undefined) return true;
   const {lat, lng, altitudeM} = to;
   const {point} = placeOf(network, {lat, lng, altitudeM});
-  return isWalkable(ARRIVAL_M, point[2] - heightM);
+  return isOneLevel(point[2] - heightM);
 }
+
+export const isOneLevel = (riseM: number): boolean =>
+  isWalkable(ARRIVAL_M, riseM);
 
 /** A fast skier may pass the destination between two fixes, so the line between them counts. */
 function hasPassed(

@@ -15,6 +15,7 @@ import {beginTrip, resumeTrip} from './trip';
 
 /** Moves this close together are told as one. */
 const ONE_MOVE_M = 30;
+const ROUTES_PER_AREA = 4;
 const at = (lat, lng) => ({lat, lng});
 
 /**
@@ -134,8 +135,6 @@ function faultsOf(pkg, route, to, options) {
 }
 
 describe.skipIf(!hasRealData)('on real routes', () => {
-  const count = Number(process.env.FORK_ROUTES ?? 4);
-
   test.each(REAL_RESORT_IDS)(
     'in %s every fork is told, also from 25 m above it, and no name is wrong',
     id => {
@@ -144,7 +143,7 @@ describe.skipIf(!hasRealData)('on real routes', () => {
       let forks = 0;
       for (const [from, to] of seeded(
         fc.tuple(spotsIn(pkg, 0), spotsIn(pkg, 0)),
-        count,
+        ROUTES_PER_AREA,
       )) {
         const {route} = planRoute(pkg, {...ANY_PISTE, from, to});
         if (!route) continue;

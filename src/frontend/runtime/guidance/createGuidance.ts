@@ -19,7 +19,7 @@ import type {
   TripState,
 } from '../../../shared/guidance/types';
 import type {Route} from '../../../shared/routing/types';
-import {HOUR_MS, MINUTE_MS, SECOND_MS} from '../../../shared/time/durations';
+import {HOUR_MS, SECOND_MS} from '../../../shared/time/durations';
 import {
   endingText,
   newsSentences,
@@ -31,14 +31,18 @@ import {onFriendGone} from '../social/onFriendGone';
 import {createAnnouncer} from './announcer';
 import {latestEnd, personAt, type PeopleNeeds} from './people';
 import {createRehearsal, type Rehearsal} from './rehearsal';
-import {goalOf, openSavedGuidance, toStored, type TripPlan} from './savedTrip';
+import {
+  goalOf,
+  isSaveDue,
+  liveTrip,
+  openSavedGuidance,
+  saveTrip,
+  type TripPlan,
+} from './savedTrip';
 import {createTracking, type Tracking} from './tracking';
 
 /** Forgotten guidance must not track someone for ever. */
 const LONGEST_HOURS = 10;
-/** After a longer break, nobody expects guidance to speak up again. */
-const RESUMES_WITHIN_MS = 30 * MINUTE_MS;
-const HEARTBEAT_MS = 5 * MINUTE_MS;
 /** The device first hands over its last known position, which may be from another run. */
 const STALE_MS = 30 * SECOND_MS;
 /** With no fix at all for this long, the signal is lost. */
@@ -141,23 +145,12 @@ export function createGuidance(
     // This waits for the rest of a batch of fixes, which may overtake what is to be said.
     telling = Promise.resolve().then(tell);
 
-    const now = Date.now();
-    const stored = saved.getState().trip;
     if (state.status === 'arrived') {
       finish();
-      return stopTrackingAfter(telling);
+      stopTrackingAfter(telling);
+    } else if (events.length > 0 || rest !== oldPlan || isSaveDue(saved)) {
+      saveTrip(saved, rest, pkg.resort.id, state.told);
     }
-    const isSaved = stored && events.length === 0 && rest === oldPlan;
-    if (isSaved && now - stored.aliveAt < HEARTBEAT_MS) return;
-    saved.setState({
-      trip: {
-        ...toStored(rest),
-        resortId: pkg.resort.id,
-        startedAt: stored?.startedAt ?? now,
-        aliveAt: now,
-        told: state.told,
-      },
-    });
   }
 
   /** iOS suspends the app soon after its fixes stop, so the last words go first. */
@@ -219,12 +212,8 @@ export function createGuidance(
   function resume(): void {
     // Guidance may have been started while the resort was opening.
     if (store.getState().isRunning) return;
-    const stored = saved.getState().trip;
-    const isLive =
-      stored !== null &&
-      stored.resortId === resorts.store.getState().pkg?.resort.id &&
-      Date.now() - stored.aliveAt < RESUMES_WITHIN_MS;
-    if (!isLive) return stop();
+    const stored = liveTrip(saved, resorts.store.getState().pkg?.resort.id);
+    if (!stored) return stop();
     const plan = {to: stored.to, via: stored.via, options: stored.options};
     store.setState({plan, trip: resumeTrip(goalOf(plan), stored.told)});
     void run();

@@ -2,6 +2,7 @@ import * as v from 'valibot';
 import type {StoreApi} from 'zustand';
 import type {Goal} from '../../../shared/guidance/types';
 import {POI_CATEGORIES} from '../../../shared/resort/vocabulary';
+import {MINUTE_MS} from '../../../shared/time/durations';
 import type {RouteEnd} from '../../lib/routeEnd';
 import type {DeviceStores} from '../core/deviceStores';
 import {RouteOptions} from '../planning/conditions';
@@ -57,10 +58,48 @@ const Schema = v.object({
 });
 export type SavedGuidance = StoreApi<v.InferOutput<typeof Schema>>;
 
-/** Without what else an end carries, such as when a person was seen. */
-export function toStored({to, via, options}: TripPlan) {
+/** After a longer break, nobody expects guidance to speak up again. */
+const RESUMES_WITHIN_MS = 30 * MINUTE_MS;
+const HEARTBEAT_MS = 5 * MINUTE_MS;
+
+export function saveTrip(
+  saved: SavedGuidance,
+  {to, via, options}: TripPlan,
+  resortId: string,
+  told: string[],
+): void {
+  // The schema drops what else an end carries, such as when a person was seen.
   const stored = (end: RouteEnd) => v.parse(EndSchema, end);
-  return {to: stored(to), via: via.map(stored), options};
+  const aliveAt = Date.now();
+  const startedAt = saved.getState().trip?.startedAt ?? aliveAt;
+  saved.setState({
+    trip: {
+      resortId,
+      to: stored(to),
+      via: via.map(stored),
+      options,
+      startedAt,
+      aliveAt,
+      told,
+    },
+  });
+}
+
+export function isSaveDue(saved: SavedGuidance): boolean {
+  return Date.now() - (saved.getState().trip?.aliveAt ?? 0) >= HEARTBEAT_MS;
+}
+
+/** The trip to take up again in this resort, if any. */
+export function liveTrip(
+  saved: SavedGuidance,
+  resortId: string | undefined,
+): v.InferOutput<typeof TripSchema> | null {
+  const {trip} = saved.getState();
+  const isLive =
+    trip &&
+    trip.resortId === resortId &&
+    Date.now() - trip.aliveAt < RESUMES_WITHIN_MS;
+  return isLive ? trip : null;
 }
 
 /** What guidance needs to go on after the system ends the app. The route is planned anew. */

@@ -6,7 +6,9 @@ import {usualMaximum, type PreferencesState} from '../core/preferences';
 import {avoidedAt, closingsAt, type NotesState} from './wayNotes';
 
 const flag = v.optional(v.boolean());
-const ids = v.optional(v.pipe(v.array(v.string()), v.readonly()));
+const ids = v.optional(
+  v.array(v.string()) as v.GenericSchema<readonly string[]>,
+);
 
 /** What one route does differently from the skier's preferences and notes. Guidance stores it. */
 export const RouteOptions = v.object({

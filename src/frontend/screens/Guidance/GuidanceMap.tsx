@@ -65,9 +65,14 @@ export function GuidanceMap({
       />
       {!hasArrived && (
         <View style={styles.notes}>
-          <GuidanceNote />
-          {trip.status === 'following' && (
-            <ReportAhead trip={trip} options={plan.options} />
+          {trip.status === 'following' ? (
+            <ReportAhead
+              trip={trip}
+              options={plan.options}
+              otherwise={<GuidanceNote />}
+            />
+          ) : (
+            <GuidanceNote />
           )}
         </View>
       )}
@@ -83,7 +88,7 @@ export function GuidanceMap({
         {(trip.status === 'following' || trip.status === 'stuck') && (
           <GlyphButton
             floating
-            icon="replay"
+            icon="account-voice"
             label={formatMessage(m.repeat)}
             onPress={guidance.repeat}
           />
@@ -120,7 +125,7 @@ const over = {
 
 const styles = StyleSheet.create({
   fill: {flex: 1, overflow: 'hidden'},
-  notes: {...over, top: space.s, gap: space.s},
+  notes: {...over, top: space.s},
   // Above the map's credits.
   tools: {...over, bottom: space.xl, alignItems: 'flex-end', gap: space.s},
 });

@@ -29,10 +29,13 @@ const RECHECK_M = 100;
 export function ReportAhead({
   trip,
   options,
+  otherwise,
 }: {
   trip: Following;
   options: RouteOptions;
-}): ReactElement | null {
+  /** Two banners would hide the skier. */
+  otherwise: ReactElement;
+}): ReactElement {
   const intl = useIntl();
   const pkg = useResort();
   const {guidance} = useRuntime();
@@ -51,7 +54,7 @@ export function ReportAhead({
     // eslint-disable-next-line react-hooks/exhaustive-deps -- the trip changes with every fix
     [id, course, stage, conditions],
   );
-  if (!target || !id) return null;
+  if (!target || !id) return otherwise;
 
   const [warning, remedy] = reportedText(intl, {target, addedMin});
   const cost = addedMin ? ` (+${formatMinutes(intl, addedMin)})` : '';
