@@ -3,7 +3,7 @@ import {ageOfWrite, clockOffsetMs} from './clocks';
 import {DAY_MS, HOUR_MS, MINUTE_MS} from '../time/durations';
 import {friendPresence} from './friends';
 import {FeedCursor} from './FeedCursor';
-import {statusesNow} from './officialStatus';
+import {openOnlyInHours, statusesNow} from './officialStatus';
 import {retryWaitMs} from './reconnecting';
 import {isUploadDue, resortAt} from './positionSharing';
 import {confirmedExpiry, newReportLife, reportedClosedIds} from './reports';
@@ -225,3 +225,28 @@ it('makes exactly the points after each resort’s tenth wait', () => {
     ),
   );
 });
+
+test.each([
+  ['08:00', 'unknown', '09:00'],
+  ['10:00', 'open', '12:00'],
+  ['13:00', 'unknown', '14:00'],
+  ['17:00', 'unknown', null],
+])(
+  'at %s a lift that was opened for the day shows as %s, until %s',
+  (time, status, until) => {
+    const at = clock => Date.parse(`2027-01-12T${clock}+01:00`);
+    const pkg = {resort: {timezone: 'Europe/Paris'}, lifts: [{id: 'w1'}]};
+    const hours = [
+      {opensAt: '09:00', closesAt: '12:00'},
+      {opensAt: '14:00', closesAt: '16:30'},
+    ];
+    const word = {
+      statusById: {w1: 'open', w2: 'closed'},
+      hoursById: {w1: hours},
+    };
+    expect(openOnlyInHours(pkg, word, at(time))).toEqual({
+      statusById: {w1: status, w2: 'closed'},
+      changesAt: until ? expect.closeTo(at(until), -1) : Infinity,
+    });
+  },
+);

@@ -109,9 +109,10 @@ export class ResortSearch {
 
   private sizeOf(found: Found): number {
     if (found.kind === 'landmark') return -found.landmark.rank;
+    // Of lifts and places, the name with the least left to type.
     return found.kind === 'slope'
       ? pisteOf(this.pkg, found.slope.id)!.lengthM
-      : 0;
+      : -itemOf(found).name.length;
   }
 }
 

@@ -4,6 +4,7 @@ import type {HoursById, StatusById} from '../../../shared/resort/model';
 import {FeedCursor} from '../../../shared/rules/FeedCursor';
 import {
   hoursOf,
+  openOnlyInHours,
   statusesNow,
   withEntries,
 } from '../../../shared/rules/officialStatus';
@@ -65,14 +66,21 @@ export function createStatuses(
 
   function publish(): void {
     clearTimeout(lapseTimer);
-    const known = cache.getState().byResort[openId() ?? ''];
+    const {pkg} = resorts.store.getState();
+    const known = pkg && cache.getState().byResort[pkg.resort.id];
     if (!known) return store.setState(NONE);
     const {entries, updatedAt, checkedAt} = known;
     const now = clock.now();
+    const hoursById = hoursOf(entries);
+    const {statusById, changesAt} = openOnlyInHours(
+      pkg,
+      {statusById: statusesNow(entries, now), hoursById},
+      now,
+    );
     const before = store.getState();
     store.setState({
-      statusById: keptIfSame(before.statusById, statusesNow(entries, now)),
-      hoursById: keptIfSame(before.hoursById, hoursOf(entries)),
+      statusById: keptIfSame(before.statusById, statusById),
+      hoursById: keptIfSame(before.hoursById, hoursById),
       updatedAt: updatedAt === null ? null : Date.parse(updatedAt),
       updatedAtById: Object.fromEntries(
         entries.map(entry => [entry.targetId, Date.parse(entry.updatedAt)]),
@@ -81,7 +89,8 @@ export function createStatuses(
     });
     const waits = entries
       .map(({lapsesAt}) => (lapsesAt === null ? 0 : Date.parse(lapsesAt) - now))
-      .filter(waitMs => waitMs > 0);
+      .concat(changesAt - now)
+      .filter(waitMs => waitMs > 0 && waitMs < Infinity);
     if (waits.length > 0) {
       lapseTimer = setTimeout(publish, Math.min(LONGEST_WAIT_MS, ...waits));
     }

@@ -15,6 +15,7 @@ import {AllowOnly} from './AllowOnly';
 import {sideEffects} from './remedy';
 import type {PanelState} from './RoutePanel';
 import type {Planned} from './types';
+import {resortName} from '../../wording/resortWords';
 
 const m = defineMessages({
   needless: {
@@ -41,7 +42,7 @@ interface Props {
 
 export function NoRoute({plan, isNeedless, panel}: Props): ReactElement {
   const intl = useIntl();
-  const {name} = useResort().resort;
+  const name = resortName(intl, useResort().resort);
   const {ends, trip, draft, conditions} = plan;
   const refusal = trip?.refusal;
   const stop = draft.stops[refusal?.stopIndex ?? -1];

@@ -16,6 +16,7 @@ import {GuidanceDock} from './GuidanceDock';
 import {GuidanceMap} from './GuidanceMap';
 import {headlineOf} from '../../sharedComponents/guidance/headline';
 import {InstructionCard} from './InstructionCard';
+import {resortName} from '../../wording/resortWords';
 
 const m = defineMessages({
   title: {id: 'guidance.title', defaultMessage: 'To: {destination}'},
@@ -66,7 +67,9 @@ export function GuidanceScreen({
         layout="fixed"
         onBack={hasArrived ? guidance.stop : toMap}
         dock={hasArrived ? done : <GuidanceDock trip={trip} />}>
-        <InstructionCard {...headlineOf(intl, trip, pkg.resort.name)} />
+        <InstructionCard
+          {...headlineOf(intl, trip, resortName(intl, pkg.resort))}
+        />
         <GuidanceMap trip={trip} plan={plan} />
       </Page>
       <AlwaysSheet />

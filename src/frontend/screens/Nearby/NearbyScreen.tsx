@@ -38,6 +38,7 @@ import {NoPlaces} from './NoPlaces';
 import {PlaceList} from './PlaceList';
 import {PlaceSheet} from '../../sharedComponents/places/PlaceSheet';
 import {useOpeningHours} from '../../hooks/useOpeningHours';
+import {resortName} from '../../wording/resortWords';
 
 const m = defineMessages({
   title: {id: 'nearby.title', defaultMessage: 'Nearby'},
@@ -168,7 +169,7 @@ export function NearbyScreen({
               <EmptyState
                 icon="crosshairs-question"
                 {...(here
-                  ? refusalWords(intl, outside, pkg.resort.name)
+                  ? refusalWords(intl, outside, resortName(intl, pkg.resort))
                   : noPosition)}>
                 <PillButton
                   label={formatMessage(endWords.chooseStart)}

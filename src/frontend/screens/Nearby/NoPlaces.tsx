@@ -6,6 +6,7 @@ import type {PoiCategory} from '../../../shared/resort/vocabulary';
 import {useResort} from '../../hooks/useResort';
 import {EmptyState} from '../../sharedComponents/EmptyState';
 import {categoryAbsences} from '../../wording/categoryWords';
+import {resortName} from '../../wording/resortWords';
 
 const m = defineMessages({
   none: {id: 'nearby.noPlaces', defaultMessage: 'No places recorded'},
@@ -31,7 +32,8 @@ interface Props {
 }
 
 export function NoPlaces({category}: Props): ReactElement {
-  const {formatMessage} = useIntl();
+  const intl = useIntl();
+  const {formatMessage} = intl;
   const pkg = useResort();
   if (placesOf(pkg, category ?? undefined).length > 0) {
     return (
@@ -48,7 +50,7 @@ export function NoPlaces({category}: Props): ReactElement {
       title={formatMessage(category ? categoryAbsences[category] : m.none)}
       text={formatMessage(
         category === 'first_aid' ? m.noFirstAidText : m.noneText,
-        {resort: pkg.resort.name},
+        {resort: resortName(intl, pkg.resort)},
       )}
     />
   );

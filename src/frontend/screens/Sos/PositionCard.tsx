@@ -11,6 +11,7 @@ import {Banner} from '../../sharedComponents/Banner';
 import {Card} from '../../sharedComponents/Card';
 import {LocationRemedy} from '../../sharedComponents/gps/LocationRemedy';
 import {Txt} from '../../sharedComponents/Txt';
+import {resortName} from '../../wording/resortWords';
 
 const m = defineMessages({
   title: {
@@ -82,7 +83,7 @@ export function PositionCard({
         {coordinatesText(fix)}
       </Txt>
       <Txt>{measures.filter(Boolean).join(' · ')}</Txt>
-      {resort && <Txt variant="subheading">{resort.name}</Txt>}
+      {resort && <Txt variant="subheading">{resortName(intl, resort)}</Txt>}
       {place !== null && (
         <Txt selectable variant="label">
           {place}

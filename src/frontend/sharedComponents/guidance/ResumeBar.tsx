@@ -10,6 +10,7 @@ import {Icon} from '../Icon';
 import {Tappable} from '../Tappable';
 import {Txt} from '../Txt';
 import {endingHeadline, headlineOf, wayTitle} from './headline';
+import {resortName} from '../../wording/resortWords';
 
 const m = defineMessages({
   resume: {id: 'guidance.resume', defaultMessage: 'Back to guidance'},
@@ -26,7 +27,7 @@ export function ResumeBar(): ReactElement | null {
   );
   const headline =
     isRunning && trip
-      ? headlineOf(intl, trip, resort.name)
+      ? headlineOf(intl, trip, resortName(intl, resort))
       : ending && endingHeadline(ending);
   if (!headline) return null;
   const {icon, title, text, next, tone} = headline;

@@ -1,14 +1,18 @@
 import type {ReactElement} from 'react';
 import {defineMessages, useIntl} from 'react-intl';
-import {hoursOn, sessionsText} from '../../../../shared/resort/liftHours';
+import {
+  hoursOn,
+  runsAt,
+  sessionsText,
+} from '../../../../shared/resort/liftHours';
 import type {Lift} from '../../../../shared/resort/model';
 import {rideMs} from '../../../../shared/routing/network/pace';
 import {factsOf} from '../../../../shared/scene/profile';
 import {statusOf} from '../../../../shared/resort/status';
 import {MINUTE_MS} from '../../../../shared/time/durations';
-import {localDay} from '../../../../shared/time/localTime';
-import {useNow} from '../../../hooks/useNow';
+import {localDay, localMinutes} from '../../../../shared/time/localTime';
 import {useResort} from '../../../hooks/useResort';
+import {useServerNow} from '../../../hooks/useServerNow';
 import {useStatuses} from '../../../hooks/useStatuses';
 import {featureKind} from '../../../wording/featureWords';
 import {
@@ -49,7 +53,9 @@ export function LiftSheet({feature, onClose}: Props): ReactElement {
   // The line may cross a ridge, or run under one, that is higher than its stations.
   const [footM, topM] = [lift.geometry[0]![2], lift.geometry.at(-1)![2]];
   const ride = lift.rideSeconds ? lift.rideSeconds * 1000 : rideMs(lengthM);
-  const hours = hoursOn(lift, localDay(timezone, useNow()), statuses);
+  const now = useServerNow();
+  const hours = hoursOn(lift, localDay(timezone, now), statuses);
+  const isInHours = runsAt(hours, localMinutes(timezone, now) * MINUTE_MS);
   const hoursText = !hours
     ? m.noHours
     : hours.length > 0
@@ -64,7 +70,7 @@ export function LiftSheet({feature, onClose}: Props): ReactElement {
       <StatusLine
         kind={featureKind(intl, feature)}
         id={lift.id}
-        status={statusOf(lift, statuses.statusById)}
+        status={isInHours ? statusOf(lift, statuses.statusById) : 'closed'}
       />
       <Figures
         figures={[
