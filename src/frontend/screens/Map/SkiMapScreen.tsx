@@ -8,7 +8,7 @@ import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {useStore} from 'zustand';
 import type {LatLng} from '../../../shared/geo/types';
 import {useRuntime} from '../../contexts/RuntimeContext';
-import {useIsLargeText} from '../../hooks/useIsLargeText';
+import {useTextGrowth} from '../../hooks/useIsLargeText';
 import {useResort} from '../../hooks/useResort';
 import {useStableCallback} from '../../hooks/useStableCallback';
 import {useTiedPlaces} from '../../hooks/useTiedPlaces';
@@ -33,7 +33,7 @@ const m = defineMessages({
   chosenPoint: {id: 'map.chosenPoint', defaultMessage: 'Chosen point'},
 });
 
-/** A map lower than this has no room for a card of advice. The position's pill opens the same advice. */
+/** A map lower than this has no room for a card of advice, whose text grows by up to half. The position's pill opens the same advice. */
 const ROOM_FOR_ADVICE = 660;
 
 /** The skier steers this map, so a new route must not move it. */
@@ -49,7 +49,7 @@ function HomeMap({navigation, route}: TabProps<'Map'>): ReactElement {
   const {formatMessage} = intl;
   const pkg = useResort();
   const insets = useSafeAreaInsets();
-  const isLargeText = useIsLargeText();
+  const textGrowth = useTextGrowth();
   const isFocused = useIsFocused();
   const onlyCategory = useStore(
     useRuntime().map.focus,
@@ -129,7 +129,7 @@ function HomeMap({navigation, route}: TabProps<'Map'>): ReactElement {
   const isBesideSheet =
     topic !== null && topic.kind !== 'layers' && sheetHeight > 0;
   const hasRoomForAdvice =
-    height - insets.top >= ROOM_FOR_ADVICE && !isLargeText;
+    height - insets.top >= ROOM_FOR_ADVICE * Math.min(textGrowth, 1.5);
   const top = insets.top + size.header + (isBesideSheet ? 0 : cardsHeight);
   return (
     <View
