@@ -15,6 +15,7 @@ import {
   isWalkable,
   MAX_VILLAGE_WALK_M,
   MAX_WALK_M,
+  NO_DISTANCE_M,
 } from './walks';
 
 const WALK_RADII_M = [50, 150, 400, MAX_WALK_M];
@@ -34,6 +35,8 @@ export interface Place {
   accesses: Access[];
   /** The distance to the network, whatever its height. Infinite outside the ski area. */
   offNetworkM: number;
+  /** Two places share no edge if they lie further apart than their spans together. */
+  spanM: number;
   isOnFoot: boolean;
   setting: Setting;
   /** On the network, with no station close by. */
@@ -92,7 +95,15 @@ export function placeOf(network: Network, spot: SkierSpot): Place {
     offNetworkM,
     setting === 'mountain',
   );
-  return {point, accesses, offNetworkM, isOnFoot, setting, isMidPiste};
+  let spanM = 0;
+  for (const {edge, outward} of accesses) {
+    if (edge < 0) continue;
+    spanM = Math.max(
+      spanM,
+      outward.lengthM + network.edges[edge]!.lengthM / 2 + NO_DISTANCE_M,
+    );
+  }
+  return {point, accesses, spanM, offNetworkM, isOnFoot, setting, isMidPiste};
 }
 
 export function whyOutOfReach(

@@ -1,6 +1,7 @@
 import {type Access, canArriveBy, canLeaveBy} from './access';
 import {gapM} from '../../geo/lines';
 import type {Network} from '../network/network';
+import {walkMs} from '../network/pace';
 import type {Place} from './place';
 import type {Rules} from '../search/rules';
 import {partStretch, type Stretch, totalMs, walkStretch} from './stretch';
@@ -8,6 +9,7 @@ import {
   isEvenGround,
   isWalkable,
   MAX_VILLAGE_WALK_M,
+  NO_DISTANCE_M,
   replacesPiste,
   type Walk,
   walkBetween,
@@ -15,14 +17,24 @@ import {
 
 const NEXT_DOOR_M = 150;
 
-/** The quickest way between two places that passes no node: on foot, or down the edge that both are on. */
+/**
+ * The quickest way between two places that passes no node: on foot, or down the
+ * edge that both are on. A walk is not tried unless it takes at most `withinMs`.
+ */
 export function shortcutBetween(
   rules: Rules,
   from: Place,
   to: Place,
+  withinMs = Infinity,
 ): Stretch[] | null {
-  const walk = directWalk(rules.network, from, to);
+  // A list asks this twice a row, and nearly always of places that lie far apart.
+  const apartM = gapM(rules.network.scale, from.point, to.point);
+  const walk =
+    apartM <= MAX_VILLAGE_WALK_M && walkMs(apartM - NO_DISTANCE_M) <= withinMs
+      ? directWalk(rules.network, from, to)
+      : null;
   let best = walk && !replacesPiste(rules, walk) ? [walkStretch(walk)] : null;
+  if (apartM > from.spanM + to.spanM) return best;
 
   for (const start of from.accesses) {
     if (start.edge < 0) continue;
@@ -55,7 +67,6 @@ export function directWalk(
   to: Place,
 ): Walk | null {
   const lengthM = gapM(network.scale, from.point, to.point);
-  if (lengthM > MAX_VILLAGE_WALK_M) return null;
   const isInVillage = from.setting === 'village' && to.setting === 'village';
   if (!isWalkable(lengthM, to.point[2] - from.point[2], isInVillage))
     return null;

@@ -6,7 +6,7 @@ import {ON_PISTE_M} from '../network/groundHeight';
 import {courseAt, courseDeg, gapM, pointAt, turnDeg} from '../../geo/lines';
 import {type Network, pistesNear, poiAt} from '../network/network';
 import {walkMs} from '../network/pace';
-import {CLOSED} from '../network/traits';
+import {AVOIDED, CLOSED, COLOURS} from '../network/traits';
 import {allows, type Rules} from '../search/rules';
 
 export const MAX_WALK_M = 1000;
@@ -33,6 +33,8 @@ const SAME_GROUND_M = 10;
 const TERRAIN_FROM_M = 150;
 /** Where along a walk its ground is sampled. */
 const QUARTERS = [0.25, 0.5, 0.75];
+
+const PISTE_BARS = COLOURS | CLOSED | AVOIDED;
 
 /** A first or last walk, off the network. */
 export interface Walk {
@@ -94,6 +96,7 @@ export function barredPisteUnder(
   rules: Rules,
   walk: Walk,
 ): number[] | undefined {
+  if (!(rules.barred & rules.traitsInUse & PISTE_BARS)) return undefined;
   const pistes = (walk.pistes ??= [
     ...pistesAtEnds(rules.network, walk),
     ...pistesAlong(rules.network, walk),
@@ -113,7 +116,7 @@ function isBarred(rules: Rules, group: number[]): boolean {
  * piste or follow a closed one.
  */
 export function replacesPiste(rules: Rules, walk: Walk): boolean {
-  if (!barredPisteUnder(rules, walk)) return false;
+  if (walk.pistes?.length === 0 || !barredPisteUnder(rules, walk)) return false;
   const {from, to, lengthM} = walk;
   if (Math.abs(from[2] - to[2]) > LEVEL_DROP_M + lengthM * LEVEL_GRADIENT)
     return true;

@@ -30,6 +30,8 @@ export interface Network extends Graph {
   scale: Scale;
   /** By edge, with the status that the package gives. */
   traits: Uint16Array;
+  /** Every trait that some edge has. */
+  traitsInUse: number;
   slopeById: ReadonlyMap<string, Slope>;
   liftById: ReadonlyMap<string, Lift>;
   edgesByRef: ReadonlyMap<string, number[]>;
@@ -64,13 +66,14 @@ function buildNetwork(pkg: ResortPackage): Network {
   const traits = new Uint16Array(edges.length);
   const edgesByRef = new Map<string, number[]>();
   const isStation = new Uint8Array(graph.nodeCount);
+  let traitsInUse = 0;
   const rides: number[] = [];
   const ground: number[] = [];
 
   edges.forEach((edge, index) => {
     const {kind, refId} = edge;
     const owner = (kind === 'lift' ? liftById : slopeById).get(refId);
-    traits[index] = traitsOf(edge, owner);
+    traitsInUse |= traits[index] = traitsOf(edge, owner);
     if (owner && !edgesByRef.get(refId)?.push(index)) {
       edgesByRef.set(refId, [index]);
     }
@@ -89,6 +92,7 @@ function buildNetwork(pkg: ResortPackage): Network {
     edges,
     scale,
     traits,
+    traitsInUse,
     slopeById,
     liftById,
     edgesByRef,

@@ -103,7 +103,13 @@ export function withMargins(rules: Rules): Rules {
       traits[rides[i]!]! |= HAS_HOURS;
     }
   }
-  return {...rules, traits, hours, barred: rules.barred | HAS_HOURS};
+  return {
+    ...rules,
+    traits,
+    hours,
+    traitsInUse: rules.traitsInUse | HAS_HOURS,
+    barred: rules.barred | HAS_HOURS,
+  };
 }
 
 /** Whoever must get home will gladly ride down. */

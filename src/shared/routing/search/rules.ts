@@ -25,6 +25,8 @@ export interface Rules {
   costs: Int32Array;
   /** By edge, with today's status and reports. */
   traits: Uint16Array;
+  /** Every trait that some edge may have. A bar on any other costs no search. */
+  traitsInUse: number;
   /** The traits that rule an edge out. `HAS_HOURS` does so only outside them, and `RIDES_DOWN` only makes it count extra. */
   barred: number;
   /** By edge, on the day of departure. An edge whose hours are known has `HAS_HOURS`. */
@@ -42,9 +44,11 @@ export function rulesFor(network: Network, conditions: Conditions): Rules {
   const {level, statusById = {}, reportedClosedIds = []} = conditions;
   const maxDifficulty = conditions.maxDifficulty ?? LEVEL_MAXIMUM[level];
   const traits = network.traits.slice();
+  let {traitsInUse} = network;
   const edgesOf = (id: string) => network.edgesByRef.get(id) ?? [];
   for (const id of Object.keys(statusById)) {
     const closed = statusById[id] === 'closed' ? CLOSED : 0;
+    traitsInUse |= closed;
     for (const edge of edgesOf(id)) {
       traits[edge] = (traits[edge]! & ~CLOSED) | closed;
     }
@@ -57,6 +61,7 @@ export function rulesFor(network: Network, conditions: Conditions): Rules {
     edgesOf(id);
   for (const edge of conditions.avoidedIds?.flatMap(wholeWay) ?? []) {
     traits[edge]! |= AVOIDED;
+    traitsInUse |= AVOIDED;
   }
   for (const edge of conditions.allowedIds?.flatMap(wholeWay) ?? []) {
     traits[edge]! &= ~COLOURS;
@@ -79,6 +84,8 @@ export function rulesFor(network: Network, conditions: Conditions): Rules {
     hours,
     costs: costsFor(network, level),
     traits,
+    traitsInUse:
+      traitsInUse | (timedEdges.length + signs.length > 0 ? HAS_HOURS : 0),
     barred:
       CLOSED |
       AVOIDED |

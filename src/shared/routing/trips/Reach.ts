@@ -42,28 +42,31 @@ export class Reach {
   }
 
   arrivalAt(place: Place): Arrival | null {
-    const {rules, origin} = this;
+    const {rules, origin, tree} = this;
+    const {accesses} = place;
+    const {ms: reachedMs} = tree;
+    let least = UNREACHED;
+    let access: Access | null = null;
+    for (let i = 0; i < accesses.length; i++) {
+      const each = accesses[i]!;
+      const reached = reachedMs[each.tail]!;
+      if (reached + each.inward.ms >= least) continue;
+      const ms = reached + inwardMs(rules, each);
+      if (ms < least && canArriveBy(rules, each)) {
+        least = ms;
+        access = each;
+      }
+    }
     const shortcut =
       origin.rides.length > 0
         ? null
-        : shortcutBetween(rules, origin.place, place);
-    let least = shortcut ? totalMs(shortcut) : UNREACHED;
-    let best: Access | null = null;
-    for (let i = 0; i < place.accesses.length; i++) {
-      const access = place.accesses[i]!;
-      const reached = this.tree.ms[access.tail]!;
-      if (reached >= least) continue;
-      const ms = reached + inwardMs(rules, access);
-      if (ms < least && canArriveBy(rules, access)) {
-        least = ms;
-        best = access;
-      }
+        : shortcutBetween(rules, origin.place, place, least);
+    if (shortcut && totalMs(shortcut) <= least) {
+      return {ms: totalMs(shortcut), access: null, shortcut};
     }
-    if (best) {
-      const ms = least - this.tree.extraMs[best.tail]!;
-      return {ms, access: best, shortcut: null};
-    }
-    return shortcut && {ms: least, access: null, shortcut};
+    return (
+      access && {ms: least - tree.extraMs[access.tail]!, access, shortcut: null}
+    );
   }
 
   stretchesOf({access, shortcut}: Arrival): Stretch[] {

@@ -56,11 +56,13 @@ export class Trips {
   readonly reach: Reach;
   private readonly only: Place | undefined;
   private readonly reachByBarred = new Map<number, Reach>();
-  private bars: number | undefined;
+  /** Those of the rules' bars that some edge has. */
+  private readonly bars: number;
 
   /** With `only`, the searches stop at that place and answer for no other. */
   constructor(rules: Rules, origin: Origin, only?: Place) {
     this.only = only;
+    this.bars = rules.barred & rules.traitsInUse;
     this.reach = new Reach(rules, origin, only);
   }
 
@@ -76,22 +78,12 @@ export class Trips {
     if (
       !arrival &&
       reach.rules.barred & RIDES_DOWN &&
-      reach.rules.barred & this.barsInUse() & HAS_HOURS
+      reach.rules.barred & this.bars & HAS_HOURS
     ) {
       reach = this.without(RIDES_DOWN, usual);
       arrival = reach.arrivalAt(place);
     }
     return arrival && {reach, arrival};
-  }
-
-  private barsInUse(): number {
-    const {traits, barred} = this.reach.rules;
-    if (this.bars === undefined) {
-      let all = 0;
-      for (let edge = 0; edge < traits.length; edge++) all |= traits[edge]!;
-      this.bars = all & barred;
-    }
-    return this.bars;
   }
 
   /** Why there is no trip to a place. */
@@ -108,7 +100,7 @@ export class Trips {
     let stricter = this.reach;
     for (let i = 0; i < BARS.length; i++) {
       const bar = BARS[i]!;
-      if (!(this.barsInUse() & bar)) continue;
+      if (!(this.bars & bar)) continue;
       const way = this.wayWithout(bar, stricter, place);
       if (way) return this.refusalOf(bar, way, place);
       stricter = this.without(bar, stricter);
@@ -159,7 +151,7 @@ export class Trips {
     let {barred} = eased.rules;
     for (let i = REMEDIES.length - 1; i >= 0; i--) {
       const bar = REMEDIES[i]![0];
-      if (!(this.barsInUse() & ~barred & bar)) continue;
+      if (!(this.bars & ~barred & bar)) continue;
       const trip =
         bar !== last && this.tripWithin(this.barring(barred | bar), place);
       if (trip) {
@@ -172,7 +164,7 @@ export class Trips {
 
   private closureBefore(place: Place): SlopeOrLift | null {
     const way =
-      this.barsInUse() & CLOSED && this.wayWithout(CLOSED, this.reach, place);
+      this.bars & CLOSED && this.wayWithout(CLOSED, this.reach, place);
     return way ? ownerOf(this.reach.rules.network, way.obstacle) : null;
   }
 
