@@ -3,8 +3,9 @@ import type {NearbyOrder, NearbyRow} from '../../shared/nearby/types';
 import {localClock, localMinutes} from '../../shared/time/localTime';
 import type {ResortInfo} from '../../shared/resort/model';
 import {POI_CATEGORIES, type PoiCategory} from '../../shared/resort/vocabulary';
+import {isMissed} from '../../shared/routing/search/lastLifts';
 import {isLate} from '../../shared/routing/network/liftHours';
-import {MINUTE_MS} from '../../shared/time/durations';
+import {MINUTE_MS, SECOND_MS} from '../../shared/time/durations';
 import {
   conditionsFrom,
   type SkierOptions,
@@ -157,7 +158,10 @@ function describeTrip(
     !trip.isHere && hardest,
     isOpen === false && 'closed by then',
     trip.hasExposedWalk && 'long walk off the pistes',
-    leaveBy && `leave by ${localClock(resort.timezone, leaveBy.at)}`,
+    leaveBy &&
+      (isMissed(leaveBy, trip.arriveAt - trip.seconds * SECOND_MS)
+        ? 'may miss a lift'
+        : `leave by ${localClock(resort.timezone, leaveBy.at)}`),
     wayHome && describeStranding(wayHome, resort),
   ]
     .filter(Boolean)

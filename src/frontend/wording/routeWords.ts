@@ -6,6 +6,11 @@ import {liftKind, liftTitle, liftTypeNames, slopeTitle} from './skiWords';
 
 const m = defineMessages({
   walk: {id: 'step.walk', defaultMessage: 'Walk'},
+  walkPast: {id: 'step.walkPast', defaultMessage: 'Walk past {name}'},
+  downToMid: {
+    id: 'step.downToMid',
+    defaultMessage: '{type} down to the mid-station',
+  },
   walkDetail: {
     id: 'step.walkDetail',
     defaultMessage:
@@ -60,7 +65,13 @@ export function liftCountText(intl: IntlShape, count: number): string {
 }
 
 export function stepTitle(intl: IntlShape, step: Leg): string {
-  if (step.kind === 'walk') return intl.formatMessage(m.walk);
+  if (step.kind === 'walk') {
+    return step.standsInFor
+      ? intl.formatMessage(m.walkPast, {
+          name: slopeTitle(intl, step.standsInFor),
+        })
+      : intl.formatMessage(m.walk);
+  }
   const title = targetTitle(intl, step);
   return step.kind === 'lift' && step.isUnderWay
     ? intl.formatMessage(m.stayOn, {lift: title})
@@ -114,7 +125,11 @@ function stepKind(intl: IntlShape, step: Leg, length: string): string {
     case 'lift': {
       const {getOffAt, stationsPassed: stations} = step;
       const type = intl.formatMessage(liftTypeNames[liftKind(step.lift)]);
-      const message = stations > 0 ? m.liftThroughDetail : m.liftDetail;
+      const direct =
+        getOffAt === 'mid_station' && step.dropM > 0
+          ? m.downToMid
+          : m.liftDetail;
+      const message = stations > 0 ? m.liftThroughDetail : direct;
       return intl.formatMessage(message, {type, getOffAt, stations});
     }
   }

@@ -1,5 +1,5 @@
 // The places around a skier, each with the trip to it and the way home from it.
-// One search serves the whole list. docs/routing.md has the rules.
+// One search serves the whole list. docs/nearby.md has the rules.
 
 import type {Vertex} from '../geo/types';
 import type {Poi, ResortPackage} from '../resort/model';

@@ -51,15 +51,6 @@ export function warningsFor(
   ];
 }
 
-/** Equal for two warnings of the same thing, on different routes. */
-export function subjectOf(warning: RouteWarning): string {
-  const subject = 'target' in warning ? warning.target : warning;
-  if ('lift' in subject) return `${warning.type}:${subject.lift.id}`;
-  return 'slope' in subject
-    ? `${warning.type}:${subject.slope.pisteId}`
-    : warning.type;
-}
-
 function exposedWalks(stretches: Stretch[]): RouteWarning[] {
   return stretches
     .filter(({walk}) => walk?.isExposed)
