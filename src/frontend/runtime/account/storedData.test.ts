@@ -129,10 +129,11 @@ test('no store is read through an input rule, which a later release may tighten'
   const hasRule = schema =>
     typeof schema === 'object' &&
     schema !== null &&
-    ('pipe' in schema || Object.values(schema).some(hasRule));
+    (schema.kind === 'validation' || Object.values(schema).some(hasRule));
   const schemas = Object.entries(await openedSchemas());
   expect(hasRule(User)).toBe(true);
-  expect(schemas.filter(([, schema]) => hasRule(schema))).toEqual([]);
+  const ruled = schemas.filter(([, schema]) => hasRule(schema));
+  expect(ruled.map(([key]) => key)).toEqual([]);
 });
 
 describe('what release 1.0.0 stored', () => {

@@ -7,6 +7,7 @@ import {
   untilConnected,
 } from '../../../../testing/phone/accounts';
 import {device} from '../../../../testing/phone/device';
+import {mapCamera} from '../../../../testing/phone/googleMap';
 import {
   launchApp,
   openResort,
@@ -146,6 +147,24 @@ test('a sign-in that ended while the app was closed opens on sign-in, and keeps 
   );
   expect(preferences.store.getState().level).toBe('beginner');
   expect(pocket.tray.size).toBe(0);
+});
+
+test('the map does not show the next person where the last one looked', async () => {
+  const {account, map} = await openResort({mounted: false});
+  account.begin(await server.register('Ana'));
+  const camera = {...LANDMARKS.hamlet, zoom: 17, bearingDeg: 0, pitchDeg: 0};
+  map.lastView.setState({
+    view: {resortId: 'practice', camera, isFollowing: false, at: Date.now()},
+  });
+  const runtime = await launchApp();
+  await until(() =>
+    expect(mapCamera().center.latitude).toBeCloseTo(camera.lat, 4),
+  );
+  runtime.account.signOut();
+  await until(() =>
+    expect(mapCamera().center.latitude).not.toBeCloseTo(camera.lat, 4),
+  );
+  expect(runtime.map.lastView.getState().view?.camera.lat).not.toBe(camera.lat);
 });
 
 test('a 401 leads to sign-in, after which the queued post goes', async () => {
