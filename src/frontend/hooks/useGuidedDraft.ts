@@ -9,7 +9,14 @@ export function useGuidedDraft(): (Draft & {to: RouteEnd}) | null {
   const {store} = useRuntime().guidance;
   const plan = useStore(store, state => (state.isRunning ? state.plan : null));
   return useMemo(
-    () => plan && {from: 'here', to: plan.to, stops: [...plan.via], chosen: plan.options, eased: {}},
+    () =>
+      plan && {
+        from: 'here',
+        to: plan.to,
+        stops: [...plan.via],
+        chosen: plan.options,
+        eased: {},
+      },
     [plan],
   );
 }

@@ -1,6 +1,11 @@
 import type {DeparturePoint} from '../../shared/contracts/saved';
 import {placesOf} from '../../shared/nearby/likelyPlaces';
-import type {Landmark, Lift, Poi, ResortPackage} from '../../shared/resort/model';
+import type {
+  Landmark,
+  Lift,
+  Poi,
+  ResortPackage,
+} from '../../shared/resort/model';
 import type {PoiCategory} from '../../shared/resort/vocabulary';
 import type {Stop} from '../../shared/routing/types';
 import {MINUTE_MS} from '../../shared/time/durations';

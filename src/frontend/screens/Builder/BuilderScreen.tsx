@@ -74,7 +74,7 @@ function Builder({asked}: {asked: StackParams['Builder']}): ReactElement {
   const choice = wanted ?? {end: from ? 'destination' : 'start'};
   const isStart = choice.end === 'start';
   const isStop = choice.end === 'stop';
-  const present = isStart ? from : ((!isStop && to) || from);
+  const present = isStart ? from : (!isStop && to) || from;
 
   function change(next: Draft): void {
     setWanted(null);

@@ -50,7 +50,10 @@ export function Cautions({plan, trip}: Props): ReactElement | null {
   const {statusById} = useStatuses();
   const {route, request, wayBack} = trip;
   const {saved, ends, isForLater} = plan;
-  const closures = useMemo(() => closuresInTheWay(pkg, request), [pkg, request]);
+  const closures = useMemo(
+    () => closuresInTheWay(pkg, request),
+    [pkg, request],
+  );
   const closedNow = route.steps.flatMap((step): SlopeOrLift[] => {
     if (step.kind === 'walk' || !isForLater) return [];
     const way = step.kind === 'lift' ? step.lift : step.slope;

@@ -59,7 +59,9 @@ export function DepartureSheet({plan, onClose}: Props): ReactElement {
           label: formatMessage(m[value]),
         }))}
         value={
-          localDay(timezone, at) > localDay(timezone, now) ? 'tomorrow' : 'today'
+          localDay(timezone, at) > localDay(timezone, now)
+            ? 'tomorrow'
+            : 'today'
         }
         onChange={day => setAt(starts[day])}
       />

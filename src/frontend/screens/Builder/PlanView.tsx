@@ -74,11 +74,16 @@ export function PlanView({
   const to = ends.to === 'here' ? here : ends.to;
   const found = useTrip(from, to, conditions, draft.stops);
   const isNeedless =
-    !!from && !!to && draft.stops.length === 0 && isThere(from, to, found?.route);
+    !!from &&
+    !!to &&
+    draft.stops.length === 0 &&
+    isThere(from, to, found?.route);
   const trip = isNeedless ? null : found;
   const route = trip?.route;
   const titleOf = (end: End): string =>
-    end === 'here' ? intl.formatMessage(endWords.here) : endTitle(intl, pkg, end);
+    end === 'here'
+      ? intl.formatMessage(endWords.here)
+      : endTitle(intl, pkg, end);
   const plan: Planned = {
     draft,
     ends,
@@ -105,7 +110,9 @@ export function PlanView({
           />
           <MaximumChoice
             value={conditions.maxDifficulty}
-            onChange={maxDifficulty => onChange(choosing(draft, {maxDifficulty}))}
+            onChange={maxDifficulty =>
+              onChange(choosing(draft, {maxDifficulty}))
+            }
           />
         </View>
         <RoutePanel
@@ -123,7 +130,9 @@ export function PlanView({
               <SeenNote end={ends.from} />
               <SeenNote end={ends.to} />
               {trip?.route && <Cautions plan={plan} trip={trip} />}
-              {(route || isNeedless) && ends.from === 'here' && <PositionNote />}
+              {(route || isNeedless) && ends.from === 'here' && (
+                <PositionNote />
+              )}
             </>
           )}>
           <RouteChoices
@@ -133,7 +142,11 @@ export function PlanView({
             onStop={openStop}
           />
           {route && (
-            <RouteSteps {...{plan, route}} onStep={openStep} onStop={openStop} />
+            <RouteSteps
+              {...{plan, route}}
+              onStep={openStep}
+              onStop={openStop}
+            />
           )}
         </RoutePanel>
         <PlanDock

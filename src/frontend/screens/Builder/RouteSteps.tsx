@@ -56,7 +56,11 @@ export function RouteSteps({plan, route, onStep, onStop}: Props): ReactElement {
           <Fragment key={index}>
             {stopsBefore(index)}
             <View role="listitem" testID="builder.step">
-              <Step step={step} figures={route.stepFigures[index]!} onStep={onStep} />
+              <Step
+                step={step}
+                figures={route.stepFigures[index]!}
+                onStep={onStep}
+              />
             </View>
           </Fragment>
         ))}

@@ -29,7 +29,11 @@ export function StopLine({plan, index, onStop}: Props): ReactElement {
       <View style={styles.words}>
         <Txt variant="label">{stopText(intl, plan, index)}</Txt>
         {poi && (
-          <OpenState poi={poi} now={plan.conditions.departAt} arriveAt={arriveAt} />
+          <OpenState
+            poi={poi}
+            now={plan.conditions.departAt}
+            arriveAt={arriveAt}
+          />
         )}
       </View>
       {arriveAt !== undefined && (

@@ -48,7 +48,9 @@ export function StopSheet({plan, index, onClose}: Props): ReactElement {
         label={formatMessage(m.stay)}
         options={STAYS_MIN.map(minutes => ({
           value: String(minutes),
-          label: minutes ? formatMinutes(intl, minutes) : formatMessage(m.noStay),
+          label: minutes
+            ? formatMinutes(intl, minutes)
+            : formatMessage(m.noStay),
         }))}
         value={String(stop.stayMin ?? 0)}
         onChange={minutes =>

@@ -14,14 +14,17 @@ import type {Planned} from './types';
 const m = defineMessages({
   stop: {
     id: 'builder.stop',
-    defaultMessage:
-      '{name}{isStay, select, true { ({stay} there)} other {}}',
+    defaultMessage: '{name}{isStay, select, true { ({stay} there)} other {}}',
   },
   stopLine: {id: 'builder.stopLine', defaultMessage: 'Stop: {stop}'},
   leaving: {id: 'builder.leaving', defaultMessage: 'Leaving {day} at {time}'},
 });
 
-export function stopText(intl: IntlShape, plan: Planned, index: number): string {
+export function stopText(
+  intl: IntlShape,
+  plan: Planned,
+  index: number,
+): string {
   const stop = plan.draft.stops[index]!;
   return intl.formatMessage(m.stop, {
     name: plan.titleOf(stop),
@@ -39,7 +42,11 @@ export function dayText(intl: IntlShape, at: number, timezone: string): string {
   });
 }
 
-export function leavingText(intl: IntlShape, at: number, timezone: string): string {
+export function leavingText(
+  intl: IntlShape,
+  at: number,
+  timezone: string,
+): string {
   return intl.formatMessage(m.leaving, {
     day: dayText(intl, at, timezone),
     time: formatClock(intl, at, timezone),
@@ -65,7 +72,9 @@ export function planText(
     );
   return [
     `${name}: ${titleAt(plan.ends.from, route.start)} → ${titleAt(plan.ends.to, route.end)}`,
-    [formatMinutes(intl, route.etaMin), ...routeFigures(intl, route)].join(' · '),
+    [formatMinutes(intl, route.etaMin), ...routeFigures(intl, route)].join(
+      ' · ',
+    ),
     ...(plan.isForLater ? [leavingText(intl, departAt, timezone)] : []),
     ...(route.leaveBy
       ? [leaveByNote(intl, route.leaveBy, timezone, departAt).text]

@@ -45,7 +45,9 @@ const SAID: Partial<Record<RouteRefusal['reason'], keyof Remedy>> = {
 export function sideEffects(intl: IntlShape, refusal: RouteRefusal): string[] {
   if (!('remedy' in refusal)) return [];
   return Object.entries(refusal.remedy)
-    .filter(([key, value]) => value !== undefined && key !== SAID[refusal.reason])
+    .filter(
+      ([key, value]) => value !== undefined && key !== SAID[refusal.reason],
+    )
     .map(([key, value]) =>
       intl.formatMessage(m.also, {
         what: key === 'maxDifficulty' ? String(value) : key,
@@ -85,7 +87,10 @@ export function remedyFor(
         draft: remedied(plan, {...refusal.remedy, maxDifficulty: refusal.next}),
       };
     case 'lift_hours':
-      return {label: formatMessage(m.plan), draft: remedied(plan, refusal.remedy)};
+      return {
+        label: formatMessage(m.plan),
+        draft: remedied(plan, refusal.remedy),
+      };
     case 'drag_lift':
       return {
         label: formatMessage(m.allowDrags),

@@ -8,7 +8,8 @@ export function useAvoiding({
 }: Planned): (id: string, isAvoided: boolean) => void {
   const {wayNotes} = useRuntime().planning;
   return (id, isAvoided) => {
-    const without = (ids?: readonly string[]) => ids?.filter(each => each !== id);
+    const without = (ids?: readonly string[]) =>
+      ids?.filter(each => each !== id);
     const {chosen, eased} = draft;
     wayNotes.avoid(id, isAvoided);
     onChange({

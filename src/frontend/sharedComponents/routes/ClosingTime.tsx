@@ -45,7 +45,8 @@ export function ClosingTime({lift}: {lift: Lift}): ReactElement | null {
   const {departAt: now, closingById} = conditions;
   const entered = closingById[lift.id];
   const today = (clock: string) => momentOnLocalDay(timezone, now, clock);
-  if (!entered && hoursOn(lift, localDay(timezone, now), conditions)) return null;
+  if (!entered && hoursOn(lift, localDay(timezone, now), conditions))
+    return null;
 
   if (edited === null) {
     return (

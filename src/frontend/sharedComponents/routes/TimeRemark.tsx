@@ -2,7 +2,11 @@ import type {ReactElement} from 'react';
 import type {TimeNote} from '../../wording/lastLiftWords';
 import {Remark} from '../Remark';
 
-export function TimeRemark({note}: {note: TimeNote | null}): ReactElement | null {
+export function TimeRemark({
+  note,
+}: {
+  note: TimeNote | null;
+}): ReactElement | null {
   return (
     note && (
       <Remark

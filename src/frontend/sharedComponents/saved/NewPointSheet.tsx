@@ -64,11 +64,11 @@ export function NewPointSheet({spot, onClose}: Props): ReactElement {
           : (whereText(intl, pkg, spot, 'title') ?? ''))
       }
       onSave={name => {
- if (!planning.skiRoom.add(pkg.resort.id, name, spot)) return;
-// For the last lift home.
-void services.notifier.registerDevice();
-onClose();
-}}
+        if (!planning.skiRoom.add(pkg.resort.id, name, spot)) return;
+        // For the last lift home.
+        void services.notifier.registerDevice();
+        onClose();
+      }}
       onClose={onClose}>
       {spot.accuracyM !== undefined && <PositionNote />}
       {isOutOfReach && (

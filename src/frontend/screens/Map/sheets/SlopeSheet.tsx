@@ -56,7 +56,10 @@ export function SlopeSheet({feature, onClose}: Props): ReactElement {
   const {statusById} = useStatuses();
   const {slope} = feature;
   const isOffPiste = slope.kind === 'off_piste';
-  const piste = pisteOf(pkg, slope.id) ?? new Piste(slope);
+  const piste = useMemo(
+    () => pisteOf(pkg, slope.id) ?? new Piste(slope),
+    [pkg, slope],
+  );
   const {facts, parts} = useMemo(() => {
     const parts = piste.parts.map(({geometry, slope: {kind, difficulty}}) => ({
       geometry,
