@@ -3,6 +3,7 @@ import {and, eq, gt, or, sql} from 'drizzle-orm';
 import {RETENTION_DAYS} from '../../shared/privacy/terms';
 import {DAY_MS} from '../../shared/time/durations';
 import {before, type Caller, type Context} from '../context';
+import {batched} from '../database/batched';
 import {CUTOFF, preparedOnce} from '../database/prepared';
 import {SQL_STATE, sqlStateOf} from '../database/sqlState';
 import {inTransaction} from '../database/transaction';
@@ -34,17 +35,21 @@ export async function openSession(
   return token;
 }
 
-const sessionByToken = preparedOnce(db =>
+const sessionsByToken = preparedOnce(db =>
   db
     .select()
     .from(sessions)
     .where(
       or(
-        eq(sessions.tokenHash, sql.placeholder('hash')),
-        eq(sessions.nextTokenHash, sql.placeholder('hash')),
+        sql`${sessions.tokenHash} = any(${sql.placeholder('hashes')}::text[])`,
+        sql`${sessions.nextTokenHash} = any(${sql.placeholder('hashes')}::text[])`,
       ),
     )
-    .prepare('session_by_token'),
+    .prepare('sessions_by_token'),
+);
+
+const readSessions = batched((db, hashes: string[]) =>
+  sessionsByToken(db).execute({hashes}),
 );
 
 /** Finds who holds a token, and counts the call against them. */
@@ -55,7 +60,9 @@ export async function authenticate(
 ): Promise<Caller> {
   if (typeof token !== 'string') throw new RequestRefused('unauthorized');
   const hash = hashSecret(token);
-  const [session] = await sessionByToken(db).execute({hash});
+  const session = (await readSessions(db, hash)).find(
+    each => each.tokenHash === hash || each.nextTokenHash === hash,
+  );
   if (!session || session.renewedAt <= sessionCutoff(now())) {
     throw new RequestRefused('unauthorized');
   }
