@@ -3,6 +3,7 @@ const {getDefaultConfig} = require('expo/metro-config');
 const mapChoice = require('./expo-config-plugins/mapChoice');
 
 const config = getDefaultConfig(__dirname);
+config.transformerPath = require.resolve('./scripts/build/metroTransformer');
 
 if (mapChoice() === 'relief') {
   execFileSync(
