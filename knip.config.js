@@ -9,8 +9,10 @@ module.exports = {
     'web/offlineWorker.ts',
     'src/frontend/sharedComponents/ResortMap/relief/page.tsx',
     'scripts/{writeReliefPage,checkBundles}.ts',
-    'react-native.config.js',
-    'expo-config-plugins/*.js',
+    '{metro,react-native}.config.js',
+    'scripts/build/metroTransformer.js',
+    '.ci/install.mjs',
+    'expo-config-plugins/*.{js,d.ts}',
     'bench/*.bench.ts',
     'bench/support/firstRoute.ts',
     'bench/morning/{bareRelay,phonesWorker}.ts',
@@ -21,6 +23,5 @@ module.exports = {
   playwright: {config: 'playwright.config.mts', entry: ['e2e/**/*.spec.ts']},
   // The font is named by its path, in app.config.ts and web/frame.css.
   ignoreDependencies: ['@expo-google-fonts/rubik'],
-  ignoreUnresolved: [/generated\//],
   ignoreExportsUsedInFile: true,
 };

@@ -16,6 +16,7 @@ module.exports = {
       return compile();
     const key = JSON.stringify([filename, {...options, platform: null}]) + data;
     if (!compiled.has(key)) compiled.set(key, compile());
-    return compiled.get(key);
+    // Each bundle's serialiser writes into what it is given.
+    return compiled.get(key).then(result => structuredClone(result));
   },
 };
