@@ -2,7 +2,7 @@
 // or notifies what they decide, whether or not a screen is shown.
 import {createStore, type StoreApi} from 'zustand';
 import type {Fix} from '../../../shared/geo/types';
-import {guide, loseSignal} from '../../../shared/guidance/guide';
+import {guide, loseSignal, withAdvice} from '../../../shared/guidance/guide';
 import {reminder} from '../../../shared/guidance/instructions';
 import {currentNews} from '../../../shared/guidance/news';
 import {
@@ -245,6 +245,12 @@ export function createGuidance(
     stop();
   });
 
+  needs.social.reportedClosed.subscribe(() => {
+    if (!store.getState().isRunning) return;
+    apply((state, surroundings) =>
+      withAdvice({state, events: []}, surroundings),
+    );
+  });
   needs.social.friends.store.subscribe(followPerson);
   needs.sos.friendAlerts.store.subscribe(followPerson);
   // A route to a friend holds their name and position, which go when they do.

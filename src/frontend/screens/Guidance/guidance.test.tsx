@@ -243,8 +243,6 @@ describe('on screen', () => {
     await ben.report({targetType: 'slope', targetId: 'w4'}, 'closed');
     const warning = 'Skiers report that 4 Mélèzes, on your way, is closed.';
     await screen.findByText(warning);
-    passTime(1000);
-    moveTo(LANDMARKS.plateau);
     await waitFor(() =>
       expect(pocket.spoken.at(-1)).toContain(
         `${warning} The app offers a way round`,
