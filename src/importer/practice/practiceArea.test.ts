@@ -135,7 +135,10 @@ describe.each([
       category: 'toilet',
       departAt,
     });
-    expect(rows.map(({trip}) => trip?.hasWayBack)).toEqual(Array(6).fill(true));
+    const mapped = rows.filter(({poi}) => !poi.likely);
+    expect(mapped.map(({trip}) => trip?.wayHome.state)).toEqual(
+      Array(6).fill('open'),
+    );
   });
 
   it('name the closed chair', () => {

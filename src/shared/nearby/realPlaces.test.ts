@@ -1,3 +1,4 @@
+import fc from 'fast-check';
 import {sparesAtThirdLift} from '../../../testing/lastLifts';
 import {answersAtLiftTops} from '../../../testing/liftTops';
 import {hasRealData} from '../../../testing/realData';
@@ -141,6 +142,52 @@ describe
 
 describe.skipIf(!hasRealData)('over all the real areas', () => {
   beforeAll(() => void realDataFolder());
+
+  test('late in a day with known hours, rows agree with routes and every remedy works', () => {
+    const pkg = realPackage('zermatt-cervinia');
+    const closings = ['14:30', '15:30', '16:15', '16:45'];
+    const hoursById = Object.fromEntries(
+      pkg.lifts
+        .filter((_, i) => i % 3 > 0)
+        .map(({id}, i) => [
+          id,
+          [{opensAt: '09:00', closesAt: closings[i % 4]}],
+        ]),
+    );
+    const ways = [...pkg.lifts, ...pkg.slopes].map(({id}) => id);
+    const requests = fc.record({
+      from: spotsIn(pkg, 20),
+      to: spotsIn(pkg, 20),
+      via: fc.array(spotsIn(pkg, 10), {maxLength: 2}),
+      level: fc.constantFrom(...LEVELS),
+      avoidDragLifts: fc.boolean(),
+      avoidedIds: fc.array(fc.constantFrom(...ways), {maxLength: 8}),
+      departAt: fc.constantFrom(
+        ...['13:00', '14:20', '15:10', '20:00'].map(winterDayAt),
+      ),
+      hoursById: fc.constant(hoursById),
+    });
+    const reasons = new Set();
+    for (const request of seeded(requests, 120)) {
+      const {refusal} = planRoute(pkg, request);
+      if (refusal?.remedy) {
+        reasons.add(refusal.reason);
+        expect(findRoute(pkg, {...request, ...refusal.remedy})?.etaMin).toBe(
+          refusal.etaMin,
+        );
+      }
+      const rows = listNearby(pkg, {...request, category: 'toilet'});
+      for (const {poi, trip, refusal} of rows.filter((_, i) => i % 25 === 0)) {
+        const built = planRoute(pkg, {...request, via: [], to: poi});
+        expect([trip?.seconds, trip?.leaveBy, refusal?.reason]).toEqual([
+          built.route?.seconds,
+          built.route?.leaveBy,
+          built.refusal?.reason,
+        ]);
+      }
+    }
+    expect(reasons).toEqual(new Set(['too_hard', 'lift_hours', 'avoided']));
+  });
 
   test('nearly every lift top has toilets and help within a quarter of an hour', () => {
     const tops = REAL_RESORT_IDS.flatMap(id =>

@@ -7,6 +7,7 @@ import type {Rules} from '../search/rules';
 import {partStretch, type Stretch, totalMs, walkStretch} from './stretch';
 import {
   isEvenGround,
+  isVillageWalk,
   isWalkable,
   MAX_VILLAGE_WALK_M,
   NO_DISTANCE_M,
@@ -76,7 +77,10 @@ export function directWalk(
     lengthM <= NEXT_DOOR_M + 3 * offNetworkM ||
     ((isInVillage || from.isOnFoot || to.isOnFoot) &&
       !from.isMidPiste &&
-      !to.isMidPiste);
+      !to.isMidPiste) ||
+    (isInVillage &&
+      !(from.isMidPiste && to.isMidPiste) &&
+      isVillageWalk(lengthM, to.point[2] - from.point[2]));
   const isHigh = from.setting === 'mountain' || to.setting === 'mountain';
   return isSensible && isEvenGround(network, from.point, to.point)
     ? walkBetween(network, from.point, to.point, 0, isHigh)
