@@ -12,6 +12,7 @@ import {stuckReason} from './refusalWords';
 import {targetTitle} from './routeWords';
 import {liftTitle} from './skiWords';
 import {warningText} from './warningWords';
+import {resortName} from './resortWords';
 
 // What guidance says besides the way. These are spoken, so each is a whole sentence.
 const m = defineMessages({
@@ -172,7 +173,11 @@ function eventSentences(
         ),
       ];
     case 'no_route': {
-      const reason = stuckReason(intl, event.refusal, pkg.resort.name);
+      const reason = stuckReason(
+        intl,
+        event.refusal,
+        resortName(intl, pkg.resort),
+      );
       return [
         intl.formatMessage(m.noRoute),
         intl.formatMessage(m.keepsTrying, {reason}),

@@ -383,7 +383,7 @@ test('each state of the position is told, with its remedy', async () => {
   moveTo({...LANDMARKS.fork, accuracyM: 51});
   await screen.findByText('Weak GPS');
   moveTo({...LANDMARKS.blueStart, accuracyM: 50});
-  await screen.findByText(/^On 1 Chamois/);
+  await screen.findByText(/^1 Chamois, blue/);
   moveTo(PARIS);
   await screen.findByText(/km from Practice area/);
   moveTo({lat: 46.96, lng: 10.97});
