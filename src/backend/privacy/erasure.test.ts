@@ -167,12 +167,12 @@ onBothDatabases('account deletion', server => {
     const {marked, friend, friendsReport} = await markedAccount(server);
     const load = vi.spyOn(server.context.feeds.reports.topic, 'load');
     await server.ask('deleteMe', marked);
-    expect(load.mock.calls.map(([, , ids]) => ids)).toEqual([
-      [friendsReport.id],
-    ]);
     expect(
       await server.ask('listReports', friend, {params: PRACTICE}),
     ).toMatchObject([{id: friendsReport.id, confirmations: 0}]);
+    expect(load.mock.calls.map(([, , ids]) => ids)).toEqual([
+      [friendsReport.id],
+    ]);
   });
 
   describe('when things go wrong', () => {

@@ -69,8 +69,9 @@ export async function eraseAccount(
 
   hub.endUser(userId, 'deleted');
   await announceParting(context, userId, erased.contactIds);
+  // The receipt need not wait for a whole resort to be told: every read of a feed catches up first.
   for (const feed of erased.feeds)
-    await hub.announce('feed', {topic: 'reports', ...feed});
+    void hub.announce('feed', {topic: 'reports', ...feed});
   return receipt(context, erased.counts);
 }
 
