@@ -27,6 +27,7 @@ export function detoursFrom(
   return place => {
     let leastMs = Infinity;
     let stopIndex = -1;
+    let arriveAt = 0;
     sections.forEach(({trips, usualMs, approach}, i) => {
       const arrival = trips.to(place)?.arrival;
       if (!arrival || arrival.ms - usualMs >= leastMs) return;
@@ -34,11 +35,12 @@ export function detoursFrom(
       if (addedMs < leastMs) {
         leastMs = addedMs;
         stopIndex = i;
+        arriveAt = trips.reach.rules.departAt + arrival.ms;
       }
     });
     if (stopIndex < 0) return null;
     const addedMin = etaMinutes(routeMs + leastMs) - etaMinutes(routeMs);
-    return {addedMin: Math.max(0, addedMin), stopIndex};
+    return {addedMin: Math.max(0, addedMin), stopIndex, arriveAt};
   };
 }
 

@@ -225,7 +225,11 @@ test('along a route, places rank by the minutes that they add as a stop', () => 
   const rows = orderRows(list({along: {to: request.to}}), 'on_the_way');
   expect(idsOf(rows).slice(0, 2)).toEqual(['Below', 'Above']);
   const minutesVia = via => planRoute(pkg, {...request, via}).route.etaMin;
-  expect(rows[0].trip.detour).toEqual({addedMin: 0, stopIndex: 0});
+  expect(rows[0].trip.detour).toEqual({
+    addedMin: 0,
+    stopIndex: 0,
+    arriveAt: rows[0].trip.arriveAt,
+  });
   expect(rows[1].trip.detour.addedMin).toBe(
     minutesVia([rows[1].poi]) - minutesVia([]),
   );

@@ -34,6 +34,8 @@ export interface Detour {
   addedMin: number;
   /** Where it goes among the stops. */
   stopIndex: number;
+  /** When it is reached as that stop, after the stays before it. */
+  arriveAt: number;
 }
 
 /** The figures of the route that `planRoute` gives to the same place. */

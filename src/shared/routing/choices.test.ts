@@ -78,6 +78,7 @@ describe('leave by', () => {
       at: winterDayAt('15:35'),
       lift: {id: 'Upper'},
       closesAt: winterDayAt('16:00'),
+      lastChanceAt: winterDayAt('16:00') - 680_000,
       isAssumed: true,
     });
   });
@@ -167,6 +168,9 @@ describe('stops', () => {
     );
     expect(lunch.etaMin).toBe(brief.etaMin);
     expect(lunch.arriveAt - brief.arriveAt).toBe(3_600_000);
+    expect(brief.leaveBy.lastChanceAt - lunch.leaveBy.lastChanceAt).toBe(
+      3_600_000,
+    );
     expect(brief.leaveBy.at - lunch.leaveBy.at).toBe(3_600_000);
   });
 

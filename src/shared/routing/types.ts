@@ -56,6 +56,8 @@ export interface LeaveBy {
   at: number;
   lift: Lift;
   closesAt: number;
+  /** With no margin at all. After this, even the bare estimate misses the lift. */
+  lastChanceAt: number;
   /** The lift's closing time is unknown. */
   isAssumed: boolean;
 }

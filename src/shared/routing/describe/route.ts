@@ -55,6 +55,7 @@ export function routeOf(
       tally.leaveBy && {
         ...tally.leaveBy,
         at: wholeMinute(tally.leaveBy.at - beforeMs),
+        lastChanceAt: tally.leaveBy.lastChanceAt - (rules.departAt - departAt),
       },
     );
     liftCount += tally.liftCount;

@@ -46,6 +46,7 @@ export function leaveByFor(
     at: wholeMinute(closesAt - MARGIN_MS - slowness * elapsedMs),
     lift,
     closesAt,
+    lastChanceAt: closesAt - elapsedMs,
     isAssumed: !isClosingKnown(lift, hours),
   };
 }
@@ -59,10 +60,12 @@ export function leaveByFromLatest(
 ): LeaveBy {
   const {departAt, slowness} = rules;
   const lift = liftOf(rules.network, edge);
+  const closesAt = wholeMinute(departAt + MARGIN_MS + slowness * boardMs);
   return {
     at: wholeMinute(departAt + slowness * leaveMs),
     lift,
-    closesAt: wholeMinute(departAt + MARGIN_MS + slowness * boardMs),
+    closesAt,
+    lastChanceAt: closesAt - (boardMs - leaveMs),
     isAssumed: !isClosingKnown(lift, rules.hours[edge]!),
   };
 }
