@@ -87,9 +87,8 @@ export async function applyBlocks(
     const blockedIds = (await blockedBy(context, userId)).map(
       each => each.userId,
     );
-    const {adapter, sockets} = hub.io.sockets;
-    for (const id of adapter.rooms.get(ROOM.user(userId)) ?? [])
-      joinBlockingRooms(sockets.get(id)!, blockedIds);
+    for (const socket of hub.socketsIn(ROOM.user(userId)))
+      joinBlockingRooms(socket, blockedIds);
     hub.emitHere([userId], 'me:changed', {subject: 'blocks'});
   });
 }

@@ -1,6 +1,6 @@
 import pRetry from 'p-retry';
 import type {Pool} from 'pg';
-import {Server, type Namespace} from 'socket.io';
+import {Server, type Namespace, type Socket} from 'socket.io';
 import {
   STATUS_NAMESPACE,
   type ServerEvent,
@@ -9,6 +9,8 @@ import {
 import type {ErasureHint} from '../feeds/Feed';
 import type {TopicName} from '../feeds/tables';
 import {faultOf, type Log} from '../log';
+import {createAdmission} from './admission';
+import {framed} from './frames';
 import {PostgresRelay} from './PostgresRelay';
 import {ROOM} from './rooms';
 
@@ -37,9 +39,10 @@ export class Hub {
   readonly io = new Server({
     serveClient: false,
     maxHttpBufferSize: MAX_EVENT_BYTES,
-    connectTimeout: 20_000,
+    connectTimeout: 30_000,
   });
   readonly statusChannel: Namespace = this.io.of(STATUS_NAMESPACE);
+  readonly admission = createAdmission();
   /** See `measureCrowd`. */
   usualCrowd = 0;
   private readonly relay: PostgresRelay<Message> | null;
@@ -125,9 +128,16 @@ export class Hub {
 
   /** To this server's sockets only. */
   emitHere(userIds: string[], event: ServerEvent, payload: unknown): void {
-    const rooms = userIds.filter(id => this.hasSocketOf(id)).map(ROOM.user);
-    // Socket.IO takes no rooms to mean everybody.
-    if (rooms.length > 0) this.io.to(rooms).emit(event, payload);
+    const sockets = userIds.flatMap(id => this.socketsIn(ROOM.user(id)));
+    if (sockets.length > 0)
+      sockets.forEach(framed(this.io.sockets, [{event, payload}]));
+  }
+
+  socketsIn(room: string): Socket[] {
+    const {adapter, sockets} = this.io.sockets;
+    return [...(adapter.rooms.get(room) ?? [])].flatMap(
+      id => sockets.get(id) ?? [],
+    );
   }
 
   private async handle([kind, body]: Message): Promise<void> {
@@ -141,11 +151,10 @@ export class Hub {
   }
 
   private endHere(room: string, reason: EndReason): void {
-    const {adapter, sockets} = this.io.sockets;
-    for (const id of [...(adapter.rooms.get(room) ?? [])]) {
-      sockets.get(id)?.emit('session:ended', {reason});
+    for (const socket of this.socketsIn(room)) {
+      socket.emit('session:ended', {reason});
       // The connection itself stays, for the guests' status channel.
-      sockets.get(id)?.disconnect();
+      socket.disconnect();
     }
   }
 }

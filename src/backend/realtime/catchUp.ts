@@ -17,6 +17,7 @@ import {joinBlockingRooms} from '../friends/announcements';
 import {friendsOf, requestsOf} from '../friends/friendList';
 import {faultOf} from '../log';
 import {alertsFor} from '../sos/alerts';
+import {framed} from './frames';
 import {ROOM} from './rooms';
 
 const CATCHING_UP_AT_ONCE = 8;
@@ -92,9 +93,10 @@ async function tellWhatWasMissed(context: Context, socket: Socket) {
   const friends = versions.friends ? await friendsOf(context, userId) : [];
   if (known.success && known.output.positionsSum === positionsSum(friends))
     return;
-  for (const {position} of friends) {
-    if (position) send('friend:position', position);
-  }
+  const replay = friends.flatMap(({position: payload}) =>
+    payload ? {event: 'friend:position', payload} : [],
+  );
+  if (socket.connected && replay.length > 0) framed(socket.nsp, replay)(socket);
 }
 
 /** Tells a socket what it missed. It is in its rooms already, so nothing falls in between. */

@@ -23,7 +23,7 @@ import {RequestRefused} from '../RequestRefused';
 import {postReport} from '../reports/posting';
 import {vote} from '../reports/voting';
 import {validate} from '../validate';
-import {createAdmission, gatherWrites} from './admission';
+import {gatherWrites} from './admission';
 import {catchEveryoneUp, catchUp} from './catchUp';
 import {spreadMs} from './crowd';
 import {ROOM} from './rooms';
@@ -78,7 +78,8 @@ function watchResorts(context: Context, socket: Socket): void {
     socket.leave(room);
     room = ROOM.resort(id);
     socket.join(room);
-    return {spreadMs: spreadMs(context)};
+    const statusRevision = context.feeds.status.revisionOf(id);
+    return {spreadMs: spreadMs(context), statusRevision};
   });
 }
 
@@ -136,19 +137,21 @@ export function followAnnouncements(context: Context): Promise<void> {
 
 export function acceptSockets(context: Context, server: Server): void {
   const {io, statusChannel} = context.hub;
-  const {wait, inTurn} = createAdmission();
+  const {hasRoom, wait, inTurn} = context.hub.admission;
   io.attach(server, {
-    allowRequest: (_request, answer) =>
-      void wait().then(isAdmitted => answer(null, isAdmitted)),
+    allowRequest: (_request, answer) => answer(null, hasRoom()),
   });
   io.engine.on('connection', gatherWrites);
+  for (const channel of [io.sockets, statusChannel]) {
+    channel.use(async ({conn}, next) => {
+      // A lost line is what makes every client try again.
+      if (await wait(conn)) next();
+      else conn.close();
+    });
+  }
   io.use(async (socket, next) => {
     try {
-      const caller = await inTurn(
-        authenticate,
-        context,
-        socket.handshake.auth.token,
-      );
+      const caller = await authenticate(context, socket.handshake.auth.token);
       const open = io.sockets.adapter.rooms.get(ROOM.user(caller.userId));
       if ((open?.size ?? 0) >= MAX_SOCKETS_PER_USER) {
         throw new RequestRefused('rate_limited');

@@ -1,7 +1,8 @@
 import {setTimeout as sleep} from 'node:timers/promises';
 import type {Namespace, Socket} from 'socket.io';
-import * as ws from 'ws';
 import type {ServerEvent, ServerPayload} from '../../shared/contracts/events';
+import {framed} from './frames';
+import type {Hub} from './Hub';
 import {ROOM} from './rooms';
 
 export type Broadcast = {
@@ -12,29 +13,12 @@ export type Broadcast = {
 const SLICE_MS = 2;
 const REST_MS = 10;
 
-const EVENT_PACKET = 2;
-const TEXT_FRAME = {fin: true, opcode: 1, mask: false, readOnly: false};
-
-/** Exported by `ws`, but missing from its types. */
-const {Sender} = ws as unknown as {
-  Sender: {frame(data: Buffer, options: typeof TEXT_FRAME): Buffer[]};
-};
-
-/** All the events as WebSocket frames in one buffer, which Engine.IO writes as it is. */
-function encodeOnce({server, name: nsp}: Namespace, broadcasts: Broadcast[]) {
-  const frames = broadcasts.flatMap(({event, payload}) => {
-    const packet = {type: EVENT_PACKET, nsp, data: [event, payload]};
-    // The 4 makes it an Engine.IO message.
-    return Sender.frame(
-      Buffer.from(`4${server.encoder.encode(packet)[0]}`),
-      TEXT_FRAME,
-    );
-  });
-  return {compress: false, wsPreEncodedFrame: [Buffer.concat(frames)]};
-}
+/** While phones wait to get back in, they come first. */
+const REST_DURING_RUSH_MS = 50;
 
 /** Sends events to all who watch a resort, a slice at a time, so that positions and SOS pass in between. */
 export async function fanOut(
+  {admission}: Hub,
   channel: Namespace,
   resortId: string,
   broadcasts: Broadcast[],
@@ -43,14 +27,12 @@ export async function fanOut(
     ...(channel.adapter.rooms.get(room) ?? []),
   ]);
   if (watchers.length === 0) return;
-  const encoded = encodeOnce(channel, broadcasts);
+  const sendAll = framed(channel, broadcasts);
   const excepted = new Set(broadcasts.flatMap(({except = []}) => except));
 
   function sendTo(socket: Socket): void {
-    const {conn, rooms} = socket;
-    const getsAll = ![...rooms].some(room => excepted.has(room));
-    if (getsAll && conn.transport.name === 'websocket')
-      return void conn.write('', encoded);
+    const {rooms} = socket;
+    if (![...rooms].some(room => excepted.has(room))) return sendAll(socket);
     for (const {event, payload, except} of broadcasts) {
       if (!except?.some(room => rooms.has(room))) socket.emit(event, payload);
     }
@@ -59,7 +41,7 @@ export async function fanOut(
   let restAt = performance.now() + SLICE_MS;
   for (const id of watchers) {
     if (performance.now() > restAt) {
-      await sleep(REST_MS);
+      await sleep(admission.isRush() ? REST_DURING_RUSH_MS : REST_MS);
       restAt = performance.now() + SLICE_MS;
     }
     const socket = channel.sockets.get(id);

@@ -64,7 +64,12 @@ export function reportsTopic({
     hasExpired: ({expiresAt}) => Date.parse(expiresAt) <= +now(),
     order: (one, other) => other.createdAt.localeCompare(one.createdAt),
     send: (resortId, news, after) =>
-      fanOut(hub.io.sockets, resortId, toBroadcasts(resortId, news, after)),
+      fanOut(
+        hub,
+        hub.io.sockets,
+        resortId,
+        toBroadcasts(resortId, news, after),
+      ),
   };
 }
 

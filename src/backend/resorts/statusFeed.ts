@@ -53,7 +53,7 @@ export function statusTopic(hub: Hub): Topic<StatusEntry> {
         news.flatMap(({item}) => item ?? []),
       );
       const payload = {...board, revision: news.at(-1)?.revision, after};
-      return fanOut(hub.statusChannel, resortId, [
+      return fanOut(hub, hub.statusChannel, resortId, [
         {event: 'status:changed', payload},
       ]);
     },

@@ -22,8 +22,14 @@ export function positionsSum(
   );
 }
 
-/** The acknowledgement's `data` for `resort:watch`; see `retryWaitMs`. */
-export const Watching = v.object({spreadMs: v.number()});
+/** The acknowledgement's `data` for `resort:watch`. */
+export const Watching = v.object({
+  /** See `retryWaitMs`. */
+  spreadMs: v.number(),
+  /** Whoever holds this revision of the status need not fetch it. */
+  statusRevision: v.number(),
+});
+export type Watching = v.InferOutput<typeof Watching>;
 
 /** The user's own data of which `session:ready` gives a version. */
 export type Subject = 'profile' | 'friends' | 'sos' | 'skiRoom' | 'itineraries';

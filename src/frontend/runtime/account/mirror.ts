@@ -2,7 +2,7 @@
 // connection, kept live by events and the user's own edits, and fetched again after a failure.
 import {createStore, type StoreApi} from 'zustand';
 import {shallow} from 'zustand/shallow';
-import type {Subject} from '../../../shared/contracts/events';
+import type {Subject, Watching} from '../../../shared/contracts/events';
 import {MINUTE_MS, SECOND_MS} from '../../../shared/time/durations';
 import type {Core} from '../core/createCore';
 import type {Realtime} from './realtime';
@@ -42,8 +42,8 @@ export interface MirrorSource<State> {
   forgetProgress?(): void;
   /** A connection that finds this unchanged fetches nothing. */
   subject?: Subject;
-  /** Guests have this copy too. */
-  isPublic?: boolean;
+  /** For the open resort's data, which guests have too: whether a connection that finds this need not fetch it. */
+  isPublicAndCurrent?(watching: Watching): boolean;
   /** What a sign-out or a restart leaves. Without it the copy stays. */
   empty?: State;
   /** Drops what has expired or is unwanted. A list that loses nothing must stay the same array. */
@@ -66,7 +66,8 @@ export function createMirror<State extends object>(
   realtime: Realtime,
   source: MirrorSource<State>,
 ): Mirror<State> {
-  const {store, fetch, subject, isPublic, empty, tidy, stamp} = source;
+  const {store, fetch, subject, isPublicAndCurrent, empty, tidy, stamp} =
+    source;
   const {lifecycle} = core.services;
   const link = createStore(() => ({isOffline: false}));
   const retrier = createRetrier(core, () => void refresh());
@@ -79,7 +80,7 @@ export function createMirror<State extends object>(
   let editCount = 0;
   let hasTried = false;
   const isWanted = (): boolean =>
-    isPublic || session.store.getState().user !== null;
+    !!isPublicAndCurrent || session.store.getState().user !== null;
   const isConnected = (): boolean => realtime.store.getState().isConnected;
 
   function save(...changes: (Edit<State> | undefined)[]): void {
@@ -132,16 +133,17 @@ export function createMirror<State extends object>(
     return fetchAt(undefined);
   }
 
-  function catchUp(versions?: Record<string, string>): void {
-    const announced = subject && versions?.[subject];
-    if (announced === undefined || announced !== version) {
-      version = undefined;
-      return void fetchAt(announced);
-    }
+  function markCurrent(): void {
     retrier.rest();
     liveSince = Date.now();
     save(stamp?.(liveSince));
     markOffline(false);
+  }
+
+  function catchUp(announced: string | undefined): void {
+    if (announced !== undefined && announced === version) return markCurrent();
+    version = undefined;
+    void fetchAt(announced);
   }
 
   function reload(): void {
@@ -159,9 +161,14 @@ export function createMirror<State extends object>(
     reload();
   }
 
-  if (isPublic) realtime.onConnect(() => catchUp());
-  else {
-    realtime.on('session:ready', ({versions}) => catchUp(versions));
+  if (isPublicAndCurrent) {
+    realtime.onWatch(answer =>
+      answer && isPublicAndCurrent(answer) ? markCurrent() : void refresh(),
+    );
+  } else {
+    realtime.on('session:ready', ({versions}) =>
+      catchUp(subject && versions?.[subject]),
+    );
     session.onSignIn(() => void refresh());
     session.onSignOut(restart);
   }

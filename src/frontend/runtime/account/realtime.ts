@@ -31,6 +31,8 @@ export interface Realtime {
   ): Unsubscribe;
   /** Called on each connection, a guest's too: the moment to fetch what was missed. */
   onConnect(listener: () => void): Unsubscribe;
+  /** Called once the link carries the open resort's news, with the server's answer if it gave one. */
+  onWatch(listener: (answer: Watching | null) => void): Unsubscribe;
   /** Names what tells each new connection how much it need not replay. */
   setKnown(read: () => AlreadyKnown): void;
   /** Dropped while disconnected, and then resolves to null. */
@@ -52,9 +54,12 @@ export function createRealtime(core: Core, session: Session): Realtime {
   function watchResort(): void {
     const id = resortId();
     if (id === undefined) return;
-    void link?.emit('resort:watch', {resortId: id}).then(reply => {
-      if (reply?.ok && v.is(Watching, reply.data))
-        spreadMs = reply.data.spreadMs;
+    const asked = link;
+    void asked?.emit('resort:watch', {resortId: id}).then(reply => {
+      if (asked !== link || id !== resortId()) return;
+      const data = reply?.ok && v.is(Watching, reply.data) ? reply.data : null;
+      spreadMs = data?.spreadMs ?? spreadMs;
+      events.emit('watch', data);
     });
   }
 
@@ -103,7 +108,7 @@ export function createRealtime(core: Core, session: Session): Realtime {
   }
 
   function listen(
-    event: ServerEvent | 'connect',
+    event: ServerEvent | 'connect' | 'watch',
     listener: (payload: never) => void,
   ): Unsubscribe {
     const relay = (payload: unknown): void => listener(payload as never);
@@ -129,6 +134,7 @@ export function createRealtime(core: Core, session: Session): Realtime {
     heardAt: () => heardAt,
     setKnown: read => void (readKnown = read),
     on: listen,
+    onWatch: listener => listen('watch', listener),
     onConnect: listener => listen('connect', listener),
     emit: async (event, payload) => link?.emit(event, payload) ?? null,
   };

@@ -108,7 +108,8 @@ export function createStatuses(
   const cursor = new FeedCursor();
   const {edit, restart, refreshUnlessFetching} = account.mirror<Cache>({
     store: cache,
-    isPublic: true,
+    isPublicAndCurrent: ({statusRevision}) =>
+      cursor.since === String(statusRevision),
     fetch() {
       const id = openId();
       if (id === undefined) return null;

@@ -504,12 +504,7 @@ describe('the report feed', () => {
       expect(light.take()).toEqual(asked);
       return asked.map(line => JSON.parse(line)[0]);
     }
-    const always = [
-      'connect',
-      'getStatusChanges',
-      'listReportChanges',
-      'resort:watch',
-    ];
+    const always = ['connect', 'listReportChanges', 'resort:watch'];
     await ben.moveTo(hamlet);
     await until(() => expect(friendsOn(app)[0].position).not.toBeNull());
     expect(await askedAfter(() => cleo.report(CHAMOIS, 'icy'))).toEqual(always);
