@@ -33,6 +33,7 @@ export async function serve(
       storage,
       log,
       now: () => new Date(),
+      expectsCrowds: true,
     });
     const withdrawAddress = await announceAddress(dataFolder, server.url);
     const close = async () => {

@@ -2,6 +2,7 @@ import type {Context} from './context';
 import type {Storage} from './database/types';
 import {Feeds, readAllFeeds} from './feeds/Feeds';
 import {buildApp} from './http/buildApp';
+import {ExtraListeners} from './http/ExtraListeners';
 import {createLimits} from './limits';
 import {faultOf, type Log} from './log';
 import {claimLedger} from './privacy/claimLedger';
@@ -34,6 +35,8 @@ interface ServerOptions {
   port: number;
   webFolder: string | null;
   heartbeatMs?: number;
+  /** Adds `ExtraListeners`, which takes a second process for a moment. */
+  expectsCrowds?: boolean;
 }
 
 export interface RunningServer {
@@ -53,6 +56,7 @@ export async function startServer({
   port,
   webFolder,
   heartbeatMs = HEARTBEAT_MS,
+  expectsCrowds = false,
 }: ServerOptions): Promise<RunningServer> {
   const ledger = await ErasureLedger.open(settings.ledgerFolder);
   const hub = new Hub(storage.pool, log, heartbeatMs);
@@ -73,6 +77,7 @@ export async function startServer({
     limits: createLimits(),
   };
 
+  const extraListeners = expectsCrowds ? new ExtraListeners() : null;
   try {
     await claimLedger(context);
     await followAnnouncements(context);
@@ -85,6 +90,9 @@ export async function startServer({
     const app = await buildApp(context, webFolder);
     acceptSockets(context, app.server);
     const url = await app.listen({host, port, backlog: BACKLOG});
+    await extraListeners
+      ?.addTo(app.server, BACKLOG)
+      .catch(error => log({source: 'extra listeners', fault: faultOf(error)}));
     const stopUpkeep = scheduleUpkeep(context);
 
     const close = async () => {
@@ -94,13 +102,13 @@ export async function startServer({
         CLOSING_GRACE_MS,
       );
       hub.io.engine.close();
-      await app.close();
+      await Promise.all([extraListeners?.close(), app.close()]);
       clearTimeout(impatience);
       await hub.close();
     };
     return {url, context, close};
   } catch (error) {
-    await hub.close();
+    await Promise.all([extraListeners?.close(), hub.close()]);
     throw error;
   }
 }

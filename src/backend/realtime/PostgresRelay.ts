@@ -45,7 +45,7 @@ export class PostgresRelay<Message> {
   constructor(private readonly options: RelayOptions<Message>) {}
 
   async start(): Promise<void> {
-    await this.listen();
+    await Promise.all([this.listen(), this.flush()]);
     this.timer = setInterval(() => this.beat(), this.options.heartbeatMs);
   }
 

@@ -1,8 +1,8 @@
-import {setImmediate as nextTurn} from 'node:timers/promises';
 import pLimit, {type LimitFunction} from 'p-limit';
 import type {Socket} from 'socket.io';
+import {createPace} from '../pacing';
 
-const QUERIES_AT_ONCE = 8;
+const QUERIES_AT_ONCE = 12;
 const MAX_WAITING_QUERIES = 50;
 
 /** Past these, a phone is told to come back later. */
@@ -11,11 +11,7 @@ const LONGEST_WAIT_MS = 25_000;
 
 const WAITING_IN_A_RUSH = 20;
 
-/**
- * Node accepts one connection per turn of its loop. With this many turns to each phone that is
- * let in, accepting always outruns admitting, and an SOS never queues behind a returning crowd.
- */
-const TURNS_PER_ADMISSION = 6;
+const ADMISSIONS_PER_TURN = 3;
 
 export interface Admission {
   hasRoom(): boolean;
@@ -29,25 +25,23 @@ export interface Admission {
 /** Lets connections in as fast as the server has time for, and no faster. */
 export function createAdmission(): Admission {
   const inTurn = pLimit(QUERIES_AT_ONCE);
-  const oneByOne = pLimit(1);
+  const pace = createPace(ADMISSIONS_PER_TURN);
   const answers = new WeakMap<Socket['conn'], Promise<boolean>>();
 
-  async function admit(connection: Socket['conn'], giveUpAt: number) {
-    if (connection.readyState !== 'open' || performance.now() > giveUpAt)
-      return false;
-    for (let turn = 0; turn < TURNS_PER_ADMISSION; turn++) await nextTurn();
-    if (inTurn.pendingCount > MAX_WAITING_QUERIES) await inTurn(() => {});
-    return true;
+  async function admit(): Promise<boolean> {
+    const giveUpAt = performance.now() + LONGEST_WAIT_MS;
+    await pace.wait(
+      () => inTurn.pendingCount > MAX_WAITING_QUERIES && inTurn(() => {}),
+    );
+    return performance.now() < giveUpAt;
   }
 
   return {
     inTurn,
-    hasRoom: () => oneByOne.pendingCount < MAX_WAITING,
-    isRush: () => oneByOne.pendingCount > WAITING_IN_A_RUSH,
+    hasRoom: () => pace.waiting() < MAX_WAITING,
+    isRush: () => pace.waiting() > WAITING_IN_A_RUSH,
     wait(connection) {
-      const answer =
-        answers.get(connection) ??
-        oneByOne(admit, connection, performance.now() + LONGEST_WAIT_MS);
+      const answer = answers.get(connection) ?? admit();
       answers.set(connection, answer);
       return answer;
     },

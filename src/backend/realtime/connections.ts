@@ -145,7 +145,7 @@ export function acceptSockets(context: Context, server: Server): void {
   for (const channel of [io.sockets, statusChannel]) {
     channel.use(async ({conn}, next) => {
       // A lost line is what makes every client try again.
-      if (await wait(conn)) next();
+      if ((await wait(conn)) && conn.readyState === 'open') next();
       else conn.close();
     });
   }

@@ -1,14 +1,18 @@
 // Ski areas: serves the packages that `import` wrote into the data folder, and the official
 // status of lifts and pistes, which the operator sets by name.
 import type {Handlers} from '../http/handlers';
+import {createPace} from '../pacing';
 import {listTargets, loadList, setStatus} from './status';
 import {statusChangesOf, statusOf} from './statusFeed';
+
+const downloads = createPace(2);
 
 export const resortRoutes = {
   listResorts: async ({library}) => library.list(),
   getPackage: async ({library}, {params: {id}, query, reply}) => {
     const version = Number(query.v ?? library.find(id).packageVersion);
     const bytes = await library.readPackage(id, version);
+    await downloads.wait();
     reply.type('application/octet-stream');
     if (query.v) {
       reply.header('cache-control', 'public, max-age=31536000, immutable');
