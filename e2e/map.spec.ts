@@ -6,6 +6,7 @@ import {
   openResort,
   press,
   skipPainting,
+  takeOverClock,
   test,
 } from './support/app';
 import {expectAccessible} from './support/axe';
@@ -70,7 +71,7 @@ test('each state of the position, and a pretend one', async ({
   context,
 }) => {
   await page.addInitScript(skipPainting);
-  await page.clock.install();
+  await takeOverClock(page);
   await openResort(page);
   const dot = page.getByRole('img', {name: /^Your position/});
   await expect(page.getByText('Location not allowed')).toBeVisible();

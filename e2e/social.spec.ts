@@ -7,6 +7,8 @@ import {
   openResort,
   press,
   skipPainting,
+  startInMorning,
+  takeOverClock,
   test as base,
 } from './support/app';
 
@@ -14,6 +16,7 @@ import {
 const test = base.extend({
   second: async ({browser, baseURL}, use) => {
     const page = await browser.newPage({baseURL});
+    await startInMorning(page);
     await page.addInitScript(skipPainting);
     const errors = [];
     page.on('pageerror', error => errors.push(error.stack));
@@ -26,7 +29,7 @@ const test = base.extend({
 test.use({paintsMap: false, viewport: {width: 360, height: 640}});
 
 async function arrive(page, skier, at) {
-  await page.clock.install();
+  await takeOverClock(page);
   await openResort(page, {at});
   await signIn(page, skier);
 }

@@ -1,5 +1,6 @@
 import {resolve} from 'node:path';
 import {test as base, expect, type Page} from '@playwright/test';
+import {MORNING_OFFSET_MS, shiftClock} from '../../testing/morningClock.cjs';
 import {startStandIn} from '../../testing/server/standIn.cjs';
 
 export const WEB_ROOT = resolve(process.env.SKI_GUIDE_TEST_WEB ?? 'dist/web');
@@ -9,6 +10,14 @@ export function skipPainting() {
   for (const name of ['clear', 'drawArrays', 'drawElements', 'generateMipmap'])
     WebGL2RenderingContext.prototype[name] = () => {};
 }
+
+/** Puts a page or a context on the stand-in's clock. The `context` fixture is on it already. */
+export const startInMorning = target =>
+  target.addInitScript(shiftClock, MORNING_OFFSET_MS);
+
+/** For a test that moves a page's clock. */
+export const takeOverClock = (page: Page) =>
+  page.clock.install({time: Date.now() + MORNING_OFFSET_MS});
 
 /** Each worker has the real server on an in-memory database, emptied before each test. */
 export const test = base.extend({
@@ -32,6 +41,7 @@ export const test = base.extend({
   /** Without a graphics card, painting is most of a test's cost. An unpainted map still loads, moves and places its markers. */
   paintsMap: [true, {option: true}],
   context: async ({context, paintsMap}, use) => {
+    await startInMorning(context);
     if (!paintsMap) await context.addInitScript(skipPainting);
     await use(context);
   },

@@ -1,4 +1,5 @@
 const NativeEnvironment = require('@react-native/jest-preset/jest/react-native-env');
+const {MORNING_OFFSET_MS, shiftClock} = require('../morningClock.cjs');
 const {startStandIn} = require('../server/standIn.cjs');
 
 let standIn;
@@ -10,6 +11,7 @@ process.once('beforeExit', () => process.exit());
 module.exports = class PhoneEnvironment extends NativeEnvironment {
   constructor(config, context) {
     super(config, context);
+    shiftClock(MORNING_OFFSET_MS, this.global);
     // Metro writes this into the code.
     this.global.process.env.EXPO_OS =
       config.projectConfig.haste.defaultPlatform;

@@ -1,10 +1,12 @@
 const {fork} = require('node:child_process');
 const {join} = require('node:path');
+const {MORNING_OFFSET_MS} = require('../morningClock.cjs');
 const {apiClient} = require('./apiClient.cjs');
 
 /**
  * The stand-in for screen and browser tests: the real handlers on an in-memory
- * database with the practice area, in a child process on loopback.
+ * database with the practice area, in a child process on loopback. Its clock
+ * starts in the morning.
  *
  * `webRoot` is a browser build to serve, and `packagesFrom` a data folder whose
  * packages to offer too. The app uses `url`. The helpers (`call`, `must`,
@@ -14,7 +16,7 @@ const {apiClient} = require('./apiClient.cjs');
 async function startStandIn({webRoot, packagesFrom} = {}) {
   const child = fork(
     join(__dirname, 'standInProcess.ts'),
-    [JSON.stringify({webRoot, packagesFrom})],
+    [JSON.stringify({webRoot, packagesFrom, offsetMs: MORNING_OFFSET_MS})],
     {
       cwd: join(__dirname, '../..'),
       execArgv: ['--import', 'tsx'],

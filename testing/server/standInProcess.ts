@@ -12,7 +12,7 @@ import {
   testClock,
 } from './testServer';
 
-async function start({webRoot, packagesFrom}) {
+async function start({webRoot, packagesFrom, offsetMs}) {
   const dataFolder = await practiceDataFolder();
   process.on('exit', () => rmSync(dataFolder, {recursive: true, force: true}));
   function offer(folder) {
@@ -28,7 +28,7 @@ async function start({webRoot, packagesFrom}) {
     startTestServer({
       storage,
       dataFolder,
-      clock: testClock(),
+      clock: testClock({offsetMs}),
       webFolder: webRoot,
     });
   let server = await boot();

@@ -13,9 +13,9 @@ import {dumpTables} from './databases';
 export const OPERATOR_TOKEN = 'operator-token-for-tests';
 
 /** Runs at the real pace from wherever it is set, unless frozen. */
-export function testClock({frozenAt} = {}) {
+export function testClock({frozenAt, offsetMs = 0} = {}) {
   const base = () => (frozenAt ? Date.parse(frozenAt) : Date.now());
-  let offset = 0;
+  let offset = offsetMs;
   return {
     now: () => new Date(base() + offset),
     advance: ms => void (offset += ms),
