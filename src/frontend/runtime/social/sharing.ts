@@ -2,7 +2,6 @@ import {createStore, type StoreApi} from 'zustand';
 import type {ClientPayload} from '../../../shared/contracts/events';
 import type {FriendList} from '../../../shared/contracts/friends';
 import type {Fix} from '../../../shared/geo/types';
-import {CATALOGUE} from '../../../shared/resort/catalogue';
 import type {ResortInfo} from '../../../shared/resort/model';
 import {POSITION_FRESH_MS} from '../../../shared/rules/friends';
 import {
@@ -16,6 +15,7 @@ import {failureCode, type FailureCode} from '../../services/api/ApiFailure';
 import type {Unsubscribe} from '../../services/types';
 import type {Account} from '../account/createAccount';
 import type {Core} from '../core/createCore';
+import {knownResorts} from '../resorts/knownResorts';
 import {unsentRemovals} from './unsentRemovals';
 
 export interface Sharing {
@@ -46,10 +46,7 @@ export function createSharing(
   let resumedAt = 0;
   let turnTimer: ReturnType<typeof setTimeout> | undefined;
 
-  const areas = (): ResortInfo[] => [
-    ...Object.values(resorts.library.getState().downloaded),
-    ...CATALOGUE,
-  ];
+  const areas = (): ResortInfo[] => knownResorts(resorts);
 
   /** A fix may be stamped by the phone's clock or with the satellites' time, which is the server's. */
   const ageOf = ({at}: Fix): number =>

@@ -15,8 +15,8 @@ import {onFriendGone} from '../social/onFriendGone';
 import {unsentRemovals} from '../social/unsentRemovals';
 import type {Core} from '../core/createCore';
 import {StoredSosAlert} from '../core/storedRecords';
+import {knownResorts} from '../resorts/knownResorts';
 import {createShownAlerts} from './shownAlerts';
-import {knownResorts} from './whereabouts';
 
 export type KeptAlert = v.InferOutput<typeof StoredSosAlert>;
 
@@ -60,7 +60,7 @@ export function createFriendAlerts(
   });
   const setting = (): AlertSetting => ({
     pkg: resorts.store.getState().pkg,
-    resorts: knownResorts(needs),
+    resorts: knownResorts(resorts),
     now: clock.now(),
   });
   const shown = createShownAlerts(needs);

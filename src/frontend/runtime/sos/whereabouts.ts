@@ -1,24 +1,17 @@
 import type {Fix} from '../../../shared/geo/types';
-import {CATALOGUE} from '../../../shared/resort/catalogue';
 import type {ResortInfo, ResortPackage} from '../../../shared/resort/model';
 import {networkOf} from '../../../shared/routing/network/network';
 import {placeOf} from '../../../shared/routing/ends/place';
 import {whereAmI} from '../../../shared/routing/network/whereAmI';
 import {resortAt} from '../../../shared/rules/positionSharing';
 import type {Core} from '../core/createCore';
+import {knownResorts} from '../resorts/knownResorts';
 
 export interface Whereabouts {
   fix: Fix | null;
   isPretend: boolean;
   /** The area that holds the fix, whichever is open. With no fix, the open one. */
   resort: ResortInfo | null;
-}
-
-export function knownResorts({resorts}: Pick<Core, 'resorts'>): ResortInfo[] {
-  return [
-    ...Object.values(resorts.library.getState().downloaded),
-    ...CATALOGUE,
-  ];
 }
 
 /** The map's heights are good enough for a rescue only on a piste. */
@@ -36,6 +29,8 @@ export function whereaboutsNow(core: Core): Whereabouts {
   const measured = isPretend ? shown : realFix;
   const fix = measured && pkg ? withPisteHeight(pkg, measured) : measured;
   const open = pkg?.resort;
-  const resort = fix ? resortAt(knownResorts(core), fix, open?.id) : open;
+  const resort = fix
+    ? resortAt(knownResorts(core.resorts), fix, open?.id)
+    : open;
   return {fix, isPretend, resort: resort ?? null};
 }

@@ -199,6 +199,23 @@ test('a 401 leads to sign-in, after which the queued post goes', async () => {
   );
 });
 
+test('signing out warns of ski room points that the account has no place for', async () => {
+  const ana = await server.register('Ana');
+  for (const name of 'ABCDEFGHIJ') {
+    await server.must('PUT', `/departure-points/${crypto.randomUUID()}`, {
+      token: ana.token,
+      body: {...LANDMARKS.village, name, resortId: 'practice'},
+    });
+  }
+  const {planning, account} = await openProfile();
+  planning.skiRoom.add('practice', 'Car', LANDMARKS.hamlet);
+  account.begin(ana);
+  await press('Sign out');
+  await screen.findByText(
+    '1 ski room point has no place in your account. It is lost unless you sign in on this phone within 30 days.',
+  );
+});
+
 test('level, name and language can be changed', async () => {
   const ana = await server.register('Ana');
   const {language} = await openProfile(ana);
