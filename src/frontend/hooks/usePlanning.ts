@@ -16,6 +16,14 @@ import {useResort} from './useResort';
 import {useStatuses} from './useStatuses';
 import {useStoreOnScreen} from './useStoreOnScreen';
 
+/** A screen that lies under guidance must not plan again at every turn, or every minute. */
+function useHeldWhileCovered<Value>(latest: Value): Value {
+  const [held, setHeld] = useState(latest);
+  const isFocused = useIsFocused();
+  if (isFocused && held !== latest) setHeld(latest);
+  return isFocused ? latest : held;
+}
+
 /** `planning.conditions`, as a value that changes only when one of them does, or the minute. */
 export function useConditions(options: RouteOptions = {}): FullConditions {
   const {social, planning} = useRuntime();
@@ -27,30 +35,31 @@ export function useConditions(options: RouteOptions = {}): FullConditions {
   const now = Math.round(useNow() / MINUTE_MS) * MINUTE_MS;
   const [asked, setAsked] = useState(options);
   if (JSON.stringify(asked) !== JSON.stringify(options)) setAsked(options);
+  const circumstances = useHeldWhileCovered(
+    useMemo(
+      () => ({
+        preferences,
+        notes,
+        timezone,
+        now,
+        statusById,
+        hoursById,
+        reportedClosedIds,
+      }),
+      [
+        preferences,
+        notes,
+        timezone,
+        now,
+        statusById,
+        hoursById,
+        reportedClosedIds,
+      ],
+    ),
+  );
   return useMemo(
-    () =>
-      conditionsFor(
-        {
-          preferences,
-          notes,
-          timezone,
-          now,
-          statusById,
-          hoursById,
-          reportedClosedIds,
-        },
-        asked,
-      ),
-    [
-      preferences,
-      notes,
-      timezone,
-      now,
-      statusById,
-      hoursById,
-      reportedClosedIds,
-      asked,
-    ],
+    () => conditionsFor(circumstances, asked),
+    [circumstances, asked],
   );
 }
 
@@ -61,9 +70,7 @@ export function useStartingPoint(): {
 } {
   const {planning, position} = useRuntime();
   useFocusEffect(position.hold);
-  const latest = useStoreOnScreen(planning.startingPoint.store, state => state);
-  // A screen that lies under guidance must not plan again at every turn.
-  const [shown, setShown] = useState(latest);
-  if (useIsFocused() && shown !== latest) setShown(latest);
-  return shown;
+  return useHeldWhileCovered(
+    useStoreOnScreen(planning.startingPoint.store, state => state),
+  );
 }

@@ -15,35 +15,41 @@ import {useConditions, useStartingPoint} from './usePlanning';
 import {useResort} from './useResort';
 import {useHome} from './useSaved';
 
-export type Trip = RouteResult & {
-  request: RouteRequest;
-  wayBack: WayBack | null;
-};
+type Answer = RouteResult & {request: RouteRequest};
+export type Trip = Answer & {wayBack: WayBack | null};
 
 type Destination = Spot & Partial<Pick<RouteEnd, 'kind'>>;
 
-/** The route between two ends and the way back from it, or null while an end is missing. */
-export function useTrip(
+/** The route between two ends, or null while an end is missing. */
+export function useRouteBetween(
   from: SkierSpot | null,
   to: Destination | null,
   conditions: Conditions,
   via?: readonly Stop[],
+): Answer | null {
+  const pkg = useResort();
+  return useMemo(() => {
+    if (!from || !to) return null;
+    const beatsClosing = to.kind === 'home';
+    const request = {...conditions, from, to, via, beatsClosing};
+    return {...planRoute(pkg, request), request};
+  }, [pkg, from, to, via, conditions]);
+}
+
+/** That route with the way back from it, which costs another search. */
+export function useTrip(
+  ...question: Parameters<typeof useRouteBetween>
 ): Trip | null {
   const pkg = useResort();
   const home = useHome();
+  const answer = useRouteBetween(...question);
+  const isHome = question[1]?.kind === 'home';
   return useMemo(() => {
-    if (!from || !to) return null;
-    const isHome = to.kind === 'home';
-    const request = {...conditions, from, to, via, beatsClosing: isHome};
-    const result = planRoute(pkg, request);
-    const way =
-      result.route && !isHome && wayHomeAfter(pkg, request, result.route, home);
-    return {
-      ...result,
-      request,
-      wayBack: way ? {...way, homeName: home?.name} : null,
-    };
-  }, [pkg, from, to, via, conditions, home]);
+    if (!answer) return null;
+    const {route, request} = answer;
+    const way = route && !isHome && wayHomeAfter(pkg, request, route, home);
+    return {...answer, wayBack: way ? {...way, homeName: home?.name} : null};
+  }, [pkg, answer, isHome, home]);
 }
 
 /** From where the skier is, with their usual choices. Memoise `to`. */

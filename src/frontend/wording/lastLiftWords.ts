@@ -66,14 +66,15 @@ function valuesOf(intl: IntlShape, leaveBy: LeaveBy, timezone: string) {
   };
 }
 
-/** "Leave by 15:20 for Plateau Rosa, closing at 16:00 (assumed)". */
+/** "Leave by 15:20 for Plateau Rosa, closing at 16:00 (assumed)". For a later plan, `now` is its departure. */
 export function leaveByNote(
   intl: IntlShape,
   leaveBy: LeaveBy,
   timezone: string,
   now: number,
+  isForLater = false,
 ): TimeNote {
-  const soonest = isMissed(leaveBy, now) ? 'now' : 'later';
+  const soonest = isMissed(leaveBy, now) && !isForLater ? 'now' : 'later';
   return {
     text: intl.formatMessage(m.leaveBy, {
       ...valuesOf(intl, leaveBy, timezone),

@@ -1,7 +1,7 @@
 import * as v from 'valibot';
 import {DIFFICULTIES} from '../../../shared/resort/vocabulary';
 import type {Conditions} from '../../../shared/routing/types';
-import {localDay} from '../../../shared/time/localTime';
+import {localDay, localMinutes} from '../../../shared/time/localTime';
 import {usualMaximum, type PreferencesState} from '../core/preferences';
 import {avoidedAt, closingsAt, type NotesState} from './wayNotes';
 
@@ -42,6 +42,16 @@ export interface Circumstances extends News {
   now: number;
 }
 
+const FIRST_LIFTS_MINUTE_OF_DAY = 8 * 60;
+
+/** From the evening until the first lifts, all may be closed, which says nothing of the day to come. */
+function isAfterNight(timezone: string, now: number, at: number): boolean {
+  return (
+    localDay(timezone, at) > localDay(timezone, now) ||
+    (at > now && localMinutes(timezone, now) < FIRST_LIFTS_MINUTE_OF_DAY)
+  );
+}
+
 export function conditionsFor(
   {preferences, notes, timezone, now, ...news}: Circumstances,
   options: RouteOptions,
@@ -61,8 +71,7 @@ export function conditionsFor(
     closingById: closingsAt(notes, now),
     departAt,
     ...news,
-    // In the evening every lift is closed, which says nothing of tomorrow.
-    ...(localDay(timezone, departAt) > localDay(timezone, now) && {
+    ...(isAfterNight(timezone, now, departAt) && {
       statusById: {},
       reportedClosedIds: [],
     }),

@@ -50,6 +50,11 @@ export function choosing(draft: Draft, options: RouteOptions): Draft {
   };
 }
 
+/** Undefined is now. Being shown a route after hours was a remedy for the old time. */
+export function leavingAt(draft: Draft, departAt: number | undefined): Draft {
+  return choosing(draft, {departAt, isPlanningOnly: undefined});
+}
+
 export function hasRoomForStop({stops}: Draft): boolean {
   return stops.length < MAX_STOPS;
 }

@@ -3,7 +3,7 @@ import {defineMessages, useIntl} from 'react-intl';
 import {DAY_MS, MINUTE_MS} from '../../../shared/time/durations';
 import {localDay, momentOnLocalDay} from '../../../shared/time/localTime';
 import {useResort} from '../../hooks/useResort';
-import {choosing} from '../../runtime/planning/draft';
+import {leavingAt} from '../../runtime/planning/draft';
 import {ChipChoice} from '../../sharedComponents/Chip';
 import {ClockStepper} from '../../sharedComponents/forms/ClockStepper';
 import {PillButton} from '../../sharedComponents/PillButton';
@@ -46,7 +46,7 @@ export function DepartureSheet({plan, onClose}: Props): ReactElement {
       : starts[isEvening ? 'tomorrow' : 'today'],
   );
   function finish(departAt: number | undefined): void {
-    plan.onChange(choosing(plan.draft, {departAt, isPlanningOnly: undefined}));
+    plan.onChange(leavingAt(plan.draft, departAt));
     onClose();
   }
 

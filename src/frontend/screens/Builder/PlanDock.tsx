@@ -4,7 +4,8 @@ import {defineMessages, useIntl} from 'react-intl';
 import {useRuntime} from '../../contexts/RuntimeContext';
 import {isPerson, type End, type RouteEnd} from '../../lib/routeEnd';
 import type {Spot} from '../../../shared/geo/types';
-import {optionsOf} from '../../runtime/planning/draft';
+import {HOUR_MS} from '../../../shared/time/durations';
+import {leavingAt, optionsOf} from '../../runtime/planning/draft';
 import {hasChoicesOf, type Plan} from '../../runtime/planning/itineraries';
 import {endWords, type Choice} from '../../sharedComponents/routes/ends';
 import {BuilderDock} from './BuilderDock';
@@ -14,7 +15,11 @@ import type {Planned} from './types';
 const m = defineMessages({
   guide: {id: 'builder.guide', defaultMessage: 'Start guidance'},
   saveForLater: {id: 'builder.saveForLater', defaultMessage: 'Save for later'},
+  leaveNow: {id: 'departure.now', defaultMessage: 'Leave now'},
 });
+
+/** Whoever opens a plan this long before its time has most likely come early. */
+const EARLY_MS = HOUR_MS;
 
 interface Props {
   plan: Planned;
@@ -68,6 +73,15 @@ export function PlanDock({
     ? undefined
     : {isSaved, onPress: () => onSave(toSave)};
 
+  if (isForLater && conditions.departAt - Date.now() <= EARLY_MS) {
+    const onPress = (): void => plan.onChange(leavingAt(draft, undefined));
+    return (
+      <BuilderDock
+        main={{label: formatMessage(m.leaveNow), onPress}}
+        save={save}
+      />
+    );
+  }
   if (isForLater || route.warnings.some(({type}) => type === 'outside_hours')) {
     return save ? (
       <BuilderDock

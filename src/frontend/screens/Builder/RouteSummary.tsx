@@ -124,7 +124,15 @@ export function RouteSummary({
         <Tappable
           onPress={() => onLift({kind: 'lift', lift: leaveBy.lift})}
           style={styles.leaveBy}>
-          <TimeRemark note={leaveByNote(intl, leaveBy, timezone, departAt)} />
+          <TimeRemark
+            note={leaveByNote(
+              intl,
+              leaveBy,
+              timezone,
+              departAt,
+              plan.isForLater,
+            )}
+          />
         </Tappable>
       )}
     </View>

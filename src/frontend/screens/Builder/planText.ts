@@ -77,7 +77,10 @@ export function planText(
     ),
     ...(plan.isForLater ? [leavingText(intl, departAt, timezone)] : []),
     ...(route.leaveBy
-      ? [leaveByNote(intl, route.leaveBy, timezone, departAt).text]
+      ? [
+          leaveByNote(intl, route.leaveBy, timezone, departAt, plan.isForLater)
+            .text,
+        ]
       : []),
     ...route.warnings.map(warning => warningText(intl, warning, timezone)),
     '',

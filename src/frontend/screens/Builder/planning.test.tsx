@@ -20,7 +20,11 @@ import {
 } from '../../../../testing/phone/planning';
 import {settle} from '../../../../testing/phone/process';
 import {recordingNotifier} from '../../../../testing/phone/recordingNotifier';
+import {shiftPhoneClock} from '../../../../testing/phone/social';
 import {LANDMARKS} from '../../../importer/practice/landmarks';
+import * as nearby from '../../../shared/nearby/listNearby';
+import * as routing from '../../../shared/routing/alternatives';
+import {HOUR_MS} from '../../../shared/time/durations';
 
 const server = serverForTests();
 const {village, hamlet, belvedere, plateau, summit, blueStart} = LANDMARKS;
@@ -99,6 +103,30 @@ describe('stops', () => {
     expect(Math.abs(minutes() - before - addedMin)).toBeLessThanOrEqual(1);
   });
 
+  test('places on the way to the skier’s own position are ranked on that way', async () => {
+    await goHomeTo(belvedere, {at: hamlet});
+    await press('Swap start and destination');
+    const listing = jest.spyOn(nearby, 'listNearby');
+    await press('Add a stop');
+    await press(/^Find a place on the way/);
+    await screen.findAllByTestId('nearby.row');
+    expect(listing.mock.lastCall[1]).toMatchObject({
+      from: {lat: belvedere.lat},
+      along: {to: {lat: hamlet.lat}},
+    });
+  });
+
+  test('a start chosen while looking for one becomes the route’s start', async () => {
+    await goHomeTo(hamlet, {at: {lat: 48.85, lng: 2.35}});
+    await press('Add a stop');
+    await press(/^Find a place on the way/);
+    await press('Choose a start');
+    await type('Search villages, places and lifts', 'top aiguille');
+    await press(/^Top of Aiguille/);
+    await press('Add Toilettes du Hameau as a stop');
+    await screen.findByRole('button', {name: 'Start: Top of Aiguille'});
+  });
+
   test('a stop that cannot be reached is named, and can be dropped', async () => {
     await goHomeTo(village, {at: belvedere});
     await press('Add a stop');
@@ -165,6 +193,16 @@ describe('a saved itinerary', () => {
     await saveAs('Morning');
     await reopen(/^Morning/);
     await see(/^Leaving .* at 09:15$/);
+
+    shiftPhoneClock(11 * HOUR_MS);
+    await reopen(/^Morning/);
+    await see('Closed now, so check before you set off: Téléski du Lac.');
+
+    await setStatus(server, 'Téléski du Lac', 'unknown');
+    shiftPhoneClock(2 * HOUR_MS);
+    await reopen(/^Morning/);
+    await press('Leave now');
+    await screen.findByRole('button', {name: 'Start guidance'});
   });
 });
 
@@ -180,6 +218,17 @@ describe('choices', () => {
     expect(planning.conditions().avoidedIds).toHaveLength(1);
     setClock('24:00');
     expect(planning.conditions().avoidedIds).toEqual([]);
+  });
+
+  test('a route that lies under guidance is not planned again', async () => {
+    const {planning, resorts} = await goHomeTo(village, {at: plateau});
+    await press('Start guidance');
+    await settle();
+    const planningAgain = jest.spyOn(routing, 'closuresInTheWay');
+    const [lift] = resorts.store.getState().pkg.lifts;
+    await act(() => planning.wayNotes.avoid(lift.id, true));
+    await settle();
+    expect(planningAgain).not.toHaveBeenCalled();
   });
 
   test('a refusal offers the one piste that blocks', async () => {
@@ -216,6 +265,25 @@ describe('the last lift home', () => {
     await fireEvent.press(screen.getAllByRole('button', {name: 'Save'}).at(-1));
     await press('Close');
     await see(/^Leave by 16:\d\d for Belvédère, closing at 16:35$/);
+  });
+
+  test('a sign can bring known hours forward, but not lengthen them', async () => {
+    await goHomeTo(LANDMARKS.timedLiftTop, {at: belvedere});
+    await press(/^Téléski du Lac/);
+    await press('Enter its closing time');
+    screen.getByRole('button', {name: '5 minutes later', disabled: true});
+    await press('5 minutes earlier');
+    await fireEvent.press(screen.getAllByRole('button', {name: 'Save'}).at(-1));
+    await see('You entered: closes at 16:10');
+  });
+
+  test('a plan for too late in the day never says to leave now', async () => {
+    setClock('15:31');
+    await goHomeTo(plateau, {at: village});
+    await press('Departure');
+    await press('Plan for then');
+    await see(/^Leaving .* at 15:45$/);
+    await see(LEAVE_BY);
   });
 
   test('a row and its route say that the skier may be stranded', async () => {

@@ -1,4 +1,5 @@
 import {useRuntime} from '../../contexts/RuntimeContext';
+import type {RouteOptions} from '../../runtime/planning/conditions';
 import type {Planned} from './types';
 
 /** Avoids a lift or piste for today, or stops, whatever this route had settled about it. */
@@ -8,14 +9,17 @@ export function useAvoiding({
 }: Planned): (id: string, isAvoided: boolean) => void {
   const {wayNotes} = useRuntime().planning;
   return (id, isAvoided) => {
-    const without = (ids?: readonly string[]) =>
-      ids?.filter(each => each !== id);
-    const {chosen, eased} = draft;
+    const without = (options: RouteOptions, key: 'avoidedIds' | 'exemptIds') =>
+      options[key]?.includes(id)
+        ? {...options, [key]: options[key].filter(each => each !== id)}
+        : options;
+    const unsettled = (options: RouteOptions): RouteOptions =>
+      without(without(options, 'avoidedIds'), 'exemptIds');
     wayNotes.avoid(id, isAvoided);
     onChange({
       ...draft,
-      chosen: {...chosen, avoidedIds: without(chosen.avoidedIds)},
-      eased: {...eased, exemptIds: without(eased.exemptIds)},
+      chosen: unsettled(draft.chosen),
+      eased: unsettled(draft.eased),
     });
   };
 }

@@ -192,6 +192,17 @@ test('a start chosen from afar gives way to the position on arrival', async () =
   await type('Search villages, places and lifts', 'top aiguille');
   await press(/^Top of Aiguille/);
   await see('From: Top of Aiguille');
+  await press(/^From:/);
+  await press('Choose on the map');
+  await waitFor(() =>
+    expect(
+      distanceM(
+        {lat: mapCamera().center.latitude, lng: mapCamera().center.longitude},
+        LANDMARKS.summit,
+      ),
+    ).toBeLessThan(50),
+  );
+  await press('Start here');
 
   moveTo({...hamlet, lat: hamlet.lat - 0.001});
   await waitFor(() => expect(names()[0]).toBe('Toilettes du Hameau'));

@@ -22,7 +22,7 @@ import {endTitle, placeTitle, poiEnd} from '../../wording/placeWords';
 import {refusalWords} from '../../wording/refusalWords';
 import {colours, space} from '../../lib/theme';
 import type {StackProps} from '../../Navigation/params';
-import {hasRoomForStop, withStop} from '../../runtime/planning/draft';
+import {hasRoomForStop, withEnds, withStop} from '../../runtime/planning/draft';
 import {EmptyState} from '../../sharedComponents/EmptyState';
 import {Page} from '../../sharedComponents/Page';
 import {PillButton} from '../../sharedComponents/PillButton';
@@ -101,12 +101,17 @@ export function NearbyScreen({
   );
   const chooseStart = (): void => setIsChoosing(true);
 
+  const start = along ? (along.from === 'here' ? null : along.from) : chosen;
+
   if (isChoosing) {
     return (
       <EndChooser
         end="start"
-        onPick={start => {
-          planning.startingPoint.choose(start);
+        present={start ?? here ?? undefined}
+        onPick={picked => {
+          if (along)
+            navigation.setParams({along: withEnds(along, picked, along.to)});
+          else planning.startingPoint.choose(picked);
           setIsChoosing(false);
         }}
         onCancel={() => setIsChoosing(false)}
@@ -115,7 +120,6 @@ export function NearbyScreen({
   }
 
   const isInside = here && bboxContains(pkg.resort.bbox, here);
-  const start = along ? (along.from === 'here' ? null : along.from) : chosen;
   const from = start ?? (isInside ? here : null);
   const drawn = listed.filter(({likely}) => !likely);
   const isEmpty = listed.length === 0;

@@ -13,7 +13,7 @@ import type {NearbyOrder, NearbyRow} from '../../../shared/nearby/types';
 import type {Poi} from '../../../shared/resort/model';
 import type {PoiCategory} from '../../../shared/resort/vocabulary';
 import type {SkierSpot} from '../../../shared/routing/types';
-import {useConditions} from '../../hooks/usePlanning';
+import {useConditions, useStartingPoint} from '../../hooks/usePlanning';
 import {useResort} from '../../hooks/useResort';
 import {useHome} from '../../hooks/useSaved';
 import {shadows, space} from '../../lib/theme';
@@ -68,7 +68,8 @@ export function PlaceList({
   const pkg = useResort();
   const usualHome = useHome();
   const conditions = useConditions(along ? optionsOf(along) : undefined);
-  const to = along?.to === 'here' ? from : along?.to;
+  const {here} = useStartingPoint();
+  const to = along?.to === 'here' ? here : along?.to;
   const via = along?.stops;
   const list = useRef<FlatList<NearbyRow>>(null);
   const {isTouched, isScrolled, touchHandlers, onScroll} = useStillness();

@@ -22,7 +22,7 @@ import {
   TripFigures,
 } from '../../sharedComponents/routes/TripFigures';
 import {useSavedDraft} from '../../hooks/useSavedDraft';
-import {useTrip} from '../../hooks/useTrip';
+import {useRouteBetween} from '../../hooks/useTrip';
 import {optionsOf} from '../../runtime/planning/draft';
 import {OnlyOnPhone} from '../../sharedComponents/saved/OnlyOnPhone';
 
@@ -121,7 +121,12 @@ function ItineraryRow({
   const savedDraft = useSavedDraft();
   const draft = useMemo(() => savedDraft(itinerary), [savedDraft, itinerary]);
   const {from, to, stops} = draft;
-  const trip = useTrip(from, to, useConditions(optionsOf(draft)), stops)!;
+  const trip = useRouteBetween(
+    from,
+    to,
+    useConditions(optionsOf(draft)),
+    stops,
+  )!;
   return (
     <Row
       title={name}

@@ -1,8 +1,9 @@
 import {useState, type ReactElement} from 'react';
 import {defineMessages, useIntl} from 'react-intl';
 import {StyleSheet, View} from 'react-native';
-import {hoursOn} from '../../../shared/resort/liftHours';
+import {clockText, hoursOn} from '../../../shared/resort/liftHours';
 import type {Lift} from '../../../shared/resort/model';
+import {DAY_MS, MINUTE_MS} from '../../../shared/time/durations';
 import {
   localClock,
   localDay,
@@ -35,7 +36,11 @@ const m = defineMessages({
   forget: {id: 'closingTime.forget', defaultMessage: 'Forget it'},
 });
 
-/** Lets the skier copy a lift's closing time from its sign, where none is known. */
+const USUAL_CLOSING = '16:30';
+const EARLIEST = '10:00';
+const LATEST_MS = DAY_MS - 5 * MINUTE_MS;
+
+/** Lets the skier copy a lift's closing time from its sign. That can bring known hours forward, but never lengthens them. */
 export function ClosingTime({lift}: {lift: Lift}): ReactElement | null {
   const {formatMessage} = useIntl();
   const {wayNotes} = useRuntime().planning;
@@ -45,8 +50,10 @@ export function ClosingTime({lift}: {lift: Lift}): ReactElement | null {
   const {departAt: now, closingById} = conditions;
   const entered = closingById[lift.id];
   const today = (clock: string) => momentOnLocalDay(timezone, now, clock);
-  if (!entered && hoursOn(lift, localDay(timezone, now), conditions))
-    return null;
+  const hours = hoursOn(lift, localDay(timezone, now), conditions);
+  if (!entered && hours?.length === 0) return null;
+  const closesMs = Math.min(hours?.at(-1)?.closesMs ?? LATEST_MS, LATEST_MS);
+  const most = today(clockText(closesMs));
 
   if (edited === null) {
     return (
@@ -55,7 +62,9 @@ export function ClosingTime({lift}: {lift: Lift}): ReactElement | null {
         variant="outlined"
         icon="clock-edit-outline"
         label={formatMessage(entered ? m.entered : m.enter, {time: entered})}
-        onPress={() => setEdited(today(entered ?? '16:30'))}
+        onPress={() =>
+          setEdited(Math.min(most, today(entered ?? USUAL_CLOSING)))
+        }
       />
     );
   }
@@ -70,8 +79,8 @@ export function ClosingTime({lift}: {lift: Lift}): ReactElement | null {
       </Txt>
       <ClockStepper
         value={edited}
-        least={today('10:00')}
-        most={today('23:55')}
+        least={Math.min(most, today(EARLIEST))}
+        most={most}
         stepMin={5}
         timezone={timezone}
         onChange={setEdited}

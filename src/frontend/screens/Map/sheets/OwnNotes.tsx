@@ -6,7 +6,7 @@ import {useGuidedDraft} from '../../../hooks/useGuidedDraft';
 import {useConditions, useStartingPoint} from '../../../hooks/usePlanning';
 import {useResort} from '../../../hooks/useResort';
 import {useHome} from '../../../hooks/useSaved';
-import {useTrip} from '../../../hooks/useTrip';
+import {useRouteBetween} from '../../../hooks/useTrip';
 import {AvoidToggle} from '../../../sharedComponents/routes/AvoidToggle';
 import {ClosingTime} from '../../../sharedComponents/routes/ClosingTime';
 import {endTitle} from '../../../wording/placeWords';
@@ -21,7 +21,7 @@ export function OwnNotes({way}: {way: SlopeOrLift}): ReactElement | null {
   const home = useHome();
   const to = guided?.to ?? home;
   const conditions = useConditions(guided?.chosen);
-  const trip = useTrip(chosen ?? here, to, conditions, guided?.stops);
+  const trip = useRouteBetween(chosen ?? here, to, conditions, guided?.stops);
   const {avoidedIds} = useConditions();
   if (way.kind === 'slope' && way.slope.kind === 'off_piste') return null;
   return (
