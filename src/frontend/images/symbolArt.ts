@@ -128,7 +128,11 @@ export function signArt(ink: Difficulty | 'closed', characters: number): Art {
     ink === 'closed'
       ? [mapColours.stale, traced('M3 3l18 18m0-18L3 21', WHITE, 5)]
       : [inks[ink], filled(GRADE_PATHS[ink], WHITE)];
-  return art(width + 6, 22, rimmed(box(3, 3, width, 16, 6), fill, 2.4) + placed(shape, 10.5, 11, 8));
+  return art(
+    width + 6,
+    22,
+    rimmed(box(3, 3, width, 16, 6), fill, 2.4) + placed(shape, 10.5, 11, 8),
+  );
 }
 
 function arrowArt(fill: string, rim: string): Art {
@@ -163,7 +167,12 @@ const COUNTS: Record<GroupCount, string> = {
 
 /** Several people as one pin. */
 function groupArt(fill: string, count: GroupCount): Art {
-  return art(38, 46, rimmed(DROP, fill, 4) + placed(traced(COUNTS[count], WHITE, 3.2), 19, 18, 18));
+  return art(
+    38,
+    46,
+    rimmed(DROP, fill, 4) +
+      placed(traced(COUNTS[count], WHITE, 3.2), 19, 18, 18),
+  );
 }
 
 function reportArt(condition: Condition): Art {
@@ -222,9 +231,24 @@ export const SYMBOL_ART = Object.fromEntries([
     [`pin_friends_stale_${count}`, groupArt(mapColours.stale, count)],
   ]),
   ...Object.entries({
-    peak: art(16, 14, traced('M8 2.5 14 12H2Z', WHITE, 3) + filled('M8 2.5 14 12H2Z', mapColours.landmark) + filled('M8 4.8 9.9 7.8 8.8 7.3 8 8.3 7.2 7.3 6.1 7.8Z', WHITE)),
-    pass: art(16, 14, traced(SADDLE, WHITE, 4.6) + traced(SADDLE, mapColours.landmark, 1.8)),
-    route_start: art(28, 28, rimmed(disc(14, 14, 11), mapColours.route) + filled('M11 8.5 19.5 14 11 19.5Z', WHITE)),
+    peak: art(
+      16,
+      14,
+      traced('M8 2.5 14 12H2Z', WHITE, 3) +
+        filled('M8 2.5 14 12H2Z', mapColours.landmark) +
+        filled('M8 4.8 9.9 7.8 8.8 7.3 8 8.3 7.2 7.3 6.1 7.8Z', WHITE),
+    ),
+    pass: art(
+      16,
+      14,
+      traced(SADDLE, WHITE, 4.6) + traced(SADDLE, mapColours.landmark, 1.8),
+    ),
+    route_start: art(
+      28,
+      28,
+      rimmed(disc(14, 14, 11), mapColours.route) +
+        filled('M11 8.5 19.5 14 11 19.5Z', WHITE),
+    ),
     arrow_route: arrowArt(WHITE, mapColours.route),
     station: art(
       12,

@@ -59,10 +59,18 @@ export function buildScene(pkg: ResortPackage, choices: SceneChoices): Scene {
     );
 
   const sideOf = inwardSide(pkg);
-  const landmarks = landmarkMarks(pkg, choices.formatHeight).map(mark => ({...mark, captionSide: sideOf(mark)}));
+  const landmarks = landmarkMarks(pkg, choices.formatHeight).map(mark => ({
+    ...mark,
+    captionSide: sideOf(mark),
+  }));
 
   const tiers: Mark[][] = [];
-  for (const mark of [...places, ...landmarks, ...lifts.marks, ...slopes.marks]) {
+  for (const mark of [
+    ...places,
+    ...landmarks,
+    ...lifts.marks,
+    ...slopes.marks,
+  ]) {
     const {kind, feature} = mark;
     const precedence =
       feature?.kind === 'poi' && !onlyCategory

@@ -1,11 +1,15 @@
 import fc from 'fast-check';
+import {hasRealData} from '../../../testing/realData';
+import {realPackage} from '../../../testing/realPackages';
 import {PHONE} from '../../../testing/scenes';
 import {sketchResort, spotAt} from '../../../testing/sketchResort';
 import {distanceM} from '../geo/measure';
 import {terrainHeightAt} from '../package/terrain';
-import {frameCamera, projectionOf} from './camera';
-import {facingDeg, outlookDeg} from './outlook';
+import {extentOf, frameCamera, projectionOf} from './camera';
+import {facingDeg, outlineOf, outlookDeg} from './outlook';
+import {overviewCamera} from './overview';
 import {plainHeightM, reliefTile} from './relief';
+import {shadeDepths} from './shadows';
 
 const angles = fc.record({bearingDeg: fc.nat(359), pitchDeg: fc.nat(50)});
 const metres = fc.integer({min: -4000, max: 4000});
@@ -118,4 +122,55 @@ describe('relief', () => {
       new Set(reliefTile(terrain, plainM, {...address, x: 540}, 8)),
     ).toEqual(new Set([plainM]));
   });
+});
+
+describe.skipIf(!hasRealData)('the overview', () => {
+  test.each([
+    'les-3-vallees',
+    'zermatt-cervinia',
+    'ski-arlberg',
+    'sella-ronda',
+  ])('of %s fills the screen, and cuts nothing off', id => {
+    const pkg = realPackage(id);
+    const margin = {x: 10, y: 100, lift: 40};
+    const framing = {
+      viewport: PHONE,
+      margin,
+      maxZoom: 15,
+      bearingDeg: outlookDeg(pkg),
+      pitchDeg: 40,
+    };
+    const {toScreen} = projectionOf(
+      overviewCamera(pkg, framing, () => false),
+      PHONE,
+    );
+    const [left, top, right, bottom] = extentOf(
+      outlineOf(pkg).map(place => toScreen(place)),
+    );
+    expect(
+      Math.min(
+        left,
+        top - PHONE.top,
+        PHONE.width - right,
+        PHONE.height - bottom,
+      ),
+    ).toBeGreaterThan(0);
+    expect(right - left).toBeGreaterThan(0.8 * PHONE.width);
+    expect(bottom - top).toBeGreaterThan(0.5 * PHONE.height);
+  });
+});
+
+test('a ridge casts its shadow away from the sun', () => {
+  const {terrain} = sketchResort({
+    points: {},
+    ground: east => 1000 + Math.max(0, 600 - Math.abs(east)),
+  });
+  const shade = shadeDepths(terrain, 90);
+  const isShaded = east => terrainHeightAt(shade, spotAt(east, 0)) > 0;
+  expect([-3000, -800, 300, 800].map(isShaded)).toEqual([
+    false,
+    true,
+    false,
+    false,
+  ]);
 });

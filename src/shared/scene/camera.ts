@@ -89,7 +89,7 @@ export interface Margin extends Point {
   lift?: number;
 }
 
-interface Framing extends Pick<Camera, 'bearingDeg' | 'pitchDeg'> {
+export interface Framing extends Pick<Camera, 'bearingDeg' | 'pitchDeg'> {
   viewport: Viewport;
   margin: Margin;
   maxZoom: number;
@@ -149,35 +149,7 @@ export function frameCamera(
   return camera;
 }
 
-/** The overview gives up this much tilt at a time, for a picture that is this much larger. */
-const LEANING = {stepDeg: 12, leastDeg: 20, gain: 1.16};
-
-/** As `frameCamera`, but more upright where tilt would squash a wide area into a strip. */
-export function fillingCamera(
-  places: readonly LatLng[],
-  framing: Framing,
-): Camera {
-  const areaOf = (camera: Camera): number => {
-    const {toScreen} = projectionOf(camera, framing.viewport);
-    const [left, upper, right, lower] = extentOf(
-      outermost(places).map(place => toScreen(place)),
-    );
-    return (right - left) * (lower - upper);
-  };
-  let best = frameCamera(places, framing);
-  for (
-    let pitchDeg = best.pitchDeg - LEANING.stepDeg;
-    pitchDeg >= LEANING.leastDeg;
-    pitchDeg -= LEANING.stepDeg
-  ) {
-    const upright = frameCamera(places, {...framing, pitchDeg});
-    if (areaOf(upright) < areaOf(best) * LEANING.gain) break;
-    best = upright;
-  }
-  return best;
-}
-
-function extentOf(points: Point[]): Bbox {
+export function extentOf(points: Point[]): Bbox {
   const xs = points.map(({x}) => x);
   const ys = points.map(({y}) => y);
   return [Math.min(...xs), Math.min(...ys), Math.max(...xs), Math.max(...ys)];

@@ -84,7 +84,11 @@ export function liftScene(
 
   const measured = lifts
     .map(lift => ({lift, lengthM: lineLengthM(scale, lift.geometry)}))
-    .sort((a, b) => Number(trunks.has(b.lift.id)) - Number(trunks.has(a.lift.id)) || b.lengthM - a.lengthM);
+    .sort(
+      (a, b) =>
+        Number(trunks.has(b.lift.id)) - Number(trunks.has(a.lift.id)) ||
+        b.lengthM - a.lengthM,
+    );
   for (const {lift, lengthM} of measured) {
     const {id: key, geometry: line, name, ref} = lift;
     const status = statusOf(lift, statusById);
@@ -93,7 +97,9 @@ export function liftScene(
     const zoomFor = (points: number, least: number): number =>
       Math.min(ZOOM.piste, Math.max(least, zoomToSpan(lengthM, points, lat)));
     const isTrunk = trunks.has(key);
-    const minZoom = isTrunk ? 0 : Math.min(ZOOM.hillside, zoomFor(LEAST_SPAN, 0));
+    const minZoom = isTrunk
+      ? 0
+      : Math.min(ZOOM.hillside, zoomFor(LEAST_SPAN, 0));
     scene.strokes.push({
       key,
       pen: isTrunk ? 'trunk' : 'cable',

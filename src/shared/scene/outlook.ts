@@ -25,7 +25,9 @@ export function outlineOf(pkg: ResortPackage): LatLng[] {
       .slice(0, 25)
       .map(({line}) => line),
   ];
-  const ends = lines.flatMap(line => [line[0]!, line.at(-1)!]).map(vertexSpot);
+  const ends = lines
+    .flatMap(line => [line[0]!, line[line.length >> 1]!, line.at(-1)!])
+    .map(vertexSpot);
   const villages = mainVillagesOf(pkg);
   return ends.length > 0 ? [...ends, ...villages] : [pkg.resort.centre];
 }

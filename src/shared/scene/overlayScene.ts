@@ -45,7 +45,8 @@ export function overlayScene(
   {legs, legsDone, selection}: Overlay,
 ): Scene {
   const scene: Scene = {strokes: [], marks: [], trails: []};
-  if (selection?.kind === 'poi') scene.marks.push({...poiMark(selection.poi, 0), isUrgent: true});
+  if (selection?.kind === 'poi')
+    scene.marks.push({...poiMark(selection.poi, 0), isUrgent: true});
   else if (selection) {
     linesOf(pkg, selection).forEach((line, i) =>
       scene.strokes.push(stroke(`selection:${i}`, 'halo', 'selection', line)),
@@ -56,10 +57,17 @@ export function overlayScene(
   return scene;
 }
 
-const LEG_PENS: Record<Leg['kind'], Pen> = {slope: 'route', lift: 'ride', walk: 'walk'};
+const LEG_PENS: Record<Leg['kind'], Pen> = {
+  slope: 'route',
+  lift: 'ride',
+  walk: 'walk',
+};
 
 /** Legs that follow one another and have the same look, as one line each. */
-function joined<Look>(legs: readonly Leg[], lookOf: (leg: Leg) => Look): {look: Look; line: Line; lengthM: number}[] {
+function joined<Look>(
+  legs: readonly Leg[],
+  lookOf: (leg: Leg) => Look,
+): {look: Look; line: Line; lengthM: number}[] {
   const parts: {look: Look; legs: Leg[]}[] = [];
   for (const leg of legs) {
     const [look, last] = [lookOf(leg), parts.at(-1)];
@@ -84,14 +92,33 @@ function addRoute(scene: Scene, legs: readonly Leg[], legsDone: number): void {
     const drawn = stroke(`route:${i}:${look}`, look, 'route', line);
     scene.strokes.push(drawn);
     if (look === 'walk') return;
-    scene.trails.push({...drawn, lengthM, isLift: false, name: '', nameZoom: 0, arrow: 'arrow_route', arrowZoom: 0});
+    scene.trails.push({
+      ...drawn,
+      lengthM,
+      isLift: false,
+      name: '',
+      nameZoom: 0,
+      arrow: 'arrow_route',
+      arrowZoom: 0,
+    });
   });
-  joined(ahead, leg => leg.kind === 'slope' && leg.slope.difficulty).forEach(({look, line}, i) => {
-    if (look) scene.strokes.push(stroke(`colour:${i}`, 'route_piste', look, line));
-  });
+  joined(ahead, leg => leg.kind === 'slope' && leg.slope.difficulty).forEach(
+    ({look, line}, i) => {
+      if (look)
+        scene.strokes.push(stroke(`colour:${i}`, 'route_piste', look, line));
+    },
+  );
 
   const start = legs[0]?.geometry[0];
   if (start) {
-    scene.marks.push({...latLngOf(start), key: 'start', kind: 'start', symbol: 'route_start', ink: 'route', minZoom: 0, isUrgent: true});
+    scene.marks.push({
+      ...latLngOf(start),
+      key: 'start',
+      kind: 'start',
+      symbol: 'route_start',
+      ink: 'route',
+      minZoom: 0,
+      isUrgent: true,
+    });
   }
 }

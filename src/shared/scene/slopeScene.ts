@@ -5,7 +5,7 @@ import type {Difficulty} from '../resort/vocabulary';
 import {statusOf} from '../resort/status';
 import {isSignNumber} from '../resort/titles';
 import {runAlong, runsOf, type Run} from './runs';
-import type {Ink, Pen, Scene} from './types';
+import type {Ink, Mark, Pen, Scene} from './types';
 import {LEAST_SPAN, ZOOM, zoomToSpan} from './zooms';
 
 export interface SlopeChoices {
@@ -84,7 +84,12 @@ export function slopeScene(
     // All of a piste appears at once, however its strokes are cut.
     const wholeZoom = zoomToSpan(drawnM.get(slope.pisteId)!, LEAST_SPAN, lat);
     const minZoom =
-      pen === 'area' ? ZOOM.hillside : Math.min(ZOOM.hillside, Math.max(wholeZoom, pen === 'dashed' ? ZOOM.valley : 0));
+      pen === 'area'
+        ? ZOOM.hillside
+        : Math.min(
+            ZOOM.hillside,
+            Math.max(wholeZoom, pen === 'dashed' ? ZOOM.valley : 0),
+          );
     const features = slopes.map(slope => ({kind: 'slope' as const, slope}));
     scene.strokes.push({key, pen, ink, line, bbox, minZoom, features});
     if (pen === 'area') return;
@@ -92,39 +97,44 @@ export function slopeScene(
     const feature = {kind: 'slope', slope} as const;
     const spaced = (everyM: number) =>
       anchorsAlong(scale, line, lengthM, Math.ceil(lengthM / everyM));
-    const betweenCrosses = () =>
-      anchorsAlong(scale, line, lengthM, 3 * Math.ceil(lengthM / CROSS_EVERY_M))
-        .filter((_, i) => i % (3 * CROSSES_PER_SIGN) === 2);
     const number = numberOf(slope);
     if (ink === 'closed') {
-      scene.marks.push(
-        ...spaced(CROSS_EVERY_M).map(({lat, lng}, i, {length}) => ({
+      spaced(CROSS_EVERY_M).forEach(({lat, lng}, i, {length}) => {
+        const fromMiddle = i - (length >> 1);
+        const cross: Mark = {
           key: `cross:${key}:${i}`,
-          kind: 'cross' as const,
-          symbol: 'cross' as const,
+          kind: 'cross',
+          symbol: 'cross',
           minZoom: Math.max(
             minZoom,
-            i === length >> 1 ? zoomFor(20, 0) : ZOOM.sector - 1,
+            fromMiddle === 0 ? zoomFor(20, 0) : ZOOM.sector - 1,
           ),
           lat,
           lng,
           ink,
           feature,
-        })),
-      );
-    }
-    // A closed piste keeps its number, between its crosses, and a faded one its grade too.
-    if (ink === 'closed' ? number : kind !== 'off_piste') {
-      const places = ink === 'closed' ? betweenCrosses() : spaced(GRADE_EVERY_M);
+        };
+        // Close up, some crosses give way to the piste's number on a crossed sign.
+        if (number && fromMiddle % CROSSES_PER_SIGN === 0) {
+          scene.marks.push({
+            ...cross,
+            key: `sign:${key}:${i}`,
+            number,
+            minZoom: Math.max(cross.minZoom, ZOOM.hillside),
+          });
+        }
+        scene.marks.push(cross);
+      });
+    } else if (ink === difficulty) {
       scene.marks.push(
-        ...places.map(({lat, lng}, i, {length}) => ({
+        ...spaced(GRADE_EVERY_M).map(({lat, lng}, i, {length}) => ({
           key: `grade:${key}:${i}`,
           kind: 'grade' as const,
-          symbol: ink === 'closed' ? ('cross' as const) : (`grade_${difficulty}` as const),
-          minZoom: zoomFor(70, i === length >> 1 && pen !== 'faint' ? ZOOM.hillside : ZOOM.sector),
+          symbol: `grade_${difficulty}` as const,
+          minZoom: zoomFor(70, i === length >> 1 ? ZOOM.hillside : ZOOM.sector),
           lat,
           lng,
-          ink: ink === 'closed' ? ink : difficulty,
+          ink,
           number,
           feature,
         })),

@@ -14,7 +14,16 @@ export interface StrokeInView {
 }
 
 /** The pens that take two lines: a casing or ticks, and the line itself. */
-const TRIMMED_PENS: ReadonlySet<Pen> = new Set(['barred', 'piste', 'cable', 'trunk', 'walk', 'ride', 'route', 'route_piste']);
+const TRIMMED_PENS: ReadonlySet<Pen> = new Set([
+  'barred',
+  'piste',
+  'cable',
+  'trunk',
+  'walk',
+  'ride',
+  'route',
+  'route_piste',
+]);
 
 /** Lines this far off the screen are there before a drag reveals them, if there is room. */
 const OVERSCAN = 140;

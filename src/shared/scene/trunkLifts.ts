@@ -28,23 +28,35 @@ function findTrunkLifts(pkg: ResortPackage): Set<string> {
   });
   const feet = rides
     .filter(ride => edges[ride]!.dropM < 0)
-    .map(ride => ({node: tail[ride]!, ...vertexSpot(edges[ride]!.geometry[0]!)}));
+    .map(ride => ({
+      node: tail[ride]!,
+      ...vertexSpot(edges[ride]!.geometry[0]!),
+    }));
   const bases = basesOf(pkg, feet);
 
   // What is closed today changes nothing about how the area is laid out.
-  const rules = {...rulesFor(network, {level: 'expert', departAt: 0}), barred: 0};
+  const rules = {
+    ...rulesFor(network, {level: 'expert', departAt: 0}),
+    barred: 0,
+  };
   const ridden = new Set<number>();
   for (const from of bases) {
     const {via} = search(rules, [{node: from.node, ms: 0}]);
     for (const to of bases) {
-      for (let edge = via[to.node]!; edge >= 0; edge = via[tail[edge]!]!) ridden.add(edge);
+      for (let edge = via[to.node]!; edge >= 0; edge = via[tail[edge]!]!)
+        ridden.add(edge);
     }
   }
-  return new Set(rides.filter(ride => ridden.has(ride)).map(ride => edges[ride]!.refId));
+  return new Set(
+    rides.filter(ride => ridden.has(ride)).map(ride => edges[ride]!.refId),
+  );
 }
 
 /** The lift foot of each main village. An area with few villages is made up with its lowest feet. */
-function basesOf<Foot extends LatLng & {altitudeM: number}>({landmarks}: ResortPackage, feet: Foot[]): Foot[] {
+function basesOf<Foot extends LatLng & {altitudeM: number}>(
+  {landmarks}: ResortPackage,
+  feet: Foot[],
+): Foot[] {
   const inVillages = landmarks
     .filter(({kind}) => kind === 'village')
     .slice(0, 2 * MOST_BASES)
@@ -59,11 +71,16 @@ function basesOf<Foot extends LatLng & {altitudeM: number}>({landmarks}: ResortP
   const bases: Foot[] = [];
   const take = (candidates: Foot[], upTo: number): void => {
     for (const foot of candidates) {
-      const isApart = bases.every(base => distanceM(base, foot) > BASES_APART_M);
+      const isApart = bases.every(
+        base => distanceM(base, foot) > BASES_APART_M,
+      );
       if (bases.length < upTo && isApart) bases.push(foot);
     }
   };
   take(inVillages, MOST_BASES);
-  take([...feet].sort((a, b) => a.altitudeM - b.altitudeM), MOST_BASES / 2);
+  take(
+    [...feet].sort((a, b) => a.altitudeM - b.altitudeM),
+    MOST_BASES / 2,
+  );
   return bases;
 }

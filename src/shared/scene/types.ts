@@ -61,7 +61,16 @@ export type SceneSymbol =
 /** Something drawn at one point. */
 export interface Mark extends LatLng {
   key: string;
-  kind: 'poi' | 'lift' | 'cross' | 'summit' | 'station' | 'grade' | 'main_village' | 'village' | 'start';
+  kind:
+    | 'poi'
+    | 'lift'
+    | 'cross'
+    | 'summit'
+    | 'station'
+    | 'grade'
+    | 'main_village'
+    | 'village'
+    | 'start';
   /** A village has only its name. */
   symbol?: SceneSymbol;
   /** First aid, toilets and the one category shown alone: no name may hide them. */

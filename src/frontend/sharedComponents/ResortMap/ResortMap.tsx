@@ -174,8 +174,11 @@ export function SteeredMap({
         })}
         onTap={useStableCallback((at, feature) => {
           // A tap on a mark comes at the mark's very place.
-          const landmark = pkg.landmarks.find(({lat, lng}) => lat === at.lat && lng === at.lng);
-          if (landmark && handlers.onLandmarkPress) handlers.onLandmarkPress(landmark);
+          const landmark = pkg.landmarks.find(
+            ({lat, lng}) => lat === at.lat && lng === at.lng,
+          );
+          if (landmark && handlers.onLandmarkPress)
+            handlers.onLandmarkPress(landmark);
           else handlers.onTap?.(spotAt(at), feature);
         })}
         onLongPress={useStableCallback(at =>

@@ -4,13 +4,15 @@ import type {LatLng} from '../../../shared/geo/types';
 import {terrainHeightAt} from '../../../shared/package/terrain';
 import type {ResortPackage} from '../../../shared/resort/model';
 import {
-  fillingCamera,
   frameCamera,
   type Camera,
+  type Framing,
   type Margin,
+  type Point,
   type Viewport,
 } from '../../../shared/scene/camera';
-import {facingDeg, outlineOf, outlookDeg} from '../../../shared/scene/outlook';
+import {facingDeg, outlookDeg} from '../../../shared/scene/outlook';
+import {overviewCamera} from '../../../shared/scene/overview';
 import {ZOOM} from '../../../shared/scene/zooms';
 import type {SurfaceHandle, SurfaceTraits} from './types';
 
@@ -20,6 +22,8 @@ const MARGIN: Margin = {x: 36, y: 44};
 const AREA_MARGIN = {x: 10, y: 100, lift: 40, shareOfHeight: 0.15};
 /** Clears that tab's pill, filter chip, tools and buttons. */
 const CONTROLS_MARGIN = {x: 80, y: 136, lift: 0, shareOfHeight: 0.27};
+/** What its tools and buttons cover down the right side, with room for half a name. */
+const CONTROLS = {width: 90, toolsHeight: 168, buttonsHeight: 172};
 export const OVERVIEW_BELOW_ZOOM = ZOOM.valley + 1;
 const CLOSEST_FRAME = ZOOM.piste + 0.7;
 
@@ -85,19 +89,28 @@ export function createCameraRig({
     else store.setState(goal);
   }
 
+  const framingOf = (
+    {bearingDeg, pitchDeg}: Camera,
+    margin: Margin,
+  ): Framing => ({
+    bearingDeg,
+    pitchDeg,
+    viewport,
+    margin,
+    maxZoom: CLOSEST_FRAME,
+    heightAt: hasRelief
+      ? place => terrainHeightAt(pkg.terrain, place)
+      : undefined,
+  });
   const framing =
-    (places: readonly LatLng[], margin = MARGIN, fit = frameCamera): Aim =>
+    (places: readonly LatLng[], margin = MARGIN): Aim =>
     from =>
-      fit(places, {
-        bearingDeg: from.bearingDeg,
-        pitchDeg: from.pitchDeg,
-        viewport,
-        margin,
-        maxZoom: CLOSEST_FRAME,
-        heightAt: hasRelief
-          ? place => terrainHeightAt(pkg.terrain, place)
-          : undefined,
-      });
+      frameCamera(places, framingOf(from, margin));
+
+  const isUnderControls = ({x, y}: Point): boolean =>
+    x > viewport.width - CONTROLS.width &&
+    (y < viewport.top + CONTROLS.toolsHeight ||
+      y > viewport.height - viewport.bottom - CONTROLS.buttonsHeight);
 
   /** A low map keeps most of its height for what is shown. */
   function fitted({x, y, lift, shareOfHeight}: typeof AREA_MARGIN): Margin {
@@ -129,17 +142,13 @@ export function createCameraRig({
       steer(from => framing(places, fitted(CONTROLS_MARGIN))(from)),
     frameArea: () =>
       steer(from => {
-        const fill = framing(
-          outlineOf(pkg),
-          fitted(AREA_MARGIN),
-          fillingCamera,
+        const pitchDeg = from.pitchDeg > 0 ? tiltDeg : 0;
+        const camera = overviewCamera(
+          pkg,
+          framingOf({...from, bearingDeg, pitchDeg}, fitted(AREA_MARGIN)),
+          isUnderControls,
         );
-        const camera = fill({
-          ...from,
-          bearingDeg,
-          pitchDeg: from.pitchDeg > 0 ? tiltDeg : 0,
-        });
-        overviewPitchDeg = camera.pitchDeg ?? NaN;
+        overviewPitchDeg = camera.pitchDeg;
         return camera;
       }),
     tilt: isTilted => steer(() => ({pitchDeg: isTilted ? tiltDeg : 0})),

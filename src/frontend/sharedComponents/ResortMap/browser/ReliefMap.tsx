@@ -194,7 +194,9 @@ export function ReliefMap({
   // The pistes come first: a large area's cover takes a while to decode and cut into tiles.
   useEffect(() => {
     if (!isDrawn || pkg.cover.shapes.length === 0) return;
-    void map?.getSource<GeoJSONSource>('cover')?.setData(coverGeoJson(pkg.cover));
+    void map
+      ?.getSource<GeoJSONSource>('cover')
+      ?.setData(coverGeoJson(pkg.cover));
   }, [map, isDrawn, pkg]);
 
   return (

@@ -46,7 +46,7 @@ export function toGeoJson({strokes, marks, trails}: Scene): FeatureCollection {
           feature(
             {type: 'Point', coordinates: [lng, lat]},
             {
-              part: number ? 'sign' : kind,
+              part: number ? `${kind}_sign` : kind,
               isUrgent: isUrgent ?? false,
               key,
               symbol: number ? `sign_${ink}_${number.length}` : (symbol ?? ''),

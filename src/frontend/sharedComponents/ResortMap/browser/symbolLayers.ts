@@ -118,9 +118,9 @@ const villages = (
       'text-padding': part === 'village' ? 5 : 1,
       // prettier-ignore
       'text-variable-anchor-offset': anchors(
-        ['right', [0.6, 0], 'top-right', [0.6, 0.5], 'bottom-right', [0.6, -0.5]],
-        ['left', [-0.6, 0], 'top-left', [-0.6, 0.5], 'bottom-left', [-0.6, -0.5]],
-        ['center', [0, 0], 'top', [0, 0.5], 'bottom', [0, -0.5], 'left', [1, 0], 'right', [-1, 0], 'top', [0, 1.4]],
+        ['right', [0.6, 0], 'top-right', [0.6, 1.1], 'bottom-right', [0.6, -1.1], 'top', [-2, 2]],
+        ['left', [-0.6, 0], 'top-left', [-0.6, 1.1], 'bottom-left', [-0.6, -1.1], 'top', [2, 2]],
+        ['center', [0, 0], 'top', [0, 0.5], 'bottom', [0, -0.5], 'left', [1, 0], 'right', [-1, 0], 'top-left', [0, 1.4], 'top-right', [0, 1.4]],
       ),
     },
     {
@@ -176,6 +176,21 @@ const icons = (
     'text-optional': true,
   });
 
+const signs = (kind: 'grade' | 'cross'): LayerSpecification =>
+  symbols(
+    'scene',
+    `${kind}-signs`,
+    parts(`${kind}_sign`),
+    {
+      ...ICON,
+      'text-field': ['get', 'text'],
+      'text-size': 11.5,
+      'text-offset': [0.42, 0.04],
+      'icon-padding': 4,
+    },
+    {'text-color': colours.onFill, 'text-halo-width': 0},
+  );
+
 const IS_URGENT: ExpressionSpecification = ['==', ['get', 'isUrgent'], true];
 const FROM_AFAR: ExpressionSpecification = [
   '<',
@@ -215,24 +230,13 @@ export const SYMBOL_LAYERS: LayerSpecification[] = [
     symbols('scene', 'grades', parts('grade'), {...ICON, 'icon-padding': 6}),
     names('slope', byZoom(ZOOM.sector, 12.5, 16, 15.5)),
     names('lift', byZoom(ZOOM.sector, 10.5, 16, 13)),
-    symbols(
-      'scene',
-      'signs',
-      parts('sign'),
-      {
-        ...ICON,
-        'text-field': ['get', 'text'],
-        'text-size': 11.5,
-        'text-offset': [0.42, 0.04],
-        'icon-padding': 4,
-      },
-      {'text-color': colours.onFill, 'text-halo-width': 0},
-    ),
+    signs('grade'),
   ].map(fromValley),
   arrows('overlay', byZoom(10, 0.6, 16, 1)),
   fromValley(
     icons('icons', ['all', parts('poi', 'lift', 'cross'), ['!', IS_URGENT]]),
   ),
+  fromValley(signs('cross')),
   ...landmarks('near', true).map(fromValley),
   ...landmarks('far', FROM_AFAR).map(afar),
   villages('main_village', 'all', true, byZoom(10, 15.5, ZOOM.sector, 19)),
