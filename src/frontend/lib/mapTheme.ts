@@ -88,7 +88,7 @@ export const PENS: Record<LinePen, {trim?: Pass; body: Pass}> = {
   faint: {body: {widths: [0.4, 1.2, 2.2]}},
   barred: {
     trim: {widths: [1.6, 5.4, 9], colour: mapColours.casing},
-    body: {widths: [1, 3, 5.5], dash: [1.2, 0.9]},
+    body: {widths: [1, 3, 5.5], dash: [2.4, 0.8]},
   },
   piste: {
     trim: {widths: [1.1, 5.2, 9], colour: mapColours.casing},
