@@ -16,7 +16,7 @@ const ROCK = rgb(mapColours.rock);
 const ROCK_SHADE = rgb(mapColours.rockShade);
 
 /** Over this height the valleys' haze gives way to snow. */
-const HAZE_M = 900;
+const HAZE_M = 750;
 /** Deeper shadows would swallow the blue pistes. */
 const DEEPEST_SHADE = 0.64;
 const CAST_SHADE = 0.17;
@@ -86,7 +86,8 @@ export function paintSnow(
       const light = turn > 0 ? 0 : Math.min(1, strength * 1.5) * (1 - cast);
       const shade = Math.min(
         DEEPEST_SHADE,
-        (turn > 0 ? strength * 0.58 : 0) + cast * CAST_SHADE,
+        (turn > 0 ? strength * (0.28 + 0.34 * strength) : 0) +
+          cast * CAST_SHADE,
       );
       // The grain leaves snow on ledges and in gullies.
       const rough = slope + 1.5 * (slope - steepness);
