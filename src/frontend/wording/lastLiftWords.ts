@@ -66,6 +66,15 @@ function valuesOf(intl: IntlShape, leaveBy: LeaveBy, timezone: string) {
   };
 }
 
+/** `now` once the margin is being spent, and `over` once even the estimate misses the lift. */
+export function urgencyOf(
+  leaveBy: LeaveBy,
+  now: number,
+): 'later' | 'now' | 'over' {
+  if (now > leaveBy.lastChanceAt) return 'over';
+  return isMissed(leaveBy, now) ? 'now' : 'later';
+}
+
 /** "Leave by 15:20 for Plateau Rosa, closing at 16:00 (assumed)". For a later plan, `now` is its departure. */
 export function leaveByNote(
   intl: IntlShape,
@@ -74,11 +83,11 @@ export function leaveByNote(
   now: number,
   isForLater = false,
 ): TimeNote {
-  const soonest = isMissed(leaveBy, now) && !isForLater ? 'now' : 'later';
+  const when = urgencyOf(leaveBy, now);
   return {
     text: intl.formatMessage(m.leaveBy, {
       ...valuesOf(intl, leaveBy, timezone),
-      when: now >= leaveBy.closesAt ? 'over' : soonest,
+      when: when === 'now' && isForLater ? 'later' : when,
     }),
     isWarning: leaveBy.at - now <= SOON_MS,
   };

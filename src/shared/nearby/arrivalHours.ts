@@ -18,6 +18,11 @@ export function openOnArrival(
   return {...then, closesOnTheWay};
 }
 
+/** As a stop, a place is reached after the stops before it. */
+export function arrivalOf(trip: NearbyRow['trip']): number | null {
+  return trip && (trip.detour ?? trip).arriveAt;
+}
+
 /** The first departure after `departAt` at which some row would read differently, or null. */
 export function staleAt(
   readHours: ReadOpenState,
@@ -30,10 +35,13 @@ export function staleAt(
     if (at > departAt && at < first) first = at;
   };
   for (const {poi, trip} of rows) {
-    const arriveAt = trip?.arriveAt ?? departAt;
+    const arriveAt = arrivalOf(trip) ?? departAt;
     const tripMs = arriveAt - departAt;
     consider((readHours(poi, resort, arriveAt)?.changesAt ?? 0) - tripMs);
-    if (trip?.leaveBy) consider(trip.leaveBy.at + MINUTE_MS);
+    if (trip?.leaveBy) {
+      consider(trip.leaveBy.at + MINUTE_MS);
+      consider(trip.leaveBy.lastChanceAt + 1);
+    }
     const homeBy = trip?.wayHome?.state === 'open' && trip.wayHome.leaveBy;
     if (homeBy) consider(homeBy.at + MINUTE_MS - tripMs);
   }

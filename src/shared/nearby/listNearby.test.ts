@@ -251,6 +251,11 @@ test('hours count on arrival, and the list knows when it goes stale', () => {
   expect(staleAt(readHours, pkg, [above, below], now)).toBe(
     closesAt - below.trip.seconds * 1000,
   );
+  const detour = {arriveAt: below.trip.arriveAt + 1000};
+  const asStop = {...below, trip: {...below.trip, detour}};
+  expect(staleAt(readHours, pkg, [asStop], now)).toBe(
+    closesAt - below.trip.seconds * 1000 - 1000,
+  );
   expect(staleAt(() => null, pkg, [below], now)).toBeLessThan(
     winterDayAt('16:15'),
   );

@@ -340,4 +340,19 @@ describe('the last lift home', () => {
       {title: 'Last lift to Chalet', body: expect.stringMatching(LEAVE_BY)},
     ]);
   });
+
+  test('“leave now” gives way to “too late” once the lift cannot be reached', async () => {
+    setClock('15:00');
+    const {planning} = await openResort({at: blueStart});
+    await act(() => planning.skiRoom.add('practice', 'Chalet', plateau));
+    const {leaveBy} = planning.lastLift.getState().deadline;
+    shiftPhoneClock(leaveBy.lastChanceAt - Date.now() - 60_000);
+    await act(() => moveTo(blueStart));
+    await see(/^Last lift home: leave now/);
+    shiftPhoneClock(leaveBy.lastChanceAt - Date.now() + 30_000);
+    await act(() => moveTo(blueStart));
+    expect(Date.now()).toBeLessThan(leaveBy.closesAt);
+    await press(/^Last lift home: probably too late/);
+    await see(/^Probably too late for /);
+  });
 });

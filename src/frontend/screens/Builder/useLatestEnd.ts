@@ -1,13 +1,15 @@
 import {useMemo} from 'react';
 import {useFriendEnds} from '../../hooks/useFriends';
-import type {End} from '../../lib/routeEnd';
+import {useSosEnds} from '../../hooks/useSosAlerts';
+import {isPerson, type End} from '../../lib/routeEnd';
 
-/** A friend moves with their latest position, and is null once they have none or are a friend no more. */
+/** A person moves with their latest position. They are null once they have none, are a friend no more, or need no more help. */
 export function useLatestEnd(end: End | null): End | null {
-  const friends = useFriendEnds();
+  const people = [...useFriendEnds(), ...useSosEnds()];
   const latest =
-    end !== 'here' && end?.kind === 'friend'
-      ? (friends.find(({id}) => id === end.id) ?? null)
+    end && end !== 'here' && isPerson(end)
+      ? (people.find(({kind, id}) => kind === end.kind && id === end.id) ??
+        null)
       : end;
   return useMemo(
     () =>

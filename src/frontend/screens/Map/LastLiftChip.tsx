@@ -3,7 +3,6 @@ import type {ReactElement} from 'react';
 import {defineMessages, useIntl} from 'react-intl';
 import {StyleSheet} from 'react-native';
 import {useStore} from 'zustand';
-import {isMissed} from '../../../shared/routing/search/lastLifts';
 import {useRuntime} from '../../contexts/RuntimeContext';
 import {useNow} from '../../hooks/useNow';
 import {useResort} from '../../hooks/useResort';
@@ -11,13 +10,13 @@ import {colours, radius, shadows, space} from '../../lib/theme';
 import {Remark} from '../../sharedComponents/Remark';
 import {Tappable} from '../../sharedComponents/Tappable';
 import {formatClock} from '../../wording/format';
-import {leaveByNote} from '../../wording/lastLiftWords';
+import {leaveByNote, urgencyOf} from '../../wording/lastLiftWords';
 
 const m = defineMessages({
   leave: {
     id: 'map.lastLift',
     defaultMessage:
-      'Last lift home: {isMissed, select, true {leave now} other {leave by {time}}}{isAssumed, select, true { (hours assumed)} other {}}',
+      'Last lift home: {when, select, over {probably too late} now {leave now} other {leave by {time}}}{isAssumed, select, true { (hours assumed)} other {}}',
   },
 });
 
@@ -41,7 +40,7 @@ export function LastLiftChip(): ReactElement | null {
         maxGrowth={1.3}
         text={intl.formatMessage(m.leave, {
           time: formatClock(intl, leaveBy.at, timezone),
-          isMissed: String(isMissed(leaveBy, now)),
+          when: urgencyOf(leaveBy, now),
           isAssumed: String(leaveBy.isAssumed),
         })}
       />

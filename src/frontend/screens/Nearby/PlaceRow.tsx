@@ -1,6 +1,7 @@
 import {memo, type ReactElement} from 'react';
 import {defineMessages, useIntl, type IntlShape} from 'react-intl';
 import {StyleSheet, View} from 'react-native';
+import {arrivalOf} from '../../../shared/nearby/arrivalHours';
 import type {NearbyRow} from '../../../shared/nearby/types';
 import type {Poi} from '../../../shared/resort/model';
 import {isMissed} from '../../../shared/routing/search/lastLifts';
@@ -148,7 +149,11 @@ export const PlaceRow = memo(function PlaceRow({
           <Txt variant="small" tone="muted">
             {whereText(intl, row)}
           </Txt>
-          <OpenState poi={poi} now={departAt} arriveAt={trip?.arriveAt} />
+          <OpenState
+            poi={poi}
+            now={departAt}
+            arriveAt={arrivalOf(trip) ?? undefined}
+          />
           {warnings.map(text => (
             <Remark key={text} tone="warning" icon="alert" text={text} />
           ))}

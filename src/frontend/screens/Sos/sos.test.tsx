@@ -331,7 +331,7 @@ describe('a friend’s SOS', () => {
   test('gives a notification, a card, a pin and a route, and goes with the friend', async () => {
     const {ana, ben} = await friends();
     await signedIn(ana);
-    await sosBy(ben);
+    const {id} = await sosBy(ben);
     await press('Close this alert');
     await waitFor(() =>
       expect(pocket.notified).toEqual([
@@ -348,8 +348,13 @@ describe('a friend’s SOS', () => {
     await press('SOS from Ben');
     await press('Route to Ben');
     await screen.findByRole('button', {name: 'Destination: Ben'});
+    await screen.findByText('2 Myrtilles');
+
+    await sosBy(ben, {clientId: id, ...belvedere});
+    await screen.findByText('You are already there');
 
     await server.must('DELETE', '/me', {token: ben.token});
+    await screen.findByText('Your friend’s position is no longer known.');
     await waitFor(() => expect(pocket.tray.size).toBe(0));
     expect(device.storage.get('sosAlerts')).not.toContain('Ben');
   });

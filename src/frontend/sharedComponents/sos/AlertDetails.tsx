@@ -11,6 +11,7 @@ import {resortAt} from '../../../shared/rules/positionSharing';
 import {useRuntime} from '../../contexts/RuntimeContext';
 import {useResortList} from '../../hooks/server/resorts';
 import {useNow} from '../../hooks/useNow';
+import {useSosEnds} from '../../hooks/useSosAlerts';
 import {alertLines} from '../../wording/sosWords';
 import {Banner} from '../Banner';
 import {PillButton} from '../PillButton';
@@ -92,21 +93,16 @@ function RouteElsewhere({
 export function AlertDetails({alert, onRoute}: Props): ReactElement {
   const intl = useIntl();
   const navigation = useNavigation();
-  const now = useNow();
+  // The alert's age is among its lines.
+  useNow();
   const setting = useRuntime().sos.friendAlerts.setting();
-  const {userId: id, displayName: name, lat, lng, altitudeM, safeAt} = alert;
-  const spot =
-    lat === null || lng === null || safeAt ? null : {lat, lng, altitudeM};
+  const spot = useSosEnds().find(({id}) => id === alert.userId);
   const bbox = setting.pkg?.resort.bbox;
-  const seenAt = Date.parse(alert.fixAt ?? alert.at) + now - setting.now;
-  const label = intl.formatMessage(m.route, {name});
+  const label = intl.formatMessage(m.route, {name: alert.displayName});
 
   function route(): void {
-    if (!spot) return;
     onRoute();
-    navigation.navigate('Builder', {
-      to: {kind: 'sos', id, name, ...spot, seenAt},
-    });
+    navigation.navigate('Builder', {to: spot});
   }
 
   return (
