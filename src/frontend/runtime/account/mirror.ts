@@ -10,6 +10,8 @@ import {createRetrier} from './retrier';
 import type {Session} from './session';
 
 const TIDY_EVERY_MS = 10 * SECOND_MS;
+/** Longer than a crowd takes to return to a restarted server, which must not get calls as well. */
+const POLL_AFTER_MS = 30 * SECOND_MS;
 
 /** It may run twice: on the copy, and again on an answer that was on its way. */
 export type Edit<State> = (state: State) => Partial<State>;
@@ -44,6 +46,8 @@ export interface MirrorSource<State> {
   subject?: Subject;
   /** For the open resort's data, which guests have too: whether a connection that finds this need not fetch it. */
   isPublicAndCurrent?(watching: Watching): boolean;
+  /** Its news cannot wait, so it is fetched over and over on a network that passes calls but no socket. */
+  isPolled?: boolean;
   /** What a sign-out or a restart leaves. Without it the copy stays. */
   empty?: State;
   /** Drops what has expired or is unwanted. A list that loses nothing must stay the same array. */
@@ -79,6 +83,10 @@ export function createMirror<State extends object>(
   let version: string | undefined;
   let editCount = 0;
   let hasTried = false;
+  /** When the link was lost, or a fetch last left. */
+  let silentSince = 0;
+  /** The last fetch was answered, though there was no link. */
+  let isServedByCalls = false;
   const isWanted = (): boolean =>
     !!isPublicAndCurrent || session.store.getState().user !== null;
   const isConnected = (): boolean => realtime.store.getState().isConnected;
@@ -105,6 +113,7 @@ export function createMirror<State extends object>(
     const fetching = isWanted() && fetch();
     if (!fetching) return;
     hasTried = true;
+    silentSince = Date.now();
     const edits: Edit<State>[] = [];
     underWay.push(edits);
     const editCountBefore = editCount;
@@ -126,6 +135,7 @@ export function createMirror<State extends object>(
       // Otherwise the next connection tries again.
       if (isConnected()) retrier.later();
     }
+    isServedByCalls = answer !== null && !isConnected();
     markOffline(answer === null);
   }
 
@@ -172,14 +182,19 @@ export function createMirror<State extends object>(
     session.onSignIn(() => void refresh());
     session.onSignOut(restart);
   }
-  realtime.store.subscribe(({isConnected, isUnreachable}) => {
+  realtime.store.subscribe(({isConnected, isUnreachable}, before) => {
     if (isConnected) return;
+    if (before.isConnected) {
+      silentSince = Date.now();
+      isServedByCalls = false;
+    }
     stampIfLive();
     liveSince = null;
     if (!isUnreachable || !isWanted()) return;
-    markOffline(true);
-    // Some networks pass calls but no socket.
-    if (!hasTried) void refresh();
+    if (!source.isPolled || !isServedByCalls) markOffline(true);
+    // Some networks pass calls but no socket. Each failed connection is then a turn to ask.
+    const isDue = Math.abs(Date.now() - silentSince) >= POLL_AFTER_MS;
+    if (!hasTried || (source.isPolled && isDue)) void refresh();
   });
   // By a clock that was ahead, `tidy` dropped what had not expired.
   core.clock.store.subscribe(({offsetMs}, before) => {

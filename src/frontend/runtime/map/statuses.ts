@@ -108,6 +108,7 @@ export function createStatuses(
   const cursor = new FeedCursor();
   const {edit, restart, refreshUnlessFetching} = account.mirror<Cache>({
     store: cache,
+    isPolled: true,
     isPublicAndCurrent: ({statusRevision}) =>
       cursor.since === String(statusRevision),
     fetch() {

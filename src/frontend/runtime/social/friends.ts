@@ -114,6 +114,7 @@ export function createFriends(needs: Core & {account: Account}): Friends {
     account.mirror<FriendsState>({
       store,
       subject: 'friends',
+      isPolled: true,
       empty: NOBODY,
       fetch: () =>
         account

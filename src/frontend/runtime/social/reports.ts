@@ -94,6 +94,7 @@ export function createReports(needs: Core & {account: Account}): Reports {
         isCostlyCopy: ({reports}) => reports.length > 20,
       }),
       empty: NONE,
+      isPolled: true,
       fetch() {
         const id = openId();
         if (id === null) return null;

@@ -21,8 +21,9 @@ import {
   memorySockets,
   refusedSockets,
 } from '../../../../testing/phone/memorySockets';
+import {setStatus} from '../../../../testing/phone/planning';
 import {pocket} from '../../../../testing/phone/pocket';
-import {quitApp, settle} from '../../../../testing/phone/process';
+import {quitApp, settle, skipAhead} from '../../../../testing/phone/process';
 import {recordingNotifier} from '../../../../testing/phone/recordingNotifier';
 import {
   loseSignal,
@@ -385,6 +386,41 @@ test('offline, copies age by the server’s clock though the phone’s is a day 
   expect(await keptAfter(2 * HOUR_MS)).toEqual([0, 0, 1, 1]);
   expect(await keptAfter(18 * HOUR_MS)).toEqual([0, 0, 0, 1]);
   expect(await keptAfter(6 * DAY_MS)).toEqual([0, 0, 0, 0]);
+});
+
+test('on a network that refuses sockets, positions, alerts and closures still arrive', async () => {
+  const [ana, ben] = await registerSkiers(server, 'Ana', 'Ben');
+  await server.befriend(ana, ben);
+  const services = {sockets: refusedSockets};
+  const app = await openResort({mounted: false, services});
+  app.account.begin(ana);
+  await until(() => expect(friendsOn(app)).toHaveLength(1));
+  await settle();
+  const body = {...hamlet, accuracyM: 5, resortId: 'practice'};
+  const {token} = ben;
+  await server.must('PUT', '/me/position', {token, body});
+  await server.must('POST', '/sos', {token, body: {...body, channel: 'call'}});
+  await setStatus(server, 'Glacier', 'closed');
+  const wasOffline = [];
+  app.social.friends.link.subscribe(({isOffline}) =>
+    wasOffline.push(isOffline),
+  );
+
+  await skipAhead(30 * SECOND_MS);
+  expect(friendsOn(app)[0].position).toBeNull();
+  shiftPhoneClock(30 * SECOND_MS);
+  await skipAhead(30 * SECOND_MS);
+  expect(friendsOn(app)[0].position.lat).toBe(hamlet.lat);
+  expect(app.sos.friendAlerts.store.getState().alerts).toHaveLength(1);
+  expect(Object.values(app.map.statuses.getState().statusById)).toContain(
+    'closed',
+  );
+  expect(wasOffline).toEqual([]);
+
+  await server.stopAnswering();
+  shiftPhoneClock(30 * SECOND_MS);
+  await skipAhead(30 * SECOND_MS);
+  expect(wasOffline).toEqual([true]);
 });
 
 describe('every mirror', () => {

@@ -99,6 +99,7 @@ export function createFriendAlerts(
   const {edit} = account.mirror<typeof NONE>({
     store,
     subject: 'sos',
+    isPolled: true,
     empty: NONE,
     fetch: () =>
       account.call('listSosAlerts', {}).then(listed => ({alerts}) => ({
