@@ -10,10 +10,10 @@ export const eventually = check =>
   vi.waitFor(check, {timeout: 20_000, interval: 5});
 
 /** A socket that records what it hears. `connected` rejects with the server's refusal. */
-export function listener(url, user) {
+export function listener(url, user, transport = 'websocket') {
   const socket = io(user ? url : url + STATUS_NAMESPACE, {
     auth: {token: user?.token},
-    transports: ['websocket'],
+    transports: [transport],
     forceNew: true,
     reconnection: false,
   });

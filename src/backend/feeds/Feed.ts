@@ -45,6 +45,7 @@ export class Feed<Item> {
   private log: Change[] = [];
   private unsent: Change[] = [];
   private sentUpTo = 0;
+  private asked?: {log: Change[]; revision?: number; news: News<Item>[] | null};
   private hints: ErasureHint[] = [];
 
   /** The first changes of a feed that `isNew` are news. Any other's are history. */
@@ -80,8 +81,13 @@ export class Feed<Item> {
 
   /** Null if the revision is too old, or not one of this database's. */
   changesSince(revision: number | undefined): News<Item>[] | null {
-    const at = this.log.findLastIndex(each => each.revision === revision);
-    return at < 0 ? null : this.toNews(this.log.slice(at + 1));
+    // After a restart, a whole crowd asks from the same few revisions.
+    const {log, asked} = this;
+    if (asked?.log === log && asked.revision === revision) return asked.news;
+    const at = log.findLastIndex(each => each.revision === revision);
+    const news = at < 0 ? null : this.toNews(log.slice(at + 1));
+    this.asked = {log, revision, news};
+    return news;
   }
 
   forgetOld(): void {

@@ -189,3 +189,30 @@ it('lets no flood of one call use up an SOS, a sign-in or the operator', async (
   await server.ask('listFlagged', OPERATOR);
   await server.register('Cleo');
 });
+
+it.each(['websocket', 'polling'])(
+  'sends several events at once, each after the last, over %s',
+  async transport => {
+    const [anna, ben] = await server.friends('Anna', 'Ben');
+    const atAnna = await server.listen(anna, transport);
+    await server.post(ben);
+    await server.post(ben, {
+      targetType: 'lift',
+      targetId: 'w104',
+      condition: 'closed',
+    });
+    await server.ask('updateMe', ben, {body: {displayName: 'Benedikt'}});
+    await atAnna.hears('report:changed', 4);
+    const heard = atAnna.heard('report:changed');
+    expect(heard.map(({authorName}) => authorName)).toEqual([
+      'Ben',
+      'Ben',
+      'Benedikt',
+      'Benedikt',
+    ]);
+    expect(heard.slice(1).map(({after}) => after)).toEqual(
+      heard.slice(0, -1).map(({revision}) => revision),
+    );
+    expect((await atAnna.hears('friend:changed')).displayName).toBe('Benedikt');
+  },
+);
