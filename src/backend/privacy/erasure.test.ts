@@ -219,6 +219,24 @@ onBothDatabases('account deletion', server => {
       expect((await tables()).users).toHaveLength(1);
     });
 
+    it('trades a deletion key for one that can only ask, and that an id cannot forge', async () => {
+      const [leaver, other] = await server.skiers(2);
+      const watch = key => server.ask('watchErasure', null, {body: {key}});
+      const {watchKey} = await watch(leaver.erasureKey);
+      await erase({erasureKey: watchKey});
+      expect(await watch(watchKey)).toEqual({isErased: false, watchKey});
+      expect((await tables()).users).toHaveLength(2);
+
+      await erase(leaver);
+      expect((await watch(watchKey)).isErased).toBe(true);
+      const forged = (await watch(other.erasureKey)).watchKey.replace(
+        other.user.id,
+        leaver.user.id,
+      );
+      for (const key of [leaver.user.id, forged, '~'])
+        expect((await watch(key)).isErased).toBe(false);
+    });
+
     it('lets the erasure key do nothing else', async () => {
       const {erasureKey, token} = await server.skier();
       expect(await server.attempt('getMe', {token: erasureKey})).toMatchObject({

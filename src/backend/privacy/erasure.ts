@@ -3,6 +3,7 @@ import type {
   DataCounts,
   ErasureCheck,
   ErasureReceipt,
+  WatchedErasure,
 } from '../../shared/contracts/privacy';
 import {byCategory} from '../../shared/privacy/serverInventory';
 import {DAY_MS} from '../../shared/time/durations';
@@ -19,6 +20,7 @@ import {RequestRefused} from '../RequestRefused';
 import {hashUserId} from './ErasureLedger';
 import {countData} from './myData';
 import {forgetSafeguards, replaySafeguards} from './safeguards';
+import {watchedUserId, watchKeyOf} from './watchKeys';
 
 function receipt(
   {now, settings}: Context,
@@ -83,16 +85,32 @@ export function eraseByKey(
 }
 
 /** An account that is merely missing, as after a restore, does not count as erased: a phone wipes itself on that answer. */
+async function wasErased({db, ledger}: Context, userId: string) {
+  if (await db.$count(users, eq(users.id, userId))) return false;
+  const wanted = hashUserId(userId);
+  return (await ledger.erasures()).some(({hash}) => hash === wanted);
+}
+
 export async function checkErasure(
-  {db, ledger}: Context,
+  context: Context,
   erasureKey: string,
 ): Promise<ErasureCheck> {
-  const userId = userIdOf(erasureKey);
-  if (await db.$count(users, eq(users.id, userId)))
-    return {isErased: false, isReplaced: await isKeyReplaced(db, erasureKey)};
-  const wanted = hashUserId(userId);
-  const isErased = (await ledger.erasures()).some(({hash}) => hash === wanted);
-  return {isErased, isReplaced: false};
+  return {
+    isErased: await wasErased(context, userIdOf(erasureKey)),
+    isReplaced: await isKeyReplaced(context.db, erasureKey),
+  };
+}
+
+export async function watchErasure(
+  context: Context,
+  key: string,
+): Promise<WatchedErasure> {
+  const userId = await watchedUserId(context, key);
+  if (userId === null) return {isErased: false, watchKey: key};
+  return {
+    isErased: await wasErased(context, userId),
+    watchKey: await watchKeyOf(context, userId),
+  };
 }
 
 /** Does again what the ledger has and the database lacks, then drops entries that no backup predates. */

@@ -3,7 +3,7 @@
 // or one of the `safeguards`.
 import type {Handlers} from '../http/handlers';
 import {spend} from '../limits';
-import {checkErasure, eraseAccount, eraseByKey} from './erasure';
+import {checkErasure, eraseAccount, eraseByKey, watchErasure} from './erasure';
 import {about, countData, exportData} from './myData';
 
 export const privacyRoutes = {
@@ -15,5 +15,9 @@ export const privacyRoutes = {
   wasErased: async (context, {body, address}) => {
     await spend(context.limits.erasureChecksByAddress, address);
     return checkErasure(context, body.erasureKey);
+  },
+  watchErasure: async (context, {body, address}) => {
+    await spend(context.limits.erasureChecksByAddress, address);
+    return watchErasure(context, body.key);
   },
 } satisfies Partial<Handlers>;

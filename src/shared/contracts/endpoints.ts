@@ -31,7 +31,9 @@ import {
   Erasure,
   ErasureCheck,
   ErasureReceipt,
+  ErasureWatch,
   MyData,
+  WatchedErasure,
 } from './privacy';
 import {
   FeedReport,
@@ -125,6 +127,10 @@ export const ENDPOINTS = {
   wasErased: {
     method: 'POST', path: '/erasures/check', auth: 'none', body: Erasure, status: 200, answer: ErasureCheck,
     summary: 'Whether the key’s account was deleted lately, so that a phone that was offline then can wipe itself',
+  },
+  watchErasure: {
+    method: 'POST', path: '/erasures/watch', auth: 'none', body: ErasureWatch, status: 200, answer: WatchedErasure,
+    summary: 'The same question, for a phone that must not keep the deletion key. It gives a key that can only ask',
   },
 
   listResorts: {

@@ -39,6 +39,16 @@ export function accountPartOf(erasureKey: string): string {
   return erasureKey.split('.')[0]!;
 }
 
+/** `key` is a deletion key, its first part, or the `watchKey` of an earlier answer. */
+export const ErasureWatch = v.object({key: Erasure.entries.erasureKey});
+
+export const WatchedErasure = v.object({
+  isErased: v.boolean(),
+  /** Can ask again, and do nothing else. */
+  watchKey: v.string(),
+});
+export type WatchedErasure = v.InferOutput<typeof WatchedErasure>;
+
 export const ErasureCheck = v.object({
   isErased: v.boolean(),
   /** The account exists, but this key can no longer delete it. */

@@ -12,6 +12,7 @@ import {
 } from '../../../../testing/phone/launchApp';
 import {memorySockets} from '../../../../testing/phone/memorySockets';
 import {quitApp} from '../../../../testing/phone/process';
+import {accountPartOf} from '../../../shared/contracts/privacy';
 import {deviceData} from '../../../shared/privacy/deviceData';
 import {DAY_MS, HOUR_MS} from '../../../shared/time/durations';
 import {createApi} from '../../services/api/api';
@@ -226,7 +227,8 @@ describe('signing out with no connection', () => {
       await server.resumeAnswering();
       await account.departures.settle();
       expect(leftWrites(account)).toMatchObject([{input: '(secret)'}]);
-      expect(phoneDump(runtime)).not.toContain(ana.erasureKey);
+      // The first part is all of a key from release 1.0.0.
+      expect(phoneDump(runtime)).not.toContain(accountPartOf(ana.erasureKey));
 
       await end(ana);
       await account.departures.settle();
@@ -234,6 +236,42 @@ describe('signing out with no connection', () => {
       expect(phoneDump(runtime)).not.toMatch(
         new RegExp(`Chalet|${ana.user.id}`),
       );
+    },
+  );
+
+  test.each([
+    ['deletes their account', 'deleteAccount', 1],
+    ['erases the phone', 'erasePhone', 0],
+  ])(
+    'still sends a removal after the next person %s',
+    async (_, wipe, points) => {
+      const [ben, cleo] = [
+        await server.register('Ben'),
+        await server.register('Cléo'),
+      ];
+      const {ana, runtime, account} = await leaveOffline(ana =>
+        server.befriend(ana, ben),
+      );
+      runtime.social.friends.remove(ben.user.id);
+      runtime.map.showOnly('first_aid');
+      account.signOut();
+      expect(runtime.map.focus.getState().category).toBeNull();
+      if (wipe === 'deleteAccount') account.begin(cleo);
+      account.outbox.enqueue('postFeedback', feedback('By the next person'));
+      account.erasure[wipe]();
+      expect(leftWrites(account)).toHaveLength(1 + points);
+      expect(phoneDump(runtime)).not.toContain('By the next person');
+      await quitApp();
+
+      await server.resumeAnswering();
+      const next = await startRuntime();
+      await until(() => expect(device.secrets.has('departures')).toBe(false));
+      expect((await server.call('GET', '/me', ana)).status).toBe(401);
+      expect((await server.must('GET', '/friends', ben)).friends).toEqual([]);
+      expect((await server.dump()).tables.departure_points).toHaveLength(
+        points,
+      );
+      expect(waiting(next.account)).toEqual([]);
     },
   );
 

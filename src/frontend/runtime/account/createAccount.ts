@@ -9,6 +9,7 @@ import {createErasure, type Erasure} from './erasure';
 import {notifyOfLapse} from './lapseNotice';
 import {createMirror, type Mirror, type MirrorSource} from './mirror';
 import {createOutbox, type Outbox} from './outbox';
+import {openOutboxStore} from './outboxEntry';
 import {phoneContents} from './phoneContents';
 import {createProfile, type Profile} from './profile';
 import {createRealtime, type Realtime} from './realtime';
@@ -41,11 +42,12 @@ export interface Account
 export function createAccount(core: Core): Account {
   const {queryClient, notices, language, services} = core;
   const session = createSession(core);
+  const queue = openOutboxStore(core.stores);
   // This finishes an interrupted wipe, so it comes before anything that could send or show data.
-  const erasure = createErasure(core, session, () =>
+  const erasure = createErasure(core, session, queue, () =>
     notices.show(language.store.getState().intl.formatMessage(m.erasedLate)),
   );
-  const outbox = createOutbox(core, session);
+  const outbox = createOutbox(core, session, queue);
   const departures = createDepartures(core, session, outbox);
   const realtime = createRealtime(core, session);
   const profile = createProfile(core, session, outbox, realtime);

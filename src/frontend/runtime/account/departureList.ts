@@ -7,10 +7,12 @@ const Departure = v.object({
   at: v.number(),
   /** Until the server has revoked it. */
   token: v.nullable(v.string()),
-  /** While they have unsent writes here. `accountPart` can ask whether their account was deleted. */
-  owner: v.nullable(
-    v.object({id: v.string(), accountPart: v.nullable(v.string())}),
-  ),
+  /**
+   * While they have unsent writes here. `key` asks whether their account was deleted. It starts as
+   * their deletion key's first part, which is all of a key from release 1.0.0, so the first
+   * connection trades it for a watch key.
+   */
+  owner: v.nullable(v.object({id: v.string(), key: v.nullable(v.string())})),
 });
 export type Departure = v.InferOutput<typeof Departure>;
 
@@ -40,7 +42,7 @@ export function noteDeparture(
   const erasureKey = secrets.get('erasureKey');
   const owner = {
     id: userId,
-    accountPart: erasureKey && accountPartOf(erasureKey),
+    key: erasureKey && accountPartOf(erasureKey),
   };
   writeDepartures(secrets, [
     ...readDepartures(secrets),

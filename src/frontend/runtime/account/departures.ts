@@ -8,21 +8,17 @@ import {failureCode} from '../../services/api/ApiFailure';
 import type {Core} from '../core/createCore';
 import {readDepartures, writeDepartures, type Departure} from './departureList';
 import {isFinal, type Outbox} from './outbox';
-import {inputToSend, type OutboxEntry} from './outboxEntry';
+import {
+  inputToSend,
+  isLeft,
+  isProtective,
+  type OutboxEntry,
+} from './outboxEntry';
 import {createRetrier} from './retrier';
 import type {Session} from './session';
 
 /** Owns the writes that a person who has left made as a guest. They are still sent with no token. */
 const FORMER_GUEST = 'former guest';
-
-/** The token is kept until the server has these, since someone's safety or privacy hangs on them. */
-const URGENT: WriteName[] = [
-  'postSos',
-  'markSafe',
-  'removeFriend',
-  'block',
-  'updateMe',
-];
 
 export interface Departures {
   /** The writes that belong to nobody who is here. */
@@ -41,11 +37,9 @@ export function createDepartures(
   let settling = Promise.resolve();
 
   function leftWrites(): ReturnType<Departures['leftWrites']> {
-    const {user, lapsed} = session.store.getState();
-    const here = [null, (user ?? lapsed)?.id];
     const left = outbox.store
       .getState()
-      .entries.filter(({ownerId}) => !here.includes(ownerId));
+      .entries.filter(entry => isLeft(entry, session.store.getState()));
     const departures = left.length > 0 ? readDepartures(secrets) : [];
     return left.map(entry => {
       const leftAt = departures
@@ -86,10 +80,9 @@ export function createDepartures(
   ): Promise<WriteName[]> {
     const held: WriteName[] = [];
     const waiting = writesOf(ownerId).filter(({refusal}) => refusal === null);
-    const isUrgent = ({name}: OutboxEntry): boolean => URGENT.includes(name);
     for (const entry of [
-      ...waiting.filter(isUrgent),
-      ...waiting.filter(each => !isUrgent(each)),
+      ...waiting.filter(({name}) => isProtective(name)),
+      ...waiting.filter(({name}) => !isProtective(name)),
     ]) {
       // Its owner may have come back, or the phone been wiped, meanwhile.
       const isStillLeft = writesOf(ownerId).some(({id}) => id === entry.id);
@@ -111,22 +104,31 @@ export function createDepartures(
     return held;
   }
 
+  async function watchAccount(id: string, key: string): Promise<void> {
+    const {isErased, watchKey} = await api.call('watchErasure', {body: {key}});
+    if (isErased) writesOf(id).forEach(entry => outbox.dismiss(entry.id));
+    else if (watchKey !== key)
+      writeDepartures(
+        secrets,
+        readDepartures(secrets).map(each =>
+          each.owner?.id === id ? {...each, owner: {id, key: watchKey}} : each,
+        ),
+      );
+  }
+
   /** False if it needs another try. */
   async function finish({token, owner}: Departure): Promise<boolean> {
     if (token !== null) {
       const held = await send(owner?.id, token);
-      if (held.some(name => URGENT.includes(name))) return false;
+      // The token is kept until the server has these.
+      if (held.some(isProtective)) return false;
       await api.call('logout', {}, token).catch((error: unknown) => {
         if (failureCode(error) !== 'unauthorized') throw error;
       });
       tidy(token);
     }
-    if (owner?.accountPart && writesOf(owner.id).length > 0) {
-      const {isErased} = await api.call('wasErased', {
-        body: {erasureKey: owner.accountPart},
-      });
-      if (isErased) writesOf(owner.id).forEach(({id}) => outbox.dismiss(id));
-    }
+    if (owner?.key && writesOf(owner.id).length > 0)
+      await watchAccount(owner.id, owner.key);
     return true;
   }
 

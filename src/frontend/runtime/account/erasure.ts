@@ -4,9 +4,10 @@ import type {ErasureReceipt} from '../../../shared/contracts/privacy';
 import {failureCode} from '../../services/api/ApiFailure';
 import type {Secrets} from '../../services/types';
 import type {Core} from '../core/createCore';
+import type {OutboxState} from './outboxEntry';
 import {createRetrier} from './retrier';
 import type {Session} from './session';
-import {wasWipeInterrupted, wipePhone} from './wipe';
+import {interruptedWipe, wipePhone} from './wipe';
 
 /** These come by themselves, perhaps with no screen, so they are kept until they have been read. */
 const NEWS = ['elsewhere', 'refused'] as const;
@@ -46,6 +47,7 @@ export function owedErasureKeys(secrets: Secrets): string[] {
 export function createErasure(
   core: Core,
   session: Session,
+  queue: StoreApi<OutboxState>,
   onLateReceipt: () => void,
 ): Erasure {
   const {api, secrets, dataExport} = core.services;
@@ -108,7 +110,12 @@ export function createErasure(
   }
 
   function wipe(outcome: ErasureProgress): void {
-    wipePhone(core, session);
+    wipePhone(
+      core,
+      session,
+      queue,
+      outcome.kind === 'phoneOnly' ? 'phone' : 'account',
+    );
     show(outcome);
   }
 
@@ -129,8 +136,8 @@ export function createErasure(
   const {user, lapsed} = session.store.getState();
   const wasDeletionInterrupted =
     (user ?? lapsed) !== null && owed.includes(secrets.get('erasureKey') ?? '');
-  if (wasDeletionInterrupted || wasWipeInterrupted(core))
-    wipePhone(core, session);
+  const unfinished = wasDeletionInterrupted ? 'account' : interruptedWipe(core);
+  if (unfinished) wipePhone(core, session, queue, unfinished);
   dataExport.discard();
   session.onSignOut(() => store.setState({isKeyReplaced: false}));
   session.onSignIn(() => store.setState({isKeyReplaced: false}));

@@ -11,7 +11,6 @@ import type {Core} from '../core/createCore';
 import {
   entriesOf,
   inputToSend,
-  OutboxSchema,
   type OutboxEntry,
   type OutboxState,
   type WriteInput,
@@ -68,14 +67,12 @@ function atMost(waitMs: number, work: Promise<void>): Promise<void> {
   });
 }
 
-export function createOutbox(core: Core, session: Session): Outbox {
+export function createOutbox(
+  core: Core,
+  session: Session,
+  store: StoreApi<OutboxState>,
+): Outbox {
   const {api, cryptography} = core.services;
-  const store = core.stores.open<OutboxState>({
-    key: 'outbox',
-    version: 1,
-    schema: OutboxSchema,
-    initial: {entries: []},
-  });
   const outcomes = new EventEmitter();
   const retriers = {
     sos: createRetrier(core, () => void flushLane('sos')),

@@ -1,13 +1,29 @@
 import * as v from 'valibot';
+import type {StoreApi} from 'zustand';
 import type {CallInput} from '../../../shared/contracts/endpoint';
 import type {Endpoints} from '../../../shared/contracts/endpoints';
 import {ERROR_CODES, type ErrorCode} from '../../../shared/contracts/errors';
 import {WRITES, type WriteName} from '../../../shared/contracts/queuedWrites';
 import {ageOfWrite} from '../../../shared/rules/clocks';
+import type {DeviceStores} from '../core/deviceStores';
+import type {SessionState} from './session';
 
 export type WriteInput<Name extends WriteName> = CallInput<Endpoints[Name]>;
 
 const TELLS_ITS_AGE: WriteName[] = ['postSos', 'postReport', 'saveItinerary'];
+
+const PROTECTIVE: WriteName[] = [
+  'postSos',
+  'markSafe',
+  'removeFriend',
+  'block',
+  'updateMe',
+];
+
+/** Whether someone's safety or privacy hangs on such a write. */
+export function isProtective(name: WriteName): boolean {
+  return PROTECTIVE.includes(name);
+}
 
 export interface OutboxEntry<Name extends WriteName = WriteName> {
   id: string;
@@ -29,7 +45,7 @@ export interface OutboxState {
   entries: OutboxEntry[];
 }
 
-export const OutboxSchema = v.object({
+const OutboxSchema = v.object({
   entries: v.array(
     v.object({
       id: v.string(),
@@ -46,6 +62,23 @@ export const OutboxSchema = v.object({
     }),
   ),
 });
+
+export function openOutboxStore(stores: DeviceStores): StoreApi<OutboxState> {
+  return stores.open<OutboxState>({
+    key: 'outbox',
+    version: 1,
+    schema: OutboxSchema,
+    initial: {entries: []},
+  });
+}
+
+/** Whether it is the write of someone who has signed out. */
+export function isLeft(
+  {ownerId}: OutboxEntry,
+  {user, lapsed}: SessionState,
+): boolean {
+  return ownerId !== null && ownerId !== (user ?? lapsed)?.id;
+}
 
 /** The entries for one endpoint that this person may see, oldest first. */
 export function entriesOf<Name extends WriteName>(

@@ -4,6 +4,7 @@ import {readDepartures} from './departureList';
 import type {Departures} from './departures';
 import {owedErasureKeys} from './erasure';
 import type {Outbox} from './outbox';
+import {isLeft} from './outboxEntry';
 import type {Session} from './session';
 
 /** What this phone holds about the person who is using it, by store. */
@@ -13,14 +14,12 @@ export function phoneContents(
   outbox: Outbox,
   departures: Departures,
 ): DeviceContents {
-  const {user, lapsed} = session.store.getState();
-  const mine = [null, (user ?? lapsed)?.id];
   return {
     ...stores.contents(),
     outbox: {
       entries: outbox.store
         .getState()
-        .entries.filter(({ownerId}) => mine.includes(ownerId)),
+        .entries.filter(entry => !isLeft(entry, session.store.getState())),
     },
     leftWrites: {entries: departures.leftWrites()},
     keychain: {

@@ -54,6 +54,17 @@ test('erasing leaves nothing of a store, and keeps the others', () => {
   expect([...device.storage.keys()]).toEqual(['dinner']);
 });
 
+test('erasing leaves nothing that a listener copies from one store to another meanwhile', () => {
+  const stores = afterRestart();
+  const [copy, trigger, source] = ['copy', 'trigger', 'source'].map(key =>
+    stores.open({...FIRST, key}),
+  );
+  source.setState({hut: 'Chez Vrony'});
+  trigger.subscribe(() => copy.setState(source.getState()));
+  stores.erase(['copy', 'trigger', 'source']);
+  expect(JSON.stringify(stores.contents())).not.toContain('Vrony');
+});
+
 test('storage is encrypted with one key, which a locked phone can read and no backup holds', () => {
   afterRestart();
   const key = device.secrets.get('storageKey');

@@ -94,7 +94,8 @@ export function createDeviceStores(storage: KeyValueStorage): DeviceStores {
     contents: () =>
       Object.fromEntries([...opened].map(([key, {read}]) => [key, read()])),
     erase(keys, keptOf = () => []) {
-      for (const key of keys) opened.get(key)?.reset(keptOf(key));
+      // Twice, since one store's listener may write to another from those not yet reset.
+      for (const key of [...keys, ...keys]) opened.get(key)?.reset(keptOf(key));
       for (const key of keys) {
         if (!opened.has(key) || keptOf(key).length === 0) storage.remove(key);
         storage.remove(setAsideKey(key));

@@ -58,6 +58,7 @@ export function createMapStores(needs: Core & {account: Account}): MapStores {
     showOnly(null);
     position.pretend(null);
   });
+  account.onSignOut(reason => reason !== 'lapsed' && showOnly(null));
 
   return {
     statuses: createStatuses(needs, account),

@@ -444,3 +444,18 @@ test('a guest can erase everything on the phone', async () => {
   expect(storedBesidesStatus()).toEqual(['resorts']);
   expect(phoneDump(runtime)).not.toMatch(MARKER);
 });
+
+test('the sheet says which of a previous person’s changes go, and which stay', async () => {
+  const {ana, ben} = await twoFriends();
+  const runtime = await phoneOf(ana, {mounted: false});
+  await server.stopAnswering();
+  runtime.planning.skiRoom.add('practice', 'Marker hut', LANDMARKS.village);
+  runtime.social.friends.remove(ben.user.id);
+  runtime.account.signOut();
+  await launchApp();
+  await openSheet('Erase everything on this phone');
+  expect(await tally('On this phone')).toEqual([
+    'Unsent changes of someone who signed out 1',
+  ]);
+  expect(screen.getByText(/^1 change by someone who signed out/)).toBeTruthy();
+});

@@ -25,8 +25,8 @@ import {Txt} from '../../sharedComponents/Txt';
 import {
   DeletionRows,
   DeletionSheet,
-  type DeletionScope,
 } from '../../sharedComponents/privacy/DeletionSheet';
+import type {DeletionScope} from '../../runtime/account/wipe';
 import {CategoryRow} from '../../sharedComponents/privacy/CategoryRow';
 import {hostingText, privacyWords} from '../../wording/privacyWords';
 import {formatMoment} from '../../wording/valueText';

@@ -22,8 +22,8 @@ import {Sheet} from '../../sharedComponents/Sheet';
 import {
   DeletionRows,
   DeletionSheet,
-  type DeletionScope,
 } from '../../sharedComponents/privacy/DeletionSheet';
+import type {DeletionScope} from '../../runtime/account/wipe';
 import {feedbackWords} from '../../wording/feedbackWords';
 import {privacyWords} from '../../wording/privacyWords';
 import {fieldWords} from '../../sharedComponents/account/fields';

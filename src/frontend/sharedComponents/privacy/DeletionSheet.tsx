@@ -5,6 +5,7 @@ import {StyleSheet, View} from 'react-native';
 import {useStore} from 'zustand';
 import {useRuntime} from '../../contexts/RuntimeContext';
 import {useUser, useUsername} from '../../hooks/useAccount';
+import type {DeletionScope} from '../../runtime/account/wipe';
 import {common} from '../../wording/commonMessages';
 import {refusalText} from '../../wording/failureText';
 import {colours, space} from '../../lib/theme';
@@ -60,9 +61,6 @@ const m = defineMessages({
     defaultMessage: 'I understand that this cannot be undone',
   },
 });
-
-/** The account with all its data, or only what is on this phone. */
-export type DeletionScope = 'account' | 'phone';
 
 /** Someone whose sign-in has lapsed has both. */
 export function DeletionRows({
@@ -136,7 +134,7 @@ export function DeletionSheet({scope, onClose}: Props): ReactElement | null {
       {!isAccount && username && (
         <Banner text={formatMessage(m.accountStays, {username})} />
       )}
-      <Losses isAccount={isAccount} />
+      <Losses scope={scope} />
       <ExportButton label={formatMessage(m.export)} />
       <Toggle
         role="checkbox"

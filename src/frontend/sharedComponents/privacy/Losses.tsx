@@ -7,6 +7,7 @@ import {SERVER_INVENTORY} from '../../../shared/privacy/serverInventory';
 import {useRuntime} from '../../contexts/RuntimeContext';
 import {useDataCounts} from '../../hooks/server/privacy';
 import {colours} from '../../lib/theme';
+import {outlastsWipe, type DeletionScope} from '../../runtime/account/wipe';
 import {Banner} from '../Banner';
 import {privacyWords} from '../../wording/privacyWords';
 import {Tally} from './Tally';
@@ -17,6 +18,11 @@ const m = defineMessages({
     id: 'deletion.offline',
     defaultMessage:
       'Our server cannot be reached. If you go on, this phone is wiped at once, and the server erases the rest when the app next has a connection.',
+  },
+  leftStay: {
+    id: 'deletion.leftStay',
+    defaultMessage:
+      '{count, plural, one {# change} other {# changes}} by someone who signed out, such as removing a friend, will stay hidden on this phone until sent, 30 days at most.',
   },
   lapsed: {
     id: 'deletion.lapsed',
@@ -35,18 +41,23 @@ const BOOKKEEPING = {
 };
 
 /** Counts what the person has made and a deletion would take. */
-export function Losses({isAccount}: {isAccount: boolean}): ReactElement {
+export function Losses({scope}: {scope: DeletionScope}): ReactElement {
   const {formatMessage} = useIntl();
   const {data, isError, isEnabled, isLoading} = useDataCounts();
   const onServer = isError ? undefined : data;
-  const phone = deviceData(useRuntime().account.phoneContents());
+  const {account} = useRuntime();
+  const phone = deviceData(account.phoneContents());
+  const left = account.departures.leftWrites();
+  const staying = left.filter(entry => outlastsWipe(entry, scope));
   // Points and itineraries are either counted on the server already, or waiting in the outbox.
   const onPhone =
     onServer || isLoading ? ['outbox'] : ['skiRoom', 'itineraries', 'outbox'];
 
   return (
     <>
-      {isAccount && !isEnabled && <Banner text={formatMessage(m.lapsed)} />}
+      {scope === 'account' && !isEnabled && (
+        <Banner text={formatMessage(m.lapsed)} />
+      )}
       {isError && <Banner tone="warning" text={formatMessage(m.offline)} />}
       {isLoading && (
         <ActivityIndicator
@@ -64,13 +75,16 @@ export function Losses({isAccount}: {isAccount: boolean}): ReactElement {
       <Tally
         title={formatMessage(privacyWords.onPhone)}
         inventory={DEVICE_INVENTORY}
-        counts={Object.fromEntries(
-          [...onPhone, 'leftWrites'].map(name => [
-            name,
-            phone[name]?.length ?? 0,
-          ]),
-        )}
+        counts={{
+          ...Object.fromEntries(
+            onPhone.map(name => [name, phone[name]?.length ?? 0]),
+          ),
+          leftWrites: left.length - staying.length,
+        }}
       />
+      {staying.length > 0 && (
+        <Banner text={formatMessage(m.leftStay, {count: staying.length})} />
+      )}
     </>
   );
 }
