@@ -16,8 +16,9 @@ export const HORIZON_MS = 16 * HOUR_MS;
 const GOAL = 1;
 const SETTLED = 2;
 
-/** A search runs to its end before the next begins, so all share one. */
+/** A search runs to its end before the next begins, so all share these. */
 const queue = new CalendarQueue();
+let states = new Uint8Array(0);
 
 export interface Seed {
   node: number;
@@ -54,18 +55,21 @@ export function search(
   const {first, next, far} = isBackward ? network.incoming : network.outgoing;
   // One allocation, since each costs as much as a small search.
   const {nodeCount} = network;
-  const memory = new Int32Array(4 * nodeCount);
+  const memory = new Int32Array(3 * nodeCount);
   const ms = memory.subarray(0, nodeCount).fill(UNREACHED);
   const via = memory.subarray(nodeCount, 2 * nodeCount).fill(-1);
-  const state = memory.subarray(2 * nodeCount, 3 * nodeCount);
-  const extraMs = memory.subarray(3 * nodeCount);
+  const extraMs = memory.subarray(2 * nodeCount);
+  if (states.length < nodeCount) states = new Uint8Array(nodeCount);
+  const state = states.fill(0, 0, nodeCount);
   queue.reset(seeds.length + far.length);
-  seeds.forEach((seed, i) => {
-    if (seed.ms >= ms[seed.node]!) return;
+  // No closure may hold these arrays: an interpreter reads captured variables more slowly.
+  for (let i = 0; i < seeds.length; i++) {
+    const seed = seeds[i]!;
+    if (seed.ms >= ms[seed.node]!) continue;
     ms[seed.node] = seed.ms;
     via[seed.node] = ~i;
     queue.push(seed.node, seed.ms);
-  });
+  }
   for (const goal of goals) state[goal.node] = GOAL;
 
   let bound = UNREACHED;
