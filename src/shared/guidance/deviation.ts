@@ -3,13 +3,22 @@
 import {distanceM} from '../geo/measure';
 import type {LatLng} from '../geo/types';
 import {SECOND_MS} from '../time/durations';
+import {isCertain} from './otherRide';
 import {GAP_MS} from './track';
-import type {Deviation} from './types';
+import type {Deviation, Following} from './types';
 
 /** A restaurant, its terrace and its toilets. */
 const STOP_REACH_M = 100;
 /** What a gap in the fixes adds to the time off the route, so that sparse fixes still reroute in the end. */
 const GAP_COUNTS_MS = 4 * SECOND_MS;
+
+/** Whether the skier neither follows the route nor skis along beside it. */
+export function isAstray({deviation, progress, track}: Following): boolean {
+  return (
+    isCertain(track.otherRide) ||
+    (deviation.kind === 'off_route' && progress.placedAt !== track.trail.at(-1))
+  );
+}
 
 export function deviationAfter(
   before: Deviation,

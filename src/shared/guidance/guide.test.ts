@@ -1,5 +1,6 @@
 import fc from 'fast-check';
 import {FORKED, ground, skier} from '../../../testing/guidedSkier';
+import {sketchResort} from '../../../testing/sketchResort';
 import {currentNews} from './news';
 import {outlookOf} from './outlook';
 import {routePointAt} from './routePoint';
@@ -133,6 +134,29 @@ describe('leaving the route', () => {
       {onward: {side: 'left'}},
     ]);
     expect(me.state.progress.plannedAt).toBeGreaterThan(me.events[0].at);
+  });
+
+  test('between two pistes, a route just told holds for whoever skis along it', () => {
+    const pkg = sketchResort({
+      points: {
+        top: [0, 2000, 1400],
+        westTop: [-120, 2000, 1400],
+        low: [0, 200, 1040],
+        westLow: [-120, 200, 1040],
+        foot: [-60, 0, 1000],
+      },
+      pistes: {
+        East: {via: 'top low foot'},
+        West: {via: 'westTop westLow foot'},
+      },
+      ground: (_, north) => 1000 + north / 5,
+    });
+    const me = skier(TOP, ground(-60, 0), {pkg});
+    me.go([-45, 1900], [-45, 1800], 8);
+    me.go([-75, 1800], [-75, 1600], 8);
+    expect(me.heard()).toEqual(['strayed']);
+    me.go([-120, 1600], [-120, 1560], 8);
+    expect(me.heard()).toEqual(['strayed', 'strayed']);
   });
 
   test('someone on the far side of a wide piste still gets its instructions', () => {

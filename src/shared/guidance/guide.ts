@@ -5,7 +5,7 @@ import type {Fix} from '../geo/types';
 import {hasReached} from './arrival';
 import {isClosedAhead, warnOfReports} from './closures';
 import {setOff} from './course';
-import {deviationAfter} from './deviation';
+import {deviationAfter, isAstray} from './deviation';
 import {instruct, onwardFrom, reminder, stillTold} from './instructions';
 import {
   locate,
@@ -14,7 +14,7 @@ import {
   rideAt,
   type Sighting,
 } from './locate';
-import {isCertain, otherRideOf} from './otherRide';
+import {isCertain, isClearOfCables, otherRideOf} from './otherRide';
 import {reasonToReroute, reroute, RETRY_MS} from './reroute';
 import {extendTrail, motionOf, weigh} from './track';
 import type {
@@ -65,11 +65,7 @@ export function withAdvice(
   {state, events}: GuidanceUpdate,
   surroundings: Surroundings,
 ): GuidanceUpdate {
-  if (state.status !== 'following') return {state, events};
-  const {deviation, track, progress} = state;
-  const isAstray =
-    deviation.kind === 'off_route' && progress.placedAt !== track.trail.at(-1);
-  if (isAstray || isCertain(track.otherRide)) return {state, events};
+  if (state.status !== 'following' || isAstray(state)) return {state, events};
   return instruct(warnOfReports({state, events}, surroundings));
 }
 
@@ -164,10 +160,12 @@ function place(
   const otherRide = isAboard
     ? null
     : otherRideOf(pkg, before, sighting, isExplained ? 0 : sinceMs);
+  const isSkiing = isExplained && !isAboard && isClearOfCables(pkg, fix);
+  const onSnow = isSkiing ? fix : before.track.onSnow;
 
   let state: TripState = {
     ...before,
-    track: {...before.track, trail, otherRide},
+    track: {...before.track, trail, otherRide, onSnow},
   };
   const alongM = found ?? (progress && locateBeside(progress.course, sighting));
   if (alongM !== null && state.progress && !isCertain(otherRide)) {

@@ -13,6 +13,7 @@ import type {
   Side,
   Stage,
   TripState,
+  TurnCue,
 } from './types';
 
 const FAR_M = 100;
@@ -64,6 +65,13 @@ function opensWithWalk({course}: Progress, cue: Cue): boolean {
   );
 }
 
+/** The turn that comes too soon after a cue to wait for it. */
+function closeTurnAfter({cues}: Course, cue: Cue): TurnCue | null {
+  const after = cues[cues.indexOf(cue) + 1];
+  if (!after || !('turn' in after)) return null;
+  return after.atM - cue.atM <= SOON_AFTER_M ? after : null;
+}
+
 function instructionFor(
   {course, alongM}: Progress,
   cue: Cue,
@@ -72,18 +80,17 @@ function instructionFor(
 ): Instruction {
   const after = course.cues[course.cues.indexOf(cue) + 1];
   const clearM = after ? after.atM - cue.atM : 0;
-  const isSoon = after && 'turn' in after && clearM <= SOON_AFTER_M;
   return {
     type: 'instruction',
     cue,
     stage,
     distanceM: Math.max(0, cue.atM - alongM),
-    then: isSoon && isFirst ? after : null,
+    then: isFirst ? closeTurnAfter(course, cue) : null,
     clearM: isLast ? clearM : 0,
   };
 }
 
-/** Adds the instruction that is due, if any. */
+/** Adds the instructions that are due, if any. */
 export function instruct({
   state,
   events,
@@ -108,13 +115,21 @@ export function instruct({
   if (!isDue) return {state, events};
 
   const isLast = leftM <= ONLY_ONE_M || stage === 'near';
-  const mark = markOf(isLast ? 'near' : 'far', cue);
+  const instruction = instructionFor(progress, cue, stage, {isFirst, isLast});
+  const marks = [markOf(isLast ? 'near' : 'far', cue)];
+  const said = [instruction];
+  // Unless a lift carries them, a skier may be past a close turn by the next fix.
+  const close = isLast && closeTurnAfter(progress.course, cue);
+  if (close && close.action !== 'alight' && !isTold(told, close)) {
+    instruction.then = null;
+    marks.push(markOf('far', close));
+    said.push(
+      instructionFor(progress, close, 'far', {isFirst: true, isLast: false}),
+    );
+  }
   return {
-    state: {...state, told: [...told, mark].slice(-REMEMBERED)},
-    events: [
-      ...events,
-      instructionFor(progress, cue, stage, {isFirst, isLast}),
-    ],
+    state: {...state, told: [...told, ...marks].slice(-REMEMBERED)},
+    events: [...events, ...said],
   };
 }
 

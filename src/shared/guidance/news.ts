@@ -1,3 +1,4 @@
+import {targetId} from './closures';
 import {nextCue} from './instructions';
 import type {GuidanceEvent, TripState} from './types';
 
@@ -17,14 +18,23 @@ const TOPICS: Record<GuidanceEvent['type'], string> = {
   instruction: 'instruction',
 };
 
+/** Each junction and each report is a topic of its own. */
+function topicOf(event: GuidanceEvent): string {
+  const topic = TOPICS[event.type];
+  if (event.type === 'instruction') return `${topic}:${event.cue.key}`;
+  return event.type === 'reported'
+    ? `${topic}:${targetId(event.target)}`
+    : topic;
+}
+
 /** Of what a batch of fixes caused, what is still worth saying at its end. */
 export function currentNews(
   events: readonly GuidanceEvent[],
   state: TripState,
 ): GuidanceEvent[] {
   const latest = events.filter(
-    ({type}, i) =>
-      !events.slice(i + 1).some(later => TOPICS[later.type] === TOPICS[type]),
+    (event, i) =>
+      !events.slice(i + 1).some(later => topicOf(later) === topicOf(event)),
   );
   const news = latest.filter(({type}) => type !== 'instruction');
   if (state.status === 'arrived')
@@ -32,17 +42,21 @@ export function currentNews(
   if (state.status !== 'following') return news;
 
   const {course, alongM} = state.progress;
-  const cue = nextCue(course, alongM);
-  const instruction = latest.flatMap(event =>
-    event.type === 'instruction' && event.cue.key === cue.key
-      ? {...event, distanceM: Math.max(0, cue.atM - alongM)}
-      : [],
-  );
+  const next = course.cues.indexOf(nextCue(course, alongM));
+  const instructions = course.cues
+    .slice(next, next + 2)
+    .flatMap(({key, atM}) =>
+      latest.flatMap(event =>
+        event.type === 'instruction' && event.cue.key === key
+          ? {...event, distanceM: Math.max(0, atM - alongM)}
+          : [],
+      ),
+    );
   // A turn that is due comes before a warning of what lies further on.
   const isWarning = ({type}: GuidanceEvent) => type === 'reported';
   return [
     ...news.filter(event => !isWarning(event)),
-    ...instruction,
+    ...instructions,
     ...news.filter(isWarning),
   ];
 }

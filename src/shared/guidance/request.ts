@@ -1,7 +1,7 @@
 import type {Conditions, RouteRequest, SkierSpot} from '../routing/types';
 import {rideAt} from './locate';
 import {routePointAt} from './routePoint';
-import {motionOf} from './track';
+import {motionOf, spotOf} from './track';
 import type {TripState} from './types';
 
 /** Any speed that shows the router a ride. */
@@ -32,5 +32,5 @@ function skierOf(state: TripState): SkierSpot {
       return {lat, lng, altitudeM, headingDeg, speedMps};
     }
   }
-  return {...fix!, ...(otherRide?.motion ?? motionOf(trail))};
+  return spotOf(state.track, fix!, otherRide?.motion ?? motionOf(trail));
 }

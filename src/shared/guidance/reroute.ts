@@ -7,6 +7,7 @@ import {MINUTE_MS, SECOND_MS} from '../time/durations';
 import {ARRIVAL_M} from './arrival';
 import {isClosedAhead} from './closures';
 import {setOff} from './course';
+import {isAstray} from './deviation';
 import {isTold, nextCue, onwardFrom, stillTold} from './instructions';
 import {isComingBack, type Sighting} from './locate';
 import {requestFrom} from './request';
@@ -36,18 +37,21 @@ const ALIKE = {aheadM: 150, apartM: 45};
 
 /** `before` is the deviation at the fix before this one. */
 export function reasonToReroute(
-  {goal, progress, deviation}: Following,
+  state: Following,
   before: Deviation,
   sighting: Sighting,
   {conditions}: Surroundings,
 ): RouteReason | null {
+  const {goal, progress, deviation} = state;
   const {course, plannedAt} = progress;
   const {at} = sighting.fix;
+  const isJustPlanned = Math.abs(at - plannedAt) < RETRY_MS;
   if (isClosedAhead(progress, conditions.statusById)) return 'closure';
   if (deviation.kind === 'resting') return null;
   if (before.kind === 'resting' && at - before.since > LONG_REST_MS)
     return 'outdated';
   if (deviation.kind === 'off_route') {
+    if (isJustPlanned && !isAstray(state)) return null;
     const {forMs} = deviation;
     const hasStrayed =
       forMs >= LONGEST_OFF_MS ||
@@ -56,7 +60,7 @@ export function reasonToReroute(
   }
   const hasMoved =
     goal.kind !== 'place' && distanceM(course.route.end, goal.to) > DRIFT_M;
-  return hasMoved && Math.abs(at - plannedAt) >= RETRY_MS ? 'outdated' : null;
+  return hasMoved && !isJustPlanned ? 'outdated' : null;
 }
 
 /** Plans from the last believed fix. */
@@ -91,6 +95,11 @@ export function reroute(
     warnings.length > 0 ||
     isWorthSaying(state, why, fresh, isRecent);
   if (isNews && canWait && isRecent) return keepRoute(state, now);
+  // Between two pistes, each in turn is the nearer. The route just told holds for whoever skis along it.
+  const isBeside =
+    state.status === 'following' && why === 'strayed' && !isAstray(state);
+  if (isNews && isBeside && isRecent && warnings.length === 0)
+    return keepRoute(state, now);
 
   const changedAt =
     isNews || why === 'strayed' ? now : (old?.changedAt ?? -Infinity);

@@ -3,6 +3,7 @@
 import {isWeakFix} from '../geo/fixQuality';
 import {bearingDeg, distanceM} from '../geo/measure';
 import type {Fix} from '../geo/types';
+import type {SkierSpot} from '../routing/types';
 import {SECOND_MS} from '../time/durations';
 
 /** Fixes further apart than this say nothing about what happened between them. */
@@ -41,12 +42,15 @@ export interface Track {
   trail: Fix[];
   signal: Signal;
   otherRide: OtherRide | null;
+  /** The last fix that showed them skiing the route, clear of every cable. */
+  onSnow: Fix | null;
 }
 
 export const NO_TRACK: Track = {
   trail: [],
   signal: {kind: 'good'},
   otherRide: null,
+  onSnow: null,
 };
 
 /** The signal after a fix, and the fixes that are now believed: none, this one, or also those held back. */
@@ -87,6 +91,19 @@ export function extendTrail(trail: Fix[], fix: Fix): Fix[] {
   if (isJump(last, fix)) return [fix];
   const recent = trail.filter(({at}) => fix.at - at <= BASELINE_MS);
   return [...(recent.length > 0 ? recent : [last]), fix];
+}
+
+/** A fix, with all else that tells the router whether the skier is on a lift. */
+export function spotOf(
+  {onSnow}: Track,
+  fix: Fix,
+  motion: Motion | null,
+): SkierSpot {
+  const wasOnSnow = onSnow && {
+    ...onSnow,
+    agoS: (fix.at - onSnow.at) / SECOND_MS,
+  };
+  return {...fix, ...motion, wasOnSnow};
 }
 
 /** From the trail, else as the device gives it, else null. */

@@ -4,6 +4,7 @@ import {distanceM} from '../geo/measure';
 import {reportedAhead} from './closures';
 import {reminder} from './instructions';
 import {lastMotion, meetingPoint} from './meetingPoint';
+import {currentNews} from './news';
 import {outlookOf} from './outlook';
 import {moveDestination, replan, resumeTrip, skipStop} from './trip';
 
@@ -39,6 +40,68 @@ describe('a fork 25 m ahead is told at once, and once', () => {
     const me = skier(ground(200, 930), HUT);
     me.stay([0, 1225], 12);
     expect(me.heard().slice(-2)).toEqual(['strayed', 'far enter Side']);
+  });
+});
+
+test('a turn 50 m after another is told in full with it, and again at 20 m', () => {
+  const pkg = sketchResort({
+    points: {
+      top: [0, 1000, 1200],
+      first: [0, 600, 1120],
+      foot: [0, 0, 1000],
+      second: [30, 560, 1112],
+      low: [300, 0, 1000],
+      east: [500, 400, 1080],
+    },
+    pistes: {
+      Main: {via: 'top first foot'},
+      Side: {via: 'first second low'},
+      Path: {via: 'second east'},
+    },
+  });
+  const me = skier(ground(0, 1000), ground(500, 400), {pkg});
+  me.follow(385);
+  expect(currentNews(me.events, me.state)).toMatchObject([
+    {stage: 'near', then: null, cue: {way: {leg: {slope: {name: 'Side'}}}}},
+    {stage: 'far', distanceM: expect.closeTo(65, -1)},
+  ]);
+  me.follow(100);
+  expect(me.heard()).toEqual([
+    'far enter Side',
+    'near enter Side',
+    'far enter Path',
+    'near enter Path',
+  ]);
+});
+
+describe('beside a gondola that can be ridden down', () => {
+  const pkg = sketchResort({
+    points: {
+      top: [0, 2000, 1400],
+      high: [70, 1900, 1380],
+      low: [70, 100, 1020],
+      foot: [0, 0, 1000],
+    },
+    pistes: {Main: {via: 'top high low foot'}},
+    lifts: {Gondola: {via: 'foot top', type: 'gondola', ridesDown: true}},
+    ground: (_, north) => 1000 + north / 5,
+  });
+
+  test('a skier who cuts under it between stations is not on it', () => {
+    const me = skier(ground(70, 1200), ground(0, 0), {pkg});
+    me.go([70, 1200], [70, 1100], 6);
+    me.go([70, 1100], [0, 1000], 6);
+    me.go([0, 1000], [0, 850], 6);
+    expect(me.heard()).toEqual(['strayed']);
+    expect(me.state.progress.course.route.liftCount).toBe(0);
+  });
+
+  test('one who boards it at the top is', () => {
+    const me = skier(ground(70, 1890), ground(0, 0), {pkg});
+    me.stay([70, 1890], 2);
+    me.go([70, 1890], [0, 2000], 2);
+    me.go([0, 2000], [0, 1500], 6);
+    expect(me.state.progress.course.route.steps[0].isUnderWay).toBe(true);
   });
 });
 
@@ -159,6 +222,15 @@ describe('a "closed" report on the way', () => {
     expect(reportedAhead(FORKED, me.state.progress, ['Side'])).toEqual([]);
   });
 
+  test('is told for each of two in one batch of fixes', () => {
+    const me = skier(HUT, TOP, {reportedClosedIds: ['Chair', 'Crest']});
+    me.stay([300, 800], 2);
+    expect(currentNews(me.events, me.state)).toMatchObject([
+      {target: {lift: {id: 'Chair'}}},
+      {target: {slope: {id: 'Crest'}}},
+    ]);
+  });
+
   test('says when there is no way round, and nothing of the lift that carries the skier', () => {
     const me = skier(HUT, TOP, {reportedClosedIds: ['Chair']});
     me.stay([300, 800], 1);
@@ -183,6 +255,24 @@ describe('stops', () => {
       ...['far stop', 'stop', 'reminder'],
       ...['far finish', 'arrived'],
     ]);
+  });
+
+  test('five are made in order, though the route passes some early and two are one place', () => {
+    const five = [
+      ground(0, 1400),
+      HUT,
+      HUT,
+      ground(0, 1800),
+      ground(0, 600),
+    ].map((spot, i) => ({...spot, name: `Stop ${i + 1}`}));
+    const me = skier(TOP, to, {via: five});
+    for (let i = 0; i < 6; i++) me.follow();
+    const stops = me.events.filter(({type}) => type === 'stop');
+    expect(stops).toHaveLength(5);
+    expect(
+      me.heard().filter(each => !/^(far|near|reminder)/.test(each)),
+    ).toEqual([...five.map(() => 'stop'), 'arrived']);
+    expect(stops.map(({at}) => at.name)).toEqual(five.map(({name}) => name));
   });
 
   test('that remain are kept by a new route, and one can be skipped', () => {
@@ -271,11 +361,11 @@ describe('a casualty’s corrected position', () => {
     expect(me.state.status).toBe('following');
   });
 
-  test('undoes an arrival', () => {
+  test('undoes an arrival, and is routed to from where the helper has gone since', () => {
     const me = skier(TOP, wrong, {kind: 'casualty'});
     me.follow();
     me.apply(moveTo(HUT));
-    me.stay([0, 1700], 1);
-    expect(stepsOf(me)).toEqual(['Main', 'Side']);
+    me.fix(ground(150, 1000), {seconds: 300});
+    expect(stepsOf(me)).toEqual(['Side']);
   });
 });

@@ -49,8 +49,12 @@ export function beginTrip(
   );
 }
 
-/** After a restart. It plans from the first good fix, and does not repeat `told`. */
-export function resumeTrip(goal: Goal, told: string[]): TripState {
+/** After a restart. It plans from the first good fix, and repeats no instruction or warning. */
+export function resumeTrip(
+  goal: Goal,
+  told: string[],
+  warnedIds: string[] = [],
+): TripState {
   return {
     status: 'planning',
     why: 'resumed',
@@ -58,7 +62,7 @@ export function resumeTrip(goal: Goal, told: string[]): TripState {
     goal,
     told,
     track: NO_TRACK,
-    warnedIds: [],
+    warnedIds,
   };
 }
 
@@ -104,6 +108,8 @@ export function moveDestination(
   if (state.goal.kind !== 'casualty' || byM <= CORRECTION_M) {
     return {state: state.status === 'arrived' ? state : moved, events: []};
   }
-  const update = replan(moved, 'corrected', surroundings);
+  // Fixes stop on arrival, so the last one no longer says where the skier is.
+  const track = state.status === 'arrived' ? NO_TRACK : state.track;
+  const update = replan({...moved, track}, 'corrected', surroundings);
   return {...update, events: [{type: 'corrected', byM}, ...update.events]};
 }

@@ -98,6 +98,8 @@ export const DEVICE_INVENTORY: Record<string, DeviceCategory> = {
       startedAt: time('started', 'guidance'),
       aliveAt: time('lastUpdated', 'guidance'),
       told: plain('lastJunctionsAnnounced', 'guidance'),
+      warnedIds: plain('closuresAnnounced', 'guidance'),
+      keptIds: plain('closuresDismissed', 'guidance'),
     },
   },
   guidance: {

@@ -161,6 +161,8 @@ export const LABELS = defineMessages({
   lastUpdated: {id: 'dataLabel.lastUpdated', defaultMessage: 'Last updated'},
   stopsAhead: {id: 'dataLabel.stopsAhead', defaultMessage: 'Stops still to be made'},
   lastJunctionsAnnounced: {id: 'dataLabel.lastJunctionsAnnounced', defaultMessage: 'Last junctions announced'},
+  closuresAnnounced: {id: 'dataLabel.closuresAnnounced', defaultMessage: 'Reported closures announced'},
+  closuresDismissed: {id: 'dataLabel.closuresDismissed', defaultMessage: 'Reported closures that you kept on your route'},
   backgroundOffered: {id: 'dataLabel.backgroundOffered', defaultMessage: 'Background location was offered'},
   lapsedAccount: {id: 'dataLabel.lapsedAccount', defaultMessage: 'Account that was signed out'},
   friendsAndPositions: {id: 'dataLabel.friendsAndPositions', defaultMessage: 'Friends, with their latest positions'},

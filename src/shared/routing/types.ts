@@ -11,7 +11,10 @@ import type {Difficulty, Level} from '../resort/vocabulary';
 
 /** A map point, a POI or a whole `Fix`, whose motion shows whether the skier is on a lift. */
 export type SkierSpot = Spot &
-  Partial<Pick<Fix, 'accuracyM' | 'headingDeg' | 'speedMps'>>;
+  Partial<Pick<Fix, 'accuracyM' | 'headingDeg' | 'speedMps'>> & {
+    /** Where they were last seen to be on no lift, and how long ago. */
+    wasOnSnow?: (LatLng & {agoS: number}) | null;
+  };
 
 /** Who skis, and when. Routes and the nearby list take the same. */
 export interface Conditions {

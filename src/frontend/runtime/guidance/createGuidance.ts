@@ -62,13 +62,20 @@ interface State {
 export interface Guidance {
   store: StoreApi<State>;
   /** Replaces any guidance under way. */
-  start(trip: Omit<TripPlan, 'via'> & Partial<TripPlan> & {route: Route}): void;
+  start(
+    trip: Pick<TripPlan, 'to' | 'options'> & {
+      via?: TripPlan['via'];
+      route: Route;
+    },
+  ): void;
   stop(): void;
   /** Speaks the last instruction again, as it stands now. */
   repeat(): void;
   skipStop(): void;
   /** Takes a way round a lift or piste for the rest of this trip. */
   avoid(id: string): void;
+  /** Keeps to a lift or piste that is reported closed, and shows that report no more on this trip. */
+  keep(id: string): void;
   tracking: Omit<Tracking, 'run'>;
   rehearsal: Rehearsal;
 }
@@ -149,7 +156,7 @@ export function createGuidance(
       finish();
       stopTrackingAfter(telling);
     } else if (events.length > 0 || rest !== oldPlan || isSaveDue(saved)) {
-      saveTrip(saved, rest, pkg.resort.id, state.told);
+      saveTrip(saved, rest, pkg.resort.id, state);
     }
   }
 
@@ -214,8 +221,9 @@ export function createGuidance(
     if (store.getState().isRunning) return;
     const stored = liveTrip(saved, resorts.store.getState().pkg?.resort.id);
     if (!stored) return stop();
-    const plan = {to: stored.to, via: stored.via, options: stored.options};
-    store.setState({plan, trip: resumeTrip(goalOf(plan), stored.told)});
+    const {to, via, options, keptIds, told, warnedIds} = stored;
+    const plan = {to, via, options, keptIds};
+    store.setState({plan, trip: resumeTrip(goalOf(plan), told, warnedIds)});
     void run();
     followPerson();
     recheckNotifications();
@@ -277,6 +285,7 @@ export function createGuidance(
         to,
         via,
         options: {...options, maxDifficulty: route.maxDifficulty},
+        keptIds: [],
       };
       const goal = goalOf(plan);
       unsaid = [];
@@ -298,6 +307,12 @@ export function createGuidance(
       if (sentences.length > 0) void announcer.speak(sentences);
     },
     skipStop: () => apply(skipStop),
+    keep(id) {
+      const {plan} = store.getState();
+      if (!plan) return;
+      const keptIds = [...plan.keptIds, id];
+      apply(state => ({state, events: []}), {...plan, keptIds});
+    },
     avoid(id) {
       const {plan} = store.getState();
       if (!plan) return;

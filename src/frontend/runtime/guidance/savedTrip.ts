@@ -1,6 +1,6 @@
 import * as v from 'valibot';
 import type {StoreApi} from 'zustand';
-import type {Goal} from '../../../shared/guidance/types';
+import type {Goal, Trip} from '../../../shared/guidance/types';
 import {POI_CATEGORIES} from '../../../shared/resort/vocabulary';
 import {MINUTE_MS} from '../../../shared/time/durations';
 import type {RouteEnd} from '../../lib/routeEnd';
@@ -12,6 +12,8 @@ export interface TripPlan {
   to: RouteEnd;
   via: readonly RouteEnd[];
   options: RouteOptions;
+  /** The pistes and lifts that the skier keeps to, though they are reported closed. */
+  keptIds: readonly string[];
 }
 
 export function goalOf({to, via}: TripPlan): Goal {
@@ -50,6 +52,8 @@ const TripSchema = v.object({
   /** When guidance was last known to be running. */
   aliveAt: v.number(),
   told: v.array(v.string()),
+  warnedIds: v.optional(v.array(v.string()), []),
+  keptIds: v.optional(v.array(v.string()), []),
 });
 
 const Schema = v.object({
@@ -64,9 +68,9 @@ const HEARTBEAT_MS = 5 * MINUTE_MS;
 
 export function saveTrip(
   saved: SavedGuidance,
-  {to, via, options}: TripPlan,
+  {to, via, options, keptIds}: TripPlan,
   resortId: string,
-  told: string[],
+  {told, warnedIds}: Trip,
 ): void {
   // The schema drops what else an end carries, such as when a person was seen.
   const stored = (end: RouteEnd) => v.parse(EndSchema, end);
@@ -81,6 +85,8 @@ export function saveTrip(
       startedAt,
       aliveAt,
       told,
+      warnedIds,
+      keptIds: [...keptIds],
     },
   });
 }

@@ -66,11 +66,7 @@ export function GuidanceMap({
       {!hasArrived && (
         <View style={styles.notes}>
           {trip.status === 'following' ? (
-            <ReportAhead
-              trip={trip}
-              options={plan.options}
-              otherwise={<GuidanceNote />}
-            />
+            <ReportAhead trip={trip} plan={plan} otherwise={<GuidanceNote />} />
           ) : (
             <GuidanceNote />
           )}

@@ -1,4 +1,4 @@
-import {useMemo, useState, type ReactElement} from 'react';
+import {useMemo, type ReactElement} from 'react';
 import {defineMessages, useIntl} from 'react-intl';
 import {StyleSheet, View} from 'react-native';
 import {
@@ -11,7 +11,7 @@ import {useRuntime} from '../../contexts/RuntimeContext';
 import {useConditions} from '../../hooks/usePlanning';
 import {useResort} from '../../hooks/useResort';
 import {space} from '../../lib/theme';
-import type {RouteOptions} from '../../runtime/planning/conditions';
+import type {TripPlan} from '../../runtime/guidance/savedTrip';
 import {Banner} from '../../sharedComponents/Banner';
 import {PillButton} from '../../sharedComponents/PillButton';
 import {formatMinutes} from '../../wording/format';
@@ -28,11 +28,11 @@ const RECHECK_M = 100;
 /** The first "closed" report on the way that the skier has not dismissed, with a way round. */
 export function ReportAhead({
   trip,
-  options,
+  plan: {options, keptIds},
   otherwise,
 }: {
   trip: Following;
-  options: RouteOptions;
+  plan: TripPlan;
   /** Two banners would hide the skier. */
   otherwise: ReactElement;
 }): ReactElement {
@@ -40,7 +40,6 @@ export function ReportAhead({
   const pkg = useResort();
   const {guidance} = useRuntime();
   const conditions = useConditions(options);
-  const [keptIds, setKeptIds] = useState<string[]>([]);
   const target = reportedAhead(
     pkg,
     trip.progress,
@@ -75,7 +74,7 @@ export function ReportAhead({
           compact
           variant="outlined"
           label={intl.formatMessage(m.keep)}
-          onPress={() => setKeptIds([...keptIds, id])}
+          onPress={() => guidance.keep(id)}
         />
       </View>
     </Banner>

@@ -256,6 +256,39 @@ describe('on screen', () => {
     expect(guidance.store.getState().plan.options.avoidedIds).toEqual(['w4']);
   });
 
+  test('"Keep route" outlasts the screen and a restart, and "Go round" overrides "Use once"', async () => {
+    pocket.always.isGranted = true;
+    const [ana, ben] = await registerSkiers(server, 'Ana', 'Ben');
+    const from = LANDMARKS.plateau;
+    const {planning, guidance, resorts} = await openSignedIn(ana, {at: from});
+    const to = {kind: 'point', ...village};
+    const {pkg} = resorts.store.getState();
+    const {route} = planRoute(pkg, {...planning.conditions(), from, to});
+    guidance.start({route, to, options: {exemptIds: ['w4']}});
+    await press(/^Back to guidance/);
+    await ben.report({targetType: 'slope', targetId: 'w4'}, 'closed');
+    await press('Keep route');
+    const warnings = () =>
+      pocket.spoken.filter(text => /Skiers report/.test(text));
+    await waitFor(() => expect(warnings()).toHaveLength(1));
+
+    const again = await launchApp();
+    await waitFor(() =>
+      expect(again.planning.conditions().reportedClosedIds).toContain('w4'),
+    );
+    passTime(1000);
+    moveTo(from);
+    await press(/^Back to guidance/);
+    await screen.findByText(/^Arrive/);
+    expect(screen.queryByText(/^Skiers report/)).toBeNull();
+    expect(warnings()).toHaveLength(1);
+
+    again.guidance.avoid('w4');
+    await waitFor(() =>
+      expect(pocket.spoken.at(-1)).toMatch(/^New route\..*5 Forêt/),
+    );
+  });
+
   test('draws nothing while the phone is locked, and catches up when it is unlocked', async () => {
     pocket.always.isGranted = true;
     await goHomeTo(hamlet, {at: blueStart});

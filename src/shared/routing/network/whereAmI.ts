@@ -1,4 +1,4 @@
-import {vertexSpot} from '../../geo/measure';
+import {distanceM, vertexSpot} from '../../geo/measure';
 import {terrainHeightAt} from '../../package/terrain';
 import type {ResortPackage, SlopeOrLift} from '../../resort/model';
 import type {SkierSpot} from '../types';
@@ -79,6 +79,19 @@ export function ridesUnderWay(
   return rides.sort((a, b) => exitHeight(a) - exitHeight(b));
 }
 
+/** Nobody boards between stations: since they were last on snow, they must have had time to go by its entry. */
+function couldHaveBoarded(
+  {edges}: Network,
+  position: SkierSpot,
+  {edge}: Projection,
+): boolean {
+  const {wasOnSnow} = position;
+  if (!wasOnSnow) return true;
+  const entry = vertexSpot(edges[edge]!.geometry[0]!);
+  const byEntryM = distanceM(wasOnSnow, entry) + distanceM(entry, position);
+  return byEntryM <= wasOnSnow.agoS * RIDE_MPS.most;
+}
+
 function isRiding(
   network: Network,
   position: SkierSpot,
@@ -108,9 +121,11 @@ function isRiding(
   const angle = offCourse(network, position, ride);
   if (angle !== null && speedMps != null) {
     const least = type === 'carpet' ? CARPET_MPS : RIDE_MPS.least;
-    const couldBeSkiing = pistes.some(
-      piste => offCourse(network, position, piste)! < (dropM > 0 ? 90 : 45),
-    );
+    const couldBeSkiing =
+      pistes.some(
+        piste => offCourse(network, position, piste)! < (dropM > 0 ? 90 : 45),
+      ) ||
+      (dropM > 0 && !couldHaveBoarded(network, position, ride));
     return (
       angle < SAME_COURSE_DEG &&
       speedMps >= least &&
