@@ -134,7 +134,7 @@ export function withHelpers(server) {
         body: {...ICY_CHAMOIS, ...fields},
       }),
     /** A connected socket; without a user, on the guests' channel. */
-    listen(user, transport) {
+    listen(user, {transport} = {}) {
       const made = listener(server.url, user, transport);
       listeners.push(made);
       return made.connected;

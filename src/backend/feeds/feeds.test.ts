@@ -194,7 +194,7 @@ it.each(['websocket', 'polling'])(
   'sends several events at once, each after the last, over %s',
   async transport => {
     const [anna, ben] = await server.friends('Anna', 'Ben');
-    const atAnna = await server.listen(anna, transport);
+    const atAnna = await server.listen(anna, {transport});
     await server.post(ben);
     await server.post(ben, {
       targetType: 'lift',

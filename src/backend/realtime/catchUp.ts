@@ -16,7 +16,7 @@ import {readAllFeeds} from '../feeds/Feeds';
 import {joinBlockingRooms} from '../friends/announcements';
 import {friendsOf, requestsOf} from '../friends/friendList';
 import {faultOf} from '../log';
-import {alertsFor} from '../sos/alerts';
+import {alertedLately, alertsFor} from '../sos/alerts';
 import {framed} from './frames';
 import {ROOM} from './rooms';
 
@@ -118,9 +118,13 @@ export async function catchEveryoneUp(context: Context): Promise<void> {
   const {hub, log} = context;
   const sockets = [...hub.io.sockets.sockets.values()];
   log({source: 'relay', code: 'catching_up', count: sockets.length});
-  await readAllFeeds(context).catch(error =>
-    log({source: 'feeds', fault: faultOf(error)}),
-  );
+  const report = (error: unknown) =>
+    log({source: 'relay', fault: faultOf(error)});
+  await readAllFeeds(context).catch(report);
+  // A crowd takes a while, so whoever may have missed an SOS goes first.
+  const alerted = new Set((await alertedLately(context).catch(report)) ?? []);
+  const urgency = ({data}: Socket) => Number(alerted.has(data.caller.userId));
+  sockets.sort((one, other) => urgency(other) - urgency(one));
   const limit = pLimit(CATCHING_UP_AT_ONCE);
   await Promise.all(sockets.map(each => limit(catchUp, context, each)));
 }

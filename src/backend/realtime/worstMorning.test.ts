@@ -20,6 +20,7 @@ import {
 import {trustingPhone} from '../../../testing/server/trustingPhone';
 import {openPostgres} from '../database/postgres';
 import {MIGRATIONS_FOLDER} from '../installedFiles';
+import {alertedLately} from '../sos/alerts';
 
 const TRIES = 4;
 const times = (count, make) =>
@@ -156,6 +157,7 @@ describe.skipIf(!hasPostgres)('two servers on PostgreSQL', () => {
     line.faults.isListenSwallowed = false;
     await phone.expectToMatch(text => query(east.db, text));
     await west.ask('health');
+    expect(await alertedLately(west.context)).toEqual([anna.user.id]);
   });
 
   it('catch phones up when a message between them is lost', async () => {

@@ -104,6 +104,21 @@ export async function standingSosOf(
   return rows.map(({id, at}) => ({id, at: at.toISOString()}));
 }
 
+/** The friends of everyone who has an alert standing. */
+export async function alertedLately({db, now}: Context): Promise<string[]> {
+  const rows = await db
+    .selectDistinct({id: otherThan(sosEvents.userId)})
+    .from(sosEvents)
+    .innerJoin(friendships, isFriendshipOf(sosEvents.userId))
+    .where(
+      and(
+        isNull(sosEvents.safeAt),
+        gt(sosEvents.at, before(now(), WHEREABOUTS_LIFE_MS)),
+      ),
+    );
+  return rows.map(({id}) => id);
+}
+
 export async function recordSos(
   context: Context,
   userId: string | null,
