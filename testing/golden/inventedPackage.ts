@@ -116,7 +116,7 @@ export const FORMAT_1_PACKAGE: ResortPackage = {
 
 const otherNames = (i: number) => ['Eichhörnchen', 'Scoiattolo'].slice(i % 3);
 
-/** The same with every field of the present format in use. */
+/** What `format-2.skp` holds: the same, with every field of that format in use. */
 export const INVENTED_PACKAGE: ResortPackage = {
   ...FORMAT_1_PACKAGE,
   slopes: FORMAT_1_PACKAGE.slopes.map((slope, i) => ({

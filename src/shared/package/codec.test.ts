@@ -11,7 +11,7 @@ import {packIntegers, unpackIntegers} from './packedIntegers';
 import {terrainHeightAt} from './terrain';
 
 const FORMAT_1 = new Uint8Array(readFileSync('testing/golden/format-1.skp'));
-const GOLDEN = encodePackage(INVENTED_PACKAGE);
+const GOLDEN = new Uint8Array(readFileSync('testing/golden/format-2.skp'));
 const sectionsOf = bytes =>
   unpackSections(bytes).sections.map(section => section());
 
@@ -33,6 +33,19 @@ test('format 1 still opens whole', () => {
 describe('format 2', () => {
   test('opens whole', () => {
     expect(decodePackage(GOLDEN)).toEqual(INVENTED_PACKAGE);
+  });
+
+  test('is still what is written', () => {
+    expect(sectionsOf(encodePackage(INVENTED_PACKAGE))).toEqual(
+      sectionsOf(GOLDEN),
+    );
+  });
+
+  test('leaves the cover unread until it is asked for', () => {
+    const sections = sectionsOf(GOLDEN).with(3, Uint8Array.of(1));
+    const pkg = decodePackage(packSections(sections.map(raw => ({raw}))));
+    expect({...pkg}.edges).toEqual(INVENTED_PACKAGE.edges);
+    expect(() => pkg.cover.shapes).toThrow(PackageError);
   });
 
   test('opens from the middle of a larger buffer', () => {

@@ -16,7 +16,7 @@ const LEANING = {stepDeg: 12, leastDeg: 20, gain: 1.16};
 
 /** The further room above and below that it may leave, as shares of the margin, to bring a name out from under a button. */
 // prettier-ignore
-const GIVING_WAY = [[0, 0], [0, 0.25], [0.25, 0], [0, 0.5], [0.5, 0], [0.5, 0.5]] as const;
+const GIVING_WAY = [[0, 0], [0, 0.25], [0.25, 0], [0, 0.5], [0.5, 0], [0.8, 0], [0.8, 0.5]] as const;
 
 /** The whole area, as large as it fits with its main villages in sight. */
 export function overviewCamera(
