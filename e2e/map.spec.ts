@@ -89,7 +89,7 @@ test('each state of the position, and a pretend one', async ({
   await moveTo(page, {...LANDMARKS.blueStart, accuracyM: 3000});
   await expect(page.getByText('Approximate position only')).toBeVisible();
   await moveTo(page, LANDMARKS.blueStart);
-  await expect(page.getByText(/^On 1 Chamois/)).toBeVisible();
+  await expect(page.getByText(/^1 Chamois, blue/)).toBeVisible();
 
   await moveTo(page, {lat: 48.85, lng: 2.35});
   await expect(page.getByText(/km from Practice area/)).toBeVisible();
