@@ -47,7 +47,7 @@ export const inks: Record<Ink, string> = {
   faded_green: '#63AE7C',
   faded_blue: '#6C9DE6',
   faded_red: '#E87C82',
-  faded_black: '#3D3F4C',
+  faded_black: '#4F515F',
   off_piste: '#D97400',
   closed: '#9A9DAB',
   lift: mapColours.lift,
@@ -85,7 +85,7 @@ type LinePen = Exclude<Pen, 'area'>;
 export const PENS: Record<LinePen, {trim?: Pass; body: Pass}> = {
   halo: {body: {widths: [9, 14, 22]}},
   dashed: {body: {widths: [1, 2, 3.2], dash: [2.5, 1.6]}},
-  faint: {body: {widths: [0.4, 1.2, 2.2]}},
+  faint: {body: {widths: [0.5, 2, 3.4]}},
   barred: {
     trim: {widths: [1.6, 5.4, 9], colour: mapColours.casing},
     body: {widths: [1, 3, 5.5], dash: [2.4, 0.8]},

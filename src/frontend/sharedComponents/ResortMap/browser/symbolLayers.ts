@@ -246,6 +246,23 @@ export const SYMBOL_LAYERS: LayerSpecification[] = [
       'icon-size': 0.8,
     }),
   ),
+  // Unseen, these take the room along a route, so that no name hides it from afar.
+  afar(
+    symbols(
+      'overlay',
+      'room',
+      parts('arrows'),
+      {
+        ...ICON,
+        'symbol-placement': 'line',
+        'symbol-spacing': 10,
+        'icon-size': 0.4,
+        'icon-padding': 0,
+        'icon-overlap': 'always',
+      },
+      {'icon-opacity': 0},
+    ),
+  ),
   fromValley(icons('urgent', ['all', parts('poi'), IS_URGENT])),
   symbols('overlay', 'start', parts('start'), {
     ...ICON,
