@@ -124,8 +124,15 @@ export async function loadList(
   resortId: string,
   rows: ListRow[],
 ): Promise<LoadedList> {
-  const {matcher} = await context.library.targetsOf(resortId);
+  const {matcher, byId} = await context.library.targetsOf(resortId);
   const {problems, notes, ...settled} = settleList(matcher(), rows);
+  const wordOn = await officialWord(context, resortId, +context.now());
+  for (const [{id}, change] of settled.changes) {
+    const target = byId.get(id);
+    if (change.keepsClosure && target && wordOn(target).status === 'closed') {
+      change.status = 'closed';
+    }
+  }
   return {changed: await store(context, resortId, settled), problems, notes};
 }
 

@@ -73,6 +73,17 @@ describe('status', () => {
     },
   );
 
+  it('ends an opening, but not a closure, at a word that it does not know', async () => {
+    await load('lift,status\nCrêtes,open\nTéléski du Lac,closed');
+    const {exitCode} = await load(
+      'lift,status\nCrêtes,Föhn\nTéléski du Lac,Föhn',
+    );
+    expect(exitCode).toBe(1);
+    const {stdout} = await admin('status', 'practice');
+    expect(stdout).toMatch(/w104 +Crêtes +unknown/);
+    expect(stdout).toMatch(/Téléski du Lac +closed/);
+  });
+
   it.each([
     ['name,status\n', 'has no rows'],
     ['name,open\nCrêtes,yes', 'lacks status'],

@@ -37,6 +37,8 @@ const ListRows = v.object({
         /** As the list's own column or heading gives it. */
         type: v.optional(v.picklist(TYPES)),
         status: v.optional(v.picklist(STATUSES)),
+        /** For a status word that was not understood: a lift that is closed stays so. */
+        keepsClosure: v.optional(v.boolean()),
         /** For every day from now on. Null goes back to the package's. */
         hours: v.nullish(
           v.pipe(v.array(Span), v.nonEmpty(), v.maxLength(MAX_SESSIONS)),

@@ -19,12 +19,16 @@ export const HEADINGS = {
 
 // prettier-ignore
 const STATUS_WORDS: Record<Status, string[]> = {
-  open: words('open, opened, running, operating, ouvert, ouverte, en service, offen, geöffnet, geoeffnet, in Betrieb, aperto, aperta, in funzione, abierto, abierta, en servicio'),
+  open: words('open, opened, running, operating, ouvert, ouverte, en service, offen, geöffnet, geoeffnet, in Betrieb, aperto, aperta, in funzione, abierto, abierta, en servicio, en marche, en fonction, in servizio, in esercizio, en funcionamiento, obert, oberta'),
   // A lift on hold may start again, but nobody should be sent to it.
-  closed: words('closed, hold, on hold, wind hold, stopped, suspended, maintenance, out of service, fermé, fermée, à l’arrêt, arrêt, interrompu, interrompue, hors service, en attente, geschlossen, gesperrt, außer Betrieb, unterbrochen, Revision, chiuso, chiusa, fermo, sospeso, sospesa, fuori servizio, cerrado, cerrada, parado, fuera de servicio'),
+  closed: words('closed, hold, on hold, wind hold, stopped, suspended, maintenance, out of service, fermé, fermée, à l’arrêt, arrêt, interrompu, interrompue, hors service, en attente, geschlossen, gesperrt, außer Betrieb, unterbrochen, Revision, chiuso, chiusa, fermo, sospeso, sospesa, fuori servizio, cerrado, cerrada, parado, fuera de servicio, fermé pour la journée, nicht in Betrieb, kein Betrieb, Betrieb eingestellt, eingestellt, Betriebspause, Saisonende, Störung, Wartung, manutenzione, in manutenzione, mantenimiento, tancat, tancada'),
   // One that is expected to open is not open yet, and is not closed for the day.
   unknown: words('unknown, scheduled, expected, planned, delayed, inconnu, prévu, prévue, prévision, prévision d’ouverture, ouverture prévue, unbekannt, geplant, in Vorbereitung, sconosciuto, previsto, prevista, in preparazione, desconocido, en preparación'),
 };
+
+/** What a list adds to a lift's name: anything in brackets, or after a dash the direction or who may ride. */
+export const REMARK =
+  /\s+(\(.*\)|[-–] (retour|aller|vers|montée|descente|piétons?|skieurs?|Bergfahrt|Talfahrt|Fußgänger|salita|discesa|pedoni|subida|bajada|peatones)(\s.*)?)$/i;
 
 const STATUS_BY_WORD = new Map(
   Object.entries(STATUS_WORDS).flatMap(([status, all]) =>

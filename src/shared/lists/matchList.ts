@@ -4,9 +4,11 @@ import type {LatLng} from '../geo/types';
 import {knownOfLift, knownOfPiste} from '../resort/knownNames';
 import type {Lift, ResortPackage, Slope} from '../resort/model';
 import {liftKind, liftTitle, pisteTitle} from '../resort/titles';
+import {foldText} from '../text/fold';
 import {NameIndex, type Known} from '../text/NameIndex';
 import {parseName} from '../text/names';
-import type {TypeWord} from '../text/nameVocabulary';
+import {LIFT_CODE, type TypeWord} from '../text/nameVocabulary';
+import {REMARK} from './listWords';
 
 export type ListedMap = Pick<ResortPackage, 'lifts' | 'slopes' | 'listedNames'>;
 
@@ -66,6 +68,28 @@ function describe(whole: Whole): string {
   return `the ${whole.sort} near ${lat.toFixed(3)},${lng.toFixed(3)} (${idsOf(whole)})`;
 }
 
+const typeSaid = ({target, type}: Named): TypeWord | undefined =>
+  type && type !== 'lift' ? type : (parseName(target).type ?? type);
+
+const bareName = (target: string): string =>
+  target
+    .replace(REMARK, '')
+    .replace(/^\d{1,3}\s+/, '')
+    .replace(LIFT_CODE, '');
+
+/** In German, a "-lift" and a "-bahn" of one name are often two lifts. */
+const endingOf = (name: string): string | undefined =>
+  /(bahn|lift)(?: [\di]+)?$/.exec(foldText(name))?.[1];
+
+/** Whether the row's type or ending says that it may be a namesake which the map lacks. */
+function isLoose(row: Named, {title, known}: Whole): boolean {
+  if (foldText(row.target) === foldText(title)) return false;
+  const said = typeSaid(row);
+  if (said && said !== 'lift') return said !== known.type;
+  const [listed, mapped] = [endingOf(row.target), endingOf(title)];
+  return !!listed && !!mapped && listed !== mapped;
+}
+
 export class ListMatcher {
   private readonly byId: Map<string, Lift | Slope>;
   private readonly indexes: Record<
@@ -100,6 +124,17 @@ export class ListMatcher {
       ...called.flatMap(found => (found.length === 1 ? found[0]!.pieces : [])),
       ...answered.flatMap(pieces => pieces ?? []),
     ]);
+    const firmlyTaken = new Set(
+      called.flatMap((found, i) =>
+        found.length === 1 && !isLoose(rows[i]!, found[0]!) ? found : [],
+      ),
+    );
+    // One name on its own has no list to vouch for it.
+    const nearly = rows.map((row, i) =>
+      rows.length > 1 && !answered[i] && called[i]!.length === 0
+        ? this.nearlyCalled(row)
+        : [],
+    );
     const nearestToNeighbours = sectorReader(
       called.map(found => (found.length === 1 ? found[0]!.spot : null)),
     );
@@ -118,7 +153,15 @@ export class ListMatcher {
       ]);
       const local = rivals.size > 1 && nearestToNeighbours(i, [...rivals]);
       if (found.length === 1 && (!local || local === found[0])) {
-        return {pieces: found[0]!.pieces};
+        const whole = found[0]!;
+        if (rows.length === 1 || !isLoose(row, whole)) {
+          return {pieces: whole.pieces};
+        }
+        return firmlyTaken.has(whole)
+          ? {
+              problem: `"${row.target}" is not taken as ${whole.title} (${idsOf(whole)}), which another row names more exactly`,
+            }
+          : taking(whole, 'though its type differs');
       }
       if (local) return taking(local, 'which lies among the rows around it');
       if (found.length > 1) {
@@ -126,9 +169,15 @@ export class ListMatcher {
           problem: `"${row.target}" could be ${found.map(describe).join(' or ')}. Give the type or the ids`,
         };
       }
-      // One name on its own has no list to vouch for it.
-      const [alike, other] = rows.length > 1 ? this.nearlyCalled(row) : [];
-      return alike && !other && !taken.has(alike.pieces[0]!)
+      const [alike, other] = nearly[i]!;
+      const isContested = (whole: Whole): boolean =>
+        taken.has(whole.pieces[0]!) ||
+        nearly.some(
+          (some, j) =>
+            some.includes(whole) &&
+            bareName(rows[j]!.target) !== bareName(row.target),
+        );
+      return alike && !other && !isContested(alike)
         ? taking(alike, 'which no other row names')
         : {problem: this.whyNotFound(row)};
     });
@@ -136,10 +185,20 @@ export class ListMatcher {
 
   private called(row: Named): Whole[] {
     const found = this.indexFor(row).called(row.target, row.type);
+    if (found.length > 0 || row.type === 'piste') return found;
     // An area has so few that lists call one just that.
-    return found.length === 0 && parseName(row.target).key === 'funicular'
-      ? this.funiculars
-      : found;
+    if (parseName(row.target).key === 'funicular') return this.funiculars;
+    // The map lacks many lifts' codes. One that it has must agree.
+    const [prefix, code = ''] = LIFT_CODE.exec(row.target) ?? [];
+    if (!prefix) return [];
+    return this.indexes.lift
+      .called(row.target.slice(prefix.length), row.type)
+      .filter(({known}) =>
+        known.names.every(name => {
+          const mapped = LIFT_CODE.exec(name)?.[1] ?? code;
+          return foldText(mapped) === foldText(code);
+        }),
+      );
   }
 
   /** A name that is listed twice takes its answers in turn. */
@@ -155,12 +214,21 @@ export class ListMatcher {
     });
   }
 
-  /** Lifts whose name differs by a remark, a slip of the pen, or a word that their type makes needless. */
+  /** Lifts whose name differs by a number, a remark, a station, a slip of the pen, or a word that their type makes needless. */
   private nearlyCalled({target, type}: Named): Whole[] {
     if (!(type ?? parseName(target).type) || type === 'piste') return [];
     const {lift: lifts} = this.indexes;
-    const bare = lifts.called(target.replace(/\s+(\(.*\)|[-–] .*)$/, ''), type);
-    return bare.length > 0 ? bare : lifts.nearlyCalled(target, type);
+    const said = typeSaid({target, type});
+    const name = bareName(target);
+    const [whole = [], first = [], ...others] = [
+      name,
+      ...name.split(/\s[-–]\s/),
+    ].map(part => lifts.called(part, said));
+    if (whole.length > 0) return whole;
+    // "Siviez - Tortin" may be named after either station, but a lift that ends at Tortin is seldom Tortin.
+    return first.length > 0
+      ? [...new Set([...first, ...others.flat()])]
+      : lifts.nearlyCalled(name, type);
   }
 
   private indexFor({type}: Named): NameIndex<Whole> {

@@ -74,18 +74,20 @@ export function readList(text: string, purpose: ListPurpose): List {
       continue;
     }
     const before = list.problems.length;
-    const status =
-      purpose === 'status' && cells.status
-        ? (statusOfWord(cells.status) ??
-          complain(
-            `the status must be open, closed or unknown, not "${cells.status}"`,
-          ))
-        : undefined;
+    const word = purpose === 'status' ? cells.status : '';
+    const status = word ? (statusOfWord(word) ?? 'unknown') : undefined;
+    const unread = word && !statusOfWord(word) ? {keepsClosure: true} : null;
+    if (unread) {
+      complain(
+        `the status must be open, closed or unknown, not "${word}", so it is not shown as open`,
+      );
+    }
     const hours = hoursOf(cells, purpose, complain);
     const type = typeOf(cells) ?? (purpose === 'hours' ? 'lift' : undefined);
     // A row that gives nothing stays, to count among namesakes and to be told from a sector's heading.
     const isSpoilt = !status && !hours && list.problems.length > before;
-    if (!isSpoilt) list.rows.push({line, target, type, status, hours});
+    if (!isSpoilt)
+      list.rows.push({line, target, type, status, hours, ...unread});
   }
   return list;
 }

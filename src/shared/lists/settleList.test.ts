@@ -93,6 +93,57 @@ it('in a list, takes a name that is nearly right if no other row has that lift, 
   ]);
 });
 
+describe('lists of other regions', () => {
+  const alps = sketchResort({
+    points: {top: [0, 500, 1200], foot: [0, 0, 1000]},
+    lifts: Object.fromEntries(
+      [
+        ['C1 Hochalmbahn', 'gondola'],
+        ['Hochalm 6er', 'chair'],
+        ['Seekarlift', 'drag'],
+        ['Zeblasbahn', 'chair', 'D2'],
+        ['Fodom (Vauz - Pordoi)', 'gondola'],
+        ['Zermatt - Furi', 'cable'],
+        ['Siviez', 'gondola'],
+        ['Tortin', 'chair'],
+        ['Chaux', 'chair'],
+        ['Chaux Longe', 'drag'],
+      ].map(([name, type, ref = null], i) => [
+        `w${i + 1}`,
+        {via: 'foot top', name, type, ref},
+      ]),
+    ),
+  });
+  const found = text =>
+    new ListMatcher(alps)
+      .match(readList(text, 'status').rows)
+      .map(({pieces}) => pieces?.[0].id ?? '-')
+      .join(' ');
+
+  it.each([
+    ['Hochalmbahn|C2 Hochalm 6er|B5 Seekarlift', 'w1 w2 w3'],
+    ['D2 4-SB Zeblasbahn|Cab. Fodom', 'w4 w5'],
+    ['Seggiovia quadriposto Chaux|07 Tortin', 'w9 w8'],
+    ['D7 Zeblasbahn|Zeblasbahn', '- w4'],
+    ['Zeblaslift|Zeblasbahn', '- w4'],
+    ['Gondelbahn Zermatt - Furi|Luftseilbahn Zermatt - Furi', '- w6'],
+    ['Siviez - Tortin|Chaux', '- w9'],
+    ['Siviez - Novelli|Siviez - Plan-du-Fou', '- -'],
+    ['Siviez - Plan-du-Fou|Nendaz - Tortin', 'w7 -'],
+    ['Siviez - Retour|Siviez - Vers le col', 'w7 w7'],
+    ['TK Chaux|Tortin', '- w8'],
+  ])('%s are %s', (names, ids) => {
+    const rows = names.split('|').map(name => `${name};open`);
+    expect(found(['lift;status', ...rows].join('\n'))).toBe(ids);
+  });
+
+  it('heeds a type in its own column', () => {
+    expect(found('name;type;status\nSiviez;Tapis;open\nChaux;TSD;open')).toBe(
+      '- w9',
+    );
+  });
+});
+
 it.each([
   [['open', 'open'], 'open', 0],
   [['closed', 'open'], 'closed', 1],

@@ -6,6 +6,8 @@ import type {ListMatcher, Named} from './matchList';
 
 export interface Change {
   status?: Status;
+  /** The status word was not understood: that ends an earlier `open`, but not a closure. */
+  keepsClosure?: boolean;
   /** Null goes back to the package's hours. */
   hours?: Span[] | null;
 }
@@ -71,8 +73,10 @@ export function settleList(
   return settled;
 }
 
-function addStatus(change: Change, {target, status}: ListRow): string | null {
+function addStatus(change: Change, row: ListRow): string | null {
+  const {target, status} = row;
   if (!status) return null;
+  if (row.keepsClosure) change.keepsClosure = true;
   const earlier = change.status ?? status;
   change.status = MOST_CAUTIOUS_FIRST.find(
     each => each === status || each === earlier,

@@ -1,5 +1,6 @@
 /** All that a piste or a lift answers to, in a search and in an operator's list alike. */
 import type {Known} from '../text/NameIndex';
+import {LIFT_CODE} from '../text/nameVocabulary';
 import type {Lift, Slope} from './model';
 import {liftKind, liftTitle, pisteTitle, signText, type Signed} from './titles';
 
@@ -24,9 +25,12 @@ export function knownOfLift(lift: Lift): Known {
   const typed = [name, ref ?? '']
     .filter(label => /^\d/.test(label))
     .map(label => liftTitle({...lift, name: '', ref: label}));
+  // Mappers put a code before a name, or a second name after it: "C1 Hochalmbahn", "Fodom (Vauz - Pordoi)".
+  const uncoded = name.replace(LIFT_CODE, '');
+  const halves = /^(.+) \((.+)\)$/.exec(name)?.slice(1) ?? [];
   return {
-    names: name || ref ? [liftTitle(lift), ...spellingsOf(lift)] : [],
-    otherNames: [...otherNames, ...typed],
+    names: name || ref ? [liftTitle(lift), ...spellingsOf(lift), uncoded] : [],
+    otherNames: [...otherNames, ...typed, ...halves],
     type: liftKind(lift),
   };
 }

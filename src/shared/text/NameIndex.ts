@@ -113,6 +113,13 @@ const digitsOf = (key: string): string => key.replace(/\D/g, '');
 const slipsAllowed = ({length}: string): number =>
   length < 4 ? 0 : length < 7 ? 1 : 2;
 
+/** A last word or height after a name. A short number is no addition, as it names another thing. */
+const ADDED_WORD = /^(.*\p{L}{4})\s+(?:\p{L}{3,}|\d{4})$/u;
+const MAX_WORDS_WITH_ADDED = 4;
+
+/** Nobody is sure which letters are doubled in a foreign name. */
+const undoubled = (key: string): string => key.replace(/(\D)\1/g, '$1');
+
 export class NameIndex<Item> {
   private entries: Entry<Item>[];
 
@@ -157,9 +164,13 @@ export class NameIndex<Item> {
       )
       .map(entry => hit(entry, fitOf(entry, query)));
     if (hits.length > 0) return hits;
-    return this.byLikeness(query, slipsAllowed(query.key), keyAndWords).map(
-      entry => hit(entry, FIT.misspelt),
-    );
+    const alike = this.byLikeness(query, slipsAllowed(query.key), keyAndWords);
+    if (alike.length > 0) return alike.map(entry => hit(entry, FIT.misspelt));
+    // Skiers add what the map leaves out: "Courchevel 1850", "Méribel centre".
+    const [, start] = ADDED_WORD.exec(typed.trim()) ?? [];
+    return start && !query.type && query.words.length <= MAX_WORDS_WITH_ADDED
+      ? this.search(start).map(found => ({...found, fit: FIT.misspelt}))
+      : [];
   }
 
   /** The same, the best fit first. */
@@ -176,7 +187,9 @@ export class NameIndex<Item> {
     const isSame = ({key}: ParsedName) => key === query.key;
     const ofType = this.entries.filter(({type}) => allows(query.type, type));
     const tiers = [
-      this.entries.filter(({names}) => names.some(isExact)),
+      this.entries.filter(
+        entry => allows(type ?? null, entry.type) && entry.names.some(isExact),
+      ),
       ofType.filter(({names}) => names.some(isSame)),
       ofType.filter(({otherNames}) => otherNames.some(isSame)),
     ];
@@ -206,7 +219,12 @@ export class NameIndex<Item> {
     const wordsOf = ({words}: ParsedName): string[] =>
       words.map(({meant}) => meant).filter(Boolean);
     const wanted = wordsOf(query);
+    // Beside a chairlift called Chaux, "TK Chaux" need not be Chaux Longe.
+    const isInUse = this.entries.some(({names}) =>
+      names.some(({key}) => key === query.key),
+    );
     const isLonger = (name: ParsedName): boolean =>
+      (!isInUse || wordsOf(name).includes('express')) &&
       wordsOf(name).length === wanted.length + 1 &&
       digitsOf(name.key) === digitsOf(query.key) &&
       wanted.every(word => wordsOf(name).includes(word));
@@ -258,10 +276,11 @@ export class NameIndex<Item> {
     most: number,
     formsOf: (name: ParsedName) => string[],
   ): Entry<Item>[] {
+    const single = undoubled(key);
     const isLike = (other: string): boolean =>
-      Math.abs(other.length - key.length) <= most &&
+      Math.abs(other.length - key.length) <= most + 1 &&
       digitsOf(other) === digitsOf(key) &&
-      distance(other, key) <= most;
+      (distance(other, key) <= most || undoubled(other) === single);
     return this.entries.filter(({all}) =>
       all.some(name => formsOf(name).some(isLike)),
     );

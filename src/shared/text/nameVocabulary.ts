@@ -30,11 +30,11 @@ export const TYPE_WORDS = byWord<TypeWord>({
   chair:
     'chair chairlift telesiege sesselbahn sessellift doppelsesselbahn doppelsessellift seggiovia telesilla telecadira',
   gondola:
-    'gondola telecabine gondel gondelbahn kabinenbahn umlaufbahn einseilumlaufbahn cabinovia ovovia telecabina',
+    'gondola telecabine gondel gondelbahn kabinenbahn umlaufbahn einseilumlaufbahn cabinovia ovovia telecabina 3s',
   cable:
-    'cablecar cableway telepherique funitel seilbahn luftseilbahn pendelbahn funivia funifor teleferico',
+    'cablecar cableway telepherique funitel seilbahn luftseilbahn pendelbahn doppelstockbahn funivia funifor teleferico',
   funicular: 'funicular funiculaire standseilbahn funicolare',
-  drag: 'draglift tbar teleski telecorde filneige skilift schlepplift schlepper tellerlift tellerschlepplift buegellift bugellift seillift sciovia manovia telesqui',
+  drag: 'draglift tbar teleski telecorde filneige skilift schlepplift schlepper tellerlift tellerschlepplift buegellift bugellift seillift sciovia manovia telesqui telecuerda telearrastre',
   carpet:
     'carpet tapis forderband foerderband zauberteppich tappeto alfombra cinta',
 });
@@ -42,17 +42,17 @@ export const TYPE_WORDS = byWord<TypeWord>({
 /** The trade's abbreviations, which may carry a size: TSD6, 8EUB. */
 export const TYPE_CODES = byWord<Exclude<TypeWord, 'piste'>>({
   lift: 'tmx tscd tsdc',
-  chair: 'ts tsd tsf ksb dsb sb',
-  gondola: 'tc tcd tcp eub',
+  chair: 'ts tsd tsf ksb dsb sb cld clf segg',
+  gondola: 'tc tcd tcp eub mgd cab',
   cable: 'tp tph',
   funicular: 'funi',
-  drag: 'tk tkd tke tkf tq sl',
+  drag: 'tk tkd tke tkf tq sl tlc',
   carpet: 'ct',
 });
 
 /** Types in several words, which are closed up before a name is read. */
 export const TYPE_PHRASES =
-  /\b(?:(chair|drag|ski) (lift)|(cable) (car)|(t) (bar)|(fil) (?:a )?(neige)|(tapis) (?:roulant|neige)|magic (carpet))\b/g;
+  /\b(?:(chair|drag|ski) (lift)|(cable) (car)|(t) (bar)|(fil) (?:a )?(neige)|(tapis) (?:roulant|neige)|magic (carpet)|(3) (s))\b/g;
 
 /** German closes the type up with the name: Eibergbahn, Sammerlift. */
 export const TYPE_ENDING =
@@ -65,7 +65,7 @@ export const SMALL_WORDS: ReadonlySet<string> = new Set(
     'le la les de du des et',
     'der die das dem und',
     'il lo gli di del dell della delle dello dei degli',
-    'el los las era dera eth',
+    'el los las era dera eth deth',
   ].flatMap(words => words.split(' ')),
 );
 
@@ -74,6 +74,12 @@ export const NUMBERING_WORDS = /^(n|no|nr|sektion|troncon|tronco)$/;
 /** After a number, these make it a size: 6 places. */
 export const SEAT_WORDS = /^(places|pl|posti|plazas|seater)$/;
 
+/** These say only how a lift is built. */
+export const BUILD_WORDS =
+  /^((bi|tri|quadri|esa|otto)posto|debrayable|desembragable|kuppelbare?|transportadora)$/;
+/** A sector's letter and a number, which a resort puts before a lift's name: "B3 Idjochbahn". */
+export const LIFT_CODE = /^([a-z]\d{1,2}[a-z]?)\b\W*(?=\S.*\p{L}{3})/iu;
+
 export const SPELLINGS = byWord({
   saint: 'st ste sainte sankt san santa sta',
   mont: 'mt',
@@ -81,6 +87,7 @@ export const SPELLINGS = byWord({
   grande: 'gde',
   boulevard: 'bd bld blvd',
   express: 'exp',
+  toilet: 'wc toilets toilette toilettes toiletten aseos',
   premier: '1er 1ers 1ere 1eres premiers premiere premieres',
   2: 'deux two zwei',
   3: 'trois three drei tre',

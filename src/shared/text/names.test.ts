@@ -1,4 +1,5 @@
 import fc from 'fast-check';
+import {NameIndex} from './NameIndex';
 import {nameKey, parseName} from './names';
 
 test.each([
@@ -15,6 +16,8 @@ test.each([
   ['TSD6 Bollin', 'TSD DU BOLLIN', 'TSD 6 Bollin', 'Télésiège 6 places Bollin'],
   ['Salvenbahn I', '8er Gondelbahn Salvenbahn 1', 'Salvenbahn 1. Sektion'],
   ['Eibergbahn', 'Eiberg', 'Eiberg-Lift', 'Eibergsesselbahn'],
+  ['Nasserein', '8 EUB Nasserein', '3-S Nasserein', 'Cab. Nasserein'],
+  ['Mirador', 'Telesilla desembragable Mirador', 'Segg. esaposto Mirador'],
   ['Replat', 'FIL NEIGE REPLAT'],
   ['60a', '60 A', 'Piste 60a'],
   ['Téléski 1', 'TK 1', 'Drag lift 1'],
@@ -26,6 +29,7 @@ test.each([
   ['60a', '60b'],
   ['60 d Abfahrt', '60 Abfahrt'],
   ['4 / 5', '45'],
+  ['Salvenbahn 2 EUB', 'Salvenbahn'],
   ['Loze A', 'Loze'],
   ['Piste D', 'Piste L'],
   ['Rhodos 1', 'Rhodos 2'],
@@ -45,6 +49,18 @@ test.each([
   ['Bollin', null],
 ])('%s says that it is a %s', (name, type) => {
   expect(parseName(name).type).toBe(type);
+});
+
+test.each([
+  ['sunega', ['Sunnegga']],
+  ['courchevel 1850', ['Courchevel']],
+  ['meribell centre', ['Méribel']],
+  ['WC', ['Toilets']],
+  ['Rhodos 3', []],
+])('a search for %s finds %j', (typed, names) => {
+  const all = ['Sunnegga', 'Courchevel', 'Méribel', 'Toilets', 'Rhodos 1'];
+  const index = new NameIndex(all, name => ({names: [name]}));
+  expect(index.bestFirst(typed)).toEqual(names);
 });
 
 test('a key ignores case and padding, and is empty only without letters', () => {

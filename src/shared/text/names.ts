@@ -6,6 +6,7 @@
  */
 import {foldText} from './fold';
 import {
+  BUILD_WORDS,
   NUMBERING_WORDS,
   ROMAN_NUMERALS,
   SEAT_WORDS,
@@ -56,9 +57,11 @@ function typeOf(word = ''): TypeWord | undefined {
 function isSize(words: string[], at: number): boolean {
   const [before, word = '', after] = [words[at - 1], words[at], words[at + 1]];
   if (SEAT_WORDS.test(word)) return isNumber(before);
-  if (/^([2-8]|1[0-6])er$/.test(word)) return true;
+  if (/^([2-8]|1[0-6])er$/.test(word) || BUILD_WORDS.test(word)) return true;
   if (!/^([2-8]|1[0-6])$/.test(word) || after === undefined) return false;
-  const code = TYPE_CODES.get(before ?? '');
+  // "8 EUB Nasserein" has a size, and "Salvenbahn 2 EUB" a section.
+  const isFirst = !words.slice(0, at).some(each => /\D\D/.test(each));
+  const code = TYPE_CODES.get(isFirst ? after : (before ?? ''));
   return SEAT_WORDS.test(after) || code === 'chair' || code === 'gondola';
 }
 
@@ -76,7 +79,7 @@ function isFiller(words: string[], at: number): boolean {
 export function parseName(name: string): ParsedName {
   const folded = foldText(name);
   const written = folded
-    .replace(TYPE_PHRASES, '$1$2$3$4$5$6$7$8$9$10')
+    .replace(TYPE_PHRASES, '$1$2$3$4$5$6$7$8$9$10$11$12')
     .split(' ')
     .filter(Boolean);
   let type: TypeWord | null = null;

@@ -122,6 +122,20 @@ test('an update that fails its check leaves the old package in use', async () =>
   expect(restarted.resorts.store.getState().pkg.resort.id).toBe('practice');
 });
 
+test('a spinner shows until the list of areas has come', async () => {
+  const real = createApi(server.url);
+  let answer;
+  const isHeld = new Promise(resolve => (answer = resolve));
+  const call = async (name, ...rest) => {
+    if (name === 'listResorts') await isHeld;
+    return real.call(name, ...rest);
+  };
+  await onboard('Not now', {api: {...real, call}});
+  expect(screen.getByLabelText(/^Loading/)).toBeOnTheScreen();
+  answer();
+  await waitFor(() => expect(screen.queryByLabelText(/^Loading/)).toBeNull());
+});
+
 describe('a slow download', () => {
   /** Each download waits, once it has its bytes, until the test lets it end. */
   function slowLine() {
