@@ -80,6 +80,9 @@ test('every screen fits a small phone and is accessible in German at 200% text',
   await press(page, new RegExp(de['resortRow.here']));
 
   await check('map.nearby');
+  await expect(
+    page.getByLabel(`Karte von ${de['resort.practice']}`).first(),
+  ).toBeAttached();
   await tap('map.search');
   await check('mapSearch.startText');
   await back();

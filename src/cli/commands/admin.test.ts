@@ -53,23 +53,26 @@ describe('status', () => {
     [
       'Chamois,maybe',
       'line 3: the status must be open, closed or unknown, not "maybe"',
+      ['w1 unknown'],
     ],
     [
       'Chamoix,open',
       'line 3: no lift or slope is called "Chamoix". The nearest: "1 Chamois"',
+      [],
     ],
     [
       'Crêtes,open',
       'line 3: "Crêtes" is open here but closed on an earlier line',
+      [],
     ],
   ])(
     'takes a known closure though the next row is %s',
-    async (row, message) => {
+    async (row, message, others) => {
       expect(await load(`name,status\nCrêtes,closed\n${row}`)).toMatchObject({
         exitCode: 1,
         stderr: expect.stringContaining(message),
       });
-      expect(await statuses()).toEqual(['w104 closed']);
+      expect(await statuses()).toEqual([...others, 'w104 closed']);
     },
   );
 

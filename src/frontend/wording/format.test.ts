@@ -1,5 +1,7 @@
 import {createIntl} from 'react-intl';
+import {sketchResort, spotAt} from '../../../testing/sketchResort';
 import {formatAge, formatClock, formatDistance, formatMinutes} from './format';
+import {gpsHeadline} from './gpsWords';
 import {slopeTitle} from './skiWords';
 
 const intl = createIntl({locale: 'en'});
@@ -45,4 +47,14 @@ test.each([
   ['', null, 'Unnamed piste'],
 ])('the piste %j numbered %j is called %s', (name, ref, title) => {
   expect(slopeTitle(intl, {name, ref})).toBe(title);
+});
+
+test.each([
+  [59_000, 'Searching for GPS…'],
+  [60_000, 'Last known position, 1 min ago'],
+])('a position lost for %d ms reads %s', (now, text) => {
+  const pkg = sketchResort({points: {}});
+  expect(gpsHeadline(intl, pkg, 'old', {...spotAt(0, 0), at: 0}, now)).toBe(
+    text,
+  );
 });

@@ -78,16 +78,21 @@ const bareName = (target: string): string =>
     .replace(LIFT_CODE, '');
 
 /** In German, a "-lift" and a "-bahn" of one name are often two lifts. */
-const endingOf = (name: string): string | undefined =>
-  /(bahn|lift)(?: [\di]+)?$/.exec(foldText(name))?.[1];
+function hasOtherEnding({target}: Named, {title}: Whole): boolean {
+  const [listed, mapped] = [target, title].map(
+    name => /\w(bahn|lift)(?: [\di]+)?$/.exec(foldText(name))?.[1],
+  );
+  return !!listed && !!mapped && listed !== mapped;
+}
 
 /** Whether the row's type or ending says that it may be a namesake which the map lacks. */
-function isLoose(row: Named, {title, known}: Whole): boolean {
+function isLoose(row: Named, whole: Whole): boolean {
+  const {title, known} = whole;
   if (foldText(row.target) === foldText(title)) return false;
   const said = typeSaid(row);
-  if (said && said !== 'lift') return said !== known.type;
-  const [listed, mapped] = [endingOf(row.target), endingOf(title)];
-  return !!listed && !!mapped && listed !== mapped;
+  return said && said !== 'lift'
+    ? said !== known.type
+    : hasOtherEnding(row, whole);
 }
 
 export class ListMatcher {
@@ -135,6 +140,11 @@ export class ListMatcher {
         ? this.nearlyCalled(row)
         : [],
     );
+    const claimed = rows.map((row, i) =>
+      answered[i] || called[i]!.length > 0
+        ? []
+        : [...nearly[i]!, ...this.namedByStations(row).flat()],
+    );
     const nearestToNeighbours = sectorReader(
       called.map(found => (found.length === 1 ? found[0]!.spot : null)),
     );
@@ -157,9 +167,9 @@ export class ListMatcher {
         if (rows.length === 1 || !isLoose(row, whole)) {
           return {pieces: whole.pieces};
         }
-        return firmlyTaken.has(whole)
+        return firmlyTaken.has(whole) || hasOtherEnding(row, whole)
           ? {
-              problem: `"${row.target}" is not taken as ${whole.title} (${idsOf(whole)}), which another row names more exactly`,
+              problem: `"${row.target}" is not taken as ${whole.title} (${idsOf(whole)}), as it may be another lift of that name`,
             }
           : taking(whole, 'though its type differs');
       }
@@ -172,7 +182,7 @@ export class ListMatcher {
       const [alike, other] = nearly[i]!;
       const isContested = (whole: Whole): boolean =>
         taken.has(whole.pieces[0]!) ||
-        nearly.some(
+        claimed.some(
           (some, j) =>
             some.includes(whole) &&
             bareName(rows[j]!.target) !== bareName(row.target),
@@ -220,15 +230,19 @@ export class ListMatcher {
     const {lift: lifts} = this.indexes;
     const said = typeSaid({target, type});
     const name = bareName(target);
-    const [whole = [], first = [], ...others] = [
-      name,
-      ...name.split(/\s[-–]\s/),
-    ].map(part => lifts.called(part, said));
+    const whole = lifts.called(name, said);
+    const [first = [], ...others] = this.namedByStations({target, type});
     if (whole.length > 0) return whole;
     // "Siviez - Tortin" may be named after either station, but a lift that ends at Tortin is seldom Tortin.
     return first.length > 0
       ? [...new Set([...first, ...others.flat()])]
       : lifts.nearlyCalled(name, type);
+  }
+
+  private namedByStations(row: Named): Whole[][] {
+    return bareName(row.target)
+      .split(/\s[-–]\s/)
+      .map(station => this.indexes.lift.called(station, typeSaid(row)));
   }
 
   private indexFor({type}: Named): NameIndex<Whole> {

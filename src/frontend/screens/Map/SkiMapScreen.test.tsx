@@ -224,7 +224,12 @@ test('a tap opens a slope, a lift or a place, and a long press offers a route', 
   await type('Village, piste, lift or place', 'teleski du LAC');
   await press(/^Téléski du Lac/);
   const lift = await sheet('Téléski du Lac');
-  for (const text of ['Drag lift', 'Rise', 'Ride', 'Runs 09:00–16:15'])
+  for (const text of [
+    'Drag lift',
+    /^Rise, [\d,]+–[\d,]+\sm$/,
+    'Ride',
+    'Runs 09:00–16:15',
+  ])
     expect(lift.getByText(text)).toBeOnTheScreen();
   await waitFor(() => expect(marker('lift:w101')).toBeDefined());
   await press('Close');

@@ -23,7 +23,11 @@ import {arrangeResorts, villagesOf} from './arrangeResorts';
 const server = serverForTests();
 const PRACTICE = /^Practice area/;
 
-async function onboard(lastButton = 'Use my location', services = {}) {
+async function onboard(
+  lastButton = 'Use my location',
+  services = {},
+  whileLoading = null,
+) {
   const runtime = await launchApp(services);
   await press('Start');
   await press('Continue');
@@ -31,6 +35,7 @@ async function onboard(lastButton = 'Use my location', services = {}) {
   await press('Continue');
   expect(device.location.permission).toBe('unasked');
   await press(lastButton);
+  await whileLoading?.();
   await screen.findByText('Practice area (invented)');
   return runtime;
 }
@@ -130,10 +135,13 @@ test('a spinner shows until the list of areas has come', async () => {
     if (name === 'listResorts') await isHeld;
     return real.call(name, ...rest);
   };
-  await onboard('Not now', {api: {...real, call}});
-  expect(screen.getByLabelText(/^Loading/)).toBeOnTheScreen();
-  answer();
-  await waitFor(() => expect(screen.queryByLabelText(/^Loading/)).toBeNull());
+  await onboard('Not now', {api: {...real, call}}, async () => {
+    await screen.findByLabelText('Looking for maps');
+    answer();
+  });
+  await waitFor(() =>
+    expect(screen.queryByLabelText('Looking for maps')).toBeNull(),
+  );
 });
 
 describe('a slow download', () => {

@@ -19,6 +19,7 @@ import {useRuntime} from '../../contexts/RuntimeContext';
 import {useResort} from '../../hooks/useResort';
 import {useStableCallback} from '../../hooks/useStableCallback';
 import {mapColours} from '../../lib/mapTheme';
+import {resortName} from '../../wording/resortWords';
 import type {CameraRig} from './cameraRig';
 import {MapFooter} from './MapFooter';
 import {MapSurface} from './MapSurface';
@@ -86,7 +87,8 @@ export function SteeredMap({
   padding: {top = 0, bottom = 0} = {},
   ...handlers
 }: Props & {rig: CameraRig}): ReactElement {
-  const {formatMessage} = useIntl();
+  const intl = useIntl();
+  const {formatMessage} = intl;
   const pkg = useResort();
   const isAwake = useIsFocused();
   useFocusEffect(useRuntime().position.holdWithCompass);
@@ -156,7 +158,7 @@ export function SteeredMap({
       }>
       <Surface
         ref={rig.attach}
-        name={formatMessage(m.name, {resort: pkg.resort.name})}
+        name={formatMessage(m.name, {resort: resortName(intl, pkg.resort)})}
         pkg={pkg}
         choices={choices}
         overlay={overlay}

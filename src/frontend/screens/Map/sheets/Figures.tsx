@@ -6,7 +6,11 @@ import {Txt} from '../../../sharedComponents/Txt';
 
 interface Props {
   /** One with no value is left out. */
-  figures: [name: MessageDescriptor, value: string | null][];
+  figures: [
+    name: MessageDescriptor,
+    value: string | null,
+    inName?: Record<string, string>,
+  ][];
 }
 
 /** A row of large values, each over its name. */
@@ -15,12 +19,12 @@ export function Figures({figures}: Props): ReactElement {
   return (
     <View style={styles.row}>
       {figures.map(
-        ([name, value]) =>
+        ([name, value, inName]) =>
           value !== null && (
             <View key={name.id} accessible style={styles.figure}>
               <Txt variant="subheading">{value}</Txt>
               <Txt variant="caption" tone="muted">
-                {formatMessage(name)}
+                {formatMessage(name, inName)}
               </Txt>
             </View>
           ),

@@ -6,9 +6,8 @@ import {
   sessionsText,
 } from '../../../../shared/resort/liftHours';
 import type {Lift} from '../../../../shared/resort/model';
-import {rideMs} from '../../../../shared/routing/network/pace';
-import {factsOf} from '../../../../shared/scene/profile';
 import {statusOf} from '../../../../shared/resort/status';
+import {liftFacts} from '../../../../shared/scene/liftFacts';
 import {MINUTE_MS} from '../../../../shared/time/durations';
 import {localDay, localMinutes} from '../../../../shared/time/localTime';
 import {useResort} from '../../../hooks/useResort';
@@ -29,11 +28,9 @@ import {LineActions} from './LineActions';
 import {StatusLine} from './StatusLine';
 
 const m = defineMessages({
-  rise: {id: 'liftSheet.rise', defaultMessage: 'Rise'},
+  rise: {id: 'liftSheet.riseBetween', defaultMessage: 'Rise, {foot}–{top}'},
   ride: {id: 'liftSheet.ride', defaultMessage: 'Ride'},
   length: {id: 'liftSheet.length', defaultMessage: 'Length'},
-  foot: {id: 'liftSheet.foot', defaultMessage: 'Foot'},
-  top: {id: 'liftSheet.top', defaultMessage: 'Top'},
   hours: {id: 'liftSheet.hours', defaultMessage: 'Runs {sessions}'},
   notToday: {id: 'liftSheet.notToday', defaultMessage: 'Does not run today'},
   noHours: {id: 'liftSheet.noHours', defaultMessage: 'Hours not known'},
@@ -49,10 +46,11 @@ export function LiftSheet({feature, onClose}: Props): ReactElement {
   const statuses = useStatuses();
   const {timezone} = useResort().resort;
   const {lift} = feature;
-  const {lengthM} = factsOf([lift.geometry]);
-  // The line may cross a ridge, or run under one, that is higher than its stations.
-  const [footM, topM] = [lift.geometry[0]![2], lift.geometry.at(-1)![2]];
-  const ride = lift.rideSeconds ? lift.rideSeconds * 1000 : rideMs(lengthM);
+  const {lengthM, footM, topM, rideMs} = liftFacts(lift);
+  const stations = {
+    foot: intl.formatNumber(footM),
+    top: formatMetres(intl, topM),
+  };
   const now = useServerNow();
   const hours = hoursOn(lift, localDay(timezone, now), statuses);
   const isInHours = runsAt(hours, localMinutes(timezone, now) * MINUTE_MS);
@@ -74,11 +72,9 @@ export function LiftSheet({feature, onClose}: Props): ReactElement {
       />
       <Figures
         figures={[
-          [m.rise, formatMetres(intl, topM - footM)],
-          [m.ride, formatMinutes(intl, ride / MINUTE_MS)],
+          [m.rise, formatMetres(intl, topM - footM), stations],
+          [m.ride, formatMinutes(intl, rideMs / MINUTE_MS)],
           [m.length, formatDistance(intl, lengthM)],
-          [m.foot, formatMetres(intl, footM)],
-          [m.top, formatMetres(intl, topM)],
         ]}
       />
       <Remark
