@@ -47,18 +47,30 @@ type Row = Awaited<
   ReturnType<ReturnType<typeof showingUser>['execute']>
 >[number];
 
-function toFriend(row: Row, now: Date): Friend {
-  const {userId, displayName, sharingPaused, position, acceptedAt} = row;
+/** What a friend may see of a stored position. */
+export function shownPosition(
+  {
+    position,
+    sharingPaused,
+    acceptedAt,
+  }: Pick<Row, 'position' | 'sharingPaused' | 'acceptedAt'>,
+  now: Date,
+): Position | null {
   // A pause freezes the dot for those who saw it, and shows it to nobody new.
   const isShown =
     position &&
     position.at > before(now, WHEREABOUTS_LIFE_MS) &&
     !(sharingPaused && acceptedAt && position.at < acceptedAt);
+  return isShown ? toPosition(position) : null;
+}
+
+function toFriend(row: Row, now: Date): Friend {
+  const {userId, displayName, sharingPaused} = row;
   return {
     userId,
     displayName,
     sharingPaused,
-    position: isShown ? toPosition(position) : null,
+    position: shownPosition(row, now),
   };
 }
 

@@ -2,7 +2,7 @@ import pLimit, {type LimitFunction} from 'p-limit';
 import type {Socket} from 'socket.io';
 import {createPace} from '../pacing';
 
-const QUERIES_AT_ONCE = 12;
+const QUERIES_AT_ONCE = 50;
 const MAX_WAITING_QUERIES = 50;
 
 /** Past these, a phone is told to come back later. */

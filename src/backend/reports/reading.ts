@@ -1,4 +1,4 @@
-import {eq, sql} from 'drizzle-orm';
+import {sql} from 'drizzle-orm';
 import type {
   FeedReport,
   Report,
@@ -8,25 +8,34 @@ import type {
 import {listedReports} from '../../shared/rules/reports';
 import {users} from '../accounts/tables';
 import type {Context} from '../context';
-import {CUTOFF, preparedOnce, USER_ID} from '../database/prepared';
+import {batched} from '../database/batched';
+import {CUTOFF, preparedOnce} from '../database/prepared';
 import {hashSecret} from '../secrets';
 
 const votedIds = (kind: string) => sql<string[]>`array(
   select report_id::text from votes join reports on reports.id = report_id
-  where user_id = ${USER_ID} and kind = ${kind} and resort_id = ${sql.placeholder('resortId')} and expires_at > ${CUTOFF})`;
+  where user_id = users.id and kind = ${kind} and expires_at > ${CUTOFF})`;
 
-const viewerById = preparedOnce(db =>
+const viewers = preparedOnce(db =>
   db
     .select({
+      id: users.id,
       blockedIds: sql<
         string[]
-      >`array(select blocked_id::text from blocks where user_id = ${USER_ID} order by 1)`,
+      >`array(select blocked_id::text from blocks where user_id = users.id order by 1)`,
       confirmedIds: votedIds('confirm'),
       flaggedIds: votedIds('flag'),
     })
     .from(users)
-    .where(eq(users.id, USER_ID))
+    .where(sql`${users.id} = any(${sql.placeholder('ids')}::uuid[])`)
     .prepare('report_viewer'),
+);
+
+const readViewers = batched((db, asking: {userId: string; cutoff: Date}[]) =>
+  viewers(db).execute({
+    ids: asking.map(({userId}) => userId),
+    cutoff: asking[0]!.cutoff,
+  }),
 );
 
 /** The resort's feed, and all that makes it look different to one user. */
@@ -34,11 +43,15 @@ async function readAs(context: Context, resortId: string, userId: string) {
   const {db, now, library, feeds} = context;
   const cutoff = now();
   library.find(resortId);
-  const [feed, [viewer]] = await Promise.all([
+  const [feed, found] = await Promise.all([
     feeds.reports.read(resortId),
-    viewerById(db).execute({userId, resortId, cutoff}),
+    readViewers(db, {userId, cutoff}),
   ]);
-  const {blockedIds = [], confirmedIds = [], flaggedIds = []} = viewer ?? {};
+  const {
+    blockedIds = [],
+    confirmedIds = [],
+    flaggedIds = [],
+  } = found.find(({id}) => id === userId) ?? {};
   const [blocked, moment] = [new Set(blockedIds), cutoff.toISOString()];
   const isShown = (report?: Report): report is Report =>
     report?.state === 'visible' &&
