@@ -24,9 +24,10 @@ test('acceptance checks 12 and 2: from the list to a route, with the network off
   await test.step('toilets are sorted by distance, and Route opens the builder', async () => {
     await press(page, 'Nearby');
     await press(page, 'Toilets 6', 'radio');
-    await expect(rows).toHaveCount(6);
+    await expect(rows.filter({hasText: 'Likely toilets'})).toHaveCount(7);
+    await expect(rows.filter({hasNotText: 'Likely toilets'})).toHaveCount(6);
     await expect(rows.first()).toContainText(
-      /Open until|Closed until|Closes at/,
+      /Open until|Closed until|Closes before/,
     );
     const distances = (await rows.allInnerTexts()).map(metresIn);
     expect(distances).toEqual([...distances].sort((a, b) => a - b));
