@@ -19,7 +19,7 @@ import type {SurfaceHandle, SurfaceTraits} from './types';
 const FLIGHT_MS = 700;
 const MARGIN: Margin = {x: 36, y: 44};
 /** The whole area fills the width, between the Map tab's pill and its buttons. */
-const AREA_MARGIN = {x: 10, y: 100, lift: 40, shareOfHeight: 0.15};
+const AREA_MARGIN = {x: 15, y: 100, lift: 40, shareOfHeight: 0.15};
 /** Clears that tab's pill, filter chip, tools and buttons. */
 const CONTROLS_MARGIN = {x: 80, y: 136, lift: 0, shareOfHeight: 0.27};
 /** What its tools and buttons cover down the right side, with room for half a name. */

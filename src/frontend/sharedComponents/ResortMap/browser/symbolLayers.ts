@@ -228,6 +228,7 @@ export const SYMBOL_LAYERS: LayerSpecification[] = [
       'icon-padding': 0,
     }),
     symbols('scene', 'grades', parts('grade'), {...ICON, 'icon-padding': 6}),
+    ...landmarks('minor', ['!', FROM_AFAR]),
     names('slope', byZoom(ZOOM.sector, 12.5, 16, 15.5)),
     names('lift', byZoom(ZOOM.sector, 10.5, 16, 13)),
     signs('grade'),
@@ -237,8 +238,7 @@ export const SYMBOL_LAYERS: LayerSpecification[] = [
     icons('icons', ['all', parts('poi', 'lift', 'cross'), ['!', IS_URGENT]]),
   ),
   fromValley(signs('cross')),
-  ...landmarks('near', true).map(fromValley),
-  ...landmarks('far', FROM_AFAR).map(afar),
+  ...landmarks('major', FROM_AFAR),
   villages('main_village', 'all', true, byZoom(10, 15.5, ZOOM.sector, 19)),
   afar(
     symbols('scene', 'far', ['all', parts('poi'), FROM_AFAR], {
