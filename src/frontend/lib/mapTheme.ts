@@ -85,7 +85,7 @@ type LinePen = Exclude<Pen, 'area'>;
 export const PENS: Record<LinePen, {trim?: Pass; body: Pass}> = {
   halo: {body: {widths: [9, 14, 22]}},
   dashed: {body: {widths: [1, 2, 3.2], dash: [2.5, 1.6]}},
-  faint: {body: {widths: [0.5, 3, 5]}},
+  faint: {body: {widths: [0.5, 2.8, 4.6]}},
   barred: {
     trim: {widths: [1.6, 5.4, 9], colour: mapColours.casing},
     body: {widths: [1, 3, 5.5], dash: [2.4, 0.8]},
