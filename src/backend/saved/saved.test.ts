@@ -69,6 +69,44 @@ describe('the ski room', () => {
 });
 
 describe('a saved itinerary', () => {
+  it('keeps its stops and choices when a client leaves them out, or only renames it', async () => {
+    const params = {id: randomUUID()};
+    const save = body =>
+      server.ask('saveItinerary', skier, {
+        params,
+        body: {...AN_ITINERARY, ...body},
+      });
+    const kept = {
+      stops: [
+        {
+          ...AN_ITINERARY.endLatLng,
+          of: {kind: 'poi', id: 'n1', category: 'toilet'},
+          stayMin: 15,
+        },
+      ],
+      choices: {
+        avoidDragLifts: true,
+        rideDown: false,
+        avoidedIds: ['w1'],
+        allowedIds: [],
+        departAt: null,
+      },
+    };
+    await save({...kept, maxDifficulty: 'blue'});
+    expect(await save({maxDifficulty: 'red'})).toMatchObject({
+      ...kept,
+      maxDifficulty: 'red',
+    });
+    expect(
+      await save({
+        stops: [],
+        maxDifficulty: 'blue',
+        savedName: 'Tour',
+        changed: ['savedName'],
+      }),
+    ).toMatchObject({...kept, maxDifficulty: 'red', savedName: 'Tour'});
+  });
+
   it('comes back whole, keeps its date when renamed, and stays deleted', async () => {
     const params = {id: randomUUID()};
     const edgeIds = Array.from(
@@ -85,7 +123,14 @@ describe('a saved itinerary', () => {
       body: {...route, savedName: 'Tour'},
     });
     expect((await server.ask('listItineraries', skier)).items).toEqual([
-      {...route, ...params, savedName: 'Tour', createdAt: afterMorning(-5000)},
+      {
+        ...route,
+        ...params,
+        stops: [],
+        choices: null,
+        savedName: 'Tour',
+        createdAt: afterMorning(-5000),
+      },
     ]);
 
     await server.ask('deleteItinerary', skier, {params});

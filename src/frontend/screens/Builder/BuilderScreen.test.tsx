@@ -53,12 +53,12 @@ describe('the builder', () => {
   });
 
   test('greens only are said to be scarce', async () => {
-    await goHomeTo(hamlet, {at: belvedere, level: 'beginner'});
+    await goHomeTo(aboveFork(300), {at: belvedere, level: 'beginner'});
     await press('Green pistes', 'radio');
     await see('No route at your level');
     await see(/almost no green pistes/);
     await press('Allow blue for this route');
-    await see('2 Myrtilles');
+    await see('1 Chamois');
   });
 
   test('when a closure leaves only a harder way, both are named', async () => {

@@ -144,6 +144,8 @@ test('snow covers Google’s summer colours under the pistes, and every grade st
 
 test('a tap on a marker leaves the map where it is, and TalkBack stays out from under a modal sheet', async () => {
   await openResort({at: LANDMARKS.blueStart});
+  // The first fix moves the camera to the skier.
+  await screen.findByText(/^1 Chamois, blue/);
   await dragMap({...aboveFork(400), zoom: ZOOM.sector});
   const {center} = mapCamera();
   const dot = await screen.findByRole('button', {name: 'Your position'});
