@@ -3,6 +3,7 @@ import {defineMessages, useIntl} from 'react-intl';
 import {StyleSheet, View} from 'react-native';
 import type {PersonalCategory} from '../../../shared/privacy/terms';
 import {LABELS, PURPOSES, RETENTIONS} from '../../../shared/privacy/words';
+import {useIsLargeText} from '../../hooks/useIsLargeText';
 import {colours, space} from '../../lib/theme';
 import {Icon} from '../Icon';
 import {Tappable} from '../Tappable';
@@ -26,6 +27,13 @@ export function CategoryRow({category, count, children}: Props): ReactElement {
   const intl = useIntl();
   const [isOpen, setIsOpen] = useState(false);
   const retention = intl.formatMessage(RETENTIONS[category.retention]);
+  // In large text, a word beside the title would break the title's own.
+  const isLarge = useIsLargeText();
+  const none = (
+    <Txt variant="small" tone="muted">
+      {intl.formatMessage(m.none)}
+    </Txt>
+  );
   return (
     <View style={styles.row}>
       <Tappable
@@ -39,18 +47,15 @@ export function CategoryRow({category, count, children}: Props): ReactElement {
           <Txt variant="small" tone="muted">
             {intl.formatMessage(m.kept, {retention})}
           </Txt>
+          {isLarge && count === 0 && none}
         </View>
-        {count === 0 ? (
-          <Txt variant="small" tone="muted">
-            {intl.formatMessage(m.none)}
-          </Txt>
-        ) : (
-          count && (
-            <Txt variant="smallLabel" tone="brand" style={styles.count}>
-              {intl.formatNumber(count)}
-            </Txt>
-          )
-        )}
+        {count === 0
+          ? !isLarge && none
+          : count && (
+              <Txt variant="smallLabel" tone="brand" style={styles.count}>
+                {intl.formatNumber(count)}
+              </Txt>
+            )}
         <Icon
           name={isOpen ? 'chevron-up' : 'chevron-down'}
           colour={colours.muted}
