@@ -164,7 +164,7 @@ test('every screen fits a small phone and is accessible in German at 200% text',
   await tapRow('language.title');
   await check('language.title');
   await tap('sheet.close');
-  await tap('deletion.row');
+  await press(page, de['deletion.row'].replace('{username}', account.username));
   await check('privacy.onServer');
   await tap('sheet.close');
 
