@@ -24,12 +24,13 @@ import {ZOOM} from '../../../../shared/scene/zooms';
 import {useStableCallback} from '../../../hooks/useStableCallback';
 import {coverGeoJson} from './coverLayers';
 import type {SourceName} from './expressions';
+import {skipPartialFrames} from './firstFrames';
 import {mapStyle} from './mapStyle';
 import {MapContext, PinMarker} from './PageMarkers';
 import {serveRelief} from './reliefProtocol';
 import {namesOf, toGeoJson} from './sceneSources';
 import {TAPPABLE_LAYERS} from './symbolLayers';
-import {addSprites} from './symbolSprites';
+import {addSprites, drawSprites, type Sprites} from './symbolSprites';
 import {listenToTouches} from './touches';
 import type {SurfaceProps} from '../types';
 
@@ -95,7 +96,12 @@ export function ReliefMap({
   const [map, setMap] = useState<MapLibre | null>(null);
   const [isDrawn, setIsDrawn] = useState(false);
 
+  // A browser decodes pictures between frames, so the symbols come before the map has any to draw.
+  const [sprites, setSprites] = useState<Sprites | null>(null);
+  useEffect(() => void drawSprites().then(setSprites), []);
+
   const moveTo = useStableCallback((camera: Camera, duration: number) => {
+    if (!created.current) lastCamera.current = camera;
     const options = {
       ...toOptions(camera),
       padding: {top: viewport.top, bottom: viewport.bottom},
@@ -120,6 +126,7 @@ export function ReliefMap({
   );
 
   useLayoutEffect(() => {
+    if (!sprites) return;
     const relief = serveRelief(pkg);
     const fresh = new MapLibre({
       container: container.current!,
@@ -136,7 +143,7 @@ export function ReliefMap({
       validateStyle: false,
     });
     created.current = fresh;
-    const isAlive = (): boolean => created.current === fresh;
+    const drawEveryFrame = skipPartialFrames(fresh);
     const report = (isAtRest: boolean): void => {
       lastCamera.current = cameraOf(fresh);
       onCameraChange(lastCamera.current, isAtRest);
@@ -146,15 +153,17 @@ export function ReliefMap({
     fresh.on('wheel', onGesture);
     fresh.on('move', () => report(false));
     fresh.on('moveend', () => report(true));
-    fresh.once('style.load', async () => {
+    fresh.once('style.load', () => {
       fresh.terrain.meshSize = MESH_SIZE;
-      await addSprites(fresh, isAlive);
-      if (!isAlive()) return;
+      addSprites(fresh, sprites);
       setMap(fresh);
       fresh.on('sourcedata', function awaitScene({sourceId, tile}) {
         if (sourceId !== 'scene' || !tile) return;
         fresh.off('sourcedata', awaitScene);
-        fresh.once('idle', () => setIsDrawn(true));
+        fresh.once('idle', () => {
+          drawEveryFrame();
+          setIsDrawn(true);
+        });
       });
     });
     listenToTouches(fresh, {
@@ -167,7 +176,7 @@ export function ReliefMap({
       fresh.remove();
       relief.close();
     };
-  }, [pkg, moveTo, tap, onCameraChange, onGesture, onLongPress]);
+  }, [pkg, sprites, moveTo, tap, onCameraChange, onGesture, onLongPress]);
 
   const {width, height} = viewport;
   useLayoutEffect(() => {

@@ -18,14 +18,13 @@ async function draw(name: string, art: Art): Promise<[string, ImageData]> {
   return [name, canvas.getImageData(0, 0, width, height)];
 }
 
-let sprites: Promise<[string, ImageData][]> | undefined;
+export type Sprites = [string, ImageData][];
 
-/** Gives a map the scene's symbols, which are drawn once for all maps. */
-export async function addSprites(
-  map: MapLibre,
-  isAlive: () => boolean,
-): Promise<void> {
-  sprites ??= Promise.all([
+let sprites: Promise<Sprites> | undefined;
+
+/** The scene's symbols, which are drawn once for all maps. */
+export function drawSprites(): Promise<Sprites> {
+  return (sprites ??= Promise.all([
     ...Object.entries(SYMBOL_ART)
       .filter(([name]) => !/^(pin|skier|heading)/.test(name))
       .map(([name, art]) => draw(name, art)),
@@ -35,8 +34,9 @@ export async function addSprites(
         draw(`sign_${grade}_${i + 1}`, signArt(grade, i + 1)),
       ),
     ),
-  ]);
-  for (const [name, image] of await sprites) {
-    if (isAlive()) map.addImage(name, image, {pixelRatio});
-  }
+  ]));
+}
+
+export function addSprites(map: MapLibre, drawn: Sprites): void {
+  for (const [name, image] of drawn) map.addImage(name, image, {pixelRatio});
 }
