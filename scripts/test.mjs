@@ -8,10 +8,18 @@ import {
 } from './launch/steps.mjs';
 
 const SUITES = {
-  'Logic, importer, server and commands': 'test:node',
-  'Phone screens, as iOS and as Android': 'test:phone',
-  'The browser app in Chromium': 'test:browser',
+  node: 'Logic, importer, server and commands',
+  phone: 'Phone screens, as iOS and as Android',
+  browser: 'The browser app in Chromium',
 };
+
+// `npm test -- SUITE [OPTION…]` runs one suite, and hands the options to its runner.
+const [only, ...options] = process.argv.slice(2);
+if (only && !(only in SUITES)) {
+  console.error(`Choose a suite from ${Object.keys(SUITES).join(', ')}.`);
+  process.exit(2);
+}
+const suites = only ? [only] : Object.keys(SUITES);
 
 function installBrowser() {
   if (findChromium()) return;
@@ -24,11 +32,11 @@ function installBrowser() {
 
 install();
 build();
-installBrowser();
+if (suites.includes('browser')) installBrowser();
 
-const failed = Object.entries(SUITES).filter(([title, script]) => {
-  announce(title);
-  return !succeeds('npm', 'run', '-s', script);
+const failed = suites.filter(suite => {
+  announce(SUITES[suite]);
+  return !succeeds('npm', 'run', '-s', `test:${suite}`, '--', ...options);
 });
-for (const [title] of failed) console.error(`Failed: ${title}`);
+for (const suite of failed) console.error(`Failed: ${SUITES[suite]}`);
 process.exitCode = failed.length > 0 ? 1 : 0;
