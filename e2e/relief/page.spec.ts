@@ -92,7 +92,8 @@ async function drive({run, click}, pixelsOf) {
   const camera = {
     lat: middle.lat,
     lng: middle.lng,
-    zoom: 12.5,
+    // The practice area has few pistes, which from afar are too thin to count.
+    zoom: hasRealData ? 12.5 : 14,
     bearingDeg: 160,
     pitchDeg: 48,
   };
