@@ -11,7 +11,7 @@ import {
   startRuntime,
 } from '../../../../testing/phone/launchApp';
 import {memorySockets} from '../../../../testing/phone/memorySockets';
-import {quitApp} from '../../../../testing/phone/process';
+import {quitApp, settle} from '../../../../testing/phone/process';
 import {accountPartOf} from '../../../shared/contracts/privacy';
 import {deviceData} from '../../../shared/privacy/deviceData';
 import {DAY_MS, HOUR_MS} from '../../../shared/time/durations';
@@ -182,6 +182,8 @@ describe('signing out with no connection', () => {
       lat: 44.8123,
       lng: 6.25,
     });
+    // The upload that has left must meet the dead line before a test mends it.
+    await settle();
     return {ana, runtime, account};
   }
 
