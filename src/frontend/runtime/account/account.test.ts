@@ -182,8 +182,6 @@ describe('signing out with no connection', () => {
       lat: 44.8123,
       lng: 6.25,
     });
-    // The upload that has left must meet the dead line before a test mends it.
-    await settle();
     return {ana, runtime, account};
   }
 
@@ -263,6 +261,8 @@ describe('signing out with no connection', () => {
       account.erasure[wipe]();
       expect(leftWrites(account)).toHaveLength(1 + points);
       expect(phoneDump(runtime)).not.toContain('By the next person');
+      // The calls that have left must meet the dead line before it is mended.
+      await settle();
       await quitApp();
 
       await server.resumeAnswering();
