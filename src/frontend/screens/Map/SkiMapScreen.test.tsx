@@ -143,13 +143,13 @@ test('snow covers Google’s summer colours under the pistes, and every grade st
 });
 
 test('a tap on a marker leaves the map where it is, and TalkBack stays out from under a modal sheet', async () => {
-  await openResort({at: LANDMARKS.blueStart});
-  // The first fix moves the camera to the skier.
-  await screen.findByText(/^1 Chamois, blue/);
-  await dragMap({...aboveFork(400), zoom: ZOOM.sector});
+  // Away from any piste, since the app itself brings a tapped one above its sheet.
+  await openResort({at: LANDMARKS.offRoute});
+  await dragMap({...aboveFork(400), zoom: ZOOM.most});
   const {center} = mapCamera();
   const dot = await screen.findByRole('button', {name: 'Your position'});
   await fireEvent.press(dot);
+  await settle();
   expect(mapCamera().center).toEqual(center);
   expect(bubbles).toEqual([]);
 
@@ -158,8 +158,10 @@ test('a tap on a marker leaves the map where it is, and TalkBack stays out from 
     view !== null &&
     (view.props.importantForAccessibility === 'no-hide-descendants' ||
       isHiddenOnAndroid(view.parent));
-  await press('Close');
+  await tapMap(aboveFork(400));
+  await sheet('1 Chamois');
   expect(isHiddenOnAndroid(dot)).toBe(false);
+  await press('Close');
   await press('Layers and legend');
   expect(isHiddenOnAndroid(dot)).toBe(true);
   await press('Close');
