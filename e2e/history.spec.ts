@@ -78,12 +78,13 @@ test('two tabs that both renew the sign-in stay signed in', async ({
   await signIn(page, await server.register('Ana'));
   const token = () => page.evaluate(() => localStorage['secret:token']);
   const first = await token();
-  // Each new tab finds the renewal overdue.
+  // Each new tab finds the renewal overdue, whatever another saves while it starts.
   await context.addInitScript(() => {
-    if (location.protocol !== 'http:') return;
-    const saved = JSON.parse(localStorage['store:session']);
-    saved.state.renewedAt = 0;
-    localStorage['store:session'] = JSON.stringify(saved);
+    const {getItem} = Storage.prototype;
+    Storage.prototype.getItem = function (key) {
+      const saved = getItem.call(this, key);
+      return saved && saved.replace(/"renewedAt":\d+/, '"renewedAt":0');
+    };
   });
   const others = [await context.newPage(), await context.newPage()];
   await Promise.all(others.map(tab => tab.goto('/app/profile')));
