@@ -23,8 +23,6 @@ const project = platform => ({
   preset: `jest-expo/${platform}`,
   testEnvironment: '<rootDir>/testing/phone/environment.cjs',
   transform: {'\\.[jt]sx?$': '<rootDir>/testing/phone/transformer.cjs'},
-  // Reading a global of Jest's sandbox is slow, so these come as arguments.
-  sandboxInjectedGlobals: ['Array', 'Math', 'Number', 'Object'],
   roots: ['<rootDir>/src/frontend', '<rootDir>/testing'],
   setupFiles: readdirSync(`${__dirname}/testing/phone/mocks`).map(
     file => `<rootDir>/testing/phone/mocks/${file}`,

@@ -1,3 +1,4 @@
+const vm = require('node:vm');
 const NativeEnvironment = require('@react-native/jest-preset/jest/react-native-env');
 const {MORNING_OFFSET_MS, shiftClock} = require('../morningClock.cjs');
 const {startStandIn} = require('../server/standIn.cjs');
@@ -10,7 +11,11 @@ process.once('beforeExit', () => process.exit());
 /** React Native's environment. It outlives the test files, so it keeps the one stand-in server of a worker. */
 module.exports = class PhoneEnvironment extends NativeEnvironment {
   constructor(config, context) {
+    // Node intercepts each read of a sandbox's globals unless it is made this way, and Jest has no setting for it.
+    const {createContext} = vm;
+    vm.createContext = () => createContext(vm.constants.DONT_CONTEXTIFY);
     super(config, context);
+    vm.createContext = createContext;
     shiftClock(MORNING_OFFSET_MS, this.global);
     // Metro writes this into the code.
     this.global.process.env.EXPO_OS =

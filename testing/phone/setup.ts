@@ -7,6 +7,9 @@ import {quitApp} from './process';
 
 configure({asyncUtilTimeout: 20_000});
 
+// The preset's is a mock, which would keep a record of each of React's millions of calls.
+performance.now = Date.now;
+
 // React records a stack trace for each new element until this count passes its limit, which is a quarter of a screen test's time.
 Object.defineProperty(
   React.__CLIENT_INTERNALS_DO_NOT_USE_OR_WARN_USERS_THEY_CANNOT_UPGRADE,
