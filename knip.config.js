@@ -21,7 +21,7 @@ module.exports = {
   ],
   drizzle: {config: 'src/backend/database/drizzle.config.ts'},
   playwright: {config: 'playwright.config.mts', entry: ['e2e/**/*.spec.ts']},
-  // The font is named by its path, in app.config.ts and web/frame.css.
-  ignoreDependencies: ['@expo-google-fonts/rubik'],
+  // The font and the type checker are named by their paths.
+  ignoreDependencies: ['@expo-google-fonts/rubik', 'typescript-native'],
   ignoreExportsUsedInFile: true,
 };

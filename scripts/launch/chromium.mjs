@@ -1,7 +1,13 @@
 import {existsSync} from 'node:fs';
 import {delimiter, join} from 'node:path';
 
-const NAMES = ['chromium', 'chromium-browser', 'google-chrome'];
+/** The shell draws no browser window around the page, so it is the quickest. */
+const NAMES = [
+  'chromium-headless-shell',
+  'chromium',
+  'chromium-browser',
+  'google-chrome',
+];
 
 /** The browser named by CHROMIUM_PATH or found on PATH. Without one, Playwright uses its own. */
 export function findChromium() {

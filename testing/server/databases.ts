@@ -55,6 +55,13 @@ export async function memoryStorage() {
   return storage;
 }
 
+let workersStorage;
+
+/** One in-memory database for all the test files of a worker, which stays open. */
+export async function sharedMemoryStorage() {
+  return {...(await (workersStorage ??= memoryStorage())), async close() {}};
+}
+
 async function administer(statement) {
   const client = new pg.Client(TEST_DATABASE_URL);
   await client.connect();
@@ -112,9 +119,8 @@ export async function dumpTables(db) {
 }
 
 export async function emptyTables(db) {
-  for (const name of await tableNames(db)) {
-    await query(db, `delete from ${name}`);
-  }
+  const deletions = (await tableNames(db)).map(name => `delete from ${name};`);
+  await query(db, `do $$ begin ${deletions.join('')} end $$`);
 }
 
 /** Copies every table, and gives a function that restores the copy. */

@@ -21,8 +21,8 @@ import {ApiError, ERRORS} from '../../src/shared/contracts/errors';
 import {
   emptyTables,
   hasPostgres,
-  memoryStorage,
   postgresStorage,
+  sharedMemoryStorage,
 } from './databases';
 import {listener} from './listener';
 import {
@@ -147,7 +147,7 @@ export function withHelpers(server) {
 }
 
 /** Gives each test of a suite a new server on an empty database, with its clock stopped at `MORNING`. */
-export function serverPerTest(openStorage = memoryStorage) {
+export function serverPerTest(openStorage = sharedMemoryStorage) {
   const server = {};
   let storage, dataFolder;
   const start = async (options = {}) => {
@@ -182,7 +182,7 @@ export function serverPerTest(openStorage = memoryStorage) {
 
 /** Runs a suite on PGlite, and on PostgreSQL where TEST_DATABASE_URL names one. */
 export function onBothDatabases(title, suite) {
-  describe(`${title} on PGlite`, () => suite(serverPerTest(memoryStorage)));
+  describe(`${title} on PGlite`, () => suite(serverPerTest()));
   describe.skipIf(!hasPostgres)(`${title} on PostgreSQL`, () =>
     suite(serverPerTest(postgresStorage)),
   );

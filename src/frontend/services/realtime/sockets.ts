@@ -61,7 +61,8 @@ export function createSockets(serverUrl: string): Sockets {
         async emit(event, payload) {
           const channel = user ?? status;
           if (!channel.connected) return null;
-          if (user && event === 'resort:watch') status.emit(event, payload);
+          if (user && event === 'resort:watch')
+            status.emit<string>(event, payload);
           return channel
             .timeout(TIMEOUT_MS)
             .emitWithAck(event, payload)
