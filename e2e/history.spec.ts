@@ -1,6 +1,7 @@
 import {LANDMARKS} from '../src/importer/practice/landmarks';
 import {signIn} from './support/account';
 import {expect, openResort, press, test} from './support/app';
+import {mapDrawn} from './support/map';
 
 test.use({paintsMap: false});
 
@@ -25,6 +26,8 @@ test('Back, Forward and reload behave as on any site, offline too, and no addres
     .click();
   const destination = button(page, /^Destination: /);
   const name = await destination.getAttribute('aria-label');
+  // A screen shows a moment before it is in the history, and a new page before it listens to Back.
+  await expect(page).toHaveURL(/\/app\/route\?to=/);
   await page.goBack();
   await expect(page).toHaveURL('/app/nearby');
   await expect(destination).toBeHidden();
@@ -32,9 +35,11 @@ test('Back, Forward and reload behave as on any site, offline too, and no addres
   await expect(destination).toHaveAccessibleName(name);
   await page.reload();
   await expect(destination).toHaveAccessibleName(name);
+  await mapDrawn(page);
   await page.goBack();
   await expect(page.getByTestId('nearby.row').first()).toBeVisible();
   await press(page, 'Back');
+  await expect(page).toHaveURL('/');
 
   await press(page, 'Ski room', 'tab');
   await press(page, 'Add my position');
@@ -43,6 +48,7 @@ test('Back, Forward and reload behave as on any site, offline too, and no addres
   await press(page, 'Go home');
   await expect(page).toHaveURL('/app/route');
   await page.goBack();
+  await expect(heading(page, 'Ski room')).toBeVisible();
 
   await signIn(page, await server.register('Ana'));
   await expect(page).toHaveURL('/app/profile');
@@ -52,6 +58,7 @@ test('Back, Forward and reload behave as on any site, offline too, and no addres
     await expect(button(page, 'Sign out')).toBeVisible();
   });
   await press(page, 'Friends', 'tab');
+  await expect(page).toHaveURL('/app/friends');
   await page.goBack();
   await expect(button(page, 'Sign out')).toBeVisible();
   await page.goBack();
