@@ -1,9 +1,9 @@
-import {setWorkerUrl} from 'maplibre-gl';
 import type {ReactElement} from 'react';
 import {useIntl} from 'react-intl';
 import {canDraw} from './browser/canDraw';
 import {SkierMarkers} from './browser/PageMarkers';
 import {ReliefMap} from './browser/ReliefMap';
+import {startWorkers} from './browser/startWorkers';
 import {NoGraphics} from './NoGraphics';
 import type {SurfaceProps} from './types';
 import {useScene} from './useScene';
@@ -11,7 +11,7 @@ import {useSkier} from './useSkier';
 
 export {SURFACE_TRAITS} from './browser/traits';
 
-setWorkerUrl('/map-worker.js');
+startWorkers('/map-worker.js');
 
 function Skier(): ReactElement {
   return <SkierMarkers skier={useSkier()} />;

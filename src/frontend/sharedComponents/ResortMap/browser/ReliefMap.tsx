@@ -16,6 +16,7 @@ import {
   type ReactElement,
   type ReactNode,
 } from 'react';
+import {flushSync} from 'react-dom';
 import type {LatLng} from '../../../../shared/geo/types';
 import type {Camera} from '../../../../shared/scene/camera';
 import {featureAt} from '../../../../shared/scene/featureAt';
@@ -156,7 +157,8 @@ export function ReliefMap({
     fresh.once('style.load', () => {
       fresh.terrain.meshSize = MESH_SIZE;
       addSprites(fresh, sprites);
-      setMap(fresh);
+      // So that the workers have the scene before the first frame holds this thread.
+      flushSync(() => setMap(fresh));
       fresh.on('sourcedata', function awaitScene({sourceId, tile}) {
         if (sourceId !== 'scene' || !tile) return;
         fresh.off('sourcedata', awaitScene);

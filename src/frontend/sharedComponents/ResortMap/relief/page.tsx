@@ -1,12 +1,12 @@
 // The script of the page in the web view. scripts/build/reliefPage.ts bundles it.
 import './page.css';
 import {strToU8} from 'fflate';
-import {setWorkerUrl} from 'maplibre-gl';
 import {createRef, type ComponentProps} from 'react';
 import {flushSync} from 'react-dom';
 import {createRoot} from 'react-dom/client';
 import {decodePackage} from '../../../../shared/package/codec';
 import {canDraw} from '../browser/canDraw';
+import {startWorkers} from '../browser/startWorkers';
 import type {SurfaceHandle} from '../types';
 import {
   messageCodec,
@@ -23,7 +23,7 @@ type PageProps = ComponentProps<typeof ReliefPage>;
 
 // A page from a file can start only a classic worker, from a blob. This ending makes MapLibre ask for one.
 const worker = new Blob([MAP_WORKER_SOURCE], {type: 'text/javascript'});
-setWorkerUrl(`${URL.createObjectURL(worker)}#.cjs`);
+startWorkers(`${URL.createObjectURL(worker)}#.cjs`);
 
 const root = createRoot(document.getElementById('root')!);
 const surface = createRef<SurfaceHandle>();
