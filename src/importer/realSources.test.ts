@@ -7,6 +7,7 @@ import {
   realPackage,
 } from '../../testing/realPackages';
 import {bboxContains} from '../shared/geo/bbox';
+import {mainVillagesOf} from '../shared/scene/landmarkScene';
 import {distanceM} from '../shared/geo/measure';
 import {SpatialIndex} from '../shared/geo/SpatialIndex';
 import {terrainHeightAt} from '../shared/package/terrain';
@@ -114,6 +115,17 @@ describe.skipIf(!hasRealData)('real sources', () => {
       landmark => landmark.kind === kind && landmark.rank < names.length,
     );
     expect(first.map(({name}) => name).sort()).toEqual(names);
+  });
+
+  it.each([
+    ['sella-ronda', ['Arabba', 'Canazei', 'Corvara', 'Selva di Val Gardena']],
+    ['serfaus-fiss-ladis', ['Serfaus', 'Fiss', 'Ladis']],
+    ['saalbach', ['Saalbach', 'Hinterglemm', 'Leogang']],
+    ['zermatt-cervinia', ['Zermatt', 'Cervinia', 'Valtournenche']],
+  ])('the overview of %s names %s largest', (id, names) => {
+    expect(mainVillagesOf(realPackage(id)).map(({name}) => name)).toEqual(
+      expect.arrayContaining(names),
+    );
   });
 
   it.each(['sella-ronda', 'saalbach'])(

@@ -3,12 +3,12 @@ import {terrainHeightAt} from '../../shared/package/terrain';
 import {raiseSummits} from './raiseSummits';
 
 /** A hill of 2,500 m at the origin, with a piste down its east side. */
-function raisedAround(peak, isSurveyed = true) {
+function raisedAround(peak, isSurveyed = true, others = {}) {
   const pkg = sketchResort({
     ground: (east, north) => 2500 - 0.3 * Math.hypot(east, north),
     points: {top: [300, 0, 2410], bend: [400, 0, 2380], foot: [500, 0, 2350]},
     pistes: {home: {via: 'top bend foot'}},
-    landmarks: {Horn: {kind: 'peak', ...peak}},
+    landmarks: {Horn: {kind: 'peak', ...peak}, ...others},
   });
   const terrain = raiseSummits({...pkg, terrain: {...pkg.terrain, isSurveyed}});
   return (east, north) =>
@@ -35,4 +35,12 @@ it('trusts the peak over interpolated ground', () => {
     900,
     -2,
   );
+});
+
+it('joins neighbouring peaks into one mountain where there is no tile, and leaves the piste as it is', () => {
+  const riseAt = raisedAround({at: [-2500, -1000, 2600]}, false, {
+    Twin: {kind: 'peak', at: [-2500, 1000, 2600]},
+  });
+  expect(riseAt(-2500, 0)).toBeGreaterThan(0.6 * riseAt(-2500, 1000));
+  expect(riseAt(400, 0)).toBeCloseTo(0);
 });

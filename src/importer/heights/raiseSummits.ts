@@ -1,22 +1,27 @@
 import {paddedBbox} from '../../shared/geo/bbox';
 import {scaleAt} from '../../shared/geo/lines';
 import {SpatialIndex} from '../../shared/geo/SpatialIndex';
-import type {LatLng, LngLat} from '../../shared/geo/types';
+import type {Bbox, LatLng, LngLat, Vertex} from '../../shared/geo/types';
 import {terrainHeightAt} from '../../shared/package/terrain';
 import type {Landmark, ResortPackage, Terrain} from '../../shared/resort/model';
+import {fitSurface, type Sheet} from './fitSurface';
+import {gridOver, heightOn, type Surface} from './grid';
 
-/** How far a summit's flanks reach. A tile lacks only the last crag, and interpolation the whole mountain. */
-const REACH = {
-  surveyed: {leastM: 150, perMissingM: 0.95},
-  interpolated: {leastM: 1500, perMissingM: 2.8},
-};
+/** How far a summit's flanks reach, where the ground lacks only the last crag. */
+const CRAG = {leastM: 150, perMissingM: 0.95};
+
+/** Interpolated ground lacks whole mountains. Neighbouring summits share one, so they lift a sheet together. */
+const MASSIF: Sheet = {stiffnessM: 50, reachM: 250};
+const MASSIF_SPACING_M = 150;
 
 /** Ground this near to where people go keeps its height. Beyond, it may rise this steeply. */
 const UNTOUCHED_M = 90;
-const STEEPEST_RISE = {surveyed: 1.4, interpolated: 0.6};
+const STEEPEST_RISE = 1.4;
 
 /** On a tile, even a flattened summit stands this steeply above the ground around. If not, it is mapped in the wrong place. */
 const LEAST_PROMINENCE = 0.08;
+
+type Sample = LatLng & {index: number};
 
 type Area = Pick<
   ResortPackage,
@@ -24,38 +29,63 @@ type Area = Pick<
 >;
 
 /** Tiles flatten summits, and pistes know nothing of them. This lifts the terrain to each peak's mapped height. */
-export function raiseSummits({
-  terrain,
-  landmarks,
-  slopes,
-  lifts,
-  pois,
-}: Area): Terrain {
-  const kind = terrain.isSurveyed ? 'surveyed' : 'interpolated';
-  const spots = [...pois, ...landmarks.filter(({kind}) => kind !== 'peak')];
-  const visited = new SpatialIndex<LngLat>(
-    [
-      ...[...slopes, ...lifts].flatMap(({geometry}) => geometry),
-      ...spots.map(({lng, lat}): LngLat => [lng, lat]),
-    ],
-    at => [at],
+export function raiseSummits(area: Area): Terrain {
+  const {landmarks, slopes, lifts, pois} = area;
+  const {isSurveyed} = area.terrain;
+  const measured = landmarks.filter(
+    ({kind, isHeightEstimated}) => kind !== 'village' && !isHeightEstimated,
   );
-  const heights = terrain.heights.slice();
+  // A notch between two crags is as unknown to interpolation as they are.
+  const spots = landmarks.filter(({kind}) =>
+    isSurveyed ? kind !== 'peak' : kind === 'village',
+  );
+  const visited = [
+    ...[...slopes, ...lifts].flatMap(({geometry}) => geometry),
+    ...[...pois, ...spots].map(({lng, lat}): LngLat => [lng, lat]),
+  ];
+  const index = new SpatialIndex<LngLat>(visited, at => [at]);
+  const heights = area.terrain.heights.slice();
 
-  for (const peak of landmarks) {
-    const missingM = peak.altitudeM - terrainHeightAt(terrain, peak);
-    if (peak.kind !== 'peak' || peak.isHeightEstimated || missingM <= 0)
-      continue;
-    const reachM = Math.max(
-      REACH[kind].leastM,
-      missingM * REACH[kind].perMissingM,
+  function raise(sample: Sample, wantedM: number): void {
+    if (wantedM < heights[sample.index]! + 1) return;
+    const groundM = area.terrain.heights[sample.index]!;
+    const [nearest] = index.nearest(
+      [sample.lng, sample.lat],
+      UNTOUCHED_M + (wantedM - groundM) / STEEPEST_RISE,
+      1,
     );
-    if (terrain.isSurveyed && !standsOut(terrain, peak, reachM)) continue;
+    const allowedM = nearest
+      ? groundM + Math.max(0, nearest.distanceM - UNTOUCHED_M) * STEEPEST_RISE
+      : wantedM;
+    heights[sample.index] = Math.max(
+      heights[sample.index]!,
+      Math.round(allowedM),
+    );
+  }
 
-    const {kx, ky} = scaleAt(peak.lat);
-    for (const {index, lng, lat} of samplesAround(terrain, peak, reachM)) {
-      const [east, north] = [(lng - peak.lng) * kx, (lat - peak.lat) * ky];
+  if (!isSurveyed && measured.length > 0) {
+    const rise = massifRise(area.terrain, measured, visited);
+    for (const sample of samplesIn(area.terrain, area.terrain.bbox))
+      raise(
+        sample,
+        heights[sample.index]! + heightOn(rise, sample.lng, sample.lat),
+      );
+  }
+
+  const terrain = {...area.terrain, heights: heights.slice()};
+  for (const peak of measured) {
+    const missingM = peak.altitudeM - terrainHeightAt(terrain, peak);
+    if (peak.kind !== 'peak' || missingM <= 0) continue;
+    const reachM = Math.max(CRAG.leastM, missingM * CRAG.perMissingM);
+    if (isSurveyed && !standsOut(terrain, peak, reachM)) continue;
+
+    const {lng, lat} = peak;
+    const {kx, ky} = scaleAt(lat);
+    const box = paddedBbox([lng, lat, lng, lat], reachM);
+    for (const sample of samplesIn(terrain, box)) {
+      const [east, north] = [(sample.lng - lng) * kx, (sample.lat - lat) * ky];
       const share = Math.hypot(east, north) / reachM;
+      if (share >= 1) continue;
       // Each line runs from the top to the ground at its foot, so real ridges carry on up as arêtes.
       const footM = heightToward(
         terrain,
@@ -63,23 +93,28 @@ export function raiseSummits({
         Math.atan2(east, north),
         reachM,
       );
-      const wantedM = peak.altitudeM + (footM - peak.altitudeM) * share ** 0.9;
-      if (share >= 1 || wantedM < heights[index]! + 1) continue;
-
-      const groundM = terrain.heights[index]!;
-      const [nearest] = visited.nearest(
-        [lng, lat],
-        UNTOUCHED_M + (wantedM - groundM) / STEEPEST_RISE[kind],
-        1,
-      );
-      const allowedM = nearest
-        ? groundM +
-          Math.max(0, nearest.distanceM - UNTOUCHED_M) * STEEPEST_RISE[kind]
-        : wantedM;
-      heights[index] = Math.max(heights[index]!, Math.round(allowedM));
+      raise(sample, peak.altitudeM + (footM - peak.altitudeM) * share ** 0.9);
     }
   }
   return {...terrain, heights};
+}
+
+/** What the ground lacks: all that the summits and passes stand above it, and nothing where people go. */
+function massifRise(
+  terrain: Terrain,
+  tops: readonly Landmark[],
+  visited: readonly LngLat[],
+): Surface {
+  const missing = tops.map((top): Vertex => [
+    top.lng,
+    top.lat,
+    Math.max(0, top.altitudeM - terrainHeightAt(terrain, top)),
+  ]);
+  return fitSurface(
+    gridOver(terrain.bbox, MASSIF_SPACING_M),
+    [...missing, ...visited.map(([lng, lat]): Vertex => [lng, lat, 0])],
+    MASSIF,
+  );
 }
 
 function heightToward(
@@ -103,17 +138,18 @@ function standsOut(terrain: Terrain, peak: Landmark, reachM: number): boolean {
   return terrainHeightAt(terrain, peak) - meanM > LEAST_PROMINENCE * reachM;
 }
 
-/** The grid's samples in the square that reaches so far from a point. */
-function* samplesAround(
+/** The grid's samples inside a box. */
+function* samplesIn(
   {bbox, columns, rows}: Terrain,
-  {lng, lat}: LatLng,
-  reachM: number,
-): Generator<LatLng & {index: number}> {
-  const [west, south, east, north] = paddedBbox([lng, lat, lng, lat], reachM);
+  [west, south, east, north]: Bbox,
+): Generator<Sample> {
   const stepLng = (bbox[2] - bbox[0]) / (columns - 1);
   const stepLat = (bbox[3] - bbox[1]) / (rows - 1);
-  const lastRow = Math.min(rows - 1, (bbox[3] - south) / stepLat);
-  const lastColumn = Math.min(columns - 1, (east - bbox[0]) / stepLng);
+  const lastRow = Math.min(rows - 1, Math.round((bbox[3] - south) / stepLat));
+  const lastColumn = Math.min(
+    columns - 1,
+    Math.round((east - bbox[0]) / stepLng),
+  );
   for (
     let row = Math.max(0, Math.ceil((bbox[3] - north) / stepLat));
     row <= lastRow;

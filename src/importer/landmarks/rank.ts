@@ -19,6 +19,8 @@ const LIFT_WEIGHT: Record<LiftType, number> = {
   drag: 0.3,
   carpet: 0.1,
 };
+/** A lift or piste that bears a village's name counts as much as a lift of its own. */
+const SIGN_WEIGHT = 2;
 const PLACE_WEIGHT: Partial<Record<string, number>> = {
   city: 2,
   town: 2,
@@ -30,6 +32,7 @@ const PLACE_WEIGHT: Partial<Record<string, number>> = {
 const MOST_PEOPLE = 1500;
 const VILLAGE_REACH_M = 1500;
 const SUMMIT_REACH_M = 500;
+const PASS_REACH_M = 1000;
 /** Nearer than this to one that ranks higher, a landmark tells a skier less. */
 const ELBOW_ROOM_M = 3000;
 
@@ -93,12 +96,11 @@ const WEIGHTS: Record<LandmarkKind, Weight> = {
       1,
       Math.log10(Math.min(MOST_PEOPLE, Number(population) || 300)) - 1,
     );
-    const served = 0.5 + liftsNear(village, lifts, 0, VILLAGE_REACH_M);
-    const fame = mentions(title, village)
-      ? 3
-      : mentions(signs, village)
-        ? 1.4
-        : 1;
+    const served =
+      0.5 +
+      liftsNear(village, lifts, 0, VILLAGE_REACH_M) +
+      (mentions(signs, village) ? SIGN_WEIGHT : 0);
+    const fame = mentions(title, village) ? 3 : 1;
     return (PLACE_WEIGHT[place] ?? 1) * people * Math.sqrt(served) * fame;
   },
   // The highest are seen from everywhere, and those with a lift are where people go.
@@ -108,8 +110,12 @@ const WEIGHTS: Record<LandmarkKind, Weight> = {
     const stature = (peak.altitudeM - lowest + 1) / (highest - lowest + 1);
     return 0.1 + stature ** 2 + (stature === 1 ? 1 : 0) + renown(peak, area);
   },
+  // Skiers change lifts on the passes that join their valleys, while a notch has one lift's top at most.
   pass: (pass, area) =>
-    0.1 + (pass.tags.mountain_pass ? 0.3 : 0) + renown(pass, area),
+    0.1 +
+    (pass.tags.mountain_pass ? 0.3 : 0) +
+    Math.min(1, liftsNear(pass, area.lifts, 0, PASS_REACH_M) / 3) +
+    renown(pass, area),
 };
 
 /** From 0 to about 1.5: lifts end there, lifts or pistes bear its name, or it is written about. */

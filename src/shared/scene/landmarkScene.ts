@@ -8,22 +8,34 @@ import {ZOOM} from './zooms';
 const SHOWN: Record<LandmarkKind, readonly [number, number, number]> = {
   village: [12, 24, Infinity],
   peak: [5, 16, 60],
-  pass: [1, 5, 20],
+  pass: [3, 6, 20],
 };
 const FROM_ZOOMS = [0, ZOOM.valley, ZOOM.hillside];
 
-const MAIN_VILLAGES = {most: 6, amongFirst: 8, toLiftM: 1500, apartM: 2400};
+const MAIN_VILLAGES = {most: 6, amongFirst: 8, toLiftM: 1500};
+/** A large area's names stand further apart, as a share of its diagonal. */
+const APART = {leastM: 2400, share: 0.12};
 
-/** The few villages that skiers steer by: ranked high, with a lift of their own, and not next door to a better one. */
-export function mainVillagesOf({landmarks, lifts}: ResortPackage): Landmark[] {
-  const {most, amongFirst, toLiftM, apartM} = MAIN_VILLAGES;
+/** The few villages that skiers steer by: ranked high, with a lift of their own, and in the area's name or not next door to a better one. */
+export function mainVillagesOf({
+  resort,
+  landmarks,
+  lifts,
+}: ResortPackage): Landmark[] {
+  const {most, amongFirst, toLiftM} = MAIN_VILLAGES;
+  const [west, south, east, north] = resort.bbox;
+  const apartM = Math.max(
+    APART.leastM,
+    APART.share * distanceM({lng: west, lat: south}, {lng: east, lat: north}),
+  );
   const main: Landmark[] = [];
   for (const village of landmarks) {
     if (
       village.kind === 'village' &&
       village.rank < amongFirst &&
       main.length < most &&
-      main.every(other => distanceM(other, village) > apartM) &&
+      (resort.name.includes(village.name) ||
+        main.every(other => distanceM(other, village) > apartM)) &&
       lifts.some(
         ({geometry}) => distanceM(village, latLngOf(geometry[0]!)) < toLiftM,
       )

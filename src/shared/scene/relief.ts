@@ -4,6 +4,8 @@ import {scaleAt} from '../geo/lines';
 /** Beyond the data the ground sinks to a plain within this distance, so that it ends in no cliff. */
 const SKIRT_M = 10_000;
 
+const SHARPNESS = 0.35;
+
 export interface TileAddress {
   z: number;
   x: number;
@@ -31,12 +33,7 @@ function splineWeight(x: number, c: number): number {
 }
 
 /** Outside the grid the heights are mirrored, which continues the ground with no step. */
-function tapsAt(
-  position: number,
-  count: number,
-  cellM: number,
-  sharpness: number,
-): Taps {
+function tapsAt(position: number, count: number, cellM: number): Taps {
   const first = Math.floor(position);
   const t = position - first;
   const last = Math.max(1, count - 1);
@@ -45,7 +42,7 @@ function tapsAt(
   return {
     indexes: [-1, 0, 1, 2].map(offset => mirror(first + offset)),
     weights: [1 + t, t, 1 - t, 2 - t].map(away =>
-      splineWeight(away, sharpness),
+      splineWeight(away, SHARPNESS),
     ),
     beyondM: Math.max(0, -position, position - last) * cellM,
     swell:
@@ -74,7 +71,6 @@ export function reliefTile(
 ): Float32Array {
   const size = tileSize + 2 * border;
   const {bbox, columns, rows, heights} = terrain;
-  const sharpness = terrain.isSurveyed ? 0.35 : 0;
   const [west, south, east, north] = bbox;
   const {kx, ky} = scaleAt((south + north) / 2);
   const cellLng = (east - west) / Math.max(1, columns - 1);
@@ -84,7 +80,7 @@ export function reliefTile(
 
   const across = Array.from({length: size}, (_, pixel) => {
     const lng = shareOfWorld(x, pixel) * 360 - 180;
-    return tapsAt((lng - west) / cellLng, columns, cellLng * kx, sharpness);
+    return tapsAt((lng - west) / cellLng, columns, cellLng * kx);
   });
   const tile = new Float32Array(size * size).fill(plainM);
   const line = new Float32Array(columns);
@@ -97,7 +93,7 @@ export function reliefTile(
       Math.sinh(Math.PI * (1 - 2 * shareOfWorld(y, row))),
     );
     const lat = (radians * 180) / Math.PI;
-    const down = tapsAt((north - lat) / cellLat, rows, cellLat * ky, sharpness);
+    const down = tapsAt((north - lat) / cellLat, rows, cellLat * ky);
     if (down.beyondM >= SKIRT_M) continue;
     line.fill(0);
     down.indexes.forEach((index, tap) => {

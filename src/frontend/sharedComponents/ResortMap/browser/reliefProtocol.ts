@@ -1,5 +1,6 @@
 import {addProtocol, type SourceSpecification} from 'maplibre-gl';
 import type {ResortPackage} from '../../../../shared/resort/model';
+import {withGullies} from '../../../../shared/scene/gullies';
 import {outlookDeg} from '../../../../shared/scene/outlook';
 import {
   plainHeightM,
@@ -51,17 +52,17 @@ export function serveRelief(pkg: ResortPackage): ServedRelief {
   const plainM = plainHeightM(terrain);
   const sunDeg = outlookDeg(pkg) + SUN_FROM_OUTLOOK_DEG;
   const {isSurveyed} = terrain;
-  const shade = isSurveyed ? shadeDepths(terrain, sunDeg) : null;
+  const painted = isSurveyed ? terrain : withGullies(terrain);
+  const shade = shadeDepths(painted, sunDeg);
   const ids = [++lastId, ++lastId] as const;
   painters.set(ids[0], address =>
     encodeHeights(reliefTile(terrain, plainM, address, TILE_SIZE)),
   );
   painters.set(ids[1], address => {
     const tile = {
-      heights: reliefTile(terrain, plainM, address, TILE_SIZE, 1),
-      grain: grainTile(address, TILE_SIZE, isSurveyed),
-      shadeDepths:
-        shade && reliefTile(shade, IN_THE_SUN_M, address, TILE_SIZE, 1),
+      heights: reliefTile(painted, plainM, address, TILE_SIZE, 1),
+      grain: grainTile(address, TILE_SIZE),
+      shadeDepths: reliefTile(shade, IN_THE_SUN_M, address, TILE_SIZE, 1),
     };
     const pixelM = metresPerPoint(address.z - 1, resort.centre.lat);
     return paintSnow(tile, {
@@ -69,7 +70,7 @@ export function serveRelief(pkg: ResortPackage): ServedRelief {
       sunDeg,
       pixelM,
       plainM,
-      boost: 0.9 + (isSurveyed ? 0.2 : 0.55) * (GRAIN_ZOOM - address.z),
+      boost: 0.9 + 0.2 * (GRAIN_ZOOM - address.z),
     });
   });
   const tiles = (id: number, maxzoom: number) => ({

@@ -6,14 +6,9 @@ import type {TileAddress} from '../../../../shared/scene/relief';
 const SIDE = 512;
 /** The zoom at which one sample of the grain is one pixel of a tile. */
 export const GRAIN_ZOOM = 13;
-/** Cells across the pattern, and the height of each octave's ridges in metres. Surveyed terrain has its own large ridges. */
+/** Cells across the pattern, and the height of each octave's ridges in metres. */
 // prettier-ignore
-const OCTAVES = {
-  surveyed: [[19, 26], [43, 15], [97, 6]],
-  interpolated: [[3, 170], [7, 100], [17, 44], [43, 14], [97, 4]],
-} as const;
-
-type Pattern = keyof typeof OCTAVES;
+const OCTAVES = [[19, 26], [43, 15], [97, 6]] as const;
 
 function slopeAt(column: number, row: number, cells: number): number {
   const mixed = Math.imul(
@@ -24,10 +19,10 @@ function slopeAt(column: number, row: number, cells: number): number {
 }
 
 /** Ridged gradient noise that repeats at its edges. */
-function drawGrain(pattern: Pattern): Float32Array {
+function drawGrain(): Float32Array {
   const grain = new Float32Array(SIDE * SIDE);
   const ease = (t: number): number => t * t * t * (t * (t * 6 - 15) + 10);
-  for (const [cells, heightM] of OCTAVES[pattern]) {
+  for (const [cells, heightM] of OCTAVES) {
     const angles = Array.from({length: (cells + 1) ** 2}, (_, i) =>
       slopeAt(i % (cells + 1), Math.floor(i / (cells + 1)), cells),
     );
@@ -57,16 +52,12 @@ function drawGrain(pattern: Pattern): Float32Array {
   return grain;
 }
 
-const levelsOf: Record<Pattern, Float32Array[]> = {
-  surveyed: [],
-  interpolated: [],
-};
+const levels: Float32Array[] = [];
 
 /** The grain at half the size for each zoom further out. */
-function grainAt(pattern: Pattern, level: number): Float32Array {
-  const levels = levelsOf[pattern];
-  if (level === 0) return (levels[0] ??= drawGrain(pattern));
-  const finer = grainAt(pattern, level - 1);
+function grainAt(level: number): Float32Array {
+  if (level === 0) return (levels[0] ??= drawGrain());
+  const finer = grainAt(level - 1);
   const side = SIDE >> level;
   return (levels[level] ??= Float32Array.from({length: side * side}, (_, i) => {
     const first = Math.floor(i / side) * 4 * side + (i % side) * 2;
@@ -79,21 +70,15 @@ function grainAt(pattern: Pattern, level: number): Float32Array {
 }
 
 /** The grain's heights under a tile of so many pixels a side, with a border of one. */
-export function grainTile(
-  {z, x, y}: TileAddress,
-  size: number,
-  isSurveyed: boolean,
-): Float32Array {
+export function grainTile({z, x, y}: TileAddress, size: number): Float32Array {
   const level = Math.min(Math.log2(SIDE), GRAIN_ZOOM - z);
-  const grain = grainAt(isSurveyed ? 'surveyed' : 'interpolated', level);
+  const grain = grainAt(level);
   const side = SIDE >> level;
-  // From afar it would be a speckle that hides the real valleys.
-  const strength = 1 / (1 + (isSurveyed ? 0 : 0.2 * level));
   const tile = new Float32Array((size + 2) ** 2);
   for (let row = -1, i = 0; row <= size; row++) {
     const first = ((y * size + row) & (side - 1)) * side;
     for (let column = -1; column <= size; column++) {
-      tile[i++] = grain[first + ((x * size + column) & (side - 1))]! * strength;
+      tile[i++] = grain[first + ((x * size + column) & (side - 1))]!;
     }
   }
   return tile;

@@ -30,8 +30,7 @@ const ROCK_OVER = 0.14;
 export interface SnowTile {
   heights: Float32Array;
   grain: Float32Array;
-  /** Null where the terrain is too uncertain to cast shadows. */
-  shadeDepths: Float32Array | null;
+  shadeDepths: Float32Array;
 }
 
 export interface Lighting {
@@ -58,8 +57,6 @@ export function paintSnow(
   const {data} = image;
   const sunEast = Math.sin(sunDeg * RADIANS);
   const sunNorth = Math.cos(sunDeg * RADIANS);
-  // Interpolated ground is too smooth to tell where it is rough.
-  const leastGrain = isSurveyed ? 0.1 : 0.75;
   const perStep = 1 / (2 * pixelM);
   for (let row = 1, at = 0; row < across - 1; row++) {
     for (let column = 1; column < across - 1; column++, at += 4) {
@@ -70,9 +67,7 @@ export function paintSnow(
       const snow = share((heights[i]! - plainM) / HAZE_M);
       // Steep, high ground is rough, and glaciers and valley floors are smooth.
       const roughness =
-        (0.3 + 0.7 * snow) *
-        Math.min(1.4, leastGrain + 1.4 * steepness) *
-        perStep;
+        (0.3 + 0.7 * snow) * Math.min(1.4, 0.1 + 1.4 * steepness) * perStep;
       const grainEast = (grain[i + 1]! - grain[i - 1]!) * roughness;
       const grainNorth = (grain[i - across]! - grain[i + across]!) * roughness;
       const east = trueEast + grainEast;
@@ -82,7 +77,7 @@ export function paintSnow(
       // Ground that rises towards the sun is in shadow, and steep ground sees less of the sky.
       const turn = (east * sunEast + north * sunNorth + 0.22 * slope) * boost;
       const strength = Math.abs(turn) / Math.sqrt(turn * turn + 0.3);
-      const cast = shadeDepths ? share(shadeDepths[i]! / PENUMBRA_M + 0.3) : 0;
+      const cast = share(shadeDepths[i]! / PENUMBRA_M + 0.3);
       const light = turn > 0 ? 0 : Math.min(1, strength * 1.5) * (1 - cast);
       const shade = Math.min(
         DEEPEST_SHADE,
