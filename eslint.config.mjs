@@ -64,6 +64,7 @@ const FOLDER_ORDER = {
     'trips',
     'describe',
     'planRoute.ts',
+    'villageEnds.ts',
   ],
   importer: [
     'lists.ts',

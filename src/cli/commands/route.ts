@@ -41,17 +41,19 @@ export function addRouteCommand(program: Command): void {
     .action(async (id: string, options: RouteOptions, command: Command) => {
       const {loadPackage} = await import('../support/packages');
       const {planRoute} = await import('../../shared/routing/planRoute');
+      const {withVillageEnds} =
+        await import('../../shared/routing/villageEnds');
       const {whereReader} = await import('../routing/where');
       const {adviceOn, refusalText} = await import('../routing/advice');
       const pkg = loadPackage(dataFolderOf(command), id);
       const pointOf = whereReader(pkg);
       const home = options.home ? pointOf(options.home) : null;
-      const request = {
+      const request = withVillageEnds(pkg, {
         from: pointOf(options.from),
         to: pointOf(options.to),
         via: options.via?.map(pointOf),
         ...(await conditionsFrom(pkg, options)),
-      };
+      });
       const {route, refusal} = planRoute(pkg, request);
       if (refusal) {
         throw new CommandError(

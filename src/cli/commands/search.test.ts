@@ -67,6 +67,16 @@ describe.skipIf(!hasRealData)('real ski areas', () => {
     });
   });
 
+  test.each([
+    ['Cervinia', 'Zermatt', -1],
+    ['Zermatt', 'Cervinia', 0],
+  ])('%s to %s has no walk across Zermatt', async (from, to, end) => {
+    const ends = ['--from', from, '--to', to, '--at', '10:00'];
+    const {legs} = await json('route', 'zermatt-cervinia', ...ends);
+    const {kind, lengthM} = legs.at(end);
+    expect(kind === 'walk' ? lengthM : 0).toBeLessThan(300);
+  });
+
   test('a route runs from Méribel and skis into Val Thorens', async () => {
     const ends = ['--from', 'Méribel', '--to', 'Val Thorens', '--at', '10:00'];
     const {legs} = await json('route', 'les-3-vallees', ...ends);

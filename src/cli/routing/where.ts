@@ -4,6 +4,7 @@ import {ENGLISH_PLACE_WORDS, placeTitle} from '../../shared/nearby/placeTitle';
 import type {ResortPackage} from '../../shared/resort/model';
 import {liftKind, liftTitle, pisteTitle} from '../../shared/resort/titles';
 import {arrivalAt} from '../../shared/routing/ends/arrival';
+import type {NamedSpot} from '../../shared/routing/villageEnds';
 import {
   itemOf,
   ResortSearch,
@@ -52,11 +53,15 @@ export function formatLatLng({lat, lng}: LatLng): string {
 }
 
 /** Returns what gives the point for a WHERE. A name that is unknown or ambiguous is refused. */
-export function whereReader(pkg: ResortPackage): (where: Where) => LatLng {
+export function whereReader(pkg: ResortPackage): (where: Where) => NamedSpot {
   let search: ResortSearch | undefined;
-  const endOf = (found: Found): LatLng =>
+  const endOf = (found: Found): NamedSpot =>
     found.kind === 'landmark'
-      ? arrivalAt(pkg, found.landmark)
+      ? {
+          ...arrivalAt(pkg, found.landmark),
+          kind: found.kind,
+          id: found.landmark.id,
+        }
       : spotOf(pkg, found);
   const list = (all: Found[]): string =>
     formatTable(

@@ -9,6 +9,7 @@ import type {
   SkierSpot,
   Stop,
 } from '../../shared/routing/types';
+import {withVillageEnds} from '../../shared/routing/villageEnds';
 import type {RouteEnd} from '../lib/routeEnd';
 import type {WayBack} from '../wording/lastLiftWords';
 import {useConditions, useStartingPoint} from './usePlanning';
@@ -31,7 +32,13 @@ export function useRouteBetween(
   return useMemo(() => {
     if (!from || !to) return null;
     const beatsClosing = to.kind === 'home';
-    const request = {...conditions, from, to, via, beatsClosing};
+    const request = withVillageEnds(pkg, {
+      ...conditions,
+      from,
+      to,
+      via,
+      beatsClosing,
+    });
     return {...planRoute(pkg, request), request};
   }, [pkg, from, to, via, conditions]);
 }

@@ -28,8 +28,10 @@ interface Props {
   onSave: (plan: Plan) => void;
 }
 
-function fixed(end: End, {lat, lng, altitudeM}: Spot): RouteEnd {
-  return end === 'here' ? {kind: 'point', lat, lng, altitudeM} : end;
+const spotOnly = ({lat, lng, altitudeM}: Spot): Spot => ({lat, lng, altitudeM});
+
+function fixed(end: End, spot: Spot): RouteEnd {
+  return end === 'here' ? {kind: 'point', ...spotOnly(spot)} : end;
 }
 
 /** The one thing to do next: set off, save a plan, or mend a refusal. */
@@ -97,7 +99,8 @@ export function PlanDock({
   function guide(): void {
     guidance.start({
       route,
-      to: toSave.to,
+      // A village's end lies where this route meets it.
+      to: {...toSave.to, ...spotOnly(request.to)},
       via: draft.stops,
       options: {...optionsOf(draft), isPlanningOnly: false},
     });

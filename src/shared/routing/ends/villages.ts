@@ -19,6 +19,15 @@ interface Villages {
 
 const villagesByNetwork = new WeakMap<Network, Villages>();
 
+/** For a point so far from a village's own, and so far above it. */
+export function isInVillage(
+  awayM: number,
+  aboveM: number,
+  reachM = REACH_M.fromCentre,
+): boolean {
+  return awayM <= reachM && Math.abs(aboveM) <= VILLAGE_HEIGHTS_M;
+}
+
 export function settingOf(network: Network, point: Vertex): Setting {
   const {points: villages, reachM} = villagesOf(network);
   let nearestM = Infinity;
@@ -26,9 +35,7 @@ export function settingOf(network: Network, point: Vertex): Setting {
   for (let i = 0; i < villages.length; i++) {
     const awayM = gapM(network.scale, point, villages[i]!);
     const aboveM = point[2] - villages[i]![2];
-    if (awayM <= reachM && Math.abs(aboveM) <= VILLAGE_HEIGHTS_M) {
-      return 'village';
-    }
+    if (isInVillage(awayM, aboveM, reachM)) return 'village';
     if (awayM < nearestM) {
       nearestM = awayM;
       aboveNearestM = aboveM;
