@@ -18,7 +18,7 @@ import {
 import {terrainHeightAt} from '../../shared/package/terrain';
 import {tileNameAt} from '../read/srtm';
 import {fitSurface} from './fitSurface';
-import {gridOver, heightOn} from './grid';
+import {gridOver} from './grid';
 
 const FLAT_MAP = {'base.geojson': baseMap(flat)};
 const groundAt = (terrain, east, north) => {
@@ -221,7 +221,7 @@ describe('the sheet', () => {
         });
         const surface = fitSurface(grid, points, SHEET);
         const misses = points.map(([lng, lat, height]) =>
-          Math.abs(heightOn(surface, lng, lat) - height),
+          Math.abs(terrainHeightAt(surface, {lng, lat}) - height),
         );
         // The sheet's tension rounds off the outer points, by a twentieth of one cell's rise.
         const risePerCell = 100 * Math.hypot(eastward, northward);

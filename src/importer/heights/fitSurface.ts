@@ -1,12 +1,6 @@
 import type {LatLng, Vertex} from '../../shared/geo/types';
-import {
-  cellAt,
-  gridOver,
-  heightOn,
-  surfaceOf,
-  type Grid,
-  type Surface,
-} from './grid';
+import {terrainHeightAt} from '../../shared/package/terrain';
+import {cellAt, gridOver, surfaceOf, type Grid, type Surface} from './grid';
 import {LeastSquares} from './LeastSquares';
 
 const COARSEST_SAMPLES = 400;
@@ -52,7 +46,7 @@ function firstGuess(
   }
   const coarser = gridOver(grid.bbox, 2 * grid.spacingM);
   const coarse = fitSurface(coarser, points, sheet, Math.ceil(2.5 * rounds));
-  return surfaceOf(grid, (lng, lat) => heightOn(coarse, lng, lat));
+  return surfaceOf(grid, (lng, lat) => terrainHeightAt(coarse, {lng, lat}));
 }
 
 function equationsFor(

@@ -1,4 +1,4 @@
-import {rulerAt} from '../../shared/geo/measure';
+import {bboxSizeM} from '../../shared/geo/bbox';
 import type {Bbox} from '../../shared/geo/types';
 
 /** Evenly spaced samples whose outer ones lie on the box, row by row from the north-west. */
@@ -13,17 +13,8 @@ export interface Surface extends Grid {
   heights: Float64Array;
 }
 
-export function boxSizeM([west, south, east, north]: Bbox): [number, number] {
-  const lat = (south + north) / 2;
-  const ruler = rulerAt(lat);
-  return [
-    ruler.distance([west, lat], [east, lat]),
-    ruler.distance([west, south], [west, north]),
-  ];
-}
-
 export function gridOver(bbox: Bbox, spacingM: number): Grid {
-  const [width, height] = boxSizeM(bbox);
+  const [width, height] = bboxSizeM(bbox);
   const count = (size: number) => Math.max(4, Math.round(size / spacingM) + 1);
   return {bbox, columns: count(width), rows: count(height), spacingM};
 }
@@ -61,15 +52,4 @@ export function cellAt(
     index: row * columns + column,
     shares: [west * north, east * north, west * south, east * south],
   };
-}
-
-export function heightOn(surface: Surface, lng: number, lat: number): number {
-  const {heights, columns} = surface;
-  const {index, shares} = cellAt(surface, lng, lat);
-  return (
-    shares[0] * heights[index]! +
-    shares[1] * heights[index + 1]! +
-    shares[2] * heights[index + columns]! +
-    shares[3] * heights[index + columns + 1]!
-  );
 }

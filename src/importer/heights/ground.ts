@@ -1,19 +1,13 @@
-import {paddedBbox} from '../../shared/geo/bbox';
+import {bboxSizeM, paddedBbox} from '../../shared/geo/bbox';
 import {SpatialIndex} from '../../shared/geo/SpatialIndex';
 import type {Bbox, LatLng, Vertex} from '../../shared/geo/types';
+import {terrainHeightAt} from '../../shared/package/terrain';
 import type {Terrain} from '../../shared/resort/model';
 import {SourceError} from '../read/sourceError';
 import {tileNameAt, type TileSampler} from '../read/srtm';
 import type {RawVertex} from '../sourceModel';
 import {fitSurface, type Sheet} from './fitSurface';
-import {
-  boxSizeM,
-  gridOver,
-  heightOn,
-  surfaceOf,
-  type Grid,
-  type Surface,
-} from './grid';
+import {gridOver, surfaceOf, type Grid, type Surface} from './grid';
 
 const FINEST_SPACING_M = 50;
 const MAX_SAMPLES = 90_000;
@@ -47,7 +41,7 @@ export function modelGround(
   tiles: Tiles,
   gentleAt: readonly LatLng[],
 ): Ground {
-  const [width, height] = boxSizeM(bbox);
+  const [width, height] = bboxSizeM(bbox);
   const grid = gridOver(
     bbox,
     Math.max(FINEST_SPACING_M, Math.sqrt((width * height) / MAX_SAMPLES)),
@@ -63,8 +57,8 @@ export function modelGround(
       : null;
   const surface = tiled ?? fitSurface(grid, known, {...MOUNTAIN, gentleAt});
   const broadly = ([lng, lat]: RawVertex) =>
-    (fromTiles(lng, lat) ?? heightOn(surface, lng, lat)) +
-    (correction ? heightOn(correction, lng, lat) : 0);
+    (fromTiles(lng, lat) ?? terrainHeightAt(surface, {lng, lat})) +
+    (correction ? terrainHeightAt(correction, {lng, lat}) : 0);
   const index = new SpatialIndex(known, at => [at]);
 
   return {
@@ -133,7 +127,7 @@ function differences(known: readonly Vertex[], surface: Surface): Vertex[] {
   return known.map(([lng, lat, height]) => [
     lng,
     lat,
-    height - heightOn(surface, lng, lat),
+    height - terrainHeightAt(surface, {lng, lat}),
   ]);
 }
 

@@ -5,7 +5,7 @@ import type {Bbox, LatLng, LngLat, Vertex} from '../../shared/geo/types';
 import {terrainHeightAt} from '../../shared/package/terrain';
 import type {Landmark, ResortPackage, Terrain} from '../../shared/resort/model';
 import {fitSurface, type Sheet} from './fitSurface';
-import {gridOver, heightOn, type Surface} from './grid';
+import {gridOver, type Surface} from './grid';
 
 /** How far a summit's flanks reach, where the ground lacks only the last crag. */
 const CRAG = {leastM: 150, perMissingM: 0.95};
@@ -13,6 +13,8 @@ const CRAG = {leastM: 150, perMissingM: 0.95};
 /** Interpolated ground lacks whole mountains. Neighbouring summits share one, so they lift a sheet together. */
 const MASSIF: Sheet = {stiffnessM: 50, reachM: 250};
 const MASSIF_SPACING_M = 150;
+/** The valley floor reaches this far round a village's point. */
+const VILLAGE_M = 400;
 
 /** Ground this near to where people go keeps its height. Beyond, it may rise this steeply. */
 const UNTOUCHED_M = 90;
@@ -64,12 +66,12 @@ export function raiseSummits(area: Area): Terrain {
   }
 
   if (!isSurveyed && measured.length > 0) {
-    const rise = massifRise(area.terrain, measured, visited);
+    const rise = massifRise(area.terrain, measured, [
+      ...visited,
+      ...spots.flatMap(outskirtsOf),
+    ]);
     for (const sample of samplesIn(area.terrain, area.terrain.bbox))
-      raise(
-        sample,
-        heights[sample.index]! + heightOn(rise, sample.lng, sample.lat),
-      );
+      raise(sample, heights[sample.index]! + terrainHeightAt(rise, sample));
   }
 
   const terrain = {...area.terrain, heights: heights.slice()};
@@ -97,6 +99,19 @@ export function raiseSummits(area: Area): Terrain {
     }
   }
   return {...terrain, heights};
+}
+
+function outskirtsOf({lng, lat}: LatLng): LngLat[] {
+  const [west, south, east, north] = paddedBbox(
+    [lng, lat, lng, lat],
+    VILLAGE_M,
+  );
+  return [
+    [west, lat],
+    [east, lat],
+    [lng, south],
+    [lng, north],
+  ];
 }
 
 /** What the ground lacks: all that the summits and passes stand above it, and nothing where people go. */

@@ -1,3 +1,4 @@
+import {scaleAt} from './lines';
 import {distanceM, rulerAt} from './measure';
 import {roundDegrees} from './rounding';
 import type {Bbox, LatLng, LngLat} from './types';
@@ -48,4 +49,12 @@ export function distanceToBboxM(
 
 export function bboxCentre([west, south, east, north]: Bbox): LatLng {
   return {lat: (south + north) / 2, lng: (west + east) / 2};
+}
+
+export function bboxSizeM([west, south, east, north]: Bbox): [
+  width: number,
+  height: number,
+] {
+  const {kx, ky} = scaleAt((south + north) / 2);
+  return [(east - west) * kx, (north - south) * ky];
 }

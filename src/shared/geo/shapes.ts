@@ -14,7 +14,7 @@ export function crossingShare(
   return crosses ? sideA / (sideA - sideB) : null;
 }
 
-export function ringContains(ring: readonly LngLat[], [x, y]: Vertex): boolean {
+export function ringContains(ring: readonly LngLat[], [x, y]: LngLat): boolean {
   let isInside = false;
   let a = ring.at(-1)!;
   for (const b of ring) {

@@ -1,3 +1,4 @@
+import {bboxSizeM} from '../geo/bbox';
 import type {LatLng, LngLat} from '../geo/types';
 import type {Terrain} from '../resort/model';
 import {type NumberReader, NumberWriter} from './numbers';
@@ -5,8 +6,21 @@ import {corrupt, PackageError} from './PackageError';
 
 const MAX_SAMPLES = 16_000_000;
 
+/** A terrain, or a surface that the importer is still fitting. */
+type HeightGrid = Omit<Terrain, 'heights' | 'isSurveyed'> & {
+  heights: ArrayLike<number>;
+};
+
+/** How far apart the grid's heights lie. */
+export function terrainCellM({bbox, rows}: Terrain): number {
+  return bboxSizeM(bbox)[1] / Math.max(1, rows - 1);
+}
+
 /** The ground's height, interpolated from the grid. Beyond the box, that of its nearest edge. */
-export function terrainHeightAt(terrain: Terrain, {lat, lng}: LatLng): number {
+export function terrainHeightAt(
+  terrain: HeightGrid,
+  {lat, lng}: LatLng,
+): number {
   const {bbox, columns, rows} = terrain;
   const x = clampShare((lng - bbox[0]) / (bbox[2] - bbox[0])) * (columns - 1);
   const y = clampShare((bbox[3] - lat) / (bbox[3] - bbox[1])) * (rows - 1);
@@ -30,7 +44,7 @@ export function groundBulgeM(terrain: Terrain, a: LngLat, b: LngLat): number {
   return Math.max(bulgeAt(0.25), bulgeAt(0.5), bulgeAt(0.75));
 }
 
-function heightAlong(heights: Int16Array, index: number): number {
+function heightAlong(heights: ArrayLike<number>, index: number): number {
   const before = heights[Math.floor(index)]!;
   return before + (heights[Math.ceil(index)]! - before) * (index % 1);
 }

@@ -1,4 +1,6 @@
-import {rulerAt} from '../geo/measure';
+import {lineLengthM, pointBeyond, scaleAt} from '../geo/lines';
+import {latLngOf} from '../geo/measure';
+import {nearestOnLine} from '../geo/nearest';
 import type {LatLng, Line} from '../geo/types';
 import type {ResortPackage, SlopeOrLift} from './model';
 import {pistesOf} from './pistes';
@@ -27,29 +29,18 @@ export function reportTargetsOf(pkg: ResortPackage): ReportTargets {
 }
 
 export function distanceToTargetM({lines}: ReportTarget, from: LatLng): number {
-  const ruler = rulerAt(from.lat);
-  const point: [number, number] = [from.lng, from.lat];
-  let nearestM = Infinity;
-  for (const line of lines) {
-    for (let index = 1; index < line.length; index++) {
-      const [a, b] = [line[index - 1]!, line[index]!];
-      const awayM = ruler.pointToSegmentDistance(
-        point,
-        [a[0], a[1]],
-        [b[0], b[1]],
-      );
-      nearestM = Math.min(nearestM, awayM);
-    }
-  }
-  return nearestM;
+  const scale = scaleAt(from.lat);
+  return Math.min(
+    ...lines.map(
+      line => nearestOnLine(scale, line, [from.lng, from.lat])!.distanceM,
+    ),
+  );
 }
 
 /** A third of the way along, clear of the stations' symbols and the name in the middle. */
 export function pinSpot({lines: [line]}: ReportTarget): LatLng {
-  const ruler = rulerAt(line[0]![1]);
-  const points = line.map(([lng, lat]): [number, number] => [lng, lat]);
-  const [lng, lat] = ruler.along(points, ruler.lineDistance(points) / 3);
-  return {lat, lng};
+  const scale = scaleAt(line[0]![1]);
+  return latLngOf(pointBeyond(scale, line, 0, lineLengthM(scale, line) / 3));
 }
 
 function gather(pkg: ResortPackage): ReportTargets {

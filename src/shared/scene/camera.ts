@@ -150,7 +150,5 @@ export function frameCamera(
 }
 
 export function extentOf(points: Point[]): Bbox {
-  const xs = points.map(({x}) => x);
-  const ys = points.map(({y}) => y);
-  return [Math.min(...xs), Math.min(...ys), Math.max(...xs), Math.max(...ys)];
+  return lineBbox(points.map(({x, y}) => [x, y]));
 }

@@ -1,4 +1,5 @@
 import {nearestShare} from '../geo/nearest';
+import {ringContains} from '../geo/shapes';
 import type {LatLng, Line} from '../geo/types';
 import type {Point} from './camera';
 import type {MapFeature, Scene} from './types';
@@ -104,7 +105,8 @@ export function featureAt(
     for (const feature of features) {
       const {geometry} = feature.kind === 'lift' ? feature.lift : feature.slope;
       if (pen === 'area') {
-        if (!nearest && encloses(geometry, at)) area = feature;
+        if (!nearest && ringContains(geometry, [at.lng, at.lat]))
+          area = feature;
         continue;
       }
       const distance = distanceTo(geometry);
@@ -114,17 +116,4 @@ export function featureAt(
     }
   }
   return nearest ?? area;
-}
-
-function encloses(ring: Line, {lng, lat}: LatLng): boolean {
-  let isInside = false;
-  for (let i = 1; i < ring.length; i++) {
-    const a = ring[i - 1]!;
-    const b = ring[i]!;
-    if (a[1] > lat === b[1] > lat) continue;
-    if (lng < a[0] + ((b[0] - a[0]) * (lat - a[1])) / (b[1] - a[1])) {
-      isInside = !isInside;
-    }
-  }
-  return isInside;
 }

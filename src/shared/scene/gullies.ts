@@ -1,4 +1,4 @@
-import {scaleAt} from '../geo/lines';
+import {terrainCellM} from '../package/terrain';
 import type {Terrain} from '../resort/model';
 
 /** How far apart spurs stand, in metres. Each size branches off the flanks of the one before. */
@@ -21,9 +21,8 @@ const zigzag = (turns: number): number =>
  * and gullies down its slopes, as a painter would: for shading only.
  */
 export function withGullies(terrain: Terrain): Terrain {
-  const {bbox, columns, rows} = terrain;
-  const cellM =
-    ((bbox[3] - bbox[1]) * scaleAt(bbox[1]).ky) / Math.max(1, rows - 1);
+  const {columns, rows} = terrain;
+  const cellM = terrainCellM(terrain);
   let {heights} = terrain;
   for (const apartM of SPURS_APART_M) {
     const before = heights;

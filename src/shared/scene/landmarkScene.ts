@@ -1,3 +1,4 @@
+import {bboxSizeM} from '../geo/bbox';
 import {distanceM, latLngOf} from '../geo/measure';
 import type {Landmark, ResortPackage} from '../resort/model';
 import type {LandmarkKind} from '../resort/vocabulary';
@@ -23,10 +24,9 @@ export function mainVillagesOf({
   lifts,
 }: ResortPackage): Landmark[] {
   const {most, amongFirst, toLiftM} = MAIN_VILLAGES;
-  const [west, south, east, north] = resort.bbox;
   const apartM = Math.max(
     APART.leastM,
-    APART.share * distanceM({lng: west, lat: south}, {lng: east, lat: north}),
+    APART.share * Math.hypot(...bboxSizeM(resort.bbox)),
   );
   const main: Landmark[] = [];
   for (const village of landmarks) {

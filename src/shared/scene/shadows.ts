@@ -1,4 +1,4 @@
-import {scaleAt} from '../geo/lines';
+import {terrainCellM} from '../package/terrain';
 import type {Terrain} from '../resort/model';
 import {RADIANS} from './camera';
 
@@ -12,8 +12,7 @@ export const IN_THE_SUN_M = -100;
 /** How far the edge of the shade lies above the ground, in metres, as a grid like the terrain's. It is negative in the sun. */
 export function shadeDepths(terrain: Terrain, sunDeg: number): Terrain {
   const {bbox, columns, rows, heights} = terrain;
-  const cellM =
-    ((bbox[3] - bbox[1]) * scaleAt(bbox[1]).ky) / Math.max(1, rows - 1);
+  const cellM = terrainCellM(terrain);
   const depths = new Int16Array(heights.length).fill(IN_THE_SUN_M);
   for (const step of STEPS) {
     const right = Math.round(step * Math.sin(sunDeg * RADIANS));
