@@ -1,5 +1,5 @@
 // Finds the lift or piste that each row of an operator's list means, or says why that is unclear.
-import {distanceM, vertexSpot} from '../geo/measure';
+import {vertexSpot} from '../geo/measure';
 import type {LatLng} from '../geo/types';
 import {knownOfLift, knownOfPiste} from '../resort/knownNames';
 import type {Lift, ResortPackage, Slope} from '../resort/model';
@@ -9,6 +9,7 @@ import {NameIndex, type Known} from '../text/NameIndex';
 import {parseName} from '../text/names';
 import {LIFT_CODE, type TypeWord} from '../text/nameVocabulary';
 import {REMARK} from './listWords';
+import {sectorReader} from './sectorReader';
 
 export type ListedMap = Pick<ResortPackage, 'lifts' | 'slopes' | 'listedNames'>;
 
@@ -264,47 +265,4 @@ export class ListMatcher {
 function whatOf(type?: TypeWord): 'lift' | 'slope' | 'lift or slope' {
   if (!type) return 'lift or slope';
   return type === 'piste' ? 'slope' : 'lift';
-}
-
-/** What it takes to trust that a list goes sector by sector, and that a namesake is in another sector. */
-const SECTOR = {leastRows: 20, neighbours: 2, leastRatio: 2, leastGapM: 1000};
-
-/**
- * Operators list their lifts sector by sector. Returns what picks, of namesakes
- * in different valleys, the one among a row's neighbours. A list in any other
- * order, such as the alphabet's, settles nothing.
- */
-function sectorReader(
-  spots: readonly (LatLng | null)[],
-): (row: number, namesakes: Whole[]) => Whole | undefined {
-  const known = (some: typeof spots): LatLng[] =>
-    some.flatMap(spot => spot ?? []);
-  const all = known(spots);
-  const medianGapM = (step: number): number =>
-    all
-      .map((spot, i) => distanceM(spot, all[(i + step) % all.length]!))
-      .sort((a, b) => a - b)[all.length >> 1]!;
-  const isBySector =
-    all.length >= SECTOR.leastRows &&
-    medianGapM(1) * SECTOR.leastRatio < medianGapM(all.length >> 1);
-
-  return (row, namesakes) => {
-    if (!isBySector) return undefined;
-    const around = [
-      ...known(spots.slice(0, row)).slice(-SECTOR.neighbours),
-      ...known(spots.slice(row + 1)).slice(0, SECTOR.neighbours),
-    ];
-    const [best, next] = namesakes
-      .map(whole => ({
-        whole,
-        awayM:
-          around.reduce((sum, spot) => sum + distanceM(spot, whole.spot), 0) /
-          around.length,
-      }))
-      .sort((a, b) => a.awayM - b.awayM);
-    const isClear =
-      next!.awayM > best!.awayM * SECTOR.leastRatio &&
-      next!.awayM > best!.awayM + SECTOR.leastGapM;
-    return isClear ? best!.whole : undefined;
-  };
 }
