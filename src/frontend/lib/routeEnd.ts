@@ -1,5 +1,6 @@
 import type {DeparturePoint} from '../../shared/contracts/saved';
 import {placesOf} from '../../shared/nearby/likelyPlaces';
+import {isPersonKind} from '../../shared/privacy/people';
 import type {
   Landmark,
   Lift,
@@ -30,7 +31,7 @@ export interface RouteEnd extends Stop {
 export type End = RouteEnd | 'here';
 
 export function isPerson(end: End): boolean {
-  return end !== 'here' && (end.kind === 'friend' || end.kind === 'sos');
+  return end !== 'here' && isPersonKind(end.kind);
 }
 
 export function pointEnd(point: DeparturePoint): RouteEnd {

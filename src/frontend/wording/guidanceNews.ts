@@ -1,7 +1,7 @@
 import {defineMessages, type IntlShape} from 'react-intl';
 import type {GuidanceEvent, RouteReason} from '../../shared/guidance/types';
 import type {ResortPackage} from '../../shared/resort/model';
-import {riddenLift, type RouteEnd} from '../lib/routeEnd';
+import {isPerson, riddenLift, type RouteEnd} from '../lib/routeEnd';
 import {
   instructionSentences,
   onwardSentences,
@@ -81,6 +81,11 @@ const endings = defineMessages({
     defaultMessage:
       'Guidance has stopped, as this person is no longer your friend.',
   },
+  safe: {
+    id: 'guidance.safe',
+    defaultMessage:
+      'Guidance has stopped, as your friend says that they are safe.',
+  },
 });
 
 export type Ending = keyof typeof endings;
@@ -144,7 +149,7 @@ function reasonSentences(
     case 'strayed':
       return [intl.formatMessage(m.route, {why})];
     case 'outdated':
-      return to.kind === 'friend' || to.kind === 'sos'
+      return isPerson(to)
         ? [onLift ?? intl.formatMessage(m.moved, {name: to.name}), newRoute]
         : [newRoute];
     default:

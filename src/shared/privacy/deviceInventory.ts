@@ -1,3 +1,4 @@
+import {isPersonKind} from './people';
 import {SERVER_INVENTORY} from './serverInventory';
 import {
   others,
@@ -27,7 +28,7 @@ function sameAs<Name extends string>(
 /** A destination that is a person would give away where they are. */
 function withoutPerson(destination: unknown): unknown {
   const {kind} = destination as {kind: string};
-  return kind === 'friend' || kind === 'sos' ? {kind: 'friend'} : destination;
+  return isPersonKind(kind) ? {kind: 'friend'} : destination;
 }
 
 const {account, departurePoints, itineraries} = SERVER_INVENTORY;

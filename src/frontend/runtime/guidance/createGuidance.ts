@@ -27,9 +27,8 @@ import {
 } from '../../wording/guidanceNews';
 import type {Account} from '../account/createAccount';
 import type {Planning} from '../planning/createPlanning';
-import {onFriendGone} from '../social/onFriendGone';
 import {createAnnouncer} from './announcer';
-import {latestEnd, personAt, type PeopleNeeds} from './people';
+import {latestEnd, personAt, watchPerson, type PeopleNeeds} from './people';
 import {createRehearsal, type Rehearsal} from './rehearsal';
 import {
   goalOf,
@@ -259,16 +258,10 @@ export function createGuidance(
       withAdvice({state, events: []}, surroundings),
     );
   });
-  needs.social.friends.store.subscribe(followPerson);
-  needs.sos.friendAlerts.store.subscribe(followPerson);
-  // A route to a friend holds their name and position, which go when they do.
-  onFriendGone(needs.social, userId => {
-    if (
-      userId !== personAt((store.getState().plan ?? saved.getState().trip)?.to)
-    )
-      return;
-    if (store.getState().isRunning) stopAloud('friendGone');
-    else stop();
+  watchPerson(needs, {
+    destination: () => (store.getState().plan ?? saved.getState().trip)?.to,
+    onNews: followPerson,
+    onEnd: why => (store.getState().isRunning ? stopAloud(why) : stop()),
   });
   account.onSignOut(reason => {
     if (reason !== 'lapsed') stop();

@@ -1,6 +1,7 @@
 import type {StoreApi} from 'zustand';
 import {MAX_CHOSEN_WAYS, type Itinerary} from '../../../shared/contracts/saved';
 import {vertexSpot} from '../../../shared/geo/measure';
+import {isPersonKind} from '../../../shared/privacy/people';
 import {MAX_SAVED_ITINERARIES} from '../../../shared/rules/skiRoom';
 import {etaMinutes} from '../../../shared/routing/network/pace';
 import type {Route} from '../../../shared/routing/types';
@@ -43,7 +44,7 @@ export interface Itineraries {
 
 function kept(end: RouteEnd): Itinerary['endLatLng'] {
   const {kind, id, category, lat, lng, altitudeM = null} = end;
-  const isThing = id && kind !== 'point' && kind !== 'friend' && kind !== 'sos';
+  const isThing = id && kind !== 'point' && !isPersonKind(kind);
   return {lat, lng, altitudeM, ...(isThing && {of: {kind, id, category}})};
 }
 

@@ -96,7 +96,7 @@ export function createFriendAlerts(
     }
   });
 
-  const {edit} = account.mirror<typeof NONE>({
+  const {edit, refresh} = account.mirror<typeof NONE>({
     store,
     subject: 'sos',
     isPolled: true,
@@ -120,9 +120,12 @@ export function createFriendAlerts(
       };
     },
   });
-  account.realtime.on('sos:alert', alert =>
-    edit(({alerts}) => ({alerts: withAlert(alerts, alert)})),
-  );
+  account.realtime.on('sos:alert', alert => {
+    edit(({alerts}) => ({alerts: withAlert(alerts, alert)}));
+    // It may have raced their removal, or the list may be behind. An alert does not wait to know which.
+    const {friends} = needs.social.friends.store.getState();
+    if (!friends.some(({userId}) => userId === alert.userId)) void refresh();
+  });
   onFriendGone(needs.social, id =>
     edit(({alerts}) => ({
       alerts: keepOnly(alerts, ({userId}) => userId !== id),

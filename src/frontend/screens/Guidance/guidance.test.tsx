@@ -482,7 +482,7 @@ describe('in a pocket', () => {
     expect(lastNotified()).toBe('GPS is back. Follow 1 Chamois, blue.');
   });
 
-  test('a casualty’s corrected position is announced and routed to, even after an arrival', async () => {
+  test('a casualty’s corrected position is announced and routed to, even after an arrival, until they are safe', async () => {
     const [ana, ben] = await friendsAnaAndBen();
     const clientId = '5b0c2a52-6f0e-4d3b-9d0a-0c6a4f1e7a11';
     const sosAt = spot =>
@@ -525,6 +525,14 @@ describe('in a pocket', () => {
     expect(guidance.store.getState().trip.progress.course.route.end.lat).toBe(
       hamlet.lat,
     );
+
+    await ben.send('POST', `/sos/${clientId}/safe`);
+    await waitFor(() =>
+      expect(pocket.spoken.at(-1)).toBe(
+        'Guidance has stopped, as your friend says that they are safe.',
+      ),
+    );
+    expect(guidance.store.getState().isRunning).toBe(false);
   });
 
   test('forgotten guidance ends by itself', async () => {

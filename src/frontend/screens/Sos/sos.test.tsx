@@ -17,6 +17,7 @@ import {
   startRuntime,
   startSecondPhone,
 } from '../../../../testing/phone/launchApp';
+import {memorySockets} from '../../../../testing/phone/memorySockets';
 import {openTab} from '../../../../testing/phone/planning';
 import {pocket} from '../../../../testing/phone/pocket';
 import {quitApp, settle, skipAhead} from '../../../../testing/phone/process';
@@ -383,6 +384,22 @@ describe('a friend’s SOS', () => {
     await server.must('DELETE', `/friends/${ana.user.id}`, {token: ben.token});
     const later = await startRuntime();
     await waitFor(() => expect(kept(later)).toEqual([]));
+  });
+
+  test('that arrives after its sender’s removal does not stay', async () => {
+    const {ana, ben} = await friends();
+    await sosBy(ben);
+    const sockets = memorySockets();
+    sockets.admit(ana.token);
+    const app = await signedIn(ana, {mounted: false, services: {sockets}});
+    await settle();
+    const [alert] = kept(app);
+    await server.must('DELETE', `/friends/${ana.user.id}`, {token: ben.token});
+    sockets.send('friend:gone', {userId: ben.user.id});
+    sockets.send('sos:alert', alert);
+    expect(kept(app)).toHaveLength(1);
+    await settle();
+    expect(kept(app)).toEqual([]);
   });
 
   test('names the piste though it comes before the map has opened', async () => {
