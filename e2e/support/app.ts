@@ -7,8 +7,15 @@ export const WEB_ROOT = resolve(process.env.SKI_GUIDE_TEST_WEB ?? 'dist/web');
 
 /** It runs in the page. */
 export function skipPainting() {
-  for (const name of ['clear', 'drawArrays', 'drawElements', 'generateMipmap'])
-    WebGL2RenderingContext.prototype[name] = () => {};
+  const gl = WebGL2RenderingContext.prototype;
+  const painting =
+    /^(clear$|draw[AE]|generateMipmap|texSubImage|compileShader|(link|use)Program|uniform)/;
+  for (const name of Object.keys(gl).filter(key => painting.test(key)))
+    gl[name] = () => {};
+  // MapLibre asks these of a program that it has linked.
+  gl.getProgramParameter = () => true;
+  gl.getUniformLocation = () => null;
+  gl.getAttribLocation = gl.getUniformBlockIndex = () => 0;
 }
 
 /** Puts a page or a context on the stand-in's clock. The `context` fixture is on it already. */

@@ -20,10 +20,14 @@ export function findChromium() {
   );
 }
 
-/** With these flags WebGL works on a machine with no graphics card. */
+/** With these flags WebGL works on a machine with no graphics card, and the rest of the page is spared its emulation. */
 export function launchOptions() {
   return {
     executablePath: findChromium(),
-    args: ['--use-angle=swiftshader', '--enable-unsafe-swiftshader'],
+    args: [
+      '--use-angle=swiftshader',
+      '--enable-unsafe-swiftshader',
+      '--disable-gpu-compositing',
+    ],
   };
 }

@@ -12,6 +12,14 @@ import {
   testClock,
 } from './testServer';
 
+// Screens need passwords that work, not ones that are slow to guess. The server's own tests pay the full cost.
+const argon2 = require('@node-rs/argon2');
+for (const name of ['hash', 'hashRaw']) {
+  const real = argon2[name];
+  argon2[name] = (password, options) =>
+    real(password, {...options, memoryCost: 8, timeCost: 1});
+}
+
 async function start({webRoot, packagesFrom, offsetMs}) {
   const dataFolder = await practiceDataFolder();
   process.on('exit', () => rmSync(dataFolder, {recursive: true, force: true}));
