@@ -48,6 +48,6 @@ const project = platform => ({
 module.exports = {
   projects: [project('ios'), project('android')],
   testTimeout: 90_000,
-  // The default would leave one of two cores idle.
-  maxWorkers: Math.max(2, availableParallelism() - 1),
+  // A worker waits for the server and for timers half of the time.
+  maxWorkers: availableParallelism() + 1,
 };

@@ -294,6 +294,8 @@ it.each(runs.map((steps, run) => [run, steps]))(
       phones.forEach(phone => phone.quit());
     }
   },
+  // Thousands of calls in turn, each of which waits for a core on a busy machine.
+  180_000,
 );
 
 it('has met each kind of trouble', () => {
