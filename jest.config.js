@@ -1,5 +1,4 @@
 const {readdirSync} = require('node:fs');
-const {availableParallelism} = require('node:os');
 
 const SHIPPED_AS_MODULES = [
   'react-native',
@@ -49,5 +48,5 @@ module.exports = {
   projects: [project('ios'), project('android')],
   testTimeout: 90_000,
   // A worker waits for the server and for timers half of the time.
-  maxWorkers: availableParallelism() + 1,
+  maxWorkers: '100%',
 };

@@ -523,7 +523,7 @@ describe('the report feed', () => {
     });
     await phone.connect();
 
-    async function askedAfter(meanwhile) {
+    async function reconnectAfter(meanwhile) {
       await settle();
       phone.close();
       await loseSignal(server, app);
@@ -536,11 +536,16 @@ describe('the report feed', () => {
         expect(app.social.reports.link.getState().isOffline).toBe(false),
       );
       await settle();
+    }
+    async function askedAfter(meanwhile) {
+      await reconnectAfter(meanwhile);
       const asked = real.take();
       expect(light.take()).toEqual(asked);
       return asked.map(line => JSON.parse(line)[0]);
     }
     const always = ['connect', 'listReportChanges', 'resort:watch'];
+    // The sign-in's own fetches may overtake the first connection's, which leaves the app unsure of what it has.
+    await reconnectAfter(() => {});
     await ben.moveTo(hamlet);
     await until(() => expect(friendsOn(app)[0].position).not.toBeNull());
     expect(await askedAfter(() => cleo.report(CHAMOIS, 'icy'))).toEqual(always);
