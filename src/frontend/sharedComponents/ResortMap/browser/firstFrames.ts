@@ -1,31 +1,26 @@
 import type {Map as MapLibre} from 'maplibre-gl';
 
-/** The longest that a frame waits, should a tile never come. */
-const PATIENCE_MS = 500;
+/** The longest that the map stays blank, should a tile never come. */
+const PATIENCE_MS = 3000;
 
 /**
- * MapLibre draws the whole relief again for each tile that arrives. Until the
- * function returned is called, a frame waits for the tiles that are on their way.
+ * MapLibre paints the whole relief again for each tile that arrives. Until the
+ * function returned is called, frames go on asking for tiles, but paint only once they have come.
  */
 export function skipPartialFrames(map: MapLibre): () => void {
-  const repaint = map.triggerRepaint.bind(map);
-  let timer: ReturnType<typeof setTimeout> | undefined;
-  function stopWaiting(): void {
+  const {painter} = map;
+  const paint = painter.render.bind(painter);
+  function paintEveryFrame(): void {
     clearTimeout(timer);
-    timer = undefined;
+    painter.render = paint;
   }
-  function paint(): void {
-    stopWaiting();
-    repaint();
-  }
-  map.triggerRepaint = () => {
-    // A map that is being removed has no style to ask.
-    if (!map.style || map.areTilesLoaded()) paint();
-    else timer ??= setTimeout(paint, PATIENCE_MS);
+  const timer = setTimeout(() => {
+    paintEveryFrame();
+    map.triggerRepaint();
+  }, PATIENCE_MS);
+  painter.render = (...frame) => {
+    if (map.style.loaded()) paint(...frame);
   };
-  map.once('remove', stopWaiting);
-  return () => {
-    map.triggerRepaint = repaint;
-    if (timer) paint();
-  };
+  map.once('remove', paintEveryFrame);
+  return paintEveryFrame;
 }
