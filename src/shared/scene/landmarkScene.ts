@@ -9,7 +9,7 @@ import {ZOOM} from './zooms';
 const SHOWN: Record<LandmarkKind, readonly [number, number, number]> = {
   village: [12, 24, Infinity],
   peak: [5, 16, 60],
-  pass: [3, 6, 20],
+  pass: [2, 6, 20],
 };
 const FROM_ZOOMS = [0, ZOOM.valley, ZOOM.hillside];
 
