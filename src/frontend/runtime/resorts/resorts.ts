@@ -31,17 +31,20 @@ interface ResortsState {
   problems: Record<string, PackageProblem | undefined>;
 }
 
+/** Fetches the server's list again, for a download whose resort may be out of date. It is the download's first step, so whatever ends one ends that too. */
+type Relist = () => Promise<Resort[] | undefined>;
+
 export interface Resorts {
   library: StoreApi<Library>;
   store: StoreApi<ResortsState>;
   /** Settles once `isRestoring` is false. */
   restored: Promise<void>;
   /** Opens a resort, downloading it first if need be. A failure shows in `problems`. */
-  open(resort: Resort): Promise<boolean>;
+  open(resort: Resort, relist?: Relist): Promise<boolean>;
   /** The skier has moved on: a download that `open` began is stored when it ends, but not opened. */
   keepCurrent(): void;
   /** Downloads the server's package, and replaces the old one only once it is verified. */
-  update(resort: Resort): Promise<boolean>;
+  update(resort: Resort, relist?: Relist): Promise<boolean>;
   /** Ends a download, leaving what was stored before it. */
   cancel(resortId: string): void;
   remove(resortId: string): Promise<void>;
@@ -141,10 +144,12 @@ export function createResorts(
 
   /** Null once cancelled, whichever step it had reached. */
   async function fetchAndStore(
-    resort: Resort,
+    known: Resort,
     signal: AbortSignal,
+    relist?: Relist,
   ): Promise<ResortPackage | null> {
-    const {id} = resort;
+    const {id} = known;
+    const resort = (await relist?.())?.find(each => each.id === id) ?? known;
     const showProgress = (received: number): void => {
       if (signal.aborted) return;
       setProgress(id, received / (resort.package?.sizeBytes ?? received));
@@ -171,13 +176,16 @@ export function createResorts(
   }
 
   /** A second call joins the download that is under way. */
-  function download(resort: Resort): Promise<ResortPackage | null> {
+  function download(
+    resort: Resort,
+    relist?: Relist,
+  ): Promise<ResortPackage | null> {
     const {id} = resort;
     const underWay = downloads.get(id);
     if (underWay) return underWay.done;
     const control = new AbortController();
     setProgress(id, 0);
-    const done = fetchAndStore(resort, control.signal).catch(error => {
+    const done = fetchAndStore(resort, control.signal, relist).catch(error => {
       if (control.signal.aborted) return null;
       cancel(id);
       throw error;
@@ -199,13 +207,13 @@ export function createResorts(
     }
   }
 
-  async function open(resort: Resort): Promise<boolean> {
+  async function open(resort: Resort, relist?: Relist): Promise<boolean> {
     const {id} = resort;
     wantedId = id;
     if (store.getState().pkg?.resort.id === id) return true;
     const stored = library.getState().downloaded[id];
     const pkg = await attempt(id, () =>
-      stored ? readStored(stored) : download(resort),
+      stored ? readStored(stored) : download(resort, relist),
     );
     // A slow download must not take the map from a resort that was chosen after it.
     if (!pkg || wantedId !== id) return false;
@@ -230,8 +238,8 @@ export function createResorts(
     cancel,
     remove,
     bytesOf: pkg => files.get(pkg)!,
-    async update(resort) {
-      const pkg = await attempt(resort.id, () => download(resort));
+    async update(resort, relist) {
+      const pkg = await attempt(resort.id, () => download(resort, relist));
       if (pkg && library.getState().currentId === resort.id)
         store.setState({pkg});
       return pkg !== null;

@@ -216,6 +216,32 @@ describe('a slow download', () => {
     expect(resorts.library.getState().downloaded).toEqual({});
     expect(device.files.size).toBe(0);
   });
+
+  test('can be cancelled while a retry still waits for the list of areas', async () => {
+    const real = createApi(server.url);
+    const list = {held: null, answer: null};
+    const api = {
+      ...real,
+      async call(name, ...rest) {
+        if (name === 'listResorts') await list.held;
+        return real.call(name, ...rest);
+      },
+      downloadPackage: jest
+        .fn(real.downloadPackage)
+        .mockResolvedValueOnce(new Uint8Array(1)),
+    };
+    const {resorts} = await onboard('Not now', {api});
+    await press(PRACTICE);
+    await screen.findByText(/damaged or was altered/);
+    list.held = new Promise(resolve => (list.answer = resolve));
+    await press('Try again');
+    await press(/^Cancel the download/);
+    list.answer();
+    await waitFor(() => expect(api.downloadPackage).toHaveBeenCalledTimes(2));
+    await settle();
+    expect(resorts.store.getState().pkg).toBeNull();
+    expect(device.files.size).toBe(0);
+  });
 });
 
 test('a Wi-Fi login page is a fault of the connection, not a damaged map', async () => {

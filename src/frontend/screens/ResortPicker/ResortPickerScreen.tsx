@@ -81,13 +81,10 @@ export function ResortPickerScreen(): ReactElement {
   useFocusEffect(useCallback(() => packages.keepCurrent, [packages]));
 
   /** After a failure the server may have a newer package than the one that was tried. */
-  async function latest(resort: Resort): Promise<Resort> {
-    if (!problems[resort.id]) return resort;
-    return (await refresh())?.find(({id}) => id === resort.id) ?? resort;
-  }
+  const relistFor = ({id}: Resort) => (problems[id] ? refresh : undefined);
 
   async function open(resort: Resort): Promise<void> {
-    const isOpen = await packages.open(await latest(resort));
+    const isOpen = await packages.open(resort, relistFor(resort));
     if (isOpen && navigation.isFocused()) {
       navigation.dispatch(StackActions.popTo('Home', {screen: 'Map'}));
     }
@@ -119,7 +116,7 @@ export function ResortPickerScreen(): ReactElement {
               from={from}
               isListKnown={state === 'known'}
               onOpen={() => void open(item)}
-              onUpdate={() => void latest(item).then(packages.update)}
+              onUpdate={() => void packages.update(item, relistFor(item))}
               onRemove={() => setToRemove(item)}
             />
           )}

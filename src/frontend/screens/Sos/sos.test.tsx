@@ -470,6 +470,30 @@ describe('a friend’s SOS', () => {
     },
   );
 
+  (hasRealData ? test : test.skip)(
+    'that is closed while its area downloads leaves the open map as it is',
+    async () => {
+      const {ana, ben} = await friends();
+      const {resorts, services} = await signedIn(ana);
+      await sosBy(ben, {lat: 45.2981, lng: 6.5803, resortId: 'les-3-vallees'});
+      await screen.findByText('This opens the map of Les 3 Vallées.');
+      let finish;
+      jest
+        .spyOn(services.packageFiles, 'write')
+        .mockImplementation(() => new Promise(resolve => (finish = resolve)));
+      await press('Route to Ben');
+      await waitFor(() => expect(finish).toBeDefined());
+      await press('Close this alert');
+      await settle();
+      finish();
+      await settle();
+      expect(resorts.library.getState().downloaded).toHaveProperty(
+        'les-3-vallees',
+      );
+      expect(resorts.store.getState().pkg.resort.id).toBe('practice');
+    },
+  );
+
   test('is dropped after a day, with no connection', async () => {
     const {ana, ben} = await friends();
     const runtime = await signedIn(ana, {mounted: false});

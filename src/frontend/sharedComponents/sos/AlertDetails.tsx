@@ -1,6 +1,6 @@
 import {useNavigation} from '@react-navigation/native';
 import {useMutation} from '@tanstack/react-query';
-import type {ReactElement} from 'react';
+import {useEffect, type ReactElement} from 'react';
 import {defineMessages, useIntl} from 'react-intl';
 import {View} from 'react-native';
 import type {Resort} from '../../../shared/contracts/resorts';
@@ -58,15 +58,15 @@ function RouteElsewhere({
     isPending,
     data: isOpen,
   } = useMutation({
-    async mutationFn(wanted: Resort) {
-      const offered = wanted.package
-        ? wanted
-        : (await list.refresh())?.find(({id}) => id === wanted.id);
-      return !!offered?.package && resorts.open(offered);
-    },
+    mutationFn: (wanted: Resort) =>
+      resorts.open(wanted, wanted.package ? undefined : list.refresh),
     onSuccess: hasOpened => hasOpened && onOpened(),
-    gcTime: 0,
   });
+  // Whoever closes the alert meanwhile keeps the map that they have.
+  useEffect(
+    () => (isPending ? resorts.keepCurrent : undefined),
+    [isPending, resorts],
+  );
   if (!area) return null;
   const named = {area: area.name};
 
