@@ -187,6 +187,13 @@ export function createGuidance(
     apply((state, surroundings) => guide(state, fix, surroundings));
   }
 
+  function planAgain(newPlan?: TripPlan): void {
+    apply(
+      (state, surroundings) => replan(state, 'asked', surroundings),
+      newPlan,
+    );
+  }
+
   function followPerson(): void {
     const {plan, trip} = store.getState();
     if (!plan || !personAt(plan.to)) return;
@@ -241,8 +248,14 @@ export function createGuidance(
     isShown => isShown && store.getState().isRunning && recheckNotifications(),
   );
   resorts.store.subscribe(({pkg}, before) => {
-    if (!before.pkg || pkg?.resort.id === before.pkg.resort.id) return;
-    if (store.getState().isRunning) {
+    if (!before.pkg || pkg === before.pkg) return;
+    const {isRunning} = store.getState();
+    if (pkg?.resort.id === before.pkg.resort.id) {
+      // The route's pistes may be gone from an updated map.
+      if (isRunning) planAgain();
+      return;
+    }
+    if (isRunning) {
       const {intl} = language.store.getState();
       needs.notices.show(
         endingText(intl, 'leftResort', LONGEST_HOURS),
@@ -315,10 +328,7 @@ export function createGuidance(
         avoidedIds: [...avoidedIds, id],
         exemptIds: exemptIds.filter(other => other !== id),
       };
-      apply((state, surroundings) => replan(state, 'asked', surroundings), {
-        ...plan,
-        options,
-      });
+      planAgain({...plan, options});
     },
   };
 }

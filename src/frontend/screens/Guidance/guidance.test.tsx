@@ -535,6 +535,17 @@ describe('in a pocket', () => {
     expect(guidance.store.getState().isRunning).toBe(false);
   });
 
+  test('an update of the map plans the route again on it', async () => {
+    const {guidance, resorts} = await guideInPocket({guidanceMode: 'audio'});
+    await skiInPocket(490, 450);
+    await resorts.update(resorts.library.getState().downloaded.practice);
+    await waitFor(() => expect(pocket.spoken.at(-1)).toMatch(/^New route\./));
+    const {legs} = guidance.store.getState().trip.progress.course.route;
+    expect(resorts.store.getState().pkg.slopes).toContain(
+      legs.find(({kind}) => kind === 'slope').slope,
+    );
+  });
+
   test('forgotten guidance ends by itself', async () => {
     await guideInPocket();
     passTime(11 * 3_600_000);
