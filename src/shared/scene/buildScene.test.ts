@@ -153,6 +153,16 @@ test('a closed piste keeps its number, and a faded black looks nothing like it',
   ]);
 });
 
+test('a faded piste with only a number is named by it', () => {
+  const numbered = sketchResort({
+    points: {a: [0, 900, 1200], b: [0, 0, 1000]},
+    pistes: {steep: {via: 'a b', name: '', ref: '14', difficulty: 'black'}},
+  });
+  const nameWith = fadeAbove =>
+    buildScene(numbered, {...EVERYTHING, fadeAbove}).trails[0].name;
+  expect([nameWith('black'), nameWith('blue')]).toEqual(['', '14']);
+});
+
 test('a code stands on a sign only where the piste has no name', () => {
   const coded = sketchResort({
     points: {

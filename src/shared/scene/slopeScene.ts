@@ -98,6 +98,8 @@ export function slopeScene(
     const spaced = (everyM: number) =>
       anchorsAlong(scale, line, lengthM, Math.ceil(lengthM / everyM));
     const number = numberOf(slope);
+    // A faded piste has none, so its number stands in for a missing name.
+    const hasSigns = number && (ink === difficulty || ink === 'closed');
     if (ink === 'closed') {
       spaced(CROSS_EVERY_M).forEach(({lat, lng}, i, {length}) => {
         const fromMiddle = i - (length >> 1);
@@ -147,7 +149,7 @@ export function slopeScene(
       lengthM,
       ink,
       isLift: false,
-      name: number ? (name === number ? '' : name) : name || (ref ?? ''),
+      name: hasSigns ? (name === number ? '' : name) : name || (ref ?? ''),
       nameZoom: zoomFor(80, ZOOM.sector - 0.8),
       arrow:
         ink === difficulty && kind === 'piste' && !slope.isTwoWay
