@@ -68,6 +68,12 @@ describe.skipIf(!hasPostgres)('servers that share one PostgreSQL', () => {
     expect((await atGuest.hears('status:changed')).entries).toHaveLength(1);
   });
 
+  it('keep no lock for long in a transaction that was cut off', async () => {
+    expect(
+      await query(east.db, 'show idle_in_transaction_session_timeout'),
+    ).toEqual([{idle_in_transaction_session_timeout: '20s'}]);
+  });
+
   it('share one count of wrong passwords', async () => {
     const body = {username: 'anna', password: 'a guess'};
     const answers = await Promise.all(

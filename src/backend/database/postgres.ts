@@ -65,6 +65,8 @@ export async function openPostgres(
   const ordinary = openPool(url, log, {
     max: CONNECTIONS.ordinary,
     query_timeout: 3 * PATIENCE_MS,
+    // A server that is cut off in a transaction would hold its locks against the others for hours.
+    idle_in_transaction_session_timeout: 2 * PATIENCE_MS,
   });
   const urgent = openPool(url, log, {
     max: CONNECTIONS.urgent,

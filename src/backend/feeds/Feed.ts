@@ -63,11 +63,13 @@ export class Feed<Item> {
       const latest = (await this.readLog(this.db, this.revision)).at(-1);
       if ((latest?.revision ?? 0) === this.revision) return;
     }
-    await this.db.transaction(
-      tx => (this.isLoaded ? this.follow(tx) : this.load(tx)),
-      {isolationLevel: 'repeatable read', accessMode: 'read only'},
-    );
-    this.sendUnsent().catch(this.onFault);
+    await this.db
+      .transaction(tx => (this.isLoaded ? this.follow(tx) : this.load(tx)), {
+        isolationLevel: 'repeatable read',
+        accessMode: 'read only',
+      })
+      // What was read is news even if the commit fails, and no later refresh reads it again.
+      .finally(() => void this.sendUnsent().catch(this.onFault));
   }, GATHERING_MS);
 
   /** Spares the next refresh a comparison of every item. */

@@ -216,3 +216,26 @@ it.each(['websocket', 'polling'])(
     expect((await atAnna.hears('friend:changed')).displayName).toBe('Benedikt');
   },
 );
+
+it('sends what it has read though its commit fails', async () => {
+  const guest = await server.listen();
+  await guest.send('resort:watch', {resortId: 'practice'});
+  const {db} = server;
+  const transaction = db.transaction.bind(db);
+  const spy = vi
+    .spyOn(db, 'transaction')
+    .mockImplementation(async (work, config) => {
+      const result = await transaction(work, config);
+      if (config?.accessMode === 'read only')
+        throw new Error('The line was cut.');
+      return result;
+    });
+  onTestFinished(() => spy.mockRestore());
+  await server.attempt('setStatus', OPERATOR, {
+    params: PRACTICE,
+    body: {changes: [{target: 'w1', status: 'closed'}]},
+  });
+  expect(await guest.hears('status:changed')).toMatchObject({
+    entries: [{targetId: 'w1', status: 'closed'}],
+  });
+});
