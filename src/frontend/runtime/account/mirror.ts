@@ -28,8 +28,8 @@ export interface Mirror<State> {
   refresh(): Promise<void>;
   /** For a sign that something was missed. Does nothing if a fetch is under way or owed. */
   refreshUnlessFetching(): void;
-  /** Fetches all of it, for when the copy lacks something that the server has not changed. */
-  reload(): void;
+  /** Fetches all of it, for when the copy lacks something that no event tells of, such as the user's own change. */
+  reload(): Promise<void>;
   /** Changes the copy, and any answer that is on its way, which may predate the change. */
   edit(change: Edit<State>, options?: {isOutsideVersion: true}): void;
   /** For a change of subject: answers on their way are ignored, and a new one is fetched. */
@@ -156,10 +156,10 @@ export function createMirror<State extends object>(
     void fetchAt(announced);
   }
 
-  function reload(): void {
+  function reload(): Promise<void> {
     version = undefined;
     source.forgetProgress?.();
-    void refresh();
+    return refresh();
   }
 
   function restart(): void {
@@ -168,7 +168,7 @@ export function createMirror<State extends object>(
     retrier.rest();
     if (empty && !shallow(store.getState(), empty)) store.setState(empty);
     markOffline(false);
-    reload();
+    void reload();
   }
 
   if (isPublicAndCurrent) {
@@ -198,7 +198,7 @@ export function createMirror<State extends object>(
   });
   // By a clock that was ahead, `tidy` dropped what had not expired.
   core.clock.store.subscribe(({offsetMs}, before) => {
-    if (tidy && offsetMs < before.offsetMs - MINUTE_MS) reload();
+    if (tidy && offsetMs < before.offsetMs - MINUTE_MS) void reload();
   });
   lifecycle.onForegroundChange(isForeground => {
     // An app in the background may be ended without notice.
@@ -211,7 +211,7 @@ export function createMirror<State extends object>(
   setInterval(() => {
     const passedMs = Date.now() - tickedAt;
     tickedAt = Date.now();
-    if (passedMs < -MINUTE_MS) reload();
+    if (passedMs < -MINUTE_MS) void reload();
     // The phone slept or its clock was set, and only an answer tells which.
     else if (passedMs > MINUTE_MS && lifecycle.isForeground()) void refresh();
     save();

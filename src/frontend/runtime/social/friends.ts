@@ -110,7 +110,7 @@ export function createFriends(needs: Core & {account: Account}): Friends {
     schema: FriendsSchema,
     initial: NOBODY,
   });
-  const {link, refresh, refreshUnlessFetching, edit} =
+  const {link, refresh, reload, refreshUnlessFetching, edit} =
     account.mirror<FriendsState>({
       store,
       subject: 'friends',
@@ -167,7 +167,7 @@ export function createFriends(needs: Core & {account: Account}): Friends {
     try {
       await reply;
     } finally {
-      void refresh();
+      void reload();
     }
   }
 
@@ -179,7 +179,7 @@ export function createFriends(needs: Core & {account: Account}): Friends {
     async invite(inviteCode) {
       const {state} = await account.call('requestFriend', {body: {inviteCode}});
       askToNotify();
-      await refresh();
+      await reload();
       return state;
     },
     accept: id =>

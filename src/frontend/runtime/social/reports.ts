@@ -157,7 +157,7 @@ export function createReports(needs: Core & {account: Account}): Reports {
     });
   }
   outbox.onOutcome('withdrawReport', ({refusal}, {input}) => {
-    if (refusal !== null) return reload();
+    if (refusal !== null) return void reload();
     edit(dropping(({id}) => id === input.params.id));
   });
   store.subscribe(({reports}, before) => {
@@ -170,9 +170,9 @@ export function createReports(needs: Core & {account: Account}): Reports {
   });
   outbox.onOutcome('block', ({refusal}, {input}) => {
     if (refusal === null) forgetAuthor(input.params.userId);
-    else reload();
+    else void reload();
   });
-  outbox.onOutcome('unblock', reload);
+  outbox.onOutcome('unblock', () => void reload());
 
   /** Spares someone with no signal a refusal that would come much later. */
   function isKnownToBeTooSoon(resortId: string, targetId: string): boolean {

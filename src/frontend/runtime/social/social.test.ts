@@ -316,6 +316,28 @@ test('an answer that was on its way does not bring back someone who has gone', a
   expect(phoneDump(app)).not.toContain(ben.id);
 });
 
+test('a request that is declined while its sender has no signal does not stay', async () => {
+  const [ana, ben] = await registerSkiers(server, 'Ana', 'Ben');
+  const app = await openSignedIn(ana, {mounted: false});
+  const requests = () => app.social.friends.store.getState().requests;
+  async function reconnectAfter(meanwhile) {
+    await loseSignal(server, app);
+    await meanwhile();
+    await regainSignal(server);
+    await until(() =>
+      expect(app.social.friends.link.getState().isOffline).toBe(false),
+    );
+    await settle();
+  }
+  await reconnectAfter(() => {});
+  await app.social.friends.invite(ben.user.inviteCode);
+  const [{id}] = requests();
+  await reconnectAfter(() =>
+    ben.send('POST', `/friends/requests/${id}/decline`),
+  );
+  await until(() => expect(requests()).toEqual([]));
+});
+
 test('a new friend’s position is kept though it overtakes the news of the friendship', async () => {
   const [ana, ben] = await registerSkiers(server, 'Ana', 'Ben');
   const sockets = memorySockets();
