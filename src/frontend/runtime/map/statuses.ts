@@ -145,8 +145,11 @@ export function createStatuses(
         );
         cursor.advance({revision, after});
         if (entries.length === 0) return undefined;
+        // A change of hours alone comes with the date of its lift's status.
+        const isOlder = (news.updatedAt ?? '') < (known?.updatedAt ?? '');
         return {
           ...news,
+          ...(isOlder && {updatedAt: known?.updatedAt}),
           entries: withEntries(known?.entries ?? [], entries),
           checkedAt: known?.checkedAt ?? clock.now(),
         };

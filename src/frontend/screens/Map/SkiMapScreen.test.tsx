@@ -311,7 +311,14 @@ test('search says what is closed, and without a position a sheet promises no way
 });
 
 test('hours that the operator sets reach the lift’s sheet and the routes', async () => {
-  const {planning} = await openResort();
+  const {planning, map} = await openResort();
+  await setStatus('w101', 'open');
+  await server.advanceClock(60_000);
+  await setStatus('w1', 'closed');
+  await waitFor(() =>
+    expect(map.statuses.getState().statusById.w1).toBe('closed'),
+  );
+  const {updatedAt} = map.statuses.getState();
   const hours = [
     {opensAt: '09:00', closesAt: '12:00'},
     {opensAt: '13:30', closesAt: '16:00'},
@@ -325,6 +332,7 @@ test('hours that the operator sets reach the lift’s sheet and the routes', asy
   await press(/^Téléski du Lac/);
   await screen.findByText('Runs 09:00–12:00, 13:30–16:00');
   expect(planning.conditions().hoursById).toEqual({w101: hours});
+  expect(map.statuses.getState().updatedAt).toBe(updatedAt);
 });
 
 test('status changes live, is kept with its age while offline, and “open” lapses at midnight', async () => {
