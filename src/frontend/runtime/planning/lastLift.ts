@@ -25,6 +25,12 @@ const NEW_DEADLINE_MS = 60 * MINUTE_MS;
 const FIX_GOOD_FOR_MS = 15 * MINUTE_MS;
 const EVERY_MS = MINUTE_MS / 2;
 const EVERY_M = 300;
+const ANY_WAY = {
+  isPlanningOnly: true,
+  maxDifficulty: 'black',
+  avoidDragLifts: false,
+  avoidedIds: [],
+} as const;
 const SLOT = 'last-lift';
 
 export interface HomeDeadline {
@@ -66,10 +72,11 @@ export function createLastLift(
       to: home,
       beatsClosing: true,
     };
-    // Once a known closing bars the way, the deadline matters most.
+    // Once a known closing bars the way, the deadline matters most. It holds too for a way that the skier would rather not take.
     const leaveBy = (
       findRoute(pkg, request) ??
-      findRoute(pkg, {...request, isPlanningOnly: true})
+      findRoute(pkg, {...request, isPlanningOnly: true}) ??
+      findRoute(pkg, {...request, ...ANY_WAY})
     )?.leaveBy;
     return leaveBy && now <= leaveBy.closesAt ? {home, leaveBy} : null;
   }

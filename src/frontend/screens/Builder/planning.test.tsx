@@ -1,4 +1,10 @@
-import {act, fireEvent, screen, within} from '@testing-library/react-native';
+import {
+  act,
+  fireEvent,
+  screen,
+  waitFor,
+  within,
+} from '@testing-library/react-native';
 import {Share} from 'react-native';
 import {moveTo} from '../../../../testing/phone/device';
 import {
@@ -339,6 +345,20 @@ describe('the last lift home', () => {
     expect(notifier.notified).toMatchObject([
       {title: 'Last lift to Chalet', body: expect.stringMatching(LEAVE_BY)},
     ]);
+  });
+
+  test('is known though the only way home is one that the skier avoids', async () => {
+    setClock('15:00');
+    const {planning, preferences} = await openResort({
+      at: belvedere,
+    });
+    preferences.change({avoidDragLifts: true});
+    planning.skiRoom.add('practice', 'Hut', LANDMARKS.timedLiftTop);
+    await waitFor(() =>
+      expect(planning.lastLift.getState().deadline.leaveBy.lift.id).toBe(
+        'w101',
+      ),
+    );
   });
 
   test('“leave now” gives way to “too late” once the lift cannot be reached', async () => {
