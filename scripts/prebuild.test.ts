@@ -134,6 +134,17 @@ describe('a release prebuild', () => {
     );
   });
 
+  test('builds Android’s speech from the source that outlives an activity', () => {
+    const {buildFromSource} = JSON.parse(read('package.json')).expo.autolinking
+      .android;
+    expect(buildFromSource).toContain('expo-speech');
+    expect(
+      read(
+        'node_modules/expo-speech/android/src/main/java/expo/modules/speech/SpeechModule.kt',
+      ),
+    ).not.toContain('OnActivityDestroys');
+  });
+
   test('starts React Native from a scene, as Xcode 27 demands', () => {
     expect(plist).toMatch(
       /UIApplicationSceneManifest.*<string>EXExpoAppSceneDelegate</,

@@ -28,6 +28,12 @@ const OPENS_BUBBLES = isIos
   ? iosMethod('didTapMarker').includes('setSelectedMarker')
   : ANDROID_MAP.includes('marker.showInfoWindow()');
 
+const DROPS_POLYGON_ORDER =
+  !isIos &&
+  !installedSource(
+    'react-native-maps/android/src/main/java/com/rnmaps/fabric/PolygonManager.java',
+  ).includes('setZIndex');
+
 /** The titles that Google has shown in a bubble over their markers. */
 export const bubbles: string[] = [];
 
@@ -37,6 +43,7 @@ const overlay = type => props => {
 };
 
 const NativeMarker = overlay('Marker');
+const NativePolygon = overlay('Polygon');
 
 function Marker(props) {
   const {title, coordinate, onPress} = props;
@@ -106,7 +113,11 @@ export const mapsLibrary = {
   PROVIDER_GOOGLE: 'google',
   Marker,
   Polyline: overlay('Polyline'),
-  Polygon: overlay('Polygon'),
+  Polygon: props =>
+    createElement(
+      NativePolygon,
+      DROPS_POLYGON_ORDER ? {...props, zIndex: 0} : props,
+    ),
   Circle: overlay('Circle'),
 };
 

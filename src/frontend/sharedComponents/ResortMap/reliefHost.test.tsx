@@ -17,13 +17,17 @@ jest.mock(
   () => require('../../../../testing/phone/webView').webViewLibrary,
 );
 jest.mock('../../../../generated/reliefPage.html', () => 1, {virtual: true});
-jest.mock('expo-asset', () => ({
-  Asset: {
-    fromModule: () => ({
-      downloadAsync: async () => ({localUri: 'file:///cache/page.html'}),
-    }),
+// As in the library, an asset asks the system for its file only once.
+const mockAsset = {
+  downloaded: false,
+  hasFile: false,
+  async downloadAsync() {
+    this.hasFile ||= !this.downloaded;
+    this.downloaded = true;
+    return {localUri: 'file:///cache/page.html'};
   },
-}));
+};
+jest.mock('expo-asset', () => ({Asset: {fromModule: () => mockAsset}}));
 
 const server = serverForTests();
 beforeEach(() => {
@@ -183,6 +187,15 @@ test('a page that the system ends comes back where it was, unless it keeps endin
   second.end();
   (await pageNumber(3)).end();
   await screen.findByText(/cannot draw the map/);
+});
+
+test('a page whose file the system has purged is copied again', async () => {
+  await openResort();
+  const page = await pageNumber(1);
+  mockAsset.hasFile = false;
+  page.end();
+  await pageNumber(2);
+  expect(mockAsset.hasFile).toBe(true);
 });
 
 test('without WebGL 2 the app says so, and still routes', async () => {
