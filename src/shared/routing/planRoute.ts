@@ -4,6 +4,7 @@
 import type {ResortPackage} from '../resort/model';
 import {routeOf} from './describe/route';
 import {networkOf} from './network/network';
+import {etaMinutes} from './network/pace';
 import {isMissed, withMargins} from './search/lastLifts';
 import {type Rules, rulesFor} from './search/rules';
 import {type Section, sectionsOf} from './trips/sections';
@@ -78,6 +79,20 @@ function refusalAt(
   return stopIndex < via.length ? {...refusal, stopIndex} : refusal;
 }
 
+/** Trying a remedy takes the searches, but no description of the route. */
+function sectionsWith(
+  pkg: ResortPackage,
+  request: RouteRequest,
+  remedy: Remedy,
+): Section[] {
+  return sectionsOf(rulesFor(networkOf(pkg), {...request, ...remedy}), request);
+}
+
+function minutesThrough(sections: Section[]): number | null {
+  if (!sections.at(-1)!.trip) return null;
+  return etaMinutes(sections.reduce((ms, {trip}) => ms + trip!.arrival.ms, 0));
+}
+
 /** A section's refusal knows nothing of those after it, so its remedy is tried, and added to until it works. */
 function explain(
   pkg: ResortPackage,
@@ -90,10 +105,11 @@ function explain(
 
   let {remedy} = refusal;
   for (let i = 0; i < MOST_REMEDIES; i++) {
-    const next = attempt(pkg, {...request, ...remedy});
-    if (next.route)
-      return {...refusal, ...stillAvoiding(pkg, request, remedy, next.route)};
-    const behind = refusalAt(next.sections, request);
+    const next = sectionsWith(pkg, request, remedy);
+    const etaMin = minutesThrough(next);
+    if (etaMin !== null)
+      return {...refusal, ...stillAvoiding(pkg, request, remedy, etaMin)};
+    const behind = refusalAt(next, request);
     if (!('remedy' in behind)) return behind;
     remedy = {...remedy, ...behind.remedy};
     // A harder colour is never allowed without saying so.
@@ -112,13 +128,13 @@ function stillAvoiding(
   pkg: ResortPackage,
   request: RouteRequest,
   remedy: Remedy,
-  route: Route,
+  etaMin: number,
 ): {remedy: Remedy; etaMin: number} {
-  let best = {remedy, etaMin: route.etaMin};
+  let best = {remedy, etaMin};
   for (const id of (remedy.avoidedIds && request.avoidedIds) ?? []) {
     const stricter = {...remedy, avoidedIds: [...best.remedy.avoidedIds!, id]};
-    const other = findRoute(pkg, {...request, ...stricter});
-    if (other) best = {remedy: stricter, etaMin: other.etaMin};
+    const other = minutesThrough(sectionsWith(pkg, request, stricter));
+    if (other !== null) best = {remedy: stricter, etaMin: other};
   }
   return best;
 }

@@ -32,6 +32,16 @@ interface Joint {
   branches: Vertex[];
 }
 
+/** A joint as the skier meets it. */
+interface Turning extends Joint {
+  /** On arrival. */
+  course: number;
+  /** Of the route itself. */
+  angle: number;
+  /** The branches that could be taken by mistake. */
+  rivals: Vertex[];
+}
+
 export function junctionsOf(
   network: Network,
   stretches: Stretch[],
@@ -41,32 +51,36 @@ export function junctionsOf(
   const {line, joints} = layOut(network, stretches, legs);
   const beyond = ({index}: Joint, metres: number) =>
     pointBeyond(scale, line, index, metres);
-  const angleTo = (from: Joint, to: Vertex) =>
-    turnDeg(
-      courseDeg(scale, beyond(from, -COURSE_M), line[from.index]!),
-      courseDeg(scale, line[from.index]!, to),
-    );
-  const ownAngle = (joint: Joint) => angleTo(joint, beyond(joint, COURSE_M));
-  function rivalsAt(joint: Joint): Vertex[] {
+  const angleTo = ({index, course}: Turning, to: Vertex) =>
+    turnDeg(course, courseDeg(scale, line[index]!, to));
+  function turningAt(joint: Joint): Turning {
     const {index, atM, branches} = joint;
+    const course = courseDeg(scale, beyond(joint, -COURSE_M), line[index]!);
+    const turning = {...joint, course, angle: 0, rivals: branches};
+    turning.angle = angleTo(turning, beyond(joint, COURSE_M));
+    const widestDeg = Math.max(TEMPTING_DEG, Math.abs(turning.angle));
     // At the line's first point there is no course yet to keep left or right of.
-    if (index === 0 || branches.length === 0) return [];
+    if (index === 0) turning.rivals = [];
     // Someone who has just set off has no speed to carry them past a side turning.
-    if (atM <= COURSE_M) return branches;
-    const widestDeg = Math.max(TEMPTING_DEG, Math.abs(ownAngle(joint)));
-    return branches.filter(to => Math.abs(angleTo(joint, to)) < widestDeg);
+    else if (atM > COURSE_M)
+      turning.rivals = branches.filter(
+        to => Math.abs(angleTo(turning, to)) < widestDeg,
+      );
+    return turning;
   }
 
   const junctions: Junction[] = [];
   const lastM = endOf(legs.at(-1)!) - ONE_MOVE_M;
   const opening = legToFollow(legs, 0);
-  const notable = joints.filter(
-    joint =>
-      rivalsAt(joint).length > 0 ||
-      (joint.before !== joint.after &&
-        joint.atM > opening.startM + ROUNDING_M &&
-        !isMereContinuation(joint, ownAngle(joint))),
-  );
+  const notable = joints
+    .map(turningAt)
+    .filter(
+      joint =>
+        joint.rivals.length > 0 ||
+        (joint.before !== joint.after &&
+          joint.atM > opening.startM + ROUNDING_M &&
+          !isMereContinuation(joint, joint.angle)),
+    );
   for (let i = 0; i < notable.length;) {
     const first = notable[i]!;
     const way = legToFollow(legs, first.atM);
@@ -78,7 +92,9 @@ export function junctionsOf(
     if (first.atM > lastM && way.kind !== 'lift') break;
 
     const angle = angleTo(first, beyond(move.at(-1)!, COURSE_M));
-    const rivals = move.flatMap(rivalsAt).map(to => angleTo(first, to));
+    const rivals = move
+      .flatMap(each => each.rivals)
+      .map(to => angleTo(first, to));
     const action = actionFor(first.before, way);
     if (action === 'stay' && rivals.length === 0) continue;
     const turn = turnFor(angle, rivals);
