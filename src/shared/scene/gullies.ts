@@ -1,16 +1,12 @@
 import {terrainCellM} from '../package/terrain';
 import type {Terrain} from '../resort/model';
+import {noiseAt} from './noise';
 
 /** How far apart spurs stand, in metres. Each size branches off the flanks of the one before. */
 const SPURS_APART_M = [2400, 1100, 480];
 /** A spur's height, as a share of that distance, on ground as steep as `STEEP`. */
 const DEPTH = 0.09;
 const STEEP = 0.4;
-
-function phaseAt(column: number, row: number): number {
-  const mixed = Math.imul(column * 7919 + row * 104_729, 0x9e3779b1);
-  return (Math.imul(mixed ^ (mixed >>> 15), 0x85ebca6b) >>> 0) / 2 ** 32;
-}
 
 /** From −1 to 1 and back, with sharp crests. */
 const zigzag = (turns: number): number =>
@@ -48,7 +44,7 @@ export function withGullies(terrain: Terrain): Terrain {
           stripes +=
             (1 - Math.abs(x - u)) *
             (1 - Math.abs(y - v)) *
-            zigzag(across + phaseAt(u, v));
+            zigzag(across + noiseAt(u, v));
         }
         const steepness = Math.min(1, rise / (2 * step * cellM) / STEEP);
         heights[i] = before[i]! + stripes * steepness * DEPTH * apartM;

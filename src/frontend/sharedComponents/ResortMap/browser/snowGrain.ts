@@ -1,3 +1,4 @@
+import {noiseAt} from '../../../../shared/scene/noise';
 import type {TileAddress} from '../../../../shared/scene/relief';
 
 // A package's terrain has a sample every 70 m or so, which alone shades like a blur. This grain is
@@ -11,11 +12,7 @@ export const GRAIN_ZOOM = 13;
 const OCTAVES = [[19, 26], [43, 15], [97, 6]] as const;
 
 function slopeAt(column: number, row: number, cells: number): number {
-  const mixed = Math.imul(
-    (column % cells) * 7919 + (row % cells) * 104_729 + cells,
-    0x9e3779b1,
-  );
-  return (Math.imul(mixed ^ (mixed >>> 15), 0x85ebca6b) / 2 ** 31) * Math.PI;
+  return 2 * Math.PI * noiseAt(column % cells, row % cells, cells);
 }
 
 /** Ridged gradient noise that repeats at its edges. */
