@@ -6,6 +6,9 @@ const {startStandIn} = require('../server/standIn.cjs');
 
 let standIn;
 
+// A worker with nothing left to do would first free its large heap, which can take longer than the half second that Jest waits.
+process.once('beforeExit', () => process.exit());
+
 // A call could otherwise pick a kept connection that the stand-in has just cut.
 http.globalAgent = new http.Agent({keepAlive: false});
 
