@@ -538,8 +538,10 @@ describe('the report feed', () => {
       mounted: false,
       services: real.services,
     });
+    const heard = [];
     const phone = new LightPhone({
       ...light.services,
+      onEvent: event => heard.push(event),
       token: ana.token,
       resortId: 'practice',
     });
@@ -570,6 +572,7 @@ describe('the report feed', () => {
     await reconnectAfter(() => {});
     await ben.moveTo(hamlet);
     await until(() => expect(friendsOn(app)[0].position).not.toBeNull());
+    await until(() => expect(heard).toContain('friend:position'));
     expect(await askedAfter(() => cleo.report(CHAMOIS, 'icy'))).toEqual(always);
     expect(reportsOn(app)).toHaveLength(2);
     expect(app.social.friends.link.getState().isOffline).toBe(false);
