@@ -32,7 +32,8 @@ export function distanceToTargetM({lines}: ReportTarget, from: LatLng): number {
   const scale = scaleAt(from.lat);
   return Math.min(
     ...lines.map(
-      line => nearestOnLine(scale, line, [from.lng, from.lat])!.distanceM,
+      line =>
+        nearestOnLine(scale, line, [from.lng, from.lat])?.distanceM ?? Infinity,
     ),
   );
 }
