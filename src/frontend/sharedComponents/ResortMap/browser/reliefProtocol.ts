@@ -1,5 +1,5 @@
 import {addProtocol, type SourceSpecification} from 'maplibre-gl';
-import type {ResortPackage} from '../../../../shared/resort/model';
+import type {ResortPackage, Terrain} from '../../../../shared/resort/model';
 import {withGullies} from '../../../../shared/scene/gullies';
 import {outlookDeg} from '../../../../shared/scene/outlook';
 import {
@@ -46,14 +46,29 @@ export interface ServedRelief {
   close: () => void;
 }
 
+interface Shading {
+  painted: Terrain;
+  shade: Terrain;
+}
+
+/** The builder and guidance open maps of the terrain that the Map tab has already shaded. */
+const shadings = new WeakMap<Terrain, Shading>();
+
+function shadingOf(terrain: Terrain, sunDeg: number): Shading {
+  if (!shadings.has(terrain)) {
+    const painted = terrain.isSurveyed ? terrain : withGullies(terrain);
+    shadings.set(terrain, {painted, shade: shadeDepths(painted, sunDeg)});
+  }
+  return shadings.get(terrain)!;
+}
+
 /** Serves a package's terrain to MapLibre as tiles, until it is closed. */
 export function serveRelief(pkg: ResortPackage): ServedRelief {
   const {terrain, resort} = pkg;
   const plainM = plainHeightM(terrain);
   const sunDeg = outlookDeg(pkg) + SUN_FROM_OUTLOOK_DEG;
   const {isSurveyed} = terrain;
-  const painted = isSurveyed ? terrain : withGullies(terrain);
-  const shade = shadeDepths(painted, sunDeg);
+  const {painted, shade} = shadingOf(terrain, sunDeg);
   const ids = [++lastId, ++lastId] as const;
   painters.set(ids[0], address =>
     encodeHeights(reliefTile(terrain, plainM, address, TILE_SIZE)),
